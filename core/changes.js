@@ -1,0 +1,17 @@
+import { v4 as randomUuid } from 'uuid';
+import { TABLES } from './schema/tables.js';
+
+/**
+ * One part of a user's action. `fields` holds only what is being set, and null clears a field.
+ * @typedef {{table: string, rowId: string, fields: object} | {table: string, rowId: string, remove: true}} Change
+ */
+
+export const newRowId = () => randomUuid();
+
+/** Without `rowId`, a keyed row takes its id from `fields` and any other row is new. @returns {Change} */
+export function putRow(table, fields, rowId = TABLES[table].idFrom?.(fields) ?? newRowId()) {
+  return { table, rowId, fields };
+}
+
+/** Its children go with it. @returns {Change} */
+export const removeRow = (table, rowId) => ({ table, rowId, remove: true });

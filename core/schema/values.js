@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_NAME_LENGTH = 120;
+export const MAX_FACTOR_NAME_LENGTH = 30;
+
+// PostgreSQL stores neither NUL nor half a surrogate pair. With the u flag a whole pair is one character.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+/** Text of at most `max` characters as a person counts them, so an emoji is one. */
+export const textUpTo = (max) =>
+  z
+    .string()
+    .refine((value) => value.length <= max || (value.length <= 2 * max && [...value].length <= max), {
+      error: 'too_long',
+      params: { limit: max },
+    })
+    .refine((value) => !UNSTORABLE.test(value), { error: 'bad_text' });
+
+export const nameUpTo = (max) => textUpTo(max).refine((value) => value.trim() !== '', { error: 'empty' });
+
+export const wholeNumber = (min, max) => z.int().min(min).max(max);
+
+export const noteText = textUpTo(MAX_NOTE_LENGTH);
+export const shortText = textUpTo(MAX_NAME_LENGTH);
+export const identifier = z.string().regex(/^[\w./:-]{1,128}$/);
+export const calendarDate = z.iso.date();
+export const clockTime = z.iso.time({ precision: -1 });
+export const instant = z.iso.datetime();
+export const oneToFive = wholeNumber(1, 5);
