@@ -1,0 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
+
+/** Resolves false where a browser refuses. @returns {Promise<boolean>} */
+export const copyToClipboard = (value) => setStringAsync(value);

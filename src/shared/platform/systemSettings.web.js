@@ -1,0 +1,2 @@
+/** A page cannot open the system's settings, so screens leave the link out. */
+export const openSystemSettings = null;
