@@ -1,0 +1,23 @@
+export { FACTOR_CATALOGUE, catalogueFactor, factorKind, factorName, isMedicine } from './catalogue.js';
+export { factorEntry, factorsOnDay, unansweredFactors } from './entries.js';
+export {
+  archivedFactors,
+  changesForChoices,
+  changesToArchive,
+  changesToMove,
+  changesToRestore,
+  changesToSetUsualDose,
+  planNewFactor,
+  planRename,
+  trackedFactors,
+} from './managing.js';
+export { unpickedFactors } from './names.js';
+export {
+  changesForNoneOfTheOthers,
+  changesForTap,
+  changesToAddDose,
+  changesToAnswer,
+  changesToSetAmount,
+  readCount,
+  usualDoseOf,
+} from './recording.js';

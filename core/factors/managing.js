@@ -1,0 +1,68 @@
+import { putRow } from '../changes.js';
+import { byField } from '../days.js';
+import { catalogueFactor, isCatalogueKey } from './catalogue.js';
+import { factorNamed, idForOwnFactor, isCatalogueNameOf, nameProblem, tidyName, unpickedFactors } from './names.js';
+
+/** @typedef {import('../changes.js').Change} Change */
+
+export const trackedFactors = (factors) => factors.filter((factor) => !factor.archived).sort(byField('position'));
+export const archivedFactors = (factors) => factors.filter((factor) => factor.archived).sort(byField('position'));
+
+const nextPosition = (factors) => factors.reduce((next, { position }) => Math.max(next, (position ?? 0) + 1), 0);
+const editFactor = ({ id }, fields) => [putRow('Factor', fields, id)];
+
+export const changesToArchive = (factor) => editFactor(factor, { archived: true });
+export const changesToRestore = (factor) => editFactor(factor, { archived: false });
+export const changesToSetUsualDose = (factor, typed) => editFactor(factor, { usualDose: typed.trim() || null });
+
+/**
+ * What tracking a name comes to. A name that exists leads to that factor, and a built-in's name to the built-in.
+ * @param {{name: string, kind: string, usualDose?: string}} wanted
+ * @returns {{outcome: 'refused', problem: object} | {outcome: 'added' | 'restored' | 'tracked', factor: object, changes: Change[]}}
+ */
+export function planNewFactor({ name, kind, usualDose }, factors) {
+  const problem = nameProblem(name);
+  if (problem) return { outcome: 'refused', problem };
+
+  const existing = factorNamed(name, factors);
+  if (existing?.archived) return { outcome: 'restored', factor: existing, changes: changesToRestore(existing) };
+  if (existing) return { outcome: 'tracked', factor: existing, changes: [] };
+
+  const own = { name: tidyName(name), kind, builtIn: false };
+  const { id, ...fields } = factorNamed(name, unpickedFactors(factors)) ?? { id: idForOwnFactor(own, factors), ...own };
+  Object.assign(fields, { archived: false, position: nextPosition(factors) });
+  if (fields.kind === 'medicine' && usualDose?.trim()) fields.usualDose = usualDose.trim();
+  return { outcome: 'added', factor: { id, ...fields }, changes: editFactor({ id }, fields) };
+}
+
+/** @param {(string | {name: string, kind: string})[]} chosen Catalogue keys and the user's own factors, in order. */
+export function changesForChoices(chosen) {
+  const factors = [];
+  return chosen.flatMap((choice) => {
+    const plan = planNewFactor(typeof choice === 'string' ? catalogueFactor(choice) : choice, factors);
+    if (plan.outcome !== 'added') return [];
+    factors.push(plan.factor);
+    return plan.changes;
+  });
+}
+
+/** The id stays, and with it the history. @returns {{problem: object} | {changes: Change[]}} */
+export function planRename(factor, typed, factors) {
+  const problem = nameProblem(typed);
+  if (problem) return { problem };
+  const others = factors.filter((other) => other.id !== factor.id);
+  if (factorNamed(typed, others)) return { problem: { code: 'name_taken', field: 'name' } };
+
+  // Giving a built-in its own name back lets it follow the app's language again.
+  const isOriginal = isCatalogueKey(factor.id) && isCatalogueNameOf(factor.id, typed);
+  return { changes: editFactor(factor, { name: isOriginal ? catalogueFactor(factor.id).name : tidyName(typed) }) };
+}
+
+/** Moves a tracked factor up (-1) or down (1). Numbering all afresh also settles ties between two devices. */
+export function changesToMove(factor, step, factors) {
+  const order = trackedFactors(factors);
+  const from = order.findIndex(({ id }) => id === factor.id);
+  if (from < 0 || !order[from + step]) return [];
+  [order[from], order[from + step]] = [order[from + step], order[from]];
+  return order.flatMap((moved, position) => (moved.position === position ? [] : editFactor(moved, { position })));
+}

@@ -1,0 +1,65 @@
+import { putRow } from '../changes.js';
+import { fieldProblem } from '../schema/validate.js';
+import { parseDecimal } from '../typedInput.js';
+import { factorKind } from './catalogue.js';
+import { factorEntry, unansweredFactors } from './entries.js';
+
+/** @typedef {import('../changes.js').Change} Change */
+
+const putValue = (date, factorId, fields) => putRow('FactorValue', { dayLogId: date, factorId, ...fields });
+
+/** Yes, no or not recorded (null). An amount and a time only go with a yes; a note is always kept. */
+export const changesToAnswer = (date, factorId, present) => [
+  putValue(date, factorId, present ? { present, amount: null } : { present, amount: null, time: null }),
+];
+
+/** A count of zero is a day without the factor, and stays apart from a plain "no" by its amount. */
+export const changesToSetAmount = (date, factorId, amount) => [
+  putValue(date, factorId, amount > 0 ? { present: true, amount } : { present: false, amount, time: null }),
+];
+
+/** @param {{time?: string | null, amount?: string | null, rescue?: boolean, helped?: boolean | null}} dose */
+export function changesToAddDose(day, factorId, dose) {
+  const saidNo = day.factorValues.some((value) => value.factorId === factorId && value.present === false);
+  return [
+    putRow('Dose', { dayLogId: day.date, factorId, ...dose }),
+    ...(saidNo ? changesToAnswer(day.date, factorId, null) : []),
+  ];
+}
+
+/** The amount is copied, so a later change of the usual dose leaves this one as taken. A painkiller is taken at need. */
+export const usualDoseOf = (factor, time) => ({
+  time,
+  amount: factor.usualDose ?? null,
+  rescue: factor.id === 'painkiller',
+});
+
+/**
+ * One tap: a count goes up by one, a medicine gets its usual dose, anything else is ticked or unticked.
+ * Only a dose takes the time of the tap. People often tick the rest in the evening, and that time would
+ * put a morning's coffee after the day's symptoms.
+ * @param {string | null} time Now, or null on any day but today.
+ * @returns {Change[]}
+ */
+export function changesForTap(factor, day, time) {
+  const { present, amount } = factorEntry(day, factor.id);
+  switch (factorKind(factor)) {
+    case 'medicine':
+      return changesToAddDose(day, factor.id, usualDoseOf(factor, time));
+    case 'count':
+      return changesToSetAmount(day.date, factor.id, Math.round(((amount ?? (present ? 1 : 0)) + 1) * 100) / 100);
+    default:
+      return changesToAnswer(day.date, factor.id, present ? null : true);
+  }
+}
+
+export const changesForNoneOfTheOthers = (factors, day) =>
+  unansweredFactors(factors, day).flatMap((factor) => changesToAnswer(day.date, factor.id, false));
+
+/** A typed count such as `2` or `0,5`; nothing typed is no amount. @returns {{amount: number | null} | {problem: object}} */
+export function readCount(typed) {
+  if (typed.trim() === '') return { amount: null };
+  const amount = parseDecimal(typed);
+  const problem = fieldProblem('FactorValue', 'amount', amount);
+  return problem ? { problem } : { amount };
+}
