@@ -1,0 +1,4 @@
+// id | Italian | French | Spanish
+export default `
+pizza | Pizza | Pizza | Pizza
+`;

@@ -1,0 +1,5 @@
+// id | Italian | French | Spanish
+export default `
+chicken | Pollo | Poulet | Pollo
+salami | Salame | Saucisson | Salchichón
+`;
