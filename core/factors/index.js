@@ -11,6 +11,7 @@ export {
   planRename,
   trackedFactors,
 } from './managing.js';
+export { factorTally } from './history.js';
 export { unpickedFactors } from './names.js';
 export {
   changesForNoneOfTheOthers,

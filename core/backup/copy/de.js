@@ -1,0 +1,37 @@
+export default {
+  readme: `{{app}}: alle deine Daten, exportiert am {{date}}
+
+Das sind Gesundheitsdaten, und sie sind nicht verschlüsselt. Bewahre sie an einem privaten Ort auf.
+
+Jede CSV-Datei ist eine Tabelle und lässt sich in einer Tabellenkalkulation öffnen. In Klammern steht die Zahl der Zeilen.
+
+{{files}}
+
+Eine leere Zelle bedeutet „nicht erfasst“. Das ist etwas anderes als false (nein) oder 0.
+Datum und Uhrzeit stehen so da, wie deine Uhr sie zeigte. dayLogId ist das Datum des Eintrags.
+Ein Apostroph vor Text wie '- juckt verhindert, dass er als Formel oder Datum gelesen wird.
+
+journal.json enthält dieselben Daten unverändert. Um dein Tagebuch in ein beliebiges Konto zurückzuholen, wähle diese
+ZIP-Datei unter Einstellungen, Alle Daten exportieren, Wiederherstellen. Änderungen an den CSV-Dateien werden nicht übernommen.
+`,
+  table: {
+    User: 'Konto',
+    Profile: 'Profil',
+    DayLog: 'Tage',
+    Meal: 'Mahlzeiten',
+    MealItem: 'Lebensmittel in Mahlzeiten',
+    Symptom: 'Symptome',
+    Factor: 'Faktoren und Medikamente',
+    FactorValue: 'Einträge zu Faktoren',
+    Dose: 'Einnahmen',
+    Tolerance: 'Eigene Verträglichkeiten',
+    Reintroduction: 'Wiedereinführungen',
+    ReintroCheck: 'Check-ins',
+    Reminder: 'Erinnerungen',
+    Appointment: 'Termine',
+    Question: 'Fragen für den Arzttermin',
+    ChatMessage: 'Nachrichten im Assistenten',
+    MenuScan: 'Gescannte Speisekarten',
+    Report: 'Berichte',
+  },
+};

@@ -1,0 +1,102 @@
+import JSZip from 'jszip';
+import { BYTE_ORDER_MARK, csvDocument, csvLines } from '../csv.js';
+import { localDate } from '../dates.js';
+import { TABLES, TABLE_NAMES } from '../schema/tables.js';
+import { createTranslator } from '../translator.js';
+import de from './copy/de.js';
+import en from './copy/en.js';
+import ro from './copy/ro.js';
+import { ACCOUNT_TABLE, FORMAT_NAME, FORMAT_VERSION, JOURNAL_FILE } from './format.js';
+import { createPacer, drainStream } from './pacing.js';
+
+const PAGE_ROWS = 500;
+const READING_SHARE = 0.5;
+// Level 6 takes about twice as long for a file that is a fifth smaller.
+const COMPRESSION = { compression: 'DEFLATE', compressionOptions: { level: 1 } };
+
+const translatorFor = createTranslator({ en, ro, de });
+const utf8 = (text) => new TextEncoder().encode(text);
+const asCell = (value) => (value && typeof value === 'object' ? JSON.stringify(value) : value);
+
+async function* pagesOf(store, table) {
+  let after;
+  for (;;) {
+    const page = await store.exportRows(table, { after, limit: PAGE_ROWS });
+    yield page.filter((row) => row.op === 'upsert');
+    if (page.length < PAGE_ROWS) return;
+    after = page.at(-1).rowId;
+  }
+}
+
+/** One pass gives the table's CSV and its part of journal.json, so the two always agree. */
+async function readTable(store, table, locale, onPage) {
+  const fields = Object.keys(TABLES[table].fields);
+  const csv = [csvDocument([['id', ...fields]], locale)];
+  const entries = [];
+  for await (const rows of pagesOf(store, table)) {
+    const cells = rows.map(({ rowId, payload }) => [rowId, ...fields.map((field) => asCell(payload[field]))]);
+    csv.push(csvLines(cells, locale));
+    for (const row of rows) entries.push(JSON.stringify({ id: row.rowId, fields: row.payload, stamps: row.updatedAt }));
+    await onPage(rows.length);
+  }
+  return { csv: csv.join(''), json: `"${table}":[\n${entries.join(',\n')}\n]`, count: entries.length };
+}
+
+function readmeText(counts, locale, now) {
+  const t = translatorFor(locale);
+  const files = Object.entries(counts).map(([table, count]) => `${table}.csv (${count}): ${t(`table.${table}`)}`);
+  const text = t('readme', { app: t('terms:appName'), date: localDate(now), files: files.join('\n') });
+  return BYTE_ORDER_MARK + text.replaceAll('\n', '\r\n');
+}
+
+async function zipBytes(zip, onProgress) {
+  const chunks = [];
+  await drainStream(zip.generateInternalStream({ type: 'uint8array', ...COMPRESSION }), (chunk, done) => {
+    chunks.push(chunk);
+    onProgress(done);
+  });
+  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/**
+ * The ZIP of "Export all data".
+ * @param {{count: Function, exportRows: Function}} store
+ * @param {{account: object, locale: string, now?: Date, onProgress?: (done: number) => void}} options `done` runs from 0 to 1.
+ * @returns {Promise<{name: string, bytes: Uint8Array, counts: Record<string, number>}>}
+ */
+export async function writeBackup(store, { account, locale, now = new Date(), onProgress = () => {} }) {
+  const sizes = await Promise.all(TABLE_NAMES.map((table) => store.count(table)));
+  const total = sizes.reduce((sum, size) => sum + size, 1);
+  const pace = createPacer();
+  let read = 0;
+  const onPage = (rowCount) => {
+    read += rowCount;
+    onProgress(READING_SHARE * Math.min(1, read / total));
+    return pace();
+  };
+
+  const zip = new JSZip();
+  const addFile = (name, text) => zip.file(name, utf8(text), { date: now });
+  addFile(`${ACCOUNT_TABLE}.csv`, csvDocument([Object.keys(account), Object.values(account).map(asCell)], locale));
+  const counts = { [ACCOUNT_TABLE]: 1 };
+  const tables = [];
+  for (const table of TABLE_NAMES) {
+    const { csv, json, count } = await readTable(store, table, locale, onPage);
+    addFile(`${table}.csv`, csv);
+    tables.push(json);
+    counts[table] = count;
+  }
+
+  const head = JSON.stringify({ format: FORMAT_NAME, version: FORMAT_VERSION, exportedAt: now, account });
+  addFile(JOURNAL_FILE, `${head.slice(0, -1)},\n"tables":{\n${tables.join(',\n')}\n}}\n`);
+  addFile('README.txt', readmeText(counts, locale, now));
+
+  const bytes = await zipBytes(zip, (done) => onProgress(READING_SHARE + (1 - READING_SHARE) * done));
+  return { name: `${FORMAT_NAME}-${localDate(now)}.zip`, bytes, counts };
+}

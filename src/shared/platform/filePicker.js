@@ -1,0 +1,17 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+/**
+ * Lets the user choose a file. Any type is offered, since mail and cloud apps often mislabel a ZIP.
+ * @returns {Promise<{name: string, bytes: Uint8Array | null} | null>} Null if cancelled; no bytes past `maxBytes`.
+ */
+export async function pickFile({ maxBytes }) {
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+  if (!assets) return null;
+  const copy = new File(assets[0].uri);
+  try {
+    return { name: assets[0].name, bytes: copy.size > maxBytes ? null : await copy.bytes() };
+  } finally {
+    copy.delete();
+  }
+}
