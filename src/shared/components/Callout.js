@@ -1,0 +1,46 @@
+import { openURL } from 'expo-linking';
+import Info from 'lucide-react-native/icons/info';
+import Phone from 'lucide-react-native/icons/phone';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { corners, space, tintOf, useColors } from '../theme';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { Glyph } from './Glyph';
+
+/** A tinted message. A `danger` one is announced at once. Children, such as a button, go below the text. */
+export function Callout({ tone = 'muted', icon, title, text, style, children }) {
+  const color = useColors()[tone];
+  const alarming = tone === 'danger' || tone === 'warning';
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.callout, { backgroundColor: tintOf(color), borderColor: `${color}40` }, style]}
+    >
+      <Glyph icon={icon ?? (alarming ? TriangleAlert : Info)} tone={tone} />
+      <View style={styles.words}>
+        {title ? <AppText variant="label">{title}</AppText> : null}
+        {text ? <AppText variant="small">{text}</AppText> : null}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** The fixed advice for an emergency sign. It needs no network and no subscription. */
+export function UrgentCare() {
+  const { t } = useTranslation();
+  // A device that cannot place calls rejects, and the number stays on screen.
+  const call = () => openURL('tel:112').catch(() => {});
+  return (
+    <Callout tone="danger" title={t('urgentTitle')} text={t('terms:urgentCare')}>
+      <ActionButton compact variant="secondary" icon={Phone} label={t('callEmergency')} onPress={call} />
+    </Callout>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { flexDirection: 'row', gap: 12, padding: 14, borderRadius: corners.md, borderWidth: 1 },
+  words: { flex: 1, gap: space.sm },
+});

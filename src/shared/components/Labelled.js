@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme';
+import { AppText } from './AppText';
+
+/** A control with its label above, and its error or hint below. */
+export function Labelled({ label, hideLabel, error, hint, style, children }) {
+  return (
+    <View style={[styles.stack, style]}>
+      {!hideLabel && (
+        <AppText variant="eyebrow" tone="muted">
+          {label}
+        </AppText>
+      )}
+      {children}
+      {error ? (
+        <AppText variant="small" tone="danger" role="alert">
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="small" tone="muted">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: space.sm } });

@@ -1,0 +1,47 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH, space, themedStyles } from '../theme';
+import { NoticeHost } from './NoticeHost';
+
+/** What pages and sheets share: scrolling content, notices and a footer, clear of the home bar. */
+export function ScreenBody({ scroll = true, scrollRef, footer, children }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  return (
+    <>
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.content]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.column, styles.content, styles.fixed]}>{children}</View>
+      )}
+      <View style={[styles.column, !aboveTabBar && { paddingBottom: bottom }]}>
+        <NoticeHost />
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: space.lg },
+  fixed: { flex: 1, paddingBottom: 0 },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));

@@ -1,0 +1,127 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, Fragment } from 'react';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { corners, space, themedStyles } from '../theme';
+import { AppText } from './AppText';
+import { Glyph, IconDisc } from './Glyph';
+import { Tap } from './Tap';
+
+/** A card of rows with hairlines between them. */
+export function RowGroup({ style, children, ...rest }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.group, style]} {...rest}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+/**
+ * A button with a chevron when given `onPress`, and otherwise plain.
+ * @param {object} props
+ * @param {boolean} [props.flush] Without side padding, for a row inside a Panel or a sheet.
+ * @param {import('react').ReactNode} [props.trailing] Replaces the chevron. It must not be tappable if the row is.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  titleTone,
+  leading,
+  trailing,
+  flush,
+  onPress,
+  style,
+  children,
+  ...rest
+}) {
+  const styles = useStyles();
+  const Row = onPress ? Tap : View;
+  return (
+    <Row style={[styles.row, flush && styles.flush, style]} {...(onPress && { onPress })} {...rest}>
+      {icon ? <IconDisc icon={icon} tone={tone} /> : leading}
+      <View style={styles.words}>
+        <AppText variant="label" tone={titleTone}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="small" tone="muted">
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+      {trailing === undefined && onPress ? <Glyph icon={ChevronRight} /> : trailing}
+    </Row>
+  );
+}
+
+// The whole row is the switch, since a platform's own is smaller than a thumb and cannot sit inside another control.
+export function SwitchRow({ value, onChange, ...row }) {
+  const styles = useStyles();
+  const track = (
+    <View style={[styles.track, value && styles.trackOn]}>
+      <View style={[styles.thumb, value && styles.thumbOn]} />
+    </View>
+  );
+  return (
+    <ListRow role="switch" aria-checked={Boolean(value)} trailing={track} onPress={() => onChange(!value)} {...row} />
+  );
+}
+
+/** A checkbox, or a radio with `role="radio"`. */
+export function CheckRow({ checked, onChange, role = 'checkbox', ...row }) {
+  const styles = useStyles();
+  const box = (
+    <View style={[styles.box, role === 'radio' && styles.roundBox, checked && styles.ticked]}>
+      {checked ? <Glyph icon={Check} tone="onAccent" size={18} /> : null}
+    </View>
+  );
+  return (
+    <ListRow
+      role={role}
+      aria-checked={Boolean(checked)}
+      leading={box}
+      trailing={null}
+      onPress={() => onChange(!checked)}
+      {...row}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ colors, boxes }) => ({
+  group: { ...boxes.card, overflow: 'hidden' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 56,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+  },
+  flush: { paddingHorizontal: 0 },
+  words: { flex: 1, gap: 2 },
+  track: { width: 50, padding: 3, borderRadius: corners.pill, borderWidth: 2, borderColor: colors.outline },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary, borderColor: colors.primary },
+  thumb: { width: 20, height: 20, borderRadius: corners.pill, backgroundColor: colors.outline },
+  thumbOn: { backgroundColor: colors.onAccent },
+  box: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corners.sm,
+    borderWidth: 2,
+    borderColor: colors.outline,
+  },
+  roundBox: { borderRadius: corners.pill },
+  ticked: { backgroundColor: colors.primary, borderColor: colors.primary },
+}));

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActivityIndicator, ProgressBar } from 'react-native-paper';
+import { space, themedStyles } from '../theme';
+import { AppText } from './AppText';
+import { IconDisc } from './Glyph';
+
+/** What stands where there is nothing yet. `text` says what to do next, and children may be the way to do it. */
+export function EmptyNote({ icon, title, text, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.empty}>
+      {icon && <IconDisc icon={icon} size={48} />}
+      <AppText variant="heading" centered>
+        {title}
+      </AppText>
+      {text ? (
+        <AppText variant="small" tone="muted" centered>
+          {text}
+        </AppText>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+export function Spinner({ label }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.waiting}>
+      <ActivityIndicator aria-label={label ?? t('loading')} />
+      {label ? (
+        <AppText tone="muted" centered>
+          {label}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+/** `fraction` runs from 0 to 1; without it the bar only shows activity. */
+export function Progress({ label, fraction }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.progress}>
+      <AppText variant="small" tone="muted">
+        {label}
+      </AppText>
+      <View style={styles.bar}>
+        <ProgressBar aria-label={label} progress={fraction} indeterminate={fraction === undefined} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ boxes }) => ({
+  empty: { ...boxes.card, alignItems: 'center', gap: space.sm, padding: space.lg },
+  waiting: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xl },
+  progress: { gap: space.sm },
+  bar: { height: 4, borderRadius: 2, overflow: 'hidden' },
+}));

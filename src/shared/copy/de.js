@@ -1,0 +1,31 @@
+import terms from '#core/copy/de.js';
+import account from './account/de.js';
+import assistant from './assistant/de.js';
+import backup from './backup/de.js';
+import common from './common/de.js';
+import doctor from './doctor/de.js';
+import factors from './factors/de.js';
+import foods from './foods/de.js';
+import insights from './insights/de.js';
+import journal from './journal/de.js';
+import menus from './menus/de.js';
+import reintroductions from './reintroductions/de.js';
+import settings from './settings/de.js';
+import syncStatus from './syncStatus/de.js';
+
+export default {
+  account,
+  assistant,
+  backup,
+  common,
+  doctor,
+  factors,
+  foods,
+  insights,
+  journal,
+  menus,
+  reintroductions,
+  settings,
+  syncStatus,
+  terms,
+};

@@ -1,0 +1,31 @@
+import terms from '#core/copy/en.js';
+import account from './account/en.js';
+import assistant from './assistant/en.js';
+import backup from './backup/en.js';
+import common from './common/en.js';
+import doctor from './doctor/en.js';
+import factors from './factors/en.js';
+import foods from './foods/en.js';
+import insights from './insights/en.js';
+import journal from './journal/en.js';
+import menus from './menus/en.js';
+import reintroductions from './reintroductions/en.js';
+import settings from './settings/en.js';
+import syncStatus from './syncStatus/en.js';
+
+export default {
+  account,
+  assistant,
+  backup,
+  common,
+  doctor,
+  factors,
+  foods,
+  insights,
+  journal,
+  menus,
+  reintroductions,
+  settings,
+  syncStatus,
+  terms,
+};

@@ -1,0 +1,31 @@
+import terms from '#core/copy/ro.js';
+import account from './account/ro.js';
+import assistant from './assistant/ro.js';
+import backup from './backup/ro.js';
+import common from './common/ro.js';
+import doctor from './doctor/ro.js';
+import factors from './factors/ro.js';
+import foods from './foods/ro.js';
+import insights from './insights/ro.js';
+import journal from './journal/ro.js';
+import menus from './menus/ro.js';
+import reintroductions from './reintroductions/ro.js';
+import settings from './settings/ro.js';
+import syncStatus from './syncStatus/ro.js';
+
+export default {
+  account,
+  assistant,
+  backup,
+  common,
+  doctor,
+  factors,
+  foods,
+  insights,
+  journal,
+  menus,
+  reintroductions,
+  settings,
+  syncStatus,
+  terms,
+};

@@ -1,0 +1,2 @@
+// Browsers have only a coarse buzz, which would be worse than no tick.
+export const tick = () => {};

@@ -1,0 +1,3 @@
+export function declarePageLanguage(language) {
+  document.documentElement.lang = language;
+}
