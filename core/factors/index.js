@@ -1,4 +1,5 @@
 export { FACTOR_CATALOGUE, catalogueFactor, factorKind, factorName, isMedicine } from './catalogue.js';
+export { editedDoses, planEntryEdits } from './editing.js';
 export { factorEntry, factorsOnDay, unansweredFactors } from './entries.js';
 export {
   archivedFactors,

@@ -6,7 +6,7 @@ import { factorEntry, unansweredFactors } from './entries.js';
 
 /** @typedef {import('../changes.js').Change} Change */
 
-const putValue = (date, factorId, fields) => putRow('FactorValue', { dayLogId: date, factorId, ...fields });
+export const putValue = (date, factorId, fields) => putRow('FactorValue', { dayLogId: date, factorId, ...fields });
 
 /** Yes, no or not recorded (null). An amount and a time only go with a yes; a note is always kept. */
 export const changesToAnswer = (date, factorId, present) => [
