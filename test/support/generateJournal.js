@@ -5,7 +5,7 @@ import { DEVICE_TABLES, TABLES } from '#core/schema/tables.js';
 import { addDay } from './journal/day.js';
 import { createDice } from './journal/dice.js';
 
-const FACTORS = ['coffee', 'alcohol', 'exercise', 'weatherChange', 'antihistamine'];
+const FACTORS = ['coffee', 'alcohol', 'exercise', 'weatherChange', 'strongScents', 'antihistamine'];
 const VERDICTS = { salami: 'reaction', 'red-wine': 'reaction', banana: 'tolerated', walnut: 'moderate' };
 const DAYS_BEFORE_REINTRODUCTION = 21;
 /** The newest days have no gap, so that a short journal has as many logged days as were asked for. */

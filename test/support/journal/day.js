@@ -19,6 +19,7 @@ function addFactors({ add, dice }, date) {
     coffee: { amount: dice.pick([0, 0, 1, 1, 1, 2]) },
     alcohol: { amount: dice.chance(weekend ? 0.35 : 0.05) ? dice.between(1, 2) : 0 },
     exercise: { present: dice.chance(0.3) },
+    strongScents: { present: dice.chance(0.12) },
     weatherChange: { present: dice.chance(0.2) },
   };
   return Object.entries(values)

@@ -26,10 +26,17 @@ const USUAL_MEALS = {
   snack: [['apple'], ['blueberry'], ['melon'], ['cherry', 'macadamia'], ['carrot', 'cream-cheese']],
 };
 const NOW_AND_THEN = ['tomato', 'spinach', 'avocado', 'parmesan', 'salami', 'strawberry', 'banana', 'walnut'];
+const ON_THE_SIDE = {
+  breakfast: ['rooibos', 'rooibos', 'apple-juice', 'peppermint-tea'],
+  lunch: ['parsley', 'apple', 'radish', 'grape'],
+  dinner: ['parsley', 'peppermint-tea', 'asparagus', 'beetroot'],
+};
 const EARLIEST = { breakfast: '07:00', lunch: '12:00', snack: '15:30', dinner: '18:15' };
 const EATEN_ON = { breakfast: 0.95, lunch: 0.97, snack: 0.55, dinner: 0.99 };
 
-export const GENERATED_FOOD_IDS = [...new Set([...Object.values(USUAL_MEALS).flat(2), ...NOW_AND_THEN])];
+export const GENERATED_FOOD_IDS = [
+  ...new Set([USUAL_MEALS, ON_THE_SIDE].flatMap(Object.values).flat(2).concat(NOW_AND_THEN)),
+];
 
 /** Adds a day's meals. A trigger is on the table on one day in five. @returns {string | null} When it was eaten. */
 export function addMeals({ add, dice, trigger }, date) {
@@ -43,6 +50,7 @@ export function addMeals({ add, dice, trigger }, date) {
     const meal = add('Meal', { dayLogId: date, type, time, source: 'manual', freshness });
 
     const extras = isMain && dice.chance(0.35) ? [dice.pick(NOW_AND_THEN)] : [];
+    if (type !== 'snack') extras.push(dice.pick(ON_THE_SIDE[type]));
     const items = [...dice.pick(USUAL_MEALS[type]), ...extras]
       .filter((foodId) => foodId !== trigger)
       .map((foodId) => ({ foodId }));

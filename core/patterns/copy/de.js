@@ -1,0 +1,50 @@
+export default {
+  sentence: '{{title}}: {{counts}} {{verdict}}.',
+  together: '{{food}} (fast immer mit {{others}})',
+  nextDay: '{{name}}, am Tag danach',
+  foodCounts: 'Gegessen vor {{bad}} und vor {{other}}.',
+  sameDayCounts: 'Starke Symptome an {{first}} {{with}} und an {{second}} {{without}}.',
+  nextDayCounts: 'Starke Symptome am Tag nach {{first}} {{with}} und nach {{second}} {{without}}.',
+  of: {
+    days_one: '{{part}} von {{count}} Tag',
+    days_other: '{{part}} von {{count}} Tagen',
+    badDays_one: '{{part}} von {{count}} schlechten Tag',
+    badDays_other: '{{part}} von {{count}} schlechten Tagen',
+    otherDays_one: '{{part}} von {{count}} anderen Tag',
+    otherDays_other: '{{part}} von {{count}} anderen Tagen',
+  },
+  subject: {
+    shortSleep: 'Kurzer oder schlechter Schlaf',
+    highStress: 'Viel Stress',
+    leftovers: 'Reste',
+    period: 'Rund um die Periode',
+  },
+  sides: {
+    factor: { with: 'mit diesem Faktor', without: 'ohne ihn' },
+    amount: { with: 'mit {{amount}} oder mehr', without: 'mit weniger' },
+    shortSleep: { with: 'mit kurzem oder schlechtem Schlaf', without: 'mit besserem Schlaf' },
+    highStress: { with: 'mit viel Stress', without: 'mit weniger Stress' },
+    leftovers: { with: 'mit Resten', without: 'ohne Reste' },
+    period: { with: 'rund um die Periode', without: 'im übrigen Zyklus' },
+  },
+  bar: {
+    count: '{{part}} von {{total}}',
+    days: 'Tage {{side}}',
+    beforeBad: 'Vor schlechten Tagen',
+    beforeOther: 'Vor anderen Tagen',
+  },
+  verdict: { standsOut: 'Fällt auf', couldBeChance: 'Kann Zufall sein', needsMore: 'Noch zu früh' },
+  meaning: {
+    standsOut:
+      'Ein so großer Unterschied entsteht selten durch Zufall. Sprich ihn beim Arzttermin an, ein Beweis ist er aber nicht.',
+    couldBeChance: 'Solche Zahlen können auch durch Zufall entstehen. Sie sind kein Grund, etwas zu ändern.',
+  },
+  needs: {
+    days_one: 'noch {{count}} Tag {{side}}',
+    days_other: 'noch {{count}} Tage {{side}}',
+    one: 'Ein Vergleich braucht {{first}}.',
+    both: 'Ein Vergleich braucht {{first}} und {{second}}.',
+    badDays_one: 'Für einen Vergleich gab es zu wenige schlechte Tage: Es fehlt noch {{count}}.',
+    badDays_other: 'Für einen Vergleich gab es zu wenige schlechte Tage: Es fehlen noch {{count}}.',
+  },
+};

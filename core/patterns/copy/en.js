@@ -1,0 +1,50 @@
+export default {
+  sentence: '{{title}}: {{counts}} {{verdict}}.',
+  together: '{{food}} (nearly always with {{others}})',
+  nextDay: '{{name}}, the day after',
+  foodCounts: 'Eaten before {{bad}} and {{other}}.',
+  sameDayCounts: 'Strong symptoms on {{first}} {{with}}, and on {{second}} {{without}}.',
+  nextDayCounts: 'Strong symptoms the day after {{first}} {{with}}, and after {{second}} {{without}}.',
+  of: {
+    days_one: '{{part}} of {{count}} day',
+    days_other: '{{part}} of {{count}} days',
+    badDays_one: '{{part}} of {{count}} bad day',
+    badDays_other: '{{part}} of {{count}} bad days',
+    otherDays_one: '{{part}} of {{count}} other day',
+    otherDays_other: '{{part}} of {{count}} other days',
+  },
+  subject: {
+    shortSleep: 'Short or poor sleep',
+    highStress: 'High stress',
+    leftovers: 'Leftovers',
+    period: 'Around your period',
+  },
+  sides: {
+    factor: { with: 'with it', without: 'without it' },
+    amount: { with: 'with {{amount}} or more', without: 'with less' },
+    shortSleep: { with: 'with short or poor sleep', without: 'with better sleep' },
+    highStress: { with: 'with high stress', without: 'with less stress' },
+    leftovers: { with: 'with leftovers', without: 'without leftovers' },
+    period: { with: 'around a period', without: 'in the rest of the cycle' },
+  },
+  bar: {
+    count: '{{part}} of {{total}}',
+    days: 'Days {{side}}',
+    beforeBad: 'Before bad days',
+    beforeOther: 'Before other days',
+  },
+  verdict: { standsOut: 'Stands out', couldBeChance: 'Could be chance', needsMore: 'Too early to say' },
+  meaning: {
+    standsOut:
+      'Chance alone rarely gives a difference this large. It is worth raising with your doctor, but it is not proof.',
+    couldBeChance: 'Chance alone could give these counts, so they are no reason to change anything.',
+  },
+  needs: {
+    days_one: '{{count}} more day {{side}}',
+    days_other: '{{count}} more days {{side}}',
+    one: 'A comparison needs {{first}}.',
+    both: 'A comparison needs {{first}} and {{second}}.',
+    badDays_one: 'There have been too few bad days to compare: it takes {{count}} more.',
+    badDays_other: 'There have been too few bad days to compare: it takes {{count}} more.',
+  },
+};

@@ -1,0 +1,34 @@
+import hypergeometricCdf from '@stdlib/stats-base-dists-hypergeometric-cdf';
+
+export const MIN_OCCASIONS = 3;
+const FALSE_ALARM_RATE = 0.05;
+
+/**
+ * Two groups and how many of each had the thing being counted.
+ * @typedef {{hits: number, total: number, otherHits: number, otherTotal: number}} Counts
+ */
+
+/** Counts `hit` among the cases inside and outside a group. @returns {Counts} */
+export function tally(cases, inGroup, hit) {
+  const counts = { hits: 0, total: 0, otherHits: 0, otherTotal: 0 };
+  for (const one of cases) {
+    const inside = inGroup(one);
+    counts[inside ? 'total' : 'otherTotal'] += 1;
+    if (hit(one)) counts[inside ? 'hits' : 'otherHits'] += 1;
+  }
+  return counts;
+}
+
+/** At least three occasions, at double the other group's rate or more. Whole numbers keep "exactly double" exact. */
+export const isSuspect = ({ hits, total, otherHits, otherTotal }) =>
+  hits >= MIN_OCCASIONS && otherTotal > 0 && hits * otherTotal >= 2 * otherHits * total;
+
+/** Fisher's exact test, one-sided: how often luck alone gives the first group this many hits or more. */
+export function chanceOf({ hits, total, otherHits, otherTotal }) {
+  // The library's sum underflows to 0 far above the mean, so only a lower tail is ever asked of it.
+  if (hits * otherTotal <= otherHits * total) return 1;
+  return hypergeometricCdf(otherHits, total + otherTotal, hits + otherHits, otherTotal);
+}
+
+/** The more things are tested, the more easily one looks guilty by luck, so each needs stronger evidence. */
+export const beatsChance = (chance, testCount) => chance * testCount <= FALSE_ALARM_RATE;

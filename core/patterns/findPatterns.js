@@ -1,0 +1,41 @@
+import { shiftDate } from '../dates.js';
+import { isBadDay, isLoggedDay } from '../days.js';
+import { compareExposures } from './comparisons.js';
+import { LONGEST_COMPARED_CYCLE } from './exposures.js';
+import { suspectFoods } from './suspects.js';
+
+/** Read this many days before `from`. The extra week tells a period's first day from one of its later days. */
+export const PATTERN_LOOKBACK_DAYS = LONGEST_COMPARED_CYCLE + 7;
+
+/**
+ * What went with bad days from `from` to `to`, both included.
+ * @param {import('../days.js').Journal} journal
+ * @param {{from: string, to: string, leaveOut?: string[]}} options `leaveOut` holds factor ids, and kinds such as
+ *   'period'. They are only hidden, so that every other verdict is the same wherever it is shown.
+ * @returns {{loggedDays: number, badDays: number, suspects: import('./suspects.js').Suspect[],
+ *   comparisons: import('./comparisons.js').Comparison[]}}
+ */
+export function findPatterns(journal, { from, to, leaveOut = [] }) {
+  const earliest = shiftDate(from, -PATTERN_LOOKBACK_DAYS);
+  const days = journal.days.filter(({ date }) => date >= earliest && date <= to);
+  const loggedDays = days.filter((day) => day.date >= from && isLoggedDay(day));
+  return {
+    loggedDays: loggedDays.length,
+    badDays: loggedDays.filter(isBadDay).length,
+    suspects: suspectFoods(loggedDays, days),
+    comparisons: compareExposures(journal, loggedDays, days).filter(
+      ({ kind, factorId }) => !leaveOut.includes(factorId ?? kind),
+    ),
+  };
+}
+
+/** Of a thing's same-day and next-day comparisons, only the one that says more. */
+export function strongestComparisons(comparisons) {
+  const strongest = new Map();
+  for (const comparison of comparisons) {
+    const subject = comparison.factorId ?? comparison.kind;
+    const held = strongest.get(subject);
+    if (!held || (comparison.suspect && !held.suspect)) strongest.set(subject, comparison);
+  }
+  return [...strongest.values()];
+}

@@ -1,0 +1,2 @@
+export { PATTERN_LOOKBACK_DAYS, findPatterns, strongestComparisons } from './findPatterns.js';
+export { describeComparison, describeSuspect } from './wording.js';
