@@ -1,0 +1,2 @@
+export { ComparisonBars } from './ComparisonBars';
+export { DayColumns } from './DayColumns';
