@@ -1,0 +1,56 @@
+import { open, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { dropOldPages, lockingRows } from '../db/dialects.js';
+
+// The ledger lists the ids of deleted accounts outside the database, where restoring a backup cannot undo it.
+const ledgerIn = (dataDir) => join(dataDir, 'deleted-accounts.txt');
+const USER_ID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const IDS_PER_STATEMENT = 1000;
+
+async function addToLedger(dataDir, userIds) {
+  const ledger = await open(ledgerIn(dataDir), 'a', 0o600);
+  try {
+    await ledger.appendFile(userIds.map((id) => `${id}\n`).join(''));
+    await ledger.sync();
+  } finally {
+    await ledger.close();
+  }
+}
+
+/** Every table that holds a user's data cascades from `users`. */
+async function erase(db, userIds) {
+  await db.transaction().execute(async (trx) => {
+    await lockingRows(trx, trx.selectFrom('users').select('id').where('id', 'in', userIds)).execute();
+    await trx
+      .insertInto('deletedUsers')
+      .values(userIds.map((id) => ({ id })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await trx
+      .insertInto('deletedSessions')
+      .columns(['tokenHash', 'userId'])
+      .expression(trx.selectFrom('sessions').select(['tokenHash', 'userId']).where('userId', 'in', userIds))
+      .execute();
+    const credentials = trx.selectFrom('users').select('credentialHash').where('id', 'in', userIds);
+    await trx.deleteFrom('emailCodes').where('credentialHash', 'in', credentials).execute();
+    await trx.deleteFrom('users').where('id', 'in', userIds).execute();
+  });
+  await dropOldPages(db);
+}
+
+export async function deleteAccount({ db, settings }, userId) {
+  await addToLedger(settings.dataDir, [userId]);
+  await erase(db, [userId]);
+}
+
+/** Erases the accounts that a restore brought back, and copies the deletions of other hosts into this one's ledger. */
+export async function replayLedger({ db, settings }) {
+  const text = await readFile(ledgerIn(settings.dataDir), { encoding: 'utf8', flag: 'a+' });
+  const listed = new Set(text.match(USER_ID));
+  const erased = new Set((await db.selectFrom('deletedUsers').select('id').execute()).map(({ id }) => id));
+
+  const revived = [...listed].filter((id) => !erased.has(id));
+  while (revived.length > 0) await erase(db, revived.splice(0, IDS_PER_STATEMENT));
+  const unlisted = [...erased].filter((id) => !listed.has(id));
+  if (unlisted.length > 0) await addToLedger(settings.dataDir, unlisted);
+}

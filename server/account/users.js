@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { lockingRows } from '../db/dialects.js';
+import { ApiError } from '../http/errors.js';
+import { instantAt } from '../instants.js';
+import { logHead, newHeadToken } from '../sync/cursor.js';
+
+/**
+ * `head` is the sequence number of the account's latest change, and `headToken` was logged with it.
+ * @typedef {{id: string, authProvider: string, createdAt: string, onboardedAt: string | null, subscription: string,
+ *   trialEndsAt: string | null, head: number, headToken: string}} User
+ */
+export const USER_COLUMNS = [
+  'id',
+  'authProvider',
+  'createdAt',
+  'onboardedAt',
+  'subscription',
+  'trialEndsAt',
+  'head',
+  'headToken',
+];
+
+export const accountDeleted = () => new ApiError(410, 'account_deleted', 'This account was deleted.');
+
+/** @returns {Promise<User>} */
+export function findOrCreateUser(db, { authProvider, credentialHash }, now) {
+  const fresh = {
+    id: randomUUID(),
+    createdAt: instantAt(now),
+    subscription: 'none',
+    head: 0,
+    headToken: newHeadToken(),
+  };
+  return db.transaction().execute(async (trx) => {
+    // The update changes nothing. It makes the statement return the account that won a race.
+    const user = await trx
+      .insertInto('users')
+      .values({ ...fresh, authProvider, credentialHash })
+      .onConflict((conflict) => conflict.column('credentialHash').doUpdateSet({ authProvider }))
+      .returning(USER_COLUMNS)
+      .executeTakeFirstOrThrow();
+    if (user.id === fresh.id) await logHead(trx, user, now);
+    return user;
+  });
+}
+
+/** Makes all other writers of this account wait until the transaction ends. @returns {Promise<User>} */
+export const lockUser = (trx, userId) =>
+  lockingRows(trx, trx.selectFrom('users').select(USER_COLUMNS).where('id', '=', userId)).executeTakeFirstOrThrow(() =>
+    accountDeleted(),
+  );
+
+export async function wasDeleted(db, userId) {
+  return Boolean(await db.selectFrom('deletedUsers').select('id').where('id', '=', userId).executeTakeFirst());
+}

@@ -1,0 +1,57 @@
+import { closeSync, openSync } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import Sqlite from 'better-sqlite3';
+import { FileMigrationProvider, Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
+import pg from 'pg';
+
+const POSTGRES_CONNECTIONS = 10;
+const CONNECT_TIMEOUT_MS = 5000;
+
+function sqliteDialect(file) {
+  // SQLite gives its write-ahead log the permissions of this file.
+  if (file !== ':memory:') closeSync(openSync(file, 'a', 0o600));
+  const database = new Sqlite(file);
+  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
+    database.pragma(pragma);
+  }
+  return new SqliteDialect({ database });
+}
+
+function postgresDialect(connectionString, log) {
+  const pool = new pg.Pool({
+    connectionString,
+    max: POSTGRES_CONNECTIONS,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
+  // An error event with no listener ends the process. The pool replaces the connection, and its query fails by itself.
+  pool.on('error', (err) => log.warn({ err }, 'lost a database connection'));
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return new PostgresDialect({ pool });
+}
+
+async function migrate(db) {
+  const provider = new FileMigrationProvider({
+    fs,
+    path: { join: (...parts) => pathToFileURL(path.join(...parts)).href },
+    migrationFolder: fileURLToPath(new URL('migrations', import.meta.url)),
+  });
+  const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
+  if (error) throw error;
+}
+
+/** SQLite has one connection, so inside a transaction every query must go through that transaction. */
+export async function openDatabase({ databaseUrl, dataDir }, { inMemory = false, log }) {
+  try {
+    const dialect = databaseUrl
+      ? postgresDialect(databaseUrl, log)
+      : sqliteDialect(inMemory ? ':memory:' : path.join(dataDir, 'journal.sqlite'));
+    const db = new Kysely({ dialect });
+    await migrate(db);
+    return db;
+  } catch (cause) {
+    const place = databaseUrl ? 'at DATABASE_URL' : 'in DATA_DIR';
+    throw new Error(`cannot open the database ${place}: ${cause.message || cause.code}`, { cause });
+  }
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { accountStanding } from '../billing/standing.js';
+import { ApiError } from '../http/errors.js';
+import { instantAt } from '../instants.js';
+import { forgetOldHeads } from './cursor.js';
+import { pullPage } from './pull.js';
+import { pushOps } from './push.js';
+
+const MAX_OPS = 1000;
+const MAX_BYTES = 5 * 1024 * 1024;
+
+const since = z.string().max(200).nullish();
+// All else in an op is checked op by op, so that one bad op does not hold up the others.
+const op = z.looseObject({ id: z.union([z.string().max(200), z.number()]) });
+
+async function refuseTooManyOps({ body }) {
+  if (Array.isArray(body?.ops) && body.ops.length > MAX_OPS) {
+    throw new ApiError(413, 'too_large', `ops: A request holds at most ${MAX_OPS} ops.`);
+  }
+}
+
+export async function routes(app) {
+  const { db, clock, settings } = app;
+
+  app.post(
+    '/sync',
+    { bodyLimit: MAX_BYTES, preValidation: refuseTooManyOps, schema: { body: z.object({ since, ops: z.array(op) }) } },
+    async ({ user, body }) => ({
+      ...(await pushOps(db, user.id, body, clock.now())),
+      serverTime: instantAt(clock.now()),
+    }),
+  );
+
+  app.get('/sync', { schema: { querystring: z.object({ since }) } }, async ({ user, query }, reply) => {
+    const { bodies, ...page } = await pullPage(db, user, query.since);
+    const now = clock.now();
+    const rest = { ...page, serverTime: instantAt(now), account: accountStanding(user, settings, now) };
+    reply.type('application/json; charset=utf-8');
+    return `{"rows":[${bodies.join(',')}],${JSON.stringify(rest).slice(1)}`;
+  });
+
+  app.jobs.schedule('forget-old-heads', '20 3 * * *', (now) => forgetOldHeads(db, now));
+}
