@@ -26,7 +26,8 @@ export default {
   tabs: { Today: 'Heute', Foods: 'Lebensmittel', Assistant: 'Assistent', Insights: 'Einblicke' },
   broken: {
     title: 'Diese Ansicht lässt sich nicht anzeigen',
-    body: 'Dein Tagebuch ist sicher. Prüfe die Verbindung und versuche es erneut.',
+    reassurance: 'Dein Tagebuch ist sicher',
+    body: 'Prüfe die Verbindung und versuche es erneut.',
   },
   problem: {
     required: 'Das darf nicht leer bleiben.',

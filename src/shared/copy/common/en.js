@@ -26,7 +26,8 @@ export default {
   tabs: { Today: 'Today', Foods: 'Foods', Assistant: 'Assistant', Insights: 'Insights' },
   broken: {
     title: 'This screen could not be shown',
-    body: 'Your journal is safe. Check your connection and try again.',
+    reassurance: 'Your journal is safe',
+    body: 'Check your connection and try again.',
   },
   problem: {
     required: 'This cannot be left empty.',

@@ -26,7 +26,8 @@ export default {
   tabs: { Today: 'Azi', Foods: 'Alimente', Assistant: 'Asistent', Insights: 'Analize' },
   broken: {
     title: 'Acest ecran nu a putut fi afișat',
-    body: 'Jurnalul tău este în siguranță. Verifică conexiunea și încearcă din nou.',
+    reassurance: 'Jurnalul tău este în siguranță',
+    body: 'Verifică conexiunea și încearcă din nou.',
   },
   problem: {
     required: 'Acest câmp nu poate rămâne gol.',

@@ -1,0 +1,43 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SessionProvider } from '@/features/account';
+import { deviceLanguage, setLanguage } from '@/shared/copy';
+import { NativeRoots } from '@/shared/platform/NativeRoots';
+import { useLook } from '@/shared/theme';
+import { SingleTabGate } from '@/storage';
+import { paperThemeFor } from './libraryThemes';
+import { Navigation } from './Navigation';
+
+export function App() {
+  const look = useLook();
+  const paperTheme = useMemo(() => paperThemeFor(look), [look]);
+  const [worded, setWorded] = useState(false);
+
+  useEffect(() => {
+    // If the language cannot be loaded, English is better than a blank screen.
+    const show = () => setWorded(true);
+    setLanguage(deviceLanguage()).then(show, show);
+  }, []);
+
+  return (
+    <NativeRoots>
+      <SafeAreaProvider>
+        <PaperProvider theme={paperTheme}>
+          <StatusBar style="auto" />
+          <View role="main" style={{ flex: 1, backgroundColor: look.colors.page }}>
+            {worded && (
+              <SingleTabGate>
+                <SessionProvider>
+                  <Navigation />
+                </SessionProvider>
+              </SingleTabGate>
+            )}
+          </View>
+        </PaperProvider>
+      </SafeAreaProvider>
+    </NativeRoots>
+  );
+}

@@ -1,0 +1,42 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountEffects, useSession } from '@/features/account';
+import { SHEET_OPTIONS } from '@/shared/platform/SheetFrame';
+import { useLook } from '@/shared/theme';
+import { navigationThemeFor } from './libraryThemes';
+import { STACK_ROUTES, linkingFor } from './routes';
+import { guardScreen } from './ScreenGuard';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+export function Navigation() {
+  const { status } = useSession();
+  return status === 'loading' ? null : <RootStack key={status} status={status} />;
+}
+
+function RootStack({ status }) {
+  const { t } = useTranslation();
+  const look = useLook();
+  const theme = useMemo(() => navigationThemeFor(look), [look]);
+  const linking = useMemo(() => linkingFor(status), [status]);
+  const sheetOptions = { contentStyle: { backgroundColor: look.colors.card }, ...SHEET_OPTIONS };
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('terms:appName') }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+        {status === 'ready' && <Stack.Screen name="Tabs" component={TabNavigator} />}
+        {STACK_ROUTES[status].map(({ name, kind, component }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={kind === 'sheet' ? sheetOptions : undefined}
+          />
+        ))}
+      </Stack.Navigator>
+      {status === 'ready' && <AccountEffects />}
+    </NavigationContainer>
+  );
+}

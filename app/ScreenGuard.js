@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { reloadAppAsync } from 'expo';
+import { Component, Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, EmptyNote, Page, Spinner } from '@/shared/components';
+
+function BrokenScreen() {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('broken.title')} back={useNavigation().canGoBack()}>
+      <EmptyNote title={t('broken.reassurance')} text={t('broken.body')}>
+        <ActionButton label={t('retry')} onPress={() => reloadAppAsync()} />
+      </EmptyNote>
+    </Page>
+  );
+}
+
+class FailureBoundary extends Component {
+  state = { failed: false };
+
+  static getDerivedStateFromError() {
+    return { failed: true };
+  }
+
+  render() {
+    return this.state.failed ? <BrokenScreen /> : this.props.children;
+  }
+}
+
+/** A screen that fails, or whose code cannot be fetched, must not take the journal down with it. */
+export const guardScreen = ({ children }) => (
+  <FailureBoundary>
+    <Suspense fallback={<Spinner />}>{children}</Suspense>
+  </FailureBoundary>
+);

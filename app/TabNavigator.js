@@ -1,0 +1,41 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Glyph } from '@/shared/components';
+import { useColors } from '@/shared/theme';
+import { TAB_ROUTES } from './routes';
+import { guardScreen } from './ScreenGuard';
+
+const Tabs = createBottomTabNavigator();
+// Labels clip in a lower bar.
+const BAR_HEIGHT = 64;
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const screenOptions = {
+    headerShown: false,
+    tabBarActiveTintColor: colors.primary,
+    tabBarInactiveTintColor: colors.muted,
+    tabBarLabelPosition: 'below-icon',
+    tabBarAllowFontScaling: false,
+    tabBarLabelStyle: { fontSize: 11, lineHeight: 16, fontWeight: '700' },
+    tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 4 },
+  };
+  return (
+    <Tabs.Navigator screenOptions={screenOptions} screenLayout={guardScreen}>
+      {TAB_ROUTES.map(({ name, component, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`tabs.${name}`),
+            tabBarIcon: ({ focused }) => <Glyph icon={icon} size={22} tone={focused ? 'primary' : 'muted'} />,
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,1 @@
+// A phone app's code is on the phone already.
