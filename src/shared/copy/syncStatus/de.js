@@ -1,1 +1,69 @@
-export default {};
+export default {
+  badge: {
+    synced: 'Synchronisiert',
+    syncing: 'Abgleich läuft…',
+    stalled: 'Nicht synchronisiert',
+    offline: 'Offline',
+    pending: '{{number}} ausstehend',
+    failed: '{{number}} fehlgeschlagen',
+    receiving: 'Verlauf lädt: {{number}}',
+  },
+  title: 'Synchronisierung',
+  summary: {
+    synced: 'Alles ist auf diesem Gerät und in deinem Konto gespeichert.',
+    syncing: 'Deine Einträge sind auf diesem Gerät gespeichert und auf dem Weg in dein Konto.',
+    stalled:
+      'Deine Einträge sind auf diesem Gerät gespeichert. Die App versucht es von selbst erneut. Wenn das so bleibt, prüfe den freien Speicherplatz.',
+    offline:
+      'Der Server ist nicht erreichbar. Trag ruhig weiter ein: Alles bleibt auf diesem Gerät und wird später von selbst gesendet.',
+    failed:
+      'Der Server hat die folgenden Änderungen abgelehnt. Sie sind nur auf diesem Gerät gespeichert, bis du sie bearbeitest oder erneut sendest.',
+    receiving: 'Dein Verlauf wird geladen. Du kannst währenddessen wie gewohnt eintragen.',
+  },
+  syncNow: 'Jetzt synchronisieren',
+  failed: {
+    heading: 'Fehlgeschlagene Änderungen',
+    retry: 'Erneut senden',
+    retryAll: 'Alle erneut senden',
+    edit: 'Bearbeiten',
+    delete: 'Löschen',
+    spoken: '{{action}}: {{entry}}',
+    deleted: 'Eintrag gelöscht',
+    deletion: 'Auf diesem Gerät gelöscht',
+    partial: 'Du siehst die neuesten {{shown}} von {{total}}.',
+    olderServer:
+      'Der Server kennt diese Art von Eintrag noch nicht. Sende ihn erneut, sobald der Server aktualisiert wurde.',
+  },
+  table: {
+    Profile: 'Profil',
+    DayLog: 'Tageswerte',
+    Meal: 'Mahlzeit',
+    MealItem: 'Lebensmittel einer Mahlzeit',
+    Symptom: 'Symptom',
+    Factor: 'Faktor',
+    FactorValue: 'Eintrag zu einem Faktor',
+    Dose: 'Einnahme',
+    Tolerance: 'Persönliche Verträglichkeit',
+    Reintroduction: 'Wiedereinführung',
+    ReintroCheck: 'Tageseintrag im Test',
+    Reminder: 'Erinnerung',
+    Appointment: 'Termin',
+    Question: 'Frage für den Arzttermin',
+  },
+  save: {
+    failed:
+      'Das konnte auf deinem Gerät nicht gespeichert werden. Prüfe den freien Speicherplatz und versuche es erneut.',
+    deleted: 'Dieser Eintrag wurde gelöscht, vielleicht auf einem anderen Gerät. Lege ihn neu an, um ihn zu behalten.',
+    undo: 'Rückgängig',
+  },
+  gate: {
+    elsewhere: {
+      title: 'Dein Tagebuch ist in einem anderen Tab geöffnet',
+      text: 'Mach dort weiter oder schließe den anderen Tab. Dann öffnet sich das Tagebuch hier von selbst.',
+    },
+    insecure: {
+      title: 'Diese Adresse ist nicht sicher',
+      text: 'Der Browser kann dein Tagebuch nur auf einer sicheren Seite speichern. Öffne die App über ihre https-Adresse oder über localhost.',
+    },
+  },
+};

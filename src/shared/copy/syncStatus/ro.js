@@ -1,1 +1,67 @@
-export default {};
+export default {
+  badge: {
+    synced: 'Sincronizat',
+    syncing: 'Se sincronizează…',
+    stalled: 'Nesincronizat',
+    offline: 'Offline',
+    pending: 'În așteptare: {{number}}',
+    failed: 'Eșuate: {{number}}',
+    receiving: 'Se încarcă istoricul: {{number}}',
+  },
+  title: 'Sincronizare',
+  summary: {
+    synced: 'Totul este salvat pe acest dispozitiv și în contul tău.',
+    syncing: 'Însemnările tale sunt salvate pe acest dispozitiv și sunt în drum spre contul tău.',
+    stalled:
+      'Însemnările tale sunt salvate pe acest dispozitiv. Aplicația reîncearcă singură. Dacă situația persistă, verifică spațiul liber.',
+    offline:
+      'Serverul nu poate fi contactat. Poți nota în continuare: totul rămâne pe acest dispozitiv și se trimite automat mai târziu.',
+    failed:
+      'Serverul a refuzat modificările de mai jos. Ele rămân doar pe acest dispozitiv până le editezi sau le retrimiți.',
+    receiving: 'Istoricul tău se încarcă. Între timp poți nota ca de obicei.',
+  },
+  syncNow: 'Sincronizează acum',
+  failed: {
+    heading: 'Modificări eșuate',
+    retry: 'Retrimite',
+    retryAll: 'Retrimite tot',
+    edit: 'Editează',
+    delete: 'Șterge',
+    spoken: '{{action}}: {{entry}}',
+    deleted: 'Însemnare ștearsă',
+    deletion: 'Ștergere făcută pe acest dispozitiv',
+    partial: 'Vezi ultimele {{shown}} din {{total}}.',
+    olderServer: 'Serverul nu cunoaște încă acest tip de însemnare. Retrimite după ce este actualizat.',
+  },
+  table: {
+    Profile: 'Profil',
+    DayLog: 'Valorile zilei',
+    Meal: 'Masă',
+    MealItem: 'Aliment dintr-o masă',
+    Symptom: 'Simptom',
+    Factor: 'Factor',
+    FactorValue: 'Însemnare pentru un factor',
+    Dose: 'Doză',
+    Tolerance: 'Toleranță personală',
+    Reintroduction: 'Reintroducere',
+    ReintroCheck: 'Însemnare zilnică din test',
+    Reminder: 'Memento',
+    Appointment: 'Programare',
+    Question: 'Întrebare pentru medic',
+  },
+  save: {
+    failed: 'Nu s-a putut salva pe dispozitiv. Verifică spațiul liber, apoi încearcă din nou.',
+    deleted: 'Această însemnare a fost ștearsă, poate de pe alt dispozitiv. Adaug-o din nou ca să o păstrezi.',
+    undo: 'Anulează',
+  },
+  gate: {
+    elsewhere: {
+      title: 'Jurnalul tău este deschis în altă filă',
+      text: 'Continuă acolo sau închide acea filă, iar jurnalul se va deschide singur aici.',
+    },
+    insecure: {
+      title: 'Această adresă nu este sigură',
+      text: 'Browserul îți poate păstra jurnalul doar pe o pagină sigură. Deschide aplicația la adresa ei https sau pe localhost.',
+    },
+  },
+};

@@ -1,0 +1,66 @@
+import AppWindow from 'lucide-react-native/icons/app-window';
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, IconDisc } from '@/shared/components';
+import { space, themedStyles } from '@/shared/theme';
+
+// SQLite's files can be open in one tab only, and a tab that tries second stays broken until it is reloaded.
+const LOCK = 'journal-database';
+// On a reload the page that is going still holds the lock for a moment.
+const PATIENCE_MS = 400;
+
+const listeners = new Set();
+// Browsers offer locks, and the files, only on https and localhost.
+let state = navigator.locks ? 'asking' : 'insecure';
+
+function moveTo(next) {
+  state = next;
+  listeners.forEach((listener) => listener());
+}
+
+if (state === 'asking') {
+  const timer = setTimeout(() => moveTo('elsewhere'), PATIENCE_MS);
+  navigator.locks.request(LOCK, () => {
+    clearTimeout(timer);
+    moveTo('held');
+    // The browser lets go when the tab closes.
+    return new Promise(() => {});
+  });
+}
+
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function SingleTabGate({ children }) {
+  const { t } = useTranslation('syncStatus');
+  const styles = useStyles();
+  const current = useSyncExternalStore(subscribe, () => state);
+  if (current === 'held') return children;
+  if (current === 'asking') return null;
+  return (
+    <View role="main" style={styles.page}>
+      <IconDisc icon={AppWindow} size={64} />
+      <AppText variant="title" level={1} centered>
+        {t(`gate.${current}.title`)}
+      </AppText>
+      <AppText tone="muted" centered style={styles.explanation}>
+        {t(`gate.${current}.text`)}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.lg,
+    backgroundColor: colors.page,
+  },
+  explanation: { width: 360 },
+}));

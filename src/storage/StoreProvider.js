@@ -1,0 +1,18 @@
+import { createContext, useContext, useEffect } from 'react';
+import { requestLastingStorage } from '@/shared/platform/lastingStorage';
+
+const StoreContext = createContext(null);
+
+export function StoreProvider({ store, children }) {
+  useEffect(() => {
+    requestLastingStorage();
+  }, []);
+  // The key keeps one user's screen state from reaching the next.
+  return (
+    <StoreContext key={store.userId} value={store}>
+      {children}
+    </StoreContext>
+  );
+}
+
+export const useStore = () => useContext(StoreContext);

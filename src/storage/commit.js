@@ -1,0 +1,73 @@
+import { putRow } from '#core/changes.js';
+import { deletedRow, nextStamp } from '#core/merge.js';
+import { TABLES } from '#core/schema/tables.js';
+import { addressProblem, payloadProblem, wholeRowProblem } from '#core/schema/validate.js';
+import { enqueue, entryOf } from './outbox.js';
+import { refuseIf } from './problems.js';
+import { isLive, parentOf, storeRows } from './rows.js';
+import { changesToUndo } from './undo.js';
+import { createWorkingSet } from './workingSet.js';
+
+const DELETED = { code: 'deleted' };
+
+const sameValue = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+
+const givenFields = (fields) => Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+
+/** The fields that differ from the held row, under one new stamp; null when there are none. */
+function stampedEdit({ table, rowId }, fields, held, now) {
+  const { together = [] } = TABLES[table];
+  const differing = Object.keys(fields).filter((field) => !sameValue(fields[field], held?.payload[field]));
+  if (differing.length === 0) return null;
+  if (differing.some((field) => together.includes(field))) differing.push(...together);
+
+  const values = { ...held?.payload, ...fields };
+  const stamp = nextStamp(now, held?.updatedAt);
+  const edit = { table, rowId, op: 'upsert', payload: {}, updatedAt: {} };
+  for (const field of differing) {
+    edit.payload[field] = values[field] ?? null;
+    edit.updatedAt[field] = stamp;
+  }
+  return edit;
+}
+
+function applyChange(working, change, now) {
+  const held = working.current(change);
+  if (change.remove) {
+    refuseIf(TABLES[change.table].keyed && { code: 'keyed_delete' }, change);
+    if (isLive(held)) working.merge(deletedRow(change));
+    return;
+  }
+  // Another device deleted it while the editor was open. Saying so lets the user keep what they typed.
+  refuseIf(working.isDeleted(change) && DELETED, change);
+  const fields = givenFields(change.fields);
+  refuseIf(payloadProblem(change.table, fields), change);
+  refuseIf(wholeRowProblem(change.table, change.rowId, { ...held?.payload, ...fields }), change);
+  const edit = stampedEdit(change, fields, held, now);
+  if (edit) working.merge(edit);
+}
+
+/** One user action: its rows are checked, stamped, stored and queued in the caller's transaction. */
+export async function commitChanges(sql, changes, now) {
+  for (const change of changes) refuseIf(addressProblem(change.table, change.rowId), change);
+  const working = createWorkingSet(sql);
+  await working.load(changes);
+  for (const change of changes) applyChange(working, change, now);
+
+  const edited = changes.filter((change) => working.current(change) !== working.before(change)).map(working.current);
+  if (edited.length === 0) return { undo: [] };
+
+  const dayLogs = edited
+    .filter((row) => row.payload?.dayLogId)
+    .map((row) => putRow('DayLog', { date: row.payload.dayLogId }));
+  await working.load([...dayLogs, ...edited.map(parentOf)]);
+  for (const row of edited) refuseIf(parentOf(row) && working.isDeleted(parentOf(row)) && DELETED, row);
+  for (const dayLog of dayLogs) applyChange(working, dayLog, now);
+
+  const rows = await working.finish();
+  const subject = edited.find((row) => row.table !== 'DayLog') ?? edited[0];
+  const entry = entryOf(working.before(subject) ?? subject);
+  await storeRows(sql, rows);
+  await enqueue(sql, rows, now, () => entry);
+  return { undo: changesToUndo(rows.map((after) => ({ before: working.before(after), after }))) };
+}

@@ -1,0 +1,59 @@
+import { createSerial } from './serial.js';
+
+/**
+ * @typedef {object} Sql The connection, for as long as one task holds the queue.
+ * @property {(sql: string, params?: unknown[]) => Promise<object[]>} all
+ * @property {(sql: string, params?: unknown[]) => Promise<unknown>} run
+ * @property {(sql: string) => Promise<void>} exec
+ * @property {(topic: string) => void} [touch] In a write: names a table whose readers must run again.
+ */
+
+// The rollback journal stays on: a write-ahead log would keep deleted entries, and the web has none.
+// Temporary files stay in memory, since a browser gives SQLite only six files.
+const SETTINGS = 'PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000';
+
+/** Puts an expo-sqlite connection behind one queue, so that no statement lands in another task's transaction. */
+export async function queueDatabase(connection) {
+  const inTurn = createSerial();
+  const watchers = new Set();
+  let closing = null;
+
+  const sql = {
+    all: (source, params = []) => connection.getAllAsync(source, params),
+    run: (source, params = []) => connection.runAsync(source, params),
+    exec: (source) => connection.execAsync(source),
+  };
+
+  const read = (task) => (closing ? Promise.reject(new Error('The journal is closed')) : inTurn(() => task(sql)));
+
+  async function transaction(task) {
+    const touched = new Set();
+    await sql.exec('BEGIN IMMEDIATE');
+    let result;
+    try {
+      result = await task({ ...sql, touch: (topic) => touched.add(topic) });
+      await sql.exec('COMMIT');
+    } catch (error) {
+      // After a full disk SQLite has rolled back by itself, and this fails.
+      await sql.exec('ROLLBACK').catch(() => {});
+      throw error;
+    }
+    for (const { topics, listener } of [...watchers]) if (topics.some((topic) => touched.has(topic))) listener();
+    return result;
+  }
+
+  await sql.exec(SETTINGS);
+  return {
+    read,
+    write: (task) => read(() => transaction(task)),
+    /** Calls `listener` after each committed write that touched one of `topics`. Returns the way to stop. */
+    watch(topics, listener) {
+      const watcher = { topics, listener };
+      watchers.add(watcher);
+      return () => void watchers.delete(watcher);
+    },
+    isClosed: () => closing !== null,
+    /** Work that is already queued finishes first. */
+    close: () => (closing ??= inTurn(() => connection.closeAsync())),
+  };
+}

@@ -1,0 +1,33 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProblemText } from '@/shared/hooks';
+import { showNotice } from '@/shared/notices';
+import { useStore } from '../StoreProvider';
+
+/**
+ * `save(changes, {undoable})` resolves true, or shows why it failed and resolves false, so that the
+ * caller keeps its input. `undoable` is the message of a notice that offers Undo.
+ */
+export function useSave() {
+  const store = useStore();
+  const { t } = useTranslation('syncStatus');
+  const problemText = useProblemText();
+
+  return useCallback(
+    async (changes, { undoable } = {}) => {
+      const failureText = ({ problem }) => {
+        if (!problem) return t('save.failed');
+        return problem.code === 'deleted' ? t('save.deleted') : problemText(problem);
+      };
+      const attempt = (list) =>
+        store.commit(list).catch((error) => void showNotice({ message: failureText(error), tone: 'error' }));
+
+      const saved = await attempt(changes);
+      if (undoable && saved?.undo.length > 0) {
+        showNotice({ message: undoable, action: { label: t('save.undo'), onPress: () => attempt(saved.undo) } });
+      }
+      return saved !== undefined;
+    },
+    [store, t, problemText],
+  );
+}

@@ -1,0 +1,11 @@
+import * as sqlite from 'expo-sqlite';
+import { createUserStores } from './userStores';
+
+export const { openUserStore, eraseUserStore, releaseUserStore, previousUserIdOf, adoptStoreOf } =
+  createUserStores(sqlite);
+
+export { useDraft } from './hooks/useDraft';
+export { useDay, useDays, useJournal, useLive, useLocal, useProfile, useRecords } from './hooks/useLive';
+export { useSave } from './hooks/useSave';
+export { SingleTabGate } from './SingleTabGate';
+export { StoreProvider, useStore } from './StoreProvider';

@@ -1,0 +1,19 @@
+// JSON values that stay on this device: drafts, preferences and the state of sync.
+
+export const localTopic = (key) => `local:${key}`;
+
+export async function readLocal(sql, key) {
+  const [found] = await sql.all('SELECT value FROM local WHERE key = ?', [key]);
+  return found ? JSON.parse(found.value) : null;
+}
+
+/** Null removes the key. A value that is already there touches neither the disk nor its readers. */
+export async function writeLocal(sql, key, value) {
+  const { changes } = await (value == null
+    ? sql.run('DELETE FROM local WHERE key = ?', [key])
+    : sql.run(
+        'INSERT INTO local VALUES (?, ?) ON CONFLICT DO UPDATE SET value = excluded.value WHERE value != excluded.value',
+        [key, JSON.stringify(value)],
+      ));
+  if (changes > 0) sql.touch(localTopic(key));
+}

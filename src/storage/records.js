@@ -1,0 +1,76 @@
+import { DAY_TABLES, assembleDays, assembleJournal } from '#core/days.js';
+import { TABLES } from '#core/schema/tables.js';
+import { IN_LIST, shownRows } from './rows.js';
+
+/** @typedef {Record<string, unknown | unknown[] | {from?: unknown, to?: unknown}>} Where All of its fields must match. */
+
+const UNDATED_TABLES = ['Profile', 'Factor', 'Tolerance', 'Reintroduction', 'ReintroCheck'];
+export const JOURNAL_TABLES = [...DAY_TABLES, ...UNDATED_TABLES];
+
+const joined = (conditions) => ({
+  clause: conditions.map(({ clause }) => clause).join(' AND ') || 'true',
+  params: conditions.flatMap(({ params }) => params),
+});
+
+function condition(field, wanted) {
+  if (Array.isArray(wanted)) return { clause: `"${field}" ${IN_LIST}`, params: [JSON.stringify(wanted)] };
+  if (wanted === null || typeof wanted !== 'object') return { clause: `"${field}" IS ?`, params: [wanted ?? null] };
+  const bounds = [
+    { clause: `"${field}" >= ?`, params: [wanted.from] },
+    { clause: `"${field}" <= ?`, params: [wanted.to] },
+  ];
+  return joined(bounds.filter(({ params }) => params[0] != null));
+}
+
+function selection(table, where = {}) {
+  const conditions = Object.entries(where).map(([field, wanted]) => {
+    // SQLite would read an unknown quoted name as a string, and silently match nothing.
+    if (field !== 'id' && !Object.hasOwn(TABLES[table].fields, field))
+      throw new Error(`${table} has no field ${field}`);
+    return condition(field, wanted);
+  });
+  return { table, ...joined([{ clause: shownRows(table), params: [] }, ...conditions]) };
+}
+
+/** Several tables in one statement, each as one JSON text, since every call and cell crosses to another thread. */
+async function readSelections(sql, selections) {
+  const lists = selections.map(
+    ({ table, clause }) =>
+      `(SELECT json_group_array(json_array(id, json(payload))) FROM ${table} WHERE ${clause}) AS ${table}`,
+  );
+  const [found] = await sql.all(
+    `SELECT ${lists}`,
+    selections.flatMap(({ params }) => params),
+  );
+  return Object.fromEntries(
+    selections.map(({ table }) => {
+      const unset = Object.fromEntries(Object.keys(TABLES[table].fields).map((field) => [field, null]));
+      return [table, JSON.parse(found[table]).map(([id, payload]) => ({ id, ...unset, ...payload }))];
+    }),
+  );
+}
+
+function daySelections(range) {
+  return DAY_TABLES.map((table) => {
+    const { parent } = TABLES[table];
+    if (!parent) return selection(table, { [table === 'DayLog' ? 'date' : 'dayLogId']: range });
+    const { clause, params } = condition('dayLogId', range);
+    return { table, clause: `${parent.field} IN (SELECT id FROM ${parent.table} WHERE ${clause})`, params };
+  });
+}
+
+/** @param {Where} [where] */
+export const readRecords = async (sql, table, where) => (await readSelections(sql, [selection(table, where)]))[table];
+
+export async function countRecords(sql, table, where) {
+  const { clause, params } = selection(table, where);
+  const [{ count }] = await sql.all(`SELECT count(*) AS count FROM ${table} WHERE ${clause}`, params);
+  return count;
+}
+
+export const readDays = async (sql, range) => assembleDays(await readSelections(sql, daySelections(range)));
+
+export const readWholeJournal = async (sql, range) =>
+  assembleJournal(
+    await readSelections(sql, [...daySelections(range), ...UNDATED_TABLES.map((table) => selection(table))]),
+  );

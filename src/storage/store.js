@@ -1,0 +1,105 @@
+import { commitChanges } from './commit.js';
+import { queueDatabase } from './database.js';
+import { readLocal, writeLocal } from './localValues.js';
+import { MIGRATIONS, migrate } from './migrations/index.js';
+import { countWaiting, failedEntries, retryEntries } from './outbox.js';
+import { countRecords, readDays, readRecords, readWholeJournal } from './records.js';
+import { exportRows, mergeIn, previewMerge } from './restore.js';
+import { nextOps, readSince, savePulled, savePushed, startOver } from './syncState.js';
+
+const OWNER = 'sync.owner';
+const CLOCK_OFFSET = 'sync.clockOffset';
+// Every reply moves the offset a little. Saving only real moves lets an idle poll leave the disk alone.
+const OFFSET_WORTH_SAVING_MS = 2000;
+
+/** Resolves to the saved clock offset. */
+async function prepareFile(sql, { userId, migrations, now }) {
+  const upgraded = await migrate(sql, migrations);
+  const owner = await readLocal(sql, OWNER);
+  if (upgraded || (owner !== null && owner !== userId)) await startOver(sql, now());
+  await writeLocal(sql, OWNER, userId);
+  return (await readLocal(sql, CLOCK_OFFSET)) ?? 0;
+}
+
+/**
+ * One user's journal on this device.
+ * @param {object} connection An open expo-sqlite database. The store closes it.
+ * @param {{userId: string, now?: () => number, migrations?: string[]}} options
+ */
+export async function openStore(connection, { userId, now = Date.now, migrations = MIGRATIONS }) {
+  let database;
+  let savedOffset;
+  try {
+    database = await queueDatabase(connection);
+    savedOffset = await database.write((sql) => prepareFile(sql, { userId, migrations, now }));
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+  const { read, write, watch, isClosed, close } = database;
+  let offset = savedOffset;
+  const serverNow = () => now() + offset;
+
+  async function noteServerTime(sql, serverTime, receivedAt) {
+    offset = serverTime - receivedAt;
+    if (Math.abs(offset - savedOffset) < OFFSET_WORTH_SAVING_MS) return;
+    await writeLocal(sql, CLOCK_OFFSET, offset);
+    savedOffset = offset;
+  }
+
+  const savingReply = (save) => (reply) => {
+    const receivedAt = now();
+    return write(async (sql) => {
+      await save(sql, reply);
+      await noteServerTime(sql, reply.serverTime, receivedAt);
+    });
+  };
+
+  return {
+    userId,
+    watch,
+    isClosed,
+    close,
+
+    /**
+     * Saves one user action, all or nothing. Bad input rejects with an error that has a `problem`.
+     * @param {import('#core/changes.js').Change[]} changes
+     * @returns {Promise<{undo: import('#core/changes.js').Change[]}>}
+     */
+    commit: (changes) => write((sql) => commitChanges(sql, changes, serverNow())),
+
+    /** In no set order. @param {import('./records.js').Where} [where] */
+    records: (table, where) => read((sql) => readRecords(sql, table, where)),
+    count: (table, where) => read((sql) => countRecords(sql, table, where)),
+    days: (from, to) => read((sql) => readDays(sql, { from, to })),
+    journal: (range = {}) => read((sql) => readWholeJournal(sql, range)),
+    /** For reads only. In a result, a boolean is 0 or 1 and a list is JSON text. */
+    query: (source, params) => read((sql) => sql.all(source, params)),
+
+    local: {
+      get: (key) => read((sql) => readLocal(sql, key)),
+      set: (key, value) => write((sql) => writeLocal(sql, key, value)),
+      remove: (key) => write((sql) => writeLocal(sql, key, null)),
+    },
+
+    exportRows: (table, page) => read((sql) => exportRows(sql, table, page)),
+    /** Both skip server-owned rows, and reject with a `problem` if any other row is not valid. */
+    previewMerge: (rows) => read((sql) => previewMerge(sql, rows)),
+    mergeIn: (rows) => write((sql) => mergeIn(sql, rows, serverNow())),
+
+    outbox: {
+      count: () => read(countWaiting),
+      failed: (limit) => read((sql) => failedEntries(sql, limit)),
+      retry: (entry) => write((sql) => retryEntries(sql, entry)),
+    },
+
+    /** For the sync engine alone. */
+    sync: {
+      since: () => read(readSince),
+      nextOps: (limit) => read((sql) => nextOps(sql, limit)),
+      savePushed: savingReply(savePushed),
+      savePulled: savingReply(savePulled),
+      startOver: () => write((sql) => startOver(sql, serverNow())),
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { deletedRow, mergeRows } from '#core/merge.js';
+import { TABLES } from '#core/schema/tables.js';
+import { IN_LIST, idList, isLive, keyOf, loadRows, parentOf, selectRows } from './rows.js';
+
+const CHILD_TABLES = Object.keys(TABLES).filter((table) => TABLES[table].parent);
+
+/**
+ * The rows that one transaction works on, before and after it. User actions, pulled pages and restores
+ * all change rows through this, so they merge and cascade alike. It writes nothing itself.
+ */
+export function createWorkingSet(sql) {
+  const stored = new Map();
+  const changed = new Map();
+
+  const before = (address) => stored.get(keyOf(address));
+  const current = (address) => changed.get(keyOf(address)) ?? before(address);
+  const isDeleted = (address) => address !== undefined && current(address)?.op === 'delete';
+
+  async function load(addresses) {
+    const missing = [];
+    for (const address of addresses) {
+      if (!address || stored.has(keyOf(address))) continue;
+      stored.set(keyOf(address), undefined);
+      missing.push(address);
+    }
+    for (const row of await loadRows(sql, missing)) stored.set(keyOf(row), row);
+  }
+
+  /** The row's address must have been loaded. */
+  function merge(incoming) {
+    const held = current(incoming);
+    const merged = mergeRows(held, incoming);
+    if (merged !== held) changed.set(keyOf(merged), merged);
+  }
+
+  async function deleteOrphans() {
+    const rows = [...changed.values()];
+    await load(rows.map(parentOf));
+    for (const table of CHILD_TABLES) {
+      const { parent } = TABLES[table];
+      const gone = rows.filter((row) => row.table === parent.table && !isLive(row));
+      if (gone.length === 0) continue;
+      for (const child of await selectRows(sql, table, `${parent.field} ${IN_LIST}`, [idList(gone)])) {
+        stored.set(keyOf(child), child);
+        rows.push(current(child));
+      }
+    }
+    for (const row of rows) if (isDeleted(parentOf(row))) merge(deletedRow(row));
+  }
+
+  return {
+    load,
+    before,
+    current,
+    isDeleted,
+    merge,
+    /** Deletes the children of deleted parents, and gives every row that now differs from the stored one. */
+    async finish() {
+      await deleteOrphans();
+      return [...changed.values()];
+    },
+  };
+}
+
+/** Merges rows that already carry their stamps. */
+export async function planMerge(sql, rows) {
+  const working = createWorkingSet(sql);
+  await working.load(rows);
+  for (const row of rows) working.merge(row);
+  return { working, changed: await working.finish() };
+}

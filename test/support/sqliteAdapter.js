@@ -1,0 +1,53 @@
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+
+// expo-sqlite binds booleans as numbers and undefined as null; better-sqlite3 refuses both.
+const bindable = (params) => params.map((value) => (typeof value === 'boolean' ? Number(value) : (value ?? null)));
+
+// A native error comes from outside jest's sandbox, where `instanceof Error` fails.
+const plainErrors =
+  (call) =>
+  async (...args) => {
+    try {
+      return call(...args);
+    } catch (error) {
+      throw new Error(error.message);
+    }
+  };
+
+/**
+ * The part of expo-sqlite's API that the app uses, on better-sqlite3.
+ * @param {string} [directory] Without one the files live in memory, and still outlast a close.
+ */
+export function createSqlite(directory) {
+  const closedFiles = new Map();
+  const openFiles = new Set();
+
+  function open(name) {
+    const database = new Database(directory ? join(directory, name) : (closedFiles.get(name) ?? ':memory:'));
+    openFiles.add(name);
+    return {
+      execAsync: plainErrors((sql) => void database.exec(sql)),
+      runAsync: plainErrors((sql, params = []) => database.prepare(sql).run(bindable(params))),
+      getAllAsync: plainErrors((sql, params = []) => database.prepare(sql).all(bindable(params))),
+      closeAsync: plainErrors(() => {
+        if (database.inTransaction) database.exec('ROLLBACK');
+        if (!directory) closedFiles.set(name, database.serialize());
+        database.close();
+        openFiles.delete(name);
+      }),
+    };
+  }
+
+  // As on a phone: an open or missing database is an error, and only the main file goes.
+  function remove(name) {
+    if (openFiles.has(name)) throw new Error(`Unable to delete the open database ${name}`);
+    if (directory) rmSync(join(directory, name));
+    else if (!closedFiles.delete(name)) throw new Error(`Database ${name} not found`);
+  }
+
+  return { openDatabaseAsync: plainErrors(open), deleteDatabaseAsync: plainErrors(remove) };
+}
+
+export const { openDatabaseAsync, deleteDatabaseAsync } = createSqlite();
