@@ -1,1 +1,8 @@
-export const routes = [];
+export const routes = [
+  {
+    name: 'FailedChanges',
+    path: 'sync-status',
+    kind: 'page',
+    load: () => import('./screens/FailedChangesScreen').then((m) => m.FailedChangesScreen),
+  },
+];

@@ -1,0 +1,60 @@
+import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { api, apiAddress } from '@/shared/api';
+import { watchConnection } from '@/shared/platform/connection';
+import { useLive, useLocal, useStore } from '@/storage';
+import { OUTBOX } from '@/storage/outbox';
+import { CAUGHT_UP } from '@/storage/syncState';
+import { createSyncEngine } from './engine';
+import { createTransport } from './transport';
+
+const StatusContext = createContext(null);
+const SyncNowContext = createContext(null);
+
+function useRunningEngine() {
+  const store = useStore();
+  const engine = useMemo(() => createSyncEngine({ store, transport: createTransport(api) }), [store]);
+
+  useEffect(() => {
+    const stop = engine.start();
+    const unwatch = watchConnection(apiAddress, engine.setConnected);
+    const appState = AppState.addEventListener('change', (next) => engine.setInFront(next === 'active'));
+    return () => {
+      appState.remove();
+      unwatch();
+      stop();
+    };
+  }, [engine]);
+  return engine;
+}
+
+export function SyncProvider({ children }) {
+  const engine = useRunningEngine();
+  const { online, settled, stalled, received } = useSyncExternalStore(engine.subscribe, engine.getSnapshot);
+  const waiting = useLive((store) => store.outbox.count(), [OUTBOX]);
+  const caughtUp = useLocal(CAUGHT_UP) === true;
+
+  const { pending = 0, failed = 0 } = waiting ?? {};
+  const synced = waiting !== undefined && settled && caughtUp && pending + failed === 0;
+  const status = useMemo(
+    () => ({ online, pending, failed, caughtUp, synced, stalled, received }),
+    [online, pending, failed, caughtUp, synced, stalled, received],
+  );
+
+  return (
+    <SyncNowContext value={engine.syncNow}>
+      <StatusContext value={status}>{children}</StatusContext>
+    </SyncNowContext>
+  );
+}
+
+/**
+ * `pending` and `failed` count entries as the user sees them. `caughtUp` says that the last pull reached its end,
+ * and outlasts a restart. `received` counts rows while a long history arrives.
+ * @returns {{online: boolean, pending: number, failed: number, caughtUp: boolean, synced: boolean, stalled: boolean,
+ *   received: number}}
+ */
+export const useSyncStatus = () => useContext(StatusContext);
+
+/** A function that pushes and pulls, and resolves when that has ended, well or not. */
+export const useSyncNow = () => useContext(SyncNowContext);

@@ -1,0 +1,1 @@
+export { SyncProvider, useSyncNow, useSyncStatus } from './SyncProvider';
