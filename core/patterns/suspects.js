@@ -16,6 +16,8 @@ import { foodWindows } from './windows.js';
 
 /** Of the windows that hold either of two foods, the share that must hold both. */
 const NEARLY_ALWAYS = 0.85;
+/** Of a food's windows, the share that must follow a day that had it too. */
+const COMES_IN_RUNS = 1 / 3;
 
 /** Gives a food's counts among `windows`, from the windows that hold it. */
 function counterFor(windows) {
@@ -32,6 +34,14 @@ function windowsByFood(windows) {
     for (const key of window.foods) (byFood.get(key) ?? byFood.set(key, []).get(key)).push(window);
   }
   return byFood;
+}
+
+// One pot of soup that lasts through a three-day flare is one occasion, not three.
+function withoutRepeats(counts, key, holding) {
+  const secondHelpings = holding.filter((window) => window.dayBefore?.foods.has(key));
+  if (secondHelpings.length < COMES_IN_RUNS * holding.length) return counts;
+  const repeats = secondHelpings.filter((window) => window.bad && window.dayBefore.bad).length;
+  return { ...counts, hits: counts.hits - repeats, total: counts.total - repeats };
 }
 
 function eatenTogether(food, other) {
@@ -56,12 +66,13 @@ export function suspectFoods(loggedDays, days) {
   const { windows, itemsByKey } = foodWindows(loggedDays, days);
   const independent = (some) => some.filter((window) => window.independent);
   const [countAll, countIndependent] = [counterFor(windows), counterFor(independent(windows))];
+  const chanceFor = (key, holding) => chanceOf(withoutRepeats(countIndependent(holding), key, holding));
 
   const tested = [...windowsByFood(windows)].filter(([, holding]) => holding.length >= MIN_OCCASIONS);
   const ranked = tested
     .map(([key, holding]) => ({ key, holding, counts: countAll(holding) }))
     .filter(({ counts }) => isSuspect(counts))
-    .map((food) => ({ ...food, chance: chanceOf(countIndependent(independent(food.holding))) }))
+    .map((food) => ({ ...food, chance: chanceFor(food.key, independent(food.holding)) }))
     .sort((a, b) => a.chance - b.chance || b.counts.hits - a.counts.hits || (a.key < b.key ? -1 : 1));
 
   return groupCompanions(ranked).map((group) => {

@@ -5,10 +5,12 @@ import { itemKey } from '../foods/index.js';
 /**
  * The 24 hours before a logged day's deciding moment.
  * @typedef {object} Window
- * @property {number} end In wall-clock minutes.
+ * @property {number} midnight When its day began, in wall-clock minutes.
+ * @property {number} end
  * @property {boolean} bad
  * @property {Set<string>} foods
  * @property {boolean} independent False when its meals already count for a bad day.
+ * @property {Window} [dayBefore]
  */
 
 /** When the day's first symptom of 4 or more began, or undefined on any other day. */
@@ -22,11 +24,10 @@ function median(numbers) {
 function windowEnds(loggedDays) {
   const onsets = loggedDays.map(badOnset);
   const usualOnset = median(onsets.filter(Boolean).map(minutesOf));
-  return loggedDays.map(({ date }, index) =>
-    onsets[index]
-      ? { bad: true, end: wallMinutes(date, onsets[index]) }
-      : { bad: false, end: wallMinutes(date, '00:00') + usualOnset },
-  );
+  return loggedDays.map(({ date }, index) => {
+    const [midnight, onset] = [wallMinutes(date, '00:00'), onsets[index]];
+    return { bad: Boolean(onset), midnight, end: midnight + (onset ? minutesOf(onset) : usualOnset) };
+  });
 }
 
 // Each window ends on its own date, so only neighbours can overlap.
@@ -65,6 +66,9 @@ export function foodWindows(loggedDays, days) {
     const foods = new Set();
     for (let next = first; meals[next]?.at <= window.end; next += 1) meals[next].keys.forEach((key) => foods.add(key));
     return { ...window, foods, independent: isIndependent(window, index, all) };
+  });
+  windows.forEach((window, index) => {
+    if (windows[index - 1]?.midnight === window.midnight - MINUTES_PER_DAY) window.dayBefore = windows[index - 1];
   });
   return { windows: windows.filter((window) => window.foods.size > 0), itemsByKey };
 }
