@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+
+const SYNC_TABLES = ['syncRows', 'syncLog'];
+
+/** The real server's sync routes for one account, without a socket in between. */
+export function accountOn(server, { token, user }) {
+  const userRow = () => server.db.selectFrom('users').selectAll().where('id', '=', user.id).executeTakeFirstOrThrow();
+  const stored = (table) => server.db.selectFrom(table).selectAll().where('userId', '=', user.id).execute();
+  const backUp = async () => ({ user: await userRow(), tables: await Promise.all(SYNC_TABLES.map(stored)) });
+
+  async function call(request) {
+    const reply = await server.app.inject({ url: '/sync', headers: { authorization: `Bearer ${token}` }, ...request });
+    if (reply.statusCode === 200) return reply.json();
+    throw Object.assign(new Error(reply.body), { status: reply.statusCode });
+  }
+
+  return {
+    id: user.id,
+    userRow,
+    backUp,
+    push: (body) => call({ method: 'POST', body }),
+    pull: (since) => call({ method: 'GET', query: since ? { since } : {} }),
+    rows: async () => (await stored('syncRows')).map(({ body }) => JSON.parse(body)),
+    async restore(backup) {
+      await server.db.updateTable('users').set(backup.user).where('id', '=', user.id).execute();
+      for (const [index, table] of SYNC_TABLES.entries()) {
+        await server.db.deleteFrom(table).where('userId', '=', user.id).execute();
+        if (backup.tables[index].length > 0) await server.db.insertInto(table).values(backup.tables[index]).execute();
+      }
+    },
+  };
+}
+
+/**
+ * A transport on which each request meets the next of `world.passages`. Checks go to `world.checkLater`,
+ * since the engine would take a thrown one for a network error.
+ */
+export function faultyTransport(account, world, { onMeanwhile, onConfirmed }) {
+  async function sendTwice(send) {
+    await send();
+    const before = await account.backUp();
+    const reply = await send();
+    const after = await account.backUp();
+    world.checkLater(() => assert.deepEqual(after, before, 'replaying a request changed the server'));
+    return reply;
+  }
+
+  async function carry(send) {
+    const { fault = 'none', meanwhile } = world.passages.shift() ?? {};
+    world.count(fault);
+    if (fault === 'late') world.lateRequests.push(send);
+    const arrives = fault !== 'late' && fault !== 'lostRequest';
+    const reply = arrives && (await (fault === 'repeated' ? sendTwice(send) : send()));
+    if (meanwhile) await onMeanwhile(meanwhile);
+    if (!arrives || fault === 'lostReply') throw new Error('Network Error');
+    return reply;
+  }
+
+  return {
+    async push(body) {
+      const reply = await carry(() => account.push(body));
+      world.checkLater(() => assert.deepEqual(reply.results.filter(({ ok }) => !ok), [], 'a valid op was refused'));
+      onConfirmed(body.ops);
+      return reply;
+    },
+    async pull(since) {
+      const reply = await carry(() => account.pull(since));
+      onConfirmed(reply.rows);
+      return reply;
+    },
+  };
+}
