@@ -57,7 +57,10 @@ export default [
       'react/jsx-no-literals': ['error', { allowedStrings: ['·', '–'] }],
     },
   },
-  { files: ['core/**'], rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo*'] }] } },
+  {
+    files: ['core/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*'] }] },
+  },
   {
     files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', 'test/**', '**/*.test.js', '*.cjs', '*.config.js'],
     languageOptions: { globals: globals.node },

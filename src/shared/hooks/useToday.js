@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { localDate } from '#core/dates.js';
 
 // Polled, since one timer set for midnight would miss a change of clock or time zone.
-const CHECK_EVERY_MS = 20_000;
+const CHECK_EVERY_MS = 5000;
 
 function subscribe(check) {
   const timer = setInterval(check, CHECK_EVERY_MS);

@@ -1,0 +1,66 @@
+import { putRow, removeRow } from '../changes.js';
+
+const blankToNull = (text) => text?.trim() || null;
+
+/**
+ * Only what the user changed since the editor opened. Saving the rest as well would undo
+ * what another device has changed in the meantime.
+ */
+function editOf(table, fields, opened) {
+  const changed = Object.entries(fields).filter(([field, value]) => (opened[field] ?? null) !== value);
+  return changed.length > 0 ? [putRow(table, Object.fromEntries(changed), opened.id)] : [];
+}
+
+// Absent means exact, so an exact entry that is saved untouched changes nothing.
+const approximateFlag = (approximate, opened) =>
+  Boolean(approximate) === Boolean(opened?.approximate) ? (opened?.approximate ?? null) : approximate;
+
+/**
+ * @param {{type: string, time: string, approximate?: boolean, freshness?: string, note?: string, items: object[]}} meal
+ * @param {object} [opened] The stored meal as the editor found it; none for a new meal.
+ * @param {object} [current] The stored meal now.
+ */
+export function mealChanges(date, meal, opened, current = opened) {
+  const fields = {
+    type: meal.type,
+    time: meal.time,
+    approximate: approximateFlag(meal.approximate, opened),
+    freshness: meal.freshness ?? null,
+    note: blankToNull(meal.note),
+  };
+  const created = opened ? [] : [putRow('Meal', { dayLogId: date, source: 'manual', ...fields })];
+  const mealId = opened?.id ?? created[0].rowId;
+  const openedItems = opened?.items ?? [];
+  const nextPosition = Math.max(-1, ...openedItems.map((item) => item.position ?? 0)) + 1;
+  const isIn = (items, { id }) => items.some((item) => item.id === id);
+
+  const itemChanges = meal.items.flatMap(({ id, foodId, freeText, amount }, index) => {
+    const before = openedItems.find((item) => item.id === id);
+    if (before) return isIn(current.items, before) ? editOf('MealItem', { amount: blankToNull(amount) }, before) : [];
+    return [
+      putRow('MealItem', { mealId, foodId, freeText, amount: blankToNull(amount), position: nextPosition + index }),
+    ];
+  });
+  const removals = openedItems.filter((item) => !isIn(meal.items, item)).map(({ id }) => removeRow('MealItem', id));
+  return [...(opened ? editOf('Meal', fields, opened) : created), ...itemChanges, ...removals];
+}
+
+/**
+ * @param {import('../days.js').Day} day
+ * @param {{picked: {type: string, label?: string, intensity: number}[], time: string, approximate?: boolean, durationMinutes?: number}} entry
+ * @param {object} [opened] The stored symptom as the editor found it; none for new ones.
+ */
+export function symptomChanges(day, { picked, time, approximate, durationMinutes = null }, opened) {
+  const changes = picked.flatMap(({ type, label, intensity }) => {
+    const fields = {
+      type,
+      label: type === 'other' ? blankToNull(label) : null,
+      intensity,
+      onset: time,
+      approximate: approximateFlag(approximate, opened),
+      durationMinutes,
+    };
+    return opened ? editOf('Symptom', fields, opened) : [putRow('Symptom', { dayLogId: day.date, ...fields })];
+  });
+  return day.log.noSymptoms ? [...changes, putRow('DayLog', { date: day.date, noSymptoms: null })] : changes;
+}

@@ -1,0 +1,35 @@
+import { localDate, localTime } from '../dates.js';
+
+/** What stands in for a time that is not remembered. It is stored as `time`, marked approximate. */
+export const DAY_PARTS = [
+  { name: 'night', from: '00:00', time: '03:00' },
+  { name: 'morning', from: '05:00', time: '08:00' },
+  { name: 'midday', from: '11:00', time: '12:30' },
+  { name: 'afternoon', from: '14:00', time: '15:30' },
+  { name: 'evening', from: '17:30', time: '19:00' },
+  { name: 'lateEvening', from: '21:00', time: '22:00' },
+];
+
+const MEAL_HOURS = [
+  { from: '00:00', type: 'snack' },
+  { from: '04:00', type: 'breakfast' },
+  { from: '11:00', type: 'lunch' },
+  { from: '15:00', type: 'snack' },
+  { from: '17:30', type: 'dinner' },
+  { from: '22:00', type: 'snack' },
+];
+
+const spanAt = (spans, time) => spans.findLast(({ from }) => from <= time);
+
+export const dayPartAt = (time) => spanAt(DAY_PARTS, time).name;
+export const mealTypeAt = (time) => spanAt(MEAL_HOURS, time).type;
+export const mealHoursBegin = (type) => MEAL_HOURS.find((span) => span.type === type).from;
+
+/** The clock's time if `date` is today, and null for any other day. */
+export const timeNowOn = (date, now = new Date()) => (date === localDate(now) ? localTime(now) : null);
+
+/** A guess never lies ahead of the clock. */
+export const approximateTime = (time, timeNow) => ({
+  time: timeNow && time > timeNow ? timeNow : time,
+  approximate: true,
+});

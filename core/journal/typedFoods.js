@@ -1,0 +1,62 @@
+import { exactFood, itemKey, searchFoods } from '../foods/index.js';
+import { foldText } from '../typedInput.js';
+
+const SEARCH_RESULTS = 8;
+const RECENT_FOODS = 6;
+
+// A comma between digits is a decimal mark, as in "milk 1,5%".
+const SEPARATOR = /[;\n]|,(?!\d)|(?<!\d),/;
+
+export const splitTypedFoods = (typed) =>
+  typed
+    .split(SEPARATOR)
+    .map((name) => name.replace(/\s+/g, ' ').trim())
+    .filter(Boolean);
+
+/** Only an exact name becomes a listed food, so "beer" is never taken for beef. Anything else stays as typed. */
+export function itemFromName(name, locale) {
+  const food = exactFood(name, locale);
+  return food ? { foodId: food.id, freeText: null } : { foodId: null, freeText: name };
+}
+
+/** `items` followed by those of `added` that are not there yet. */
+export function withItems(items, added) {
+  const all = [...items];
+  for (const { foodId, freeText, amount = null } of added) {
+    const item = { foodId, freeText, amount };
+    if (!all.some((other) => itemKey(other) === itemKey(item))) all.push(item);
+  }
+  return all;
+}
+
+/**
+ * @typedef {{foodId: string | null, freeText: string | null, uses: number, lastUsed: string}} FoodUse
+ * @param {FoodUse[]} rows One for each spelling.
+ * @returns {FoodUse[]} One for each food, in its latest spelling, the most recent first.
+ */
+export function mergeSpellings(rows) {
+  const byKey = new Map();
+  for (const row of [...rows].sort((a, b) => (a.lastUsed < b.lastUsed ? 1 : -1))) {
+    const known = byKey.get(itemKey(row));
+    if (known) known.uses += row.uses;
+    else byKey.set(itemKey(row), { ...row });
+  }
+  return [...byKey.values()];
+}
+
+/** The most frequent foods, then the most recent of the rest. @param {FoodUse[]} foodUse */
+export function familiarFoods(foodUse, limit) {
+  const frequent = [...foodUse].sort((a, b) => b.uses - a.uses).slice(0, limit - RECENT_FOODS);
+  return [...frequent, ...foodUse.filter((food) => !frequent.includes(food)).slice(0, RECENT_FOODS)];
+}
+
+export const freeTextsLike = (name, foodUse) =>
+  foodUse.filter(({ foodId, freeText }) => !foodId && foldText(freeText ?? '').includes(foldText(name)));
+
+/** The user's own typed foods that fit, then the list's. @param {FoodUse[]} foodUse */
+export function foodsMatching(name, foodUse, locale) {
+  const useCounts = new Map(foodUse.map(({ foodId, uses }) => [foodId, uses]));
+  const listed = searchFoods(name, { locale, useCounts, limit: SEARCH_RESULTS });
+  const typedBefore = freeTextsLike(name, foodUse).slice(0, SEARCH_RESULTS / 2);
+  return [...typedBefore, ...listed.map(({ id }) => ({ foodId: id, freeText: null }))];
+}

@@ -1,0 +1,80 @@
+// Counted in logged days and not by the calendar, so that habits survive a long break from the journal.
+const startOfLast = (days) =>
+  `coalesce((SELECT date FROM DayLog ORDER BY date DESC LIMIT 1 OFFSET ${days - 1}), '0000-01-01')`;
+
+const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+
+export async function readLatestDate(store) {
+  const [{ date }] = await store.query('SELECT max(date) AS date FROM DayLog', []);
+  return date;
+}
+
+export async function readLastDays(store, count, before) {
+  const [{ date }] = await store.query(`SELECT ${startOfLast(count)} AS date`, []);
+  return store.days(date, before);
+}
+
+/** How often and how lately each food was eaten, one row for each spelling. */
+export const readFoodUse = (store, days) =>
+  store.query(
+    `SELECT foodId, freeText, count(*) AS uses, max(dayLogId || time) AS lastUsed
+     FROM Meal CROSS JOIN MealItem ON mealId = Meal.id WHERE dayLogId >= ${startOfLast(days)} GROUP BY foodId, freeText`,
+    [],
+  );
+
+export const readSymptomUse = (store, days) =>
+  store.query(
+    `SELECT type, label, count(*) AS uses FROM Symptom WHERE dayLogId >= ${startOfLast(days)} GROUP BY type, label`,
+    [],
+  );
+
+export const readCycleMarks = (store, from, to) =>
+  store.query(
+    'SELECT date, menstruating, cycleDay FROM DayLog WHERE date BETWEEN ? AND ? AND (menstruating OR cycleDay) ORDER BY date',
+    [from, to],
+  );
+
+/** Every wording that the user has typed for a food or a symptom. */
+export async function readTypedNames(store) {
+  return {
+    foods: await store.query('SELECT DISTINCT freeText FROM MealItem WHERE freeText IS NOT NULL', []),
+    symptoms: await store.query(
+      "SELECT DISTINCT type, label FROM Symptom WHERE type = 'other' AND label IS NOT NULL",
+      [],
+    ),
+  };
+}
+
+/** Meal items and symptoms on the latest `limit` days that have one, newest day first. */
+export async function readOccurrences(store, { foodIds, freeTexts, types, labels }, limit) {
+  const lists = (...values) => values.map((list) => JSON.stringify(list));
+  const foods = `FROM Meal CROSS JOIN MealItem ON mealId = Meal.id WHERE (foodId ${IN_LIST} OR freeText ${IN_LIST})`;
+  const symptoms = `FROM Symptom WHERE (type ${IN_LIST} OR label ${IN_LIST})`;
+  const read = (columns, source, params) =>
+    params.every((list) => list.length === 0)
+      ? []
+      : store.query(
+          `SELECT dayLogId AS date, ${columns} ${source}
+           AND dayLogId IN (SELECT DISTINCT dayLogId ${source} ORDER BY dayLogId DESC LIMIT ${limit})`,
+          lists(...params, ...params),
+        );
+  const rows = [
+    ...(await read('time, foodId, freeText', foods, [foodIds, freeTexts])),
+    ...(await read('onset AS time, type, label, intensity', symptoms, [types, labels])),
+  ];
+  const byDate = new Map();
+  for (const row of rows.sort((a, b) => (a.time < b.time ? -1 : 1)))
+    byDate.set(row.date, [...(byDate.get(row.date) ?? []), row]);
+  return [...byDate]
+    .sort(([a], [b]) => (a < b ? 1 : -1))
+    .slice(0, limit)
+    .map(([date, entries]) => ({ date, entries }));
+}
+
+/** The keys, as `useDraft` takes them, of the drafts that begin with `prefix`. */
+export async function readDraftKeys(store, prefix) {
+  const rows = await store.query("SELECT substr(key, length('draft:') + 1) AS key FROM local WHERE key GLOB ?", [
+    `draft:${prefix}*`,
+  ]);
+  return rows.map(({ key }) => key);
+}
