@@ -1,1 +1,217 @@
-export default {};
+export default {
+  language: 'Sprache',
+  languages: { en: 'English', ro: 'Română', de: 'Deutsch' },
+  signIn: 'Anmelden',
+  welcome: {
+    title: 'Finde heraus, was dir guttut.',
+    description: 'Notiere Mahlzeiten und Symptome in zwei Minuten am Tag und nimm die Muster mit in die Praxis.',
+    email: 'Weiter mit E-Mail',
+    key: 'Weiter mit Schlüssel',
+    lapsed: {
+      title: 'Deine Sitzung ist abgelaufen',
+      text: 'Nichts ist verloren. Dein Tagebuch ist noch auf diesem Gerät.',
+      action: 'Erneut anmelden',
+    },
+    farewell: {
+      signedOut: 'Du bist abgemeldet, und dein Tagebuch wurde von diesem Gerät entfernt.',
+      kept: 'Du bist abgemeldet. Dein Tagebuch bleibt auf diesem Gerät, bis du dich wieder anmeldest und es synchronisiert ist.',
+      deleted: 'Dein Konto wurde gelöscht und dein Tagebuch von diesem Gerät entfernt.',
+    },
+  },
+  email: {
+    title: 'Deine E-Mail',
+    intro: 'Wir schicken dir einen Code, du brauchst also kein Passwort. Wenn du neu bist, entsteht so dein Konto.',
+    label: 'E-Mail-Adresse',
+    hint: 'Sie wird nur für Anmeldecodes verwendet.',
+    invalid: 'Gib eine Adresse wie name@example.com ein, ohne Leerzeichen und Umlaute.',
+    send: 'Code senden',
+    codeTitle: 'Schau in dein Postfach',
+    codeIntro: 'Wir haben sechs Ziffern an {{email}} geschickt.',
+    codeLabel: 'Code',
+    codeHint: 'Er gilt 10 Minuten. Falls nichts ankommt, sieh im Spam-Ordner nach.',
+    resend: 'Neuen Code senden',
+    resent: 'Ein neuer Code ist unterwegs.',
+  },
+  key: {
+    title: 'Mit Schlüssel anmelden',
+    intro: 'Ohne E-Mail und ohne Namen. Ein privater Schlüssel öffnet dein Tagebuch auf jedem Gerät.',
+    newHere: 'Ich bin neu hier',
+    create: 'Schlüssel erstellen',
+    returning: 'Ich habe einen Schlüssel',
+    label: 'Privater Schlüssel',
+    hint: 'Großschreibung, Leerzeichen und Striche spielen keine Rolle.',
+    saveTitle: 'Sichere deinen Schlüssel',
+    saveIntro:
+      'Speichere ihn im Passwortmanager oder schreib ihn auf. Du brauchst ihn, um dich auf einem anderen Gerät anzumelden.',
+    copy: 'Schlüssel kopieren',
+    copied: 'Kopiert',
+    copyFailed: 'Der Schlüssel ließ sich nicht kopieren. Markiere ihn oder schreib ihn auf.',
+    warning: {
+      title: 'Er lässt sich nicht wiederherstellen',
+      text: 'Niemand kann ihn dir erneut schicken, und wer ihn hat, kann dein Tagebuch lesen.',
+    },
+    saved: 'Ich habe meinen Schlüssel gesichert',
+    none: 'Du meldest dich per E-Mail an, deshalb hat dieses Konto keinen Schlüssel.',
+  },
+  onboarding: {
+    step: 'Schritt {{step}} von {{steps}}',
+    condition: { title: 'Was führt dich her?', intro: 'Wähle alles, was zutrifft. Du brauchst keine Diagnose.' },
+    consent: {
+      heading: 'Deine Gesundheitsdaten',
+      title: 'Ich willige in die Speicherung meiner Gesundheitsdaten ein',
+      text: 'Sie liegen für mein Tagebuch auf diesem Gerät und auf dem Server der App. Keine Werbung, kein Verkauf. Ich kann sie jederzeit exportieren oder löschen.',
+    },
+    missing: {
+      condition: 'Wähle mindestens eine Antwort, um fortzufahren.',
+      consent: 'Das Tagebuch braucht deine Einwilligung.',
+    },
+    tracking: {
+      title: 'Was möchtest du noch erfassen?',
+      intro:
+        'Mahlzeiten, Symptome, Schlaf, Stress, Energie und Verdauung sind schon dabei. Den Rest kannst du später ändern.',
+    },
+    reminders: { title: 'Eine sanfte Erinnerung?', intro: 'Wähle, wann es dir passt, oder lass alle aus.' },
+    morning: { title: 'Morgens', text: 'Dein Schlaf und das Frühstück', time: 'Uhrzeit der Erinnerung am Morgen' },
+    midday: {
+      title: 'Mittags',
+      text: 'Das Mittagessen, solange du es noch weißt',
+      time: 'Uhrzeit der Erinnerung am Mittag',
+    },
+    evening: { title: 'Abends', text: 'Der ganze Tag in zwei Minuten', time: 'Uhrzeit der Erinnerung am Abend' },
+    permission:
+      'Dein Telefon fragt gleich, ob die App dich benachrichtigen darf. Erinnerungen zeigen nie etwas über deine Gesundheit.',
+    trial: 'Jetzt beginnen deine {{days}} kostenlosen Testtage. Ohne Karte.',
+    finish: 'Tagebuch beginnen',
+  },
+  cycle: { title: 'Meinen Zyklus erfassen', text: 'Ergänzt jeden Tag um Periode und Zyklustag' },
+  reminder: {
+    title: 'Ein Moment für dich',
+    body: 'Dein Tagebuch ist da, wenn du so weit bist.',
+    channel: 'Erinnerungen',
+  },
+  remindersOnWeb:
+    'Ein Browser kann dich nicht erinnern. Die Zeiten werden gespeichert und gelten, sobald du dich in der App auf dem Telefon anmeldest.',
+  remindersFailed: 'Dein Telefon hat die Erinnerungen nicht angenommen. Schließe die App und öffne sie erneut.',
+  banner: {
+    trial_one: 'Testphase: noch {{count}} Tag',
+    trial_other: 'Testphase: noch {{count}} Tage',
+    expired: 'Dein Tagebuch bleibt kostenlos. Abos ansehen',
+  },
+  standing: {
+    none: 'Kein Abo',
+    trial: 'Kostenlos testen bis {{date}}',
+    active: 'Dein Abo ist aktiv',
+    expired: 'Deine Testphase oder dein Abo ist abgelaufen',
+    free: 'Auf diesem Server ist alles kostenlos',
+  },
+  paywall: {
+    title: 'Abo',
+    alwaysFree: 'Tagebuch, Lebensmittelsuche, Arztvorbereitung und alle Exporte bleiben kostenlos.',
+    locked: {
+      assistant: 'Für den Assistenten brauchst du ein Abo',
+      menuScan: 'Für Speisekarten-Scans brauchst du ein Abo',
+      reports: 'Für Einblicke brauchst du ein Abo',
+      reintroductions: 'Für Wiedereinführungen brauchst du ein Abo',
+      other: 'Dafür brauchst du ein Abo',
+    },
+    included: 'Enthalten',
+    features: {
+      assistant: { title: 'Assistent', text: 'Antworten, die deine Verträglichkeiten kennen' },
+      menuScan: { title: 'Speisekarten-Scans', text: 'Was du bestellen und wonach du fragen kannst' },
+      reports: { title: 'Einblicke', text: 'Muster pro Woche und Monat' },
+      reintroductions: { title: 'Wiedereinführungen', text: 'Ein Lebensmittel über einige Tage testen' },
+    },
+    choosePlan: 'Abo wählen',
+    plan: { monthly: 'Monatlich', yearly: 'Jährlich' },
+    renewal: { monthly: 'Eine Zahlung im Monat', yearly: 'Eine Zahlung im Jahr' },
+    subscribe: 'Abonnieren',
+    restore: 'Kauf wiederherstellen',
+    noCharge: 'Dieser Server nutzt eine Testabrechnung. Es wird nichts berechnet.',
+    bought: 'Danke. Alles ist freigeschaltet.',
+    restored: 'Dein Kauf wurde wiederhergestellt.',
+    nothingToRestore: 'Auf diesem Gerät wurde kein früherer Kauf gefunden.',
+    noStore: {
+      title: 'Hier lassen sich noch keine Abos kaufen',
+      text: 'Mit diesem Server ist kein App-Store verbunden. Frag den Betreiber nach einem Zugang.',
+    },
+    local: { title: 'Testabrechnung', expired: 'Jetzt ablaufen lassen', trial: 'Testphase neu starten' },
+  },
+  signOut: {
+    title: 'Auf diesem Gerät abmelden?',
+    action: 'Abmelden',
+    removes:
+      'Dein Tagebuch bleibt in deinem Konto. Von diesem Gerät wird es samt Entwürfen entfernt, und die Erinnerungen enden.',
+    waiting_one: '{{count}} Eintrag ist nicht synchronisiert',
+    waiting_other: '{{count}} Einträge sind nicht synchronisiert',
+    keeps:
+      'Damit nichts verloren geht, bleibt dein Tagebuch auf diesem Gerät. Es wird synchronisiert, wenn du dich hier wieder anmeldest.',
+    needsKey: 'Diesen Schlüssel brauchst du, um dich wieder anzumelden.',
+  },
+  deletion: {
+    title: 'Konto löschen',
+    intro: 'Damit löschst du dein Konto und alles in deinem Tagebuch.',
+    export: 'Vorher meine Daten exportieren',
+    exportText: 'Eine ZIP-Datei mit allen Einträgen',
+    final: 'Das lässt sich nicht rückgängig machen',
+    reach:
+      'Der Server und dieses Gerät werden sofort geleert, deine anderen Geräte bei der nächsten Verbindung und die Sicherungen des Servers binnen 30 Tagen.',
+    subscription: 'Ein Abo aus einem App-Store musst du auch dort kündigen.',
+    word: 'LÖSCHEN',
+    label: 'Tippe zur Bestätigung {{word}}',
+    action: 'Mein Konto löschen',
+    failure: {
+      offline:
+        'Zum Löschen brauchst du eine Verbindung. Von diesem Gerät wurde nichts entfernt. Versuch es erneut, wenn du online bist.',
+      timeout:
+        'Der Server hat das Löschen nicht bestätigt, deshalb wurde von diesem Gerät nichts entfernt. Versuch es erneut.',
+    },
+  },
+  privacy: {
+    title: 'Datenschutz',
+    intro: 'Keine Werbung, kein Tracking, und deine Daten werden nie verkauft.',
+    stored: {
+      title: 'Was gespeichert wird',
+      text: 'Was du eingibst: Profil, Tagebuch, Verträglichkeiten, Erinnerungen und Notizen für den Arzttermin. Dazu deine Chats mit dem Assistenten, Speisekarten-Ergebnisse, Berichte, Zeitzone und Abo-Status. Gesundheitsdaten werden nur mit deiner Einwilligung gespeichert.',
+    },
+    where: {
+      title: 'Wo',
+      text: 'Auf deinen Geräten und auf dem Server der App ({{server}}). Dessen Betreiber ist nach der DSGVO dafür verantwortlich, auch für das Hosting in der EU. Die App spricht mit niemandem sonst. Die Daten sind nicht Ende-zu-Ende-verschlüsselt, weil der Server sie für deine Berichte liest.',
+    },
+    signIn: {
+      title: 'Anmeldung',
+      text: 'Der Server behält nur einen Fingerabdruck (Hash) deiner E-Mail-Adresse oder deines Schlüssels. Wenn du einen Code anforderst, geht deine Adresse an den Maildienst des Betreibers.',
+    },
+    assistant: {
+      title: 'Assistent und Speisekarten',
+      text: 'Mit einer Frage oder einem Scan werden dein Profil, deine Verträglichkeiten und deine letzten 14 Tage gesendet. Hat der Betreiber ein KI-Modell angebunden, erhält es sie ebenfalls. Das Foto einer Speisekarte wird gelöscht, sobald es gelesen ist.',
+    },
+    duration: {
+      title: 'Wie lange',
+      text: 'Bis du einen Eintrag oder dein Konto löschst. Mit dem Konto wird sofort alles vom Server gelöscht, aus seinen Sicherungen binnen 30 Tagen. Es bleiben nur zufällige Kennungen, damit deine anderen Geräte davon erfahren.',
+    },
+    rights: {
+      title: 'Deine Rechte',
+      text: 'Du kannst jeden Eintrag berichtigen, alles exportieren oder deine Einwilligung widerrufen, indem du dein Konto löschst, alles ohne Abo. Du kannst dich auch bei deiner Datenschutzbehörde beschweren.',
+    },
+  },
+  unavailable: {
+    title: 'Dein Tagebuch ließ sich nicht öffnen',
+    text: 'Prüfe, ob auf diesem Gerät Speicher frei und die App aktuell ist, und versuch es erneut.',
+  },
+  apiError: {
+    offline: 'Der Server ist nicht erreichbar. Prüfe deine Verbindung und versuch es erneut.',
+    timeout: 'Der Server hat zu lange gebraucht. Versuch es erneut.',
+    no_address: 'Diese Version der App hat keine Serveradresse. Setze EXPO_PUBLIC_API_URL und baue sie neu.',
+    bad_key: 'Der Schlüssel stimmt nicht ganz. Er hat 32 Buchstaben und Ziffern; prüfe jedes Zeichen.',
+    bad_code: 'Der Code ist falsch oder abgelaufen. Prüfe ihn oder fordere einen neuen an.',
+    email_unavailable: 'Dieser Server versendet keine E-Mails. Geh zurück und nutze einen privaten Schlüssel.',
+    email_failed: 'Die E-Mail ließ sich nicht senden. Prüfe die Adresse oder versuch es gleich noch einmal.',
+    rate_limited: 'Zu viele Versuche. Warte eine Weile und versuch es dann erneut.',
+    too_large: 'Das ist zu groß zum Senden.',
+    payment_required: 'Dafür brauchst du ein Abo.',
+    store_unavailable: 'Dieser Server kann diese Zahlung nicht annehmen. Es hat sich nichts geändert.',
+    bad_receipt: 'Der Kauf ließ sich nicht bestätigen. Es hat sich nichts geändert.',
+    unavailable: 'Der Server ist gerade nicht verfügbar. Versuch es in ein paar Minuten erneut.',
+    unknown: 'Etwas ist schiefgegangen. Versuch es gleich noch einmal.',
+  },
+};

@@ -1,0 +1,19 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useTranslation } from 'react-i18next';
+import { Callout, EmptyNote } from '@/shared/components';
+import { PlanOffer } from './PlanOffer';
+
+export function LockedFeature({ feature, note }) {
+  const { t } = useTranslation('account');
+  return (
+    <>
+      <EmptyNote
+        icon={LockKeyhole}
+        title={t([`paywall.locked.${feature}`, 'paywall.locked.other'])}
+        text={t('paywall.alwaysFree')}
+      />
+      {typeof note === 'string' ? <Callout tone="warning" text={note} /> : note}
+      <PlanOffer />
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { useMemo } from 'react';
+import { useStore } from '@/storage';
+import { createLocalBilling } from '../services/localBilling';
+import { useSession } from './useSession';
+
+/** The store that can take a payment here, or null if none can. */
+export function useBilling() {
+  const store = useStore();
+  const { localBilling } = useSession().account;
+  return useMemo(() => (localBilling ? createLocalBilling(store) : null), [store, localBilling]);
+}

@@ -1,0 +1,12 @@
+import { entitlementOf } from '#core/entitlement.js';
+import { useToday } from '@/shared/hooks';
+import { useSession } from './useSession';
+
+/** `entitlementOf` for this user. Its status is `free` on a server that sells nothing. */
+export function useEntitlement() {
+  // Counts down offline too.
+  useToday();
+  const { account } = useSession();
+  const entitlement = entitlementOf(account);
+  return account.paywall === false ? { ...entitlement, status: 'free', paid: true } : entitlement;
+}

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/shared/components';
+import { KeyCard } from '../components/KeyCard';
+import { useSession } from '../hooks/useSession';
+
+export function MyKeyScreen() {
+  const { t } = useTranslation('account');
+  const { provider, credential } = useSession();
+  return (
+    <Page back title={t('key.label')} subtitle={t(provider === 'key' ? 'key.saveIntro' : 'key.none')}>
+      {provider === 'key' && <KeyCard privateKey={credential} />}
+    </Page>
+  );
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, AppText, Callout, Page } from '@/shared/components';
+import { useSyncStatus } from '@/sync';
+import { KeyCard } from '../components/KeyCard';
+import { useSession } from '../hooks/useSession';
+
+export function SignOutScreen() {
+  const { t } = useTranslation('account');
+  const { provider, credential, signOut } = useSession();
+  const { pending, failed } = useSyncStatus();
+  const [keySaved, setKeySaved] = useState(false);
+  const waiting = pending + failed;
+  const hasKey = provider === 'key';
+  return (
+    <Page
+      back
+      title={t('signOut.title')}
+      footer={
+        <ActionButton variant="danger" label={t('signOut.action')} disabled={hasKey && !keySaved} onPress={signOut} />
+      }
+    >
+      {waiting > 0 ? (
+        <Callout tone="warning" title={t('signOut.waiting', { count: waiting })} text={t('signOut.keeps')} />
+      ) : (
+        <AppText tone="muted">{t('signOut.removes')}</AppText>
+      )}
+      {hasKey && (
+        <>
+          <AppText>{t('signOut.needsKey')}</AppText>
+          <KeyCard privateKey={credential} saved={keySaved} onSavedChange={setKeySaved} />
+        </>
+      )}
+    </Page>
+  );
+}

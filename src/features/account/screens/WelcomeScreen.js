@@ -1,0 +1,66 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, AppText, Callout, Cluster, Page } from '@/shared/components';
+import { setLanguage } from '@/shared/copy';
+import { useGo } from '@/shared/hooks';
+import { showNotice } from '@/shared/notices';
+import { space } from '@/shared/theme';
+import { LanguageChoice } from '../components/LanguageChoice';
+import { WelcomeDrawing } from '../components/WelcomeDrawing';
+import { useSession } from '../hooks/useSession';
+
+export function WelcomeScreen() {
+  const { t } = useTranslation('account');
+  const go = useGo();
+  const chooseLanguage = (language) =>
+    setLanguage(language).catch(() => showNotice({ message: t('apiError.offline'), tone: 'error' }));
+
+  return (
+    <Page>
+      <Cluster spread>
+        <ActionButton variant="quiet" label={t('privacy.title')} onPress={() => go('Privacy')} />
+        <LanguageChoice short onChange={chooseLanguage} />
+      </Cluster>
+      <WhySignedOut />
+      <WelcomeDrawing />
+      <View style={styles.stack}>
+        <AppText variant="eyebrow" tone="primary">
+          {t('terms:appName')}
+        </AppText>
+        <AppText variant="display" level={1} maxFontSizeMultiplier={1.4}>
+          {t('welcome.title')}
+        </AppText>
+        <AppText tone="muted">{t('welcome.description')}</AppText>
+      </View>
+      <View style={[styles.stack, styles.options]}>
+        <ActionButton icon={Mail} label={t('welcome.email')} onPress={() => go('EmailSignIn')} />
+        <ActionButton variant="secondary" icon={KeyRound} label={t('welcome.key')} onPress={() => go('KeySignIn')} />
+      </View>
+      <AppText variant="small" tone="muted" centered>
+        {t('terms:disclaimer')}
+      </AppText>
+    </Page>
+  );
+}
+
+function WhySignedOut() {
+  const { t } = useTranslation('account');
+  const go = useGo();
+  const { lapsed, farewell } = useSession();
+  if (farewell) return <Callout text={t(`welcome.farewell.${farewell}`)} />;
+  if (!lapsed) return null;
+  return (
+    <Callout tone="warning" title={t('welcome.lapsed.title')} text={t('welcome.lapsed.text')}>
+      <ActionButton
+        compact
+        variant="secondary"
+        label={t('welcome.lapsed.action')}
+        onPress={() => go(lapsed.provider === 'key' ? 'KeySignIn' : 'EmailSignIn')}
+      />
+    </Callout>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: space.sm }, options: { marginTop: space.sm } });
