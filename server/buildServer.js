@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import { requireSession } from './auth/sessions.js';
+import { createSessionCheck } from './auth/sessions.js';
 import { openDatabase } from './db/openDatabase.js';
 import { replyWithError } from './http/errors.js';
 import { addSecurityHeaders } from './http/headers.js';
@@ -18,7 +18,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 
 /** Each `server/<resource>/routes.js` exports a Fastify plugin named `routes`. */
 async function addResources(api) {
-  api.addHook('onRequest', requireSession);
+  api.addHook('onRequest', createSessionCheck(api));
   for (const folder of readdirSync(new URL('.', import.meta.url))) {
     const file = new URL(`${folder}/routes.js`, import.meta.url);
     if (existsSync(file)) await api.register((await import(file)).routes);

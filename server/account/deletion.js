@@ -1,6 +1,7 @@
 import { open, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { dropOldPages, lockingRows } from '../db/dialects.js';
+import { dropOldPages } from '../db/dialects.js';
+import { lockUsers } from './users.js';
 
 // The ledger lists the ids of deleted accounts outside the database, where restoring a backup cannot undo it.
 const ledgerIn = (dataDir) => join(dataDir, 'deleted-accounts.txt');
@@ -20,7 +21,7 @@ async function addToLedger(dataDir, userIds) {
 /** Every table that holds a user's data cascades from `users`. */
 async function erase(db, userIds) {
   await db.transaction().execute(async (trx) => {
-    await lockingRows(trx, trx.selectFrom('users').select('id').where('id', 'in', userIds)).execute();
+    await lockUsers(trx, userIds);
     await trx
       .insertInto('deletedUsers')
       .values(userIds.map((id) => ({ id })))

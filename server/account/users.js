@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { lockingRows } from '../db/dialects.js';
 import { ApiError } from '../http/errors.js';
 import { instantAt } from '../instants.js';
-import { logHead, newHeadToken } from '../sync/cursor.js';
+import { logHeads, newHeadToken } from '../sync/cursor.js';
 
 /**
  * `head` is the sequence number of the account's latest change, and `headToken` was logged with it.
@@ -39,16 +39,17 @@ export function findOrCreateUser(db, { authProvider, credentialHash }, now) {
       .onConflict((conflict) => conflict.column('credentialHash').doUpdateSet({ authProvider }))
       .returning(USER_COLUMNS)
       .executeTakeFirstOrThrow();
-    if (user.id === fresh.id) await logHead(trx, user, now);
+    if (user.id === fresh.id) await logHeads(trx, [user], now);
     return user;
   });
 }
 
-/** Makes all other writers of this account wait until the transaction ends. @returns {Promise<User>} */
-export const lockUser = (trx, userId) =>
-  lockingRows(trx, trx.selectFrom('users').select(USER_COLUMNS).where('id', '=', userId)).executeTakeFirstOrThrow(() =>
-    accountDeleted(),
-  );
+/**
+ * Makes all other writers of these accounts wait until the transaction ends. The fixed order rules out deadlocks.
+ * @returns {Promise<User[]>} Those that still exist.
+ */
+export const lockUsers = (trx, userIds) =>
+  lockingRows(trx, trx.selectFrom('users').select(USER_COLUMNS).where('id', 'in', userIds).orderBy('id')).execute();
 
 export async function wasDeleted(db, userId) {
   return Boolean(await db.selectFrom('deletedUsers').select('id').where('id', '=', userId).executeTakeFirst());

@@ -1,10 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { USER_COLUMNS, accountDeleted } from '../account/users.js';
+import { inBatches } from '../db/batching.js';
 import { hashOf } from '../hashing.js';
 import { ApiError } from '../http/errors.js';
 import { DAY_MS, HOUR_MS, instantAt } from '../instants.js';
 
 const SESSION_MS = 180 * DAY_MS;
+const MAX_LOOKUPS_TOGETHER = 500;
 
 const tokenHashOf = (request) => hashOf(/^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
 
@@ -31,30 +33,39 @@ async function refusalOf(db, tokenHash) {
   return deleted.length > 0 ? accountDeleted() : new ApiError(401, 'unauthorized', 'Sign in first.');
 }
 
-/** Sets `request.user`, before the body is read. */
-export async function requireSession(request) {
-  if (request.routeOptions.config.public) return;
-  const { db, clock } = request.server;
-  const now = clock.now();
-  const tokenHash = tokenHashOf(request);
-  const session = await db
+async function findSessions(db, tokenHashes) {
+  const sessions = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select([...USER_COLUMNS, 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
-  if (!session) throw await refusalOf(db, tokenHash);
+    .select([...USER_COLUMNS, 'tokenHash', 'lastUsedAt'])
+    .where('tokenHash', 'in', tokenHashes)
+    .execute();
+  const byHash = new Map(sessions.map(({ tokenHash, lastUsedAt, ...user }) => [tokenHash, { lastUsedAt, user }]));
+  return tokenHashes.map((tokenHash) => byHash.get(tokenHash));
+}
 
-  const { lastUsedAt, ...user } = session;
-  const idleMs = now - Date.parse(lastUsedAt);
-  if (idleMs >= SESSION_MS) throw await refusalOf(db, tokenHash);
-  // Noting every use would turn each poll into a write.
-  if (idleMs > HOUR_MS) {
-    await db
-      .updateTable('sessions')
-      .set({ lastUsedAt: instantAt(now) })
-      .where('tokenHash', '=', tokenHash)
-      .execute();
-  }
-  request.user = user;
+/** An `onRequest` hook that sets `request.user`, so a stranger is refused before the body is read. */
+export function createSessionCheck({ db, clock }) {
+  const findSession = inBatches(
+    (tokenHashes) => findSessions(db, tokenHashes),
+    (tokenHashes) => tokenHashes.length < MAX_LOOKUPS_TOGETHER,
+  );
+
+  return async (request) => {
+    if (request.routeOptions.config.public) return;
+    const tokenHash = tokenHashOf(request);
+    const session = await findSession(tokenHash);
+    const now = clock.now();
+    const idleMs = session ? now - Date.parse(session.lastUsedAt) : Infinity;
+    if (idleMs >= SESSION_MS) throw await refusalOf(db, tokenHash);
+    // Noting every use would turn each poll into a write.
+    if (idleMs > HOUR_MS) {
+      await db
+        .updateTable('sessions')
+        .set({ lastUsedAt: instantAt(now) })
+        .where('tokenHash', '=', tokenHash)
+        .execute();
+    }
+    request.user = session.user;
+  };
 }

@@ -37,22 +37,24 @@ export function parentKeyOf({ table, rowId, payload }) {
 
 /**
  * Merges rows into the stored ones, in memory.
- * @param {Map<string, Row>} stored Holds the stored version of each row and of its parent, where there is one.
+ * @param {(key: string) => Row | undefined} storedRow Gives the stored version of each row and of its parent, where there is one.
  * @param {Row[]} rows
  * @returns {{changed: Map<string, Row>, problems: Map<Row, Problem>}}
  */
-export function mergeBatch(stored, rows) {
+export function mergeBatch(storedRow, rows) {
   const changed = new Map();
   const problems = new Map();
-  const current = (key) => changed.get(key) ?? stored.get(key);
+  const current = (key) => changed.get(key) ?? storedRow(key);
 
   function merge(row) {
     const key = rowKey(row.table, row.rowId);
-    const orphaned = current(parentKeyOf(row))?.op === 'delete';
+    const parentKey = parentKeyOf(row);
+    const orphaned = parentKey && current(parentKey)?.op === 'delete';
     if (row.op === 'delete' && TABLES[row.table].keyed && !orphaned) return { code: 'keyed_delete' };
 
-    const merged = mergeRows(current(key), orphaned ? deletedRow(row) : row);
-    if (merged === current(key)) return null;
+    const before = current(key);
+    const merged = mergeRows(before, orphaned ? deletedRow(row) : row);
+    if (merged === before) return null;
     const problem = merged.op === 'upsert' && wholeRowProblem(row.table, row.rowId, merged.payload);
     if (!problem) changed.set(key, merged);
     return problem;

@@ -1,19 +1,19 @@
-import { randomBytes } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { ApiError } from '../http/errors.js';
 import { DAY_MS, instantAt } from '../instants.js';
 
 // `since` is "position.head.token": how far the device has read, and the latest state of the account that it knows of.
 // Every state is logged with a random token, so a database restored from before that state cannot vouch for it.
-const SINCE = /^(\d{1,9})\.(\d{1,9})\.([0-9a-f]{16})$/;
+const SINCE = /^(\d{1,9})\.(\d{1,9})\.([0-9a-f]{12})$/;
 const LOG_KEPT_MS = 366 * DAY_MS;
 
-export const newHeadToken = () => randomBytes(8).toString('hex');
+export const newHeadToken = () => randomUUID().slice(-12);
 export const sinceAt = (position, { head, headToken }) => `${position}.${head}.${headToken}`;
 
-export const logHead = (trx, { id, head, headToken }, now) =>
+export const logHeads = (trx, users, now) =>
   trx
     .insertInto('syncLog')
-    .values({ userId: id, head, token: headToken, createdAt: instantAt(now) })
+    .values(users.map(({ id, head, headToken }) => ({ userId: id, head, token: headToken, createdAt: instantAt(now) })))
     .execute();
 
 async function isLogged(db, user, head, token) {
@@ -27,15 +27,16 @@ async function isLogged(db, user, head, token) {
   return entry?.token === token;
 }
 
-/** The position that `since` holds. Throws 409 if the device knows of a state that this database does not. */
-export async function checkedPosition(db, user, since) {
+/** The position that `since` holds, or null if the device knows of a state that this database does not. */
+export async function positionIn(db, user, since) {
   if (!since) return 0;
   const [, position, head, token] = SINCE.exec(since) ?? [];
-  if (token && Number(position) <= Number(head) && (await isLogged(db, user, Number(head), token))) {
-    return Number(position);
-  }
-  throw new ApiError(409, 'reset', 'since: The server does not know this state. Send every row again, without since.');
+  const known = token && Number(position) <= Number(head) && (await isLogged(db, user, Number(head), token));
+  return known ? Number(position) : null;
 }
+
+export const unknownSince = () =>
+  new ApiError(409, 'reset', 'since: The server does not know this state. Send every row again, without since.');
 
 /** Each account's newest entry stays, however old it is. */
 export const forgetOldHeads = (db, now) =>

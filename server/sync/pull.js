@@ -1,4 +1,4 @@
-import { checkedPosition, sinceAt } from './cursor.js';
+import { positionIn, sinceAt, unknownSince } from './cursor.js';
 import { rowsOf } from './rows.js';
 
 const PAGE_ROWS = 1000;
@@ -8,7 +8,8 @@ const PAGE_ROWS = 1000;
  * that head, and a row that has changed since has moved past it, where the next pull finds it.
  */
 export async function pullPage(db, user, since) {
-  const position = await checkedPosition(db, user, since);
+  const position = await positionIn(db, user, since);
+  if (position === null) throw unknownSince();
   if (position === user.head) return { bodies: [], more: false, since: sinceAt(position, user) };
 
   const page = await rowsOf(db, user.id)

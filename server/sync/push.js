@@ -1,11 +1,14 @@
 import { trialEndFrom } from '#core/entitlement.js';
 import { deletedRow } from '#core/merge.js';
 import { PROFILE_ID, TABLES, TABLE_NAMES } from '#core/schema/tables.js';
-import { lockUser } from '../account/users.js';
+import { accountDeleted, lockUsers } from '../account/users.js';
+import { inBatches } from '../db/batching.js';
 import { mergeBatch, parentKeyOf, readOp } from './applyOps.js';
-import { checkedPosition, sinceAt } from './cursor.js';
-import { readRows, rowKey, rowsByKey, rowsOf, storeRows } from './rows.js';
+import { positionIn, sinceAt, unknownSince } from './cursor.js';
+import { loadRows, readRows, rowKey, rowsOf, storeRows } from './rows.js';
 
+export const MAX_OPS = 1000;
+const MAX_PUSHES_TOGETHER = 100;
 const CHILD_TABLES = TABLE_NAMES.filter((table) => TABLES[table].parent);
 
 /** Adds the stored children of newly deleted parents to `changed`, as deletes. */
@@ -22,33 +25,72 @@ async function deleteChildren(trx, userId, changed) {
 }
 
 /** The trial starts once, by the server's clock, when the first Profile with `onboardedAt` arrives. */
-function onboardingFields(user, changed, now) {
+async function startTrial(trx, user, changed, now) {
   const onboardedAt = changed.get(rowKey('Profile', PROFILE_ID))?.payload.onboardedAt;
-  if (!onboardedAt || user.onboardedAt) return {};
-  return {
-    onboardedAt,
-    trialEndsAt: user.trialEndsAt ?? trialEndFrom(now),
-    subscription: user.subscription === 'none' ? 'trial' : user.subscription,
-  };
+  if (!onboardedAt || user.onboardedAt) return;
+  const trialEndsAt = user.trialEndsAt ?? trialEndFrom(now);
+  const subscription = user.subscription === 'none' ? 'trial' : user.subscription;
+  await trx.updateTable('users').set({ onboardedAt, trialEndsAt, subscription }).where('id', '=', user.id).execute();
 }
 
-/** Applies a device's ops in one transaction. Each is accepted or refused for its own content. */
-export function pushOps(db, userId, { since, ops }, now) {
+function readPush(userId, { since, ops }) {
   const readings = ops.map(readOp);
   const rows = readings.flatMap(({ row }) => row ?? []);
   const keys = new Set(rows.flatMap((row) => [rowKey(row.table, row.rowId), parentKeyOf(row)]).filter(Boolean));
+  return { userId, since, ops, readings, rows, keys: [...keys] };
+}
 
-  return db.transaction().execute(async (trx) => {
-    const user = await lockUser(trx, userId);
-    const position = await checkedPosition(trx, user, since);
-    const { changed, problems } = mergeBatch(await rowsByKey(trx, userId, [...keys]), rows);
-    await deleteChildren(trx, userId, changed);
-    const after = await storeRows(trx, user, [...changed.values()], now, onboardingFields(user, changed, now));
+/** Works out what one push changes. A push that is refused as a whole gives its error, so that the others go on. */
+async function planPush(trx, { since, ops, readings, rows }, user, storedRow, now) {
+  if (!user) return accountDeleted();
+  const position = await positionIn(trx, user, since);
+  if (position === null) return unknownSince();
 
-    const results = ops.map(({ id }, index) => {
-      const error = readings[index].problem ?? problems.get(readings[index].row);
-      return error ? { id, ok: false, error } : { id, ok: true };
-    });
-    return { results, since: sinceAt(position, after) };
+  const { changed, problems } = mergeBatch((key) => storedRow(user.id, key), rows);
+  await deleteChildren(trx, user.id, changed);
+  await startTrial(trx, user, changed, now);
+  const results = ops.map(({ id }, index) => {
+    const error = readings[index].problem ?? problems.get(readings[index].row);
+    return error ? { id, ok: false, error } : { id, ok: true };
   });
+  return { user, rows: [...changed.values()], results, position };
+}
+
+async function applyPushes(trx, pushes, now) {
+  const users = await lockUsers(
+    trx,
+    pushes.map(({ userId }) => userId),
+  );
+  const storedRow = await loadRows(trx, pushes);
+  const plans = [];
+  for (const push of pushes) {
+    const user = users.find(({ id }) => id === push.userId);
+    plans.push(await planPush(trx, push, user, storedRow, now));
+  }
+  await storeRows(
+    trx,
+    plans.filter((plan) => !(plan instanceof Error)),
+    now,
+  );
+  return plans.map((plan) =>
+    plan instanceof Error ? plan : { results: plan.results, since: sinceAt(plan.position, plan.user) },
+  );
+}
+
+const canShareTransaction = (pushes, next) =>
+  pushes.length < MAX_PUSHES_TOGETHER &&
+  pushes.every(({ userId }) => userId !== next.userId) &&
+  pushes.reduce((count, { ops }) => count + ops.length, next.ops.length) <= MAX_OPS;
+
+/**
+ * A push is applied whole, under its user's lock, and answered after the commit. Small pushes of different users that
+ * arrive together share one transaction, since round trips and the flush to disk are nearly all that they cost.
+ * @returns {(userId: string, body: {since?: string, ops: object[]}) => Promise<{results: object[], since: string}>}
+ */
+export function createPusher({ db, clock }) {
+  const push = inBatches(
+    (pushes) => db.transaction().execute((trx) => applyPushes(trx, pushes, clock.now())),
+    canShareTransaction,
+  );
+  return (userId, body) => push(readPush(userId, body));
 }

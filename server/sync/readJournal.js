@@ -1,6 +1,6 @@
 import { DAY_TABLES, assembleJournal } from '#core/days.js';
 import { TABLES } from '#core/schema/tables.js';
-import { inChunks, readRows, rowKey, rowsOf } from './rows.js';
+import { inChunks, loadRows, readRows, rowKey, rowsOf } from './rows.js';
 
 const DATED_TABLES = DAY_TABLES.filter((table) => !TABLES[table].parent);
 const UNDATED_TABLES = ['Profile', 'Factor', 'Tolerance', 'Reintroduction', 'ReintroCheck'];
@@ -15,8 +15,9 @@ const isLive = (row) => row.op === 'upsert';
 
 /** One live row as a record, or null. */
 export async function readRecord(db, userId, table, rowId) {
-  const rows = await readRows(rowsOf(db, userId).where('rowKey', '=', rowKey(table, rowId)));
-  return rows.filter(isLive).map(recordOf)[0] ?? null;
+  const key = rowKey(table, rowId);
+  const row = (await loadRows(db, [{ userId, keys: [key] }]))(userId, key);
+  return row && isLive(row) ? recordOf(row) : null;
 }
 
 /** The days from `from` to `to`, with all that has no date. @returns {Promise<import('#core/days.js').Journal>} */

@@ -4,9 +4,8 @@ import { ApiError } from '../http/errors.js';
 import { instantAt } from '../instants.js';
 import { forgetOldHeads } from './cursor.js';
 import { pullPage } from './pull.js';
-import { pushOps } from './push.js';
+import { MAX_OPS, createPusher } from './push.js';
 
-const MAX_OPS = 1000;
 const MAX_BYTES = 5 * 1024 * 1024;
 
 const since = z.string().max(200).nullish();
@@ -21,12 +20,13 @@ async function refuseTooManyOps({ body }) {
 
 export async function routes(app) {
   const { db, clock, settings } = app;
+  const push = createPusher(app);
 
   app.post(
     '/sync',
     { bodyLimit: MAX_BYTES, preValidation: refuseTooManyOps, schema: { body: z.object({ since, ops: z.array(op) }) } },
     async ({ user, body }) => ({
-      ...(await pushOps(db, user.id, body, clock.now())),
+      ...(await push(user.id, body)),
       serverTime: instantAt(clock.now()),
     }),
   );

@@ -1,5 +1,5 @@
 import { TABLES } from '#core/schema/tables.js';
-import { logHead, newHeadToken } from './cursor.js';
+import { logHeads, newHeadToken } from './cursor.js';
 
 // A row is stored as the JSON that is sent, so a pull parses nothing. Its `anchor` is the date or the parent
 // that it belongs to, by which a range of days or a parent's children are found.
@@ -7,6 +7,8 @@ import { logHead, newHeadToken } from './cursor.js';
 const ROWS_PER_STATEMENT = 2000;
 
 export const rowKey = (table, rowId) => `${table}/${rowId}`;
+
+const storedKey = (userId, key) => `${userId}/${key}`;
 
 export function inChunks(list) {
   const count = Math.ceil(list.length / ROWS_PER_STATEMENT);
@@ -23,34 +25,27 @@ export const rowsOf = (db, userId) => db.selectFrom('syncRows').where('userId', 
 /** @returns {Promise<import('#core/merge.js').Row[]>} */
 export const readRows = async (query) => (await query.select('body').execute()).map(({ body }) => JSON.parse(body));
 
-/** @returns {Promise<Map<string, import('#core/merge.js').Row>>} The stored ones among `keys`, deleted rows too. */
-export async function rowsByKey(db, userId, keys) {
-  if (keys.length === 0) return new Map();
-  const rows = await readRows(rowsOf(db, userId).where('rowKey', 'in', keys));
-  return new Map(rows.map((row) => [rowKey(row.table, row.rowId), row]));
+/**
+ * Finds rows by their `rowKey`, deleted ones too, for several users in one statement.
+ * @param {{userId: string, keys: string[]}[]} wanted
+ * @returns {Promise<(userId: string, key: string) => import('#core/merge.js').Row | undefined>}
+ */
+export async function loadRows(db, wanted) {
+  const keys = wanted.flatMap(({ userId, keys }) => keys.map((key) => storedKey(userId, key)));
+  const found = keys.length
+    ? await db.selectFrom('syncRows').select(['key', 'body']).where('key', 'in', keys).execute()
+    : [];
+  const rows = new Map(found.map(({ key, body }) => [key, JSON.parse(body)]));
+  return (userId, key) => rows.get(storedKey(userId, key));
 }
 
-/**
- * Stores changed rows under the user's next sequence numbers. The transaction must hold the user's lock.
- * @param {object} userFields Other fields of the user to set.
- * @returns {Promise<import('../account/users.js').User>} The user with the new head.
- */
-export async function storeRows(trx, user, rows, now, userFields = {}) {
-  if (rows.length === 0) return user;
-  const stored = rows.map((row, index) => ({
-    userId: user.id,
-    rowKey: rowKey(row.table, row.rowId),
-    seq: user.head + index + 1,
-    tableName: row.table,
-    anchor: anchorOf(row),
-    body: JSON.stringify(row),
-  }));
+async function upsertRows(trx, stored) {
   for (const chunk of inChunks(stored)) {
     await trx
       .insertInto('syncRows')
       .values(chunk)
       .onConflict((conflict) =>
-        conflict.columns(['userId', 'rowKey']).doUpdateSet(({ ref }) => ({
+        conflict.column('key').doUpdateSet(({ ref }) => ({
           seq: ref('excluded.seq'),
           anchor: ref('excluded.anchor'),
           body: ref('excluded.body'),
@@ -58,9 +53,47 @@ export async function storeRows(trx, user, rows, now, userFields = {}) {
       )
       .execute();
   }
+}
 
-  const changed = { ...userFields, head: user.head + rows.length, headToken: newHeadToken() };
-  await trx.updateTable('users').set(changed).where('id', '=', user.id).execute();
-  await logHead(trx, { ...user, ...changed }, now);
-  return { ...user, ...changed };
+async function moveHeads(trx, users, now) {
+  await logHeads(trx, users, now);
+  const newest = (eb, column) =>
+    eb
+      .selectFrom('syncLog')
+      .select(column)
+      .whereRef('userId', '=', 'users.id')
+      .orderBy('syncLog.head', 'desc')
+      .limit(1);
+  await trx
+    .updateTable('users')
+    .set((eb) => ({ head: newest(eb, 'syncLog.head'), headToken: newest(eb, 'token') }))
+    .where(
+      'id',
+      'in',
+      users.map(({ id }) => id),
+    )
+    .execute();
+}
+
+/**
+ * Stores each user's changed rows under that user's next sequence numbers, and moves the head of each `user` object.
+ * The transaction must hold the users' locks.
+ * @param {{user: import('../account/users.js').User, rows: import('#core/merge.js').Row[]}[]} writes One for each user.
+ */
+export async function storeRows(trx, writes, now) {
+  const stored = writes.flatMap(({ user, rows }) =>
+    rows.map((row) => ({
+      key: storedKey(user.id, rowKey(row.table, row.rowId)),
+      userId: user.id,
+      seq: ++user.head,
+      tableName: row.table,
+      anchor: anchorOf(row),
+      body: JSON.stringify(row),
+    })),
+  );
+  if (stored.length === 0) return;
+  const moved = writes.filter(({ rows }) => rows.length > 0).map(({ user }) => user);
+  for (const user of moved) user.headToken = newHeadToken();
+  await upsertRows(trx, stored);
+  await moveHeads(trx, moved, now);
 }

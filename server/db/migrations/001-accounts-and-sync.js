@@ -42,13 +42,12 @@ async function createAccountTables(db) {
 async function createSyncTables(db) {
   await db.schema
     .createTable('syncRows')
+    .addColumn('key', 'text', primary)
     .addColumn('userId', 'text', owner)
-    .addColumn('rowKey', 'text', required)
     .addColumn('seq', 'integer', required)
     .addColumn('tableName', 'text', required)
     .addColumn('anchor', 'text')
     .addColumn('body', 'text', required)
-    .addPrimaryKeyConstraint('syncRowsByKey', ['userId', 'rowKey'])
     .execute();
   await db.schema.createIndex('syncRowsBySeq').on('syncRows').columns(['userId', 'seq']).execute();
   await db.schema.createIndex('syncRowsByAnchor').on('syncRows').columns(['userId', 'tableName', 'anchor']).execute();
