@@ -1,0 +1,79 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { EVERY_DAY, askToRemind, useReminderPermission } from '@/features/account';
+import { ActionButton, AppText, Callout, ListRow, RowGroup, Section } from '@/shared/components';
+import { useGo } from '@/shared/hooks';
+import { openSystemSettings } from '@/shared/platform/systemSettings';
+import { useRecords } from '@/storage';
+import { useWeekdays } from '../hooks/useWeekdays';
+
+// iOS keeps 64 notifications, and a reminder takes up to six.
+const MOST_REMINDERS = 10;
+
+export function RemindersSection() {
+  const { t } = useTranslation('settings');
+  const go = useGo();
+  const reminders = [...(useRecords('Reminder') ?? [])].sort((a, b) => a.time.localeCompare(b.time));
+  return (
+    <Section title={t('reminders.title')}>
+      <PermissionBanner wanted={reminders.some((reminder) => reminder.enabled)} />
+      {reminders.length > 0 && (
+        <RowGroup>
+          {reminders.map((reminder) => (
+            <ReminderRow key={reminder.id} reminder={reminder} />
+          ))}
+        </RowGroup>
+      )}
+      {reminders.length < MOST_REMINDERS ? (
+        <ActionButton
+          compact
+          variant="dashed"
+          icon={Plus}
+          label={t('reminders.add')}
+          onPress={() => go('ReminderEditor')}
+        />
+      ) : (
+        <AppText variant="small" tone="muted">
+          {t('reminders.full', { limit: MOST_REMINDERS })}
+        </AppText>
+      )}
+    </Section>
+  );
+}
+
+function ReminderRow({ reminder: { id, time, days, enabled } }) {
+  const { t } = useTranslation('settings');
+  const go = useGo();
+  const chosen = useWeekdays().filter(({ value }) => days.includes(value));
+  const when =
+    chosen.length === EVERY_DAY.length ? t('reminders.everyDay') : chosen.map(({ label }) => label).join(', ');
+  return (
+    <ListRow
+      icon={enabled ? Bell : BellOff}
+      tone={enabled ? 'primary' : 'muted'}
+      title={time}
+      subtitle={enabled ? when : t('reminders.off')}
+      onPress={() => go('ReminderEditor', { reminderId: id })}
+    />
+  );
+}
+
+function PermissionBanner({ wanted }) {
+  const { t } = useTranslation('settings');
+  const permission = useReminderPermission();
+  if (permission === 'unavailable') return <Callout text={t('account:remindersOnWeb')} />;
+  const denied = permission === 'denied';
+  if (!denied && !(permission === 'undetermined' && wanted)) return null;
+  return (
+    <Callout tone="warning" icon={BellOff} title={t('reminders.blocked')} text={t('reminders.blockedText')}>
+      <ActionButton
+        compact
+        variant="secondary"
+        label={t(denied ? 'reminders.openSettings' : 'reminders.allow')}
+        onPress={denied ? openSystemSettings : askToRemind}
+      />
+    </Callout>
+  );
+}

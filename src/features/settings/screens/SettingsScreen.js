@@ -1,0 +1,126 @@
+import Download from 'lucide-react-native/icons/download';
+import Droplet from 'lucide-react-native/icons/droplet';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { putRow } from '#core/changes.js';
+import { CONDITIONS } from '#core/vocabulary.js';
+import { LanguageChoice, useSession, useStandingText } from '@/features/account';
+import { AppText, ChoiceGroup, ListRow, Page, RowGroup, Section, SwitchRow } from '@/shared/components';
+import { useGo } from '@/shared/hooks';
+import { useProfile, useSave } from '@/storage';
+import { RemindersSection } from '../components/RemindersSection';
+
+export function SettingsScreen() {
+  const { t } = useTranslation('settings');
+  return (
+    <Page back title={t('title')}>
+      <RemindersSection />
+      <ProfileSections />
+      <AccountSection />
+      <DataSection />
+      <AppText variant="small" tone="muted" centered>
+        {t('terms:disclaimer')}
+      </AppText>
+    </Page>
+  );
+}
+
+function ProfileSections() {
+  const { t } = useTranslation('settings');
+  const go = useGo();
+  const profile = useProfile();
+  const save = useSave();
+  const change = (fields) => save([putRow('Profile', fields)]);
+  return (
+    <>
+      <Section title={t('journal')}>
+        <RowGroup>
+          <ListRow
+            icon={ListChecks}
+            tone="factors"
+            title={t('factors.title')}
+            subtitle={t('factors.text')}
+            onPress={() => go('Factors')}
+          />
+          <SwitchRow
+            icon={Droplet}
+            tone="cycle"
+            title={t('account:cycle.title')}
+            subtitle={t('account:cycle.text')}
+            value={profile?.tracksCycle}
+            onChange={(tracksCycle) => change({ tracksCycle })}
+          />
+        </RowGroup>
+      </Section>
+      <Section title={t('conditions')}>
+        <ChoiceGroup
+          multiple
+          hideLabel
+          label={t('conditions')}
+          options={CONDITIONS.map((value) => ({ value, label: t(`terms:condition.${value}`) }))}
+          value={profile?.conditions ?? []}
+          onChange={(conditions) => change({ conditions })}
+        />
+      </Section>
+      <Section title={t('account:language')}>
+        <LanguageChoice onChange={(locale) => change({ locale })} />
+      </Section>
+    </>
+  );
+}
+
+function AccountSection() {
+  const { t } = useTranslation('settings');
+  const go = useGo();
+  const { provider, credential } = useSession();
+  return (
+    <Section title={t('account')}>
+      <RowGroup>
+        <ListRow
+          icon={Sparkles}
+          title={t('account:paywall.title')}
+          subtitle={useStandingText()}
+          onPress={() => go('Paywall')}
+        />
+        {provider === 'key' ? (
+          <ListRow icon={KeyRound} tone="meals" title={t('showKey')} onPress={() => go('MyKey')} />
+        ) : (
+          <ListRow icon={Mail} tone="meals" title={t('signedInAs')} subtitle={credential} />
+        )}
+        <ListRow icon={LogOut} tone="muted" title={t('account:signOut.action')} onPress={() => go('SignOut')} />
+      </RowGroup>
+    </Section>
+  );
+}
+
+function DataSection() {
+  const { t } = useTranslation('settings');
+  const go = useGo();
+  return (
+    <Section title={t('data')}>
+      <RowGroup>
+        <ListRow
+          icon={Download}
+          tone="transit"
+          title={t('backup.title')}
+          subtitle={t('backup.text')}
+          onPress={() => go('Backup')}
+        />
+        <ListRow icon={ShieldCheck} tone="sleep" title={t('account:privacy.title')} onPress={() => go('Privacy')} />
+        <ListRow
+          icon={Trash}
+          tone="danger"
+          titleTone="danger"
+          title={t('account:deletion.title')}
+          onPress={() => go('DeleteAccount')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
