@@ -51,6 +51,12 @@ export function findOrCreateUser(db, { authProvider, credentialHash }, now) {
 export const lockUsers = (trx, userIds) =>
   lockingRows(trx, trx.selectFrom('users').select(USER_COLUMNS).where('id', 'in', userIds).orderBy('id')).execute();
 
+export async function lockUser(trx, userId) {
+  const [user] = await lockUsers(trx, [userId]);
+  if (!user) throw accountDeleted();
+  return user;
+}
+
 export async function wasDeleted(db, userId) {
   return Boolean(await db.selectFrom('deletedUsers').select('id').where('id', '=', userId).executeTakeFirst());
 }

@@ -1,6 +1,6 @@
 import { DAY_TABLES, assembleJournal } from '#core/days.js';
 import { TABLES } from '#core/schema/tables.js';
-import { inChunks, loadRows, readRows, rowKey, rowsOf } from './rows.js';
+import { inChunks, readRows, rowKey, rowsByKey, rowsOf } from './rows.js';
 
 const DATED_TABLES = DAY_TABLES.filter((table) => !TABLES[table].parent);
 const UNDATED_TABLES = ['Profile', 'Factor', 'Tolerance', 'Reintroduction', 'ReintroCheck'];
@@ -16,7 +16,7 @@ const isLive = (row) => row.op === 'upsert';
 /** One live row as a record, or null. */
 export async function readRecord(db, userId, table, rowId) {
   const key = rowKey(table, rowId);
-  const row = (await loadRows(db, [{ userId, keys: [key] }]))(userId, key);
+  const row = (await rowsByKey(db, userId, [key])).get(key);
   return row && isLive(row) ? recordOf(row) : null;
 }
 

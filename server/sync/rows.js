@@ -39,6 +39,12 @@ export async function loadRows(db, wanted) {
   return (userId, key) => rows.get(storedKey(userId, key));
 }
 
+/** One user's rows by `rowKey`; undefined where there is none. */
+export async function rowsByKey(db, userId, keys) {
+  const storedRow = await loadRows(db, [{ userId, keys }]);
+  return new Map(keys.map((key) => [key, storedRow(userId, key)]));
+}
+
 async function upsertRows(trx, stored) {
   for (const chunk of inChunks(stored)) {
     await trx

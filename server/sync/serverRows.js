@@ -1,7 +1,7 @@
 import { deletedRow, mergeRows, nextStamp } from '#core/merge.js';
 import { payloadProblem } from '#core/schema/validate.js';
-import { accountDeleted, lockUsers } from '../account/users.js';
-import { loadRows, rowKey, storeRows } from './rows.js';
+import { lockUser } from '../account/users.js';
+import { rowKey, rowsByKey, storeRows } from './rows.js';
 
 function rowFor({ table, rowId, fields, remove }, stored, now) {
   if (remove) return deletedRow({ table, rowId });
@@ -24,13 +24,12 @@ function rowFor({ table, rowId, fields, remove }, stored, now) {
 export async function writeServerRows(db, userId, changes, now) {
   if (!db.isTransaction) return db.transaction().execute((trx) => writeServerRows(trx, userId, changes, now));
 
-  const [user] = await lockUsers(db, [userId]);
-  if (!user) throw accountDeleted();
+  const user = await lockUser(db, userId);
   const keys = changes.map(({ table, rowId }) => rowKey(table, rowId));
-  const storedRow = await loadRows(db, [{ userId, keys }]);
+  const stored = await rowsByKey(db, userId, keys);
   const changed = new Map();
   changes.forEach((change, index) => {
-    const before = changed.get(keys[index]) ?? storedRow(userId, keys[index]);
+    const before = changed.get(keys[index]) ?? stored.get(keys[index]);
     const after = mergeRows(before, rowFor(change, before, now));
     if (after !== before) changed.set(keys[index], after);
   });
