@@ -1,0 +1,80 @@
+// Generates the iOS and Android projects in a temporary copy, and checks what they ask of the phone.
+import assert from 'node:assert/strict';
+import { cpSync, existsSync, mkdtempSync, readFileSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { LANGUAGES } from '#core/vocabulary.js';
+import { EXPO_ENV, ROOT, run, say } from './lib/run.js';
+
+const SOURCES = ['app.json', 'package.json', 'package-lock.json', 'index.js', 'assets', 'plugins'];
+const IOS_PERMISSIONS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
+const ANDROID_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'CAMERA',
+  'INTERNET',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+].map((name) => `android.permission.${name}`);
+
+const read = (...path) => readFileSync(join(...path), 'utf8');
+const captured = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
+
+function checkIos(project) {
+  const app = join(project, 'ios', 'HistamineJournal');
+  assert.deepEqual(captured(read(app, 'Info.plist'), /<key>(\w+UsageDescription)</g).sort(), IOS_PERMISSIONS);
+  assert.doesNotMatch(read(app, 'Info.plist'), /UIBackgroundModes|UIFileSharingEnabled/);
+  assert.doesNotMatch(read(app, 'HistamineJournal.entitlements'), /<key>/, 'iOS needs no entitlement');
+
+  for (const permission of IOS_PERMISSIONS) {
+    const texts = LANGUAGES.flatMap((language) =>
+      captured(
+        read(app, 'Supporting', `${language}.lproj`, 'InfoPlist.strings'),
+        RegExp(`${permission} = "(.+)";`, 'g'),
+      ),
+    );
+    assert.equal(new Set(texts).size, LANGUAGES.length, `${permission} needs its own text in each language`);
+  }
+
+  const sqlite = read(ROOT, 'node_modules/expo-sqlite/ios/SQLiteModule.swift');
+  assert.match(sqlite, /documentDirectory\?\.appendingPathComponent\("SQLite"\)/, 'expo-sqlite has moved its files');
+  assert.match(read(app, 'AppDelegate.swift'), /"SQLite"[^]*isExcludedFromBackup = true[^]*setResourceValues/);
+}
+
+// Gradle merges the manifests of the native modules into the app's.
+function moduleManifests() {
+  const modules = join(ROOT, 'node_modules');
+  const scoped = (name) => readdirSync(join(modules, name)).map((inner) => join(name, inner));
+  return readdirSync(modules)
+    .flatMap((name) => (name.startsWith('@') ? scoped(name) : name))
+    .map((name) => join(modules, name, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .map((path) => read(path));
+}
+
+function checkAndroid(project) {
+  const manifest = read(project, 'android/app/src/main/AndroidManifest.xml');
+  const asked = captured([manifest, ...moduleManifests()].join(), /<uses-permission\s+android:name="([^"]+)"/g);
+  const removed = captured(manifest, /<uses-permission android:name="([^"]+)"[^>]*tools:node="remove"/g);
+  assert.deepEqual([...new Set(asked)].filter((name) => !removed.includes(name)).sort(), ANDROID_PERMISSIONS);
+  assert.match(manifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
+
+  assert.match(manifest, /android:allowBackup="false"/);
+  // From Android 12 on, only these rules keep files out of a transfer to another phone.
+  const [rules] = captured(manifest, /android:dataExtractionRules="@xml\/(\w+)"/g);
+  const rulesText = read(ROOT, 'node_modules/expo-secure-store/android/src/main/res/xml', `${rules}.xml`);
+  assert.deepEqual(captured(rulesText, /<include domain="(\w+)"/g), ['sharedpref', 'sharedpref']);
+}
+
+const project = mkdtempSync(join(tmpdir(), 'journal-prebuild-'));
+try {
+  for (const source of SOURCES) cpSync(join(ROOT, source), join(project, source), { recursive: true });
+  symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'), 'junction');
+  await run('npx', ['expo', 'prebuild', '--no-install'], { cwd: project, env: { ...EXPO_ENV, CI: '1' } });
+  checkIos(project);
+  checkAndroid(project);
+  say('The phone projects ask only for what the app uses, in every language, and keep the journal out of backups.');
+} finally {
+  rmSync(project, { recursive: true, force: true });
+}
