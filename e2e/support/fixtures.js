@@ -9,8 +9,8 @@ export { expect };
 
 export const test = base.extend({
   /** The real backend, serving the built app. Make accounts with `server.signUp()`. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find a fixture's dependencies
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find a fixture's dependencies
     async ({}, use) => {
       const server = await startServer();
       await use(server);

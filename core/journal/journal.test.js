@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { emptyDay } from '../days.js';
+import { mealChanges, symptomChanges } from './entryChanges.js';
+import { guessMealTime, guessMealType, mealHabitsFrom, mealTypesToOffer, mealsToRepeat } from './mealHabits.js';
+import { sleepChoices } from './sleep.js';
+import { symptomChoices } from './symptomChoices.js';
+import { itemFromName, mergeSpellings, splitTypedFoods, withItems } from './typedFoods.js';
+
+const date = '2027-01-05';
+const lunchDay = (time, ...foods) => ({
+  ...emptyDay(date),
+  meals: [{ type: 'lunch', time, items: foods.map((foodId) => ({ foodId })) }],
+});
+const foodsOf = (meals) => meals.map((meal) => meal.items.map((item) => item.foodId).join('+'));
+
+test('a usual meal was eaten twice, in any order, and the day before is always offered', () => {
+  const days = [lunchDay('12:00', 'rice', 'apple'), lunchDay('13:10', 'apple', 'rice'), lunchDay('14:00', 'potato')];
+  const habits = mealHabitsFrom(days);
+  assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, emptyDay(date), 2)), ['apple+rice']);
+  assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, days[2], 2)), ['apple+rice', 'potato']);
+  assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, days[0], 2)), ['rice+apple']);
+  assert.deepEqual(guessMealTime('lunch', habits, '21:00'), { time: '13:10', approximate: true });
+});
+
+test('the clock guesses the type, and a guessed time never lies ahead', () => {
+  const habits = mealHabitsFrom([]);
+  assert.deepEqual(
+    ['02:00', '07:00', '12:00', '16:00', '19:00'].map((now) => guessMealType(emptyDay(date), now)),
+    ['snack', 'breakfast', 'lunch', 'snack', 'dinner'],
+  );
+  assert.deepEqual(guessMealTime('lunch', habits, '12:05'), { time: '12:05', approximate: false });
+  assert.deepEqual(guessMealTime('dinner', habits, '16:00'), { time: '16:00', approximate: true });
+  assert.deepEqual(mealTypesToOffer(lunchDay('12:00', 'rice'), '13:00'), ['breakfast']);
+});
+
+test('typed foods split at commas, but not at a decimal comma', () => {
+  assert.deepEqual(splitTypedFoods(' rice,chicken ;\nmilk  1,5%,, 2 eggs,3 figs'), [
+    'rice',
+    'chicken',
+    'milk 1,5%',
+    '2 eggs',
+    '3 figs',
+  ]);
+});
+
+test('only an exact name becomes a listed food, and spellings of typed text are one food', () => {
+  assert.equal(itemFromName('RICE', 'en').foodId, 'rice');
+  assert.deepEqual(itemFromName('ric', 'en'), { foodId: null, freeText: 'ric' });
+  assert.equal(withItems([{ freeText: 'Plätzchen' }], [{ freeText: 'platzchen' }]).length, 1);
+  const spellings = [
+    { freeText: 'platzchen', uses: 2, lastUsed: '1' },
+    { freeText: 'Plätzchen', uses: 1, lastUsed: '2' },
+  ];
+  assert.deepEqual(mergeSpellings(spellings), [{ freeText: 'Plätzchen', uses: 3, lastUsed: '2' }]);
+});
+
+test('an edit writes only what the user changed', () => {
+  const items = [
+    { id: 'i1', foodId: 'rice', amount: null, position: 0 },
+    { id: 'i2', foodId: 'apple', amount: null, position: 1 },
+  ];
+  const opened = { id: 'm', type: 'lunch', time: '12:00', approximate: null, note: null, freshness: null, items };
+  assert.deepEqual(mealChanges(date, { ...opened, approximate: false, note: ' ' }, opened), []);
+  assert.deepEqual(mealChanges(date, { ...opened, time: '12:30', items: [{ ...items[0], amount: '1 cup' }] }, opened), [
+    { table: 'Meal', rowId: 'm', fields: { time: '12:30' } },
+    { table: 'MealItem', rowId: 'i1', fields: { amount: '1 cup' } },
+    { table: 'MealItem', rowId: 'i2', remove: true },
+  ]);
+});
+
+test('a meal deleted elsewhere while it was edited is saved whole under new ids', () => {
+  const [meal, item] = mealChanges(date, { type: 'lunch', time: '12:00', items: [{ id: 'old', foodId: 'rice' }] });
+  assert.equal(item.fields.mealId, meal.rowId);
+  assert.notEqual(item.rowId, 'old');
+});
+
+test('a symptom takes back "No symptoms"', () => {
+  const day = { ...emptyDay(date), log: { date, noSymptoms: true } };
+  const changes = symptomChanges(day, { picked: [{ type: 'hives', intensity: 2 }], time: '10:00' });
+  assert.deepEqual(changes.at(-1).fields, { date, noSymptoms: null });
+});
+
+test('frequent symptoms come first, named ones among them', () => {
+  const used = [
+    ['other', 'Ringing ears', 2],
+    ['other', 'ringing EARS', 2],
+    ['nausea', null, 3],
+    ['fainting', null, 9],
+  ];
+  const choices = symptomChoices(used.map(([type, label, uses]) => ({ type, label, uses })));
+  assert.deepEqual(
+    choices.slice(0, 3).map(({ type, label }) => label ?? type),
+    ['Ringing ears', 'nausea', 'headache'],
+  );
+});
+
+test('sleep answers centre on the usual night, and show what is recorded', () => {
+  const nights = [6, 6.4, 9].map((sleepHours) => ({ log: { sleepHours } }));
+  assert.deepEqual(sleepChoices([], null), [5, 6, 7, 8, 9]);
+  assert.deepEqual(sleepChoices(nights, 0), [0, 6, 6.5, 7, 7.5]);
+});
