@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { repeated, writtenJournal } from '../../test/support/writtenJournal.js';
+import { catalogueFactor } from '../factors/index.js';
+import { findPatterns } from './index.js';
+
+const BAD = { bad: '15:00' };
+const Factor = ['heat', 'coffee', 'painkiller', 'antihistamine'].map(catalogueFactor);
+
+function comparisonsIn(days, { leaveOut, ...more } = {}) {
+  const { journal, range } = writtenJournal(days, { Factor, ...more });
+  return Object.fromEntries(findPatterns(journal, { ...range, leaveOut }).comparisons.map((one) => [one.key, one]));
+}
+const counts = ({ badWith, daysWith, badWithout, daysWithout }) =>
+  `${badWith}/${daysWith} ${badWithout}/${daysWithout}`;
+const heat = (value, rest) => ({ factors: { heat: value }, ...rest });
+
+test('a day on which a factor was not recorded is on neither side', () => {
+  const found = comparisonsIn([heat(true, BAD), heat(false), { stress: 2, ...BAD }]);
+  assert.equal(counts(found['factor:heat/0']), '1/1 0/1');
+});
+
+test('the next day is compared too, unless it was not logged', () => {
+  const found = comparisonsIn([heat(true), heat(false, BAD), heat(true), null, heat(false, BAD)]);
+  assert.equal(counts(found['factor:heat/1']), '1/1 0/1');
+});
+
+test('a factor timed after the onset is not before it, but is before the next day', () => {
+  const found = comparisonsIn([heat('15:00', BAD), heat('15:01', BAD), heat(false)]);
+  assert.deepEqual([counts(found['factor:heat/0']), counts(found['factor:heat/1'])], ['1/1 1/2', '1/2 0/0']);
+});
+
+test('the verdict says how much is missing, then "could be chance", then "stands out"', () => {
+  const thin = comparisonsIn([heat(true, BAD), ...repeated(4, heat(false))])['factor:heat/0'];
+  assert.deepEqual([thin.verdict, thin.missing], ['needsMore', { daysWith: 4, daysWithout: 1, badDays: 2 }]);
+  const verdictOf = (...days) => comparisonsIn(repeated(5, ...days))['factor:heat/0'].verdict;
+  assert.equal(verdictOf(heat(true, BAD), heat(true), heat(false, BAD), heat(false)), 'couldBeChance');
+  assert.equal(verdictOf(heat(true, BAD), heat(false), heat(false)), 'standsOut');
+});
+
+test('one long flare in one heat wave is one occasion', () => {
+  const wave = comparisonsIn([...repeated(6, heat(true, BAD)), ...repeated(14, heat(false))])['factor:heat/0'];
+  assert.deepEqual([counts(wave), wave.verdict], ['6/6 0/14', 'couldBeChance']);
+});
+
+test('a count of zero is "without", and a daily habit is compared by its amount', () => {
+  const coffee = (cups, rest) => ({ factors: { coffee: cups }, ...rest });
+  const sometimes = comparisonsIn([coffee(0), coffee(1), coffee(4, BAD)])['factor:coffee/0'];
+  assert.deepEqual([sometimes.atLeast, counts(sometimes)], [null, '1/2 0/1']);
+  const daily = comparisonsIn(repeated(5, coffee(1), coffee(1), coffee(3, BAD), coffee(4)))['factor:coffee/0'];
+  assert.deepEqual([daily.atLeast, counts(daily)], [3, '5/10 0/10']);
+});
+
+test('medicines are not tested, except a painkiller taken before any symptom', () => {
+  const dose = (time, rest) => ({ doses: { painkiller: time, antihistamine: time }, ...rest });
+  const found = comparisonsIn([
+    dose('09:00', BAD),
+    dose(null),
+    dose('16:00', BAD),
+    dose(null, BAD),
+    dose('10:00', { mild: '09:00', ...BAD }),
+    { factors: { painkiller: false } },
+  ]);
+  assert.equal(counts(found['factor:painkiller/0']), '1/2 3/4');
+  assert.equal(found['factor:antihistamine/0'], undefined);
+});
+
+test('sleep is short under 6 hours or at quality 2, and stress is high from 4', () => {
+  const found = comparisonsIn([
+    { sleepHours: 5.9, stress: 4, ...BAD },
+    { sleepHours: 6, stress: 3 },
+    { sleepHours: 9, sleepQuality: 2 },
+    { sleepQuality: 3, stress: 5 },
+    { sleepHours: 0 },
+    { energy: 3 },
+  ]);
+  assert.deepEqual([counts(found['shortSleep/0']), counts(found['highStress/0'])], ['1/3 0/2', '1/2 0/1']);
+});
+
+test('leftovers count on days with a meal, and only before the onset', () => {
+  const meal = (time, rest) => ({ meals: { [time]: ['rice'] }, ...rest });
+  const found = comparisonsIn([
+    meal('12:00', { leftover: true, ...BAD }),
+    meal('19:00', { leftover: true, ...BAD }),
+    meal('12:00'),
+    BAD,
+  ]);
+  assert.equal(counts(found['leftovers/0']), '1/1 1/2');
+});
+
+test('a period counts from 3 days before its start to 2 after, and unknown parts of a cycle are left out', () => {
+  const quiet = { noSymptoms: true };
+  const days = [
+    BAD,
+    BAD,
+    quiet,
+    quiet,
+    ...repeated(3, { menstruating: true }),
+    { menstruating: true, ...BAD },
+    ...repeated(40, quiet),
+  ];
+  assert.equal(counts(comparisonsIn(days)['period/0']), '1/6 1/32');
+  assert.equal(comparisonsIn(days, { Profile: [{ tracksCycle: false }] })['period/0'], undefined);
+});
+
+test('leaving things out hides them and changes nothing else', () => {
+  const days = repeated(5, heat(true, { stress: 5, ...BAD }), heat(false, { stress: 1, menstruating: true }));
+  const { 'period/0': period, 'factor:heat/0': sameDay, 'factor:heat/1': nextDay, ...rest } = comparisonsIn(days);
+  assert.ok(period && sameDay && nextDay);
+  assert.deepEqual(comparisonsIn(days, { leaveOut: ['period', 'heat'] }), rest);
+});

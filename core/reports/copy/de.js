@@ -1,0 +1,25 @@
+export default {
+  insufficient: 'Zu wenige Daten',
+  logMore: 'Erfasse {{days}} Tage, um Muster zu sehen',
+  loggedSoFar: '{{part}} von {{days}} Tagen erfasst',
+  logged_one: 'Du hast {{part}} von {{count}} Tag erfasst.',
+  logged_other: 'Du hast {{part}} von {{count}} Tagen erfasst.',
+  noSymptoms: 'Du hast keine Symptome eingetragen.',
+  withSymptoms_one: 'An {{count}} Tag hattest du Symptome.',
+  withSymptoms_other: 'An {{count}} Tagen hattest du Symptome.',
+  badDays_one: 'Es gab {{count}} schlechten Tag mit einem Symptom der Stärke 4 oder 5.',
+  badDays_other: 'Es gab {{count}} schlechte Tage mit einem Symptom der Stärke 4 oder 5.',
+  noBadDays: 'Keines erreichte die Stärke 4.',
+  commonSymptoms: 'Am häufigsten: {{list}}.',
+  symptomDays_one: '{{name}} ({{count}} Tag)',
+  symptomDays_other: '{{name}} ({{count}} Tage)',
+  averageSleep: 'Du hast im Schnitt {{value}} Stunden geschlafen.',
+  averageStress: 'Dein Stress lag im Schnitt bei {{value}} von 5.',
+  standsOut: 'Das fällt auf: {{list}}.',
+  nothingStandsOut: 'In diesem Zeitraum hebt sich nichts vom Zufall ab.',
+  nothingToCompare: 'Ohne schlechte Tage gibt es nichts zu vergleichen.',
+  noFoods:
+    'Kein Lebensmittel kam vor mindestens 3 schlechten Tagen vor und dabei doppelt so oft wie vor anderen Tagen.',
+  caveat:
+    'Diese Zahlen stammen aus deinem Tagebuch. Sie zeigen, was zusammen auftrat, nicht warum. Hol dir ärztlichen Rat, bevor du ein Lebensmittel weglässt.',
+};

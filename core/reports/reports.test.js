@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { generateJournal } from '../../test/support/generateJournal.js';
+import { repeated, writtenJournal } from '../../test/support/writtenJournal.js';
+import { assembleJournal } from '../days.js';
+import { LANGUAGES } from '../vocabulary.js';
+import { periodAfter, periodBefore, periodOf, reportFor } from './index.js';
+
+const WEEK = periodOf('weekly', '2026-03-02');
+const weeklyReport = (days) => reportFor(writtenJournal(days).journal, WEEK);
+
+test('weeks run from Monday to Sunday, and months know leap years', () => {
+  assert.deepEqual(periodOf('weekly', '2027-01-03'), {
+    kind: 'weekly',
+    periodStart: '2026-12-28',
+    periodEnd: '2027-01-03',
+  });
+  assert.equal(periodAfter(periodOf('monthly', '2028-01-31')).periodEnd, '2028-02-29');
+  assert.equal(periodBefore(periodOf('monthly', '2027-01-15')).periodStart, '2026-12-01');
+});
+
+test('three logged days are insufficient, and a day whose values were cleared is not a fourth', () => {
+  const { text, stats } = weeklyReport([...repeated(3, { stress: 2 }), { stress: null }]);
+  assert.equal(text, 'Insufficient data. Log 4 days to see patterns.');
+  assert.deepEqual([stats.insufficient, stats.loggedDays, stats.suspects], [true, 3, []]);
+  assert.equal(weeklyReport(repeated(4, { stress: 2 })).stats.insufficient, false);
+});
+
+test('no symptoms, no answer and not logged stay apart, and averages skip what was not recorded', () => {
+  const { stats } = weeklyReport([
+    { noSymptoms: true, sleepHours: 0 },
+    { sleepHours: 7.5 },
+    null,
+    { mild: '02:00' },
+    { bad: '23:59' },
+  ]);
+  assert.deepEqual(
+    stats.days.map(({ worst }) => worst),
+    [0, null, null, 3, 4, null, null],
+  );
+  const { loggedDays, symptomDays, symptomFreeDays, badDays, averageSleep, averageStress } = stats;
+  assert.deepEqual(
+    [loggedDays, symptomDays, symptomFreeDays, badDays, averageSleep, averageStress],
+    [4, 2, 1, 1, 3.8, null],
+  );
+});
+
+test('a report names its suspects and the effect of sleep in counts', () => {
+  const bad = { meals: { '13:00': ['rice', 'tomato'] }, bad: '15:00', sleepHours: 5 };
+  const { text, stats } = weeklyReport(repeated(3, bad, { meals: { '13:00': ['rice'] }, sleepHours: 8 }));
+  assert.deepEqual(
+    stats.suspects.map(({ name, beforeBad, standsOut }) => [name, beforeBad, standsOut]),
+    [['Tomato', 3, false]],
+  );
+  assert.match(text, /^You logged 6 of 7 days\./);
+  assert.match(text, /Tomato: Eaten before 3 of 3 bad days and 0 of 3 other days\. Could be chance\./);
+  assert.match(text, /on 3 of 3 days with short or poor sleep, and on 0 of 3 days with better sleep/);
+});
+
+test('in every language, a month is whole sentences that claim no cause', () => {
+  const texts = LANGUAGES.map((locale) => {
+    const journal = assembleJournal(generateJournal({ endDate: '2026-03-31', trigger: 'tomato', locale }));
+    return reportFor(journal, periodOf('monthly', '2026-03-01')).text;
+  });
+  assert.equal(new Set(texts).size, LANGUAGES.length);
+  for (const text of texts)
+    assert.doesNotMatch(text, /\{\{|undefined|null|NaN|caus|trigger|cauz|provoac|ursach|auslös/i);
+});

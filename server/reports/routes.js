@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { REPORT_KINDS, periodOf, reportIdOf } from '#core/reports/index.js';
+import { PROFILE_ID } from '#core/schema/tables.js';
+import { calendarDate } from '#core/schema/values.js';
+import { requirePaid } from '../billing/standing.js';
+import { ApiError } from '../http/errors.js';
+import { MINUTE_MS } from '../instants.js';
+import { readRecord } from '../sync/readJournal.js';
+import { calendarOf } from './localTime.js';
+import { makeDueReports } from './schedule.js';
+import { EARLIEST_REPORT_DATE, readSources } from './sources.js';
+import { writeReports } from './writeReports.js';
+
+const body = z.object({
+  kind: z.enum(REPORT_KINDS),
+  periodStart: calendarDate.refine((date) => date >= EARLIEST_REPORT_DATE, `Must be ${EARLIEST_REPORT_DATE} or later`),
+});
+const rateLimit = { max: 60, timeWindow: MINUTE_MS, keyGenerator: ({ user }) => user.id };
+
+function finishedPeriod({ kind, periodStart }, today) {
+  const period = periodOf(kind, periodStart);
+  if (period.periodStart !== periodStart) {
+    const rule = kind === 'weekly' ? 'A week starts on a Monday' : 'A month starts on the 1st';
+    throw new ApiError(400, 'bad_request', `periodStart: ${rule}, such as ${period.periodStart}.`);
+  }
+  if (periodStart >= periodOf(kind, today).periodStart) {
+    throw new ApiError(400, 'period_not_finished', 'periodStart: That period has not ended yet in your time zone.');
+  }
+  return period;
+}
+
+export async function routes(app) {
+  const { db, clock } = app;
+
+  app.post(
+    '/reports/generate',
+    { onRequest: requirePaid, config: { rateLimit }, schema: { body } },
+    async (request) => {
+      const [userId, now] = [request.user.id, clock.now()];
+      const profile = await readRecord(db, userId, 'Profile', PROFILE_ID);
+      const period = finishedPeriod(request.body, calendarOf(profile, now).today);
+      await writeReports(db, userId, [period], await readSources(db, userId, profile), now);
+      return readRecord(db, userId, 'Report', reportIdOf(period));
+    },
+  );
+
+  app.jobs.schedule('make-reports', '* * * * *', (now) => makeDueReports(app, now));
+}
