@@ -37,7 +37,8 @@ export async function simulatedDevice(world, { account, ledger }) {
   async function shown() {
     const records = new Map();
     for (const table of EDITED_TABLES) {
-      for (const record of await connection.spared(() => store.records(table))) records.set(`${table}/${record.id}`, record);
+      for (const record of await connection.spared(() => store.records(table)))
+        records.set(`${table}/${record.id}`, record);
     }
     return records;
   }
@@ -52,7 +53,8 @@ export async function simulatedDevice(world, { account, ledger }) {
   async function edit({ name, pick }) {
     const seen = await shown();
     const choose = (list) => list[pick % list.length];
-    const oneShown = (table) => [choose(ledger.idsOf(table).filter((id) => seen.has(`${table}/${id}`)))].filter(Boolean);
+    const oneShown = (table) =>
+      [choose(ledger.idsOf(table).filter((id) => seen.has(`${table}/${id}`)))].filter(Boolean);
     await commit(EDITS[name]({ choose, shown: oneShown, serial: world.serial }), seen).catch((error) => {
       if (!connection.isDead()) world.checkLater(() => assert.ifError(error));
     });
@@ -61,17 +63,26 @@ export async function simulatedDevice(world, { account, ledger }) {
   async function storedRows() {
     const live = EDITED_TABLES.map((table) => `SELECT '${table}' AS tableName, id, stamps FROM ${table}`);
     const found = await store.query(`${live.join(' UNION ALL ')} UNION ALL SELECT tableName, id, NULL FROM deletion`);
-    return found.map(({ tableName, id, stamps }) => ({ table: tableName, rowId: id, updatedAt: JSON.parse(stamps) ?? undefined }));
+    return found.map(({ tableName, id, stamps }) => ({
+      table: tableName,
+      rowId: id,
+      updatedAt: JSON.parse(stamps) ?? undefined,
+    }));
   }
 
   async function checkFile() {
-    const queued = new Set((await store.query("SELECT tableName || '/' || id AS name FROM outbox")).map(({ name }) => name));
+    const queued = new Set(
+      (await store.query("SELECT tableName || '/' || id AS name FROM outbox")).map(({ name }) => name),
+    );
     for (const row of await storedRows()) {
       const name = `${row.table}/${row.rowId}`;
       if (row.updatedAt) assert.ok(!everDeleted.has(name), `${name} was deleted and has returned`);
       else everDeleted.add(name);
       // A child's deletion may follow from its parent's, which is checked.
-      const safe = queued.has(name) || (!row.updatedAt && TABLES[row.table].parent) || writesIn(row).every((write) => confirmed.has(write));
+      const safe =
+        queued.has(name) ||
+        (!row.updatedAt && TABLES[row.table].parent) ||
+        writesIn(row).every((write) => confirmed.has(write));
       assert.ok(safe, `a change to ${name} is neither queued nor acknowledged`);
     }
   }

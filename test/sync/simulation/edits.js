@@ -14,23 +14,38 @@ export const EDITS = {
   clearSleep: ({ choose }) => [putRow('DayLog', { date: choose(DATES), sleepHours: null })],
 
   addMeal({ choose, serial }) {
-    const meal = putRow('Meal', { dayLogId: choose(DATES), type: 'lunch', time: '12:00', source: 'manual', note: `note ${serial()}` });
+    const meal = putRow('Meal', {
+      dayLogId: choose(DATES),
+      type: 'lunch',
+      time: '12:00',
+      source: 'manual',
+      note: `note ${serial()}`,
+    });
     return [meal, putRow('MealItem', { mealId: meal.rowId, freeText: `food ${serial()}` })];
   },
   editMeal: ({ shown, serial }) => shown('Meal').map((id) => putRow('Meal', { note: `note ${serial()}` }, id)),
   removeMeal: ({ shown }) => shown('Meal').map((id) => removeRow('Meal', id)),
 
-  addItem: ({ shown, serial }) => shown('Meal').map((mealId) => putRow('MealItem', { mealId, freeText: `food ${serial()}` })),
-  renameItem: ({ shown, serial }) => shown('MealItem').map((id) => putRow('MealItem', { freeText: `food ${serial()}` }, id)),
+  addItem: ({ shown, serial }) =>
+    shown('Meal').map((mealId) => putRow('MealItem', { mealId, freeText: `food ${serial()}` })),
+  renameItem: ({ shown, serial }) =>
+    shown('MealItem').map((id) => putRow('MealItem', { freeText: `food ${serial()}` }, id)),
   weighItem: ({ shown, serial }) => shown('MealItem').map((id) => putRow('MealItem', { amount: `${serial()} g` }, id)),
   removeItem: ({ shown }) => shown('MealItem').map((id) => removeRow('MealItem', id)),
 
   setTolerance: ({ choose, serial }) => [
-    putRow('Tolerance', { foodId: 'tomato', verdict: choose(VERDICTS), source: 'manual', setAt: new Date(serial()).toISOString() }),
+    putRow('Tolerance', {
+      foodId: 'tomato',
+      verdict: choose(VERDICTS),
+      source: 'manual',
+      setAt: new Date(serial()).toISOString(),
+    }),
   ],
 
   startTest: () => [putRow('Reintroduction', { foodId: 'tomato', startDate: DATES[0], days: 3, status: 'active' })],
   checkIn: ({ shown, serial }) =>
-    shown('Reintroduction').map((reintroductionId) => putRow('ReintroCheck', { reintroductionId, dayIndex: 0, note: `check ${serial()}` })),
+    shown('Reintroduction').map((reintroductionId) =>
+      putRow('ReintroCheck', { reintroductionId, dayIndex: 0, note: `check ${serial()}` }),
+    ),
   removeTest: ({ shown }) => shown('Reintroduction').map((id) => removeRow('Reintroduction', id)),
 };

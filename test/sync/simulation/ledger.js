@@ -11,7 +11,9 @@ export function createLedger() {
   function isGone(name) {
     const { table, fields } = rows.get(name);
     const { parent } = TABLES[table];
-    return removed.has(name) || (parent !== undefined && removed.has(`${parent.table}/${fields[parent.field][0].value}`));
+    return (
+      removed.has(name) || (parent !== undefined && removed.has(`${parent.table}/${fields[parent.field][0].value}`))
+    );
   }
 
   function noteFields({ table, rowId, fields }, seen = {}) {
@@ -61,7 +63,9 @@ export function createLedger() {
     check(records, rightClocks) {
       const expected = [...rows.keys()].filter((name) => !isGone(name));
       assert.deepEqual([...records.keys()].sort(), expected.sort(), 'a row was lost, or a deleted one returned');
-      const fields = expected.flatMap((name) => Object.keys(TABLES[rows.get(name).table].fields).map((field) => [name, field]));
+      const fields = expected.flatMap((name) =>
+        Object.keys(TABLES[rows.get(name).table].fields).map((field) => [name, field]),
+      );
       for (const [name, field] of fields) checkField(name, field, records.get(name), rightClocks);
     },
   };

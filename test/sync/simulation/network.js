@@ -59,7 +59,13 @@ export function faultyTransport(account, world, { onMeanwhile, onConfirmed }) {
   return {
     async push(body) {
       const reply = await carry(() => account.push(body));
-      world.checkLater(() => assert.deepEqual(reply.results.filter(({ ok }) => !ok), [], 'a valid op was refused'));
+      world.checkLater(() =>
+        assert.deepEqual(
+          reply.results.filter(({ ok }) => !ok),
+          [],
+          'a valid op was refused',
+        ),
+      );
       onConfirmed(body.ops);
       return reply;
     },

@@ -26,7 +26,9 @@ async function forge(account) {
 
 function recordsOf(rows) {
   const blank = (table) => Object.fromEntries(Object.keys(TABLES[table].fields).map((field) => [field, null]));
-  return new Map(rows.map(({ table, rowId, payload }) => [`${table}/${rowId}`, { id: rowId, ...blank(table), ...payload }]));
+  return new Map(
+    rows.map(({ table, rowId, payload }) => [`${table}/${rowId}`, { id: rowId, ...blank(table), ...payload }]),
+  );
 }
 
 async function checkEnding({ account, ledger, devices }, rightClocks) {
@@ -43,7 +45,11 @@ async function checkEnding({ account, ledger, devices }, rightClocks) {
 }
 
 async function setUp(server, world, deviceCount) {
-  const user = { account: accountOn(server, await server.signUp({ onboarded: false })), ledger: createLedger(), devices: [] };
+  const user = {
+    account: accountOn(server, await server.signUp({ onboarded: false })),
+    ledger: createLedger(),
+    devices: [],
+  };
   user.backup = await user.account.backUp();
   while (user.devices.length < deviceCount) user.devices.push(await simulatedDevice(world, user));
   await user.devices[0].commit([putRow('Profile', { consentedAt: new Date(world.serial()).toISOString() })]);

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { EDITS } from './edits.js';
 
-
 const HOUR_MS = 3_600_000;
 const weighted = (...choices) => fc.oneof(...choices.map(([weight, arbitrary]) => ({ weight, arbitrary })));
 const step = (kind, fields = {}) => fc.record({ kind: fc.constant(kind), ...fields }, { noNullPrototype: true });

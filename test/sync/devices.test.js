@@ -1,0 +1,143 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { putRow, removeRow } from '#core/changes.js';
+import { upsertOp } from '../support/apiClient.js';
+import { mealOn, openDevice, transportTo } from '../support/device.js';
+import { generateJournal, toSyncOps } from '../support/generateJournal.js';
+import { DATE, accountWithServer, consent, setDay } from './support.js';
+
+const NOTHING_WAITING = { pending: 0, failed: 0 };
+const syncInTurn = async (...devices) => {
+  for (const device of devices) await device.sync();
+};
+
+test('offline, one device sets sleep and another stress: one day holds both', async (t) => {
+  const { device } = await accountWithServer(t);
+  const [phone, tablet] = [await device(), await device()];
+  await phone.store.commit(setDay({ sleepHours: 7.5 }));
+  await tablet.store.commit(setDay({ stress: 4 }));
+  await syncInTurn(phone, tablet, phone);
+  for (const { store } of [phone, tablet]) {
+    assert.deepEqual(
+      (await store.records('DayLog')).map((log) => [log.sleepHours, log.stress]),
+      [[7.5, 4]],
+    );
+  }
+});
+
+test('a device whose clock is a year slow still wins with the later edit', async (t) => {
+  const { server, device } = await accountWithServer(t);
+  const { clock } = server;
+  clock.set(Date.now());
+  const phone = await device({}, { now: clock.now });
+  const slow = await device({}, { now: () => clock.now() - 365 * 86_400_000 });
+  await phone.store.commit(setDay({ stress: 1 }));
+  clock.advance(1000);
+  await slow.store.commit(setDay({ stress: 5 }));
+  await syncInTurn(slow, phone);
+  assert.equal((await phone.store.records('DayLog'))[0].stress, 5);
+});
+
+test('nothing is sent before consent, and everything after it', async (t) => {
+  const { server } = await accountWithServer(t);
+  const account = await server.signUp({ onboarded: false });
+  const { store, sync } = await openDevice(transportTo(server.url, account.token));
+  await store.commit([putRow('Profile', { conditions: ['mcas'] }), ...mealOn(DATE)]);
+  await sync();
+  assert.deepEqual((await account.pull()).rows, []);
+  assert.equal((await store.local.get('account')).subscription, 'none');
+
+  await store.commit(consent());
+  await sync();
+  assert.equal((await account.pull()).rows.length, 4);
+});
+
+test('a refused entry stays on the device, holds up nothing else, and can be retried, edited or deleted', async (t) => {
+  const { device, held } = await accountWithServer(t);
+  // As an older server would, this one refuses a field that it does not know.
+  const unknownToServer = (op) =>
+    op.payload?.amount === 'a lot' ? { ...op, payload: { ...op.payload, extra: 1 } } : op;
+  const intercept = { push: (send, body) => send({ ...body, ops: body.ops.map(unknownToServer) }) };
+  const { store, sync } = await device(intercept);
+  const meals = [0, 1, 2].map(() => mealOn(DATE, ['rice', 'peas']));
+  for (const [meal, ...items] of meals)
+    await store.commit([
+      meal,
+      ...items.map((item) => putRow('MealItem', { ...item.fields, amount: 'a lot' }, item.rowId)),
+    ]);
+  await store.commit(setDay({ stress: 3 }));
+  await sync();
+
+  assert.deepEqual(await store.outbox.count(), { pending: 0, failed: 3 });
+  assert.equal((await held('DayLog'))[0].payload.stress, 3);
+  assert.equal(await store.count('MealItem', { amount: 'a lot' }), 6);
+  const [latest] = await store.outbox.failed(10);
+  assert.equal(latest.row.rowId, meals[2][0].rowId);
+  assert.deepEqual(latest.problem, { table: 'MealItem', code: 'unknown_field', field: 'extra' });
+
+  await store.commit([removeRow('Meal', meals[0][0].rowId)]);
+  await store.commit(meals[1].slice(1).map((item) => putRow('MealItem', { amount: 'some' }, item.rowId)));
+  await sync();
+  assert.deepEqual(await store.outbox.count(), { pending: 0, failed: 1 });
+
+  delete intercept.push;
+  await store.outbox.retry(latest.entry);
+  await sync();
+  assert.deepEqual(await store.outbox.count(), NOTHING_WAITING);
+  assert.equal((await held('MealItem')).length, 4);
+});
+
+test('fields and tables from a newer app are ignored', async (t) => {
+  const { device } = await accountWithServer(t);
+  const fromNewerApp = [
+    upsertOp('Mood', 'x', { level: 1 }),
+    upsertOp('DayLog', DATE, { date: DATE, stress: 2, mood: 1 }),
+  ];
+  const { store } = await device({ pull: async (send, since) => ({ ...(await send(since)), rows: fromNewerApp }) });
+  const [{ payload, updatedAt }] = await store.exportRows('DayLog');
+  assert.deepEqual(payload, { date: DATE, stress: 2 });
+  assert.deepEqual(Object.keys(updatedAt), ['date', 'stress']);
+});
+
+test('a new device logs and sends an entry while a long history is still arriving', async (t) => {
+  const { account, device, held } = await accountWithServer(t);
+  const records = generateJournal({ days: 160, endDate: DATE });
+  await account.push(toSyncOps(records));
+  const intercept = { pull: () => Promise.reject(new Error('Network Error')) };
+  const { store, engine, sync } = await device(intercept);
+
+  const progress = [];
+  intercept.pull = async (send, since) => {
+    progress.push([engine.getSnapshot().received, (await held('Question')).length]);
+    if (progress.length === 2) await store.commit([putRow('Question', { text: 'Why?' }), ...setDay({ cycleDay: 99 })]);
+    return send(since);
+  };
+  await sync();
+
+  assert.deepEqual(progress.slice(0, 3), [
+    [0, 0],
+    [1000, 0],
+    [2000, 1],
+  ]);
+  assert.equal(engine.getSnapshot().received, 0);
+  assert.equal(await store.count('MealItem'), records.MealItem.length);
+  assert.deepEqual((await store.days(DATE, DATE))[0].log, { ...records.DayLog.at(-1), cycleDay: 99 });
+});
+
+test('long notes are split into requests that the server takes', async (t) => {
+  const { device, held } = await accountWithServer(t);
+  const { store, sync } = await device();
+  const longest = '€'.repeat(2000);
+  await store.commit(Array.from({ length: 500 }, () => putRow('Question', { text: longest, answer: longest })));
+  await sync();
+  assert.equal((await held('Question')).length, 500);
+});
+
+test('batches shrink until they pass a proxy with a lower limit', async (t) => {
+  const { device } = await accountWithServer(t);
+  const tooLarge = () => Promise.reject(Object.assign(new Error('Too large'), { status: 413 }));
+  const { store, sync } = await device({ push: (send, body) => (body.ops.length > 10 ? tooLarge() : send(body)) });
+  await store.commit(mealOn(DATE, Array(38).fill('rice')));
+  for (let attempt = 0; attempt < 3; attempt += 1) await sync();
+  assert.deepEqual(await store.outbox.count(), NOTHING_WAITING);
+});
