@@ -17,9 +17,8 @@ export { unpickedFactors } from './names.js';
 export {
   changesForNoneOfTheOthers,
   changesForTap,
-  changesToAddDose,
   changesToAnswer,
   changesToSetAmount,
-  readCount,
+  rescueDoseChanges,
   usualDoseOf,
 } from './recording.js';

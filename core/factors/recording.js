@@ -19,7 +19,7 @@ export const changesToSetAmount = (date, factorId, amount) => [
 ];
 
 /** @param {{time?: string | null, amount?: string | null, rescue?: boolean, helped?: boolean | null}} dose */
-export function changesToAddDose(day, factorId, dose) {
+function changesToAddDose(day, factorId, dose) {
   const saidNo = day.factorValues.some((value) => value.factorId === factorId && value.present === false);
   return [
     putRow('Dose', { dayLogId: day.date, factorId, ...dose }),
@@ -63,3 +63,13 @@ export function readCount(typed) {
   const problem = fieldProblem('FactorValue', 'amount', amount);
   return problem ? { problem } : { amount };
 }
+
+/**
+ * Doses taken for a symptom. Each also clears a "no" that the day may hold for its medicine.
+ * @param {{id: string, usualDose: string | null}[]} medicines
+ */
+export const rescueDoseChanges = (medicines, date, time) =>
+  medicines.flatMap((medicine) => [
+    putRow('Dose', { dayLogId: date, factorId: medicine.id, ...usualDoseOf(medicine, time), rescue: true }),
+    ...changesToAnswer(date, medicine.id, null),
+  ]);

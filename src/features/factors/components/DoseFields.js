@@ -1,0 +1,95 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet } from 'react-native';
+import { newRowId } from '#core/changes.js';
+import { localDate, localTime } from '#core/dates.js';
+import { editedDoses, usualDoseOf } from '#core/factors/index.js';
+import { MAX_NAME_LENGTH } from '#core/schema/values.js';
+import { ActionButton, ChoiceGroup, Cluster, Field, Panel, RoundButton, TimeField } from '@/shared/components';
+import { useFactorText } from '../hooks/useFactorText';
+import { AnswerChoice } from './AnswerFields';
+
+function DosePanel({ title, dose, onChange, onRemove }) {
+  const { t } = useFactorText();
+  return (
+    <Panel
+      title={title}
+      trailing={
+        <RoundButton
+          plain
+          icon={Trash}
+          tone="muted"
+          label={t('common:removeNamed', { name: title })}
+          onPress={onRemove}
+        />
+      }
+    >
+      <Cluster>
+        <TimeField
+          label={t('dose.time')}
+          style={styles.half}
+          value={dose.time}
+          onChange={(time) => onChange({ time })}
+        />
+        <Field
+          label={t('dose.amount')}
+          maxLength={MAX_NAME_LENGTH}
+          autoCapitalize="none"
+          style={styles.half}
+          value={dose.amount}
+          onChangeText={(amount) => onChange({ amount })}
+        />
+      </Cluster>
+      <ChoiceGroup
+        hideLabel
+        label={t('dose.purpose')}
+        tone="factors"
+        options={[
+          { value: false, label: t('dose.regular') },
+          { value: true, label: t('dose.rescue') },
+        ]}
+        value={Boolean(dose.rescue)}
+        onChange={(rescue) => onChange({ rescue })}
+      />
+      <AnswerChoice label={t('dose.helped')} value={dose.helped ?? null} onChange={(helped) => onChange({ helped })} />
+    </Panel>
+  );
+}
+
+/** A medicine's doses on one day. With none, it can be "not taken" or not recorded. */
+export function DoseFields({ factor, date, entry, edits, onChange }) {
+  const { t } = useFactorText();
+  const doses = editedDoses(entry.doses, edits.doses);
+  const notTaken = ('present' in edits ? edits.present : entry.present) === false;
+
+  const setDose = (id, edit) =>
+    onChange({ doses: { ...edits.doses, [id]: edit && { ...edits.doses?.[id], ...edit } } });
+  const addDose = () =>
+    setDose(newRowId(), { isNew: true, ...usualDoseOf(factor, date === localDate() ? localTime() : null) });
+
+  return (
+    <>
+      {doses.length === 0 && (
+        <AnswerChoice
+          label={t('dose.taken')}
+          value={notTaken ? false : null}
+          onChange={(present) => (present ? addDose() : onChange({ present }))}
+        />
+      )}
+      {doses.map((dose, index) => (
+        <DosePanel
+          key={dose.id}
+          title={t('dose.numbered', { number: index + 1 })}
+          dose={dose}
+          onChange={(edit) => setDose(dose.id, edit)}
+          onRemove={() => setDose(dose.id, null)}
+        />
+      ))}
+      {doses.length > 0 && (
+        <ActionButton compact variant="dashed" icon={Plus} label={t('dose.add')} onPress={addDose} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 140 } });

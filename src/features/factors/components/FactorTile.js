@@ -1,0 +1,68 @@
+import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { Platform, View, useWindowDimensions } from 'react-native';
+import { factorKind } from '#core/factors/index.js';
+import { AppText, Glyph, Tap } from '@/shared/components';
+import { corners, space, themedStyles } from '@/shared/theme';
+import { useFactorText } from '../hooks/useFactorText';
+
+// Room for the longest built-in name. It grows with the text, so large type gets one column.
+const NARROWEST = 136;
+
+function markFor(kind, present) {
+  if (kind === 'count' || kind === 'medicine') return Plus;
+  if (present === null) return Circle;
+  return present ? Check : Minus;
+}
+
+/** Keeps its size whatever it says, so nothing moves under a thumb between two taps. */
+export function FactorTile({ factor, entry, onPress, onLongPress }) {
+  const { t, name, answer } = useFactorText();
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const kind = factorKind(factor);
+  const { present } = entry;
+  const quiet = present ? 'onAccent' : 'muted';
+  const state = t('state', { name: name(factor), answer: answer(factor, entry) });
+  return (
+    <Tap
+      label={state}
+      accessibilityHint={t(`tapHint.${kind}`)}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={[
+        styles.tile,
+        { flexBasis: Platform.OS === 'web' ? `${NARROWEST / 16}rem` : NARROWEST * fontScale },
+        present === true && styles.yes,
+        present === false && styles.no,
+      ]}
+    >
+      <AppText variant="label" tone={present ? 'onAccent' : 'text'}>
+        {name(factor)}
+      </AppText>
+      <View style={styles.answer}>
+        <AppText variant={present === null ? 'small' : 'label'} tone={quiet}>
+          {answer(factor, entry)}
+        </AppText>
+        <Glyph icon={markFor(kind, present)} tone={quiet} size={18} />
+      </View>
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles(({ colors, boxes }) => ({
+  tile: {
+    ...boxes.dashed,
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'space-between',
+    paddingHorizontal: 10,
+    paddingVertical: 7,
+    borderRadius: corners.md,
+  },
+  yes: { borderStyle: 'solid', borderColor: colors.factors, backgroundColor: colors.factors },
+  no: { borderStyle: 'solid', borderColor: colors.raised, backgroundColor: colors.raised },
+  answer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.xs },
+}));

@@ -1,0 +1,51 @@
+import { MAX_NAME_LENGTH } from '#core/schema/values.js';
+import { FACTOR_KINDS } from '#core/vocabulary.js';
+import { ChoiceGroup, Field } from '@/shared/components';
+import { useFactorText } from '../hooks/useFactorText';
+import { KIND_ICONS } from '../icons';
+
+export const BLANK_FACTOR = { name: '', kind: 'yesNo', usualDose: '' };
+
+export function UsualDoseField({ value, onChange }) {
+  const { t } = useFactorText();
+  return (
+    <Field
+      label={t('usualDose.label')}
+      hint={t('usualDose.hint')}
+      maxLength={MAX_NAME_LENGTH}
+      autoCapitalize="none"
+      value={value}
+      onChangeText={onChange}
+    />
+  );
+}
+
+/** The name and kind of a factor that the user makes up. `onChange` gets the changed field. */
+export function OwnFactorFields({ wanted, error, autoFocus, onChange, onSubmit }) {
+  const { t } = useFactorText();
+  return (
+    <>
+      <Field
+        label={t('name.label')}
+        placeholder={t('name.example')}
+        error={error}
+        autoFocus={autoFocus}
+        returnKeyType="done"
+        value={wanted.name}
+        onChangeText={(name) => onChange({ name })}
+        onSubmitEditing={onSubmit}
+      />
+      <ChoiceGroup
+        label={t('kindLabel')}
+        hint={t(`kindHint.${wanted.kind}`)}
+        tone="factors"
+        options={FACTOR_KINDS.map((kind) => ({ value: kind, label: t(`kind.${kind}`), icon: KIND_ICONS[kind] }))}
+        value={wanted.kind}
+        onChange={(kind) => onChange({ kind })}
+      />
+      {wanted.kind === 'medicine' && (
+        <UsualDoseField value={wanted.usualDose} onChange={(usualDose) => onChange({ usualDose })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { localDate, localTime } from '#core/dates.js';
+import { emptyDay } from '#core/days.js';
+import {
+  changesForNoneOfTheOthers,
+  changesForTap,
+  changesToAnswer,
+  changesToSetAmount,
+  isMedicine,
+} from '#core/factors/index.js';
+import { useSave, useStore } from '@/storage';
+import { createSerial } from '@/storage/serial';
+import { useFactorText } from './useFactorText';
+
+// Each tap reads the day after the one before was saved, so two quick taps count two.
+const inTurn = createSerial();
+
+/** The actions that save at once, each with Undo. */
+export function useQuickRecording(date) {
+  const store = useStore();
+  const save = useSave();
+  const { t, name, answer } = useFactorText();
+
+  const record = (changesFor, describe) =>
+    inTurn(async () => {
+      const changes = changesFor((await store.days(date, date))[0] ?? emptyDay(date));
+      if (changes.length > 0) await save(changes, { undoable: describe(changes) });
+    });
+
+  const describeFor =
+    (factor) =>
+    ([{ table, fields }]) => {
+      if (table !== 'Dose') return t('state', { name: name(factor), answer: answer(factor, { ...fields, doses: [] }) });
+      const dose = [fields.amount, fields.time].filter(Boolean).join(', ');
+      return t(dose ? 'doseLoggedWith' : 'doseLogged', { name: name(factor), dose });
+    };
+
+  const tapChanges = (factor) => (day) => changesForTap(factor, day, date === localDate() ? localTime() : null);
+
+  return {
+    tap: (factor) => record(tapChanges(factor), describeFor(factor)),
+
+    /** A yes for a medicine is its usual dose. */
+    setAnswer: (factor, present) =>
+      record(
+        present && isMedicine(factor) ? tapChanges(factor) : () => changesToAnswer(date, factor.id, present),
+        describeFor(factor),
+      ),
+
+    setLevel: (factor, level) =>
+      record(
+        () => (level === null ? changesToAnswer(date, factor.id, null) : changesToSetAmount(date, factor.id, level)),
+        describeFor(factor),
+      ),
+
+    answerRestWithNo: (factors) =>
+      record(
+        (day) => changesForNoneOfTheOthers(factors, day),
+        (changes) => t('restRecorded', { count: changes.length }),
+      ),
+  };
+}

@@ -1,0 +1,4 @@
+export { changesForChoices, rescueDoseChanges } from '#core/factors/index.js';
+export { FactorChoices } from './components/FactorChoices';
+export { FactorsCard } from './components/FactorsCard';
+export { RescueDoseChips } from './components/RescueDoseChips';

@@ -1,0 +1,89 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
+import Tags from 'lucide-react-native/icons/tags';
+import { useState } from 'react';
+import { archivedFactors, changesToMove, trackedFactors } from '#core/factors/index.js';
+import {
+  ActionButton,
+  Cluster,
+  EmptyNote,
+  ListRow,
+  Page,
+  RoundButton,
+  RowGroup,
+  Section,
+  Spinner,
+} from '@/shared/components';
+import { useGo } from '@/shared/hooks';
+import { useRecords, useSave } from '@/storage';
+import { useFactorText } from '../hooks/useFactorText';
+import { iconOf } from '../icons';
+
+export function FactorsScreen() {
+  const { t, name, kind } = useFactorText();
+  const go = useGo();
+  const save = useSave();
+  const factors = useRecords('Factor');
+  const [ordering, setOrdering] = useState(false);
+  const tracked = trackedFactors(factors ?? []);
+  const archived = archivedFactors(factors ?? []);
+
+  const linkRow = (factor) => (
+    <ListRow
+      key={factor.id}
+      icon={iconOf(factor)}
+      tone={factor.archived ? 'muted' : 'factors'}
+      title={name(factor)}
+      subtitle={kind(factor)}
+      onPress={() => go('FactorDetail', { factorId: factor.id })}
+    />
+  );
+
+  const orderingRow = (factor, index) => {
+    const mover = (step, icon, key) => (
+      <RoundButton
+        icon={icon}
+        label={t(key, { name: name(factor) })}
+        disabled={!tracked[index + step]}
+        onPress={() => save(changesToMove(factor, step, factors))}
+      />
+    );
+    const movers = (
+      <Cluster>
+        {mover(-1, ArrowUp, 'manage.moveUp')}
+        {mover(1, ArrowDown, 'manage.moveDown')}
+      </Cluster>
+    );
+    return <ListRow key={factor.id} title={name(factor)} subtitle={kind(factor)} trailing={movers} />;
+  };
+
+  const orderToggle = tracked.length > 1 && (
+    <ActionButton
+      variant="link"
+      label={t(ordering ? 'common:done' : 'manage.reorder')}
+      onPress={() => setOrdering(!ordering)}
+    />
+  );
+
+  return (
+    <Page
+      back
+      title={t('title')}
+      subtitle={t('manage.intro')}
+      action={orderToggle}
+      footer={<ActionButton icon={Plus} label={t('addFactor')} onPress={() => go('NewFactor')} />}
+    >
+      {!factors && <Spinner />}
+      {factors && tracked.length === 0 && (
+        <EmptyNote icon={Tags} title={t('manage.empty')} text={t('card.invitation')} />
+      )}
+      {tracked.length > 0 && <RowGroup>{tracked.map(ordering ? orderingRow : linkRow)}</RowGroup>}
+      {archived.length > 0 && (
+        <Section title={t('manage.archived')}>
+          <RowGroup>{archived.map(linkRow)}</RowGroup>
+        </Section>
+      )}
+    </Page>
+  );
+}
