@@ -13,10 +13,7 @@ const rowsByDate = (db, userId) =>
   db
     .selectFrom('syncRows as entry')
     .leftJoin('syncRows as meal', (join) =>
-      join
-        .on('entry.tableName', '=', 'MealItem')
-        .on('meal.userId', '=', userId)
-        .on('meal.rowKey', '=', sql`'Meal/' || entry.anchor`),
+      join.on('entry.tableName', '=', 'MealItem').on('meal.key', '=', sql`entry."userId" || '/Meal/' || entry.anchor`),
     )
     .where('entry.userId', '=', userId)
     .where('entry.tableName', 'in', DAY_TABLES)
@@ -36,7 +33,7 @@ const rowsByDate = (db, userId) =>
 
 /** What a report takes from rows that have no date. A new order of the factors, say, changes none. */
 async function settingsHash(db, userId, profile) {
-  const factors = await readRows(rowsOf(db, userId).where('tableName', '=', 'Factor').orderBy('rowKey'));
+  const factors = await readRows(rowsOf(db, userId).where('tableName', '=', 'Factor').orderBy('key'));
   const named = factors.map(({ rowId, payload }) => [rowId, payload.name, payload.kind]);
   return hashOf(JSON.stringify([profile?.locale, profile?.tracksCycle, named])).slice(0, 16);
 }
