@@ -11,9 +11,9 @@ import { factorEntry, factorKind, isMedicine } from '../factors/index.js';
  *   happened, or null when the day does not say.
  */
 
-const SHORT_SLEEP_HOURS = 6;
+export const SHORT_SLEEP_HOURS = 6;
 const POOR_SLEEP_QUALITY = 2;
-const HIGH_STRESS = 4;
+export const HIGH_STRESS = 4;
 const DAYS_BEFORE_PERIOD = 3;
 const DAYS_AFTER_PERIOD_START = 2;
 /** Later than this after a period's start, the next period may simply not have been logged. */

@@ -1,1 +1,24 @@
-export default {};
+export default {
+  period: 'Zeitraum',
+  kind: { recent: 'Letzte {{days}} Tage', weekly: 'Woche', monthly: 'Monat' },
+  soFar: { weekly: 'Diese Woche bisher', monthly: 'Dieser Monat bisher' },
+  previousWeek: 'Vorherige Woche',
+  nextWeek: 'Nächste Woche',
+  logToday: 'Heute erfassen',
+  fillInDays: 'Diese Tage nachtragen',
+  figure: { loggedDays: 'Erfasste Tage', badDays: 'Schlechte Tage', symptomFreeDays: 'Symptomfrei' },
+  chart: { symptoms: 'Symptomverlauf', sleep: 'Schlaf und Symptome', stress: 'Stress und Symptome' },
+  worstEachDay: 'Das stärkste Symptom jedes Tages, von 1 bis 5',
+  notLogged: {
+    symptoms: 'Trag unter „Heute“ ein Symptom ein oder tippe auf „Keine Symptome“, um den Verlauf zu sehen.',
+    sleep: 'Trag unter „Heute“ deine Schlafstunden ein, um sie hier zu sehen.',
+    stress: 'Trag unter „Heute“ deinen Stress ein, um ihn hier zu sehen.',
+  },
+  badDay: 'Schlechter Tag',
+  spokenDay: '{{date}}: {{value}}',
+  spokenBadDay: '{{date}}: {{value}}, schlechter Tag',
+  suspectedFoods: 'Lebensmittel im Verdacht',
+  sleepAndStress: 'Schlaf und Stress',
+  otherFactors: 'Weitere Faktoren',
+  doctorPrepHint: 'Fragen und eine Übersicht für deinen nächsten Termin',
+};

@@ -1,1 +1,24 @@
-export default {};
+export default {
+  period: 'Period',
+  kind: { recent: 'Last {{days}} days', weekly: 'Weekly', monthly: 'Monthly' },
+  soFar: { weekly: 'This week so far', monthly: 'This month so far' },
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  logToday: 'Log today',
+  fillInDays: 'Fill in these days',
+  figure: { loggedDays: 'Days logged', badDays: 'Bad days', symptomFreeDays: 'Symptom-free' },
+  chart: { symptoms: 'Symptom trend', sleep: 'Sleep and symptoms', stress: 'Stress and symptoms' },
+  worstEachDay: 'The strongest symptom of each day, from 1 to 5',
+  notLogged: {
+    symptoms: 'Log a symptom, or tap “No symptoms” on Today, to see the trend.',
+    sleep: 'Log your hours of sleep on Today to see them here.',
+    stress: 'Log your stress on Today to see it here.',
+  },
+  badDay: 'Bad day',
+  spokenDay: '{{date}}: {{value}}',
+  spokenBadDay: '{{date}}: {{value}}, bad day',
+  suspectedFoods: 'Suspected foods',
+  sleepAndStress: 'Sleep and stress',
+  otherFactors: 'Other factors',
+  doctorPrepHint: 'Questions and a summary for your next visit',
+};

@@ -1,1 +1,24 @@
-export default {};
+export default {
+  period: 'Perioadă',
+  kind: { recent: '{{days}} de zile', weekly: 'Săptămânal', monthly: 'Lunar' },
+  soFar: { weekly: 'Săptămâna aceasta, până azi', monthly: 'Luna aceasta, până azi' },
+  previousWeek: 'Săptămâna anterioară',
+  nextWeek: 'Săptămâna următoare',
+  logToday: 'Notează ziua de azi',
+  fillInDays: 'Completează aceste zile',
+  figure: { loggedDays: 'Zile notate', badDays: 'Zile proaste', symptomFreeDays: 'Fără simptome' },
+  chart: { symptoms: 'Evoluția simptomelor', sleep: 'Somn și simptome', stress: 'Stres și simptome' },
+  worstEachDay: 'Cel mai puternic simptom al fiecărei zile, de la 1 la 5',
+  notLogged: {
+    symptoms: 'Notează un simptom sau atinge „Fără simptome” în Azi ca să vezi evoluția.',
+    sleep: 'Notează orele de somn în Azi ca să le vezi aici.',
+    stress: 'Notează stresul în Azi ca să îl vezi aici.',
+  },
+  badDay: 'Zi proastă',
+  spokenDay: '{{date}}: {{value}}',
+  spokenBadDay: '{{date}}: {{value}}, zi proastă',
+  suspectedFoods: 'Alimente suspectate',
+  sleepAndStress: 'Somn și stres',
+  otherFactors: 'Alți factori',
+  doctorPrepHint: 'Întrebări și un rezumat pentru următoarea consultație',
+};

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { shiftDate } from '#core/dates.js';
+import { periodAfter, periodBefore, periodOf } from '#core/reports/index.js';
+import { useToday } from '@/shared/hooks';
+import { useLive } from '@/storage';
+import { readEarliestDate } from '@/storage/queries/insights';
+
+export const RECENT_DAYS = 30;
+
+/**
+ * Which days Insights shows: the recent ones, or a week or month between the journal's start and today.
+ * `period` is null for the recent days, and `onEarlier` and `onLater` are undefined at the two ends.
+ */
+export function useShownPeriod() {
+  const today = useToday();
+  const earliest = useLive(readEarliestDate, ['DayLog']) ?? today;
+  const [period, setPeriod] = useState(null);
+
+  // The latest finished period is the one with a whole report, if the journal reaches back to it.
+  function onKind(kind) {
+    if (kind === 'recent') return setPeriod(null);
+    const current = periodOf(kind, today);
+    setPeriod(earliest < current.periodStart ? periodBefore(current) : current);
+  }
+
+  if (!period) return { period, onKind, from: shiftDate(today, 1 - RECENT_DAYS), to: today };
+  const finished = period.periodEnd < today;
+  return {
+    period,
+    onKind,
+    finished,
+    from: period.periodStart,
+    to: finished ? period.periodEnd : today,
+    onEarlier: earliest < period.periodStart ? () => setPeriod(periodBefore(period)) : undefined,
+    onLater: finished ? () => setPeriod(periodAfter(period)) : undefined,
+  };
+}
