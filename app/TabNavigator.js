@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph } from '@/shared/components';
-import { useColors } from '@/shared/theme';
+import { typeScale, useColors } from '@/shared/theme';
 import { TAB_ROUTES } from './routes';
 import { guardScreen } from './ScreenGuard';
 
@@ -20,7 +20,7 @@ export function TabNavigator() {
     tabBarInactiveTintColor: colors.muted,
     tabBarLabelPosition: 'below-icon',
     tabBarAllowFontScaling: false,
-    tabBarLabelStyle: { fontSize: 11, lineHeight: 16, fontWeight: '700' },
+    tabBarLabelStyle: { fontFamily: typeScale.caption.fontFamily, fontSize: 11, lineHeight: 16, fontWeight: '700' },
     tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 4 },
   };
   return (

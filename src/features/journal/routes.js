@@ -1,1 +1,25 @@
-export const routes = [];
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { DayEditor } from './screens/DayEditor';
+import { MealEditor } from './screens/MealEditor';
+import { SymptomEditor } from './screens/SymptomEditor';
+import { TodayScreen } from './screens/TodayScreen';
+
+// Today and its editors are in the first bundle, so logging never waits for a download.
+export const routes = [
+  { name: 'Today', path: '', kind: 'tab', icon: NotebookPen, component: TodayScreen },
+  { name: 'MealEditor', path: 'meal', kind: 'sheet', component: MealEditor },
+  { name: 'SymptomEditor', path: 'symptom', kind: 'sheet', component: SymptomEditor },
+  { name: 'DayEditor', path: 'day/:part', kind: 'sheet', component: DayEditor },
+  {
+    name: 'Calendar',
+    path: 'calendar',
+    kind: 'sheet',
+    load: () => import('./screens/CalendarSheet').then((m) => m.CalendarSheet),
+  },
+  {
+    name: 'JournalSearch',
+    path: 'search',
+    kind: 'page',
+    load: () => import('./screens/SearchScreen').then((m) => m.SearchScreen),
+  },
+];

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { Tap } from './Tap';
 
 /**
- * One day of a strip or a calendar: a caption under a square that holds the day's mark.
+ * One day of a strip or a calendar: a caption over a square that holds the day's mark.
  * @param {object} props
  * @param {string} props.label The date and what the mark means, for screen readers.
  * @param {string} [props.fill] The square's colour. Without one it is a dashed gap.
@@ -19,10 +19,10 @@ export function DayCell({ label, caption, fill, current, disabled, onPress, chil
       onPress={onPress}
       style={[styles.cell, current && styles.current, disabled && styles.disabled]}
     >
-      <View style={[styles.square, fill ? { backgroundColor: fill } : !disabled && styles.gap]}>{children}</View>
       <AppText variant="caption" tone={current ? 'text' : 'muted'} maxFontSizeMultiplier={1.5} centered>
         {caption}
       </AppText>
+      <View style={[styles.square, fill ? { backgroundColor: fill } : !disabled && styles.gap]}>{children}</View>
     </Tap>
   );
 }
@@ -33,8 +33,8 @@ const useStyles = themedStyles(({ colors, boxes }) => ({
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     gap: 2,
-    paddingTop: space.xs,
-    paddingBottom: 2,
+    paddingTop: 2,
+    paddingBottom: space.xs + 1,
     borderRadius: corners.md,
     borderWidth: 1.5,
     borderColor: 'transparent',

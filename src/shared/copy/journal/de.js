@@ -26,7 +26,7 @@ export default {
   timeAhead: 'Diese Uhrzeit kommt erst noch. Öffne für gestern Abend den Vortag.',
   dayPart: {
     now: 'Jetzt',
-    night: 'Nachts',
+    night: 'Nach Mitternacht',
     morning: 'Morgens',
     midday: 'Mittags',
     afternoon: 'Nachmittags',

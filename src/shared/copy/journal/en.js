@@ -26,7 +26,7 @@ export default {
   timeAhead: 'This time is still ahead. For last night, open yesterday.',
   dayPart: {
     now: 'Now',
-    night: 'Night',
+    night: 'After midnight',
     morning: 'Morning',
     midday: 'Midday',
     afternoon: 'Afternoon',

@@ -26,7 +26,7 @@ export default {
   timeAhead: 'Ora aceasta nu a venit încă. Pentru aseară, deschide ziua de ieri.',
   dayPart: {
     now: 'Acum',
-    night: 'Noaptea',
+    night: 'După miezul nopții',
     morning: 'Dimineața',
     midday: 'La prânz',
     afternoon: 'După-amiaza',

@@ -1,0 +1,142 @@
+import { upsertOp } from '../test/support/apiClient.js';
+import { expect, onServer, test, untilSynced } from './support/fixtures.js';
+import { addFoods, card, logMeal, openMealEditor, saveSheet, sheet } from './support/journal.js';
+
+const EVENING = { now: '2027-01-05T21:00:00+01:00', timezoneId: 'Europe/Berlin' };
+const stored = (account, table) => expect.poll(() => onServer(account, table));
+
+test('several foods typed at once become items, and an avoid food is warned of', async ({ account, openDevice }) => {
+  await account.push([upsertOp('Tolerance', 'rice', { foodId: 'rice', verdict: 'reaction' })]);
+  const page = await openDevice(account);
+  const editor = await openMealEditor(page);
+  await expect(editor.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await editor.getByRole('textbox', { name: 'Search foods' }).fill('RICE, zucchini;; tomato, Gran’s stew');
+  await editor.getByRole('button', { name: 'Add 4 foods' }).click();
+
+  const items = editor.getByRole('listitem');
+  await expect(items).toHaveText([/You reacted to this/, /Safe/, /Rated avoid/, /Gran’s stew.*Unrated/]);
+  await items.first().getByRole('textbox').fill('1,5 cups');
+  await editor.getByRole('radio', { name: 'Leftover' }).click();
+  await saveSheet(page);
+
+  await expect(card(page, 'Meals')).toContainText('Gran’s stew');
+  await stored(account, 'Meal').toMatchObject([{ freshness: 'leftover', source: 'manual' }]);
+  const saved = (await onServer(account, 'MealItem')).sort((a, b) => a.position - b.position);
+  expect(saved.map((item) => item.foodId ?? item.freeText)).toEqual(['rice', 'zucchini', 'tomato', 'Gran’s stew']);
+  expect(saved[0].amount).toBe('1,5 cups');
+
+  await openMealEditor(page);
+  await expect(editor.getByRole('checkbox', { name: 'Gran’s stew' })).toContainText('Unrated');
+});
+
+test('the search stays open for the next food, and text left in it is saved too', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  const editor = await openMealEditor(page);
+  const search = editor.getByRole('textbox', { name: 'Search foods' });
+  await search.fill('tomatoe');
+  await editor
+    .getByRole('button', { name: /^Tomato/ })
+    .first()
+    .click();
+  await expect(search).toBeFocused();
+  await page.keyboard.type('rice');
+  await saveSheet(page);
+  await expect(card(page, 'Meals')).toContainText(/Tomato.*, Rice/);
+});
+
+test('a meal is edited, deleted and brought back', async ({ account, openDevice }) => {
+  const page = await openDevice(account, EVENING);
+  await logMeal(page, 'rice, zucchini');
+  const dinner = card(page, 'Meals').getByRole('button', { name: /^Dinner/ });
+
+  await dinner.click();
+  await sheet(page).getByRole('button', { name: 'Remove Rice' }).click();
+  await sheet(page).getByRole('textbox', { name: 'Note' }).fill('x'.repeat(2001));
+  await expect(sheet(page).getByRole('alert')).toContainText('The limit is 2000 characters');
+  await expect(sheet(page).getByRole('button', { name: 'Save' })).toBeDisabled();
+  await sheet(page).getByRole('textbox', { name: 'Note' }).fill('ate late');
+  await saveSheet(page);
+  await expect(dinner).not.toContainText('Rice');
+
+  await dinner.click();
+  await sheet(page).getByRole('button', { name: 'Delete' }).click();
+  await expect(card(page, 'Meals')).toContainText('Nothing logged yet');
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(dinner).toContainText('ate late');
+  await stored(account, 'MealItem').toMatchObject([{ foodId: 'zucchini' }]);
+});
+
+test('at 21:00, a breakfast eaten at 08:00 is kept as 08:00', async ({ account, openDevice }) => {
+  const page = await openDevice(account, EVENING);
+  const editor = await openMealEditor(page);
+  await addFoods(editor, 'rice');
+  await editor.getByRole('radio', { name: 'Breakfast' }).click();
+  await editor.getByLabel('Time', { exact: true }).fill('08:15');
+  await editor.getByLabel('Time', { exact: true }).fill('08:00');
+  await saveSheet(page);
+  await expect(card(page, 'Meals').getByRole('button', { name: /^Breakfast/ })).toContainText('08:00');
+  await stored(account, 'Meal').toMatchObject([{ dayLogId: '2027-01-05', type: 'breakfast', time: '08:00' }]);
+  expect((await onServer(account, 'Meal'))[0].approximate).toBeFalsy();
+});
+
+test('rice added to yesterday is stored on yesterday, at an approximate time', async ({ account, openDevice }) => {
+  const page = await openDevice(account, EVENING);
+  await page.getByRole('button', { name: 'Previous day' }).click();
+  const editor = await openMealEditor(page);
+  await addFoods(editor, 'rice');
+  await editor.getByRole('radio', { name: 'Midday' }).click();
+  await saveSheet(page);
+  await stored(account, 'Meal').toMatchObject([{ dayLogId: '2027-01-04', time: '12:30', approximate: true }]);
+  await page.getByRole('button', { name: 'Back to today' }).click();
+  await expect(card(page, 'Meals')).toContainText('Nothing logged yet');
+});
+
+test('a half-filled meal is back after the app is killed', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await addFoods(await openMealEditor(page), 'rice, zucchini');
+  await page.keyboard.press('Escape');
+  await expect(page.getByText('Unsaved meal')).toBeVisible();
+  const context = page.context();
+  await page.close();
+
+  const restarted = await context.newPage();
+  await restarted.goto('/');
+  await restarted.getByRole('button', { name: 'Continue' }).click();
+  await expect(sheet(restarted).getByRole('listitem')).toHaveCount(2);
+  await saveSheet(restarted);
+  await expect(card(restarted, 'Meals')).toContainText('Rice');
+  await expect(restarted.getByText('Unsaved meal')).toBeHidden();
+});
+
+test('an editor left at once, or saved untouched, changes nothing', async ({ account, openDevice }) => {
+  const page = await openDevice(account, EVENING);
+  await logMeal(page, 'rice');
+  await stored(account, 'MealItem').toHaveLength(1);
+  await untilSynced(page);
+  const pushes = [];
+  page.on('request', (request) => request.method() === 'POST' && pushes.push(request.postData()));
+
+  for (const name of ['Meals', 'Symptoms', 'Sleep', 'Stress', 'Energy', 'Bowel transit']) {
+    await card(page, name).getByRole('button').first().click();
+    await sheet(page).getByRole('button', { name: 'Close' }).click();
+  }
+  await card(page, 'Meals')
+    .getByRole('button', { name: /^Dinner/ })
+    .click();
+  await saveSheet(page);
+  await page.reload();
+  await untilSynced(page);
+  expect(pushes).toEqual([]);
+  await expect(page.getByText('Unsaved')).toBeHidden();
+});
+
+test('a double tap on Save logs the meal once', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await addFoods(await openMealEditor(page), 'rice');
+  await sheet(page)
+    .getByRole('button', { name: 'Save' })
+    .evaluate((save) => [save.click(), save.click()]);
+  await expect(card(page, 'Meals')).toContainText('Rice');
+  await untilSynced(page);
+  await stored(account, 'Meal').toHaveLength(1);
+});

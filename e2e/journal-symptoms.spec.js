@@ -1,0 +1,80 @@
+import { expect, goOffline, onServer, test } from './support/fixtures.js';
+import { card, openSymptomEditor, saveSheet, scaleStep, sheet } from './support/journal.js';
+
+test('acceptance 2: symptom validation', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  const editor = await openSymptomEditor(page);
+  await editor.getByRole('checkbox', { name: 'Headache' }).click();
+  await expect(editor.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await expect(editor).toContainText('Choose an intensity for “Headache”');
+
+  await scaleStep(editor, 'Headache', 3).click();
+  await saveSheet(page);
+  await expect(card(page, 'Symptoms').getByRole('button', { name: 'Headache, intensity 3' })).toBeVisible();
+});
+
+test('several symptoms each keep their intensity, and a named one is offered again', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openDevice(account);
+  await card(page, 'Symptoms').getByRole('checkbox', { name: 'No symptoms' }).click();
+  await expect.poll(() => onServer(account, 'DayLog')).toMatchObject([{ noSymptoms: true }]);
+
+  const editor = await openSymptomEditor(page);
+  await editor.getByRole('checkbox', { name: 'Hives' }).click();
+  await editor.getByRole('checkbox', { name: 'Other' }).click();
+  await editor.getByRole('textbox', { name: 'Name of the symptom' }).fill('Ringing ears ');
+  await scaleStep(editor, 'Hives', 4).click();
+  await scaleStep(editor, 'Ringing ears', 2).click();
+  await editor.getByRole('radio', { name: '3 h' }).click();
+  await saveSheet(page);
+
+  const saved = async () => (await onServer(account, 'Symptom')).sort((a, b) => a.intensity - b.intensity);
+  await expect.poll(saved).toMatchObject([
+    { type: 'other', label: 'Ringing ears', intensity: 2, durationMinutes: 180 },
+    { type: 'hives', intensity: 4, durationMinutes: 180 },
+  ]);
+  expect((await onServer(account, 'DayLog'))[0].noSymptoms).toBeNull();
+  await expect(card(page, 'Symptoms').getByRole('button', { name: 'Ringing ears', exact: true })).toBeVisible();
+});
+
+test('a symptom is edited, deleted and brought back', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  const symptoms = card(page, 'Symptoms');
+  await symptoms.getByRole('button', { name: 'Itching', exact: true }).click();
+  await scaleStep(symptoms, 'Itching', 2).click();
+
+  await symptoms.getByRole('button', { name: 'Itching, intensity 2' }).click();
+  await sheet(page).getByRole('radio', { name: 'Nausea' }).click();
+  await scaleStep(sheet(page), 'Nausea', 5).click();
+  await saveSheet(page);
+
+  const nausea = symptoms.getByRole('button', { name: 'Nausea, intensity 5' });
+  await nausea.click();
+  await sheet(page).getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('Deleted: Nausea')).toBeVisible();
+  await expect(nausea).toBeHidden();
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(nausea).toBeVisible();
+});
+
+test('a past day asks when the symptom began', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await page.getByRole('button', { name: 'Previous day' }).click();
+  await card(page, 'Symptoms').getByRole('button', { name: 'Headache', exact: true }).click();
+  await scaleStep(sheet(page), 'Headache', 4).click();
+  await expect(sheet(page).getByRole('button', { name: 'Save' })).toBeDisabled();
+  await sheet(page).getByRole('radio', { name: 'Afternoon' }).click();
+  await saveSheet(page);
+  await expect.poll(() => onServer(account, 'Symptom')).toMatchObject([{ onset: '15:30', approximate: true }]);
+});
+
+test('an emergency sign brings urgent-care advice at once, offline too', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await goOffline(page);
+  const editor = await openSymptomEditor(page);
+  await editor.getByRole('checkbox', { name: 'Throat swelling' }).click();
+  await expect(editor.getByRole('alert')).toContainText('Seek urgent care now: call 112');
+  await expect(editor.getByRole('button', { name: 'Call 112' })).toBeInViewport();
+});

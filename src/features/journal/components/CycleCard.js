@@ -1,0 +1,38 @@
+import Droplet from 'lucide-react-native/icons/droplet';
+import { useTranslation } from 'react-i18next';
+import { LONGEST_COUNTED_CYCLE, cycleDayOn, periodStarts } from '#core/cycle.js';
+import { shiftDate } from '#core/dates.js';
+import { ChoiceChip, Cluster, Panel } from '@/shared/components';
+import { useGo } from '@/shared/hooks';
+import { useLive } from '@/storage';
+import { readCycleMarks } from '@/storage/queries/journal';
+import { useDayAnswer } from '../hooks/useQuickSave';
+
+// Two weeks beyond the longest cycle, so that the period which began it is read whole.
+const LOOK_BACK_DAYS = LONGEST_COUNTED_CYCLE + 14;
+
+export function CycleCard({ day: { date, log } }) {
+  const { t } = useTranslation('journal');
+  const go = useGo();
+  const answer = useDayAnswer(date);
+  const marks = useLive((store) => readCycleMarks(store, shiftDate(date, -LOOK_BACK_DAYS), date), ['DayLog'], [date]);
+  const cycleDay = log.cycleDay ?? cycleDayOn(date, periodStarts(marks ?? []));
+  return (
+    <Panel
+      title={t('cycle.card')}
+      summary={cycleDay ? t('cycle.day', { day: cycleDay }) : t('cycle.unknown')}
+      icon={Droplet}
+      tone="cycle"
+      onPress={() => go('DayEditor', { date, part: 'cycle' })}
+    >
+      <Cluster>
+        <ChoiceChip
+          tone="cycle"
+          label={t('terms:measure.menstruating')}
+          selected={log.menstruating === true}
+          onPress={() => answer('menstruating', log.menstruating ? null : true)}
+        />
+      </Cluster>
+    </Panel>
+  );
+}

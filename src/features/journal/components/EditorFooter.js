@@ -1,0 +1,31 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, AppText, RoundButton } from '@/shared/components';
+import { space } from '@/shared/theme';
+
+/** Save, which stays disabled while there is a `blocker` to explain why. */
+export function EditorFooter({ blocker, onSave, onDelete }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {blocker ? (
+        <AppText variant="small" tone="muted" centered aria-live="polite">
+          {blocker}
+        </AppText>
+      ) : null}
+      <View style={styles.buttons}>
+        {onDelete && (
+          <RoundButton icon={Trash} tone="danger" label={t('delete')} style={styles.delete} onPress={onDelete} />
+        )}
+        <ActionButton label={t('save')} disabled={Boolean(blocker)} style={styles.save} onPress={onSave} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  delete: { width: 56, height: 56 },
+  save: { flex: 1 },
+});

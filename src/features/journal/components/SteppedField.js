@@ -1,0 +1,16 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { Field, RoundButton } from '@/shared/components';
+
+/** A number that is typed or stepped. `onStep` gets -1 or 1. */
+export function SteppedField({ onStep, ...field }) {
+  const { t } = useTranslation('journal');
+  const steppers = (
+    <>
+      <RoundButton icon={Minus} label={t('less', { name: field.label })} onPress={() => onStep(-1)} />
+      <RoundButton icon={Plus} label={t('more', { name: field.label })} onPress={() => onStep(1)} />
+    </>
+  );
+  return <Field selectTextOnFocus after={steppers} {...field} />;
+}

@@ -1,0 +1,41 @@
+import { useFocusEffect } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Callout, Cluster } from '@/shared/components';
+import { useGo } from '@/shared/hooks';
+import { useDraft, useStore } from '@/storage';
+import { readDraftKeys } from '@/storage/queries/journal';
+import { DRAFT_PREFIX, routeOfDraft } from '../hooks/useEditor';
+import { useDayName } from '../hooks/useJournalDate';
+
+function UnfinishedEntry({ draftKey }) {
+  const { t } = useTranslation('journal');
+  const dayName = useDayName();
+  const go = useGo();
+  const { draft, discard } = useDraft(draftKey, null);
+  const { name, params } = routeOfDraft(draftKey);
+  if (!draft) return null;
+  return (
+    <Callout tone="meals" icon={Pencil} title={`${t(`unfinished.${name}`)} · ${dayName(params.date, 'weekdayDay')}`}>
+      <Cluster>
+        <ActionButton compact variant="secondary" label={t('common:continue')} onPress={() => go(name, params)} />
+        <ActionButton variant="quiet" label={t('unfinished.discard')} onPress={discard} />
+      </Cluster>
+    </Callout>
+  );
+}
+
+/** The way back to editors that were closed, or killed with the app, before Save. */
+export function UnfinishedEntries() {
+  const store = useStore();
+  const [keys, setKeys] = useState([]);
+  useFocusEffect(
+    useCallback(() => {
+      const forget = () => setKeys([]);
+      readDraftKeys(store, DRAFT_PREFIX).then(setKeys, forget);
+      return forget;
+    }, [store]),
+  );
+  return keys.map((key) => <UnfinishedEntry key={key} draftKey={key} />);
+}

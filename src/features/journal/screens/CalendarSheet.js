@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { firstOfMonth, lastOfMonth } from '#core/dates.js';
+import { AppText, MonthGrid, SheetPage } from '@/shared/components';
+import { useGo } from '@/shared/hooks';
+import { useDays } from '@/storage';
+import { IntensityCell } from '../components/IntensityCell';
+import { useJournalDate, useLastReachableDate } from '../hooks/useJournalDate';
+
+export function CalendarSheet() {
+  const { t } = useTranslation('journal');
+  const go = useGo();
+  const { date: current, today } = useJournalDate();
+  const lastDate = useLastReachableDate(today);
+  const [month, setMonth] = useState(firstOfMonth(current));
+  const days = useDays(month, lastOfMonth(month));
+
+  const renderDay = (date) => (
+    <IntensityCell
+      date={date}
+      day={days?.find((day) => day.date === date)}
+      caption={Number(date.slice(8))}
+      current={date === current}
+      disabled={date > lastDate}
+      onPress={() => go('Today', { date })}
+    />
+  );
+
+  return (
+    <SheetPage tall title={t('calendar')}>
+      <MonthGrid month={month} lastDate={lastDate} onMonthChange={setMonth} renderDay={renderDay} />
+      <AppText variant="small" tone="muted">
+        {t('mark.legend')}
+      </AppText>
+    </SheetPage>
+  );
+}

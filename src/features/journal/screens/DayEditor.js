@@ -1,0 +1,117 @@
+import { useTranslation } from 'react-i18next';
+import { putRow } from '#core/changes.js';
+import { fieldProblem } from '#core/schema/validate.js';
+import { parseDecimal, parseHours } from '#core/typedInput.js';
+import { SheetPage, SwitchRow } from '@/shared/components';
+import { useFormats, useProblemText } from '@/shared/hooks';
+import { useDay } from '@/storage';
+import { ClosedEditor } from '../components/ClosedEditor';
+import { EditorFooter } from '../components/EditorFooter';
+import { MeasureSlider, TransitChoices } from '../components/scales';
+import { SteppedField } from '../components/SteppedField';
+import { useEditor } from '../hooks/useEditor';
+import { useDayName, useJournalDate } from '../hooks/useJournalDate';
+
+const PARTS = {
+  sleep: ['sleepHours', 'sleepQuality'],
+  stress: ['stress'],
+  energy: ['energy'],
+  transit: ['transit'],
+  cycle: ['menstruating', 'cycleDay'],
+};
+
+const TYPED = {
+  sleepHours: { parse: parseHours, step: 0.5, start: 7, inputMode: 'decimal' },
+  cycleDay: { parse: parseDecimal, step: 1, start: 1, inputMode: 'numeric' },
+};
+
+function valueOf(field, entered) {
+  if (!TYPED[field]) return entered;
+  return entered.trim() === '' ? null : TYPED[field].parse(entered);
+}
+
+export function DayEditor({
+  route: {
+    params: { part },
+  },
+}) {
+  const { date, today } = useJournalDate();
+  const dayName = useDayName();
+  const day = useDay(date);
+  if (!day) return null;
+  if (!Object.hasOwn(PARTS, part)) return <ClosedEditor title={dayName(date)} reason="entryGone" />;
+  if (date > today && !day.log.id) return <ClosedEditor title={dayName(date)} reason="dayAhead" />;
+  return <DayForm day={day} part={part} />;
+}
+
+// The draft holds only the fields that were touched, so the others keep following the stored day.
+function DayForm({ day: { date, log }, part }) {
+  const { t } = useTranslation('journal');
+  const formats = useFormats();
+  const dayName = useDayName();
+  const problemText = useProblemText();
+  const { draft, update, finish } = useEditor({ date, part }, () => ({}));
+  if (!draft) return null;
+
+  const fields = PARTS[part];
+  const title = part === 'cycle' ? t('cycle.card') : t(`terms:measure.${part}`);
+  const changed = Object.fromEntries(Object.entries(draft).map(([field, entered]) => [field, valueOf(field, entered)]));
+  const values = { ...log, ...changed };
+
+  function errorOf(field) {
+    const problem = fieldProblem('DayLog', field, values[field] ?? null);
+    return problem?.code === 'bad_value' ? t(`typed.${field}.unreadable`) : problemText(problem);
+  }
+
+  function step(field, direction) {
+    const { step: size, start } = TYPED[field];
+    const next = values[field] == null || errorOf(field) ? start : values[field] + direction * size;
+    if (!fieldProblem('DayLog', field, next)) update({ [field]: formats.number(next) });
+  }
+
+  function controlFor(field) {
+    const label = t(`terms:measure.${field}`);
+    if (TYPED[field]) {
+      const shown = draft[field] ?? (log[field] == null ? '' : formats.number(log[field]));
+      return (
+        <SteppedField
+          key={field}
+          label={label}
+          hint={t(`typed.${field}.hint`)}
+          error={errorOf(field)}
+          inputMode={TYPED[field].inputMode}
+          value={shown}
+          onChangeText={(text) => update({ [field]: text })}
+          onStep={(direction) => step(field, direction)}
+        />
+      );
+    }
+    const control = { value: values[field], onChange: (value) => update({ [field]: value || null }) };
+    if (field === 'menstruating') return <SwitchRow key={field} flush title={label} {...control} />;
+    return field === 'transit' ? (
+      <TransitChoices key={field} {...control} />
+    ) : (
+      <MeasureSlider key={field} field={field} {...control} />
+    );
+  }
+
+  const save = () => finish(Object.keys(changed).length > 0 ? [putRow('DayLog', { date, ...changed })] : []);
+  const clear = () =>
+    finish([putRow('DayLog', { date, ...Object.fromEntries(fields.map((field) => [field, null])) })], {
+      undoable: t('cleared', { name: title }),
+    });
+  const invalid = fields.find(errorOf);
+  const blocker = invalid && t('check', { name: t(`terms:measure.${invalid}`) });
+
+  return (
+    <SheetPage
+      title={title}
+      subtitle={dayName(date)}
+      footer={
+        <EditorFooter blocker={blocker} onSave={save} onDelete={fields.some((field) => log[field] != null) && clear} />
+      }
+    >
+      {fields.map(controlFor)}
+    </SheetPage>
+  );
+}

@@ -1,0 +1,156 @@
+import { useTranslation } from 'react-i18next';
+import { removeRow } from '#core/changes.js';
+import { shiftDate } from '#core/dates.js';
+import { itemKey } from '#core/foods/index.js';
+import { mealChanges } from '#core/journal/entryChanges.js';
+import { guessMealTime, guessMealType, mealsToRepeat } from '#core/journal/mealHabits.js';
+import { timeNowOn } from '#core/journal/timeOfDay.js';
+import { itemFromName, splitTypedFoods, withItems } from '#core/journal/typedFoods.js';
+import { fieldProblem } from '#core/schema/validate.js';
+import { FRESHNESS, MEAL_TYPES } from '#core/vocabulary.js';
+import { ChoiceGroup, Field, SheetPage } from '@/shared/components';
+import { useFormats, useProblemText } from '@/shared/hooks';
+import { useDay } from '@/storage';
+import { ChosenFoods } from '../components/ChosenFoods';
+import { ClosedEditor } from '../components/ClosedEditor';
+import { EditorFooter } from '../components/EditorFooter';
+import { FamiliarFoods, FoodSearch } from '../components/FoodPicker';
+import { RepeatMealRow } from '../components/RepeatMealRow';
+import { WhenPicker } from '../components/WhenPicker';
+import { useEditor } from '../hooks/useEditor';
+import { useFoodUse, useHabits } from '../hooks/useHabits';
+import { useDayName, useJournalDate } from '../hooks/useJournalDate';
+import { useTimeText } from '../hooks/useTimeText';
+
+const MEALS_TO_REPEAT = 3;
+
+export function MealEditor({ route: { params: { mealId, food } = {} } }) {
+  const { t } = useTranslation('journal');
+  const { date, today } = useJournalDate();
+  const day = useDay(date);
+  const dayBefore = useDay(shiftDate(date, -1));
+  const habits = useHabits(today);
+  const foodUse = useFoodUse();
+  if (!day || !dayBefore || !habits || !foodUse) return null;
+  if (!mealId && date > today) return <ClosedEditor title={t('meal.add')} reason="dayAhead" />;
+  return <MealForm {...{ day, dayBefore, foodUse, mealId, food }} habits={habits.meals} />;
+}
+
+function firstDraft({ day, habits, mealId, food }, locale) {
+  const opened = day.meals.find((meal) => meal.id === mealId);
+  if (opened) return { ...opened, opened, typed: '', timeChosen: true };
+  const timeNow = timeNowOn(day.date);
+  const type = guessMealType(day, timeNow);
+  const when = guessMealTime(type, habits, timeNow);
+  const items = withItems(
+    [],
+    splitTypedFoods(food ?? '').map((name) => itemFromName(name, locale)),
+  );
+  return { type, ...when, isNow: !when.approximate, items, typed: '' };
+}
+
+function MealForm(props) {
+  const { day, dayBefore, habits, foodUse, mealId, food } = props;
+  const { t } = useTranslation('journal');
+  const { locale } = useFormats();
+  const dayName = useDayName();
+  const timeText = useTimeText();
+  const problemText = useProblemText();
+  const { date } = day;
+  const { draft, update, finish } = useEditor({ date, mealId, food }, () => firstDraft(props, locale));
+  if (!draft) return null;
+  if (mealId && !draft.opened) return <ClosedEditor title={t('meal.edit')} reason="entryGone" />;
+
+  const typedNames = splitTypedFoods(draft.typed);
+  const typedError = problemText(typedNames.map((name) => fieldProblem('MealItem', 'freeText', name)).find(Boolean));
+  const noteError = problemText(fieldProblem('Meal', 'note', draft.note ?? null));
+  const isEmpty = draft.items.length + typedNames.length === 0;
+  const stored = day.meals.find((meal) => meal.id === mealId);
+
+  const setItems = (change) => update((current) => ({ ...current, items: change(current.items) }));
+  const add = (added) => update((current) => ({ ...current, items: withItems(current.items, added), typed: '' }));
+  const isSame = (a, b) => (a.id ?? itemKey(a)) === (b.id ?? itemKey(b));
+  const remove = (item) => setItems((items) => items.filter((other) => !isSame(other, item)));
+  const setAmount = (item, amount) =>
+    setItems((items) => items.map((other) => (isSame(other, item) ? { ...other, amount } : other)));
+
+  function chooseType(type) {
+    const when = guessMealTime(type, habits, timeNowOn(date));
+    update(draft.timeChosen ? { type } : { type, ...when, isNow: !when.approximate });
+  }
+
+  function save() {
+    // What is still in the search field counts too. A meal deleted elsewhere meanwhile is saved as a new one.
+    const items = withItems(
+      draft.items,
+      typedNames.map((name) => itemFromName(name, locale)),
+    );
+    finish(mealChanges(date, { ...draft, items }, stored && draft.opened, stored));
+  }
+
+  const erase = () =>
+    finish([removeRow('Meal', mealId)], { undoable: t('deleted', { name: t(`terms:mealType.${stored.type}`) }) });
+  const options = (values, terms) => values.map((value) => ({ value, label: t(`terms:${terms}.${value}`) }));
+  const blocker = isEmpty ? t('meal.needsFood') : (typedError ?? (noteError && `${t('meal.note')}: ${noteError}`));
+
+  return (
+    <SheetPage
+      tall
+      title={t(mealId ? 'meal.edit' : 'meal.add')}
+      subtitle={`${dayName(date)} · ${t(`terms:mealType.${draft.type}`)} · ${timeText(draft.time, draft.approximate)}`}
+      footer={<EditorFooter blocker={blocker} onSave={save} onDelete={stored && erase} />}
+    >
+      <FoodSearch
+        typed={draft.typed}
+        error={typedError}
+        foodUse={foodUse}
+        onType={(typed) => update({ typed })}
+        onAdd={add}
+      />
+      {!mealId && typedNames.length === 0 && (
+        <FamiliarFoods foodUse={foodUse} items={draft.items} onAdd={add} onRemove={remove} />
+      )}
+      {isEmpty &&
+        mealsToRepeat(draft.type, habits, dayBefore, MEALS_TO_REPEAT).map((meal) => (
+          <RepeatMealRow
+            key={meal.key}
+            type={draft.type}
+            meal={meal}
+            isToday={timeNowOn(date) !== null}
+            onPress={() => add(meal.items)}
+          />
+        ))}
+      <ChosenFoods items={draft.items} onAmount={setAmount} onRemove={remove} />
+      <ChoiceGroup
+        label={t('meal.type')}
+        tone="meals"
+        options={options(MEAL_TYPES, 'mealType')}
+        value={draft.type}
+        onChange={chooseType}
+      />
+      <WhenPicker
+        label={t('meal.when')}
+        timeLabel={t('meal.time')}
+        tone="meals"
+        date={date}
+        when={draft}
+        onChange={(when) => update({ ...when, timeChosen: true })}
+      />
+      <ChoiceGroup
+        clearable
+        label={t('meal.freshness')}
+        tone="meals"
+        options={options(FRESHNESS, 'freshness')}
+        value={draft.freshness}
+        onChange={(freshness) => update({ freshness })}
+      />
+      <Field
+        multiline
+        label={t('meal.note')}
+        value={draft.note}
+        error={noteError}
+        onChangeText={(note) => update({ note })}
+      />
+    </SheetPage>
+  );
+}

@@ -1,0 +1,83 @@
+import Search from 'lucide-react-native/icons/search';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { itemName, searchFoods } from '#core/foods/index.js';
+import { freeTextsLike } from '#core/journal/typedFoods.js';
+import { symptomName } from '#core/translator.js';
+import { foldText } from '#core/typedInput.js';
+import { SYMPTOM_TYPES } from '#core/vocabulary.js';
+import { ActionButton, EmptyNote, Field, ListRow, Page, RowGroup, Spinner } from '@/shared/components';
+import { useFormats, useGo } from '@/shared/hooks';
+import { useLive } from '@/storage';
+import { readOccurrences, readTypedNames } from '@/storage/queries/journal';
+
+const DAYS_A_PAGE = 30;
+const SHORTEST_QUERY = 2;
+const TABLES = ['Meal', 'MealItem', 'Symptom'];
+
+function wantedFor(query, typedNames, locale, t) {
+  const fits = (symptom) => foldText(symptomName(symptom, t)).includes(foldText(query));
+  return {
+    foodIds: searchFoods(query, { locale, limit: Infinity }).map(({ id }) => id),
+    freeTexts: freeTextsLike(query, typedNames.foods).map(({ freeText }) => freeText),
+    types: SYMPTOM_TYPES.filter((type) => fits({ type })),
+    labels: typedNames.symptoms.filter(fits).map(({ label }) => label),
+  };
+}
+
+function FoundDays({ query, typedNames }) {
+  const { t } = useTranslation('journal');
+  const formats = useFormats();
+  const go = useGo();
+  const [limit, setLimit] = useState(DAYS_A_PAGE);
+  const read = (store) => readOccurrences(store, wantedFor(query, typedNames, formats.locale, t), limit + 1);
+  const latest = useLive(read, TABLES, [query, typedNames, limit]);
+  // Kept while the next page loads, so that the list holds its scroll position.
+  const [days, setDays] = useState(latest);
+  if (latest && latest !== days) setDays(latest);
+
+  if (!days) return <Spinner />;
+  if (days.length === 0)
+    return <EmptyNote icon={Search} title={t('search.none', { query })} text={t('search.noneHint')} />;
+
+  const entryText = (entry) =>
+    `${entry.time} ${entry.type ? `${symptomName(entry, t)} (${entry.intensity}/5)` : itemName(entry, formats.locale)}`;
+  return (
+    <>
+      <RowGroup>
+        {days.slice(0, limit).map(({ date, entries }) => (
+          <ListRow
+            key={date}
+            title={formats.date(date, 'full')}
+            subtitle={entries.map(entryText).join(' · ')}
+            onPress={() => go('Today', { date })}
+          />
+        ))}
+      </RowGroup>
+      {days.length > limit && (
+        <ActionButton variant="secondary" label={t('search.earlier')} onPress={() => setLimit(limit + DAYS_A_PAGE)} />
+      )}
+    </>
+  );
+}
+
+export function SearchScreen() {
+  const { t } = useTranslation('journal');
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const typedNames = useLive(readTypedNames, TABLES);
+  return (
+    <Page back title={t('search.title')}>
+      <Field
+        autoFocus
+        label={t('search.label')}
+        hint={t('search.hint')}
+        inputMode="search"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {query.length >= SHORTEST_QUERY && typedNames && <FoundDays query={query} typedNames={typedNames} />}
+    </Page>
+  );
+}

@@ -1,0 +1,115 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { removeRow } from '#core/changes.js';
+import { symptomChanges } from '#core/journal/entryChanges.js';
+import { symptomKey } from '#core/journal/symptomChoices.js';
+import { timeNowOn } from '#core/journal/timeOfDay.js';
+import { MAX_NAME_LENGTH } from '#core/schema/values.js';
+import { symptomName } from '#core/translator.js';
+import { RescueDoseChips, rescueDoseChanges } from '@/features/factors';
+import { Field, SheetPage } from '@/shared/components';
+import { useDay } from '@/storage';
+import { ClosedEditor } from '../components/ClosedEditor';
+import { DurationChoices } from '../components/DurationChoices';
+import { EditorFooter } from '../components/EditorFooter';
+import { IntensitySlider } from '../components/scales';
+import { NEW_OTHER, SymptomPicker } from '../components/SymptomPicker';
+import { WhenPicker } from '../components/WhenPicker';
+import { useEditor } from '../hooks/useEditor';
+import { useSymptomChoices } from '../hooks/useHabits';
+import { useDayName, useJournalDate } from '../hooks/useJournalDate';
+
+export function SymptomEditor({ route: { params: { symptomId, choice } = {} } }) {
+  const { t } = useTranslation('journal');
+  const { date, today } = useJournalDate();
+  const day = useDay(date);
+  const choices = useSymptomChoices();
+  if (!day || !choices) return null;
+  if (!symptomId && date > today) return <ClosedEditor title={t('symptom.add')} reason="dayAhead" />;
+  return <SymptomForm {...{ day, choices, symptomId, choice }} />;
+}
+
+function firstDraft({ day, choices, symptomId, choice }) {
+  const opened = day.symptoms.find((symptom) => symptom.id === symptomId);
+  if (opened) {
+    const { type, label, intensity, onset, approximate, durationMinutes } = opened;
+    const key = type === 'other' ? NEW_OTHER.key : symptomKey(opened);
+    return { opened, picked: [{ key, type, label, intensity }], time: onset, approximate, durationMinutes, rescue: [] };
+  }
+  const time = timeNowOn(day.date);
+  return { picked: choices.filter(({ key }) => key === choice), time, isNow: time !== null, rescue: [] };
+}
+
+function blockerOf({ picked, time }, t) {
+  if (picked.length === 0) return t('symptom.needsType');
+  const unrated = picked.find(({ intensity }) => !intensity);
+  if (unrated) return t('symptom.needsIntensity', { name: symptomName(unrated, t) });
+  return time ? null : t('symptom.needsOnset');
+}
+
+function SymptomForm(props) {
+  const { day, choices, symptomId, choice } = props;
+  const { t } = useTranslation('journal');
+  const dayName = useDayName();
+  const { date } = day;
+  const { draft, update, finish } = useEditor({ date, symptomId, choice }, () => firstDraft(props));
+  if (!draft) return null;
+  if (symptomId && !draft.opened) return <ClosedEditor title={t('symptom.edit')} reason="entryGone" />;
+
+  const stored = day.symptoms.find((symptom) => symptom.id === symptomId);
+  const change = (key, patch) =>
+    update((current) => ({
+      ...current,
+      picked: current.picked.map((one) => (one.key === key ? { ...one, ...patch } : one)),
+    }));
+  const save = () =>
+    finish([
+      ...symptomChanges(day, draft, stored && draft.opened),
+      ...rescueDoseChanges(draft.rescue, date, draft.time),
+    ]);
+  const erase = () =>
+    finish([removeRow('Symptom', symptomId)], { undoable: t('deleted', { name: symptomName(stored, t) }) });
+
+  return (
+    <SheetPage
+      tall
+      title={t(symptomId ? 'symptom.edit' : 'symptom.add')}
+      subtitle={dayName(date)}
+      footer={<EditorFooter blocker={blockerOf(draft, t)} onSave={save} onDelete={stored && erase} />}
+    >
+      <SymptomPicker
+        choices={choices}
+        picked={draft.picked}
+        single={Boolean(symptomId)}
+        onChange={(picked) => update({ picked })}
+      />
+      {draft.picked.map((one) => (
+        <Fragment key={one.key}>
+          {one.key === NEW_OTHER.key && (
+            <Field
+              label={t('symptom.name')}
+              maxLength={MAX_NAME_LENGTH}
+              value={one.label}
+              onChangeText={(label) => change(one.key, { label })}
+            />
+          )}
+          <IntensitySlider
+            label={symptomName(one, t)}
+            value={one.intensity}
+            onChange={(intensity) => change(one.key, { intensity })}
+          />
+        </Fragment>
+      ))}
+      <WhenPicker
+        label={t('symptom.began')}
+        timeLabel={t('symptom.onset')}
+        tone="symptoms"
+        date={date}
+        when={draft}
+        onChange={update}
+      />
+      <DurationChoices value={draft.durationMinutes} onChange={(durationMinutes) => update({ durationMinutes })} />
+      <RescueDoseChips selected={draft.rescue} onChange={(rescue) => update({ rescue })} />
+    </SheetPage>
+  );
+}
