@@ -1,0 +1,138 @@
+import { cssString } from './html.js';
+import { LINE_HEIGHT, PAGE, PAPER } from './paper.js';
+
+const SANS = 'Helvetica, Arial, "Liberation Sans", Roboto, sans-serif';
+const SERIF = 'Georgia, "Times New Roman", "Liberation Serif", serif';
+const QUIET = '#4a4a4a';
+
+// `font-size-adjust` scales a wider fallback font down to the widths that page one was fitted with.
+const TEXT = `
+* { box-sizing: border-box; margin: 0; padding: 0; }
+html { -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+body { font: 9pt/${LINE_HEIGHT} ${SANS}; font-size-adjust: ch-width 0.556; color: #000; background: #fff; overflow-wrap: anywhere; }
+.page { width: ${PAGE.width}mm; }
+.page + .page { page-break-before: always; }
+.first { display: flex; flex-direction: column; min-height: ${PAGE.height - 2}mm; }
+.quiet, .aside, small, figcaption, footer { color: ${QUIET}; }
+
+header { display: flex; justify-content: space-between; align-items: flex-end; gap: 8mm; padding-bottom: 2.4mm; border-bottom: 0.5mm solid #000; }
+.first header { min-height: ${PAGE.letterhead}mm; font-size: 9pt; }
+h1, .heading { font: 20pt/1.15 ${SERIF}; font-size-adjust: none; white-space: nowrap; }
+.heading { font-size: 15pt; }
+h1 + p { margin-top: 1mm; white-space: nowrap; }
+.person { text-align: right; }
+.person b { font-size: 11.5pt; }
+.person.long, .person.long b { font-size: 7.5pt; line-height: 1.15; }
+footer { margin-top: auto; padding-top: 1.6mm; min-height: ${PAGE.footer - 2}mm; border-top: 0.25mm solid #000; font-size: 7pt; }
+
+section { display: flow-root; padding: var(--padding, 3mm) 0; border-top: 0.2mm solid #b5b5b5; }
+header + section { border-top: 0; }
+.title { float: left; width: ${PAGE.gutter}mm; padding-right: 4.5mm; }
+.title h2 { font-size: 7pt; line-height: 1.4; padding-top: 0.15em; letter-spacing: 0.05em; text-transform: uppercase; }
+.title small { display: block; font-size: 6.5pt; font-style: italic; }
+.urgent .title h2 { padding: 0.6mm 1.2mm; border: 0.45mm solid #000; }
+.content { margin-left: ${PAGE.gutter}mm; }
+.content > p + p { margin-top: ${PAGE.paragraphGap}mm; }
+.content > p + .aside { margin: 0 0 ${2 * PAGE.paragraphGap}mm; }
+.content > .aside:last-child { margin-bottom: 0; }
+.numbered, .aside { position: relative; padding-left: ${PAGE.indent}mm; }
+.place { position: absolute; left: 0; font-weight: bold; }
+.later p { white-space: pre-line; }
+.drawn, tr, p { page-break-inside: avoid; }
+
+table { width: 100%; border-collapse: collapse; table-layout: fixed; }
+th, td { padding: ${PAGE.cellPadding}mm ${PAGE.cellGap}mm ${PAGE.cellPadding}mm 0; text-align: left; vertical-align: top; }
+thead { display: table-header-group; }
+thead th { padding-top: 0; font-size: 7.5pt; font-weight: normal; color: ${QUIET}; white-space: nowrap; }
+.content tbody tr { border-top: 0.15mm solid #d4d4d4; }
+.numeric { text-align: center; }
+
+.journal { font-size: 8pt; }
+.journal thead th { padding: 2mm 0 1mm; color: #000; font-weight: bold; border-bottom: 0.25mm solid #000; }
+.journal .date { width: 17%; }
+.journal .time { width: 7%; }
+.journal .name { width: 20%; }
+.journal td, .journal th { padding-top: 0.25mm; padding-bottom: 0.25mm; }
+.journal tbody { page-break-inside: avoid; }
+.journal tbody + tbody { border-top: 0.15mm solid #b5b5b5; }
+.journal tbody tr:first-child > * { padding-top: 1.2mm; }
+.journal tbody tr:last-child > * { padding-bottom: 1.2mm; }
+.journal .symptom { font-weight: bold; }
+q { font-style: italic; font-weight: normal; white-space: pre-line; quotes: none; }
+`;
+
+const CHARTS = `
+svg { display: block; width: 100%; height: 100%; overflow: visible; }
+path { vector-effect: non-scaling-stroke; }
+.strong { fill: #000; }
+.mild { fill: #969696; }
+.hollow { fill: #fff; stroke: #000; stroke-width: 0.4px; }
+.guide { stroke: #c8c8c8; stroke-width: 0.5px; }
+figcaption, .axis, .strip span, .chart small { font-size: 7pt; }
+.axis { position: relative; height: 3.9mm; color: ${QUIET}; }
+.axis span { position: absolute; top: 0.5mm; padding: 0.3mm 0 0 0.8mm; border-left: 0.15mm solid ${QUIET}; line-height: 1; white-space: nowrap; }
+
+.calendar { height: ${PAGE.calendar}mm; }
+.counts { display: flex; justify-content: space-between; gap: 0 3mm; height: 10.4mm; list-style: none; font-size: 8pt; line-height: 1.1; white-space: nowrap; }
+.counts b { font-size: 12pt; }
+.counts span { display: block; }
+.key { display: inline-block; width: 1.5mm; margin-right: 1.1mm; }
+.withSymptoms { height: 2.2mm; background: linear-gradient(#000 50%, #969696 50%); }
+.symptomFree { height: 2mm; border: 0.6px solid #000; }
+.unanswered { height: 0.45mm; background: #000; }
+.notLogged { display: none; }
+.strip { position: relative; height: 11.4mm; }
+.strip span { position: absolute; left: -2.6mm; margin-bottom: -0.5em; line-height: 1; color: ${QUIET}; }
+
+.chart { display: flex; align-items: flex-end; padding-top: 1.4mm; }
+.chart p { flex: none; width: 22%; padding-right: 2mm; font-size: 8pt; line-height: 1.15; }
+.chart small { display: block; }
+.chart svg { width: 78%; height: 5.8mm; border-bottom: 0.15mm solid ${QUIET}; }
+.charts .axis, .charts figcaption { margin-left: 22%; }
+`;
+
+// On a screen the same document is the preview: sheets of paper where they fit, and one readable column on a phone.
+const SCREEN = `
+@media screen { .page { box-sizing: content-box; margin: 0 auto; padding: 8mm; } .page + .page { border-top: 3mm solid #e3e3e3; } }
+@media screen and (max-width: 760px) {
+  body, .first header, .person b, .person.long, .person.long b { font-size: 14px; }
+  .page { width: auto; min-height: 0; padding: 16px; font-size: 14px !important; }
+  header, .prose tr, .prose td, .chart { display: block; }
+  h1, .heading, h1 + p, thead th { white-space: normal; }
+  h1 { font-size: 25px; }
+  .person { margin-top: 6px; text-align: left; }
+  section { padding: 12px 0; }
+  .content { margin-left: 0; }
+  .title { float: none; width: auto; margin-bottom: 6px; }
+  .title h2, .title small, thead th, footer, figcaption, .chart small, .journal { font-size: 11px; }
+  .urgent h2 { display: inline-block; }
+  .numbered, .aside { padding-left: 20px; }
+  .prose thead { display: none; }
+  .prose tr { padding: 4px 0; }
+  .content table { table-layout: auto; font-size: 13px; overflow-wrap: normal; }
+  .content td:last-child, .prose td { overflow-wrap: anywhere; }
+  .content th { width: auto !important; }
+  .calendar, .counts { height: auto; }
+  .counts { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; margin-bottom: 14px; font-size: 13px; white-space: normal; }
+  .chart p, .chart svg { width: 100%; font-size: 13px; }
+  .chart small { display: inline; }
+  .charts .axis, .charts figcaption { margin-left: 0; }
+  .axis span:nth-child(even) { display: none; }
+  .journal .time { width: 13%; }
+  .journal .date, .journal .name { width: 23%; }
+}`;
+
+/** Where an engine has margin boxes, the later pages carry `runningTitle` and their number. */
+export function styleSheet(runningTitle) {
+  const margin = `font: 7pt ${SANS}; color: ${QUIET};`;
+  return `
+@page {
+  size: ${PAPER.width}mm ${PAPER.height}mm;
+  margin: ${PAPER.margin}mm;
+  @top-left { content: ""; }
+  @bottom-left { content: ${cssString(runningTitle)}; ${margin} }
+  @bottom-right { content: counter(page) " / " counter(pages); white-space: nowrap; ${margin} }
+}
+@page :first { @bottom-left { content: ""; } }
+${TEXT}${CHARTS}${SCREEN}`;
+}

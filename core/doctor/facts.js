@@ -1,0 +1,50 @@
+import { isLoggedDay } from '../days.js';
+import { findPatterns, strongestComparisons } from '../patterns/index.js';
+import { findEpisodes } from './episodes.js';
+import { privacyFilter } from './privacy.js';
+import { isInRange } from './range.js';
+
+/**
+ * What the questions, the summary and the CSV are made from, with the privacy switches already applied.
+ * @typedef {object} Facts
+ * @property {import('./range.js').Range} range
+ * @property {string} today
+ * @property {object} profile
+ * @property {import('../days.js').Day[]} days The range's logged days.
+ * @property {Map<string, import('../days.js').Day>} daysByDate Also the days before it, for the meal before an episode.
+ * @property {import('./episodes.js').Episode[]} episodes
+ * @property {object[]} factors
+ * @property {string[]} reactionFoodIds
+ * @property {object[]} reintroductions
+ * @property {object[]} suspects
+ * @property {object[]} comparisons
+ * @property {ReturnType<typeof privacyFilter>} privacy For the user's questions and appointment.
+ */
+
+/**
+ * @param {import('../days.js').Journal} whole
+ * @param {{range: import('./range.js').Range, today: string, include?: import('./privacy.js').Include}} options
+ * @returns {Facts}
+ */
+export function gatherFacts(whole, { range, today, include = {} }) {
+  const privacy = privacyFilter(include, whole.factors);
+  const journal = privacy.journal(whole);
+  const days = journal.days.filter((day) => isInRange(day.date, range) && isLoggedDay(day));
+  // Patterns come from the whole journal and are then dropped whole. With the wine taken out first,
+  // the cheese that always came with it would stand out alone.
+  const { suspects, comparisons } = findPatterns(whole, range);
+  return {
+    range,
+    today,
+    privacy,
+    days,
+    profile: journal.profile,
+    daysByDate: new Map(journal.days.map((day) => [day.date, day])),
+    episodes: findEpisodes(days),
+    factors: journal.factors,
+    reactionFoodIds: journal.tolerances.filter(({ verdict }) => verdict === 'reaction').map(({ foodId }) => foodId),
+    reintroductions: journal.reintroductions,
+    suspects: suspects.filter(({ items }) => items.every(privacy.allowsFood)),
+    comparisons: strongestComparisons(comparisons).filter((one) => one.suspect && privacy.allowsComparison(one)),
+  };
+}

@@ -1,0 +1,76 @@
+import { isBadDay, worstIntensity } from '../days.js';
+import { factorEntry, isMedicine } from '../factors/index.js';
+import { rangeLength } from './range.js';
+import { BODY_SYSTEMS, isEmergencySign, symptomKey, symptomsBy, systemOf } from './symptoms.js';
+
+/** The four kinds of day add up to `total`; `bad` is part of `withSymptoms`. */
+export function countDays(loggedDays, range) {
+  const count = (test) => loggedDays.filter(test).length;
+  const total = rangeLength(range);
+  return {
+    total,
+    withSymptoms: count((day) => worstIntensity(day) > 0),
+    symptomFree: count((day) => worstIntensity(day) === 0),
+    unanswered: count((day) => worstIntensity(day) === null),
+    notLogged: total - loggedDays.length,
+    bad: count(isBadDay),
+  };
+}
+
+function spreadOf(worstByDate) {
+  const sorted = [...worstByDate.values()].sort((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return {
+    days: sorted.length,
+    usual: sorted.length > 0 ? (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2 : null,
+    worst: sorted.at(-1) ?? null,
+  };
+}
+
+/** Every body system with its days, the median and the highest of their worst intensities, and its symptoms. */
+export function systemFigures(days) {
+  const systems = symptomsBy(systemOf, days);
+  const symptoms = symptomsBy(symptomKey, days);
+  return Object.keys(BODY_SYSTEMS).map((system) => ({
+    system,
+    ...spreadOf(systems.find(({ key }) => key === system)?.worstByDate ?? new Map()),
+    symptoms: symptoms.filter(({ example }) => systemOf(example) === system),
+  }));
+}
+
+/** @returns {{type: string, dates: string[]}[]} The newest date first. */
+export const emergencySigns = (days) =>
+  symptomsBy(({ type }) => type, days)
+    .filter(({ example }) => isEmergencySign(example))
+    .map(({ key, worstByDate }) => ({ type: key, dates: [...worstByDate.keys()].reverse() }));
+
+/** The rescue or the regular doses by medicine, the most taken first. `amount` is the latest one typed. */
+export function medicineFigures(days, { rescue }) {
+  const medicines = new Map();
+  for (const { date, doses } of days) {
+    for (const { factorId, amount, helped, ...dose } of doses) {
+      if (Boolean(dose.rescue) !== rescue) continue;
+      if (!medicines.has(factorId)) medicines.set(factorId, { factorId, dates: new Set(), rated: 0, helped: 0 });
+      const medicine = medicines.get(factorId);
+      medicine.dates.add(date);
+      if (amount) medicine.amount = amount;
+      if (helped != null) medicine.rated += 1;
+      if (helped) medicine.helped += 1;
+    }
+  }
+  return [...medicines.values()].sort((a, b) => b.dates.size - a.dates.size);
+}
+
+export const hasRescueDose = (day) => day.doses.some((dose) => dose.rescue);
+
+/** Days with and without each factor that was recorded at all. Medicines have figures of their own. */
+export function factorFigures(days, factors) {
+  return factors
+    .filter((factor) => !isMedicine(factor))
+    .map((factor) => {
+      const answers = days.map((day) => factorEntry(day, factor.id).present);
+      const count = (answer) => answers.filter((present) => present === answer).length;
+      return { factor, yes: count(true), no: count(false) };
+    })
+    .filter(({ yes, no }) => yes + no > 0);
+}

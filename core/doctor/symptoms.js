@@ -1,0 +1,37 @@
+import { foldText } from '../typedInput.js';
+import { EMERGENCY_SIGNS } from '../vocabulary.js';
+
+export const BODY_SYSTEMS = {
+  skin: ['flushing', 'itching', 'hives'],
+  gut: ['bloating', 'diarrhoea', 'nausea', 'vomiting', 'abdominalPain'],
+  airway: ['congestion', 'breathingTrouble', 'throatSwelling'],
+  circulation: ['palpitations', 'dizziness', 'fainting'],
+  general: ['headache', 'fatigue', 'brainFog', 'other'],
+};
+
+const SYSTEM_OF_TYPE = new Map(
+  Object.entries(BODY_SYSTEMS).flatMap(([system, types]) => types.map((type) => [type, system])),
+);
+
+export const systemOf = ({ type }) => SYSTEM_OF_TYPE.get(type) ?? 'general';
+export const isEmergencySign = ({ type }) => EMERGENCY_SIGNS.includes(type);
+
+/** One key for a symptom type, or for every spelling of the user's own name for one. */
+export const symptomKey = ({ type, label }) => (type === 'other' && label ? `other:${foldText(label)}` : type);
+
+/**
+ * Gathers the symptoms that share a key, the most frequent first.
+ * @returns {{key: string, example: object, worstByDate: Map<string, number>}[]}
+ */
+export function symptomsBy(keyOf, days) {
+  const groups = new Map();
+  for (const { date, symptoms } of days) {
+    for (const symptom of symptoms) {
+      const key = keyOf(symptom);
+      if (!groups.has(key)) groups.set(key, { key, example: symptom, worstByDate: new Map() });
+      const { worstByDate } = groups.get(key);
+      worstByDate.set(date, Math.max(worstByDate.get(date) ?? 0, symptom.intensity));
+    }
+  }
+  return [...groups.values()].sort((a, b) => b.worstByDate.size - a.worstByDate.size);
+}

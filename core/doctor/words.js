@@ -1,0 +1,50 @@
+import { factorName } from '../factors/index.js';
+import { foodName, itemName } from '../foods/index.js';
+import { dateText, numberText } from '../format.js';
+import { describeComparison, describeSuspect } from '../patterns/index.js';
+import { createTranslator, symptomName } from '../translator.js';
+import { languageOf } from '../vocabulary.js';
+import de from './copy/de.js';
+import en from './copy/en.js';
+import ro from './copy/ro.js';
+
+const translatorFor = createTranslator({ en, ro, de });
+
+/** @typedef {ReturnType<typeof wordsFor>} Words */
+
+/** Names and phrases in one language. What the user wrote stays as written, and nothing is escaped. */
+export function wordsFor(locale, factors) {
+  const language = languageOf(locale);
+  const t = translatorFor(language);
+  const factorsById = new Map(factors.map((factor) => [factor.id, factor]));
+
+  // A long journal asks for the same few words thousands of times.
+  const known = new Map();
+  const term = (key) => known.get(key) ?? known.set(key, t(key)).get(key);
+  const inSentence = (name) => (language === 'de' ? name : name.toLowerCase());
+  const item = (mealItem) => itemName(mealItem, language);
+
+  return {
+    language,
+    t,
+    term,
+    item,
+    inSentence,
+    date: (date, style) => dateText(date, language, style),
+    number: (number) => numberText(number, language),
+    food: (foodId) => foodName(foodId, language),
+    itemWithAmount: (mealItem) => (mealItem.amount ? `${item(mealItem)} (${mealItem.amount})` : item(mealItem)),
+    symptom: (symptom) => symptomName(symptom, term),
+    symptomInSentence: (symptom) =>
+      symptom.type === 'other' && symptom.label ? symptom.label : inSentence(symptomName(symptom, term)),
+    // A value can reach a device before its factor does.
+    factor: (id) => (factorsById.has(id) ? factorName(factorsById.get(id), term) : term('unnamedFactor')),
+    shareOfDays: (part, count) => t('shareOfDays', { part, count }),
+
+    /** A suspect food or a comparison. The reader is a doctor, so it is not "your" period. */
+    finding(finding) {
+      const { title, counts } = (finding.items ? describeSuspect : describeComparison)(finding, language);
+      return { title: finding.kind === 'period' ? t('aroundPeriod') : title, counts };
+    },
+  };
+}
