@@ -1,0 +1,34 @@
+import Check from 'lucide-react-native/icons/check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+import { PRIVACY_SWITCHES } from '#core/doctor/index.js';
+import { LANGUAGES } from '#core/vocabulary.js';
+import { ChoiceChip, ChoiceGroup, Cluster, Labelled } from '@/shared/components';
+
+export function DocumentChoices({ choices, locale, onChange }) {
+  const { t } = useTranslation('doctor');
+  return (
+    <>
+      <Labelled label={t('include.label')}>
+        <Cluster role="group" aria-label={t('include.label')}>
+          {[...PRIVACY_SWITCHES, 'dayByDay'].map((name) => (
+            <ChoiceChip
+              key={name}
+              role="switch"
+              icon={choices[name] ? Check : EyeOff}
+              label={t(`include.${name}`)}
+              selected={choices[name]}
+              onPress={() => onChange({ [name]: !choices[name] })}
+            />
+          ))}
+        </Cluster>
+      </Labelled>
+      <ChoiceGroup
+        label={t('preview.language')}
+        options={LANGUAGES.map((value) => ({ value, label: t(`account:languages.${value}`) }))}
+        value={locale}
+        onChange={(next) => onChange({ locale: next })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import Share from 'lucide-react-native/icons/share';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View, useWindowDimensions } from 'react-native';
+import { summaryDocument } from '#core/doctor/index.js';
+import { languageOf } from '#core/vocabulary.js';
+import { ActionButton, Callout, Cluster, Page, Spinner } from '@/shared/components';
+import { useFormats } from '@/shared/hooks';
+import { PrintingPreview } from '@/shared/platform/printingPreview';
+import { corners, themedStyles } from '@/shared/theme';
+import { useDraft } from '@/storage';
+import { useSyncStatus } from '@/sync';
+import { ObstacleNote, obstacleOf } from '../components/DatesPicker';
+import { DocumentChoices } from '../components/DocumentChoices';
+import { useExport } from '../hooks/useExport';
+import { usePreparation } from '../hooks/usePreparation';
+
+const FIRST_CHOICES = { name: true, cycle: true, alcohol: true, notes: true, dayByDay: false, locale: null };
+// The rest of the screen stays in reach, so the page never traps a scrolling thumb.
+const PAPER_SHARE_OF_SCREEN = 0.55;
+
+export function PreviewScreen() {
+  const { t } = useTranslation('doctor');
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const appLocale = useFormats().locale;
+  const { synced } = useSyncStatus();
+  const { draft: choices, update } = useDraft('doctor.document', FIRST_CHOICES);
+  const { agenda, dates, facts } = usePreparation(choices);
+  const locale = languageOf(choices?.locale ?? appLocale);
+  const obstacle = obstacleOf(dates, facts);
+
+  // Nothing is drawn before the saved switches are known.
+  const summary = useMemo(
+    () => choices && facts && !obstacle && summaryDocument(facts, agenda, { locale, dayByDay: choices.dayByDay }),
+    [choices, facts, obstacle, agenda, locale],
+  );
+  const { share, underWay } = useExport({ facts, html: summary?.html, locale });
+  const button = (format) => ({
+    label: t(`preview.${format}`, { context: Platform.OS }),
+    busy: underWay === format,
+    disabled: !summary || underWay !== null,
+    onPress: () => share(format),
+  });
+  const buttons = (
+    <Cluster>
+      <ActionButton icon={Share} style={styles.mainAction} {...button('pdf')} />
+      <ActionButton variant="secondary" style={styles.otherAction} {...button('csv')} />
+    </Cluster>
+  );
+
+  return (
+    <Page back title={t('preview.title')} footer={buttons}>
+      {!synced && <Callout tone="warning" text={t('preview.notSynced')} />}
+      {choices && <DocumentChoices choices={choices} locale={locale} onChange={update} />}
+      {summary?.withheldQuestions > 0 && <Callout text={t('preview.withheld', { count: summary.withheldQuestions })} />}
+      {obstacle && <ObstacleNote obstacle={obstacle} />}
+      {!obstacle && !summary && <Spinner />}
+      {summary && (
+        <View style={[styles.paper, { height: height * PAPER_SHARE_OF_SCREEN }]}>
+          <PrintingPreview html={summary.html} label={t('preview.frame')} />
+        </View>
+      )}
+    </Page>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  paper: { overflow: 'hidden', borderRadius: corners.sm, borderWidth: 1, borderColor: colors.hairline },
+  mainAction: { flexGrow: 3 },
+  otherAction: { flexGrow: 1 },
+}));

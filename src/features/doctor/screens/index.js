@@ -1,0 +1,5 @@
+export { AppointmentSheet } from './AppointmentSheet';
+export { BackgroundSheet } from './BackgroundSheet';
+export { DoctorPrepScreen } from './DoctorPrepScreen';
+export { PreviewScreen } from './PreviewScreen';
+export { QuestionSheet } from './QuestionSheet';

@@ -1,0 +1,20 @@
+import { shiftDate } from '#core/dates.js';
+import { assembleDays } from '#core/days.js';
+import { PATTERN_LOOKBACK_DAYS } from '#core/patterns/index.js';
+
+/**
+ * The journal for one range. Meals count from the evening before it. Further back only period starts matter,
+ * so the length of the journal has almost no effect on the time this takes.
+ * @returns {Promise<import('#core/days.js').Journal>}
+ */
+export async function readJournalForRange(store, { from, to }) {
+  const earlier = { from: shiftDate(from, -PATTERN_LOOKBACK_DAYS), to: shiftDate(from, -2) };
+  const [journal, logs] = await Promise.all([
+    store.journal({ from: shiftDate(from, -1), to }),
+    store.records('DayLog', { date: earlier }),
+  ]);
+  return { ...journal, days: [...assembleDays({ DayLog: logs }), ...journal.days] };
+}
+
+/** Null for an empty journal. */
+export const readFirstDate = async (store) => (await store.query('SELECT min(date) AS date FROM DayLog', []))[0].date;
