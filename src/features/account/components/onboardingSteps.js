@@ -5,6 +5,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CONDITIONS } from '#core/vocabulary.js';
+import { FactorChoices } from '@/features/factors';
 import { ActionButton, Callout, CheckRow, RowGroup, Section, SwitchRow, TimeField } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { space } from '@/shared/theme';
@@ -64,6 +65,9 @@ export function TrackingStep({ answers, onChange }) {
           onChange={(tracksCycle) => onChange({ tracksCycle })}
         />
       </RowGroup>
+      <Section title={t('factors:title')}>
+        <FactorChoices chosen={answers.factors} onChange={(factors) => onChange({ factors })} />
+      </Section>
     </>
   );
 }

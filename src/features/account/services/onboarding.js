@@ -1,4 +1,5 @@
 import { putRow } from '#core/changes.js';
+import { changesForChoices } from '@/features/factors';
 import { EVERY_DAY } from './reminderSchedule';
 
 export const FIRST_ANSWERS = {
@@ -14,10 +15,11 @@ export const FIRST_ANSWERS = {
 };
 
 /** Saved as one action, so that an onboarding left half done stores and sends nothing. */
-export function onboardingChanges({ conditions, consentedAt, tracksCycle, reminders }, { locale, timeZone }) {
+export function onboardingChanges({ conditions, consentedAt, tracksCycle, factors, reminders }, { locale, timeZone }) {
   const onboardedAt = new Date().toISOString();
   return [
     putRow('Profile', { conditions, consentedAt, tracksCycle, locale, timeZone, onboardedAt }),
+    ...changesForChoices(factors),
     ...reminders
       .filter((reminder) => reminder.enabled)
       .map(({ time }) => putRow('Reminder', { time, days: EVERY_DAY, enabled: true })),
