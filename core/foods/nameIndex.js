@@ -13,7 +13,8 @@ const UMLAUT_SPELLINGS = { ä: 'ae', ö: 'oe', ü: 'ue' };
 /** Folded, with punctuation as spaces: "Goat’s-milk" and "goats milk" are one name. */
 export const searchForm = (text) => foldText(text.replace(/['’]/g, '').replace(/[-–,.;:!?()/&+"]/g, ' '));
 
-function spellingsOf(name, language) {
+/** A German name is also written with ae, oe and ue for its umlauts. */
+export function spellingsOf(name, language) {
   if (language !== 'de') return [name];
   const spelledOut = name.replace(/[äöü]/gi, (umlaut) => UMLAUT_SPELLINGS[umlaut.toLowerCase()]);
   return spelledOut === name ? [name] : [name, spelledOut];

@@ -11,6 +11,7 @@ export default {
     sauces: 'Soßen und Aufstriche',
     sweets: 'Süßes und Desserts',
     drinks: 'Getränke',
+    alcohol: 'Alkoholische Getränke',
     dishes: 'Gerichte',
   },
   note: {

@@ -11,6 +11,7 @@ export default {
     sauces: 'Sauces and spreads',
     sweets: 'Sweets and desserts',
     drinks: 'Drinks',
+    alcohol: 'Alcoholic drinks',
     dishes: 'Dishes',
   },
   note: {

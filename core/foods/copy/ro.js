@@ -11,6 +11,7 @@ export default {
     sauces: 'Sosuri și creme tartinabile',
     sweets: 'Dulciuri și deserturi',
     drinks: 'Băuturi',
+    alcohol: 'Băuturi alcoolice',
     dishes: 'Mâncăruri',
   },
   note: {
