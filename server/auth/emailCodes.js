@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
+import { EMAIL_CODE_LENGTH } from '#core/signIn/credentials.js';
 import { hashOf } from '../hashing.js';
 import { MINUTE_MS, instantAt } from '../instants.js';
 
 export const CODE_MINUTES = 10;
-const CODE_DIGITS = 6;
 const MAX_TRIES = 5;
 
 export const emailCredential = (email) => hashOf(`email:${email}`);
@@ -11,7 +11,7 @@ const codeHashFor = (email, code) => hashOf(`code:${email}:${code}`);
 
 /** Replaces any earlier code for the address. */
 export async function issueCode(db, email, now) {
-  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+  const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
   const fresh = { codeHash: codeHashFor(email, code), expiresAt: instantAt(now + CODE_MINUTES * MINUTE_MS), tries: 0 };
   await db
     .insertInto('emailCodes')

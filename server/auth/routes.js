@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { textUpTo } from '#core/schema/values.js';
+import { emailAddress } from '#core/signIn/credentials.js';
 import { findOrCreateUser, wasDeleted } from '../account/users.js';
 import { accountStanding } from '../billing/standing.js';
 import { hashOf } from '../hashing.js';
@@ -14,13 +15,12 @@ const config = { public: true, rateLimit: { max: 30, timeWindow: MINUTE_MS } };
 const MAILS_PER_HOUR = 5;
 const bodyLimit = 4096;
 
-const email = z.string().trim().toLowerCase().max(254).regex(z.regexes.html5Email, 'Not an email address');
 const attempt = { token: textUpTo(200), previousUserId: textUpTo(128).nullish() };
 
-const codeRequest = z.object({ email, locale: textUpTo(35).default('en') });
+const codeRequest = z.object({ email: emailAddress, locale: textUpTo(35).default('en') });
 const signInRequest = z.discriminatedUnion('provider', [
   z.object({ provider: z.literal('key'), ...attempt }),
-  z.object({ provider: z.literal('email'), email, ...attempt }),
+  z.object({ provider: z.literal('email'), email: emailAddress, ...attempt }),
 ]);
 
 async function provenCredential(db, { provider, token, email }, now) {

@@ -9,13 +9,22 @@ import pg from 'pg';
 const POSTGRES_CONNECTIONS = 10;
 const CONNECT_TIMEOUT_MS = 5000;
 
+const SQLITE_PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  // Deleted content is overwritten, and none is spilled into temporary files.
+  'secure_delete = ON',
+  'temp_store = MEMORY',
+  // In pages. A long upload rewrites the same index pages, which are then copied to the main file less often.
+  'wal_autocheckpoint = 16000',
+];
+
 function sqliteDialect(file) {
   // SQLite gives its write-ahead log the permissions of this file.
   if (file !== ':memory:') closeSync(openSync(file, 'a', 0o600));
   const database = new Sqlite(file);
-  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
-    database.pragma(pragma);
-  }
+  for (const pragma of SQLITE_PRAGMAS) database.pragma(pragma);
   return new SqliteDialect({ database });
 }
 

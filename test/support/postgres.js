@@ -67,6 +67,12 @@ export async function startPostgres() {
   };
 }
 
+export async function requirePostgres() {
+  const postgres = await startPostgres();
+  if (!postgres) throw new Error('This needs PostgreSQL to be installed.');
+  return postgres;
+}
+
 async function administer(serverUrl, statement) {
   const client = new pg.Client(serverUrl);
   await client.connect();
