@@ -11,7 +11,7 @@ export function DoctorPrepLink() {
       <ListRow
         icon={Stethoscope}
         title={t('journal:doctorPrep')}
-        subtitle={t('doctorPrepHint')}
+        subtitle={t('journal:doctorPrepHint')}
         onPress={() => go('DoctorPrep')}
       />
     </RowGroup>

@@ -20,5 +20,4 @@ export default {
   suspectedFoods: 'Lebensmittel im Verdacht',
   sleepAndStress: 'Schlaf und Stress',
   otherFactors: 'Weitere Faktoren',
-  doctorPrepHint: 'Fragen und eine Übersicht für deinen nächsten Termin',
 };

@@ -20,5 +20,4 @@ export default {
   suspectedFoods: 'Suspected foods',
   sleepAndStress: 'Sleep and stress',
   otherFactors: 'Other factors',
-  doctorPrepHint: 'Questions and a summary for your next visit',
 };

@@ -20,5 +20,4 @@ export default {
   suspectedFoods: 'Alimente suspectate',
   sleepAndStress: 'Somn și stres',
   otherFactors: 'Alți factori',
-  doctorPrepHint: 'Întrebări și un rezumat pentru următoarea consultație',
 };
