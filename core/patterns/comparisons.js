@@ -1,7 +1,5 @@
-import { dayNumber } from '../dates.js';
-import { MIN_OCCASIONS, beatsChance, chanceOf, isSuspect, tally } from './evidence.js';
-import { exposuresOf } from './exposures.js';
-import { badOnset } from './windows.js';
+import { MIN_OCCASIONS, beatsChance, chanceOf, isSuspect } from './evidence.js';
+import { continuesFlare } from './outcomes.js';
 
 /**
  * Bad days among the days with something, against bad days among the days recorded without it.
@@ -24,36 +22,45 @@ import { badOnset } from './windows.js';
 
 const MIN_DAYS_A_SIDE = 5;
 
-/** Each logged day with the day before it, and whether it only continues that day's flare. */
-function outcomesOf(loggedDays, days) {
-  const byNumber = new Map(days.map((day) => [dayNumber(day.date), day]));
-  return loggedDays.map((day, index) => {
-    const dayBefore = byNumber.get(dayNumber(day.date) - 1);
-    const onset = badOnset(day);
-    const continues = Boolean(onset && dayBefore && dayBefore === loggedDays[index - 1] && badOnset(dayBefore));
-    return { day, dayBefore, onset, continues };
-  });
-}
-
 function hadIt(exposure, lag, { day, dayBefore, onset }) {
   if (lag === 1) return dayBefore ? exposure.on(dayBefore) : null;
   const had = exposure.on(day);
   return typeof had === 'string' && onset ? had <= onset : had;
 }
 
-function measure(exposure, lag, outcomes) {
-  const cases = outcomes
-    .map((outcome) => ({ outcome, had: hadIt(exposure, lag, outcome) }))
-    .filter(({ had }) => had !== null);
-  const count = (some) =>
-    tally(
-      some,
-      ({ had }) => had,
-      ({ outcome }) => outcome.onset,
-    );
-  // Pollen, stress and periods come in runs, and so do flares. Counting each day of one would make luck look like proof.
-  const chance = chanceOf(count(cases.filter(({ outcome }) => !outcome.continues)));
-  return { subject: exposure.subject, lag, counts: count(cases), chance };
+const noCounts = () => ({ hits: 0, total: 0, otherHits: 0, otherTotal: 0 });
+
+function count(counts, had, bad) {
+  if (had) {
+    counts.total += 1;
+    counts.hits += bad;
+  } else {
+    counts.otherTotal += 1;
+    counts.otherHits += bad;
+  }
+}
+
+// All comparisons share one pass, which keeps the time linear once a journal outgrows the processor's cache.
+function measure(exposures, outcomes) {
+  const tallies = exposures.flatMap((exposure) =>
+    exposure.lags.map((lag) => ({ exposure, lag, counts: noCounts(), occasions: noCounts() })),
+  );
+  for (const outcome of outcomes) {
+    const bad = outcome.onset ? 1 : 0;
+    for (const { exposure, lag, counts, occasions } of tallies) {
+      const had = hadIt(exposure, lag, outcome);
+      if (had === null) continue;
+      count(counts, had, bad);
+      // Pollen, stress and periods come in runs, and so do flares. Counting each day would make luck look like proof.
+      if (!continuesFlare(outcome)) count(occasions, had, bad);
+    }
+  }
+  return tallies.map(({ exposure: { subject }, lag, counts, occasions }) => ({
+    subject,
+    lag,
+    counts,
+    chance: chanceOf(occasions),
+  }));
 }
 
 function judge({ subject, lag, counts, chance }, testCount) {
@@ -81,11 +88,8 @@ function judge({ subject, lag, counts, chance }, testCount) {
 }
 
 /** @returns {Comparison[]} Least likely to be chance first. */
-export function compareExposures(journal, loggedDays, days) {
-  const outcomes = outcomesOf(loggedDays, days);
-  const measured = exposuresOf(journal, loggedDays, days).flatMap((exposure) =>
-    exposure.lags.map((lag) => measure(exposure, lag, outcomes)),
-  );
+export function compareExposures(exposures, outcomes) {
+  const measured = measure(exposures, outcomes);
   const testCount = measured.filter(({ counts }) => counts.total >= MIN_OCCASIONS && counts.otherTotal > 0).length;
   return measured.sort((a, b) => a.chance - b.chance).map((one) => judge(one, testCount));
 }

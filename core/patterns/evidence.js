@@ -8,17 +8,6 @@ const FALSE_ALARM_RATE = 0.05;
  * @typedef {{hits: number, total: number, otherHits: number, otherTotal: number}} Counts
  */
 
-/** Counts `hit` among the cases inside and outside a group. @returns {Counts} */
-export function tally(cases, inGroup, hit) {
-  const counts = { hits: 0, total: 0, otherHits: 0, otherTotal: 0 };
-  for (const one of cases) {
-    const inside = inGroup(one);
-    counts[inside ? 'total' : 'otherTotal'] += 1;
-    if (hit(one)) counts[inside ? 'hits' : 'otherHits'] += 1;
-  }
-  return counts;
-}
-
 /** At least three occasions, at double the other group's rate or more. Whole numbers keep "exactly double" exact. */
 export const isSuspect = ({ hits, total, otherHits, otherTotal }) =>
   hits >= MIN_OCCASIONS && otherTotal > 0 && hits * otherTotal >= 2 * otherHits * total;

@@ -36,30 +36,42 @@ function leftovers({ meals }) {
   return meals.find((meal) => meal.freshness === 'leftover')?.time ?? false;
 }
 
+/** It must be asked about days in date order. */
 function aroundPeriod(days) {
-  const around = new Map();
-  for (const start of periodStarts(days.map((day) => day.log)).map(dayNumber)) {
-    for (let offset = -DAYS_BEFORE_PERIOD; offset < LONGEST_COMPARED_CYCLE; offset += 1) {
-      around.set(start + offset, offset <= DAYS_AFTER_PERIOD_START);
-    }
-  }
-  return ({ date }) => around.get(dayNumber(date)) ?? null;
+  const starts = periodStarts(days.map((day) => day.log)).map(dayNumber);
+  let current = 0;
+  return ({ date }) => {
+    const number = dayNumber(date);
+    while (starts[current + 1] - DAYS_BEFORE_PERIOD <= number) current += 1;
+    const offset = number - starts[current];
+    return offset >= -DAYS_BEFORE_PERIOD && offset < LONGEST_COMPARED_CYCLE ? offset <= DAYS_AFTER_PERIOD_START : null;
+  };
 }
 
 /** Zero for "no", and null where no amount is known. */
 const amountOf = ({ present, amount }) => (present === false ? 0 : present && amount);
 
 /** For a factor had almost daily, the amount that splits its days most evenly. Symptoms play no part in the choice. */
-function dividingAmount(factor, days) {
-  const amounts = days.map((day) => amountOf(factorEntry(day, factor.id))).filter((amount) => amount !== null);
-  if (amounts.filter((amount) => amount === 0).length >= ALMOST_DAILY * amounts.length) return null;
-  amounts.sort((a, b) => a - b);
-  const unevenness = (daysBelow) => Math.abs(2 * daysBelow - amounts.length);
-  let best = 0;
-  amounts.forEach((amount, index) => {
-    if (amount > amounts[index - 1] && unevenness(index) < unevenness(best)) best = index;
-  });
-  return amounts[best - 1] > 0 ? amounts[best] : null;
+function dividingAmount(factor, outcomes) {
+  const daysByAmount = new Map();
+  let recorded = 0;
+  for (const { day } of outcomes) {
+    const amount = amountOf(factorEntry(day, factor.id));
+    if (amount === null) continue;
+    daysByAmount.set(amount, (daysByAmount.get(amount) ?? 0) + 1);
+    recorded += 1;
+  }
+  const daysWithout = daysByAmount.get(0) ?? 0;
+  if (daysWithout >= ALMOST_DAILY * recorded) return null;
+
+  const unevenness = (daysBelow) => Math.abs(2 * daysBelow - recorded);
+  let best = { amount: null, daysBelow: daysWithout };
+  let daysBelow = 0;
+  for (const [amount, days] of [...daysByAmount].sort(([a], [b]) => a - b)) {
+    if (unevenness(daysBelow) < unevenness(best.daysBelow)) best = { amount, daysBelow };
+    daysBelow += days;
+  }
+  return best.amount;
 }
 
 function trackedFactor(factor, atLeast) {
@@ -79,9 +91,9 @@ function painkiller(day) {
   return [entry, ...entry.doses].some(({ time }) => time != null && time < firstOnset);
 }
 
-function factorExposure(factor, loggedDays) {
+function factorExposure(factor, outcomes) {
   const { id, name } = factor;
-  const atLeast = ['count', 'scale'].includes(factorKind(factor)) ? dividingAmount(factor, loggedDays) : null;
+  const atLeast = ['count', 'scale'].includes(factorKind(factor)) ? dividingAmount(factor, outcomes) : null;
   return {
     subject: { kind: 'factor', factorId: id, factor: { id, name }, atLeast },
     lags: BOTH_DAYS,
@@ -90,11 +102,11 @@ function factorExposure(factor, loggedDays) {
 }
 
 /** @returns {Exposure[]} */
-export function exposuresOf({ profile, factors }, loggedDays, days) {
+export function exposuresOf({ profile, factors }, outcomes, days) {
   return [
     ...factors
       .filter((factor) => !isMedicine(factor) || factor.id === PAINKILLER)
-      .map((factor) => factorExposure(factor, loggedDays)),
+      .map((factor) => factorExposure(factor, outcomes)),
     { subject: { kind: 'shortSleep' }, lags: BOTH_DAYS, on: shortSleep },
     { subject: { kind: 'highStress' }, lags: BOTH_DAYS, on: highStress },
     { subject: { kind: 'leftovers' }, lags: BOTH_DAYS, on: leftovers },

@@ -1,7 +1,7 @@
 import { shiftDate } from '../dates.js';
-import { isBadDay, isLoggedDay } from '../days.js';
 import { compareExposures } from './comparisons.js';
-import { LONGEST_COMPARED_CYCLE } from './exposures.js';
+import { LONGEST_COMPARED_CYCLE, exposuresOf } from './exposures.js';
+import { outcomesFrom } from './outcomes.js';
 import { suspectFoods } from './suspects.js';
 
 /** Read this many days before `from`. The extra week tells a period's first day from one of its later days. */
@@ -18,12 +18,13 @@ export const PATTERN_LOOKBACK_DAYS = LONGEST_COMPARED_CYCLE + 7;
 export function findPatterns(journal, { from, to, leaveOut = [] }) {
   const earliest = shiftDate(from, -PATTERN_LOOKBACK_DAYS);
   const days = journal.days.filter(({ date }) => date >= earliest && date <= to);
-  const loggedDays = days.filter((day) => day.date >= from && isLoggedDay(day));
+  const outcomes = outcomesFrom(from, days);
+  const exposures = exposuresOf(journal, outcomes, days);
   return {
-    loggedDays: loggedDays.length,
-    badDays: loggedDays.filter(isBadDay).length,
-    suspects: suspectFoods(loggedDays, days),
-    comparisons: compareExposures(journal, loggedDays, days).filter(
+    loggedDays: outcomes.length,
+    badDays: outcomes.filter(({ onset }) => onset).length,
+    suspects: suspectFoods(outcomes),
+    comparisons: compareExposures(exposures, outcomes).filter(
       ({ kind, factorId }) => !leaveOut.includes(factorId ?? kind),
     ),
   };

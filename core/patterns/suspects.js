@@ -1,5 +1,5 @@
-import { isBadDay } from '../days.js';
 import { MIN_OCCASIONS, beatsChance, chanceOf, isSuspect } from './evidence.js';
+import { continuesFlare } from './outcomes.js';
 import { foodWindows } from './windows.js';
 
 /**
@@ -19,34 +19,31 @@ const NEARLY_ALWAYS = 0.85;
 /** Of a food's windows, the share that must follow a day that had it too. */
 const COMES_IN_RUNS = 1 / 3;
 
+const isBad = (window) => window.outcome.onset !== undefined;
+const isIndependent = (window) => window.independent;
+
 /** Gives a food's counts among `windows`, from the windows that hold it. */
 function counterFor(windows) {
-  const total = windows.filter((window) => window.bad).length;
+  const total = windows.filter(isBad).length;
   return (holding) => {
-    const hits = holding.filter((window) => window.bad).length;
+    const hits = holding.filter(isBad).length;
     return { hits, total, otherHits: holding.length - hits, otherTotal: windows.length - total };
   };
 }
 
-function windowsByFood(windows) {
-  const byFood = new Map();
-  for (const window of windows) {
-    for (const key of window.foods) (byFood.get(key) ?? byFood.set(key, []).get(key)).push(window);
-  }
-  return byFood;
-}
-
 // One pot of soup that lasts through a three-day flare is one occasion, not three.
-function withoutRepeats(counts, key, holding) {
-  const secondHelpings = holding.filter((window) => window.dayBefore?.foods.has(key));
-  if (secondHelpings.length < COMES_IN_RUNS * holding.length) return counts;
-  const repeats = secondHelpings.filter((window) => window.bad && window.dayBefore.bad).length;
+function withoutRepeats(counts, { windows }) {
+  const secondHelpings = windows
+    .filter(({ outcome }, index) => index > 0 && windows[index - 1].outcome === outcome.previous)
+    .filter(isIndependent);
+  if (secondHelpings.length < COMES_IN_RUNS * (counts.hits + counts.otherHits)) return counts;
+  const repeats = secondHelpings.filter(({ outcome }) => continuesFlare(outcome)).length;
   return { ...counts, hits: counts.hits - repeats, total: counts.total - repeats };
 }
 
 function eatenTogether(food, other) {
-  const both = other.holding.filter((window) => window.foods.has(food.key)).length;
-  return both >= NEARLY_ALWAYS * (food.holding.length + other.holding.length - both);
+  const either = new Set([...food.windows, ...other.windows]).size;
+  return food.windows.length + other.windows.length - either >= NEARLY_ALWAYS * either;
 }
 
 /** The journal cannot tell such foods apart, so naming one alone could blame the wrong one. */
@@ -61,25 +58,24 @@ function groupCompanions(ranked) {
 }
 
 /** @returns {Suspect[]} Least likely to be chance first. */
-export function suspectFoods(loggedDays, days) {
-  if (loggedDays.filter(isBadDay).length < MIN_OCCASIONS) return [];
-  const { windows, itemsByKey } = foodWindows(loggedDays, days);
-  const independent = (some) => some.filter((window) => window.independent);
-  const [countAll, countIndependent] = [counterFor(windows), counterFor(independent(windows))];
-  const chanceFor = (key, holding) => chanceOf(withoutRepeats(countIndependent(holding), key, holding));
+export function suspectFoods(outcomes) {
+  if (!outcomes.some(({ onset }) => onset)) return [];
+  const { windows, foods } = foodWindows(outcomes);
+  const [countAll, countIndependent] = [counterFor(windows), counterFor(windows.filter(isIndependent))];
+  const chanceFor = (food) => chanceOf(withoutRepeats(countIndependent(food.windows.filter(isIndependent)), food));
 
-  const tested = [...windowsByFood(windows)].filter(([, holding]) => holding.length >= MIN_OCCASIONS);
+  const tested = foods.filter((food) => food.windows.length >= MIN_OCCASIONS);
   const ranked = tested
-    .map(([key, holding]) => ({ key, holding, counts: countAll(holding) }))
+    .map((food) => ({ ...food, counts: countAll(food.windows) }))
     .filter(({ counts }) => isSuspect(counts))
-    .map((food) => ({ ...food, chance: chanceFor(food.key, independent(food.holding)) }))
+    .map((food) => ({ ...food, chance: chanceFor(food) }))
     .sort((a, b) => a.chance - b.chance || b.counts.hits - a.counts.hits || (a.key < b.key ? -1 : 1));
 
   return groupCompanions(ranked).map((group) => {
     const [{ key, counts, chance }] = group;
     return {
       key,
-      items: group.map((food) => itemsByKey.get(food.key)),
+      items: group.map((food) => food.item),
       beforeBad: counts.hits,
       badDays: counts.total,
       beforeOther: counts.otherHits,

@@ -1,74 +1,56 @@
-import { MINUTES_PER_DAY, minutesOf, wallMinutes } from '../dates.js';
-import { BAD_DAY_INTENSITY } from '../days.js';
+import { minutesOf, timeFromMinutes } from '../dates.js';
 import { itemKey } from '../foods/index.js';
+import { median } from '../median.js';
+
+// A day's window is the 24 hours up to its onset, or on a day that is not bad up to the usual onset. So it runs from a
+// time on the day before to the same time on the day itself, and only the windows of neighbouring days can overlap.
 
 /**
- * The 24 hours before a logged day's deciding moment.
  * @typedef {object} Window
- * @property {number} midnight When its day began, in wall-clock minutes.
- * @property {number} end
- * @property {boolean} bad
- * @property {Set<string>} foods
+ * @property {import('./outcomes.js').Outcome} outcome
  * @property {boolean} independent False when its meals already count for a bad day.
- * @property {Window} [dayBefore]
+ *
+ * @typedef {object} EatenFood
+ * @property {string} key
+ * @property {{foodId: string | null, freeText: string | null}} item
+ * @property {Window[]} windows Those that hold it, in date order.
  */
 
-/** When the day's first symptom of 4 or more began, or undefined on any other day. */
-export const badOnset = (day) => day.symptoms.find((symptom) => symptom.intensity >= BAD_DAY_INTENSITY)?.onset;
-
-function median(numbers) {
-  const sorted = [...numbers].sort((a, b) => a - b);
-  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
+function addOnce(windows, window) {
+  if (windows[windows.length - 1] !== window) windows.push(window);
 }
 
-function windowEnds(loggedDays) {
-  const onsets = loggedDays.map(badOnset);
-  const usualOnset = median(onsets.filter(Boolean).map(minutesOf));
-  return loggedDays.map(({ date }, index) => {
-    const [midnight, onset] = [wallMinutes(date, '00:00'), onsets[index]];
-    return { bad: Boolean(onset), midnight, end: midnight + (onset ? minutesOf(onset) : usualOnset) };
-  });
-}
-
-// Each window ends on its own date, so only neighbours can overlap.
-function isIndependent(window, index, windows) {
-  const overlapsBad = (other) => other?.bad && Math.abs(other.end - window.end) < MINUTES_PER_DAY;
-  return !overlapsBad(windows[index - 1]) && (window.bad || !overlapsBad(windows[index + 1]));
-}
-
-/** Every meal in time order with its foods' keys, and one item that stands for each key. */
-function mealTimeline(days) {
-  const itemsByKey = new Map();
-  const keyOf = (item) => {
-    const key = itemKey(item);
-    if (!itemsByKey.has(key)) itemsByKey.set(key, { foodId: item.foodId ?? null, freeText: item.freeText ?? null });
-    return key;
-  };
-  const meals = days.flatMap((day) =>
-    day.meals.map((meal) => ({
-      at: wallMinutes(day.date, meal.time),
-      keys: meal.items.filter((item) => item.foodId || item.freeText?.trim()).map(keyOf),
-    })),
-  );
-  return { meals, itemsByKey };
+function isIndependent(outcome, next, end) {
+  if (outcome.previous?.onset > end) return false;
+  return Boolean(outcome.onset) || !(next?.previous === outcome && next.onset < end);
 }
 
 /**
- * @param {import('../days.js').Day[]} loggedDays The period's logged days, at least one of them bad.
- * @param {import('../days.js').Day[]} days Those and the days before, which a window may reach into.
- * @returns {{windows: Window[], itemsByKey: Map<string, object>}} Only windows that hold a food.
+ * @param {import('./outcomes.js').Outcome[]} outcomes At least one of them bad.
+ * @returns {{windows: Window[], foods: EatenFood[]}} Only windows that hold a food.
  */
-export function foodWindows(loggedDays, days) {
-  const { meals, itemsByKey } = mealTimeline(days);
-  let first = 0;
-  const windows = windowEnds(loggedDays).map((window, index, all) => {
-    while (meals[first]?.at < window.end - MINUTES_PER_DAY) first += 1;
-    const foods = new Set();
-    for (let next = first; meals[next]?.at <= window.end; next += 1) meals[next].keys.forEach((key) => foods.add(key));
-    return { ...window, foods, independent: isIndependent(window, index, all) };
+export function foodWindows(outcomes) {
+  const onsets = outcomes.filter(({ onset }) => onset).map(({ onset }) => minutesOf(onset));
+  const usualOnset = timeFromMinutes(Math.floor(median(onsets)));
+  const windows = [];
+  const foods = new Map();
+
+  function note(window, { items }) {
+    for (const item of items) {
+      const { foodId = null, freeText = null } = item;
+      if (!foodId && !freeText?.trim()) continue;
+      const key = itemKey(item);
+      if (!foods.has(key)) foods.set(key, { key, item: { foodId, freeText }, windows: [] });
+      addOnce(foods.get(key).windows, window);
+      addOnce(windows, window);
+    }
+  }
+
+  outcomes.forEach((outcome, index) => {
+    const end = outcome.onset ?? usualOnset;
+    const window = { outcome, independent: isIndependent(outcome, outcomes[index + 1], end) };
+    for (const meal of outcome.dayBefore?.meals ?? []) if (meal.time >= end) note(window, meal);
+    for (const meal of outcome.day.meals) if (meal.time <= end) note(window, meal);
   });
-  windows.forEach((window, index) => {
-    if (windows[index - 1]?.midnight === window.midnight - MINUTES_PER_DAY) window.dayBefore = windows[index - 1];
-  });
-  return { windows: windows.filter((window) => window.foods.size > 0), itemsByKey };
+  return { windows, foods: [...foods.values()] };
 }
