@@ -100,6 +100,8 @@ for (const database of DATABASES) {
       assert.equal((await after()).stats.insufficient, true);
       assert.equal((await after(logDays(account, '2026-03-26', [FINE, BAD]))).stats.suspects.length, 1);
       assert.equal((await after(account.push([deleteOp('MealItem', '2026-03-23/13:00/1')]))).stats.suspects.length, 0);
+      const lateItem = later('MealItem', 'late', { mealId: '2026-03-23/13:00', foodId: 'tomato' });
+      assert.equal((await after(lateItem)).stats.suspects.length, 1);
       assert.equal((await after(account.push([deleteOp('Symptom', '2026-03-23/bad')]))).stats.badDays, 2);
       assert.equal((await after(later('Symptom', '2026-03-25/bad', { dayLogId: '2026-03-30' }))).stats.badDays, 1);
       const inGerman = await after(later('Profile', 'me', { locale: 'de' }));

@@ -6,6 +6,7 @@ import { hasPaidAccess } from '../billing/standing.js';
 import { instantAt } from '../instants.js';
 import { readRecord } from '../sync/readJournal.js';
 import { calendarOf } from './localTime.js';
+import { changedOnlyFrom } from './recentChanges.js';
 import { readSources } from './sources.js';
 import { writeReports } from './writeReports.js';
 
@@ -19,6 +20,7 @@ const usersToCheck = (db, afterId, now) =>
     .selectFrom('users')
     .leftJoin('reportChecks as checked', 'checked.userId', 'users.id')
     .select(USER_COLUMNS.map((column) => `users.${column}`))
+    .select(['checked.head as checkedHead', 'checked.subscription as checkedSubscription', 'checked.dueAt'])
     .where('users.id', '>', afterId)
     .where('users.head', '>', 0)
     .where(({ eb, or, ref }) =>
@@ -57,10 +59,15 @@ async function outdatedPeriods(db, user, sources, { today, dateAt }) {
     .sort((a, b) => b.periodEnd.localeCompare(a.periodEnd));
 }
 
+const isUpToDate = (db, user, { openFrom }, now) =>
+  user.dueAt > instantAt(now) &&
+  user.subscription === user.checkedSubscription &&
+  changedOnlyFrom(db, user.id, user.checkedHead, openFrom);
+
 async function checkUser({ db, settings }, user, now) {
   const profile = await readRecord(db, user.id, 'Profile', PROFILE_ID);
   const calendar = calendarOf(profile, now);
-  if (hasPaidAccess(user, settings, now)) {
+  if (hasPaidAccess(user, settings, now) && !(await isUpToDate(db, user, calendar, now))) {
     const sources = await readSources(db, user.id, profile);
     const periods = await outdatedPeriods(db, user, sources, calendar);
     while (periods.length > 0) {
