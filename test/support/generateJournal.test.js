@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assembleJournal, isLoggedDay } from '#core/days.js';
+import { foodById } from '#core/foods/index.js';
 import { addressProblem, payloadProblem, wholeRowProblem } from '#core/schema/validate.js';
 import { generateJournal, toSyncOps } from './generateJournal.js';
 
@@ -25,4 +26,10 @@ test('a short journal has every day logged, and a long one has gaps', () => {
   const logged = (days) => assembleJournal(generateJournal({ ...OPTIONS, days })).days.filter(isLoggedDay).length;
   assert.equal(logged(3), 3);
   assert.ok(logged(365) < 365);
+});
+
+test('every generated food is on the food list', () => {
+  const { MealItem, Tolerance } = generateJournal({ ...OPTIONS, days: 365 });
+  const unknown = [...MealItem, ...Tolerance].filter(({ foodId }) => foodId && !foodById(foodId));
+  assert.deepEqual(unknown, []);
 });

@@ -1,7 +1,7 @@
 const USUAL_MEALS = {
   breakfast: [
     ['oats', 'blueberry', 'maple-syrup'],
-    ['oats', 'apple', 'chia-seeds'],
+    ['oats', 'apple', 'chia'],
     ['bread', 'butter', 'honey'],
     ['bread', 'cream-cheese', 'cucumber'],
     ['millet', 'peach', 'milk'],
@@ -28,15 +28,11 @@ const USUAL_MEALS = {
 const NOW_AND_THEN = ['tomato', 'spinach', 'avocado', 'parmesan', 'salami', 'strawberry', 'banana', 'walnut'];
 const ON_THE_SIDE = {
   breakfast: ['rooibos', 'rooibos', 'apple-juice', 'peppermint-tea'],
-  lunch: ['parsley', 'apple', 'radish', 'grape'],
+  lunch: ['parsley', 'apple', 'radish', 'grapes'],
   dinner: ['parsley', 'peppermint-tea', 'asparagus', 'beetroot'],
 };
 const EARLIEST = { breakfast: '07:00', lunch: '12:00', snack: '15:30', dinner: '18:15' };
 const EATEN_ON = { breakfast: 0.95, lunch: 0.97, snack: 0.55, dinner: 0.99 };
-
-export const GENERATED_FOOD_IDS = [
-  ...new Set([USUAL_MEALS, ON_THE_SIDE].flatMap(Object.values).flat(2).concat(NOW_AND_THEN)),
-];
 
 /** Adds a day's meals. A trigger is on the table on one day in five. @returns {string | null} When it was eaten. */
 export function addMeals({ add, dice, trigger }, date) {
