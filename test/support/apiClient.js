@@ -11,6 +11,12 @@ export function upsertOp(table, rowId, payload, stamp = nextStamp(Date.now())) {
 
 export const deleteOp = (table, rowId) => ({ id: randomUUID(), table, rowId, op: 'delete' });
 
+export const mealOp = (rowId, fields, stamp) =>
+  upsertOp('Meal', rowId, { dayLogId: '2027-01-05', type: 'lunch', time: '12:30', source: 'manual', ...fields }, stamp);
+
+/** A reply's status and error code, such as '401 unauthorized', or its status alone. */
+export const outcomeOf = ({ status, body }) => `${status} ${body.error?.code ?? ''}`.trim();
+
 /** `body` is sent as JSON unless it is text or a form. @returns {Promise<{status: number, headers: Headers, body: any}>} */
 async function send(url, method, path, { body, token, headers } = {}) {
   const isJson = body !== undefined && !(body instanceof FormData);

@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { test } from 'node:test';
+import { SMTPServer } from 'smtp-server';
+import { outcomeOf } from '../../test/support/apiClient.js';
+import { everythingIn, onEachDatabase } from '../../test/support/databases.js';
+import { HOUR_MS, MINUTE_MS } from '../instants.js';
+
+const ANA = 'ana@example.org';
+const UNKNOWN_MAILBOX = 'nobody@example.org';
+
+async function startMailServer(t) {
+  const inbox = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onAuth: ({ password }, _session, done) => done(password === 'p@ss' ? null : new Error('No'), { user: 'journal' }),
+    onRcptTo: ({ address }, _session, done) => done(address === UNKNOWN_MAILBOX ? new Error(`No ${address}`) : null),
+    async onData(stream, { envelope }, done) {
+      inbox.push({ to: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
+      done();
+    },
+  });
+  const listener = smtp.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  t.after(() => new Promise((resolve) => smtp.close(resolve)));
+  const SMTP_URL = `smtp://journal:p%40ss@127.0.0.1:${listener.address().port}`;
+  return { inbox, env: { SMTP_URL, MAIL_FROM: 'journal@example.org' } };
+}
+
+const another = (code) => (code === '000000' ? '000001' : '000000');
+
+onEachDatabase('signing in by email', ({ start }) => {
+  async function setUp(t) {
+    const { inbox, env } = await startMailServer(t);
+    const server = await start(t, { env, local: false });
+    const ask = (email, locale = 'en') => server.request('POST', '/auth/email-code', { body: { email, locale } });
+    return {
+      server,
+      inbox,
+      ask,
+      async codeFor(email, locale) {
+        assert.equal((await ask(email, locale)).status, 204);
+        return /^\d{6}(?=\r$)/m.exec(inbox.at(-1).source)[0];
+      },
+      signIn: (email, token) => server.request('POST', '/auth/signin', { body: { provider: 'email', email, token } }),
+    };
+  }
+
+  test('a code works once, whatever the case and spaces, and comes in the asked language', async (t) => {
+    const { server, inbox, codeFor, signIn } = await setUp(t);
+    const code = await codeFor('  Ana@Example.ORG ', 'de-AT');
+    assert.deepEqual(inbox[0].to, [ANA]);
+    assert.match(inbox[0].source, /Subject: Dein Anmeldecode/);
+    assert.doesNotMatch(await everythingIn(server.db), new RegExp(`example\\.org|"${code}"`));
+
+    const first = await signIn(ANA, `${code.slice(0, 3)} ${code.slice(3)}`);
+    assert.equal(first.body.user.authProvider, 'email');
+    assert.equal(outcomeOf(await signIn(ANA, code)), '401 bad_code');
+    assert.equal((await signIn('ANA@example.org', await codeFor(ANA))).body.user.id, first.body.user.id);
+  });
+
+  test('a code lasts ten minutes and belongs to one address', async (t) => {
+    const { server, codeFor, signIn } = await setUp(t);
+    server.clock.advance(0);
+    const [early, late] = [await codeFor(ANA), await codeFor('ben@example.org')];
+    assert.equal(outcomeOf(await signIn('cora@example.org', early)), '401 bad_code');
+    server.clock.advance(10 * MINUTE_MS - 1);
+    assert.equal((await signIn(ANA, early)).status, 200);
+    server.clock.advance(1);
+    assert.equal(outcomeOf(await signIn('ben@example.org', late)), '401 bad_code');
+  });
+
+  test('the fifth try counts and the sixth does not', async (t) => {
+    const { codeFor, signIn } = await setUp(t);
+    for (const [wrongTries, status] of [
+      [4, 200],
+      [5, 401],
+    ]) {
+      const code = await codeFor(ANA);
+      await Promise.all(Array.from({ length: wrongTries }, () => signIn(ANA, another(code))));
+      assert.equal((await signIn(ANA, code)).status, status);
+    }
+  });
+
+  test('an address gets five mails an hour', async (t) => {
+    const { server, inbox, ask } = await setUp(t);
+    const replies = await Promise.all([ANA, ANA, ANA, ANA, 'ANA@example.org', ` ${ANA}`].map((email) => ask(email)));
+    assert.deepEqual(replies.map(outcomeOf).sort(), ['204', '204', '204', '204', '204', '429 rate_limited']);
+    assert.equal(inbox.length, 5);
+    assert.equal((await ask('ben@example.org')).status, 204);
+    server.clock.advance(HOUR_MS);
+    assert.equal((await ask(ANA)).status, 204);
+  });
+
+  test('an address cannot carry a second recipient or a header', async (t) => {
+    const { inbox, ask } = await setUp(t);
+    for (const email of [`${ANA}, ben@example.org`, `${ANA}\r\nBcc: ben@example.org`, 'ana', `Ana <${ANA}>`]) {
+      assert.match((await ask(email)).body.error.message, /^email: /);
+    }
+    assert.deepEqual(inbox, []);
+  });
+
+  test('a mail that is refused is reported, and logged without the address', async (t) => {
+    const { server, ask } = await setUp(t);
+    assert.equal(outcomeOf(await ask(UNKNOWN_MAILBOX)), '503 email_failed');
+    assert.match(server.logs.join(), /EENVELOPE/);
+    assert.doesNotMatch(server.logs.join(), /example\.org/);
+  });
+
+  test('a deployed server with no mail server says so', async (t) => {
+    const server = await start(t, { local: false });
+    const reply = await server.request('POST', '/auth/email-code', { body: { email: ANA, locale: 'en' } });
+    assert.equal(outcomeOf(reply), '503 email_unavailable');
+  });
+});
