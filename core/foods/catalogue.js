@@ -1,3 +1,4 @@
+import { foldText } from '../typedInput.js';
 import { RATINGS, languageOf } from '../vocabulary.js';
 import { TABLES_BY_CATEGORY } from './list/index.js';
 import { readNames, readTable } from './table.js';
@@ -68,3 +69,11 @@ export const foodById = (id) => foodsById.get(id) ?? null;
 
 /** An id that this version's list lacks, synced from a newer app, is spelled out instead of being hidden. */
 export const foodName = (id, locale) => foodById(id)?.names[languageOf(locale)][0] ?? id.replace(/-/g, ' ');
+
+/** A copy in the order of the shown names. Comparing folded text is far quicker on a phone than a collator. */
+export function sortedByName(items, foodIdOf, locale) {
+  return items
+    .map((item) => ({ item, name: foldText(foodName(foodIdOf(item), locale)) }))
+    .sort((a, b) => (a.name < b.name ? -1 : 1))
+    .map(({ item }) => item);
+}

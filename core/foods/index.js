@@ -1,4 +1,5 @@
-export { FOODS, FOOD_CATEGORIES, foodById, foodName, partsOf, worstRating } from './catalogue.js';
+export { FOODS, FOOD_CATEGORIES, foodById, foodName, partsOf, sortedByName, worstRating } from './catalogue.js';
 export { itemKey, itemName } from './items.js';
 export { RATING_OF_VERDICT, effectiveRating, verdictsByFood } from './ratings.js';
-export { exactFood, searchFoods } from './search.js';
+export { exactFood, matchedAlias, searchFoods } from './search.js';
+export { toleranceChange } from './tolerances.js';

@@ -78,3 +78,12 @@ export function exactFood(text, locale) {
   const foreign = new Set(otherLanguages(language).map(foodIn).filter(Boolean));
   return foreign.size === 1 ? [...foreign][0] : null;
 }
+
+/** The alias or foreign name by which `query` found a food, or null if its shown name explains the match. */
+export function matchedAlias(food, query, locale) {
+  const language = languageOf(locale);
+  const fits = literalTest(searchForm(query));
+  const names = [language, ...otherLanguages(language)].flatMap((each) => food.names[each]);
+  const position = names.findIndex((name) => fits(` ${searchForm(name)}`));
+  return position > 0 ? names[position] : null;
+}

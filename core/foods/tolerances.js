@@ -1,0 +1,5 @@
+import { putRow } from '../changes.js';
+
+/** A null verdict clears the tolerance. @param {'manual' | 'reintroduction'} source */
+export const toleranceChange = (foodId, verdict, source) =>
+  putRow('Tolerance', { foodId, verdict, source, setAt: new Date().toISOString() });

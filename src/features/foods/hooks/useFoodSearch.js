@@ -1,0 +1,31 @@
+import debounce from 'lodash.debounce';
+import { useEffect, useMemo, useState } from 'react';
+import { searchFoods } from '#core/foods/index.js';
+import { useFormats } from '@/shared/hooks';
+import { useLive } from '@/storage';
+import { readFoodUse } from '@/storage/queries/journal';
+
+const PAUSE_MS = 120;
+const HABIT_DAYS = 90;
+
+const readUseCounts = async (store) =>
+  new Map((await readFoodUse(store, HABIT_DAYS)).map(({ foodId, uses }) => [foodId, uses]));
+
+/** `typed` follows each key. `query` and its `foods` follow once typing pauses, or at once when it is cleared. */
+export function useFoodSearch() {
+  const { locale } = useFormats();
+  const useCounts = useLive(readUseCounts, ['Meal', 'MealItem']);
+  const [typed, setTyped] = useState('');
+  const [query, setQuery] = useState('');
+  const askSoon = useMemo(() => debounce(setQuery, PAUSE_MS), []);
+  useEffect(() => askSoon.cancel, [askSoon]);
+
+  function type(text) {
+    setTyped(text);
+    askSoon(text.trim());
+    if (!text.trim()) askSoon.flush();
+  }
+
+  const foods = useMemo(() => searchFoods(query, { locale, useCounts }), [query, locale, useCounts]);
+  return { typed, type, query, foods };
+}

@@ -1,0 +1,2 @@
+export { RatingBadge } from './components/RatingBadge';
+export { useVerdicts } from './hooks/useTolerances';

@@ -1,0 +1,62 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useTranslation } from 'react-i18next';
+import { effectiveRating, foodById, foodName, partsOf } from '#core/foods/index.js';
+import { categoryName } from '#core/foods/wording.js';
+import { AppText, Cluster, ListRow, Page, RowGroup, Section, Spinner } from '@/shared/components';
+import { useFormats, useGo } from '@/shared/hooks';
+import { FoodRow } from '../components/FoodRow';
+import { ListRatingCard } from '../components/ListRatingCard';
+import { NotOnList } from '../components/NotOnList';
+import { RatingBadge } from '../components/RatingBadge';
+import { ToleranceCard } from '../components/ToleranceCard';
+import { useTolerances } from '../hooks/useTolerances';
+
+export function FoodDetailScreen({ route: { params: { foodId } = {} } }) {
+  const { t } = useTranslation('foods');
+  const { locale } = useFormats();
+  const go = useGo();
+  const own = useTolerances();
+  if (!own) return <Spinner />;
+
+  const food = foodById(foodId);
+  const tolerance = own.tolerances.find((each) => each.foodId === foodId);
+  // A tolerance that a newer app set on a food unknown here can still be seen and cleared.
+  if (!food && !tolerance) return <NotOnList />;
+
+  const name = foodName(foodId, locale);
+  const { rating, personal } = effectiveRating(foodId, own.verdicts);
+  const meaning = tolerance ? 'own' : personal ? 'parts' : rating;
+  return (
+    <Page back title={name} subtitle={food && categoryName(food.category, locale)}>
+      <Cluster>
+        <RatingBadge foodId={foodId} />
+        <AppText variant="small">{t(`meaning.${meaning}`)}</AppText>
+      </Cluster>
+      {food && <ListRatingCard food={food} />}
+      <ToleranceCard foodId={foodId} tolerance={tolerance} />
+      {food && partsOf(food).length > 0 && (
+        <Section title={t(food.forms.length > 0 ? 'detail.forms' : 'detail.ingredients')}>
+          <RowGroup>
+            {partsOf(food).map((id) => (
+              <FoodRow key={id} foodId={id} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {food && (
+        <RowGroup>
+          <ListRow icon={FlaskConical} title={t('detail.test')} onPress={() => go('StartReintroduction', { foodId })} />
+          <ListRow
+            icon={MessageCircle}
+            title={t('detail.ask')}
+            onPress={() => go('Assistant', { question: t('detail.question', { food: name }) })}
+          />
+        </RowGroup>
+      )}
+      <AppText variant="small" tone="muted">
+        {t('notAllergy')}
+      </AppText>
+    </Page>
+  );
+}

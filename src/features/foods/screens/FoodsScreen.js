@@ -1,0 +1,41 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { MAX_NAME_LENGTH } from '#core/schema/values.js';
+import { AppText, Field, Page, RoundButton } from '@/shared/components';
+import { CategoryList } from '../components/CategoryList';
+import { PersonalLinks } from '../components/PersonalLinks';
+import { SearchResults } from '../components/SearchResults';
+import { useFoodSearch } from '../hooks/useFoodSearch';
+
+export function FoodsScreen() {
+  const { t } = useTranslation('foods');
+  const { typed, type, query, foods } = useFoodSearch();
+  return (
+    <Page title={t('title')}>
+      <Field
+        hideLabel
+        label={t('search.label')}
+        placeholder={t('search.placeholder')}
+        value={typed}
+        maxLength={MAX_NAME_LENGTH}
+        autoCorrect={false}
+        autoCapitalize="none"
+        autoComplete="off"
+        enterKeyHint="search"
+        onChangeText={type}
+        after={typed ? <RoundButton icon={X} label={t('search.clear')} onPress={() => type('')} /> : null}
+      />
+      {query ? (
+        <SearchResults query={query} foods={foods} />
+      ) : (
+        <>
+          <PersonalLinks />
+          <CategoryList />
+          <AppText variant="small" tone="muted">
+            {t('credit')}
+          </AppText>
+        </>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { foodName } from '#core/foods/index.js';
+import { lastDateOf, tallyOf } from '#core/reintroductions/index.js';
+import { useFormats } from '@/shared/hooks';
+
+export function useTrialText() {
+  const { t } = useTranslation('reintroductions');
+  const formats = useFormats();
+  return {
+    food: (trial) => foodName(trial.foodId, formats.locale),
+    dates: (trial) => `${formats.date(trial.startDate, 'dayMonth')} – ${formats.date(lastDateOf(trial))}`,
+    answers: ({ ate, reaction }) => t(ate ? 'checkIn.eaten' : 'checkIn.notEaten', { reaction: reaction ?? 0 }),
+    tally(trial) {
+      const { daysEaten, worstReaction } = tallyOf(trial);
+      return worstReaction === null ? t('noCheckIns') : t('tally', { daysEaten, days: trial.days, worstReaction });
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { newRowId } from '#core/changes.js';
+import { shiftDate } from '#core/dates.js';
+import { foodById, foodName } from '#core/foods/index.js';
+import { TRIAL_LENGTHS, arrangeTrials, startChanges } from '#core/reintroductions/index.js';
+import { PaidGate } from '@/features/account';
+import { ActionButton, AppText, Callout, ChoiceGroup, Page, Spinner } from '@/shared/components';
+import { useFormats, useToday } from '@/shared/hooks';
+import { useSave } from '@/storage';
+import { ChooseFood } from '../components/ChooseFood';
+import { useTrials } from '../hooks/useTrials';
+
+// Someone who has already begun can enter the days so far. Even the shortest trial then still includes today.
+const DAYS_AGO = [0, 1, 2];
+
+export function StartScreen({ route: { params: { foodId } = {} } }) {
+  const { t } = useTranslation('reintroductions');
+  const { locale } = useFormats();
+  const known = foodById(foodId);
+  return (
+    <Page back title={t('start.title')} subtitle={known && foodName(foodId, locale)}>
+      <PaidGate feature="reintroductions">{known ? <StartForm foodId={foodId} /> : <ChooseFood />}</PaidGate>
+    </Page>
+  );
+}
+
+function StartForm({ foodId }) {
+  const { t } = useTranslation('reintroductions');
+  const { locale } = useFormats();
+  const navigation = useNavigation();
+  const today = useToday();
+  const save = useSave();
+  const trials = useTrials();
+  // Fixed here, so that a double tap writes one trial.
+  const [id] = useState(newRowId);
+  const [days, setDays] = useState(TRIAL_LENGTHS[0]);
+  const [daysAgo, setDaysAgo] = useState(0);
+  if (!trials) return <Spinner />;
+
+  const others = trials.filter((trial) => trial.id !== id);
+  const { current } = arrangeTrials(others);
+  const showTrials = () => navigation.popTo('Reintroductions');
+  if (current) {
+    return (
+      <>
+        <Callout
+          tone="warning"
+          title={t('start.blocked')}
+          text={t('start.blockedHint', { food: foodName(current.foodId, locale) })}
+        />
+        <ActionButton label={t('start.openCurrent')} onPress={showTrials} />
+      </>
+    );
+  }
+
+  async function start() {
+    if (await save(startChanges(others, { id, foodId, days, startDate: shiftDate(today, -daysAgo) }))) showTrials();
+  }
+
+  return (
+    <>
+      <AppText>{t('start.how')}</AppText>
+      <Callout tone="warning" title={t('start.warningTitle')} text={t('start.warning')} />
+      <ChoiceGroup
+        label={t('start.length')}
+        options={TRIAL_LENGTHS.map((count) => ({ value: count, label: t('start.days', { count }) }))}
+        value={days}
+        onChange={setDays}
+      />
+      <ChoiceGroup
+        label={t('start.firstDay')}
+        options={DAYS_AGO.map((value) => ({ value, label: t(`start.ago.${value}`) }))}
+        value={daysAgo}
+        onChange={setDaysAgo}
+      />
+      <ActionButton label={t('start.action')} onPress={start} />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { ReintroductionsScreen } from './ReintroductionsScreen';
+export { StartScreen } from './StartScreen';
