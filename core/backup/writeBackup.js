@@ -1,28 +1,32 @@
 import JSZip from 'jszip';
-import { BYTE_ORDER_MARK, csvDocument, csvLines } from '../csv.js';
+import { csvDocument, csvLines } from '../csv.js';
 import { localDate } from '../dates.js';
 import { TABLES, TABLE_NAMES } from '../schema/tables.js';
-import { createTranslator } from '../translator.js';
-import de from './copy/de.js';
-import en from './copy/en.js';
-import ro from './copy/ro.js';
 import { ACCOUNT_TABLE, FORMAT_NAME, FORMAT_VERSION, JOURNAL_FILE } from './format.js';
 import { createPacer, drainStream } from './pacing.js';
+import { readmeText } from './wording.js';
 
 const PAGE_ROWS = 500;
 const READING_SHARE = 0.5;
+// Named one by one, so that nothing secret which the session holds can reach the file.
+const ACCOUNT_FIELDS = ['id', 'authProvider', 'createdAt', 'onboardedAt', 'subscription', 'trialEndsAt'];
 // Level 6 takes about twice as long for a file that is a fifth smaller.
 const COMPRESSION = { compression: 'DEFLATE', compressionOptions: { level: 1 } };
 
-const translatorFor = createTranslator({ en, ro, de });
 const utf8 = (text) => new TextEncoder().encode(text);
 const asCell = (value) => (value && typeof value === 'object' ? JSON.stringify(value) : value);
+
+/** The number of rows in each CSV file of an export made now. */
+export async function countRows(store) {
+  const counts = await Promise.all(TABLE_NAMES.map(async (table) => [table, await store.count(table)]));
+  return { [ACCOUNT_TABLE]: 1, ...Object.fromEntries(counts) };
+}
 
 async function* pagesOf(store, table) {
   let after;
   for (;;) {
     const page = await store.exportRows(table, { after, limit: PAGE_ROWS });
-    yield page.filter((row) => row.op === 'upsert');
+    yield page;
     if (page.length < PAGE_ROWS) return;
     after = page.at(-1).rowId;
   }
@@ -40,13 +44,6 @@ async function readTable(store, table, locale, onPage) {
     await onPage(rows.length);
   }
   return { csv: csv.join(''), json: `"${table}":[\n${entries.join(',\n')}\n]`, count: entries.length };
-}
-
-function readmeText(counts, locale, now) {
-  const t = translatorFor(locale);
-  const files = Object.entries(counts).map(([table, count]) => `${table}.csv (${count}): ${t(`table.${table}`)}`);
-  const text = t('readme', { app: t('terms:appName'), date: localDate(now), files: files.join('\n') });
-  return BYTE_ORDER_MARK + text.replaceAll('\n', '\r\n');
 }
 
 async function zipBytes(zip, onProgress) {
@@ -67,12 +64,13 @@ async function zipBytes(zip, onProgress) {
 /**
  * The ZIP of "Export all data".
  * @param {{count: Function, exportRows: Function}} store
- * @param {{account: object, locale: string, now?: Date, onProgress?: (done: number) => void}} options `done` runs from 0 to 1.
- * @returns {Promise<{name: string, bytes: Uint8Array, counts: Record<string, number>}>}
+ * @param {{user: object, locale: string, now?: Date, onProgress?: (done: number) => void}} options `done` runs from 0 to 1.
+ * @returns {Promise<{name: string, bytes: Uint8Array}>}
  */
-export async function writeBackup(store, { account, locale, now = new Date(), onProgress = () => {} }) {
-  const sizes = await Promise.all(TABLE_NAMES.map((table) => store.count(table)));
-  const total = sizes.reduce((sum, size) => sum + size, 1);
+export async function writeBackup(store, { user, locale, now = new Date(), onProgress = () => {} }) {
+  const counts = await countRows(store);
+  const total = Object.values(counts).reduce((sum, count) => sum + count);
+  const account = Object.fromEntries(ACCOUNT_FIELDS.map((field) => [field, user[field] ?? null]));
   const pace = createPacer();
   let read = 0;
   const onPage = (rowCount) => {
@@ -83,8 +81,7 @@ export async function writeBackup(store, { account, locale, now = new Date(), on
 
   const zip = new JSZip();
   const addFile = (name, text) => zip.file(name, utf8(text), { date: now });
-  addFile(`${ACCOUNT_TABLE}.csv`, csvDocument([Object.keys(account), Object.values(account).map(asCell)], locale));
-  const counts = { [ACCOUNT_TABLE]: 1 };
+  addFile(`${ACCOUNT_TABLE}.csv`, csvDocument([ACCOUNT_FIELDS, Object.values(account)], locale));
   const tables = [];
   for (const table of TABLE_NAMES) {
     const { csv, json, count } = await readTable(store, table, locale, onPage);
@@ -95,8 +92,8 @@ export async function writeBackup(store, { account, locale, now = new Date(), on
 
   const head = JSON.stringify({ format: FORMAT_NAME, version: FORMAT_VERSION, exportedAt: now, account });
   addFile(JOURNAL_FILE, `${head.slice(0, -1)},\n"tables":{\n${tables.join(',\n')}\n}}\n`);
-  addFile('README.txt', readmeText(counts, locale, now));
+  addFile('README.txt', readmeText(counts, locale, localDate(now)));
 
   const bytes = await zipBytes(zip, (done) => onProgress(READING_SHARE + (1 - READING_SHARE) * done));
-  return { name: `${FORMAT_NAME}-${localDate(now)}.zip`, bytes, counts };
+  return { name: `${FORMAT_NAME}-${localDate(now)}.zip`, bytes };
 }

@@ -1,1 +1,8 @@
-export const routes = [];
+export const routes = [
+  {
+    name: 'Backup',
+    path: 'backup',
+    kind: 'page',
+    load: () => import('./screens/BackupScreen').then((m) => m.BackupScreen),
+  },
+];

@@ -1,1 +1,55 @@
-export default {};
+export default {
+  title: 'Export all data',
+  contents: 'Rows in the export',
+  offline:
+    'You are offline. The export has everything on this device, but may lack recent entries from your other devices.',
+  stillSyncing: 'This device is still receiving your journal. An export made now would be incomplete.',
+  export: {
+    title: 'Export',
+    summary: 'One ZIP file, with a spreadsheet for each table',
+    privacy: 'The file is not encrypted and holds your health data. Keep it somewhere private.',
+    action: 'Export ZIP',
+    working: 'Packing your data',
+    done: '{{name}} was created. Check that you saved it somewhere you can find it.',
+    failed: 'The export could not be made. Free some space on this device and try again.',
+  },
+  restore: {
+    title: 'Restore',
+    summary: 'From an export of this or any other account',
+    promise:
+      'You see what will be added first, and nothing newer is overwritten. The ZIP may unpack to {{limit}} MB at most.',
+    choose: 'Choose a ZIP file',
+    reading: 'Checking {{name}}',
+    confirm: 'Restore',
+    working: 'Restoring',
+    done_one: '{{count}} entry restored.',
+    done_other: '{{count}} entries restored.',
+    failed: 'Restoring failed, and nothing was changed. Free some space on this device and try again.',
+  },
+  preview: {
+    file: '{{name}}, exported on {{date}}',
+    list: 'What will be added',
+    nothing: 'There is nothing new in this file.',
+    added_one: '{{count}} entry will be added',
+    added_other: '{{count}} entries will be added',
+    updated_one: '{{count}} entry will get newer or missing values from the file.',
+    updated_other: '{{count}} entries will get newer or missing values from the file.',
+    unchanged_one: '{{count}} entry is already here and stays as it is.',
+    unchanged_other: '{{count}} entries are already here and stay as they are.',
+    deleted_one: '{{count}} entry that you have since deleted stays deleted.',
+    deleted_other: '{{count}} entries that you have since deleted stay deleted.',
+  },
+  refused: {
+    title: '{{name}} cannot be restored',
+    unchanged: 'Nothing was changed.',
+    foreign:
+      'It is not an export from this app. Choose the ZIP that holds journal.json; if it was unpacked, zip its folder again.',
+    damaged: 'The file is damaged or incomplete. Copy or download it again.',
+    newer: 'It was made by a newer version of the app. Update the app first.',
+    tooLarge: 'It unpacks to more than the limit of {{limit}} MB.',
+    locked: 'It is protected by a password. Unpack it and zip it again without one.',
+    several: 'It holds several exports. Restore them one at a time.',
+    badEntry: 'In journal.json, entry {{entry}} of {{table}} has no valid “{{field}}”.',
+    unreadable: 'The file could not be opened. Save it to this device and choose it again.',
+  },
+};

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { BackupRefusal, UNPACK_LIMIT_BYTES, previewRestore, readBackup } from '#core/backup/index.js';
+import { pickFile } from '@/shared/platform/filePicker';
+import { useStore } from '@/storage';
+import { useProgress } from './useProgress';
+
+const READING_SHARE = 0.6;
+const IDLE = { step: 'idle' };
+
+/** The steps are idle, reading, refused, preview, restoring and restored. Only `confirm` writes anything. */
+export function useRestore() {
+  const store = useStore();
+  const [state, setState] = useState(IDLE);
+  const [fraction, setFraction] = useProgress();
+
+  async function read({ name, bytes }) {
+    if (!bytes) throw new BackupRefusal('tooLarge');
+    setFraction(0);
+    setState({ step: 'reading', name });
+    const { rows, exportedAt } = await readBackup(bytes, { onProgress: (done) => setFraction(READING_SHARE * done) });
+    const preview = await previewRestore(store, rows, (done) =>
+      setFraction(READING_SHARE + (1 - READING_SHARE) * done),
+    );
+    setState({ step: 'preview', name, rows, exportedAt, preview });
+  }
+
+  async function choose() {
+    let file;
+    try {
+      file = await pickFile({ maxBytes: UNPACK_LIMIT_BYTES });
+      if (file) await read(file);
+    } catch (error) {
+      const { code, place } = error instanceof BackupRefusal ? error : { code: 'unreadable' };
+      setState({ step: 'refused', name: file?.name, code, place });
+    }
+  }
+
+  async function confirm() {
+    setState({ ...state, step: 'restoring', failed: false });
+    try {
+      setState({ step: 'restored', result: await store.mergeIn(state.rows) });
+    } catch {
+      setState({ ...state, failed: true });
+    }
+  }
+
+  return { ...state, fraction, choose, confirm, cancel: () => setState(IDLE) };
+}
