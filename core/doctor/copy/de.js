@@ -84,7 +84,7 @@ export default {
     details: 'Einzelheiten',
     dayByDay: 'Tag für Tag',
     footer:
-      'Eigene Angaben aus einem Tagebuch, erstellt am {{date}}. Stärke: 1 sehr leicht, 2 leicht, 3 mittel, 4 stark, 5 sehr stark. Ein schlechter Tag hat ein Symptom der Stärke 4 oder 5. Symptome, die binnen 2 Stunden nacheinander beginnen, sind eine Episode. Muster sind Zählungen, keine Ursachen. Dies ist keine Diagnose.',
+      'Eigene Angaben aus einem Tagebuch, erstellt am {{date}}. Stärke: 1 sehr leicht, 2 leicht, 3 mittel, 4 stark, 5 sehr stark. „Meist“ ist der Median. Ein schlechter Tag hat ein Symptom der Stärke 4 oder 5. Symptome, die binnen 2 Stunden nacheinander beginnen, sind eine Episode. Muster sind Zählungen, keine Ursachen. Dies ist keine Diagnose.',
   },
   background: {
     title: 'Hintergrund',

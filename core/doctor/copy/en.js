@@ -83,7 +83,7 @@ export default {
     details: 'Details',
     dayByDay: 'Day by day',
     footer:
-      'Self-reported by the patient in a daily journal; prepared on {{date}}. Intensity: 1 very mild, 2 mild, 3 moderate, 4 strong, 5 severe. A bad day has a symptom of 4 or 5. Symptoms that begin within 2 hours of each other are one episode. Patterns are counts, not causes. This is not a diagnosis.',
+      'Self-reported by the patient in a daily journal; prepared on {{date}}. Intensity: 1 very mild, 2 mild, 3 moderate, 4 strong, 5 severe. “Usual” is the median. A bad day has a symptom of 4 or 5. Symptoms that begin within 2 hours of each other are one episode. Patterns are counts, not causes. This is not a diagnosis.',
   },
   background: {
     title: 'Background',

@@ -91,7 +91,7 @@ export default {
     details: 'Detalii',
     dayByDay: 'Zi de zi',
     footer:
-      'Date declarate de pacient într-un jurnal zilnic; întocmit pe {{date}}. Intensitate: 1 foarte ușor, 2 ușor, 3 moderat, 4 puternic, 5 sever. O zi proastă are un simptom de 4 sau 5. Simptomele care încep la cel mult 2 ore unul de altul sunt un episod. Tiparele sunt numărători, nu cauze. Acesta nu este un diagnostic.',
+      'Date declarate de pacient într-un jurnal zilnic; întocmit pe {{date}}. Intensitate: 1 foarte ușor, 2 ușor, 3 moderat, 4 puternic, 5 sever. „Uzual” este mediana. O zi proastă are un simptom de 4 sau 5. Simptomele care încep la cel mult 2 ore unul de altul sunt un episod. Tiparele sunt numărători, nu cauze. Acesta nu este un diagnostic.',
   },
   background: {
     title: 'Context',

@@ -104,7 +104,7 @@ const SCREEN = `
   section { padding: 12px 0; }
   .content { margin-left: 0; }
   .title { float: none; width: auto; margin-bottom: 6px; }
-  .title h2, .title small, thead th, footer, figcaption, .chart small, .journal { font-size: 11px; }
+  .title h2, .title small, thead th, footer, figcaption, .chart small { font-size: 11px; }
   .urgent h2 { display: inline-block; }
   .numbered, .aside { padding-left: 20px; }
   .prose thead { display: none; }
@@ -117,9 +117,11 @@ const SCREEN = `
   .chart p, .chart svg { width: 100%; font-size: 13px; }
   .chart small { display: inline; }
   .charts .axis, .charts figcaption { margin-left: 0; }
+  .chart { padding-top: 8px; }
   .axis span:nth-child(even) { display: none; }
-  .journal .time { width: 13%; }
-  .journal .date, .journal .name { width: 23%; }
+  .journal, .journal tbody, .journal tr:first-child, .journal th, .journal td { display: block; font-size: 13px; }
+  .journal thead, .journal td:empty:first-child { display: none; }
+  .journal tr { display: grid; grid-template-columns: 48px 2fr 3fr; }
 }`;
 
 /** Where an engine has margin boxes, the later pages carry `runningTitle` and their number. */

@@ -45,7 +45,7 @@ const putTopic = (topic, fields, agenda) => [putRow('Question', { topic, ...fiel
 export const changesToPick = (topic, agenda) =>
   putTopic(topic, { position: nextPosition(agenda), dismissed: false }, agenda);
 
-export const changesToDismiss = (topic, dismissed, agenda) => putTopic(topic, { dismissed, position: null }, agenda);
+export const changesToDismiss = (topic, agenda) => putTopic(topic, { dismissed: true, position: null }, agenda);
 
 export const changesToAsk = (text, agenda) => [putRow('Question', { text, position: nextPosition(agenda) })];
 
@@ -71,11 +71,13 @@ export function changesToReorder(questionId, step, agenda) {
 }
 
 /**
- * Notes that the questions came up at an appointment. One left blank stays on the list for the next.
+ * Saves the answers given at an appointment. A question left blank stays on the list for the next.
  * @param {{id: string, topic?: string, position?: number}[]} questions Without a `position`, one is only a suggestion.
  * @param {Record<string, string>} answers What was typed, by question id.
  */
 export function changesToRecordAnswers(appointmentId, questions, answers, agenda) {
+  // Correcting an old appointment's reason must not file newer questions under it.
+  if (Object.keys(answers).length === 0) return [];
   return questions.flatMap(({ id, topic, position }, index) => {
     const answer = id in answers ? { answer: answers[id].trim() || null } : {};
     if (position != null) return putRow('Question', { appointmentId, ...answer }, id);

@@ -39,6 +39,7 @@ function foodsBeforeQuickReactions({ episodes, daysByDate }) {
           food.types.add(type);
           food.episodes.add(episode);
           food.meals.add(meal.id);
+          food.hasHiddenCompany ||= meal.partlyHidden;
         }
       }
     }
@@ -59,6 +60,8 @@ function allergy(facts, words) {
   if (twice.length === 0) return [];
 
   const named = twice.filter((food) => share(food) === share(twice[0]));
+  // Without the wine that a switch hides, the salami beside it would take the blame alone.
+  if (named.some((food) => food.hasHiddenCompany)) return [{ topic: 'allergy', evidence: null }];
   const types = QUICK_REACTIONS.filter((type) => named.some((food) => food.types.has(type)));
   const withCounts = ({ item, times, meals }) =>
     words.t('evidence.allergyFood', { food: words.item(item), part: times, count: meals.size });

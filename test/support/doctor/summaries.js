@@ -15,3 +15,10 @@ export async function printToPdf(page, html) {
   await page.setContent(html);
   return page.pdf({ preferCSSPageSize: true });
 }
+
+/** The words of a page's body, with single spaces. Entities stay as they are. */
+export const wordsIn = (html) =>
+  html
+    .slice(html.indexOf('<body>'))
+    .replace(/<[^>]+>/g, ' ')
+    .replace(/\s+/g, ' ');

@@ -3,9 +3,11 @@ import ArrowUpIcon from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { TOP_QUESTIONS, changesToReorder } from '#core/doctor/index.js';
 import { ActionButton, AppText, Cluster, ListRow, RoundButton, RowGroup, Section, Tag } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';
+import { space } from '@/shared/theme';
 import { useSave } from '@/storage';
 
 function MoveButtons({ question, isFirst, isLast, agenda }) {
@@ -14,7 +16,7 @@ function MoveButtons({ question, isFirst, isLast, agenda }) {
   const move = (step) => () => save(changesToReorder(question.id, step, agenda));
   const { text } = question;
   return (
-    <Cluster>
+    <Cluster style={styles.below}>
       <RoundButton icon={ArrowUpIcon} label={t('questions.moveUp', { text })} disabled={isFirst} onPress={move(-1)} />
       <RoundButton icon={ArrowDownIcon} label={t('questions.moveDown', { text })} disabled={isLast} onPress={move(1)} />
     </Cluster>
@@ -27,7 +29,7 @@ function CarriedOver({ question, agenda, today }) {
   const visit = agenda.appointments.find(({ id }) => id === question.appointmentId);
   if (!visit || visit.date > today) return null;
   return (
-    <Cluster>
+    <Cluster style={styles.below}>
       <Tag label={t('questions.carriedOver', { date: date(visit.date, 'dayMonth') })} />
     </Cluster>
   );
@@ -86,3 +88,5 @@ export function ChosenQuestions({ questions, agenda, today }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ below: { marginTop: space.sm } });

@@ -52,7 +52,7 @@ export function DatesPicker({ dates, facts, today }) {
         <ObstacleNote obstacle={obstacle} />
       ) : (
         <AppText variant="small" tone="muted">
-          {[`${date(range.from, 'dayMonth')} – ${date(range.to)}`, logged].filter(Boolean).join(' · ')}
+          {[`${date(range.from)} – ${date(range.to)}`, logged].filter(Boolean).join(' · ')}
         </AppText>
       )}
     </View>

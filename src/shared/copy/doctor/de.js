@@ -71,7 +71,7 @@ export default {
   },
   background: {
     title: 'Über dich',
-    summary: 'Name, Geburtsdatum, Allergien und seit wann',
+    summary: 'Name, Geburtsdatum, Allergien, Ernährung',
     subtitle: 'Alles freiwillig. Es steht oben in der Übersicht.',
     name: 'Name',
     birthDate: 'Geburtsdatum',

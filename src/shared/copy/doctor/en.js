@@ -70,7 +70,7 @@ export default {
   },
   background: {
     title: 'About you',
-    summary: 'Name, birth date, allergies and since when',
+    summary: 'Name, birth date, allergies, diet',
     subtitle: 'All optional. It goes at the top of the summary.',
     name: 'Name',
     birthDate: 'Birth date',

@@ -74,7 +74,7 @@ export default {
   },
   background: {
     title: 'Despre tine',
-    summary: 'Nume, data nașterii, alergii și de când',
+    summary: 'Nume, data nașterii, alergii, dietă',
     subtitle: 'Totul este opțional. Apare la începutul rezumatului.',
     name: 'Nume',
     birthDate: 'Data nașterii',

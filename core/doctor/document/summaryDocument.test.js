@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { dayAt, firstDays, handwritten, offsets } from '../../../test/support/doctor/handwritten.js';
+import { summaryHtml, wordsIn } from '../../../test/support/doctor/summaries.js';
+
+function htmlOf(write, options) {
+  const journal = handwritten();
+  write(journal);
+  return summaryHtml(journal.records, { range: firstDays(14), ...options });
+}
+const pageOneOf = (html) => wordsIn(html.split('<div class="page later">')[0]);
+const pageOne = (write, options) => pageOneOf(htmlOf(write, options));
+const includes = (text, part) => assert.ok(text.includes(part), `"${part}" is not in: ${text}`);
+
+test('the four kinds of day are counted apart', () => {
+  const text = pageOne((j) => {
+    j.symptom(0, 'headache', 4);
+    j.symptom(1, 'headache', 3);
+    j.log(1, { noSymptoms: true });
+    offsets(3, 1, 2).forEach((day) => j.log(day, { noSymptoms: true }));
+    j.log(5, { stress: 2 });
+    j.log(6, { stress: null });
+  });
+  includes(text, '2 with symptoms, 1 of them bad 3 confirmed symptom-free 1 logged without an answer 8 not logged');
+});
+
+test('a body system counts each day once, at its worst', () => {
+  const text = pageOne((j) => {
+    j.symptom(0, 'hives', 5);
+    j.symptom(0, 'itching', 1);
+    [1, 2].forEach((day) => j.symptom(day, 'itching', 2));
+    j.symptom(3, 'other', 2, '10:00', { label: 'Tinnitus' });
+    j.symptom(4, 'other', 3, '10:00', { label: 'tinnitus' });
+  });
+  includes(text, 'Skin 3 2 5 itching (3), hives (1) Gut 0 – –');
+  includes(text, 'Head and general 2 2.5 3 Tinnitus (2)');
+});
+
+test('an episode runs across midnight, with the meal and factors before it and the medicine after', () => {
+  const text = pageOne((j) => {
+    j.meal(0, '19:00', ['rice']);
+    j.meal(0, '22:15', ['salami', 'tomato']);
+    j.meal(0, '23:45', ['bread']);
+    j.factor(0, 'heat', true);
+    j.factor(0, 'exercise', false);
+    j.factor(0, 'coffee', true, { time: '23:50' });
+    j.symptom(0, 'flushing', 3, '23:30');
+    j.symptom(1, 'nausea', 5, '01:30');
+    j.dose(1, 'antihistamine', { time: '01:40', amount: '10 mg', rescue: true, helped: false });
+    j.dose(1, 'daoSupplement', { time: '02:00' });
+    j.symptom(1, 'headache', 2, '03:31');
+  });
+  includes(
+    text,
+    '2 Mar 2026 23:30 Skin, gut: nausea 5, flushing 3 1 h 15 min before: Salami, Tomato Factors: Heat ' +
+      'Antihistamine 10 mg: did not help 3 Mar 2026 03:31 Head/general: headache 2',
+  );
+  includes(text, 'Regular: DAO supplement (1 day) Rescue dose on 1 day: Antihistamine 10 mg (1 day, 0 of 1 rated');
+});
+
+test('an episode on the first morning finds the dinner from before the range', () => {
+  const text = pageOne((j) => [j.meal(-1, '20:00', ['tomato']), j.symptom(0, 'hives', 4, '02:00')]);
+  includes(text, '2 Mar 2026 02:00 Skin: hives 4 6 h before: Tomato');
+});
+
+test('emergency signs are listed with their dates, however mild', () => {
+  const text = pageOne((j) => [2, 9].forEach((day) => j.symptom(day, 'throatSwelling', 1)));
+  includes(text, 'Emergency signs Throat swelling, 2 days: 11 Mar 2026, 4 Mar 2026');
+  assert.doesNotMatch(
+    pageOne((j) => j.symptom(0, 'hives', 5)),
+    /Emergency signs/,
+  );
+});
+
+test('the reason is that of the next visit, not of a past or a later one', () => {
+  const text = pageOne((j) =>
+    [3, 13, 30].forEach((day) => j.add('Appointment', { date: dayAt(day), reason: `R${day}` })),
+  );
+  includes(text, 'Visit on 15 Mar 2026 Background Reason for the visit: R13 ');
+});
+
+test('what page one cuts short follows in full, and a list is cut between its items', () => {
+  const html = htmlOf((j) => {
+    j.records.Profile[0].allergies = `${'Birch pollen, '.repeat(60)}penicillin`;
+    offsets(14).forEach((day) => j.symptom(day, 'fainting'));
+  });
+  assert.match(pageOneOf(html), /Background more overleaf .*… .*Fainting, 14 days: (\d+ Mar 2026, )+…/);
+  assert.doesNotMatch(pageOneOf(html), /penicillin/);
+  assert.match(wordsIn(html), /Details Background .*penicillin .*3 Mar 2026, 2 Mar 2026/);
+});
+
+test("the user's text is text wherever it appears", () => {
+  const hostile = '</style><img src=x>"$t(page.title){{count}}';
+  const html = htmlOf(
+    (j) => {
+      Object.assign(j.records.Profile[0], { name: hostile, allergies: hostile, conditions: ['<img>'] });
+      j.records.Factor.push({ id: 'own', name: '<img>"', kind: 'yesNo' });
+      j.add('Appointment', { date: dayAt(13), reason: hostile });
+      j.add('Question', { text: hostile, position: 1 });
+      j.add('Question', { topic: 'allergy', position: 2 });
+      for (const day of [0, 2]) {
+        j.meal(day, '14:00', [{ freeText: hostile, amount: hostile }], { note: hostile });
+        j.symptom(day, 'other', 5, '15:00', { label: hostile });
+        j.symptom(day, 'hives');
+        j.factor(day, 'own', true, { note: hostile });
+        j.dose(day, 'antihistamine', { amount: hostile, rescue: true });
+      }
+    },
+    { dayByDay: true },
+  );
+  assert.doesNotMatch(html, /<img/);
+  assert.equal(html.match(/<\/style>/g).length, 1);
+  includes(wordsIn(html), 'eating: &lt;/style&gt;&lt;img src=x&gt;&quot;$t(page.title){{count}} (2 of 2 meals)');
+});
+
+test('the day-by-day journal is there only when chosen', () => {
+  const write = (j) => j.symptom(1, 'headache', 3, '02:00');
+  assert.doesNotMatch(htmlOf(write), /Day by day/);
+  includes(wordsIn(htmlOf(write, { dayByDay: true })), 'Tue 3 Mar 2026 02:00 Headache 3/5');
+});
+
+test('the calendar puts a symptom at 02:00 on its own day and leaves gaps empty', () => {
+  const strip = htmlOf((j) => j.symptom(3, 'headache', 5, '02:00')).match(/<svg.*?<\/svg>/)[0];
+  assert.deepEqual(strip.match(/M[\d.]+ 100V[\d.]+/g), ['M3.14 100V0']);
+});

@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { dayAt, firstDays, handwritten, offsets } from '../../test/support/doctor/handwritten.js';
+import { agendaOf, factsOf, summaryHtml, wordsIn } from '../../test/support/doctor/summaries.js';
+import { LANGUAGES } from '../vocabulary.js';
+import { doctorCsv, summaryDocument } from './index.js';
+import { namesSubject } from './privateWords.js';
+
+const range = firstDays(84);
+
+/** Each private subject, in every place that can hold it, and strong enough to stand out. */
+function revealingJournal() {
+  const j = handwritten({ name: 'Zelda', birthDate: '1971-02-03', allergies: 'Latex' });
+  j.records.Factor.push({ id: 'pub', name: 'Beer garden', kind: 'yesNo' }, { id: 'pms', name: 'PMS', kind: 'yesNo' });
+  for (const day of offsets(84)) {
+    const [drinks, bleeds] = [day % 7 === 5, day % 28 < 3];
+    j.log(day, { menstruating: bleeds, cycleDay: day === 9 ? 10 : null });
+    j.meal(day, '13:00', drinks ? ['red-wine', 'salami', { freeText: 'Țuică' }] : ['rice'], { note: 'Quarrel' });
+    j.factor(day, 'alcohol', drinks);
+    j.factor(day, 'pub', drinks);
+    j.factor(day, 'pms', bleeds);
+    j.factor(day, 'coffee', true, { note: day % 2 ? 'Against the hangover' : 'Quarrel on my period' });
+    if (drinks || bleeds) j.symptom(day, 'hives', 5, '14:00');
+  }
+  j.meal(3, '20:00', ['red-wine'], { type: 'snack' });
+  j.symptom(1, 'other', 5, '14:00', { label: 'Period cramps' });
+  j.add('Tolerance', { foodId: 'red-wine', verdict: 'reaction' });
+  const test = j.add('Reintroduction', {
+    foodId: 'red-wine',
+    startDate: dayAt(5),
+    status: 'completed',
+    verdict: 'reaction',
+  });
+  j.add('ReintroCheck', { reintroductionId: test.id, dayIndex: 0, ate: true, note: 'Quarrel' });
+  j.add('Appointment', { date: range.to, reason: 'Wine and my cycle' });
+  const questions = [
+    { topic: 'cycle' },
+    { topic: 'factor:alcohol', text: 'Is my Friday habit to blame?' },
+    { topic: 'factor:pub' },
+    { topic: 'food:red-wine' },
+    { topic: 'food:text:tuica' },
+    { text: 'May I have a beer?' },
+    { text: 'Why are my periods so heavy?' },
+    { topic: 'allergy' },
+  ];
+  questions.forEach((question, position) => j.add('Question', { ...question, position }));
+  return j.records;
+}
+
+const TRACES = {
+  name: /Zelda|1971/,
+  cycle: /cycle|period|menstr|zyklus|ciclu|PMS/i,
+  alcohol: /alcohol|alkohol|alcool|wine|wein|vin roșu|beer|hangover|țuică|tuica|Friday habit/i,
+  notes: /Quarrel|hangover/,
+};
+
+function exported(records, include, locale) {
+  const options = { range, include };
+  return [summaryHtml(records, { ...options, locale, dayByDay: true }), doctorCsv(factsOf(records, options), locale)];
+}
+
+for (const [name, trace] of Object.entries(TRACES)) {
+  test(`the ${name} switch leaves no trace in the PDF or the CSV, in any language`, () => {
+    const records = revealingJournal();
+    for (const locale of LANGUAGES) {
+      const [html, csv] = exported(records, {}, locale);
+      assert.match(html, trace);
+      if (name !== 'name') assert.match(csv, trace);
+      for (const text of exported(records, { [name]: false }, locale)) assert.equal(text.match(trace)?.[0], undefined);
+    }
+  });
+}
+
+test('a food always eaten with a hidden drink is not blamed alone', () => {
+  const named = (include) => factsOf(revealingJournal(), { range, include }).suspects.flatMap(({ items }) => items);
+  assert.ok(named({}).some(({ foodId }) => foodId === 'salami'));
+  assert.deepEqual(named({ alcohol: false }), []);
+  const html = summaryHtml(revealingJournal(), { range, include: { alcohol: false } });
+  assert.doesNotMatch(wordsIn(html), /within 2 hours of eating: Salami/);
+});
+
+test('with everything off, symptoms and allergies stay and the left-out questions are counted', () => {
+  const records = revealingJournal();
+  const facts = factsOf(records, { range, include: { name: false, cycle: false, alcohol: false, notes: false } });
+  const { html, withheldQuestions } = summaryDocument(facts, agendaOf(records), { locale: 'en' });
+  assert.equal(withheldQuestions, 7);
+  assert.match(wordsIn(html), /Allergies: Latex .* 21 with symptoms/);
+  assert.doesNotMatch(doctorCsv(facts, 'en'), /Snack/);
+});
+
+test('private words are found in any case and compound, and not inside other words', () => {
+  for (const text of ['2 WINES', 'Weißwein', 'Hefeweizenbier', 'un pahar cu vin roșu', 'gin & tonic']) {
+    assert.ok(namesSubject(text, ['alcohol']), text);
+  }
+  for (const text of ['ginger', 'Schweinefleisch', 'vinete', 'kale', 'rump steak', 'Weintrauben', 'drumstick']) {
+    assert.ok(!namesSubject(text, ['alcohol']), text);
+  }
+});
