@@ -245,7 +245,13 @@ test('reversed, empty, future and endless dates get a message instead of a docum
     await expect(page.getByText(message)).toBeVisible();
     await expect(button(page, 'Preview summary')).toBeDisabled();
   }
-  await page.goto('/doctor/preview');
+});
+
+test('an empty journal has nothing to share, also when the preview is opened by its address', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openDevice(account, { path: '/doctor/preview' });
   await expect(page.getByText('Nothing is logged on these dates.')).toBeVisible();
   await expect(button(page, 'CSV')).toBeDisabled();
 });
