@@ -17,7 +17,7 @@ export default {
   symptomDays_one: '{{name}} (o zi)',
   symptomDays_few: '{{name}} ({{count}} zile)',
   symptomDays_other: '{{name}} ({{count}} de zile)',
-  averageSleep: 'Ai dormit în medie {{value}} ore.',
+  averageSleep: 'Ai dormit în medie {{value}} h.',
   averageStress: 'Stresul a fost în medie {{value}} din 5.',
   standsOut: 'Ce iese în evidență: {{list}}.',
   nothingStandsOut: 'În această perioadă nu iese nimic în evidență dincolo de întâmplare.',

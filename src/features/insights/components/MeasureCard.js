@@ -8,7 +8,7 @@ import { HIGH_STRESS, SHORT_SLEEP_HOURS } from '#core/patterns/index.js';
 import { DayColumns } from '@/shared/charts';
 import { Panel } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
-import { FindingEvidence } from './FindingCard';
+import { FindingEvidence } from './Findings';
 
 /** The kind of comparison that belongs under each measure's chart. */
 export const MEASURE_COMPARISONS = { sleep: 'shortSleep', stress: 'highStress' };

@@ -2,22 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Section, Spinner } from '@/shared/components';
 import { useReport } from '../hooks/useReport';
 import { DoctorPrepLink } from './DoctorPrepLink';
-import { FindingCard } from './FindingCard';
+import { Findings } from './Findings';
 import { MEASURE_COMPARISONS, MeasureCard } from './MeasureCard';
 import { ReportSummary } from './ReportSummary';
 import { TooFewDays } from './TooFewDays';
-
-function Findings({ title, findings, emptyText }) {
-  if (findings.length === 0 && !emptyText) return null;
-  return (
-    <Section title={title}>
-      {findings.map((finding) => (
-        <FindingCard key={finding.key} finding={finding} />
-      ))}
-      {findings.length === 0 && <AppText tone="muted">{emptyText}</AppText>}
-    </Section>
-  );
-}
 
 function FullReport({ stats, words }) {
   const { t } = useTranslation('insights');
@@ -27,7 +15,13 @@ function FullReport({ stats, words }) {
     <>
       <ReportSummary stats={stats} words={words} />
       <MeasureCard measure="symptoms" days={stats.days} summary={t('worstEachDay')} />
-      <Findings title={t('suspectedFoods')} findings={words.foods} emptyText={stats.badDays > 0 && words.noFoods} />
+      <Findings
+        title={t('suspectedFoods')}
+        findings={words.foods}
+        tone="meals"
+        note={t('chanceNote')}
+        emptyText={stats.badDays > 0 && words.noFoods}
+      />
       <Section title={t('sleepAndStress')}>
         {['sleep', 'stress'].map((measure) => (
           <MeasureCard

@@ -7,8 +7,8 @@ export default {
   logToday: 'Heute erfassen',
   fillInDays: 'Diese Tage nachtragen',
   figure: { loggedDays: 'Erfasste Tage', badDays: 'Schlechte Tage', symptomFreeDays: 'Symptomfrei' },
-  chart: { symptoms: 'Symptomverlauf', sleep: 'Schlaf und Symptome', stress: 'Stress und Symptome' },
-  worstEachDay: 'Das stärkste Symptom jedes Tages, von 1 bis 5',
+  chart: { symptoms: 'Verlauf der Symptome', sleep: 'Schlaf und Symptome', stress: 'Stress und Symptome' },
+  worstEachDay: 'Das stärkste Symptom je Tag',
   notLogged: {
     symptoms: 'Trag unter „Heute“ ein Symptom ein oder tippe auf „Keine Symptome“, um den Verlauf zu sehen.',
     sleep: 'Trag unter „Heute“ deine Schlafstunden ein, um sie hier zu sehen.',
@@ -18,6 +18,8 @@ export default {
   spokenDay: '{{date}}: {{value}}',
   spokenBadDay: '{{date}}: {{value}}, schlechter Tag',
   suspectedFoods: 'Lebensmittel im Verdacht',
+  chanceNote:
+    'Was Zufall sein kann, ist kein Grund, ein Lebensmittel wegzulassen. Ein Monat ist oft zu kurz. Unter „Arzttermin vorbereiten“ kannst du einen längeren Zeitraum wählen.',
   sleepAndStress: 'Schlaf und Stress',
   otherFactors: 'Weitere Faktoren',
 };

@@ -8,7 +8,7 @@ export default {
   fillInDays: 'Fill in these days',
   figure: { loggedDays: 'Days logged', badDays: 'Bad days', symptomFreeDays: 'Symptom-free' },
   chart: { symptoms: 'Symptom trend', sleep: 'Sleep and symptoms', stress: 'Stress and symptoms' },
-  worstEachDay: 'The strongest symptom of each day, from 1 to 5',
+  worstEachDay: 'Each day’s strongest symptom',
   notLogged: {
     symptoms: 'Log a symptom, or tap “No symptoms” on Today, to see the trend.',
     sleep: 'Log your hours of sleep on Today to see them here.',
@@ -18,6 +18,8 @@ export default {
   spokenDay: '{{date}}: {{value}}',
   spokenBadDay: '{{date}}: {{value}}, bad day',
   suspectedFoods: 'Suspected foods',
+  chanceNote:
+    'What could be chance is no reason to drop a food. A month is often too short to tell, and Doctor prep can look at a longer range.',
   sleepAndStress: 'Sleep and stress',
   otherFactors: 'Other factors',
 };

@@ -8,7 +8,7 @@ export default {
   fillInDays: 'Completează aceste zile',
   figure: { loggedDays: 'Zile notate', badDays: 'Zile proaste', symptomFreeDays: 'Fără simptome' },
   chart: { symptoms: 'Evoluția simptomelor', sleep: 'Somn și simptome', stress: 'Stres și simptome' },
-  worstEachDay: 'Cel mai puternic simptom al fiecărei zile, de la 1 la 5',
+  worstEachDay: 'Cel mai puternic simptom al zilei',
   notLogged: {
     symptoms: 'Notează un simptom sau atinge „Fără simptome” în Azi ca să vezi evoluția.',
     sleep: 'Notează orele de somn în Azi ca să le vezi aici.',
@@ -18,6 +18,8 @@ export default {
   spokenDay: '{{date}}: {{value}}',
   spokenBadDay: '{{date}}: {{value}}, zi proastă',
   suspectedFoods: 'Alimente suspectate',
+  chanceNote:
+    'Ce poate fi o întâmplare nu e un motiv să renunți la un aliment. O lună e adesea prea puțin, iar în „Pregătire pentru medic” poți alege o perioadă mai lungă.',
   sleepAndStress: 'Somn și stres',
   otherFactors: 'Alți factori',
 };

@@ -1,0 +1,91 @@
+import { localDate, shiftDate } from '#core/dates.js';
+import { periodBefore, periodOf } from '#core/reports/index.js';
+import { generateJournal } from '../test/support/generateJournal.js';
+import { repeated, writtenRecords } from '../test/support/writtenJournal.js';
+import { expect, expectAccessible, goOffline, seed, shrinkScreenAndDoubleText, test } from './support/fixtures.js';
+
+const BAD = { meals: { '13:00': ['rice', 'tomato'] }, bad: '15:00', sleepHours: 7, stress: 2 };
+const FINE = { meals: { '13:00': ['rice'] }, noSymptoms: true, sleepHours: 7, stress: 2 };
+
+const untilToday = (days) => writtenRecords(shiftDate(localDate(), 1 - days.length), days);
+const card = (page, name) => page.getByRole('group', { name });
+
+test('acceptance 9: insufficient data', async ({ account, openDevice }) => {
+  await seed(account, untilToday([FINE, FINE, FINE, null]));
+  const page = await openDevice(account);
+  await page.getByRole('tab', { name: 'Insights' }).click();
+  await expect(page.getByText('Insufficient data')).toBeVisible();
+  await expect(page.getByText('Log 4 days to see patterns')).toBeVisible();
+  await expect(page.getByText('3 of 4 days logged')).toBeVisible();
+  await expectAccessible(page);
+
+  // The fourth day shows the last 30 at once, with no server.
+  await goOffline(page);
+  await page.getByRole('button', { name: 'Log today' }).click();
+  await page.getByRole('checkbox', { name: 'No symptoms' }).click();
+  await page.getByRole('tab', { name: 'Insights' }).click();
+  await expect(page.getByText('You logged 4 of 30 days.')).toBeVisible();
+  await expect(page.getByText('Insufficient data')).toBeHidden();
+});
+
+test('Insights gives charts, and the counts behind each finding', async ({ account, openDevice }) => {
+  await seed(account, untilToday(repeated(6, BAD, FINE, { ...FINE, sleepHours: 5, stress: 5 }, FINE)));
+  const page = await openDevice(account, { path: '/insights' });
+
+  await expect(page.getByText('What stands out: Tomato.')).toBeVisible();
+  await expect(card(page, 'Tomato')).toContainText('Eaten before 6 of 6 bad days and 0 of 18 other days.');
+  await expect(page.getByRole('img', { name: /^Symptom trend\. .+: 4, bad day/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Sleep and symptoms\. .+: 5/ })).toBeVisible();
+  await expect(card(page, 'Stress and symptoms')).toContainText('Your stress averaged 2.8 out of 5.');
+  await expectAccessible(page);
+
+  await card(page, 'Tomato').getByRole('button').click();
+  await expect(page.getByRole('heading', { name: 'Tomato', level: 1 })).toBeVisible();
+});
+
+test("a week on screen says what the server's report says, and paging stops at both ends", async ({
+  account,
+  openDevice,
+}) => {
+  const { periodStart } = periodBefore(periodOf('weekly', localDate()));
+  await seed(account, writtenRecords(shiftDate(periodStart, -1), [FINE, ...repeated(3, BAD, FINE)]));
+  const { body: report } = await account.request('POST', '/reports/generate', { kind: 'weekly', periodStart });
+  const page = await openDevice(account, { path: '/insights' });
+
+  await page.getByRole('radio', { name: 'Weekly' }).click();
+  expect(report.text).toContain(await page.getByText('You logged 6 of 7 days.').textContent());
+  const tomato = page.getByRole('button', { name: /^Tomato/ });
+  expect(report.text).toContain(await tomato.getByText('Eaten before').textContent());
+  await expect(tomato).toContainText('Could be chance');
+
+  await page.getByRole('button', { name: 'Previous week' }).click();
+  await expect(page.getByText('1 of 4 days logged')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Previous week' })).toBeDisabled();
+  await page.getByRole('button', { name: 'Next week' }).click({ clickCount: 2 });
+  await expect(page.getByText('This week so far')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Next week' })).toBeDisabled();
+});
+
+test('a full month in German fits the smallest phone with doubled text', async ({ account, openDevice }) => {
+  await seed(account, generateJournal({ trigger: 'tomato', locale: 'de' }));
+  const page = await openDevice(account, { path: '/insights', colorScheme: 'light' });
+  await page.getByRole('radio', { name: 'Monat' }).click();
+  await shrinkScreenAndDoubleText(page);
+  await expect(page.getByText(/^Du hast \d+ von \d+ Tagen erfasst/)).toBeVisible();
+
+  const overflowing = await page
+    .getByRole('group')
+    .evaluateAll((cards) => cards.filter((one) => one.scrollWidth > one.clientWidth + 1).map((one) => one.ariaLabel));
+  expect(overflowing).toEqual([]);
+  await expectAccessible(page);
+});
+
+test('after the trial Insights shows the paywall, and still leads to doctor prep', async ({ account, openDevice }) => {
+  await seed(account, untilToday(repeated(5, FINE)));
+  await account.request('POST', '/billing/receipt', { store: 'local', receipt: 'expired' });
+  const page = await openDevice(account, { path: '/insights' });
+  await page.getByRole('button', { name: /^Doctor prep/ }).waitFor();
+  await expect(page.getByRole('radio', { name: 'Weekly' })).toBeHidden();
+  await page.getByRole('button', { name: /^Doctor prep/ }).click();
+  await expect(page.getByRole('heading', { name: 'Doctor prep', level: 1 })).toBeVisible();
+});
