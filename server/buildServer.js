@@ -6,6 +6,7 @@ import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { createSessionCheck } from './auth/sessions.js';
 import { openDatabase } from './db/openDatabase.js';
+import { releaseConnectionsOnClose } from './http/connections.js';
 import { replyWithError } from './http/errors.js';
 import { addSecurityHeaders } from './http/headers.js';
 import { loggerOptions } from './http/logging.js';
@@ -46,6 +47,7 @@ export async function buildServer(settings, { clock = Date, logStream, inMemory,
 
   app.decorate('settings', settings).decorate('clock', clock).decorate('db', db).decorate('jobs', jobs);
   app.decorateRequest('user', null);
+  releaseConnectionsOnClose(app);
   app.addHook('preClose', () => jobs.stop());
   app.addHook('onClose', () => db.destroy());
   app.setValidatorCompiler(validatorCompiler);

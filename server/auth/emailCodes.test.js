@@ -1,39 +1,26 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { SMTPServer } from 'smtp-server';
 import { outcomeOf } from '../../test/support/apiClient.js';
 import { everythingIn, onEachDatabase } from '../../test/support/databases.js';
+import { startMailbox } from '../../test/support/mailbox.js';
 import { HOUR_MS, MINUTE_MS } from '../instants.js';
 
 const ANA = 'ana@example.org';
 const UNKNOWN_MAILBOX = 'nobody@example.org';
 
-async function startMailServer(t) {
-  const inbox = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onAuth: ({ password }, _session, done) => done(password === 'p@ss' ? null : new Error('No'), { user: 'journal' }),
-    onRcptTo: ({ address }, _session, done) => done(address === UNKNOWN_MAILBOX ? new Error(`No ${address}`) : null),
-    async onData(stream, { envelope }, done) {
-      inbox.push({ to: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
-      done();
-    },
-  });
-  const listener = smtp.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  t.after(() => new Promise((resolve) => smtp.close(resolve)));
-  const SMTP_URL = `smtp://journal:p%40ss@127.0.0.1:${listener.address().port}`;
-  return { inbox, env: { SMTP_URL, MAIL_FROM: 'journal@example.org' } };
-}
+const STRICT_SMTP = {
+  authOptional: false,
+  onAuth: ({ password }, _session, done) => done(password === 'p@ss' ? null : new Error('No'), { user: 'journal' }),
+  onRcptTo: ({ address }, _session, done) => done(address === UNKNOWN_MAILBOX ? new Error(`No ${address}`) : null),
+};
 
 const another = (code) => (code === '000000' ? '000001' : '000000');
 
 onEachDatabase('signing in by email', ({ start }) => {
   async function setUp(t) {
-    const { inbox, env } = await startMailServer(t);
+    const { url, mails: inbox, lastCodeFor, stop } = await startMailbox(STRICT_SMTP);
+    t.after(stop);
+    const env = { SMTP_URL: url.replace('//', '//journal:p%40ss@'), MAIL_FROM: 'journal@example.org' };
     const server = await start(t, { env, local: false });
     const ask = (email, locale = 'en') => server.request('POST', '/auth/email-code', { body: { email, locale } });
     return {
@@ -42,7 +29,7 @@ onEachDatabase('signing in by email', ({ start }) => {
       ask,
       async codeFor(email, locale) {
         assert.equal((await ask(email, locale)).status, 204);
-        return /^\d{6}(?=\r$)/m.exec(inbox.at(-1).source)[0];
+        return lastCodeFor(email.trim().toLowerCase());
       },
       signIn: (email, token) => server.request('POST', '/auth/signin', { body: { provider: 'email', email, token } }),
     };

@@ -8,6 +8,7 @@ import pg from 'pg';
 
 const POSTGRES_CONNECTIONS = 10;
 const CONNECT_TIMEOUT_MS = 5000;
+const STALL_TIMEOUT_MS = 30_000;
 
 const SQLITE_PRAGMAS = [
   'journal_mode = WAL',
@@ -33,6 +34,10 @@ function postgresDialect(connectionString, log) {
     connectionString,
     max: POSTGRES_CONNECTIONS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // When the network drops without a word, neither side may wait, or hold a lock, for ever.
+    keepAlive: true,
+    query_timeout: STALL_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: STALL_TIMEOUT_MS,
   });
   // An error event with no listener ends the process. The pool replaces the connection, and its query fails by itself.
   pool.on('error', (err) => log.warn({ err }, 'lost a database connection'));

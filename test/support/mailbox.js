@@ -2,14 +2,15 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP server on loopback, which keeps what it is sent. */
-export async function startMailbox() {
+/** A real SMTP server on loopback, which keeps what it is sent. `options` are smtp-server's. */
+export async function startMailbox(options) {
   const mails = [];
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...options,
     async onData(stream, { envelope }, accept) {
       mails.push({ to: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
       accept();

@@ -1,0 +1,142 @@
+import assert from 'node:assert/strict';
+import { subscribe } from 'node:diagnostics_channel';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { z } from 'zod';
+import { putRow } from '#core/changes.js';
+import { TABLES, TABLE_NAMES } from '#core/schema/tables.js';
+import { HOUR_MS } from '../../server/instants.js';
+import { writeServerRows } from '../../server/sync/serverRows.js';
+import { mealOp, outcomeOf, upsertOp } from '../support/apiClient.js';
+import { nearlyValid } from '../support/badValues.js';
+import { onEachDatabase } from '../support/databases.js';
+import { createClock, startServer } from '../support/server.js';
+
+const SEED = 20270106;
+const RUNS = Number(process.env.FUZZ_RUNS ?? 120);
+const FOREIGN = 'belongs to someone else';
+const BROKEN_BODIES = ['', '{', 'null', '[]', '"text"', '{"__proto__":{"a":1}}', '['.repeat(2000) + ']'.repeat(2000)];
+const CONTENT_TYPES = [
+  'application/json',
+  'text/plain',
+  'image/png',
+  'multipart/form-data',
+  'multipart/form-data; boundary=x',
+];
+
+/** Asks Fastify itself, so that a new route is covered without being listed. */
+async function allRoutes() {
+  const found = new Map();
+  subscribe('fastify.initialization', ({ fastify }) =>
+    fastify.addHook('onRoute', (route) => found.set(`${route.method} ${route.url}`, route)),
+  );
+  await (await startServer()).stop();
+  return [...found].filter(([name]) => /^(GET|POST|PUT|PATCH|DELETE) \/\w/.test(name));
+}
+const ROUTES = await allRoutes();
+
+// The route's own schema leaves an op's content open, so ops are made from the tables' schemas.
+const syncOp = fc.oneof(
+  ...TABLE_NAMES.map((table) => {
+    const { fields, required, idFrom } = TABLES[table];
+    const payloads = nearlyValid(
+      z
+        .object(fields)
+        .partial()
+        .required(Object.fromEntries(required.map((name) => [name, true]))),
+    );
+    const spoilt = nearlyValid(
+      z
+        .object({ table: z.enum(TABLE_NAMES), rowId: z.string(), op: z.enum(['delete']), updatedAt: z.object({}) })
+        .partial(),
+    );
+    return fc.tuple(payloads, fc.option(spoilt, { freq: 2 })).map(([payload, overrides]) => {
+      const key = idFrom?.(
+        JSON.parse(JSON.stringify({ ...payload }, (_, value) => (value?.length === 1e9 ? 'a' : value))),
+      );
+      return { ...upsertOp(table, key ?? 'a', payload ?? {}), ...overrides };
+    });
+  }),
+);
+
+function requestsTo(name, { url, schema = {} }) {
+  const inUrl = (value) =>
+    encodeURIComponent((typeof value === 'string' ? value : JSON.stringify(value ?? '')).toWellFormed());
+  const generated = (part) => (part ? nearlyValid(part) : fc.constant(undefined));
+  const bodies = [generated(schema.body)];
+  if (name === 'POST /sync') bodies.push(fc.record({ ops: fc.array(syncOp, { minLength: 5 }) }));
+  return fc
+    .tuple(nearlyValid(z.string()), generated(schema.querystring), fc.oneof(...bodies))
+    .map(([param, query, body]) => ({
+      path: `${url.replace(/:\w+/, inUrl(param))}?${Object.entries(query ?? {})
+        .slice(0, 5)
+        .map((pair) => pair.map(inUrl).join('='))
+        .join('&')}`,
+      body: JSON.stringify(body),
+    }));
+}
+
+function brokenRequestsTo({ method, url }) {
+  if (method === 'GET') return [{ path: `${url}?since=a&since=b` }, { path: `${url}/%E0%A4%A` }];
+  return BROKEN_BODIES.flatMap((body) =>
+    CONTENT_TYPES.map((type) => ({ path: url, body, headers: { 'content-type': type } })),
+  );
+}
+
+test('docs/api.md covers every call', async () => {
+  const docs = await readFile(new URL('../../docs/api.md', import.meta.url), 'utf8');
+  assert.ok(ROUTES.length > 8);
+  assert.deepEqual(
+    ROUTES.map(([name]) => name).filter((name) => !docs.includes(`\`${name}`)),
+    [],
+  );
+});
+
+test('every call but health and signing in needs a session', async (t) => {
+  const server = await startServer();
+  t.after(server.stop);
+  const open = [];
+  for (const [name, { method, url }] of ROUTES) {
+    if (outcomeOf(await server.request(method, url, { token: 'forged' })) !== '401 unauthorized') open.push(name);
+  }
+  assert.deepEqual(open.sort(), ['GET /health', 'POST /auth/email-code', 'POST /auth/key', 'POST /auth/signin']);
+});
+
+onEachDatabase('bad requests', ({ start }) => {
+  for (const [name, route] of ROUTES) {
+    test(`${name} gives no server error, and nothing of another user`, async (t) => {
+      const server = await start(t, { env: { PAYWALL: 'off' }, clock: createClock('2027-01-06T12:00Z') });
+      // Email codes are printed.
+      t.mock.method(console, 'log', () => {});
+      const other = await server.signUp({ profile: { name: FOREIGN } });
+      await other.push([mealOp('a', { note: FOREIGN })]);
+      const scan = putRow('MenuScan', { status: 'done', resultJson: { dishes: [FOREIGN] } }, 'a');
+      await writeServerRows(server.db, other.user.id, [scan], 0);
+      const othersRows = (await other.pull()).rows;
+
+      let { token } = await server.signUp();
+      const generated =
+        route.schema || route.url.includes(':')
+          ? fc.sample(requestsTo(name, route), { seed: SEED, numRuns: RUNS })
+          : [];
+      for (const { path, ...options } of [...generated, ...brokenRequestsTo(route)]) {
+        // Keeps the rate limits from answering in the route's place.
+        server.clock.advance(HOUR_MS / 5);
+        const { status, body } = await server.request(route.method, path, { token, ...options });
+        const sent = `${path} ${JSON.stringify(options).slice(0, 1500)} ${server.logs}`;
+        assert.ok(status < 500, `${status} for ${sent}`);
+        if (status >= 400) assert.deepEqual(Object.keys(body.error), ['code', 'message'], sent);
+        assert.ok(!JSON.stringify(body).includes(FOREIGN), sent);
+        if (status === 204 && !route.config?.public) ({ token } = await server.signUp());
+      }
+      await server.app.jobs.runDue();
+      const afterwards = (await (await server.signUp({ key: other.key })).pull()).rows;
+      assert.deepEqual(
+        afterwards.filter(({ table }) => table !== 'Report'),
+        othersRows,
+      );
+      assert.deepEqual(server.logs, []);
+    });
+  }
+});
