@@ -10,7 +10,7 @@ export const UNPACK_LIMIT_BYTES = UNPACK_LIMIT_MB * 1_000_000;
 /** Why a file is not restored. The app translates `code`. */
 export class BackupRefusal extends Error {
   /**
-   * @param {'foreign' | 'damaged' | 'newer' | 'tooLarge' | 'locked' | 'several' | 'badEntry'} code
+   * @param {'foreign' | 'damaged' | 'newer' | 'tooLarge' | 'unsupported' | 'several' | 'badEntry'} code
    * @param {{table: string, entry: number, field: string}} [place] For `badEntry`; entries count from 1.
    */
   constructor(code, place) {

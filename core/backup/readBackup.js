@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { STAMP_PATTERN } from '../merge.js';
 import { TABLES } from '../schema/tables.js';
-import { addressProblem, payloadProblem, wholeRowProblem } from '../schema/validate.js';
-import { instant } from '../schema/values.js';
 import { BackupRefusal, FORMAT_NAME, FORMAT_VERSION, UNPACK_LIMIT_BYTES } from './format.js';
 import { createPacer } from './pacing.js';
+import { rowProblem } from './rowProblem.js';
 import { unpackJournal } from './unpackJournal.js';
 
 const UNPACKING_SHARE = 0.5;
@@ -14,32 +12,20 @@ const KEPT_BY_ACCOUNT = ['consentedAt', 'onboardedAt'];
 
 const envelope = z.object({
   version: z.int().min(1),
-  exportedAt: instant,
+  exportedAt: z.iso.datetime({ offset: true }),
   tables: z.record(z.string(), z.custom(Array.isArray)),
 });
 
-const isObject = (value) => typeof value === 'object' && value !== null;
-
-function entryProblem(table, entry) {
-  if (!isObject(entry?.fields) || !isObject(entry.stamps)) return { field: 'fields' };
-  const { id, fields, stamps } = entry;
-  const isStamped = (field) => typeof stamps[field] === 'string' && STAMP_PATTERN.test(stamps[field]);
-  const unstamped = Object.keys(fields).find((field) => !isStamped(field));
-  const problem = addressProblem(table, id) ?? payloadProblem(table, fields) ?? wholeRowProblem(table, id, fields);
-  return problem ?? (unstamped ? { field: unstamped } : null);
-}
-
 function rowFrom(table, entry, index) {
-  const problem = entryProblem(table, entry);
+  const row = { table, rowId: entry?.id, op: 'upsert', payload: entry?.fields, updatedAt: entry?.stamps };
+  const problem = rowProblem(row);
   // Leaving out a field that a later release added would lose it without a word.
   if (problem?.code === 'unknown_field') throw new BackupRefusal('newer');
   if (problem) throw new BackupRefusal('badEntry', { table, entry: index + 1, field: problem.field });
 
-  const row = { table, rowId: entry.id, op: 'upsert', payload: {}, updatedAt: {} };
-  for (const field of Object.keys(entry.fields)) {
-    if (table === 'Profile' && KEPT_BY_ACCOUNT.includes(field)) continue;
-    row.payload[field] = entry.fields[field];
-    row.updatedAt[field] = entry.stamps[field];
+  for (const field of table === 'Profile' ? KEPT_BY_ACCOUNT : []) {
+    delete row.payload[field];
+    delete row.updatedAt[field];
   }
   return row;
 }

@@ -10,7 +10,7 @@ async function openZip(bytes) {
   try {
     return await JSZip.loadAsync(bytes);
   } catch (error) {
-    if (/encrypted/i.test(error.message)) throw new BackupRefusal('locked');
+    if (/encrypted|compression .* unknown/is.test(error.message)) throw new BackupRefusal('unsupported');
     const startsLikeZip = String.fromCharCode(bytes[0], bytes[1]) === 'PK';
     throw new BackupRefusal(startsLikeZip ? 'damaged' : 'foreign');
   }

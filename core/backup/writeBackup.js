@@ -10,7 +10,7 @@ const PAGE_ROWS = 500;
 const READING_SHARE = 0.5;
 // Named one by one, so that nothing secret which the session holds can reach the file.
 const ACCOUNT_FIELDS = ['id', 'authProvider', 'createdAt', 'onboardedAt', 'subscription', 'trialEndsAt'];
-// Level 6 takes about twice as long for a file that is a fifth smaller.
+// The fastest level, since a phone runs this in JavaScript and the file is small either way.
 const COMPRESSION = { compression: 'DEFLATE', compressionOptions: { level: 1 } };
 
 const utf8 = (text) => new TextEncoder().encode(text);

@@ -70,11 +70,14 @@ test('what only the server writes is never restored', async () => {
   assert.deepEqual(await readBackup(withMessage), await readBackup(bytes));
 });
 
-test('several exports in one ZIP, or a password, are named as the cause', async () => {
+test('several exports in one ZIP, a password or another compression are named as the cause', async () => {
   await refused(await zipped({ 'a/journal.json': '{}', 'b/journal.json': '{}' }), 'several');
   const locked = await zipped({ 'journal.json': '{}' });
   locked[directoryEntry(locked) + 8] |= 1;
-  await refused(locked, 'locked');
+  await refused(locked, 'unsupported');
+  const bzip2 = await zipped({ 'journal.json': '{}' });
+  bzip2[directoryEntry(bzip2) + 10] = 12;
+  await refused(bzip2, 'unsupported');
 });
 
 test('a ZIP that declares more than the limit is refused unread', async () => {

@@ -49,7 +49,8 @@ export default {
     damaged: 'Die Datei ist beschädigt oder unvollständig. Kopiere sie noch einmal oder lade sie erneut herunter.',
     newer: 'Sie stammt aus einer neueren Version der App. Aktualisiere zuerst die App.',
     tooLarge: 'Entpackt ist sie größer als die erlaubten {{limit}} MB.',
-    locked: 'Sie ist mit einem Passwort geschützt. Entpacke sie und packe sie ohne Passwort neu.',
+    unsupported:
+      'Sie hat ein Passwort oder eine unübliche Komprimierung. Entpacke sie und packe sie mit den Standardeinstellungen neu.',
     several: 'Sie enthält mehrere Exporte. Stelle sie einzeln wieder her.',
     badEntry: 'In journal.json hat Eintrag {{entry}} von {{table}} keinen gültigen Wert für „{{field}}“.',
     unreadable: 'Die Datei ließ sich nicht öffnen. Speichere sie auf diesem Gerät und wähle sie noch einmal aus.',

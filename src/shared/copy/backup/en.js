@@ -47,7 +47,7 @@ export default {
     damaged: 'The file is damaged or incomplete. Copy or download it again.',
     newer: 'It was made by a newer version of the app. Update the app first.',
     tooLarge: 'It unpacks to more than the limit of {{limit}} MB.',
-    locked: 'It is protected by a password. Unpack it and zip it again without one.',
+    unsupported: 'It has a password or an unusual compression. Unpack it, and zip it again with the standard settings.',
     several: 'It holds several exports. Restore them one at a time.',
     badEntry: 'In journal.json, entry {{entry}} of {{table}} has no valid “{{field}}”.',
     unreadable: 'The file could not be opened. Save it to this device and choose it again.',

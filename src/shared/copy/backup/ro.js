@@ -53,7 +53,8 @@ export default {
     damaged: 'Fișierul este deteriorat sau incomplet. Copiază-l sau descarcă-l din nou.',
     newer: 'A fost creat de o versiune mai nouă a aplicației. Actualizează mai întâi aplicația.',
     tooLarge: 'Dezarhivat, depășește limita de {{limit}} MB.',
-    locked: 'Este protejat cu parolă. Dezarhivează-l și arhivează-l din nou fără parolă.',
+    unsupported:
+      'Are o parolă sau o compresie neobișnuită. Dezarhivează-l și arhivează-l din nou cu setările obișnuite.',
     several: 'Conține mai multe exporturi. Restaurează-le pe rând.',
     badEntry: 'În journal.json, înregistrarea {{entry}} din {{table}} nu are o valoare validă pentru „{{field}}”.',
     unreadable: 'Fișierul nu a putut fi deschis. Salvează-l pe acest dispozitiv și alege-l din nou.',
