@@ -56,7 +56,7 @@ export function DayFactorRow({ factor, entry, onAnswer, onOpen }) {
 
 const styles = StyleSheet.create({
   row: { gap: 0, justifyContent: 'flex-end' },
-  details: { flexGrow: 1, flexBasis: 200, paddingRight: space.sm },
+  details: { flexGrow: 1, flexBasis: 176, paddingRight: space.sm },
   answers: { paddingRight: space.md, paddingVertical: space.sm },
   answer: { minWidth: 58 },
 });

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
-import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { Platform, View, useWindowDimensions } from 'react-native';
 import { factorKind } from '#core/factors/index.js';
@@ -9,12 +8,11 @@ import { corners, space, themedStyles } from '@/shared/theme';
 import { useFactorText } from '../hooks/useFactorText';
 
 // Room for the longest built-in name. It grows with the text, so large type gets one column.
-const NARROWEST = 136;
+const NARROWEST = 140;
 
 function markFor(kind, present) {
   if (kind === 'count' || kind === 'medicine') return Plus;
-  if (present === null) return Circle;
-  return present ? Check : Minus;
+  return present ? Check : Circle;
 }
 
 /** Keeps its size whatever it says, so nothing moves under a thumb between two taps. */
@@ -39,11 +37,11 @@ export function FactorTile({ factor, entry, onPress, onLongPress }) {
         present === false && styles.no,
       ]}
     >
-      <AppText variant="label" tone={present ? 'onAccent' : 'text'}>
+      <AppText variant="small" tone={present ? 'onAccent' : 'text'} style={styles.strong}>
         {name(factor)}
       </AppText>
       <View style={styles.answer}>
-        <AppText variant={present === null ? 'small' : 'label'} tone={quiet}>
+        <AppText variant="small" tone={quiet}>
           {answer(factor, entry)}
         </AppText>
         <Glyph icon={markFor(kind, present)} tone={quiet} size={18} />
@@ -58,11 +56,12 @@ const useStyles = themedStyles(({ colors, boxes }) => ({
     flexGrow: 1,
     maxWidth: '100%',
     justifyContent: 'space-between',
-    paddingHorizontal: 10,
+    paddingHorizontal: 9,
     paddingVertical: 7,
     borderRadius: corners.md,
   },
   yes: { borderStyle: 'solid', borderColor: colors.factors, backgroundColor: colors.factors },
   no: { borderStyle: 'solid', borderColor: colors.raised, backgroundColor: colors.raised },
+  strong: { fontWeight: '600' },
   answer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.xs },
 }));
