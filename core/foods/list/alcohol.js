@@ -8,7 +8,7 @@ rose-wine | like wine | histamine blocker | Rosé wine, rosé | Vin rozé, rozé
 low-histamine-wine | moderate | blocker | Histamine-free wine, low-histamine wine | Vin fără histamină | Histaminfreier Wein, histaminarmer Wein
 sparkling-wine | avoid | histamine blocker | Sparkling wine, prosecco, cava | Vin spumant, prosecco | Sekt, Prosecco, Schaumwein
 champagne | avoid | histamine blocker | Champagne | Șampanie | Champagner
-fortified-wine | like wine | histamine blocker | Port, sherry, vermouth, Marsala, Madeira | Vin de Porto, vermut | Portwein, Sherry, Wermut
+fortified-wine | like wine | histamine blocker | Fortified wine, port, sherry, vermouth, Marsala, Madeira | Vin fortificat, vin de Porto, vermut | Likörwein, Portwein, Sherry, Wermut
 mulled-wine | of red-wine orange cinnamon cloves | | Mulled wine | Vin fiert | Glühwein
 sangria | of red-wine orange sugar | | Sangria | Sangria | Sangria
 beer | avoid | histamine blocker | Beer, beers, lager, ale, stout | Bere | Bier, Pils, Weißbier, Weizenbier, Radler

@@ -49,7 +49,8 @@ parmesan | like aged-cheese | histamine aged | Parmesan, parmigiano, grana padan
 pecorino | like aged-cheese | histamine aged | Pecorino | Pecorino | Pecorino
 manchego | like aged-cheese | histamine aged | Manchego | Manchego | Manchego
 emmental | like aged-cheese | histamine aged | Emmental, Swiss cheese | Emmentaler, șvaițer | Emmentaler
-gruyere | like aged-cheese | histamine aged | Gruyère, comté | Gruyère | Greyerzer, Gruyère, Appenzeller
+gruyere | like aged-cheese | histamine aged | Gruyère | Gruyère | Greyerzer, Gruyère, Appenzeller
+comte | like aged-cheese | histamine aged | Comté | Comté | Comté
 kashkaval | like aged-cheese | aged | Kashkaval | Cașcaval | Kaschkawal
 provolone | like aged-cheese | aged | Provolone, scamorza, smoked cheese | Provolone, cașcaval afumat | Provolone, Räucherkäse
 cheddar | avoid | histamine aged | Cheddar | Cheddar, cedar | Cheddar

@@ -5,7 +5,8 @@ shortbread | of wheat butter sugar | | Shortbread | Biscuiți cu unt | Shortbrea
 wafers | of wheat sugar palm-oil cocoa | label | Wafers, wafer | Napolitane | Waffelschnitten
 gingerbread | of wheat honey ginger cinnamon egg | | Gingerbread | Turtă dulce | Lebkuchen
 cake | of wheat egg sugar butter | | Cake, cakes, sponge cake, cupcake | Prăjitură, prăjituri, tort, chec, pandișpan | Kuchen, Torte, Rührkuchen
-chocolate-cake | of cake chocolate | | Chocolate cake, brownie, brownies, chocolate fondant | Tort de ciocolată, negresă, amandină, lava cake | Schokoladenkuchen, Sachertorte, Brownie
+chocolate-cake | of cake chocolate | | Chocolate cake, chocolate fondant | Tort de ciocolată, amandină, lava cake | Schokoladenkuchen, Sachertorte
+brownie | of chocolate egg butter sugar wheat | | Brownie, brownies | Negresă, brownie | Brownie, Brownies
 carrot-cake | of cake carrot walnut cream-cheese | | Carrot cake | Tort de morcovi | Karottenkuchen, Rüeblitorte
 cheesecake | of cream-cheese egg sugar biscuits lemon | | Cheesecake | Cheesecake, pască | Käsekuchen, Topfentorte
 black-forest-cake | of chocolate-cake sour-cherry cream spirits | | Black Forest gateau, Black Forest cake | Tort Pădurea Neagră | Schwarzwälder Kirschtorte
@@ -20,7 +21,8 @@ fruit-tart | of pastry custard berries | | Fruit tart | Tartă cu fructe | Obstk
 croissant | of pastry yeast egg | | Croissant, croissants | Croasant, croissant, corn | Croissant, Hörnchen, Kipferl
 brioche | of bread egg butter sugar | | Brioche | Pâine brioche | Brioche, Hefezopf
 cozonac | of brioche walnut cocoa raisins | | Cozonac | Cozonac | Cozonac, Nusszopf
-panettone | of brioche raisins orange | | Panettone, stollen | Panettone | Stollen, Panettone
+panettone | of brioche raisins orange | | Panettone | Panettone | Panettone
+stollen | of brioche raisins orange marzipan | | Stollen | Stollen | Stollen, Christstollen
 doughnut | of wheat yeast egg sugar sunflower-oil | | Doughnut, doughnuts, donut, donuts | Gogoși, gogoașă | Krapfen, Berliner, Donut
 papanasi | of curd-cheese egg wheat sour-cream jam | | Papanași | Papanași | Papanași, Quarkkrapfen
 churros | of wheat sugar sunflower-oil | | Churros | Churros | Churros
@@ -29,7 +31,8 @@ waffles | of wheat egg milk butter sugar | | Waffles, waffle | Gofre, vafe | Waf
 kaiserschmarrn | of pancakes raisins sugar | | Kaiserschmarrn | Kaiserschmarrn | Kaiserschmarrn
 french-toast | of bread egg milk sugar | | French toast, bread and butter pudding | Frigănele | Arme Ritter
 plum-dumplings | of potato wheat egg plum breadcrumbs | | Plum dumplings | Găluște cu prune, gomboți | Zwetschgenknödel
-profiteroles | of wheat egg cream chocolate | | Profiteroles, éclair, éclairs | Profiterol, ecler, eclere | Windbeutel, Profiteroles, Eclair
+profiteroles | of wheat egg cream chocolate | | Profiteroles | Profiterol | Windbeutel, Profiteroles
+eclair | of wheat egg custard chocolate | | Éclair, éclairs | Ecler, eclere | Eclair
 millefeuille | of pastry custard | | Mille-feuille, custard slice | Cremșnit | Cremeschnitte
 cannoli | of wheat ricotta sugar chocolate fortified-wine | | Cannoli | Cannoli | Cannoli
 rum-baba | of brioche rum cream | | Rum baba | Savarină | Savarin

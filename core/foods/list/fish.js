@@ -23,14 +23,20 @@ hake | like counter-fish | form perishable | Hake | Merluciu | Seehecht
 pollock | like counter-fish | form perishable | Pollock, coley | Cod de Alaska | Seelachs
 sea-bass | like counter-fish | form perishable | Sea bass, seabass | Biban de mare, lup de mare | Wolfsbarsch
 sea-bream | like counter-fish | form perishable | Sea bream, bream | Doradă | Dorade
-sole | like counter-fish | form perishable | Sole, plaice, lemon sole | Limbă de mare, cambulă | Seezunge, Scholle
-turbot | like counter-fish | form perishable | Turbot, halibut | Calcan, halibut | Steinbutt, Heilbutt
+sole | like counter-fish | form perishable | Sole, lemon sole | Limbă de mare | Seezunge
+plaice | like counter-fish | form perishable | Plaice | Cambulă | Scholle
+turbot | like counter-fish | form perishable | Turbot | Calcan | Steinbutt
+halibut | like counter-fish | form perishable | Halibut | Halibut | Heilbutt
 monkfish | like counter-fish | form perishable | Monkfish | Pește undițar | Seeteufel
 swordfish | like counter-fish | form perishable | Swordfish | Pește-spadă | Schwertfisch
-red-mullet | like counter-fish | form perishable | Red mullet, snapper | Barbun | Rotbarbe, Rotbarsch
+red-mullet | like counter-fish | form perishable | Red mullet | Barbun | Rotbarbe
+redfish | like counter-fish | form perishable | Redfish, snapper | Biban roșu | Rotbarsch
 carp | like counter-fish | form perishable | Carp | Crap, caras | Karpfen
-zander | like counter-fish | form perishable | Zander, pike-perch, perch, pike | Șalău, știucă, biban | Zander, Hecht, Barsch
-catfish | like counter-fish | form perishable | Catfish, pangasius, basa | Pește somn, file de somn, pangasius | Wels, Pangasius
+zander | like counter-fish | form perishable | Zander, pike-perch | Șalău | Zander
+perch | like counter-fish | form perishable | Perch | Biban | Barsch
+pike | like counter-fish | form perishable | Pike | Știucă | Hecht
+catfish | like counter-fish | form perishable | Catfish | Pește somn, file de somn | Wels
+pangasius | like counter-fish | form perishable | Pangasius, basa | Pangasius | Pangasius
 char | like counter-fish | form perishable | Arctic char | Păstrăv arctic | Saibling
 eel | like counter-fish | form perishable | Eel | Anghilă, țipar | Aal
 roe | like seafood | perishable label | Fish roe, roe, caviar | Icre, caviar | Kaviar, Rogen

@@ -8,7 +8,7 @@ rice-noodles | safe of rice | | Rice noodles, rice pasta | Tăiței de orez, pas
 puffed-rice | safe of rice | label | Puffed rice, rice crispies | Cereale de orez | Puffreis
 rice-flour | of rice | | Rice flour | Făină de orez | Reismehl
 potato | safe | | Potato, potatoes, boiled potatoes, baked potato, jacket potato, new potatoes | Cartofi, cartof, cartofi fierți, cartofi natur, cartofi noi | Kartoffeln, Kartoffel, Salzkartoffeln, Pellkartoffeln, Ofenkartoffel, Erdäpfel
-mashed-potato | of potato milk butter | | Mashed potato, mashed potatoes, mash | Piure de cartofi, piure | Kartoffelpüree, Kartoffelbrei, Kartoffelstampf
+mashed-potato | of potato milk butter | | Mashed potato, mashed potatoes, mash | Piure de cartofi | Kartoffelpüree, Kartoffelbrei, Kartoffelstampf
 roast-potatoes | of potato olive-oil rosemary | | Roast potatoes, roasted potatoes | Cartofi la cuptor, cartofi copți | Rosmarinkartoffeln, Ofenkartoffeln
 chips | of potato sunflower-oil | | Chips, fries, French fries, potato wedges, wedges | Cartofi prăjiți, cartofi pai, cartofi wedges | Pommes frites, Pommes, Fritten
 crisps | of potato sunflower-oil | label | Crisps, potato chips | Chipsuri, chips | Chips, Kartoffelchips

@@ -21,10 +21,14 @@ cheeseburger | of burger cheddar | | Cheeseburger | Cheeseburger | Cheeseburger
 veggie-burger | of soya beans bread-roll tomato | label | Veggie burger, vegan burger | Burger vegetarian | Veggieburger, Gemüseburger
 hot-dog | of frankfurter bread-roll mustard ketchup | | Hot dog, hotdog | Hot dog | Hotdog, Hot Dog
 currywurst | of sausage ketchup curry-powder | | Currywurst | Currywurst | Currywurst
-kebab | of minced-meat flatbread tomato onion yoghurt cumin | | Kebab, doner, shawarma, gyros | Șaorma, shaorma, kebab, gyros | Döner, Kebab, Gyros, Dürüm
+kebab | of minced-meat flatbread tomato onion yoghurt cumin | | Kebab, doner | Kebab | Döner, Kebab, Dürüm
+shawarma | of chicken flatbread chips gherkins aioli ketchup | | Shawarma | Șaorma, shaorma | Schawarma
+gyros | of pork flatbread tzatziki tomato onion | | Gyros | Gyros | Gyros
 falafel | of chickpeas garlic cumin parsley | | Falafel | Falafel | Falafel
 tacos | of cornmeal minced-meat salsa cheese | | Tacos, taco | Tacos | Tacos
-burrito | of tortilla-wrap rice beans minced-meat salsa | | Burrito, burritos, enchiladas, fajitas | Burrito, fajitas | Burrito, Enchiladas, Fajitas
+burrito | of tortilla-wrap rice beans minced-meat salsa | | Burrito, burritos | Burrito | Burrito
+enchiladas | of cornmeal chicken tomato chilli cheese | | Enchiladas | Enchiladas | Enchiladas
+fajitas | of tortilla-wrap chicken bell-pepper onion cumin chilli | | Fajitas | Fajitas | Fajitas
 quesadilla | of tortilla-wrap cheese salsa | | Quesadilla, quesadillas | Quesadilla | Quesadilla
 nachos | of tortilla-chips cheddar jalapeno salsa | | Nachos | Nachos | Nachos
 quiche | of pastry egg cream bacon cheese | | Quiche, quiche Lorraine | Quiche, tartă sărată | Quiche, Zwiebelkuchen

@@ -2,11 +2,14 @@
 export default `
 schnitzel | of pork breading sunflower-oil | | Schnitzel, escalope | Șnițel, șnițel de porc | Schnitzel, Schweineschnitzel, Schnitzel Wiener Art
 wiener-schnitzel | of veal breading lemon | | Wiener schnitzel, veal Milanese | Șnițel vienez | Wiener Schnitzel
-chicken-schnitzel | of chicken breading sunflower-oil | | Chicken schnitzel, fried chicken, chicken nuggets, nuggets | Șnițel de pui, pui pane, crispy de pui | Hähnchenschnitzel, Backhendl, Chicken Nuggets, Putenschnitzel
+chicken-schnitzel | of chicken breading sunflower-oil | | Chicken schnitzel | Șnițel de pui | Hähnchenschnitzel, Putenschnitzel
+fried-chicken | of chicken breading sunflower-oil black-pepper | | Fried chicken | Pui pane | Backhendl
+chicken-nuggets | of chicken breading sunflower-oil | label | Chicken nuggets, nuggets | Nuggets de pui, crispy de pui | Chicken Nuggets
 hunter-schnitzel | of pork mushrooms cream-sauce | | Jägerschnitzel | Șnițel cu sos de ciuperci | Jägerschnitzel, Rahmschnitzel
 cordon-bleu | of schnitzel cooked-ham emmental | | Cordon bleu | Cordon bleu | Cordon bleu
 chicken-wings | of chicken hot-sauce garlic | | Chicken wings, wings, buffalo wings | Aripioare de pui, aripioare | Chicken Wings, Hähnchenflügel
-spare-ribs | of pork barbecue-sauce | | Spare ribs, ribs, pulled pork | Coaste de porc, scăricică | Spareribs, Rippchen
+spare-ribs | of pork barbecue-sauce | | Spare ribs, ribs | Coaste de porc, scăricică | Spareribs, Rippchen
+pulled-pork | of pork barbecue-sauce | leftovers | Pulled pork | Pulled pork | Pulled Pork
 pork-roast | of pork gravy caraway garlic | | Pork roast with gravy | Friptură de porc | Schweinebraten, Schweinsbraten, Krustenbraten
 pork-knuckle | of pork beer garlic caraway | | Pork knuckle, ham hock | Ciolan, ciolan de porc | Schweinshaxe, Haxe, Eisbein, Stelze
 roast-beef | of beef gravy black-pepper | | Roast beef, Sunday roast | Friptură de vită | Rinderbraten, Roastbeef, Zwiebelrostbraten
@@ -16,9 +19,11 @@ boiled-beef | of beef carrot leek celery horseradish | leftovers | Boiled beef, 
 beef-wellington | of beef pastry mushrooms cured-ham mustard | | Beef Wellington | Vită Wellington | Filet Wellington
 stew | of meat onion carrot tomato potato | leftovers | Stew, casserole, beef stew | Tocană, tocăniță | Eintopf, Ragout
 goulash | of beef onion paprika tomato | leftovers | Goulash | Gulaș | Gulasch, Gulaschsuppe
-bourguignon | of beef red-wine bacon mushrooms onion | | Beef bourguignon | Vită bourguignon | Bœuf bourguignon
+bourguignon | of beef red-wine bacon mushrooms onion | | Beef bourguignon | Vită bourguignon | Bœuf bourguignon, Boeuf bourguignon
+braised-beef | of beef red-wine onion carrot | leftovers | Braised beef, braised cheeks, oxtail | Vită înăbușită, obrăjori de vită | Schmorbraten, Ochsenbacke, Ochsenschwanz
 stroganoff | of beef mushrooms sour-cream mustard gherkins | | Stroganoff, beef stroganoff | Vită Stroganoff | Stroganoff
-veal-in-cream | of veal mushrooms cream-sauce | | Veal in cream sauce, blanquette | Vițel în sos alb | Geschnetzeltes, Zürcher Geschnetzeltes
+veal-in-cream | of veal mushrooms cream-sauce | | Veal blanquette, blanquette | Vițel în sos alb | Kalbsblankett
+geschnetzeltes | of meat mushrooms cream-sauce | | Sliced meat in cream sauce | Fâșii de carne în sos de smântână | Geschnetzeltes, Zürcher Geschnetzeltes
 ossobuco | of veal white-wine tomato lemon | | Osso buco, ossobuco | Ossobuco | Ossobuco
 saltimbocca | of veal cured-ham sage white-wine | | Saltimbocca | Saltimbocca | Saltimbocca
 scaloppine | of veal wheat white-wine lemon butter | | Scaloppine, piccata | Scaloppine | Scaloppine, Piccata
@@ -35,7 +40,8 @@ mixed-grill | of pork chicken sausage steak | | Mixed grill | Mix grill, platou 
 sarmale | of sauerkraut minced-meat rice onion tomato smoked-meat | | Sarmale, cabbage rolls, stuffed cabbage | Sarmale, sărmăluțe | Kohlrouladen, Krautwickel, Sarmale
 stuffed-peppers | of bell-pepper minced-meat rice tomato | | Stuffed peppers | Ardei umpluți | Gefüllte Paprika
 tochitura | of pork sausage polenta egg telemea garlic | | Tochitură | Tochitură, pomana porcului | Tochitură
-drob | of offal egg spring-onion dill | | Lamb offal loaf, haggis | Drob, drob de miel | Lamminnereienbraten
+drob | of offal egg spring-onion dill | | Lamb offal loaf | Drob, drob de miel | Lamminnereienbraten
+haggis | of offal oats onion black-pepper | | Haggis | Haggis | Haggis
 braised-cabbage | of sauerkraut tomato onion | | Braised cabbage | Varză călită, varză à la Cluj | Schmorkohl, Szegediner Gulasch
 choucroute-garnie | of sauerkraut sausage smoked-meat white-wine | | Choucroute garnie | Varză cu ciolan | Schlachtplatte
 bean-stew | of white-beans sausage smoked-meat tomato | | Bean stew, cassoulet | Fasole cu ciolan, fasole cu cârnați | Bohneneintopf, Cassoulet
@@ -46,7 +52,9 @@ meat-pie | of pastry meat gravy onion | | Meat pie, steak pie, steak and ale pie
 bangers-and-mash | of sausage mashed-potato gravy | | Bangers and mash, sausage and mash | Cârnați cu piure | Bratwurst mit Kartoffelbrei
 moussaka | of aubergine potato minced-meat tomato bechamel | | Moussaka | Musaca | Moussaka
 parmigiana | of aubergine tomato mozzarella parmesan | | Aubergine parmigiana, eggplant parmesan, parmigiana | Vinete parmigiana | Parmigiana, Auberginenauflauf
-ratatouille | of aubergine zucchini bell-pepper tomato onion | | Ratatouille | Ghiveci, ghiveci de legume, ratatouille | Ratatouille
+ratatouille | of aubergine zucchini bell-pepper tomato onion | | Ratatouille | Ratatouille | Ratatouille
+vegetable-stew | of bell-pepper tomato onion carrot potato | | Vegetable stew | Ghiveci, ghiveci de legume | Gemüseeintopf, Letscho
+caponata | of aubergine tomato celery olives capers vinegar | | Caponata | Caponata | Caponata
 tartiflette | of potato raw-milk-cheese bacon onion white-wine | | Tartiflette | Tartiflette | Tartiflette
 fondue | of gruyere emmental white-wine bread | | Cheese fondue, fondue | Fondue | Käsefondue, Fondue
 curry | of curry-powder onion garlic tomato ginger | | Curry, curries, korma, masala, vindaloo | Curry | Curry
@@ -57,7 +65,9 @@ stir-fry | of bell-pepper broccoli carrot soy-sauce ginger | | Stir-fry, stir fr
 tagine | of lamb onion cumin dried-apricots chickpeas | | Tagine | Tajine | Tajine
 fish-and-chips | of counter-fish breading chips vinegar | | Fish and chips | Pește cu cartofi prăjiți | Backfisch, Fish and Chips
 fish-fingers | of fresh-fish breading | label | Fish fingers, fish sticks | Batoane de pește | Fischstäbchen
-fishcakes | of fish potato breading | | Fishcakes, fish cakes, fish pie | Chiftele de pește | Fischfrikadellen
+fishcakes | of fish potato breading | | Fishcakes, fish cakes | Chiftele de pește | Fischfrikadellen
+fish-in-brine | of fish tomato bell-pepper garlic chilli | | Grilled fish in brine | Saramură, saramură de crap | Gegrillter Fisch im Sud
+fish-pie | of fish mashed-potato bechamel | | Fish pie | Plăcintă cu pește | Fischauflauf
 fried-seafood | of squid prawns wheat lemon | | Fried seafood, fried calamari | Calamari prăjiți, inele de calamar | Frittierte Calamari, Tintenfischringe
 moules-marinieres | of mussels white-wine shallot parsley | | Moules marinières | Midii în sos de vin | Muscheln in Weißwein
 galician-octopus | of octopus potato paprika olive-oil | | Galician octopus | Caracatiță galiciană | Galicischer Oktopus

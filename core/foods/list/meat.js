@@ -20,7 +20,9 @@ pork | moderate | perishable varies | Pork, pork chop, pork chops, pork loin, po
 game | moderate | histamine aged | Game meat, wild game | Vânat | Wild, Wildfleisch
 venison | moderate | histamine aged | Venison, deer | Căprioară, cerb | Hirsch, Reh, Rehrücken
 wild-boar | like game | aged | Wild boar | Mistreț | Wildschwein
-pheasant | like game | aged | Pheasant, partridge, pigeon | Fazan, potârniche | Fasan, Rebhuhn, Taube
+pheasant | like game | aged | Pheasant | Fazan | Fasan
+pigeon | like game | aged | Pigeon | Porumbel | Taube
+partridge | like game | aged | Partridge | Potârniche | Rebhuhn
 minced-meat | any fresh-mince packed-mince | form perishable | Minced meat, mince, ground beef, ground meat, minced beef | Carne tocată | Hackfleisch, Hack, Faschiertes, Rinderhack
 fresh-mince | safe | perishable | Freshly minced meat | Carne proaspăt tocată | Frisch durchgedrehtes Hackfleisch
 packed-mince | avoid | histamine amines | Pre-packed mince | Carne tocată ambalată | Abgepacktes Hackfleisch
@@ -42,7 +44,8 @@ pepperoni | like salami | histamine aged | Pepperoni | Salam picant, pepperoni |
 chorizo | like salami | histamine aged | Chorizo | Chorizo | Chorizo
 sausage | avoid | histamine label | Sausage, sausages, bratwurst | Cârnați, cârnat, cârnăciori | Wurst, Würstchen, Würste, Bratwurst, Bratwürste, Weißwurst
 frankfurter | like sausage | label | Frankfurter, frankfurters, wiener | Crenvurști, crenvurșt | Wiener Würstchen, Bockwurst, Frankfurter
-mortadella | like sausage | label | Mortadella, bologna, luncheon meat | Parizer, mortadella | Mortadella, Fleischwurst, Lyoner, Leberkäse
+mortadella | like sausage | label | Mortadella, bologna, luncheon meat | Parizer, mortadella | Mortadella, Fleischwurst, Lyoner
+leberkaese | like sausage | label | Leberkäse | Leberkäse | Leberkäse, Fleischkäse
 black-pudding | like sausage | | Black pudding, blood sausage | Sângerete, caltaboș, tobă | Blutwurst
 cold-cuts | any salami ham mortadella | histamine aged | Cold cuts, charcuterie, deli meat, cured meats | Mezeluri | Aufschnitt
 `;

@@ -25,7 +25,7 @@ vinaigrette | of oil vinegar mustard | | Vinaigrette, dressing, salad dressing |
 barbecue-sauce | of ketchup mustard paprika | | Barbecue sauce, BBQ sauce | Sos barbecue, sos BBQ | Barbecuesoße, BBQ-Sauce
 hot-sauce | of chilli vinegar | hot | Hot sauce, chilli sauce, sriracha, Tabasco, harissa, sweet chilli | Sos picant, sos iute | Chilisoße, Chilisauce, Sambal, Harissa
 sweet-and-sour | of vinegar sugar tomato pineapple | | Sweet and sour sauce, sweet and sour | Sos dulce-acrișor | Süßsaure Soße, süß-sauer
-salsa | of tomato onion chilli lime | | Salsa, pico de gallo | Salsa | Salsa
+salsa | of tomato onion chilli lime | | Salsa, pico de gallo | Sos salsa | Salsa
 guacamole | of avocado lime onion tomato | | Guacamole | Guacamole | Guacamole
 hummus | of chickpeas tahini lemon garlic | | Hummus, houmous | Humus, hummus | Hummus
 tzatziki | of yoghurt cucumber garlic | | Tzatziki, raita | Tzatziki | Tzatziki, Zaziki
@@ -34,9 +34,11 @@ tapenade | of olives capers anchovies | | Tapenade | Pastă de măsline | Tapena
 chimichurri | of parsley garlic chilli wine-vinegar | | Chimichurri | Chimichurri | Chimichurri
 romesco | of tomato bell-pepper almond garlic vinegar | | Romesco | Sos romesco | Romesco
 chutney | of mango vinegar sugar ginger | | Chutney, relish | Chutney | Chutney
-zacusca | of aubergine bell-pepper tomato onion | | Zacuscă, ajvar | Zacuscă | Ajvar, Zacuscă
+zacusca | of aubergine bell-pepper tomato onion | | Zacuscă | Zacuscă | Zacuscă
+ajvar | of bell-pepper aubergine garlic vinegar | | Ajvar | Ajvar | Ajvar
 bechamel | of milk butter wheat nutmeg | | Béchamel, white sauce | Sos bechamel, bechamel, sos alb | Béchamelsoße, Béchamel
-hollandaise | of egg-yolk butter lemon wine-vinegar | | Hollandaise, béarnaise | Sos olandez | Sauce hollandaise, Hollandaise, Béarnaise
+hollandaise | of egg-yolk butter lemon wine-vinegar | | Hollandaise | Sos olandez | Sauce hollandaise, Hollandaise
+bearnaise | of egg-yolk butter shallot wine-vinegar | | Béarnaise | Sos béarnaise | Sauce béarnaise, Béarnaise
 cream-sauce | of cream stock-cube white-wine | | Cream sauce, creamy sauce | Sos de smântână | Rahmsoße, Rahmsauce, Sahnesoße, Sahnesauce
 pepper-sauce | of cream black-pepper brandy stock-cube | | Peppercorn sauce, pepper sauce | Sos de piper | Pfeffersoße, Pfeffersauce
 gravy | of stock-cube wheat red-wine | glutamate | Gravy, jus, demi-glace | Sos brun | Bratensoße, Bratensauce, Jus

@@ -14,7 +14,7 @@ lentil-soup | of lentils carrot onion tomato | | Lentil soup, lentil stew | Sup�
 pea-soup | of split-peas bacon onion | | Pea soup | Supă de mazăre | Erbsensuppe, Erbseneintopf
 bean-soup | of beans smoked-meat onion tomato | | Bean soup | Ciorbă de fasole | Bohnensuppe
 minestrone | of beans tomato carrot celery zucchini pasta parmesan | | Minestrone | Minestrone | Minestrone
-fish-soup | of fish seafood tomato onion white-wine | | Fish soup, bouillabaisse, chowder, bisque | Ciorbă de pește, borș de pește, saramură | Fischsuppe
+fish-soup | of fish seafood tomato onion white-wine | | Fish soup, bouillabaisse, chowder, bisque | Ciorbă de pește, borș de pește | Fischsuppe
 ciorba | of bors tomato carrot onion bell-pepper celeriac | fermented | Ciorbă, sour soup | Ciorbă, ciorbă de legume | Ciorbă, saure Suppe
 beef-ciorba | of ciorba beef | | Beef sour soup | Ciorbă de văcuță, ciorbă de vită, ciorbă țărănească | Saure Rindfleischsuppe
 chicken-ciorba | of ciorba chicken | | Chicken sour soup | Ciorbă de pui, borș de pui | Saure Hühnersuppe
@@ -40,7 +40,8 @@ goat-cheese-salad | of goat-cheese lettuce walnut honey vinaigrette | | Goat’s
 potato-salad | of potato onion vinegar mustard gherkins | | Potato salad | Salată orientală, salată de cartofi | Kartoffelsalat, Erdäpfelsalat
 russian-salad | of potato carrot peas mayonnaise gherkins | | Russian salad | Salată de boeuf, salată à la russe | Russischer Salat
 sausage-salad | of mortadella gherkins onion vinegar | | Sausage salad | Salată de parizer | Wurstsalat, Fleischsalat
-aubergine-salad | of aubergine onion sunflower-oil | | Aubergine dip, baba ganoush | Salată de vinete | Auberginencreme
+aubergine-salad | of aubergine onion sunflower-oil | | Aubergine dip | Salată de vinete | Auberginencreme
+baba-ganoush | of aubergine tahini lemon garlic | | Baba ganoush | Baba ganoush | Baba Ganoush
 roe-salad | of roe sunflower-oil lemon onion | | Taramasalata | Salată de icre | Taramas
 seafood-salad | of seafood lemon olive-oil | | Seafood salad | Salată de fructe de mare | Meeresfrüchtesalat
 tabbouleh | of bulgur parsley tomato lemon | | Tabbouleh | Tabbouleh | Taboulé

@@ -49,7 +49,8 @@ parmesan | Parmigiano, grana, grana padano, parmigiano reggiano | Parmesan | Par
 pecorino | Pecorino | Pecorino | Pecorino
 manchego | Manchego | Manchego | Manchego, queso manchego
 emmental | Emmental | Emmental | Emmental
-gruyere | Groviera | Gruyère, comté | Gruyer
+gruyere | Groviera | Gruyère | Gruyer
+comte | Comté | Comté | Comté
 kashkaval | Kashkaval | Kachkaval | Kashkaval
 provolone | Provolone, provola, scamorza | Provolone, scamorza | Provolone, queso ahumado
 cheddar | Cheddar | Cheddar | Cheddar

@@ -5,7 +5,8 @@ shortbread | Frollini | Sablé au beurre | Mantecados
 wafers | Wafer | Gaufrettes | Barquillos
 gingerbread | Pan di zenzero | Pain d’épices | Pan de jengibre
 cake | Torta, pan di Spagna | Gâteau, cake, génoise, madeleine | Pastel, tarta, bizcocho
-chocolate-cake | Torta al cioccolato, tortino al cioccolato, torta caprese | Gâteau au chocolat, fondant au chocolat, moelleux au chocolat, brownie | Tarta de chocolate, coulant, brownie
+chocolate-cake | Torta al cioccolato, tortino al cioccolato, torta caprese | Gâteau au chocolat, fondant au chocolat, moelleux au chocolat | Tarta de chocolate, coulant
+brownie | Brownie | Brownie | Brownie
 carrot-cake | Torta di carote | Gâteau à la carotte | Tarta de zanahoria
 cheesecake | Cheesecake | Cheesecake | Tarta de queso
 black-forest-cake | Torta Foresta Nera | Forêt-noire | Selva negra
@@ -21,6 +22,7 @@ croissant | Cornetto, croissant | Croissant, croissants | Cruasán, croissant
 brioche | Brioche, pandoro | Brioche | Brioche, ensaimada
 cozonac | Cozonac | Cozonac | Cozonac
 panettone | Panettone | Panettone | Panetone, roscón
+stollen | Stollen | Stollen | Stollen
 doughnut | Bombolone, ciambella, zeppole | Beignet, beignets, donut | Dónut, rosquillas, buñuelos
 papanasi | Papanași | Papanași | Papanași
 churros | Churros | Churros | Churros, porras
@@ -29,7 +31,8 @@ waffles | Waffle | Gaufre, gaufres | Gofre, gofres
 kaiserschmarrn | Kaiserschmarrn | Kaiserschmarrn | Kaiserschmarrn
 french-toast | French toast | Pain perdu | Torrija, torrijas
 plum-dumplings | Gnocchi di prugne | Boulettes aux prunes | Bolas de ciruela
-profiteroles | Profiterole, bignè | Profiteroles, éclair, Paris-Brest | Profiteroles
+profiteroles | Profiterole, bignè | Profiteroles, Paris-Brest | Profiteroles
+eclair | Éclair | Éclair | Éclair
 millefeuille | Millefoglie | Mille-feuille, millefeuille | Milhojas
 cannoli | Cannolo, cannoli, cassata | Cannoli | Cannoli
 rum-baba | Babà | Baba au rhum | Babá al ron

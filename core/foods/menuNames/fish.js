@@ -3,7 +3,7 @@ export default `
 fish | Pesce, pesci, pescato | Poisson, poissons | Pescado, pescados
 fresh-fish | Pesce appena pescato o surgelato, pesce surgelato | Poisson tout juste pêché ou surgelé, poisson surgelé | Pescado recién capturado o congelado, pescado congelado
 counter-fish | Pesce del banco | Poisson de l’étal | Pescado de mostrador
-smoked-fish | Pesce affumicato | Poisson fumé, haddock | Pescado ahumado, ahumados
+smoked-fish | Pesce affumicato | Poisson fumé, haddock | Pescado ahumado
 canned-fish | Pesce in scatola | Poisson en conserve | Pescado en conserva
 tuna | Tonno | Thon | Atún, bonito, ventresca
 anchovies | Acciughe, acciuga, alici | Anchois | Anchoas, anchoa, boquerones
@@ -23,14 +23,20 @@ hake | Nasello | Merlu, colin | Merluza
 pollock | Merluzzo d’Alaska | Lieu noir, lieu jaune | Abadejo
 sea-bass | Branzino, spigola | Loup de mer, filet de bar | Lubina
 sea-bream | Orata | Dorade, daurade | Dorada, besugo
-sole | Sogliola, platessa | Sole, plie | Lenguado
-turbot | Rombo, halibut | Turbot, flétan | Rodaballo, fletán
+sole | Sogliola | Sole | Lenguado
+plaice | Platessa | Plie | Platija
+turbot | Rombo | Turbot | Rodaballo
+halibut | Halibut | Flétan | Fletán
 monkfish | Rana pescatrice, coda di rospo | Lotte | Rape
 swordfish | Pesce spada, spada | Espadon | Pez espada, emperador
 red-mullet | Triglia, triglie | Rouget | Salmonete, salmonetes
+redfish | Scorfano | Sébaste | Gallineta
 carp | Carpa | Carpe | Carpa
-zander | Lucioperca, persico, luccio | Sandre, brochet, perche | Lucioperca, perca, lucio
-catfish | Pesce gatto, pangasio | Silure, panga | Siluro, panga
+zander | Lucioperca | Sandre | Lucioperca
+perch | Persico | Perche | Perca
+pike | Luccio | Brochet | Lucio
+catfish | Pesce gatto | Silure | Siluro
+pangasius | Pangasio | Panga | Panga
 char | Salmerino | Omble chevalier, omble | Salvelino
 eel | Anguilla | Anguille | Anguila, angulas
 roe | Bottarga, caviale, uova di pesce | Œufs de poisson, caviar, poutargue | Huevas, caviar

@@ -8,7 +8,7 @@ rice-noodles | Spaghetti di riso | Nouilles de riz, vermicelles de riz | Fideos 
 puffed-rice | Riso soffiato | Riz soufflé | Arroz inflado
 rice-flour | Farina di riso | Farine de riz | Harina de arroz
 potato | Patate, patata, patate lesse | Pommes de terre, pomme de terre, pommes vapeur, grenailles | Patatas, patata, papas
-mashed-potato | Purè di patate, purè | Purée de pommes de terre, écrasé de pommes de terre | Puré de patatas, puré de patata
+mashed-potato | Purè di patate | Purée de pommes de terre, écrasé de pommes de terre | Puré de patatas, puré de patata
 roast-potatoes | Patate al forno, patate arrosto | Pommes de terre rôties | Patatas asadas, patatas al horno
 chips | Patatine fritte, patate fritte | Frites, pommes frites | Patatas fritas, papas fritas
 crisps | Patatine, chips | Chips | Patatas chips, chips

@@ -22,9 +22,13 @@ veggie-burger | Burger vegetariano | Burger végétarien | Hamburguesa vegetal
 hot-dog | Hot dog | Hot-dog | Perrito caliente
 currywurst | Currywurst | Currywurst | Currywurst
 kebab | Kebab | Kebab | Kebab
+shawarma | Shawarma | Chawarma | Shawarma
+gyros | Gyros | Gyros | Gyros
 falafel | Falafel | Falafel, falafels | Falafel
 tacos | Tacos | Tacos | Tacos, taco
-burrito | Burrito, fajitas | Burrito, fajitas | Burrito, enchiladas, fajitas
+burrito | Burrito | Burrito | Burrito
+enchiladas | Enchiladas | Enchiladas | Enchiladas
+fajitas | Fajitas | Fajitas | Fajitas
 quesadilla | Quesadilla | Quesadilla | Quesadilla, quesadillas
 nachos | Nachos | Nachos | Nachos
 quiche | Quiche, torta salata | Quiche, quiche lorraine | Quiche

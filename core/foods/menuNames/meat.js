@@ -1,7 +1,7 @@
 // id | Italian | French | Spanish
 export default `
 meat | Carne, carni | Viande, viandes | Carne, carnes
-chicken | Pollo, petto di pollo, galletto | Poulet, blanc de poulet, poule, coquelet | Pollo, pechuga de pollo, pechuga
+chicken | Pollo, petto di pollo, galletto | Poulet, blanc de poulet, poule, coquelet | Pollo, pechuga de pollo
 poultry | Pollame | Volaille, volailles | Ave, aves
 turkey | Tacchino | Dinde | Pavo
 duck | Anatra | Canard, magret, canette | Pato, magret
@@ -20,7 +20,9 @@ pork | Maiale, suino, maialino, lonza, arista, porchetta | Porc, cochon, échine
 game | Selvaggina, cacciagione | Gibier | Carne de caza, caza
 venison | Cervo, capriolo | Chevreuil, cerf, biche | Venado, ciervo, corzo
 wild-boar | Cinghiale | Sanglier | Jabalí
-pheasant | Fagiano, pernice, piccione | Faisan, perdrix, pigeon | Faisán, perdiz, pichón
+pheasant | Fagiano | Faisan | Faisán
+pigeon | Piccione | Pigeon | Pichón
+partridge | Pernice | Perdrix | Perdiz
 minced-meat | Carne macinata, macinato | Viande hachée, steak haché | Carne picada
 fresh-mince | Carne appena macinata | Viande hachée minute | Carne recién picada
 packed-mince | Macinato confezionato | Viande hachée préemballée | Carne picada envasada
@@ -43,6 +45,7 @@ chorizo | Chorizo | Chorizo | Chorizo, chistorra, sobrasada
 sausage | Salsiccia, salsicce, cotechino | Saucisse, saucisses, merguez, andouillette, chipolata | Salchicha, salchichas, butifarra, longaniza
 frankfurter | Würstel | Saucisse de Francfort, knack | Salchicha de Frankfurt
 mortadella | Mortadella | Mortadelle | Mortadela
+leberkaese | Leberkäse | Leberkäse | Leberkäse
 black-pudding | Sanguinaccio | Boudin noir, boudin | Morcilla
 cold-cuts | Salumi, affettati | Charcuterie, charcuteries | Embutidos, embutido, ibéricos, fiambre
 `;

@@ -17,7 +17,7 @@ aglio-e-olio | Aglio e olio, aglio olio e peperoncino | Aglio e olio | Aglio e o
 cacio-e-pepe | Cacio e pepe, gricia | Cacio e pepe | Cacio e pepe
 pasta-norma | Pasta alla Norma, alla Norma | Pâtes alla Norma | Pasta alla Norma
 alfredo | Fettuccine Alfredo | Fettuccine Alfredo | Fettuccine Alfredo
-seafood-pasta | Spaghetti allo scoglio, allo scoglio, alla pescatora | Pâtes aux fruits de mer | Fideuá
+seafood-pasta | Spaghetti allo scoglio, allo scoglio, alla pescatora | Pâtes aux fruits de mer | Pasta con marisco, fideuá
 lasagne | Lasagne, lasagna | Lasagnes, lasagne | Lasaña
 cannelloni | Cannelloni | Cannellonis, cannelloni | Canelones
 ravioli | Ravioli, tortelli, agnolotti | Raviolis, ravioli, ravioles | Raviolis, ravioli

@@ -34,9 +34,11 @@ tapenade | Paté di olive | Tapenade | Olivada, tapenade
 chimichurri | Chimichurri | Chimichurri | Chimichurri
 romesco | Salsa romesco | Sauce romesco | Romesco
 chutney | Chutney | Chutney | Chutney
-zacusca | Ajvar | Ajvar | Ajvar
+zacusca | Zacuscă | Zacuscă | Zacuscă
+ajvar | Ajvar | Ajvar | Ajvar
 bechamel | Besciamella | Béchamel | Bechamel
-hollandaise | Salsa olandese | Sauce hollandaise, hollandaise, béarnaise | Salsa holandesa, bearnesa
+hollandaise | Salsa olandese | Sauce hollandaise, hollandaise | Salsa holandesa
+bearnaise | Salsa bernese | Sauce béarnaise, béarnaise | Salsa bearnesa, bearnesa
 cream-sauce | Salsa alla panna | Sauce à la crème, beurre blanc | Salsa de nata
 pepper-sauce | Salsa al pepe | Sauce au poivre, sauce poivre | Salsa de pimienta
 gravy | Fondo bruno | Jus de viande, fond de veau | Jugo de carne, salsa española

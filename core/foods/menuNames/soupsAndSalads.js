@@ -41,6 +41,7 @@ potato-salad | Insalata di patate | Salade de pommes de terre | Ensalada de pata
 russian-salad | Insalata russa | Salade russe, macédoine | Ensaladilla rusa, ensaladilla
 sausage-salad | Insalata di würstel | Salade de cervelas | Ensalada de salchichas
 aubergine-salad | Crema di melanzane | Caviar d’aubergine | Crema de berenjena
+baba-ganoush | Baba ganoush | Baba ganoush | Baba ganoush
 roe-salad | Taramosalata | Tarama | Taramasalata
 seafood-salad | Insalata di mare | Salade de fruits de mer | Salpicón, salpicón de marisco
 tabbouleh | Tabulè | Taboulé | Tabulé

@@ -55,7 +55,7 @@ squash | Zucca butternut, zucca violina | Courge, butternut | Calabaza cacahuete
 radish | Ravanelli, ravanello | Radis | Rábano, rábanos, rabanitos
 white-radish | Daikon | Radis blanc, daïkon | Rábano blanco, daikon
 sweetcorn | Mais, pannocchia | Maïs | Maíz, mazorca
-tomato | Pomodoro, pomodori, pomodorini, pomodorino, datterini, pachino, ciliegini | Tomate, tomates, tomates cerises | Tomate, tomates, tomates cherry, jitomate
+tomato | Pomodoro, pomodori, pomodorini, pomodorino, datterini, pachino, ciliegini | Tomate, tomates, tomates cerises | Tomate, tomates, tomate cherry, tomates cherry, jitomate
 dried-tomatoes | Pomodori secchi | Tomates séchées, tomates confites | Tomates secos, tomate seco
 green-beans | Fagiolini | Haricots verts | Judías verdes
 peas | Piselli, pisellini | Petits pois, pois | Guisantes

@@ -34,7 +34,7 @@ export default {
     listRating: 'Evaluarea din listă',
     tolerance: 'Toleranța ta',
     toleranceHint: 'Odată aleasă, înlocuiește evaluarea din listă în toată aplicația.',
-    clear: 'Șterge toleranța ta',
+    clear: 'Golește toleranța ta',
     saved: 'Toleranță salvată',
     cleared: 'Toleranță ștearsă',
     ingredients: 'Ingrediente obișnuite',

@@ -49,7 +49,7 @@ export default {
     noteExample: 'Cât ai consumat și ce ai observat',
     save: 'Salvează ziua',
     saved: 'Zi salvată',
-    edit: 'Editează ziua de azi',
+    edit: 'Modifică ziua de azi',
     eaten: 'Consumat, reacție {{reaction}} din 5',
     notEaten: 'Neconsumat, reacție {{reaction}} din 5',
   },

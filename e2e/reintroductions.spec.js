@@ -1,0 +1,121 @@
+import { localDate, shiftDate } from '../core/dates.js';
+import { expect, expectAccessible, goOffline, onServer, seed, test } from './support/fixtures.js';
+import { goBack, openFood } from './support/foods.js';
+import { card, scaleStep } from './support/journal.js';
+
+const button = (page, name) => page.getByRole('button', { name });
+const noonIn = (days) => new Date(`${shiftDate(localDate(), days)}T12:00`);
+
+async function openStart(page, food) {
+  await openFood(page, food);
+  await button(page, 'Start a reintroduction').click();
+}
+
+async function startTest(page, food, firstDay = 'Today') {
+  await openStart(page, food);
+  await page.getByRole('radio', { name: firstDay }).click();
+  await button(page, 'Start the test').click();
+  await card(page, 'Days of the test').waitFor();
+}
+
+async function checkIn(page, reaction) {
+  await page.getByRole('radio', { name: 'Yes' }).click();
+  await scaleStep(page, 'Reaction', reaction).click();
+  await button(page, 'Save check-in').click();
+  await page.getByText(`Eaten, reaction ${reaction} of 5`).waitFor();
+}
+
+test('acceptance 5: Reintroduction', async ({ account, openDevice }) => {
+  const page = await openDevice(account, { now: noonIn(0) });
+  await openStart(page, 'Tomato');
+  await expect(page.getByText('Never test at home')).toBeVisible();
+  await page.getByRole('radio', { name: '3 days' }).click();
+  await expectAccessible(page);
+  await button(page, 'Start the test').click();
+  await expect(button(page, /^Day 2/)).toBeDisabled();
+  await expect(button(page, 'Save check-in')).toBeDisabled();
+  await expectAccessible(page);
+
+  const prompt = card(page, 'What is your verdict?');
+  await checkIn(page, 0);
+  for (const day of [1, 2]) {
+    await expect(prompt).toBeHidden();
+    await page.context().clock.setSystemTime(noonIn(day));
+    await page.reload();
+    await checkIn(page, day);
+  }
+  await expect(prompt).toContainText('Eaten on 3 of 3 days, worst reaction 2 of 5');
+  await prompt.getByRole('radio', { name: 'Moderate' }).click();
+  await expectAccessible(page);
+  await button(page, 'Save verdict').click();
+
+  await expect(card(page, 'Past tests')).toContainText('Tomato');
+  await button(page, 'Tolerance map').click();
+  await expect(card(page, 'Moderate').getByRole('button')).toHaveText([/^TomatoFrom a reintroduction/]);
+});
+
+test('acceptance 6: One active test', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await startTest(page, 'Tomato');
+  await goBack(page);
+  await goBack(page);
+
+  await openStart(page, 'Banana');
+  await expect(page.getByText('Only one test can be active at a time')).toBeVisible();
+  await expect(button(page, 'Start the test')).toBeHidden();
+  await button(page, 'Open the active test').click();
+  await expect(card(page, 'Tomato')).toBeVisible();
+  await expect.poll(() => onServer(account, 'Reintroduction')).toMatchObject([{ foodId: 'tomato' }]);
+});
+
+test('a missed day keeps its draft, a strong reaction offers to stop, and stopping sets no tolerance', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openDevice(account, { now: noonIn(0) });
+  await startTest(page, 'Spinach', 'Yesterday');
+  await button(page, /^Day 1.*missed/).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Hives by noon');
+  await button(page, /^Day 2/).click();
+  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('');
+  await button(page, /^Day 1/).click();
+  await checkIn(page, 4);
+
+  await button(page, 'Stop the test').click();
+  await button(page, 'Abandon test').click();
+  await expect(card(page, 'Past tests')).toContainText('Abandoned');
+  await expect.poll(() => onServer(account, 'Reintroduction')).toMatchObject([{ status: 'abandoned' }]);
+  expect(await onServer(account, 'ReintroCheck')).toMatchObject([{ dayIndex: 0, reaction: 4, note: 'Hives by noon' }]);
+  expect(await onServer(account, 'Tolerance')).toEqual([]);
+});
+
+test('when another device started a test meanwhile, the user picks the one to keep', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openDevice(account);
+  await goOffline(page);
+  await startTest(page, 'Tomato');
+  const earlier = { id: 'other', foodId: 'banana', startDate: shiftDate(localDate(), -1), days: 5, status: 'active' };
+  await seed(account, { Reintroduction: [earlier] });
+  await page.context().setOffline(false);
+
+  await expect(card(page, 'Banana')).toBeVisible({ timeout: 30_000 });
+  await button(page, 'Keep: Tomato').click();
+  await expect(card(page, 'Tomato')).toBeVisible();
+  await expect(card(page, 'Past tests')).toContainText('Banana');
+});
+
+test('after the trial period, reintroductions show the paywall and tolerances still work', async ({
+  account,
+  openDevice,
+}) => {
+  await account.request('POST', '/billing/receipt', { store: 'local', receipt: 'expired' });
+  const page = await openDevice(account);
+  await openFood(page, 'Tomato');
+  await page.getByRole('radio', { name: 'Tolerated' }).click();
+  await expect(card(page, 'Your tolerance')).toContainText('Set manually');
+  await button(page, 'Start a reintroduction').click();
+  await expect(page.getByText(/Reintroductions need a subscription/)).toBeVisible();
+  await expect(button(page, 'Start the test')).toBeHidden();
+});
