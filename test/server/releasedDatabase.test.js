@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+import { copyFile, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { mealOp, outcomeOf, sessionAt } from '../support/apiClient.js';
+import { createClock, createStorage, startServer } from '../support/server.js';
+
+// A database that release 1.0 wrote, for an invented person. Never make it again: every later release must open it.
+const FIXTURE = new URL('../fixtures/server-1.0/', import.meta.url);
+const contents = JSON.parse(await readFile(new URL('contents.json', FIXTURE)));
+
+test('the database of release 1.0 opens whole', async (t) => {
+  const storage = await createStorage('sqlite-file');
+  await copyFile(new URL('journal.sqlite', FIXTURE), join(storage.env.DATA_DIR, 'journal.sqlite'));
+  const server = await startServer({ storage, clock: createClock(contents.madeAt) });
+  t.after(() => server.stop().then(storage.remove));
+
+  const { user, pull } = await server.signUp({ key: contents.key });
+  assert.deepEqual([user.id, user.trialEndsAt], [contents.userId, contents.trialEndsAt]);
+  const { rows } = await pull();
+  const counts = {};
+  for (const { table } of rows) counts[table] = (counts[table] ?? 0) + 1;
+  assert.deepEqual(counts, contents.counts);
+  const meal = (id) => rows.find(({ rowId }) => rowId === id);
+  assert.deepEqual([meal('noted').payload.note, meal('removed').op], ['Käse, brânză, 50 µg 🧀', 'delete']);
+
+  const oldDevice = sessionAt(server.url, contents.token);
+  await oldDevice.push([mealOp('after-upgrade')]);
+  assert.deepEqual(
+    (await oldDevice.pull(contents.since)).rows.map(({ rowId }) => rowId),
+    ['after-upgrade'],
+  );
+  assert.equal(
+    outcomeOf(await server.request('GET', '/sync', { token: contents.deletedToken })),
+    '410 account_deleted',
+  );
+});
