@@ -70,10 +70,10 @@ test('foods can be browsed by category, and a dead link leads back to search', a
   await page.getByRole('button', { name: 'Dairy and eggs' }).waitFor();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Dairy and eggs' }).click();
-  await page.getByRole('button', { name: 'Brie Avoid' }).waitFor();
+  await page.getByRole('button', { name: 'Cottage cheese Safe' }).waitFor();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Brie Avoid' }).click();
-  await expect(card(page, 'List rating')).toContainText('rated like “Mould-ripened cheese”');
+  await page.getByRole('button', { name: 'Cottage cheese Safe' }).click();
+  await expect(card(page, 'List rating')).toContainText('rated like “Quark”');
 
   await page.goto('/food/no-such-food');
   await page.getByRole('button', { name: 'Find a food' }).click();

@@ -41,6 +41,7 @@ test('tolerating the ingredients does not lift a food that is listed in its own 
 
 test('a verdict does not spread to other forms, or to foods that are only rated alike', () => {
   assert.equal(rated('cheese', { mozzarella: 'tolerated' }).rating, 'avoid');
+  assert.equal(rated('tomato-paste', { tomato: 'tolerated' }).rating, 'avoid');
   assert.equal(rated('lamb', { beef: 'reaction' }).rating, 'safe');
   assert.equal(rated('parmesan', { 'aged-cheese': 'tolerated' }).rating, 'avoid');
 });

@@ -26,7 +26,7 @@ ginger-tea | of ginger | | Ginger tea | Ceai de ghimbir | Ingwertee
 nettle-tea | moderate | histamine | Nettle tea | Ceai de urzică | Brennnesseltee
 fruit-tea | of rose-hip apple orange | label | Fruit tea | Ceai de fructe | Früchtetee
 iced-tea | of black-tea sugar lemon | label | Iced tea, ice tea | Ceai rece, ice tea | Eistee
-kombucha | of black-tea sugar | fermented | Kombucha | Kombucha | Kombucha
+kombucha | like black-tea | fermented | Kombucha | Kombucha | Kombucha
 hot-chocolate | avoid | | Hot chocolate, chocolate milk, cocoa drink | Ciocolată caldă, cacao cu lapte | Heiße Schokolade, Trinkschokolade
 juice | any apple-juice grape-juice orange-juice | form | Juice, fruit juice | Suc de fructe, suc natural, suc | Saft, Fruchtsaft
 apple-juice | of apple | label | Apple juice | Suc de mere | Apfelsaft

@@ -7,14 +7,14 @@ wine-vinegar | avoid | histamine fermented | Wine vinegar, red wine vinegar, whi
 balsamic-vinegar | avoid | histamine fermented | Balsamic vinegar, balsamic | Oțet balsamic, balsamic | Balsamico, Balsamessig
 soy-sauce | avoid | fermented | Soy sauce, soya sauce, tamari | Sos de soia | Sojasoße, Sojasauce
 teriyaki | of soy-sauce sugar ginger | fermented | Teriyaki sauce, teriyaki, hoisin | Sos teriyaki, teriyaki | Teriyakisoße, Teriyaki
-miso | of soya | fermented | Miso | Miso | Miso
+miso | like soya | fermented | Miso | Miso | Miso
 fish-sauce | of anchovies | histamine fermented | Fish sauce | Sos de pește | Fischsoße, Fischsauce
 oyster-sauce | of oysters soy-sauce sugar | | Oyster sauce | Sos de stridii | Austernsoße, Austernsauce
 worcestershire | of vinegar anchovies sugar | fermented | Worcestershire sauce, Worcester sauce | Sos Worcester | Worcestersoße, Worcestersauce
 mustard | avoid | histamine liberator | Mustard, Dijon, mustard seeds | Muștar | Senf
 wasabi | of horseradish mustard | hot | Wasabi | Wasabi | Wasabi
 ketchup | of tomato vinegar sugar | | Ketchup, tomato ketchup | Ketchup | Ketchup
-tomato-paste | of tomato | histamine | Tomato paste, tomato purée, passata | Pastă de tomate, bulion | Tomatenmark, passierte Tomaten
+tomato-paste | like tomato | histamine | Tomato paste, tomato purée, passata | Pastă de tomate, bulion | Tomatenmark, passierte Tomaten
 tomato-sauce | of tomato onion garlic olive-oil | | Tomato sauce, marinara | Sos de roșii, sos tomat, sos roșu | Tomatensoße, Tomatensauce
 mayonnaise | of egg sunflower-oil mustard vinegar | label | Mayonnaise, mayo | Maioneză | Mayonnaise, Mayo
 aioli | of mayonnaise garlic | | Aioli, garlic mayo, garlic sauce | Sos de usturoi, aioli | Aioli, Knoblauchsoße
@@ -43,7 +43,7 @@ cream-sauce | of cream stock-cube white-wine | | Cream sauce, creamy sauce | Sos
 pepper-sauce | of cream black-pepper brandy stock-cube | | Peppercorn sauce, pepper sauce | Sos de piper | Pfeffersoße, Pfeffersauce
 gravy | of stock-cube wheat red-wine | glutamate | Gravy, jus, demi-glace | Sos brun | Bratensoße, Bratensauce, Jus
 herb-butter | of butter herbs garlic | | Herb butter, garlic butter | Unt cu verdețuri | Kräuterbutter, Knoblauchbutter
-bors | of wheat | fermented | Fermented bran juice, borș | Borș | Fermentierter Kleiesaft, Borș
+bors | like sauerkraut | fermented | Fermented bran juice, borș | Borș | Fermentierter Kleiesaft, Borș
 tahini | of sesame | | Tahini | Tahini, pastă de susan | Tahin, Tahini, Sesammus
 peanut-butter | of peanut | | Peanut butter, satay | Unt de arahide | Erdnussbutter, Erdnussmus, Erdnusssoße
 almond-butter | of almond | | Almond butter | Unt de migdale | Mandelmus

@@ -56,7 +56,7 @@ radish | safe | | Radish, radishes | Ridichi, ridiche | Radieschen
 white-radish | safe | | White radish, daikon, mooli | Ridiche albă, daikon | Rettich, Radi
 sweetcorn | safe | digestion | Sweetcorn, corn, sweet corn, corn on the cob, maize | Porumb, porumb fiert, porumb dulce | Mais, Maiskolben, Zuckermais
 tomato | avoid | histamine liberator | Tomato, tomatoes, cherry tomato, cherry tomatoes, tinned tomatoes, canned tomatoes | Roșii, roșie, tomate, roșii cherry | Tomate, Tomaten, Kirschtomaten, Cherrytomaten, Paradeiser
-dried-tomatoes | of tomato | histamine liberator | Sun-dried tomatoes, dried tomatoes, sundried tomatoes | Roșii uscate | Getrocknete Tomaten
+dried-tomatoes | like tomato | histamine liberator | Sun-dried tomatoes, dried tomatoes, sundried tomatoes | Roșii uscate | Getrocknete Tomaten
 green-beans | moderate | varies | Green beans, French beans, runner beans, string beans | Fasole verde, păstăi, fasole păstăi | Grüne Bohnen, Fisolen, Prinzessbohnen
 peas | moderate | | Peas, pea, green peas, garden peas | Mazăre | Erbsen, Erbse
 split-peas | moderate | | Split peas | Mazăre uscată | Schälerbsen
@@ -72,7 +72,7 @@ lentils | avoid | | Lentils, lentil | Linte | Linsen
 soya | avoid | | Soya, soy, soya beans, soybeans | Soia | Soja, Sojabohnen
 edamame | of soya | | Edamame | Edamame | Edamame
 tofu | avoid | | Tofu | Tofu | Tofu, Räuchertofu
-tempeh | of soya | fermented | Tempeh | Tempeh | Tempeh
+tempeh | like soya | fermented | Tempeh | Tempeh | Tempeh
 mushrooms | avoid | | Mushrooms, mushroom, wild mushrooms | Ciuperci, ciupercă, bureți | Pilze, Pilz, Waldpilze, Schwammerl
 button-mushrooms | moderate | amines | Button mushrooms, button mushroom, white mushrooms | Ciuperci champignon, champignon | Champignons, Champignon
 porcini | avoid | | Porcini, ceps | Hribi | Steinpilze, Steinpilz

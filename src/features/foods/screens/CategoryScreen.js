@@ -1,13 +1,15 @@
 import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { FOODS, FOOD_CATEGORIES, sortedByName } from '#core/foods/index.js';
+import { FOODS, FOOD_CATEGORIES, effectiveRating, sortedByName } from '#core/foods/index.js';
 import { categoryName } from '#core/foods/wording.js';
+import { RATINGS } from '#core/vocabulary.js';
 import { Page } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { themedStyles } from '@/shared/theme';
 import { FoodRow } from '../components/FoodRow';
 import { NotOnList } from '../components/NotOnList';
+import { useVerdicts } from '../hooks/useTolerances';
 
 const ROWS_IN_VIEW = 16;
 
@@ -16,10 +18,13 @@ const renderFood = ({ item }) => <FoodRow foodId={item.id} />;
 export function CategoryScreen({ route: { params: { category } = {} } }) {
   const { locale } = useFormats();
   const styles = useStyles();
+  const verdicts = useVerdicts();
   const foods = useMemo(() => {
     const inCategory = FOODS.filter((food) => food.category === category);
-    return sortedByName(inCategory, ({ id }) => id, locale);
-  }, [category, locale]);
+    const byName = sortedByName(inCategory, ({ id }) => id, locale);
+    // People browse to find what they can eat, so that comes first.
+    return RATINGS.flatMap((rating) => byName.filter(({ id }) => effectiveRating(id, verdicts).rating === rating));
+  }, [category, locale, verdicts]);
 
   if (!FOOD_CATEGORIES.includes(category)) return <NotOnList />;
   return (

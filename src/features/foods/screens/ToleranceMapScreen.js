@@ -1,12 +1,16 @@
+import Check from 'lucide-react-native/icons/check';
 import MapIcon from 'lucide-react-native/icons/map';
+import Minus from 'lucide-react-native/icons/minus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { sortedByName } from '#core/foods/index.js';
+import { RATING_OF_VERDICT, foodName, sortedByName } from '#core/foods/index.js';
 import { VERDICTS } from '#core/vocabulary.js';
-import { ActionButton, EmptyNote, Page, RowGroup, Section, Spinner } from '@/shared/components';
+import { ActionButton, EmptyNote, ListRow, Page, RowGroup, Section, Spinner } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';
-import { FoodRow } from '../components/FoodRow';
 import { useSourceText } from '../hooks/useSourceText';
 import { useTolerances } from '../hooks/useTolerances';
+
+const ICONS = { tolerated: Check, moderate: Minus, reaction: TriangleAlert };
 
 export function ToleranceMapScreen() {
   const { t } = useTranslation('foods');
@@ -34,6 +38,7 @@ export function ToleranceMapScreen() {
 function VerdictGroup({ verdict, tolerances }) {
   const { t } = useTranslation('terms');
   const { locale } = useFormats();
+  const go = useGo();
   const sourceText = useSourceText();
   if (!tolerances?.length) return null;
   const title = t(`verdict.${verdict}`);
@@ -41,7 +46,14 @@ function VerdictGroup({ verdict, tolerances }) {
     <Section title={`${title} · ${tolerances.length}`}>
       <RowGroup role="group" aria-label={title}>
         {sortedByName(tolerances, ({ foodId }) => foodId, locale).map((tolerance) => (
-          <FoodRow key={tolerance.id} foodId={tolerance.foodId} subtitle={sourceText(tolerance)} />
+          <ListRow
+            key={tolerance.id}
+            icon={ICONS[verdict]}
+            tone={RATING_OF_VERDICT[verdict]}
+            title={foodName(tolerance.foodId, locale)}
+            subtitle={sourceText(tolerance)}
+            onPress={() => go('FoodDetail', { foodId: tolerance.foodId })}
+          />
         ))}
       </RowGroup>
     </Section>

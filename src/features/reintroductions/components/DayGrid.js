@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, DayCell } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
-import { useColors } from '@/shared/theme';
+import { TOUCH_TARGET, space, useColors } from '@/shared/theme';
 import { useTrialText } from '../hooks/useTrialText';
 
 /** One square a day, holding its reaction once it is checked in. */
@@ -36,6 +36,6 @@ export function DayGrid({ days, shownIndex, onShow }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  day: { width: `${100 / 7}%`, minWidth: 44 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.sm },
+  day: { width: '14.28%', minWidth: TOUCH_TARGET },
 });

@@ -65,7 +65,11 @@ function StartForm({ foodId }) {
       <Callout tone="warning" title={t('start.warningTitle')} text={t('start.warning')} />
       <ChoiceGroup
         label={t('start.length')}
-        options={TRIAL_LENGTHS.map((count) => ({ value: count, label: t('start.days', { count }) }))}
+        options={TRIAL_LENGTHS.map((count) => ({
+          value: count,
+          label: String(count),
+          spoken: t('start.days', { count }),
+        }))}
         value={days}
         onChange={setDays}
       />

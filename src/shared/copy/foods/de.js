@@ -48,7 +48,7 @@ export default {
     reintroduction: 'Aus einer Wiedereinführung',
   },
   map: {
-    title: 'Verträglichkeitskarte',
+    title: 'Toleranzkarte',
     subtitle: 'Was du über dich herausgefunden hast. Es ersetzt die Bewertungen der Liste.',
     invitation: 'Deine eigenen Urteile',
     count_one: '{{count}} Lebensmittel',

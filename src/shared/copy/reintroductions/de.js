@@ -22,7 +22,7 @@ export default {
     warningTitle: 'Nicht nach einer schweren Reaktion',
     warning:
       'Teste zu Hause nie ein Lebensmittel, das Atemnot, Schwellungen, Ohnmacht oder eine andere schwere Reaktion ausgelöst hat oder gegen das du allergisch bist. Frag zuerst deine Ärztin oder deinen Arzt.',
-    length: 'Dauer',
+    length: 'Dauer in Tagen',
     days_one: '{{count}} Tag',
     days_other: '{{count}} Tage',
     firstDay: 'Erster Tag',
@@ -64,7 +64,7 @@ export default {
     moderate: 'In kleinen Mengen oder ab und zu in Ordnung',
     reaction: 'Ich hatte deutliche Beschwerden',
     save: 'Urteil speichern',
-    saved: 'In deiner Verträglichkeitskarte gespeichert',
+    saved: 'In deiner Toleranzkarte gespeichert',
   },
   abandon: {
     action: 'Diesen Test abbrechen',

@@ -22,7 +22,7 @@ export default {
     warningTitle: 'Not after a severe reaction',
     warning:
       'Never test at home a food that has caused trouble breathing, swelling, fainting or another severe reaction, or one that you are allergic to. Ask your doctor first.',
-    length: 'Length',
+    length: 'Length in days',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
     firstDay: 'First day',

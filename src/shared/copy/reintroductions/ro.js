@@ -23,7 +23,7 @@ export default {
     warningTitle: 'Nu după o reacție severă',
     warning:
       'Nu testa niciodată acasă un aliment care ți-a provocat dificultăți de respirație, umflături, leșin sau altă reacție severă ori la care ai alergie. Întreabă mai întâi medicul.',
-    length: 'Durată',
+    length: 'Durata în zile',
     days_one: '{{count}} zi',
     days_few: '{{count}} zile',
     days_other: '{{count}} de zile',
