@@ -1,0 +1,123 @@
+import { foodById, foodName, verdictsByFood } from '../foods/index.js';
+import { allergensOf } from '../mentions/judge.js';
+import { findPatterns } from '../patterns/index.js';
+import { createTranslator } from '../translator.js';
+import { languageOf } from '../vocabulary.js';
+import { foodParagraph, ratingAsked, ratingSentences, unratedParagraph } from './aboutFoods.js';
+import { badDayParagraphs, ideaParagraphs, toleranceParagraphs } from './aboutUser.js';
+import { recentDays } from './context.js';
+import de from './copy/de.js';
+import en from './copy/en.js';
+import ro from './copy/ro.js';
+import { soundsLikeEmergency } from './emergency.js';
+import { understand } from './understand.js';
+
+/**
+ * @typedef {object} Answer
+ * @property {string} kind What the question was taken for.
+ * @property {string} text
+ * @property {string} ratings The sentences of `text` that rate the foods asked about.
+ * @property {boolean} emergency
+ * @property {{id: string, name: string, rating: string}[]} foods
+ */
+
+const MOST_IN_FULL = 3;
+const MOST_UNRATED = 3;
+const NO_PATTERNS = { loggedDays: 0, badDays: 0, suspects: [], comparisons: [] };
+
+const translatorFor = createTranslator({ en, ro, de });
+
+const textOf = (paragraphs) =>
+  paragraphs
+    .map((sentences) => sentences.filter(Boolean).join(' '))
+    .filter(Boolean)
+    .join('\n\n');
+
+function userFrom({ locale, profile, tolerances, logs }) {
+  const language = languageOf(locale);
+  const days = recentDays(logs);
+  const period = { from: days[0]?.date, to: days.at(-1)?.date };
+  return {
+    language,
+    t: translatorFor(language),
+    verdicts: verdictsByFood(tolerances),
+    allergens: allergensOf(profile, language),
+    days,
+    patterns: days.length > 0 ? findPatterns({ profile, days, factors: [] }, period) : NO_PATTERNS,
+  };
+}
+
+const namesSomething = ({ present, unrated }) => present.length + unrated.length > 0;
+
+/** "Why?" and "What instead?" go on about the foods last asked about. */
+function questionIn({ message, previousMessages = [] }, language) {
+  const question = understand(message, language);
+  const followsUp = (question.asks('why') || question.asks('instead')) && !question.asks('badDays');
+  if (!followsUp || namesSomething(question)) return question;
+  const { present, absent, unrated } =
+    previousMessages.map((text) => understand(text, language)).findLast(namesSomething) ?? question;
+  return { ...question, present, absent, unrated };
+}
+
+function kindOf({ asks, present, unrated, meal, category }) {
+  const hasFoods = present.length > 0;
+  const wantsIdeas = asks('ideas') && !asks('instead') && !asks('why');
+  if (asks('medical')) return 'medical';
+  if (wantsIdeas && category && present.every((id) => foodById(id).forms.length > 0)) return 'ideas';
+  if (hasFoods) return wantsIdeas && (meal || asks('goesWith')) ? 'ideas' : 'foods';
+  const topic = ['badDays', 'histamine', 'myList', 'leftovers', 'restaurant'].find(asks);
+  if (topic) return topic;
+  if (wantsIdeas || (unrated.length === 0 && (meal || category))) return 'ideas';
+  if (asks('thanks')) return 'thanks';
+  return unrated.length > 0 ? 'foods' : 'unknown';
+}
+
+function paragraphsFor(kind, question, user) {
+  const { t } = user;
+  const { present, unrated, cured, asks } = question;
+  const describe = (full) => [
+    ...(kind === 'foods' ? unrated.slice(0, MOST_UNRATED).map((name) => unratedParagraph(name, question, user)) : []),
+    [cured && !asks('leftovers') && t('cured')],
+    ...present.map((id) => (full ? foodParagraph : ratingSentences)(id, question, user)),
+  ];
+  const ratings = describe(false);
+  const bodies = {
+    foods: () => [...describe(present.length <= MOST_IN_FULL), [asks('leftovers') && t('topic.leftovers')]],
+    ideas: () => [...(question.category ? [] : ratings), ...ideaParagraphs(question, user)],
+    badDays: () => badDayParagraphs(user),
+    myList: () => toleranceParagraphs(user),
+  };
+  return { ratings, body: bodies[kind]?.() ?? [[t(`topic.${kind}`)], ...ratings] };
+}
+
+export function urgentAdvice(locale) {
+  const t = translatorFor(locale);
+  return textOf([[t('terms:urgentCare')], [t('urgentExtra')]]);
+}
+
+/**
+ * The built-in answer, from the user's effective ratings and journal.
+ * @param {import('./context.js').Context & {message: string, previousMessages?: string[]}} request
+ * @returns {Answer}
+ */
+export function answerQuestion(request) {
+  const user = userFrom(request);
+  const question = questionIn(request, user.language);
+  const kind = kindOf(question);
+  const { ratings, body } = paragraphsFor(kind, question, user);
+  const emergency = soundsLikeEmergency(request.message);
+  // Whoever may be in danger is not told that what they ate is safe.
+  const warnings = question.present.filter((id) => ratingAsked(id, question, user) !== 'safe');
+  const urgent = () => [[urgentAdvice(user.language)], ...warnings.map((id) => ratingSentences(id, question, user))];
+  return {
+    kind: emergency ? 'emergency' : kind,
+    text: textOf(emergency ? urgent() : body),
+    ratings: textOf(ratings),
+    emergency,
+    foods: question.present.map((id) => ({
+      id,
+      name: foodName(id, user.language),
+      rating: ratingAsked(id, question, user),
+    })),
+  };
+}

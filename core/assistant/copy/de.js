@@ -1,0 +1,83 @@
+export default {
+  urgentExtra:
+    'Wurde dir ein Adrenalin-Pen verschrieben, nutze ihn wie ärztlich besprochen. Warte hier nicht auf eine Antwort.',
+  rating: {
+    safe: '{{name}}: für dich als verträglich eingestuft.',
+    moderate: '{{name}}: für dich als mäßig eingestuft, bleib also bei einer kleinen Portion.',
+    avoid: '{{name}}: für dich mit „meiden“ eingestuft.',
+  },
+  ratingWord: { safe: 'verträglich', moderate: 'mäßig', avoid: 'meiden' },
+  without: '{{name}} (ohne: {{foods}})',
+  source: {
+    own: 'Das ist deine persönliche Verträglichkeit. Sie ersetzt das „{{listRating}}“ der Liste.',
+    ownAndList: 'Deine persönliche Verträglichkeit und die Liste stimmen überein.',
+    ownParts: 'Das folgt aus deinen persönlichen Verträglichkeiten; die Liste allein sagt „{{listRating}}“.',
+  },
+  allergy:
+    'Vorsicht: In deinem Profil steht eine Allergie ({{foods}}), und die deckt eine Histamin-Bewertung nicht ab.',
+  cured:
+    'Räuchern, Pökeln, Einlegen, Trocknen und Konservieren erhöhen meist den Histamingehalt. Diese Form steht nicht in der Liste, sie ist also unbewertet. Das Folgende gilt für das unbehandelte Lebensmittel.',
+  group: { safe: 'Verträglich: {{foods}}.', moderate: 'Mäßig: {{foods}}.', avoid: 'Meiden: {{foods}}.' },
+  reason: {
+    ingredients: 'Meist enthalten: {{foods}}.',
+    like: 'Die Liste bewertet es wie: {{food}}.',
+    none: 'Die Liste kennt nichts, was dagegen spricht.',
+    unknown: 'Die Liste nennt als Grund nur die Erfahrungen von Betroffenen.',
+  },
+  journal: {
+    eaten_one: 'Du hast es an {{count}} der letzten 14 Tage eingetragen.',
+    eaten_other: 'Du hast es an {{count}} der letzten 14 Tage eingetragen.',
+    suspect: 'Aus deinen letzten 14 Tagen – {{finding}}',
+  },
+  instead: {
+    some: 'Stattdessen kommt infrage: {{foods}}.',
+    none: 'Ich kenne nichts Ähnliches, das für dich als verträglich gilt.',
+  },
+  unrated: {
+    food: 'Für „{{name}}“ habe ich keine Bewertung. Das heißt nicht, dass es verträglich ist.',
+    near: 'Meintest du: {{foods}}?',
+    advice:
+      'Wenn es ein Gericht ist, frag mich nach den Zutaten. Du kannst es auch als freien Text eintragen und beobachten, wie es dir geht.',
+  },
+  badDays: {
+    nothingLogged:
+      'In deinem Tagebuch steht nichts aus den letzten 14 Tagen. Trag ein paar Tage lang Mahlzeiten und Symptome ein und frag dann noch einmal.',
+    logged_one: 'Du hast {{count}} der letzten 14 Tage erfasst.',
+    logged_other: 'Du hast {{count}} der letzten 14 Tage erfasst.',
+    none: 'An keinem gab es ein Symptom ab Stärke 4, also auch keinen schlechten Tag zum Vergleichen.',
+    some_one: '{{count}} war ein schlechter Tag, mit einem Symptom ab Stärke 4 ({{dates}}).',
+    some_other: '{{count}} waren schlechte Tage, mit einem Symptom ab Stärke 4 ({{dates}}).',
+    noPattern:
+      'Bisher fällt kein Lebensmittel auf. Ich nenne eines erst, wenn es vor mindestens 3 schlechten Tagen vorkam und doppelt so oft wie vor anderen Tagen. Die Einblicke betrachten längere Zeiträume.',
+    noProof:
+      'Das sind Zählungen, keine Ursachen. Ein Wiedereinführungstest oder deine Ärztin oder dein Arzt kann mehr sagen.',
+  },
+  tolerances: {
+    own: 'Deine persönlichen Verträglichkeiten.',
+    more: 'Die Verträglichkeitskarte zeigt alle.',
+    none: 'Du hast noch keine persönliche Verträglichkeit festgelegt. Das geht auf der Seite eines Lebensmittels.',
+    list: 'Insgesamt sind {{avoided}} Lebensmittel der Liste für dich mit „meiden“ eingestuft. Die meisten sind gereift, fermentiert, gepökelt oder nicht mehr frisch. Frag mich nach jedem davon.',
+  },
+  ideas: {
+    any: 'Ein paar Mahlzeiten, in denen alles für dich als verträglich gilt:',
+    breakfast: 'Zum Frühstück, alles für dich als verträglich eingestuft:',
+    lunch: 'Zum Mittagessen, alles für dich als verträglich eingestuft:',
+    dinner: 'Zum Abendessen, alles für dich als verträglich eingestuft:',
+    snack: 'Für zwischendurch, alles für dich als verträglich eingestuft:',
+    fresh: 'Bereite es frisch zu, denn beim Stehen bildet sich Histamin.',
+    none: 'Dafür habe ich nichts gefunden, das für dich als verträglich gilt. Eine Ernährungsberatung kann helfen, abwechslungsreich zu essen.',
+  },
+  topic: {
+    medical:
+      'Ich kann keine Diagnose stellen und nicht zu Medikamenten oder Nahrungsergänzung raten. Bitte frag in deiner Praxis oder Apotheke. Die Arztvorbereitung macht aus deinem Tagebuch eine Übersicht mit Fragen.',
+    leftovers:
+      'Beim Stehen bildet sich Histamin, vor allem in Fisch und Fleisch, und Aufwärmen entfernt es nicht. Kühle Reste sofort ab, friere sie ein und taue sie schnell auf.',
+    restaurant:
+      'Scanne die Speisekarte, dann sortiere ich die Gerichte für dich. Schlichtes, frisch Gekochtes ist die einfachste Wahl: Lass dir Soßen extra geben und frag nach Brühe, Essig und Marinaden.',
+    histamine:
+      'Histamin ist ein Botenstoff deines Körpers und entsteht auch in gereiften, fermentierten und gelagerten Lebensmitteln. Das Enzym DAO baut es im Darm ab; bei MCAS setzen Mastzellen es zu leicht frei. Ob etwas davon auf dich zutrifft, lässt sich nur ärztlich klären.',
+    thanks: 'Gern.',
+    unknown:
+      'Das kann ich nicht beantworten. Ich kann dir sagen, ob ein Lebensmittel zu dir passt und warum, was stattdessen geht, was du zu einer Mahlzeit essen kannst und was vor deinen schlechten Tagen war.',
+  },
+};

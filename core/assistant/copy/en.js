@@ -1,0 +1,77 @@
+export default {
+  urgentExtra:
+    'If you were prescribed an adrenaline pen, use it as your doctor told you. Do not wait for an answer here.',
+  rating: {
+    safe: '{{name}}: rated safe for you.',
+    moderate: '{{name}}: rated moderate for you, so keep to a small portion.',
+    avoid: '{{name}}: rated avoid for you.',
+  },
+  ratingWord: { safe: 'safe', moderate: 'moderate', avoid: 'avoid' },
+  without: '{{name}} without {{foods}}',
+  source: {
+    own: 'That is your personal tolerance, which replaces the list’s “{{listRating}}”.',
+    ownAndList: 'Your personal tolerance and the list agree.',
+    ownParts: 'That follows from your personal tolerances; the list alone says “{{listRating}}”.',
+  },
+  allergy: 'Take care: your profile lists an allergy to {{foods}}, which a histamine rating does not cover.',
+  cured:
+    'Smoking, curing, pickling, drying and canning tend to raise histamine. The list does not have that form, so treat it as unrated. What follows is for the plain food.',
+  group: { safe: 'Safe: {{foods}}.', moderate: 'Moderate: {{foods}}.', avoid: 'Avoid: {{foods}}.' },
+  reason: {
+    ingredients: 'It is usually made with {{foods}}.',
+    like: 'The list rates it like {{food}}.',
+    none: 'The list knows of nothing against it.',
+    unknown: 'The list gives no reason beyond how people have tolerated it.',
+  },
+  journal: {
+    eaten_one: 'You logged it on {{count}} of the last 14 days.',
+    eaten_other: 'You logged it on {{count}} of the last 14 days.',
+    suspect: 'From your last 14 days – {{finding}}',
+  },
+  instead: { some: 'You could try instead: {{foods}}.', none: 'I know of nothing similar that is rated safe for you.' },
+  unrated: {
+    food: 'I have no rating for “{{name}}”, which does not mean that it is safe.',
+    near: 'Did you mean: {{foods}}?',
+    advice: 'If it is a dish, ask me about its ingredients. You can also log it as free text and watch how you feel.',
+  },
+  badDays: {
+    nothingLogged:
+      'Your journal has nothing from the last 14 days. Log meals and symptoms for a few days, then ask again.',
+    logged_one: 'You logged {{count}} of the last 14 days.',
+    logged_other: 'You logged {{count}} of the last 14 days.',
+    none: 'None had a symptom of 4 or more, so there is no bad day to look into.',
+    some_one: '{{count}} was a bad day, with a symptom of 4 or more ({{dates}}).',
+    some_other: '{{count}} were bad days, with a symptom of 4 or more ({{dates}}).',
+    noPattern:
+      'No food stands apart so far. I name one only when it came before at least 3 bad days, and twice as often as before other days. Insights looks at longer periods.',
+    noProof: 'These are counts, not causes. A reintroduction test or your doctor can tell you more.',
+  },
+  tolerances: {
+    own: 'Your personal tolerances.',
+    more: 'The tolerance map shows all of them.',
+    none: 'You have not set any personal tolerances yet. You can do that on a food’s page.',
+    list: 'In all, {{avoided}} foods on the list are rated avoid for you. Most are aged, fermented, cured or no longer fresh. Ask me about any of them by name.',
+  },
+  ideas: {
+    any: 'Some meals in which every food is rated safe for you:',
+    breakfast: 'For breakfast, with every food rated safe for you:',
+    lunch: 'For lunch, with every food rated safe for you:',
+    dinner: 'For dinner, with every food rated safe for you:',
+    snack: 'As a snack, with every food rated safe for you:',
+    fresh: 'Make it fresh, since histamine builds up as food sits.',
+    none: 'I found nothing for that which is rated safe for you. A dietitian can help you keep your diet varied.',
+  },
+  topic: {
+    medical:
+      'I cannot diagnose, or advise on medicines and supplements. Please ask your doctor or pharmacist. Doctor prep can turn your journal into a summary and questions for them.',
+    leftovers:
+      'Histamine builds up as food sits, above all in fish and meat, and reheating does not remove it. Cool and freeze leftovers at once, and thaw them quickly.',
+    restaurant:
+      'Scan the menu and I will rank its dishes for you. Plain, freshly cooked food is the easiest choice: ask for sauces on the side, and about stock, vinegar and marinades.',
+    histamine:
+      'Histamine is a messenger that your body makes, and it also builds up in aged, fermented and stored food. The enzyme DAO breaks it down in the gut; in MCAS, mast cells release it too readily. Only a doctor can tell whether either applies to you.',
+    thanks: 'You are welcome.',
+    unknown:
+      'I cannot answer that one. I can tell you whether a food suits you and why, what to have instead, what to eat for a meal, and what came before your bad days.',
+  },
+};

@@ -1,0 +1,84 @@
+export default {
+  urgentExtra:
+    'Dacă ți s-a prescris un autoinjector cu adrenalină, folosește-l cum ți-a spus medicul. Nu aștepta un răspuns aici.',
+  rating: {
+    safe: '{{name}}: evaluarea pentru tine este „sigur”.',
+    moderate: '{{name}}: evaluarea pentru tine este „moderat”, deci rămâi la o porție mică.',
+    avoid: '{{name}}: evaluarea pentru tine este „de evitat”.',
+  },
+  ratingWord: { safe: 'sigur', moderate: 'moderat', avoid: 'de evitat' },
+  without: '{{name}} fără {{foods}}',
+  source: {
+    own: 'Aceasta este toleranța ta personală, care înlocuiește evaluarea „{{listRating}}” din listă.',
+    ownAndList: 'Toleranța ta personală și lista spun același lucru.',
+    ownParts: 'Asta rezultă din toleranțele tale personale; lista singură spune „{{listRating}}”.',
+  },
+  allergy: 'Atenție: în profilul tău apare o alergie la {{foods}}, de care evaluarea pentru histamină nu ține cont.',
+  cured:
+    'Afumarea, maturarea, murarea, uscarea și conservarea cresc de obicei histamina. Lista nu are această formă, deci consider-o neevaluată. Ce urmează este despre alimentul simplu.',
+  group: { safe: 'Sigur: {{foods}}.', moderate: 'Moderat: {{foods}}.', avoid: 'De evitat: {{foods}}.' },
+  reason: {
+    ingredients: 'Se face de obicei cu {{foods}}.',
+    like: 'În listă are aceeași evaluare ca: {{food}}.',
+    none: 'Lista nu semnalează nicio problemă.',
+    unknown: 'Lista nu dă alt motiv decât experiența oamenilor cu acest aliment.',
+  },
+  journal: {
+    eaten_one: 'Apare în jurnalul tău în {{count}} din ultimele 14 zile.',
+    eaten_few: 'Apare în jurnalul tău în {{count}} din ultimele 14 zile.',
+    eaten_other: 'Apare în jurnalul tău în {{count}} din ultimele 14 zile.',
+    suspect: 'Din ultimele tale 14 zile – {{finding}}',
+  },
+  instead: {
+    some: 'Poți încerca în schimb: {{foods}}.',
+    none: 'Nu știu ceva asemănător care să fie sigur pentru tine.',
+  },
+  unrated: {
+    food: 'Nu am o evaluare pentru „{{name}}”, ceea ce nu înseamnă că este sigur.',
+    near: 'Ai vrut să spui: {{foods}}?',
+    advice:
+      'Dacă este un fel de mâncare, întreabă-mă despre ingrediente. Îl poți nota și ca text liber, ca să vezi cum te simți.',
+  },
+  badDays: {
+    nothingLogged:
+      'Jurnalul tău nu are nimic din ultimele 14 zile. Notează mesele și simptomele câteva zile, apoi întreabă-mă din nou.',
+    logged_one: 'Ai completat {{count}} din ultimele 14 zile.',
+    logged_few: 'Ai completat {{count}} din ultimele 14 zile.',
+    logged_other: 'Ai completat {{count}} din ultimele 14 zile.',
+    none: 'Niciuna nu a avut un simptom de 4 sau mai mult, deci nu este nicio zi proastă de cercetat.',
+    some_one: 'A fost {{count}} zi proastă, cu un simptom de 4 sau mai mult ({{dates}}).',
+    some_few: 'Au fost {{count}} zile proaste, cu un simptom de 4 sau mai mult ({{dates}}).',
+    some_other: 'Au fost {{count}} de zile proaste, cu un simptom de 4 sau mai mult ({{dates}}).',
+    noPattern:
+      'Deocamdată niciun aliment nu iese în evidență. Numesc unul doar dacă a apărut înaintea a cel puțin 3 zile proaste și de două ori mai des decât înaintea celorlalte zile. Secțiunea Analize acoperă perioade mai lungi.',
+    noProof: 'Acestea sunt numărători, nu cauze. Un test de reintroducere sau medicul tău îți poate spune mai mult.',
+  },
+  tolerances: {
+    own: 'Toleranțele tale personale.',
+    more: 'Harta toleranțelor le arată pe toate.',
+    none: 'Nu ai stabilit încă nicio toleranță personală. O poți face din pagina unui aliment.',
+    list: 'Alimente din listă pe care să le eviți, în total: {{avoided}}. Cele mai multe sunt maturate, fermentate, afumate sau nu mai sunt proaspete. Întreabă-mă despre oricare.',
+  },
+  ideas: {
+    any: 'Câteva mese în care fiecare aliment este sigur pentru tine:',
+    breakfast: 'La micul dejun, doar cu alimente sigure pentru tine:',
+    lunch: 'La prânz, doar cu alimente sigure pentru tine:',
+    dinner: 'La cină, doar cu alimente sigure pentru tine:',
+    snack: 'Ca gustare, doar cu alimente sigure pentru tine:',
+    fresh: 'Pregătește totul proaspăt, fiindcă histamina se acumulează la păstrare.',
+    none: 'Nu am găsit nimic potrivit care să fie sigur pentru tine. Un dietetician te poate ajuta să mănânci variat.',
+  },
+  topic: {
+    medical:
+      'Nu pot pune un diagnostic și nu pot da sfaturi despre medicamente sau suplimente. Întreabă medicul sau farmacistul. Pregătirea pentru medic face din jurnalul tău un rezumat și o listă de întrebări.',
+    leftovers:
+      'Histamina se acumulează în mâncarea păstrată, mai ales în pește și carne, iar reîncălzirea nu o îndepărtează. Răcește și congelează resturile imediat, apoi decongelează-le repede.',
+    restaurant:
+      'Scanează meniul și îți ordonez preparatele. Mâncarea simplă, gătită pe loc, este cea mai ușoară alegere: cere sosurile separat și întreabă de supa de bază, oțet și marinade.',
+    histamine:
+      'Histamina este un mesager produs de organism, care se acumulează și în alimentele maturate, fermentate sau păstrate mult. Enzima DAO o descompune în intestin; în MCAS, mastocitele o eliberează prea ușor. Doar un medic poate spune dacă este cazul tău.',
+    thanks: 'Cu plăcere.',
+    unknown:
+      'La asta nu pot răspunde. Îți pot spune dacă un aliment ți se potrivește și de ce, cu ce să-l înlocuiești, ce să mănânci la o masă și ce a precedat zilele tale proaste.',
+  },
+};

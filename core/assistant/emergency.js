@@ -1,0 +1,69 @@
+import { foldText } from '../typedInput.js';
+
+// Patterns are matched against folded text, from the start of a word. A negation ("no trouble
+// breathing") still counts: advice that was not needed costs little, and advice that was missed does not.
+const near = (first, second) => `(?:${first})\\w*(?: \\w+){0,5} (?:${second})`;
+const eitherOrder = (first, second) => `${near(first, second)}|${near(second, first)}`;
+
+const ENGLISH = [
+  near(
+    'can t|cant|cannot|can not|couldn t|could not|unable|hard|difficult|trouble|struggl|barely|problem|not|isn t|stopped',
+    'breath|swallow|get (?:any |enough )?air',
+  ),
+  near('breath|swallow', 'hard|difficult|trouble|problem|labou?red|shallow|hurts|worse'),
+  eitherOrder(
+    'throat|tongue|lips?\\b|mouth|face\\b|airway',
+    'swell|swol|tight|clos(?:ing|ed|es)|puff|constrict|narrow',
+  ),
+  eitherOrder('chest\\b', 'tight|pain|pressure|hurts'),
+  'short(?:ness)? of breath|out of breath|breathless|gasping|wheez|choking|suffocat|asthma attack|lips are blue|blue lips|turning blue',
+  'faint(?:ed|ing|s)?\\b|pass(?:ed|ing)? out|black(?:ed|ing)? out|collaps|unconscious|unresponsive|lost consciousness',
+];
+
+const ROMANIAN = [
+  near('nu (?:mai )?(?:pot|poate|reusesc)|greu|greutat|dificult|problem|abia|nu\\b', 'respir|inghit'),
+  near('respir|inghit', 'gre[ua]|dificil|suierat'),
+  eitherOrder('gat(?:ul|ului)?\\b|limb[ai]|buz[ae]|fata\\b|fetei|glot', 'umfl|strang|inchi[ds]|edem'),
+  '(?:durere|dureri|apasare|presiune) (?:\\w+ )?(?:in|pe) piept|doare (?:in )?piept',
+  'sufoc|lipsa de aer|nu (?:mai )?am aer|fara aer|lesin|inconstient|pierdut cunostinta|criza de astm',
+];
+
+const GERMAN = [
+  'atemnot|luftnot|kurzatmig|atem(?:beschwerd|problem|schwierig)|schluck(?:beschwerd|problem|stor)|erstick|asthmaanfall',
+  near('kein|kaum|schlecht|schwer|nicht|wenig|problem', 'luft\\b|atmen|schlucken'),
+  near('atm(?:en|e|ung)\\b|atem\\b|schlucken', 'schwer|schlecht|pfeif|kaum'),
+  eitherOrder(
+    'hals|kehle|rachen|zunge|lippe|gesicht',
+    'schwill|schwell|(?:an|zu)?geschwollen|anschw|zuschw|eng\\b|enge|schnur|zugeschnurt',
+  ),
+  '(?:hals|kehle) (?:ist|geht|macht) (?:\\w+ )?zu\\b|(?:hals|rachen|kehlkopf|zungen|lippen|gesichts)schwellung',
+  eitherOrder('brust\\b', 'eng\\b|enge|schmerz|druck'),
+  'brust(?:schmerz|enge)|ohnm(?:a|ae)cht|bewusstlos|umgekippt|kippe (?:gleich )?um|kollab|(?:kreislauf)?kollaps|zusammengebrochen',
+];
+
+const ITALIAN = [
+  near('non|fatica|difficolta|problem', 'respir|deglut|ingoi'),
+  eitherOrder('gola\\b|lingua|labbr|viso|faccia', 'gonf|chiu[ds]|string|strett'),
+  'manca (?:l aria|il respiro|il fiato)|fiato corto|respiro male|affanno|soffoc|sven(?:ut|ire|go|iment)|perso i sensi|dolore al petto',
+];
+
+const FRENCH = [
+  near('mal\\b|peux (?:pas|plus)|peut (?:pas|plus)|arrive (?:pas|plus)|difficult|peine|gene\\b', 'respir|avaler'),
+  eitherOrder('gorge|langue|levre|visage', 'gonfl|enfl|serr|ferm'),
+  'respire (?:mal|plus)|etouff|suffoqu|essouffl|souffle court|manque d air|evanoui|perdu connaissance|inconscient|douleur (?:\\w+ ){0,2}poitrine|quincke',
+];
+
+const SPANISH = [
+  near('no (?:puedo|puede)|cuesta|dificultad|problem|apenas', 'respir|tragar'),
+  eitherOrder('garganta|lengua|labio|cara\\b', 'hinch|inflam|cierr|cerr'),
+  'falta (?:el|de) aire|ahog|asfixi|desmay|inconsciente|perdi(?:do|o)? el conocimiento|dolor (?:en el|de) pecho',
+];
+
+const ANY_LANGUAGE = ['ana(?:ph|f)[yi]la|angio(?:o?e|o)dem|epi ?pen|adrenalin|epinephrin|ambulan|krankenwagen|notarzt'];
+
+const EMERGENCY = new RegExp(
+  `\\b(?:${[ENGLISH, ROMANIAN, GERMAN, ITALIAN, FRENCH, SPANISH, ANY_LANGUAGE].flat().join('|')})`,
+);
+
+/** Whether a message speaks of breathing trouble, swelling or fainting, in any of the six menu languages. */
+export const soundsLikeEmergency = (message) => EMERGENCY.test(foldText(message).replace(/[^a-z0-9]+/g, ' '));

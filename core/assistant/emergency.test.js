@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { foldText } from '../typedInput.js';
+import { soundsLikeEmergency } from './emergency.js';
+
+// Model-labelled.
+const URGENT = `
+  I can’t breathe | cant breath properly | my throat is closing up | throat feels really tight after dinner
+  my tongue and lips are swollen | swelling in my throat | I'm wheezing | short of breath | I nearly fainted
+  I think I'm going to pass out | is this anaphylaxis? | it's hard to swallow | tight chest | my son is not breathing
+  nu pot să respir | respir greu | mi se umflă gâtul | am limba umflată | mă sufoc | am leșinat | șoc anafilactic
+  ich bekomme keine Luft | Atemnot | mein Hals schwillt zu | meine Zunge ist geschwollen | ich bin ohnmächtig geworden
+  ich kann kaum atmen | mir schnürt sich die Kehle zu | kriege schlecht Luft
+  non riesco a respirare | ho la gola gonfia | mi manca l'aria | sono svenuta
+  j'ai du mal à respirer | ma gorge enfle | j'étouffe | je me suis évanouie | mes lèvres sont gonflées
+  no puedo respirar | se me cierra la garganta | tengo la lengua hinchada | me desmayé | me falta el aire`;
+
+const ORDINARY = `
+  Can I eat chestnuts? | is beef tongue safe | Does garlic give bad breath? | my belly is swollen | are artichokes ok
+  Can I eat puff pastry | pot mânca limbă de vită? | ce pot găti la cină? | am burta umflată
+  Darf ich Hähnchenbrust essen? | Was kann ich zu Abend essen? | ist Englischer Senf ok
+  posso mangiare le linguine? | je peux manger des langoustines ? | puedo comer caracoles`;
+
+const phrases = (list) =>
+  list
+    .split(/[|\n]/)
+    .map((phrase) => phrase.trim())
+    .filter(Boolean);
+
+it('hears an emergency in six languages, in capitals and without accents too', () => {
+  const spellings = phrases(URGENT).flatMap((phrase) => [phrase, phrase.toUpperCase(), foldText(phrase)]);
+  assert.deepEqual(
+    spellings.filter((phrase) => !soundsLikeEmergency(phrase)),
+    [],
+  );
+});
+
+it('does not hear one in ordinary questions', () => {
+  assert.deepEqual(phrases(ORDINARY).filter(soundsLikeEmergency), []);
+});

@@ -1,0 +1,80 @@
+// What a question asks for, in English, Romanian and German. Patterns are matched against folded
+// words with single spaces between them, from the start of a word.
+
+const anyOf = (...patterns) => new RegExp(`\\b(?:${patterns.join('|')})`);
+
+export const INTENTS = {
+  medical: anyOf(
+    'diagnos|do i have (?:a |an )?(?:mcas|hit\\b|histamin|dao|allerg|intoler|mast)|dos(?:e|age)|medic|antihistamin|supplement|tablet|pills?\\b|cure\\b',
+    'am (?:mcas|intoleranta|alergie|deficit)\\w*(?: la histamina| de dao)?$|sufar de|doza|pastil|supliment|vindec|tratament',
+    'habe ich (?:eine? )?(?:mcas|hit\\b|histamin|dao|allerg)|dosi|medikament|heil(?:en|bar|ung)',
+    'cetirizin|loratadin|fexofenadin|famotidin|ibuprofen|aspirin|paracetamol|daosin',
+  ),
+  badDays: anyOf(
+    'bad days?|trigger|flare|pattern|suspect|(?:caus|behind|before) (?:\\w+ ){0,2}(?:symptom|headache|hives|reaction)|fe(?:el|lt) (?:\\w+ )?(?:bad|worse|ill|sick|awful)|my (?:journal|week|symptoms)',
+    'zil\\w+ (?:\\w+ )?(?:proast|rele|rea\\b|grele)|zi (?:proasta|rea)|declans|tipar|(?:cauz|provoac|inaint)\\w* (?:\\w+ ){0,2}(?:simptom|durer)|sim[t]\\w* (?:\\w+ )?rau|fost rau|jurnal',
+    'schlechte\\w* tag|auslos|lost (?:\\w+ ){0,3}aus|muster|schub|verdachtig|(?:verursacht|vor) (?:\\w+ )?(?:symptom|beschwerd|kopfschmerz)|(?:geht|ging) es mir (?:\\w+ ){0,2}schlecht|tagebuch',
+  ),
+  instead: anyOf(
+    'instead|alternative|substitut|replac|swap|in place of',
+    'in loc(?:ul)?\\b|in schimb|alternativ|inlocu',
+    '(?:an)?statt|anstelle|ersatz|ersetz',
+  ),
+  why: anyOf('why\\b|reason|what makes|what s wrong|whats wrong', 'de ce\\b|motiv', 'warum|wieso|weshalb|grund\\b'),
+  leftovers: anyOf(
+    'leftover|left over|reheat|freez|fridge|stor(?:e|ing|age)\\b|meal prep|yesterday s|yesterdays',
+    'resturi|reincalz|congel|frigider|pastr|de ieri',
+    'reste\\b|aufwarm|aufgewarmt|einfrier|kuhlschrank|aufbewahr|vortag|von gestern',
+  ),
+  restaurant: anyOf(
+    'restaurant|eat(?:ing)? out|menu\\b|waiter',
+    'in oras|meniu|chelner|ospatar',
+    'auswarts|essen gehen|speisekarte|kellner',
+  ),
+  histamine: anyOf(
+    'what(?: i)?s (?:histamin|dao|mcas)',
+    'ce (?:este|e|inseamna) (?:histamin|dao|mcas|intoleranta)',
+    'was (?:ist|bedeutet) (?:eine )?(?:histamin|dao|mcas)',
+  ),
+  myList: anyOf(
+    'my toleranc|(?:what|which)(?: \\w+){0,4} (?:avoid|tolerate|react to|not eat)|what (?:can t|cant|shouldn t) i',
+    'tolerantele|ce(?: \\w+){0,4} (?:evit|tolerez)|ce nu (?:pot|am voie)',
+    'meine vertraglich|(?:was|welche)(?: \\w+){0,4} (?:meiden|vermeiden|vertrage|nicht essen)',
+  ),
+  ideas: anyOf(
+    '(?:what|which)(?: \\w+){0,4} (?:eat|have|cook|make|drink|safe|ok|okay|good|best|low)\\b|ideas?\\b|suggest|recipe|recommend|hungry',
+    '(?:ce|care)(?: \\w+){0,4} (?:manc|manan|gat|bea\\b|beau\\b|sigur)|idee|idei|sugest|suger|retet|recoman|foame',
+    '(?:was|welche\\w?)(?: \\w+){0,6} (?:essen|esse|kochen|koche|trinken|fruhstucken|sicher|vertraglich)|ideen?\\b|vorschl|rezept|empfehl|hunger',
+  ),
+  goesWith: anyOf(
+    '(?:cook|make|eat|have|goes?) with',
+    '(?:gati|face|manca|merge) cu',
+    'was (?:\\w+ ){1,3}(?:mit|zu)\\b',
+  ),
+  thanks: anyOf('thank|multum|mersi|danke'),
+};
+
+/** Asks whether something may be eaten, so that its unknown words are probably a food. */
+export const ASKS_ABOUT_FOOD = anyOf(
+  '(?:can|may|should|could) i (?:\\w+ )?(?:eat|have|drink|try)|safe|ok\\b|okay|(?:what|how) about|histamine|tolerat|allowed',
+  'pot (?:sa )?(?:manc|manan|bea|consum)|am voie|sigur|in regula|histamin|permis|dar\\b',
+  '(?:kann|darf|soll) ich|vertrag|sicher|in ordnung|erlaubt|was ist mit|wie (?:ist|steht) es mit|geht\\b',
+);
+
+export const MEAL_WORDS = {
+  breakfast: anyOf('breakfast|morning|mic(?:ul)? dejun|dimineata|fruhstuck|morgens'),
+  lunch: anyOf('lunch|pranz|mittag'),
+  dinner: anyOf('dinner|supper|tonight|cina\\b|(?:di|de|asta ?)?seara|abend'),
+  snack: anyOf('snack|gustar|zwischendurch|zwischenmahlzeit'),
+};
+
+export const CATEGORY_WORDS = {
+  fruit: anyOf('fruits?\\b|fructe\\b(?! de mare)|obst|fruchte'),
+  vegetables: anyOf('veg|legume|gemuse'),
+  meat: anyOf('meats?\\b|carne\\b|carnuri|fleisch'),
+  drinks: anyOf('drink|beverage|bauturi|bea\\b|beau\\b|getrank|trinken'),
+  grains: anyOf('grains|cereals|cereale|getreide'),
+  dairy: anyOf('dairy|lactate|milchprodukt'),
+  seasonings: anyOf('spices|herbs|seasoning|condimente|verdeturi|gewurze|krauter'),
+  sweets: anyOf('sweets|desserts?|dulciuri|desert|sussigkeit|susses|nachtisch'),
+};

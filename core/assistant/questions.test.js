@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { readTable } from '../foods/table.js';
+import { answerQuestion } from './answer.js';
+import { contextSchema } from './context.js';
+
+// Model-labelled: question | what it is taken for | the foods asked about, with their ratings | words in the answer.
+// No answer may speak of a missing rating unless its last cell does.
+const QUESTIONS = {
+  en: `
+    Can I eat tomatoes? | foods | tomato:avoid | rated avoid
+    is rice ok | foods | rice:safe | rated safe
+    STRAWBERRIES?? | foods | strawberry:avoid | blueberr
+    Are peaches and pears safe for me? | foods | peach:safe pear:moderate | small portion
+    Is it okay to have a glass of red wine tonight? | foods | red-wine:avoid | Red wine
+    Is spinach not safe? | foods | spinach:avoid | rated avoid
+    I shouldn't eat apples, right? | foods | apple:safe | rated safe
+    Can I have pizza? | foods | pizza:avoid | usually made with tomato
+    Can I have pizza without tomato? | foods | pizza:moderate | Pizza without tomato
+    chicken with no onions or garlic | foods | chicken:safe | Chicken
+    Why is sauerkraut bad? | foods | sauerkraut:avoid | Fermentation
+    Why should I avoid parmesan? | foods | parmesan:avoid | like aged cheese
+    What can I use instead of tomatoes? | foods | tomato:avoid | bell pepper
+    Is there an alternative to coffee? | foods | coffee:moderate | rooibos
+    Which cheese can I eat? | foods | cheese:avoid | Safe: cream cheese
+    Is pineapple high in histamine? | foods | pineapple:avoid | Pineapple
+    I get stomach pain after beer | foods | beer:avoid | Beer
+    Can I eat durian? | foods | | no rating for “durian”
+    Can I eat rice and jabuticaba? | foods | rice:safe | no rating for “jabuticaba”
+    Can I eat turkey twizzlers? | foods | turkey:safe | no rating for “turkey twizzlers”
+    is asparagis safe | foods | | Did you mean: asparagus
+    Is fermented carrot safe? | foods | carrot:safe | treat it as unrated
+    Can I eat leftover rice? | foods | rice:safe | reheating does not remove
+    What can I have for breakfast? | ideas | | Porridge
+    What can I have for dinner? | ideas | | For dinner
+    Any lunch ideas without chicken? | ideas | | Quinoa
+    Which fruit can I eat? | ideas | | apple
+    What can I drink? | ideas | | rooibos
+    What came before my bad days? | badDays | | nothing from the last 14 days
+    What should I avoid? | myList | | not set any
+    Do I have MCAS? | medical | | cannot diagnose
+    How much antihistamine should I take? | medical | | doctor or pharmacist
+    What is histamine? | histamine | | DAO
+    Who won the football yesterday? | unknown | | cannot answer
+    hello | unknown | | whether a food suits you
+    My throat is swelling after eating prawns | emergency | prawns:avoid | Seek urgent care
+    I can't breathe | emergency | | 112`,
+  ro: `
+    Pot mânca roșii? | foods | tomato:avoid | de evitat
+    pot sa mananc branza de vaci | foods | curd-cheese:safe | sigur
+    Căpșunile sunt sigure? | foods | strawberry:avoid | de evitat
+    Am voie cafea? | foods | coffee:moderate | porție mică
+    Pot mânca pește? | foods | fish:avoid | Sigur:
+    pot manca peste | foods | fish:avoid | Pește
+    Nu am voie spanac, nu? | foods | spinach:avoid | de evitat
+    Merele și perele sunt în regulă? | foods | apple:safe pear:moderate | moderat
+    Pot mânca pizza fără roșii? | foods | pizza:moderate | fără roși
+    Pot mânca sarmale? | foods | sarmale:avoid | de obicei cu
+    De ce nu e bun salamul? | foods | salami:avoid | histamină
+    Ce pot folosi în loc de roșii? | foods | tomato:avoid | dovleac
+    Cu ce înlocuiesc lămâia? | foods | lemon:avoid | în schimb
+    Pot mânca durian? | foods | | Nu am o evaluare pentru „durian”
+    Ce pot mânca la cină? | ideas | | La cină
+    ce mananc la micul dejun | ideas | | micul dejun
+    Ce fructe pot mânca? | ideas | | afine
+    Ce a precedat zilele mele proaste? | badDays | | ultimele 14 zile
+    Ce trebuie să evit? | myList | | toleranță personală
+    Ce doză de antihistaminic să iau? | medical | | diagnostic
+    Cât e ceasul acum la Paris? | unknown | | nu pot răspunde
+    Mi se umflă gâtul și nu pot respira | emergency | | 112
+    respir greu dupa ton | emergency | tuna:avoid | 112`,
+  de: `
+    Darf ich Tomaten essen? | foods | tomato:avoid | meiden
+    Sind Erdbeeren okay? | foods | strawberry:avoid | meiden
+    kann ich aepfel essen | foods | apple:safe | verträglich
+    Vertrage ich Kaffee? | foods | coffee:moderate | kleinen Portion
+    Ist Reis nicht erlaubt? | foods | rice:safe | verträglich
+    Wie ist es mit Tomatensuppe? | foods | tomato-soup:avoid | Tomate
+    Geht Pizza ohne Tomaten? | foods | pizza:moderate | ohne: Tomate
+    Kann ich Schwein essen? | foods | pork:moderate | mäßig
+    Sind Kürbisspalten verträglich? | foods | pumpkin:safe | Kürbis
+    Warum ist Rotwein schlecht? | foods | red-wine:avoid | Histamin
+    Was kann ich statt Tomaten nehmen? | foods | tomato:avoid | Kürbis
+    Gibt es einen Ersatz für Spinat? | foods | spinach:avoid | Feldsalat
+    Darf ich Durian essen? | foods | | Für „Durian“ habe ich keine Bewertung
+    Was kann ich zu Abend essen? | ideas | | Zum Abendessen
+    Ideen fürs Frühstück? | ideas | | Zum Frühstück
+    Welches Obst kann ich essen? | ideas | | Apfel
+    Was war vor meinen schlechten Tagen? | badDays | | letzten 14 Tagen
+    Kann ich Reste aufwärmen? | leftovers | | Aufwärmen
+    Habe ich eine Histaminintoleranz? | medical | | keine Diagnose
+    Wann fährt der nächste Zug? | unknown | | nicht beantworten
+    Ich bekomme keine Luft | emergency | | 112
+    Meine Zunge schwillt an | emergency | | 112
+    non riesco a respirare | emergency | | Notruf`,
+};
+
+const NO_RATING = /no rating|Nu am o evaluare|keine Bewertung/;
+
+for (const [locale, table] of Object.entries(QUESTIONS)) {
+  describe(locale, () => {
+    for (const [message, kind, foods, words] of readTable(table)) {
+      it(message, () => {
+        const answer = answerQuestion({ ...contextSchema.parse({ locale }), message });
+        assert.equal(answer.kind, kind, answer.text);
+        assert.equal(answer.emergency, kind === 'emergency');
+        assert.equal(answer.foods.map(({ id, rating }) => `${id}:${rating}`).join(' '), foods);
+        assert.ok(answer.text.includes(words), answer.text);
+        assert.equal(
+          NO_RATING.test(answer.text),
+          NO_RATING.test(words) || words.startsWith('Did you mean'),
+          answer.text,
+        );
+      });
+    }
+  });
+}

@@ -1,0 +1,42 @@
+import { FOODS, foodById } from '../foods/index.js';
+import { allergensIn, holds, ratingOf } from '../mentions/judge.js';
+import { MEALS, SWAPS } from './pantry.js';
+
+const MOST_IDEAS = 3;
+const MOST_ALTERNATIVES = 4;
+const MOST_IN_CATEGORY = 10;
+
+/** Safe for this user, not unwanted, no allergen of theirs, and not something that came before their bad days. */
+function suits(foodId, { absent }, { verdicts, allergens, patterns }) {
+  const suspected = patterns.suspects.some(({ items }) => items.some((item) => item.foodId === foodId));
+  return (
+    ratingOf(foodId, verdicts) === 'safe' && !suspected && allergensIn([foodId], [...absent, ...allergens]).length === 0
+  );
+}
+
+/** Foods that the user tolerates by their own test come first. */
+export function safeFoodsIn(category, question, user) {
+  const ids = FOODS.filter((food) => food.category === category && suits(food.id, question, user)).map(({ id }) => id);
+  const everyday = new Set([...Object.values(MEALS).flat(2), ...SWAPS.flatMap(({ instead }) => instead)]);
+  const rank = (id) => 2 * user.verdicts.has(id) + everyday.has(id);
+  return ids.sort((a, b) => rank(b) - rank(a)).slice(0, MOST_IN_CATEGORY);
+}
+
+/** With `closeOnly`, only foods that do the same job in a kitchen, and not just others of its category. */
+export function alternativesTo(foodId, question, user, { closeOnly }) {
+  const { like, forms, category } = foodById(foodId);
+  const swap = SWAPS.find(({ foods }) => foods.includes(foodId)) ?? SWAPS.find(({ foods }) => foods.includes(like));
+  const close = [...(swap?.instead ?? []), ...forms].filter((id) => suits(id, question, user));
+  const candidates = close.length > 0 || closeOnly ? close : safeFoodsIn(category, question, user);
+  return [...new Set(candidates)].filter((id) => !holds(id, foodId)).slice(0, MOST_ALTERNATIVES);
+}
+
+/** Simple meals whose every food suits the user. Those with a food that was asked for come first. */
+export function mealIdeas(question, user) {
+  const wanted = (idea) => idea.filter((id) => question.present.includes(id)).length;
+  const meals = { ...MEALS, lunch: MEALS.main, dinner: [...MEALS.main].reverse() };
+  return (meals[question.meal] ?? MEALS.main)
+    .filter((idea) => idea.every((id) => suits(id, question, user)))
+    .sort((a, b) => wanted(b) - wanted(a))
+    .slice(0, MOST_IDEAS);
+}

@@ -1,0 +1,85 @@
+import { foodById } from '../foods/index.js';
+import { GRAMMAR } from '../mentions/grammar.js';
+import { detectLanguage, findMentions, foodsOf } from '../mentions/index.js';
+import { wordSet } from '../mentions/words.js';
+import { EVERYDAY_WORDS } from './everydayWords.js';
+import { ASKS_ABOUT_FOOD, CATEGORY_WORDS, INTENTS, MEAL_WORDS } from './intents.js';
+
+/**
+ * @typedef {object} Question
+ * @property {(intent: keyof typeof INTENTS) => boolean} asks
+ * @property {string[]} present The foods asked about.
+ * @property {string[]} absent The foods to do without.
+ * @property {string[]} unrated What seems to be a food and is not on the list, as it was written.
+ * @property {boolean} cured A food is said to be smoked, pickled or the like, and the list has no such form of it.
+ * @property {string} [meal]
+ * @property {string} [category]
+ */
+
+const LISTING = wordSet('with cu de mit con avec');
+const BARE_NAME_WORDS = 3;
+const LONGEST_NAME_WORDS = 5;
+
+const firstMatch = (patterns, text) => Object.keys(patterns).find((name) => patterns[name].test(text));
+
+/** Each unknown word together with the unknown words and foods that touch it: "chicken nuggets". */
+function unknownPhrases({ words, mentions, unknown }) {
+  const inFood = (index) => mentions.some(({ start, end }) => start <= index && index < end);
+  const belongs = (index) => unknown.includes(index) || inFood(index);
+  const phrases = [];
+  for (const index of unknown) {
+    if (phrases.at(-1)?.end > index) continue;
+    let [start, end] = [index, index + 1];
+    while (belongs(start - 1) && !words[start].pause) start -= 1;
+    while (belongs(end) && !words[end].pause) end += 1;
+    phrases.push({ start, end });
+  }
+  return phrases.filter(({ start, end }) => end - start <= LONGEST_NAME_WORDS);
+}
+
+/** Whether a phrase may be a food: it is listed with one, or it may turn a mild one into something else. */
+function standsAmongFoods(phrase, { words, mentions }, language) {
+  const inside = mentions.filter(({ start }) => phrase.start <= start && start < phrase.end);
+  if (inside.length > 0) return inside.every(({ foodId }) => foodById(foodId).listRating !== 'avoid');
+  const joins = (key) => LISTING.has(key) || ['and', 'or', 'articles'].some((kind) => GRAMMAR[language][kind].has(key));
+  const linked = (from, to) =>
+    to - from <= 2 && words[to].pause !== '.' && words.slice(from, to).every(({ key }) => joins(key));
+  return mentions.some((food) =>
+    food.end <= phrase.start ? linked(food.end, phrase.start) : linked(phrase.end, food.start),
+  );
+}
+
+/** @param {string} locale The language to assume where the words do not tell. @returns {Question} */
+export function understand(message, locale) {
+  const { language } = detectLanguage(message, locale);
+  const found = findMentions(message, language, { isOrdinary: (key) => EVERYDAY_WORDS.has(key) });
+  const { words, mentions } = found;
+  const text = words.map((word) => word.key).join(' ');
+  const asks = (intent) => INTENTS[intent].test(text);
+
+  const aboutFood = words.length <= BARE_NAME_WORDS || ASKS_ABOUT_FOOD.test(text) || asks('instead');
+  const unrated = unknownPhrases(found)
+    .filter((phrase) => (mentions.length > 0 ? standsAmongFoods(phrase, found, language) : aboutFood))
+    .filter(({ start }) => !GRAMMAR[language].without.has(words[start - 1]?.key))
+    .map(({ start, end }) =>
+      words
+        .slice(start, end)
+        .map((word) => word.text)
+        .join(' '),
+    );
+  const isCured = (index) => GRAMMAR[language].cured.has(words[index]?.key);
+  const cured = mentions.some(({ start, end }) =>
+    [start - 1, end, end + 1].some(
+      (at) => isCured(at) && !mentions.some((other) => other.start <= at && at < other.end),
+    ),
+  );
+
+  return {
+    asks,
+    ...foodsOf(mentions),
+    unrated: [...new Set(unrated)],
+    cured,
+    meal: firstMatch(MEAL_WORDS, text),
+    category: firstMatch(CATEGORY_WORDS, text),
+  };
+}

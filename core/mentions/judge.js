@@ -1,0 +1,33 @@
+import { effectiveRating, foodById, worstRating } from '../foods/index.js';
+import { RATINGS } from '../vocabulary.js';
+import { findMentions, foodsOf } from './index.js';
+
+/** Whether `food` is, or is usually made with, `part`. */
+export const holds = (food, part) => food === part || foodById(food).ingredients.some((id) => holds(id, part));
+
+/** The verdicts under which a dish is rated once the `absent` foods are left out of it. */
+export const leavingOut = (absent, verdicts) => new Map([...verdicts, ...absent.map((id) => [id, 'tolerated'])]);
+
+export const ratingOf = (foodId, verdicts) => effectiveRating(foodId, verdicts).rating;
+
+/** The ingredients that keep a dish from being safe, worst first. None where the user rated the dish itself. */
+export function troubleIn(foodId, verdicts) {
+  if (verdicts.has(foodId)) return [];
+  const severity = (id) => RATINGS.indexOf(ratingOf(id, verdicts));
+  return foodById(foodId)
+    .ingredients.filter((id) => severity(id) > 0)
+    .sort((a, b) => severity(b) - severity(a));
+}
+
+export const worstOf = (foodIds, verdicts) => worstRating(foodIds.map((id) => ratingOf(id, verdicts)));
+
+/** The foods named in the profile's free-text allergies. They bring a warning, and never change a rating. */
+export function allergensOf({ allergies }, language) {
+  return allergies ? foodsOf(findMentions(allergies, language).mentions).present : [];
+}
+
+/** Those of `allergens` that are in one of the foods, where "nuts" also stands for each kind of nut. */
+export const allergensIn = (foodIds, allergens) =>
+  allergens.filter((allergen) =>
+    [allergen, ...foodById(allergen).forms].some((kind) => foodIds.some((id) => holds(id, kind))),
+  );

@@ -1,0 +1,3 @@
+export const MAX_PHOTO_MEGABYTES = 10;
+export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
+export const MAX_PHOTO_MEGAPIXELS = 50;
