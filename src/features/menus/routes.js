@@ -1,1 +1,8 @@
-export const routes = [];
+export const routes = [
+  {
+    name: 'MenuScan',
+    path: 'menu-scan',
+    kind: 'page',
+    load: () => import('./screens/MenuScanScreen').then((m) => m.MenuScanScreen),
+  },
+];

@@ -1,1 +1,27 @@
-export default {};
+export default {
+  title: 'Assistent',
+  intro: 'Antworten aus deinen Verträglichkeiten und den letzten 14 Tagen deines Tagebuchs.',
+  yourQuestion: 'Deine Frage',
+  answer: 'Antwort',
+  placeholder: 'Frag nach einem Lebensmittel',
+  send: 'Senden',
+  typing: 'Der Assistent schreibt …',
+  unanswered: 'Diese Frage blieb ohne Antwort',
+  retry: 'Erneut senden',
+  earlier: 'Ältere Nachrichten zeigen',
+  guidance: 'Nur zur Orientierung',
+  guidanceAI: 'Nur zur Orientierung · von KI formuliert',
+  tryAsking: 'Frag zum Beispiel',
+  prompt: {
+    dinner: 'Was kann ich zu Abend essen?',
+    badDays: 'Was war vor meinen schlechten Tagen?',
+    instead: 'Was kann ich statt Tomaten nehmen?',
+    fruit: 'Welches Obst kann ich essen?',
+  },
+  scanMenu: 'Speisekarte scannen',
+  scanHint: 'Finde die besten Gerichte für dich',
+  offline: {
+    title: 'Du bist offline',
+    text: 'Der Assistent braucht eine Verbindung. Tagebuch und Lebensmittelsuche funktionieren weiter.',
+  },
+};

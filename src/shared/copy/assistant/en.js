@@ -1,1 +1,27 @@
-export default {};
+export default {
+  title: 'Assistant',
+  intro: 'Answers from your own tolerances and the last 14 days of your journal.',
+  yourQuestion: 'Your question',
+  answer: 'Answer',
+  placeholder: 'Ask about a food',
+  send: 'Send',
+  typing: 'The assistant is typing…',
+  unanswered: 'This question got no answer',
+  retry: 'Retry',
+  earlier: 'Show earlier messages',
+  guidance: 'Guidance only',
+  guidanceAI: 'Guidance only · worded by AI',
+  tryAsking: 'Try asking',
+  prompt: {
+    dinner: 'What can I have for dinner?',
+    badDays: 'What came before my bad days?',
+    instead: 'What can I use instead of tomatoes?',
+    fruit: 'Which fruit can I eat?',
+  },
+  scanMenu: 'Scan a menu',
+  scanHint: 'Find the best dishes for you',
+  offline: {
+    title: 'You are offline',
+    text: 'The assistant needs a connection. Your journal and food search still work.',
+  },
+};

@@ -1,1 +1,27 @@
-export default {};
+export default {
+  title: 'Asistent',
+  intro: 'Răspunsuri pe baza toleranțelor tale și a ultimelor 14 zile din jurnal.',
+  yourQuestion: 'Întrebarea ta',
+  answer: 'Răspuns',
+  placeholder: 'Întreabă despre un aliment',
+  send: 'Trimite',
+  typing: 'Asistentul scrie…',
+  unanswered: 'Întrebarea a rămas fără răspuns',
+  retry: 'Reîncearcă',
+  earlier: 'Arată mesajele mai vechi',
+  guidance: 'Doar orientativ',
+  guidanceAI: 'Doar orientativ · formulat de IA',
+  tryAsking: 'Poți întreba',
+  prompt: {
+    dinner: 'Ce pot mânca la cină?',
+    badDays: 'Ce a precedat zilele mele proaste?',
+    instead: 'Ce pot folosi în loc de roșii?',
+    fruit: 'Ce fructe pot mânca?',
+  },
+  scanMenu: 'Scanează un meniu',
+  scanHint: 'Găsește preparatele potrivite ție',
+  offline: {
+    title: 'Ești offline',
+    text: 'Asistentul are nevoie de conexiune. Jurnalul și căutarea alimentelor merg în continuare.',
+  },
+};
