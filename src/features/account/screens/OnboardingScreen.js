@@ -1,37 +1,32 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TRIAL_DAYS } from '#core/entitlement.js';
 import { ActionButton, AppText, Page, Progress } from '@/shared/components';
+import { useGo } from '@/shared/hooks';
 import { useDraft, useSave } from '@/storage';
 import { ConditionStep, RemindersStep, TrackingStep } from '../components/onboardingSteps';
 import { useEntitlement } from '../hooks/useEntitlement';
 import { askToRemind } from '../hooks/useReminderPermission';
 import { useTimeZone } from '../hooks/useTimeZone';
-import { FIRST_ANSWERS, onboardingChanges } from '../services/onboarding';
+import { FIRST_ANSWERS, missingAnswer, onboardingChanges } from '../services/onboarding';
 
-const STEPS = { 1: ['condition', ConditionStep], 2: ['tracking', TrackingStep], 3: ['reminders', RemindersStep] };
-const LAST_STEP = 3;
+const STEPS = [
+  { name: 'condition', Questions: ConditionStep },
+  { name: 'tracking', Questions: TrackingStep },
+  { name: 'reminders', Questions: RemindersStep },
+];
 
-/** What the first step still needs, if anything. */
-function missingFrom({ conditions, consentedAt }) {
-  if (conditions.length === 0) return 'condition';
-  return consentedAt ? null : 'consent';
-}
+// A stack of its own lets the steps share one draft, while Back and the swipe work as everywhere else.
+const Steps = createNativeStackNavigator();
 
-export function OnboardingScreen({ navigation, route }) {
-  const { t, i18n } = useTranslation('account');
+export function OnboardingScreen() {
+  const { i18n } = useTranslation();
   const { draft: answers, update, discard } = useDraft('onboarding', FIRST_ANSWERS);
-  const { status } = useEntitlement();
   const timeZone = useTimeZone();
   const save = useSave();
   const [finishing, setFinishing] = useState(false);
   if (!answers) return null;
-
-  const missing = missingFrom(answers);
-  // No link leads past the consent.
-  const step = !missing && Object.hasOwn(STEPS, route.params?.step) ? Number(route.params.step) : 1;
-  const [name, Step] = STEPS[step];
-  const last = step === LAST_STEP;
 
   async function finish() {
     setFinishing(true);
@@ -40,13 +35,30 @@ export function OnboardingScreen({ navigation, route }) {
     else setFinishing(false);
   }
 
-  function back() {
-    if (step === 1) navigation.navigate('SignOut');
-    else if (navigation.canGoBack()) navigation.goBack();
-    else navigation.setParams({ step: step - 1 });
-  }
+  return (
+    <Steps.Navigator screenOptions={{ headerShown: false }}>
+      {STEPS.map(({ name, Questions }, index) => (
+        <Steps.Screen key={name} name={name}>
+          {() => (
+            <StepPage index={index} missing={missingAnswer(answers)} busy={finishing} onFinish={finish}>
+              <Questions answers={answers} onChange={update} />
+            </StepPage>
+          )}
+        </Steps.Screen>
+      ))}
+    </Steps.Navigator>
+  );
+}
 
-  const trialNote = last && status !== 'free' && t('onboarding.trial', { days: TRIAL_DAYS });
+function StepPage({ index, missing, busy, onFinish, children }) {
+  const { t } = useTranslation('account');
+  const go = useGo();
+  const { status } = useEntitlement();
+  const { name } = STEPS[index];
+  const next = STEPS[index + 1];
+  const step = index + 1;
+
+  const trialNote = !next && status !== 'free' && t('onboarding.trial', { days: TRIAL_DAYS });
   const note = missing ? t(`onboarding.missing.${missing}`) : trialNote;
   const footer = (
     <>
@@ -56,24 +68,23 @@ export function OnboardingScreen({ navigation, route }) {
         </AppText>
       ) : null}
       <ActionButton
-        label={t(last ? 'onboarding.finish' : 'common:continue')}
+        label={t(next ? 'common:continue' : 'onboarding.finish')}
         disabled={Boolean(missing)}
-        busy={finishing}
-        onPress={last ? finish : () => navigation.pushParams({ step: step + 1 })}
+        busy={busy}
+        onPress={next ? () => go(next.name) : onFinish}
       />
     </>
   );
 
   return (
     <Page
-      key={step}
-      back={back}
-      action={<Progress label={t('onboarding.step', { step, steps: LAST_STEP })} fraction={step / LAST_STEP} />}
+      back={index > 0 || (() => go('SignOut'))}
+      action={<Progress label={t('onboarding.step', { step, steps: STEPS.length })} fraction={step / STEPS.length} />}
       title={t(`onboarding.${name}.title`)}
       subtitle={t(`onboarding.${name}.intro`)}
       footer={footer}
     >
-      <Step answers={answers} onChange={update} />
+      {children}
     </Page>
   );
 }

@@ -14,6 +14,12 @@ export const FIRST_ANSWERS = {
   ],
 };
 
+/** What the first step still needs, if anything. @returns {'condition' | 'consent' | null} */
+export function missingAnswer({ conditions, consentedAt }) {
+  if (conditions.length === 0) return 'condition';
+  return consentedAt ? null : 'consent';
+}
+
 /** Saved as one action, so that an onboarding left half done stores and sends nothing. */
 export function onboardingChanges({ conditions, consentedAt, tracksCycle, factors, reminders }, { locale, timeZone }) {
   const onboardedAt = new Date().toISOString();
