@@ -41,7 +41,7 @@ export function SingleTabGate({ children }) {
   if (current === 'held') return children;
   if (current === 'asking') return null;
   return (
-    <View role="main" style={styles.page}>
+    <View style={styles.page}>
       <IconDisc icon={AppWindow} size={64} />
       <AppText variant="title" level={1} centered>
         {t(`gate.${current}.title`)}

@@ -1,11 +1,11 @@
 import { createContext, useContext, useEffect } from 'react';
-import { requestLastingStorage } from '@/shared/platform/lastingStorage';
+import { reserveStorage } from '@/shared/platform/storageSpace';
 
 const StoreContext = createContext(null);
 
 export function StoreProvider({ store, children }) {
   useEffect(() => {
-    requestLastingStorage();
+    reserveStorage();
   }, []);
   // The key keeps one user's screen state from reaching the next.
   return (

@@ -9,7 +9,7 @@ import { createSerial } from './serial.js';
  */
 
 // The rollback journal stays on: a write-ahead log would keep deleted entries, and the web has none.
-// Temporary files stay in memory, since a browser gives SQLite only six files.
+// Temporary files stay in memory, since a browser gives SQLite only a few.
 const SETTINGS = 'PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000';
 
 /** Puts an expo-sqlite connection behind one queue, so that no statement lands in another task's transaction. */
