@@ -73,8 +73,8 @@ async function selectOps(sql, clause, params) {
 }
 
 /** The oldest ops that have not been refused, as they go on the wire. */
-export async function waitingOps(sql, limit) {
-  const ops = await selectOps(sql, 'problem IS NULL ORDER BY opId LIMIT ?', [limit]);
+export async function waitingOps(sql, limit, afterId = 0) {
+  const ops = await selectOps(sql, 'problem IS NULL AND opId > ? ORDER BY opId LIMIT ?', [Number(afterId), limit]);
   return ops.map(({ opId, queuedAt, row }) => ({ id: String(opId), queuedAt, ...row }));
 }
 

@@ -1,6 +1,5 @@
-import { STAMP_PATTERN } from '#core/merge.js';
+import { rowProblem } from '#core/backup/rowProblem.js';
 import { TABLES } from '#core/schema/tables.js';
-import { addressProblem, payloadProblem, wholeRowProblem } from '#core/schema/validate.js';
 import { enqueue } from './outbox.js';
 import { refuseIf } from './problems.js';
 import { isLive, keyOf, selectRows, shownRows, storeRows } from './rows.js';
@@ -15,24 +14,6 @@ import { planMerge } from './workingSet.js';
 /** A page of the rows that the app shows, with their stamps, in order of id. `after` is the last row id seen. */
 export const exportRows = (sql, table, { after, limit } = {}) =>
   selectRows(sql, table, `id > ? AND ${shownRows(table)} ORDER BY id LIMIT ?`, [after ?? '', limit ?? -1]);
-
-function stampProblem({ payload, updatedAt }) {
-  const fields = Object.keys(payload);
-  const stamped =
-    fields.length === Object.keys(updatedAt).length && fields.every((field) => STAMP_PATTERN.test(updatedAt[field]));
-  return stamped ? null : { code: 'bad_value', field: 'updatedAt' };
-}
-
-function rowProblem(row) {
-  const { table, rowId, payload, updatedAt } = row;
-  if (!isLive(row) || !payload || !updatedAt) return { code: 'bad_value', field: 'op' };
-  return (
-    addressProblem(table, rowId) ??
-    payloadProblem(table, payload) ??
-    stampProblem(row) ??
-    wholeRowProblem(table, rowId, payload)
-  );
-}
 
 function outcomeOf(working, row) {
   const [before, after] = [working.before(row), working.current(row)];

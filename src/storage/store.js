@@ -96,7 +96,7 @@ export async function openStore(connection, { userId, now = Date.now, migrations
     /** For the sync engine alone. */
     sync: {
       since: () => read(readSince),
-      nextOps: (limit) => read((sql) => nextOps(sql, limit)),
+      nextOps: (limit, afterId) => read((sql) => nextOps(sql, limit, afterId)),
       savePushed: savingReply(savePushed),
       savePulled: savingReply(savePulled),
       startOver: () => write((sql) => startOver(sql, serverNow())),

@@ -12,9 +12,9 @@ export const CAUGHT_UP = 'sync.caughtUp';
 export const readSince = (sql) => readLocal(sql, SINCE);
 
 /** Nothing is offered until the user has agreed to their health data being stored. */
-export async function nextOps(sql, limit) {
+export async function nextOps(sql, limit, afterId) {
   const consent = await sql.all('SELECT 1 FROM Profile WHERE consentedAt IS NOT NULL');
-  return consent.length > 0 ? waitingOps(sql, limit) : [];
+  return consent.length > 0 ? waitingOps(sql, limit, afterId) : [];
 }
 
 export async function savePushed(sql, { answers, since }) {

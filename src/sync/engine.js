@@ -43,15 +43,15 @@ export function createSyncEngine({ store, transport, timers = realTimers }) {
     listeners.forEach((listener) => listener());
   }
 
-  // Pushing between pages means that an entry made during a long download does not wait for its end.
-  async function pushAndPull({ pushBatch, pullPage }) {
-    for (let more = true; more;) {
+  const reportPage = ({ more, rows }) =>
+    report({ online: true, settled: !more, stalled: false, received: more ? state.received + rows.length : 0 });
+
+  // A pull pauses for a push, so an entry made during a long download does not wait for its end.
+  async function pushAndPull({ pushAll, pullAll }) {
+    do {
       wanted = false;
-      while (await pushBatch()) report({ online: true });
-      const page = await pullPage();
-      more = page.more;
-      report({ online: true, settled: !more, stalled: false, received: more ? state.received + page.count : 0 });
-    }
+      await pushAll(() => report({ online: true }));
+    } while (await pullAll(reportPage, () => wanted));
   }
 
   async function round(current) {

@@ -5,7 +5,7 @@ const MAX_OPS = 1000;
 const MAX_CHARACTERS = 1_500_000;
 
 function withinSizeLimit(ops) {
-  if (ops.length === 1 || JSON.stringify(ops).length <= MAX_CHARACTERS) return ops;
+  if (ops.length <= 1 || JSON.stringify(ops).length <= MAX_CHARACTERS) return ops;
   return withinSizeLimit(ops.slice(0, ops.length >> 1));
 }
 
@@ -27,7 +27,18 @@ function answersTo(ops, results) {
   });
 }
 
-/** @param {import('./transport.js').Transport} transport @param {AbortSignal} signal Once aborted, no reply is saved. */
+/** Does `work` while `request` is under way. It waits for both even if one fails, so requests never overlap. */
+async function during(request, work) {
+  const working = work();
+  await Promise.allSettled([request, working]);
+  return working;
+}
+
+/**
+ * Only one request is ever under way, but the device saves the last reply during the next one.
+ * @param {import('./transport.js').Transport} transport
+ * @param {AbortSignal} signal Once aborted, nothing is sent and no reply is believed.
+ */
 export function createExchange(store, transport, signal) {
   let batchSize = MAX_OPS;
 
@@ -36,42 +47,57 @@ export function createExchange(store, transport, signal) {
   }
 
   async function request(send, list) {
-    const since = (await store.sync.since()) ?? undefined;
     stopIfAborted();
-    const reply = await send(since).catch((error) => {
+    const reply = await send().catch((error) => {
       throw Object.assign(error, { unreachable: !(error.status < 500) });
     });
     stopIfAborted();
     return checked(reply, list);
   }
 
-  /** Resolves false when there was nothing to send. */
-  async function pushBatch() {
-    const waiting = await store.sync.nextOps(batchSize);
-    if (waiting.length === 0) {
-      batchSize = MAX_OPS;
-      return false;
-    }
-    const ops = withinSizeLimit(waiting);
+  const heldSince = async () => (await store.sync.since()) ?? undefined;
+  const nextBatch = async (afterId) => withinSizeLimit(await store.sync.nextOps(batchSize, afterId));
+  const pull = (since) => request(() => transport.pull(since, signal), 'rows');
+
+  async function push(since, ops) {
     try {
-      const { results, since, serverTime } = await request(
-        (held) => transport.push({ since: held, ops }, signal),
-        'results',
-      );
-      await store.sync.savePushed({ answers: answersTo(ops, results), since, serverTime });
+      const { results, ...reply } = await request(() => transport.push({ since, ops }, signal), 'results');
+      return { ...reply, answers: answersTo(ops, results) };
     } catch (error) {
       // A proxy with a smaller limit, or a line too slow for this much, would stop the same batch for ever.
       if (error.status === 413 || error.code === 'ETIMEDOUT') batchSize = Math.ceil(ops.length / 2);
       throw error;
     }
-    return true;
   }
 
-  async function pullPage() {
-    const page = await request((since) => transport.pull(since, signal), 'rows');
-    await store.sync.savePulled(page);
-    return { more: page.more, count: page.rows.length };
+  /** Sends what is waiting, batch after batch. */
+  async function pushAll(onReply = () => {}) {
+    let ops = await nextBatch();
+    let unsaved = null;
+    while (ops.length > 0) {
+      const pushing = push(unsaved?.since ?? (await heldSince()), ops);
+      ops = await during(pushing, async () => {
+        if (unsaved) await store.sync.savePushed(unsaved);
+        return nextBatch(ops.at(-1).id);
+      });
+      unsaved = await pushing;
+      onReply();
+    }
+    if (unsaved) await store.sync.savePushed(unsaved);
+    batchSize = MAX_OPS;
   }
 
-  return { pushBatch, pullPage };
+  /** Pulls to the end, or until `shouldPause()`. Resolves true if there is more. */
+  async function pullAll(onSaved = () => {}, shouldPause = () => false) {
+    let pulling = pull(await heldSince());
+    let page;
+    while (pulling) {
+      page = await pulling;
+      pulling = page.more && !shouldPause() ? pull(page.since) : null;
+      await during(pulling, () => store.sync.savePulled(page).then(() => onSaved(page)));
+    }
+    return page.more;
+  }
+
+  return { pushAll, pullAll };
 }

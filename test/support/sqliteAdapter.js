@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 
 // expo-sqlite binds booleans as numbers and undefined as null; better-sqlite3 refuses both.
@@ -24,13 +25,17 @@ export function createSqlite(directory) {
   const closedFiles = new Map();
   const openFiles = new Set();
 
+  // On a device the database has its own thread, so the network is served between statements.
+  const statement = (call) =>
+    directory ? (...args) => nextTurn().then(() => plainErrors(call)(...args)) : plainErrors(call);
+
   function open(name) {
     const database = new Database(directory ? join(directory, name) : (closedFiles.get(name) ?? ':memory:'));
     openFiles.add(name);
     return {
-      execAsync: plainErrors((sql) => void database.exec(sql)),
-      runAsync: plainErrors((sql, params = []) => database.prepare(sql).run(bindable(params))),
-      getAllAsync: plainErrors((sql, params = []) => database.prepare(sql).all(bindable(params))),
+      execAsync: statement((sql) => void database.exec(sql)),
+      runAsync: statement((sql, params = []) => database.prepare(sql).run(bindable(params))),
+      getAllAsync: statement((sql, params = []) => database.prepare(sql).all(bindable(params))),
       closeAsync: plainErrors(() => {
         if (database.inTransaction) database.exec('ROLLBACK');
         if (!directory) closedFiles.set(name, database.serialize());

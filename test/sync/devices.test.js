@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { putRow, removeRow } from '#core/changes.js';
 import { upsertOp } from '../support/apiClient.js';
-import { mealOn, openDevice, transportTo } from '../support/device.js';
+import { mealOn, mortal, openDevice, transportTo } from '../support/device.js';
 import { generateJournal, toSyncOps } from '../support/generateJournal.js';
+import { createSqlite } from '../support/sqliteAdapter.js';
 import { DATE, accountWithServer, consent, setDay } from './support.js';
 
 const NOTHING_WAITING = { pending: 0, failed: 0 };
@@ -106,22 +107,43 @@ test('a new device logs and sends an entry while a long history is still arrivin
   const intercept = { pull: () => Promise.reject(new Error('Network Error')) };
   const { store, engine, sync } = await device(intercept);
 
-  const progress = [];
+  const questionsOnServer = [];
+  const progress = new Set();
+  engine.subscribe(() => progress.add(engine.getSnapshot().received));
   intercept.pull = async (send, since) => {
-    progress.push([engine.getSnapshot().received, (await held('Question')).length]);
-    if (progress.length === 2) await store.commit([putRow('Question', { text: 'Why?' }), ...setDay({ cycleDay: 99 })]);
+    if (questionsOnServer.push((await held('Question')).length) === 2) {
+      await store.commit([putRow('Question', { text: 'Why?' }), ...setDay({ cycleDay: 99 })]);
+      sync();
+    }
     return send(since);
   };
   await sync();
 
-  assert.deepEqual(progress.slice(0, 3), [
-    [0, 0],
-    [1000, 0],
-    [2000, 1],
-  ]);
+  assert.deepEqual(questionsOnServer.slice(0, 3), [0, 0, 1]);
+  assert.deepEqual([...progress].slice(0, 2), [1000, 2000]);
   assert.equal(engine.getSnapshot().received, 0);
   assert.equal(await store.count('MealItem'), records.MealItem.length);
   assert.deepEqual((await store.days(DATE, DATE))[0].log, { ...records.DayLog.at(-1), cycleDay: 99 });
+});
+
+test('a download that dies partway goes on from its last whole page', async (t) => {
+  const { server, account } = await accountWithServer(t);
+  const records = generateJournal({ days: 120, endDate: DATE });
+  await account.push(toSyncOps(records));
+  for (const statements of [8, 20, 32, 40]) {
+    const sqlite = createSqlite();
+    const start = (connection) => openDevice(transportTo(server.url, account.token), { connection });
+    const dying = mortal(await sqlite.openDatabaseAsync('journal'));
+    const killed = await start(dying);
+    dying.dieAfter(statements);
+    await killed.sync();
+    assert.ok(dying.isDead());
+    await dying.closeAsync();
+
+    const { store, sync } = await start(await sqlite.openDatabaseAsync('journal'));
+    await sync();
+    for (const [table, { length }] of Object.entries(records)) assert.equal(await store.count(table), length);
+  }
 });
 
 test('long notes are split into requests that the server takes', async (t) => {

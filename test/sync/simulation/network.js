@@ -48,6 +48,8 @@ export function faultyTransport(account, world, { onMeanwhile, onConfirmed }) {
   async function carry(send) {
     const { fault = 'none', meanwhile } = world.passages.shift() ?? {};
     world.count(fault);
+    // The device answers this with smaller batches, so that a push takes several requests.
+    if (fault === 'tooLarge') throw Object.assign(new Error('Too large'), { status: 413 });
     if (fault === 'late') world.lateRequests.push(send);
     const arrives = fault !== 'late' && fault !== 'lostRequest';
     const reply = arrives && (await (fault === 'repeated' ? sendTwice(send) : send()));

@@ -13,7 +13,7 @@ const crashAfter = (most) => weighted([5, fc.constant(null)], [1, fc.noBias(fc.n
 
 /** What happens to one request, and what the user does while it is under way. */
 const passage = fc.record({
-  fault: fc.constantFrom('none', 'none', 'none', 'lostRequest', 'lostReply', 'repeated', 'late'),
+  fault: fc.constantFrom('none', 'none', 'none', 'lostRequest', 'lostReply', 'repeated', 'late', 'tooLarge'),
   meanwhile: fc.option(edit, { freq: 2 }),
 });
 
