@@ -112,7 +112,6 @@ export default {
       menuScan: 'Für Speisekarten-Scans brauchst du ein Abo',
       reports: 'Für Einblicke brauchst du ein Abo',
       reintroductions: 'Für Wiedereinführungen brauchst du ein Abo',
-      other: 'Dafür brauchst du ein Abo',
     },
     included: 'Enthalten',
     features: {
@@ -157,7 +156,7 @@ export default {
       'Der Server und dieses Gerät werden sofort geleert, deine anderen Geräte bei der nächsten Verbindung und die Sicherungen des Servers binnen 30 Tagen.',
     subscription: 'Ein Abo aus einem App-Store musst du auch dort kündigen.',
     word: 'LÖSCHEN',
-    label: 'Tippe zur Bestätigung {{word}}',
+    label: 'Tippe zur Bestätigung „{{word}}“',
     action: 'Mein Konto löschen',
     failure: {
       offline:

@@ -3,7 +3,7 @@ export default {
   languages: { en: 'English', ro: 'Română', de: 'Deutsch' },
   signIn: 'Sign in',
   welcome: {
-    title: 'Find out what suits you.',
+    title: 'Learn what your body tolerates.',
     description: 'Log meals and symptoms in two minutes a day, and take the patterns to your doctor.',
     email: 'Continue with email',
     key: 'Continue with a private key',
@@ -100,7 +100,6 @@ export default {
       menuScan: 'Menu scans need a subscription',
       reports: 'Insights need a subscription',
       reintroductions: 'Reintroductions need a subscription',
-      other: 'This needs a subscription',
     },
     included: 'Included',
     features: {

@@ -104,7 +104,6 @@ export default {
       menuScan: 'Scanarea meniurilor necesită un abonament',
       reports: 'Analizele necesită un abonament',
       reintroductions: 'Reintroducerile necesită un abonament',
-      other: 'Ai nevoie de un abonament',
     },
     included: 'Ce include',
     features: {
