@@ -53,7 +53,7 @@ function lineOf(run) {
   const isWording = (word) => hasLetters(word.text) && !isPrice(word) && !MEASURE.test(word.text);
   const lastWord = run.findLastIndex(isWording);
   const place = { left: run[0].left, right: run.at(-1).right, baseline: run[0].baseline, size: run[0].size };
-  const isNutrition = run.filter((word) => /kcal|kj\b|\d,\d+g/i.test(word.text)).length > 1;
+  const isNutrition = run.filter((word) => /kcal|kj\b|,\d+g/i.test(word.text)).length > 1;
   const priced = !isNutrition && run.slice(lastWord + 1).some(isPrice);
   if (lastWord < 0) return { ...place, text: '', priced };
 

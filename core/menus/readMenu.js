@@ -80,6 +80,7 @@ function dishesIn(lines, language) {
   const titlesStartLow = entries.filter(startsLow).length > entries.length / 2;
   return entries
     .filter((entry) => entry.priced || titlesStartLow || !startsLow(entry))
+    .filter((entry) => entry.priced || entry.lines[0].confidence >= LEGIBLE)
     .map((entry) => ({ entry, dish: readEntry(entry, language, words) }))
     .filter(({ entry, dish }) => entry.priced || dish.present.length > dish.guessed.length)
     .map(({ entry, dish }) => ({ ...dish, priced: entry.priced }));
