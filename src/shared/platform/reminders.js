@@ -36,7 +36,7 @@ export const Reminders = {
     });
     for (const trigger of triggersFor(time, days)) {
       const identifier = `${time}/${trigger.weekday ?? DAILY}`;
-      await Notifications.scheduleNotificationAsync({ identifier, content: { title, body }, trigger });
+      await Notifications.scheduleNotificationAsync({ identifier, content: { title, body, sound: true }, trigger });
     }
     return time;
   },
