@@ -1,25 +1,24 @@
-import { useState } from 'react';
 import { factorEntry, isMedicine, planEntryEdits } from '#core/factors/index.js';
 import { fieldProblem } from '#core/schema/validate.js';
 import { ActionButton, Field, SheetPage } from '@/shared/components';
 import { useFormats, useProblemText } from '@/shared/hooks';
-import { useDay, useDraft, useSave } from '@/storage';
+import { useDay, useDraft } from '@/storage';
 import { AnswerFields } from '../components/AnswerFields';
 import { DoseFields } from '../components/DoseFields';
 import { MissingFactor } from '../components/MissingFactor';
 import { useFactor } from '../hooks/useFactor';
 import { useFactorText } from '../hooks/useFactorText';
+import { useSaveAndClose } from '../hooks/useSaveAndClose';
 
-export function FactorEntrySheet({ navigation, route }) {
+export function FactorEntrySheet({ route }) {
   const { date, factorId } = route.params;
   const { t, name } = useFactorText();
   const formats = useFormats();
   const problemText = useProblemText();
-  const save = useSave();
+  const save = useSaveAndClose();
   const day = useDay(date);
   const { factor, factors } = useFactor(factorId);
   const { draft: edits, update, discard, changed } = useDraft(`factorEntry/${date}/${factorId}`, {});
-  const [saving, setSaving] = useState(false);
 
   if (!factor || !day || !edits) {
     return (
@@ -35,18 +34,13 @@ export function FactorEntrySheet({ navigation, route }) {
   const amountError = problem?.code === 'bad_value' ? t('entry.notANumber') : problemText(problem);
 
   async function submit() {
-    setSaving(true);
-    if (!(await save(changes, { undoable: t('entry.saved', { name: name(factor) }) }))) return setSaving(false);
-    discard();
-    navigation.goBack();
+    if (await save(changes, { undoable: t('entry.saved', { name: name(factor) }) })) discard();
   }
 
-  const footer = (
-    <ActionButton label={t('common:save')} busy={saving} disabled={Boolean(problem || noteProblem)} onPress={submit} />
-  );
+  const footer = <ActionButton label={t('common:save')} disabled={Boolean(problem || noteProblem)} onPress={submit} />;
   const fields = { factor, entry, edits, onChange: update };
   return (
-    <SheetPage title={name(factor)} subtitle={formats.date(date, 'full')} footer={footer}>
+    <SheetPage tall title={name(factor)} subtitle={formats.date(date, 'full')} footer={footer}>
       {isMedicine(factor) ? (
         <DoseFields date={date} {...fields} />
       ) : (
@@ -59,7 +53,7 @@ export function FactorEntrySheet({ navigation, route }) {
         value={edits.note ?? entry.note}
         onChangeText={(note) => update({ note })}
       />
-      <ActionButton variant="quiet" label={t('entry.discard')} disabled={!changed} onPress={discard} />
+      {changed && <ActionButton variant="quiet" label={t('entry.discard')} onPress={discard} />}
     </SheetPage>
   );
 }

@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { changesToSetUsualDose, isMedicine, planRename } from '#core/factors/index.js';
 import { ActionButton, Field, SheetPage } from '@/shared/components';
-import { useDraft, useSave } from '@/storage';
+import { useDraft } from '@/storage';
 import { MissingFactor } from '../components/MissingFactor';
 import { UsualDoseField } from '../components/OwnFactorFields';
 import { useFactor } from '../hooks/useFactor';
 import { useFactorText } from '../hooks/useFactorText';
+import { useSaveAndClose } from '../hooks/useSaveAndClose';
 
-export function FactorSettingsSheet({ navigation, route }) {
+export function FactorSettingsSheet({ route }) {
   const { factorId } = route.params;
   const { t, name, nameError } = useFactorText();
-  const save = useSave();
+  const save = useSaveAndClose();
   const { factor, factors } = useFactor(factorId);
   const { draft: edits, update, discard } = useDraft(`factor/${factorId}`, {});
   const [problem, setProblem] = useState(null);
@@ -28,9 +29,7 @@ export function FactorSettingsSheet({ navigation, route }) {
     setProblem(rename.problem);
     if (rename.problem) return;
     const dose = 'usualDose' in edits ? changesToSetUsualDose(factor, edits.usualDose) : [];
-    if (!(await save([...rename.changes, ...dose]))) return;
-    discard();
-    navigation.goBack();
+    if (await save([...rename.changes, ...dose])) discard();
   }
 
   function editName(typed) {

@@ -2,14 +2,15 @@ import { useState } from 'react';
 import { isMedicine, planNewFactor, unpickedFactors } from '#core/factors/index.js';
 import { ActionButton, ChoiceChip, Cluster, Section, SheetPage, Spinner } from '@/shared/components';
 import { showNotice } from '@/shared/notices';
-import { useDraft, useRecords, useSave } from '@/storage';
+import { useDraft, useRecords } from '@/storage';
 import { BLANK_FACTOR, OwnFactorFields } from '../components/OwnFactorFields';
 import { useFactorText } from '../hooks/useFactorText';
+import { useSaveAndClose } from '../hooks/useSaveAndClose';
 import { iconOf } from '../icons';
 
-export function NewFactorSheet({ navigation, route }) {
+export function NewFactorSheet({ route }) {
   const { t, name, nameError } = useFactorText();
-  const save = useSave();
+  const save = useSaveAndClose();
   const factors = useRecords('Factor');
   const onlyMedicines = route.params?.kind === 'medicine';
   const { draft, update, discard } = useDraft(
@@ -21,7 +22,6 @@ export function NewFactorSheet({ navigation, route }) {
   async function track(plan) {
     if (!(await save(plan.changes))) return false;
     showNotice({ message: t(`outcome.${plan.outcome}`, { name: name(plan.factor) }) });
-    navigation.goBack();
     return true;
   }
 
