@@ -107,7 +107,7 @@ test('a rescue dose is logged with its symptom and rated later', async ({ accoun
   const page = await openDevice(account);
   const editor = await openSymptomEditor(page);
   await editor.getByRole('checkbox', { name: 'Hives' }).click();
-  await scaleStep(editor, 'Intensity', 4).click();
+  await scaleStep(editor, 'Hives', 4).click();
   await editor.getByRole('checkbox', { name: /Antihistamine/ }).click();
   await saveSheet(page);
 
