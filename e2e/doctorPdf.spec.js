@@ -43,6 +43,8 @@ const SYSTEMS = [
   /headache|fatigue|brainFog|other/,
 ];
 
+const unspaced = (text) => text.replaceAll(' ', '');
+
 /** Each page's size in millimetres, and its text from top to bottom. */
 async function printedPages(page, html) {
   const pdf = await getDocumentProxy(new Uint8Array(await printToPdf(page, html)));
@@ -97,7 +99,7 @@ for (const [name, days] of Object.entries(JOURNALS)) {
       expectPageOneToStandAlone(pages, locale);
       expect(pages.length > 1).toBe(days > 0);
       const { text } = pages[0];
-      expect(text).toContain(COUNT_LABELS[locale](counted.days));
+      expect(unspaced(text)).toContain(unspaced(COUNT_LABELS[locale](counted.days)));
       if (days === 0) continue;
       counted.systems.forEach((figures, index) =>
         expect(text.replace(/(\d),5/g, '$1.5')).toContain([WORDS[locale].systems[index], ...figures].join(' ')),

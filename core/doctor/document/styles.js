@@ -9,7 +9,7 @@ const QUIET = '#4a4a4a';
 const TEXT = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { font: 9pt/${LINE_HEIGHT} ${SANS}; font-size-adjust: ch-width 0.556; color: #000; background: #fff; overflow-wrap: anywhere; }
+body { font: 9pt/${LINE_HEIGHT} ${SANS}; font-size-adjust: ch-width 0.556; text-rendering: geometricPrecision; color: #000; background: #fff; overflow-wrap: anywhere; }
 .page { width: ${PAGE.width}mm; }
 .page + .page { page-break-before: always; }
 .first { display: flex; flex-direction: column; min-height: ${PAGE.height - 2}mm; }
@@ -35,8 +35,8 @@ header + section { border-top: 0; }
 .content > p + p { margin-top: ${PAGE.paragraphGap}mm; }
 .content > p + .aside { margin: 0 0 ${2 * PAGE.paragraphGap}mm; }
 .content > .aside:last-child { margin-bottom: 0; }
-.numbered, .aside { position: relative; padding-left: ${PAGE.indent}mm; }
-.place { position: absolute; left: 0; font-weight: bold; }
+.numbered, .aside { padding-left: ${PAGE.indent}mm; }
+.place { float: left; margin-left: -${PAGE.indent}mm; font-weight: bold; }
 .later p { white-space: pre-line; }
 .drawn, tr, p { page-break-inside: avoid; }
 
@@ -106,7 +106,6 @@ const SCREEN = `
   .title { float: none; width: auto; margin-bottom: 6px; }
   .title h2, .title small, thead th, footer, figcaption, .chart small { font-size: 11px; }
   .urgent h2 { display: inline-block; }
-  .numbered, .aside { padding-left: 20px; }
   .prose thead { display: none; }
   .prose tr { padding: 4px 0; }
   .content table { table-layout: auto; font-size: 13px; overflow-wrap: normal; }
