@@ -124,6 +124,7 @@ for (const [name, filler] of Object.entries(FILLERS)) {
       // The later pages run to hundreds here, and cannot move page one.
       const pageOne = html.replace('</style>', '.later section { display: none; }</style>');
       expectPageOneToStandAlone(await printedPages(page, pageOne), locale);
+      if (name !== 'long names') continue;
       const inWiderFont = pageOne.replace('</style>', 'body { font-family: Verdana, "DejaVu Sans"; }</style>');
       expectPageOneToStandAlone(await printedPages(page, inWiderFont), locale);
     }

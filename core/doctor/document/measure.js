@@ -1,9 +1,9 @@
 // A phone prints without running scripts, so the page cannot measure itself. These are Helvetica's widths
 // in ems, rounded up. Arial has the same, and Roboto is narrower.
 const WIDTH_CLASSES = [
-  [/[ijl'’]/, 0.23],
-  [/[ \u00a0ftIț.,:;!/]/, 0.28],
-  [/[r()-]/, 0.34],
+  [/[ijl'’]/, 0.26],
+  [/[ \u00a0ftIț.,:;!/]/, 0.3],
+  [/[r()-]/, 0.36],
   [/[cksșvxyz]/, 0.5],
   [/[w&]/, 0.73],
   [/[mM]/, 0.84],

@@ -18,7 +18,7 @@ export function handwritten(profile = {}) {
     records[table].push({ id, ...fields });
     return records[table].at(-1);
   }
-  function useFactor(factorId) {
+  function tracked(factorId) {
     if (!records.Factor.some(({ id }) => id === factorId)) records.Factor.push(catalogueFactor(factorId));
     return factorId;
   }
@@ -38,7 +38,7 @@ export function handwritten(profile = {}) {
       );
     },
     factor: (day, factorId, present, more) =>
-      add('FactorValue', { dayLogId: dayAt(day), factorId: useFactor(factorId), present, ...more }),
-    dose: (day, factorId, more) => add('Dose', { dayLogId: dayAt(day), factorId: useFactor(factorId), ...more }),
+      add('FactorValue', { dayLogId: dayAt(day), factorId: tracked(factorId), present, ...more }),
+    dose: (day, factorId, more) => add('Dose', { dayLogId: dayAt(day), factorId: tracked(factorId), ...more }),
   };
 }
