@@ -59,7 +59,7 @@ export function summaryDocument(facts, agenda, { locale, dayByDay = false }) {
   const page = markup`<!doctype html><html lang="${words.language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<title>${t('page.title')}</title><style>${trusted(styleSheet(runningTitle))}</style></head><body><main>
+<title>${t('page.title')}</title><style>${trusted(styleSheet(runningTitle))}</style></head><body><main aria-label="${t('page.title')}">
 <div class="page first" style="font-size:${points}pt;--padding:${padding}mm">${letterhead(facts, appointment, words)}${draw(sections)}
 <footer>${t('page.footer', { date: words.date(facts.today) })}</footer></div>
 ${details.length > 0 && laterPage(t('page.details'), draw(details))}
