@@ -27,4 +27,4 @@ export function createTranslator(wording) {
 }
 
 /** The user's own name for an "other" symptom, or the list's name. */
-export const symptomName = ({ type, label }, t) => (type === 'other' && label) || t(`terms:symptom.${type}`);
+export const symptomName = ({ type, label }, t) => (type === 'other' && label?.trim()) || t(`terms:symptom.${type}`);

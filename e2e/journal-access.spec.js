@@ -24,7 +24,7 @@ for (const colorScheme of ['dark', 'light']) {
     await page.getByRole('button', { name: 'Open the calendar' }).click();
     await checkAndClose();
     await page.getByRole('button', { name: 'Search the journal' }).click();
-    await page.getByRole('textbox', { name: 'Food or symptom' }).fill('rice');
+    await page.getByRole('searchbox').fill('rice');
     await page.getByRole('button', { name: /Rice/ }).first().waitFor();
     await expectAccessible(page);
   });

@@ -49,11 +49,14 @@ test('a routine day takes at most 20 taps and no typing', async ({ account, open
   // At a person's pace: a faster second tap on an offer counts as a double tap.
   const tap = (control) => control.click({ delay: 400 });
 
-  for (const meal of ['Breakfast', 'Lunch', 'Dinner'])
+  for (const meal of ['Breakfast', 'Lunch', 'Dinner']) {
     await tap(page.getByRole('button', { name: `Add ${meal} · same as yesterday` }));
+    await page.getByRole('button', { name: new RegExp(`^${meal}`) }).waitFor();
+  }
   for (const name of ['Brain fog', 'Nausea']) {
     await tap(page.getByRole('button', { name, exact: true }));
     await tap(scaleStep(page, name, 2));
+    await page.getByRole('button', { name: `${name}, intensity 2` }).waitFor();
   }
   await tap(page.getByRole('radio', { name: '7.5 h' }));
   for (const name of ['Sleep quality', 'Stress', 'Energy']) await tap(scaleStep(page, name, 4));
@@ -178,7 +181,7 @@ test('the calendar and the search jump to a day', async ({ account, openDevice }
   await expect(page.getByRole('button', { name: 'Hives, intensity 5, 02:00' })).toBeVisible();
 
   await page.getByRole('button', { name: 'Search the journal' }).click();
-  const search = page.getByRole('textbox', { name: 'Food or symptom' });
+  const search = page.getByRole('searchbox');
   const days = page.getByRole('button', { name: /20\d\d \d\d:\d\d/ });
   for (const [typed, count] of [
     ['hives', 1],

@@ -36,7 +36,8 @@ test('several symptoms each keep their intensity, and a named one is offered aga
     { type: 'hives', intensity: 4, durationMinutes: 180 },
   ]);
   expect((await onServer(account, 'DayLog'))[0].noSymptoms).toBeNull();
-  await expect(card(page, 'Symptoms').getByRole('button', { name: 'Ringing ears', exact: true })).toBeVisible();
+  await openSymptomEditor(page);
+  await expect(editor.getByRole('checkbox', { name: 'Ringing ears' })).toBeVisible();
 });
 
 test('a symptom is edited, deleted and brought back', async ({ account, openDevice }) => {

@@ -22,10 +22,11 @@ export const readFoodUse = (store, days) =>
     [],
   );
 
-export const readSymptomUse = (store, days) =>
+/** Today's entries are listed but not counted, so that chips keep their places while a day is filled in. */
+export const readSymptomUse = (store, days, today) =>
   store.query(
-    `SELECT type, label, count(*) AS uses FROM Symptom WHERE dayLogId >= ${startOfLast(days)} GROUP BY type, label`,
-    [],
+    `SELECT type, label, sum(dayLogId < ?) AS uses FROM Symptom WHERE dayLogId >= ${startOfLast(days)} GROUP BY type, label`,
+    [today],
   );
 
 export const readCycleMarks = (store, from, to) =>

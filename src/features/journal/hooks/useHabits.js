@@ -23,5 +23,9 @@ export const useHabits = (today) =>
 export const useFoodUse = () =>
   useLive(async (store) => mergeSpellings(await readFoodUse(store, FOOD_MEMORY_DAYS)), ['Meal', 'MealItem']);
 
-export const useSymptomChoices = () =>
-  useLive(async (store) => symptomChoices(await readSymptomUse(store, SYMPTOM_MEMORY_DAYS)), ['Symptom']);
+export const useSymptomChoices = (today) =>
+  useLive(
+    async (store) => symptomChoices(await readSymptomUse(store, SYMPTOM_MEMORY_DAYS, today)),
+    ['Symptom'],
+    [today],
+  );

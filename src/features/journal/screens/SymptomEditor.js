@@ -23,7 +23,7 @@ export function SymptomEditor({ route: { params: { symptomId, choice } = {} } })
   const { t } = useTranslation('journal');
   const { date, today } = useJournalDate();
   const day = useDay(date);
-  const choices = useSymptomChoices();
+  const choices = useSymptomChoices(today);
   if (!day || !choices) return null;
   if (!symptomId && date > today) return <ClosedEditor title={t('symptom.add')} reason="dayAhead" />;
   return <SymptomForm {...{ day, choices, symptomId, choice }} />;

@@ -45,7 +45,7 @@ export function TodayScreen({ navigation }) {
   const weekEnd = shiftDate(today, 7 * Math.ceil(daysBetween(today, date) / 7));
   const days = useDays(shiftDate(weekEnd, -7), weekEnd);
   const habits = useHabits(today);
-  const choices = useSymptomChoices();
+  const choices = useSymptomChoices(today);
   const profile = useProfile();
 
   const dayOn = (wanted) => days.find((day) => day.date === wanted) ?? emptyDay(wanted);
