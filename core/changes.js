@@ -1,4 +1,4 @@
-import { v4 as randomUuid } from 'uuid';
+import { v7 as timeOrderedUuid } from 'uuid';
 import { TABLES } from './schema/tables.js';
 
 /**
@@ -6,7 +6,8 @@ import { TABLES } from './schema/tables.js';
  * @typedef {{table: string, rowId: string, fields: object} | {table: string, rowId: string, remove: true}} Change
  */
 
-export const newRowId = () => randomUuid();
+// Rows made together then sit together in every index, which keeps a long journal's sync linear.
+export const newRowId = () => timeOrderedUuid();
 
 /** Without `rowId`, a keyed row takes its id from `fields` and any other row is new. @returns {Change} */
 export function putRow(table, fields, rowId = TABLES[table].idFrom?.(fields) ?? newRowId()) {

@@ -1,5 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { PATIENTLY, openApp, press, restartApp } from './support/openApp';
 
 const find = (role, name, state) => screen.findByRole(role, { name, ...state }, PATIENTLY);
@@ -13,8 +14,10 @@ test('a meal is saved at the time picked, and is still there after a restart', a
   fireEvent(search, 'submitEditing');
   expect(await screen.findByText('Rated avoid')).toBeOnTheScreen();
   await press('radio', 'Breakfast');
+  const dialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   await press('button', /^Time, /);
-  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date('2000-01-15T00:05'));
+  const picker = Platform.OS === 'android' ? dialog.mock.lastCall[0] : screen.UNSAFE_getByType(DateTimePicker).props;
+  await act(async () => picker.onValueChange({}, new Date('2000-01-15T00:05')));
   await press('button', 'Save');
   expect(await find('button', /^Breakfast.*Rice, Tomato.*00:05/)).toBeOnTheScreen();
 

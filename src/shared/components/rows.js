@@ -100,6 +100,8 @@ export function CheckRow({ checked, onChange, role = 'checkbox', ...row }) {
 const useStyles = themedStyles(({ colors, boxes }) => ({
   group: { ...boxes.card, overflow: 'hidden' },
   row: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
@@ -108,7 +110,7 @@ const useStyles = themedStyles(({ colors, boxes }) => ({
     paddingVertical: 10,
   },
   flush: { paddingHorizontal: 0 },
-  words: { flex: 1, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', gap: 2 },
   track: { width: 50, padding: 3, borderRadius: corners.pill, borderWidth: 2, borderColor: colors.outline },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary, borderColor: colors.primary },
   thumb: { width: 20, height: 20, borderRadius: corners.pill, backgroundColor: colors.outline },

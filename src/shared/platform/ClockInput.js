@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -19,18 +19,20 @@ export function ClockInput({ mode, label, value, min, max, onChange, boxStyle, t
   const [open, setOpen] = useState(false);
   const { toMoment, fromMoment, show } = MODES[mode];
   const shown = value ? show(value, i18n.language) : t('choose');
-  // Android's picker is a dialog that closes itself; on iOS it is a wheel that stays below the field.
-  const isDialog = Platform.OS === 'android';
+  const picker = {
+    mode,
+    value: value ? toMoment(value) : new Date(),
+    minimumDate: momentOn(min) || undefined,
+    maximumDate: momentOn(max) || undefined,
+    onValueChange: (_event, moment) => onChange(fromMoment(moment)),
+  };
 
   function toggle() {
-    // A wheel reports only turns, so the value that it opens on could otherwise not be chosen.
-    if (!open && !value && !isDialog) onChange(max ?? fromMoment(new Date()));
-    setOpen(!open);
-  }
-
-  function pick(_event, moment) {
-    if (isDialog) setOpen(false);
-    onChange(fromMoment(moment));
+    // Android's dialog is opened by a call: as a component, every render would reset a half-made choice.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...picker, is24Hour: true });
+    // The iOS wheel reports only turns, so the value that it opens on could otherwise not be chosen.
+    if (!open && !value) onChange(max ?? fromMoment(new Date()));
+    return setOpen(!open);
   }
 
   return (
@@ -38,19 +40,7 @@ export function ClockInput({ mode, label, value, min, max, onChange, boxStyle, t
       <TouchableRipple borderless role="button" aria-label={`${label}, ${shown}`} style={boxStyle} onPress={toggle}>
         <Text style={textStyle}>{shown}</Text>
       </TouchableRipple>
-      {open && (
-        <DateTimePicker
-          mode={mode}
-          display={isDialog ? 'default' : 'spinner'}
-          is24Hour
-          locale={i18n.language}
-          value={value ? toMoment(value) : new Date()}
-          minimumDate={momentOn(min)}
-          maximumDate={momentOn(max)}
-          onValueChange={pick}
-          onDismiss={() => setOpen(false)}
-        />
-      )}
+      {open && <DateTimePicker {...picker} display="spinner" locale={i18n.language} />}
     </>
   );
 }

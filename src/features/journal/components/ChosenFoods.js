@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { itemKey, itemName } from '#core/foods/index.js';
 import { MAX_NAME_LENGTH } from '#core/schema/values.js';
-import { RatingBadge, useVerdicts } from './ratings';
+import { RatingBadge, useVerdicts } from '@/features/foods';
 import { AppText, Cluster, Field, Labelled, RoundButton } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { TOUCH_TARGET, space, themedStyles } from '@/shared/theme';

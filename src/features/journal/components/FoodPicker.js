@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { itemKey, itemName } from '#core/foods/index.js';
 import { familiarFoods, foodsMatching, itemFromName, splitTypedFoods } from '#core/journal/typedFoods.js';
-import { RatingBadge } from './ratings';
+import { RatingBadge } from '@/features/foods';
 import { ChoiceChip, Cluster, Field, Glyph, Labelled, ListRow, Tag } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { foodList } from './RepeatMealRow';
