@@ -13,21 +13,9 @@ import { App } from '../../../app/App';
 import { centre } from './notificationCentre';
 
 jest.mock('expo-notifications', () => require('./notificationCentre'));
-jest.mock('expo-sqlite', () => require('../../support/sqliteAdapter'));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }], getCalendars: jest.fn() }));
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (name) => keychain.get(name) ?? null,
-    setItemAsync: async (name, value) => void keychain.set(name, value),
-    deleteItemAsync: async (name) => void keychain.delete(name),
-  };
-});
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@/shared/platform/NativeRoots', () => ({ NativeRoots: ({ children }) => children }));
 jest.mock('@/shared/api/address', () => ({ apiAddress: 'http://127.0.0.1' }));
 

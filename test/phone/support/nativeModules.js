@@ -24,3 +24,9 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (name) => void items.delete(name),
   };
 });
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open() {} },
+}));
