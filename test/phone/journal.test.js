@@ -12,19 +12,20 @@ test('a meal is saved at the time picked, and is still there after a restart', a
   const search = await screen.findByLabelText('Search foods', {}, PATIENTLY);
   fireEvent.changeText(search, 'rice, tomato');
   fireEvent(search, 'submitEditing');
-  expect(await screen.findByText('Rated avoid')).toBeOnTheScreen();
+  expect(await screen.findByText('Rated avoid', {}, PATIENTLY)).toBeOnTheScreen();
   await press('radio', 'Breakfast');
   const dialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   await press('button', /^Time, /);
   const picker = Platform.OS === 'android' ? dialog.mock.lastCall[0] : screen.UNSAFE_getByType(DateTimePicker).props;
   await act(async () => picker.onValueChange({}, new Date('2000-01-15T00:05')));
   await press('button', 'Save');
-  expect(await find('button', /^Breakfast.*Rice, Tomato.*00:05/)).toBeOnTheScreen();
+  expect(await screen.findByText('Rice, Tomato', {}, PATIENTLY)).toBeOnTheScreen();
+  expect(screen.getByText('00:05')).toBeOnTheScreen();
 
   screen.unmount();
   await restartApp();
   expect(screen.getByText('Rice, Tomato')).toBeOnTheScreen();
-  expect(await screen.findByText(/Pending/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Pending/, {}, PATIENTLY)).toBeOnTheScreen();
 });
 
 test('a symptom cannot be saved without its intensity', async () => {

@@ -9,10 +9,9 @@ import { getCalendars } from 'expo-localization';
 import { getItemAsync } from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { api } from '@/shared/api';
-import { App } from '../../../app/App';
-import { centre } from './notificationCentre';
+import { App } from '../../app/App';
+import { centre } from './support/notificationCentre';
 
-jest.mock('expo-notifications', () => require('./notificationCentre'));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }], getCalendars: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
@@ -32,7 +31,7 @@ beforeAll(async () => {
     server.stdout.on('data', (line) => String(line).replace(/http:\/\/[\d.]+:\d+/, resolve)),
   );
   // React Native's XMLHttpRequest has no network under jest.
-  const overHttp = require('../../../node_modules/axios/dist/node/axios.cjs').getAdapter('http');
+  const overHttp = require('../../node_modules/axios/dist/node/axios.cjs').getAdapter('http');
   api.defaults.adapter = (request) => {
     // As axios does on a phone.
     if (request.data === undefined) request.headers.setContentType(null);
