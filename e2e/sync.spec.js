@@ -70,7 +70,10 @@ test('a refused meal stays on screen, and can be edited, deleted or retried', as
 
   await page.getByRole('button', { name: /^Edit: / }).click();
   await sheet(page).getByRole('textbox', { name: 'Note' }).fill('second try');
+  // The edit must be refused too before the server relents, or there is nothing left to retry.
+  const refusedAgain = page.waitForResponse((response) => response.request().postData()?.includes('second try'));
   await saveSheet(page);
+  await refusedAgain;
   await expect(page.getByRole('heading', { name: 'Failed 1', exact: true })).toBeVisible();
 
   await relent();
