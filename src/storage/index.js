@@ -8,4 +8,4 @@ export { useDraft } from './hooks/useDraft';
 export { useDay, useDays, useJournal, useLive, useLocal, useProfile, useRecords } from './hooks/useLive';
 export { useSave } from './hooks/useSave';
 export { SingleTabGate } from './SingleTabGate';
-export { StoreProvider, useStore } from './StoreProvider';
+export { JournalProvider, useStore } from './JournalProvider';

@@ -1,6 +1,6 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { createDraft } from '../draft';
-import { useStore } from '../StoreProvider';
+import { useStore } from '../JournalProvider';
 
 /**
  * Input that outlives the app being killed. Nothing is written until the first `update`, which takes either

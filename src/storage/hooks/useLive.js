@@ -4,7 +4,7 @@ import { TABLES } from '#core/schema/tables.js';
 import { createLiveQuery } from '../liveQuery';
 import { localTopic } from '../localValues';
 import { JOURNAL_TABLES } from '../records';
-import { useStore } from '../StoreProvider';
+import { useStore } from '../JournalProvider';
 
 /**
  * What `read(store)` resolves to, kept current as `tables` change. It is undefined at first, and again

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProblemText } from '@/shared/hooks';
 import { showNotice } from '@/shared/notices';
-import { useStore } from '../StoreProvider';
+import { useStore } from '../JournalProvider';
 
 /**
  * `save(changes, {undoable})` resolves true, or shows why it failed and resolves false, so that the

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { api, configureApi } from '@/shared/api';
 import { dismissNotice } from '@/shared/notices';
-import { StoreProvider, useLocal, useProfile } from '@/storage';
+import { JournalProvider, useLocal, useProfile } from '@/storage';
 import { SyncProvider } from '@/sync';
 import { useAccountLanguage } from '../hooks/useAccountLanguage';
 import { SessionContext } from '../hooks/useSession';
@@ -49,13 +49,13 @@ export function SessionProvider({ children }) {
   }
 
   return (
-    <StoreProvider store={store}>
+    <JournalProvider store={store}>
       <SyncProvider>
         <SignedIn session={session} end={end}>
           {children}
         </SignedIn>
       </SyncProvider>
-    </StoreProvider>
+    </JournalProvider>
   );
 }
 

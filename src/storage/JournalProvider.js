@@ -3,7 +3,7 @@ import { reserveStorage } from '@/shared/platform/storageSpace';
 
 const StoreContext = createContext(null);
 
-export function StoreProvider({ store, children }) {
+export function JournalProvider({ store, children }) {
   useEffect(() => {
     reserveStorage();
   }, []);
