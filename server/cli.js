@@ -29,6 +29,9 @@ async function serve(settings) {
     await app.close();
   });
   app.jobs.start();
+  if (!settings.local && !settings.operator.name) {
+    app.log.warn('The privacy notice names nobody. Set OPERATOR_NAME and OPERATOR_CONTACT before inviting users.');
+  }
   const host = settings.host.includes(':') ? `[${settings.host}]` : settings.host;
   console.log(`Histamine Intolerance Journal is running at http://${host}:${app.server.address().port}`);
 }

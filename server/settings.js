@@ -2,8 +2,11 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 
 const urlWith = (protocol, error) => z.url({ protocol, error }).optional();
+const textUpTo = (length) => z.string().max(length, `must be at most ${length} characters`).optional();
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])]);
 const listOf = (text) => text.split(',').map((part) => part.trim());
+const needs = (given, other) =>
+  z.refine((env) => !env[given] || env[other], { path: [other], error: `must be set with ${given}` });
 
 const environment = z
   .object({
@@ -33,17 +36,23 @@ const environment = z
       .stringbool({ error: 'must be on or off' })
       .default(true)
       .describe('off gives every feature to everyone (on)'),
+    OPERATOR_NAME: textUpTo(200).describe('Who runs this server, as the privacy notice names them'),
+    OPERATOR_CONTACT: textUpTo(500).describe('Where users reach them about their data'),
     AI_BASE_URL: urlWith(/^https?$/, 'must look like https://host/v1').describe('An OpenAI-compatible model server'),
     AI_MODEL: z.string().optional().describe('Name of the model there'),
     AI_API_KEY: z.string().optional().describe('Key for that server, if it needs one'),
   })
-  .refine((env) => !env.SMTP_URL || env.MAIL_FROM, { path: ['MAIL_FROM'], error: 'must be set with SMTP_URL' })
-  .refine((env) => !env.AI_BASE_URL || env.AI_MODEL, { path: ['AI_MODEL'], error: 'must be set with AI_BASE_URL' })
-  .refine((env) => !env.AI_MODEL || env.AI_BASE_URL, { path: ['AI_BASE_URL'], error: 'must be set with AI_MODEL' });
+  .check(
+    needs('SMTP_URL', 'MAIL_FROM'),
+    needs('OPERATOR_NAME', 'OPERATOR_CONTACT'),
+    needs('OPERATOR_CONTACT', 'OPERATOR_NAME'),
+    needs('AI_BASE_URL', 'AI_MODEL'),
+    needs('AI_MODEL', 'AI_BASE_URL'),
+  );
 
 export const describeSettings = () =>
   Object.entries(environment.shape)
-    .map(([name, schema]) => `  ${name.padEnd(14)}${schema.description}`)
+    .map(([name, schema]) => `  ${name.padEnd(18)}${schema.description}`)
     .join('\n');
 
 /** Throws a one-line error that names the wrong setting but not its value, which may hold a password. */
@@ -61,6 +70,7 @@ export function readSettings(variables, { local = false } = {}) {
     mail: env.SMTP_URL ? { url: env.SMTP_URL, from: env.MAIL_FROM } : null,
     trustProxy: { true: true, false: false }[env.TRUST_PROXY.toLowerCase()] ?? listOf(env.TRUST_PROXY),
     paywall: env.PAYWALL,
+    operator: { name: env.OPERATOR_NAME ?? null, contact: env.OPERATOR_CONTACT ?? null },
     ai: env.AI_BASE_URL ? { baseUrl: env.AI_BASE_URL, model: env.AI_MODEL, apiKey: env.AI_API_KEY ?? null } : null,
   };
 }

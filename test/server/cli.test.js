@@ -42,6 +42,7 @@ test('a wrong setting is named, and its value is not shown', () => {
     [{ SMTP_URL: 'smtps://me:secret@mail' }, /^MAIL_FROM must be set with SMTP_URL$/],
     [{ TRUST_PROXY: '1' }, /^TRUST_PROXY must be true, false, or the addresses/],
     [{ PAYWALL: 'secret' }, /^PAYWALL must be on or off$/],
+    [{ OPERATOR_NAME: 'Example Health' }, /^OPERATOR_CONTACT must be set with OPERATOR_NAME$/],
     [{ AI_BASE_URL: 'http://model:8080/v1' }, /^AI_MODEL must be set with AI_BASE_URL$/],
   ]) {
     assert.throws(

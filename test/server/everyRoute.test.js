@@ -113,14 +113,20 @@ test('docs/api.md covers every call', async () => {
   );
 });
 
-test('every call but health and signing in needs a session', async (t) => {
+test('every call but health, the operator and signing in needs a session', async (t) => {
   const server = await startServer();
   t.after(server.stop);
   const open = [];
   for (const [name, { method, url }] of ROUTES) {
     if (outcomeOf(await server.request(method, url, { token: 'forged' })) !== '401 unauthorized') open.push(name);
   }
-  assert.deepEqual(open.sort(), ['GET /health', 'POST /auth/email-code', 'POST /auth/key', 'POST /auth/signin']);
+  assert.deepEqual(open.sort(), [
+    'GET /health',
+    'GET /operator',
+    'POST /auth/email-code',
+    'POST /auth/key',
+    'POST /auth/signin',
+  ]);
 });
 
 onEachDatabase('bad requests', ({ start }) => {
