@@ -1,5 +1,12 @@
 import { generateJournal } from '../test/support/generateJournal.js';
-import { expect, expectAccessible, seed, shrinkScreenAndDoubleText, test } from './support/fixtures.js';
+import {
+  expect,
+  expectAccessible,
+  expectNothingSpills,
+  seed,
+  shrinkScreenAndDoubleText,
+  test,
+} from './support/fixtures.js';
 import { addFoods, card, openMealEditor, openSymptomEditor, sheet } from './support/journal.js';
 
 for (const colorScheme of ['dark', 'light']) {
@@ -37,13 +44,7 @@ test('at 320 px, with doubled text and the keyboard open, the field and Save can
   const page = await openDevice(account);
   await shrinkScreenAndDoubleText(page);
   await card(page, 'Meals').waitFor();
-  const spilling = () =>
-    page.evaluate(() =>
-      [...document.querySelectorAll('[role=main] *, [role=dialog] *')]
-        .filter((element) => element.getBoundingClientRect().right > innerWidth + 1)
-        .map((element) => element.textContent),
-    );
-  expect(await spilling()).toEqual([]);
+  await expectNothingSpills(page);
 
   const editor = await openMealEditor(page);
   await addFoods(editor, 'tomato');
@@ -53,7 +54,7 @@ test('at 320 px, with doubled text and the keyboard open, the field and Save can
   await note.scrollIntoViewIfNeeded();
   await expect(note).toBeInViewport({ ratio: 0.5 });
   await expect(editor.getByRole('button', { name: 'Save' })).toBeInViewport({ ratio: 1 });
-  expect(await spilling()).toEqual([]);
+  await expectNothingSpills(page);
   await editor.getByRole('button', { name: 'Save' }).click();
   await expect(card(page, 'Meals')).toContainText('typed with the keyboard open');
 });

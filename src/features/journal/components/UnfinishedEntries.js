@@ -3,11 +3,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Callout, Cluster } from '@/shared/components';
-import { useGo } from '@/shared/hooks';
-import { useDraft, useStore } from '@/storage';
+import { useDayName, useGo } from '@/shared/hooks';
+import { EDITOR_DRAFTS, routeOfDraft, useDraft, useStore } from '@/storage';
 import { readDraftKeys } from '@/storage/queries/journal';
-import { DRAFT_PREFIX, routeOfDraft } from '../hooks/useEditor';
-import { useDayName } from '../hooks/useJournalDate';
 
 function UnfinishedEntry({ draftKey }) {
   const { t } = useTranslation('journal');
@@ -17,7 +15,11 @@ function UnfinishedEntry({ draftKey }) {
   const { name, params } = routeOfDraft(draftKey);
   if (!draft) return null;
   return (
-    <Callout tone="meals" icon={Pencil} title={`${t(`unfinished.${name}`)} · ${dayName(params.date, 'weekdayDay')}`}>
+    <Callout
+      tone="meals"
+      icon={Pencil}
+      title={`${t([`unfinished.${name}`, 'unfinished.DayEditor'])} · ${dayName(params.date, 'weekdayDay')}`}
+    >
       <Cluster>
         <ActionButton compact variant="secondary" label={t('common:continue')} onPress={() => go(name, params)} />
         <ActionButton variant="quiet" label={t('unfinished.discard')} onPress={discard} />
@@ -33,7 +35,7 @@ export function UnfinishedEntries() {
   useFocusEffect(
     useCallback(() => {
       const forget = () => setKeys([]);
-      readDraftKeys(store, DRAFT_PREFIX).then(setKeys, forget);
+      readDraftKeys(store, EDITOR_DRAFTS).then(setKeys, forget);
       return forget;
     }, [store]),
   );

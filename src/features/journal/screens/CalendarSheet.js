@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { firstOfMonth, lastOfMonth } from '#core/dates.js';
 import { AppText, MonthGrid, SheetPage } from '@/shared/components';
-import { useGo } from '@/shared/hooks';
+import { useGo, useRouteDate } from '@/shared/hooks';
 import { useDays } from '@/storage';
 import { IntensityCell } from '../components/IntensityCell';
-import { useJournalDate, useLastReachableDate } from '../hooks/useJournalDate';
+import { useLastReachableDate } from '../hooks/useLastReachableDate';
 
 export function CalendarSheet() {
   const { t } = useTranslation('journal');
   const go = useGo();
-  const { date: current, today } = useJournalDate();
+  const { date: current, today } = useRouteDate();
   const lastDate = useLastReachableDate(today);
   const [month, setMonth] = useState(firstOfMonth(current));
   const days = useDays(month, lastOfMonth(month));

@@ -2,15 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { putRow } from '#core/changes.js';
 import { fieldProblem } from '#core/schema/validate.js';
 import { parseDecimal, parseHours } from '#core/typedInput.js';
-import { SheetPage, SwitchRow } from '@/shared/components';
-import { useFormats, useProblemText } from '@/shared/hooks';
-import { useDay } from '@/storage';
-import { ClosedEditor } from '../components/ClosedEditor';
-import { EditorFooter } from '../components/EditorFooter';
+import { ClosedEditor, EditorFooter, SheetPage, SteppedField, SwitchRow } from '@/shared/components';
+import { useDayName, useFormats, useProblemText, useRouteDate } from '@/shared/hooks';
+import { useDay, useEditor } from '@/storage';
 import { MeasureSlider, TransitChoices } from '../components/scales';
-import { SteppedField } from '../components/SteppedField';
-import { useEditor } from '../hooks/useEditor';
-import { useDayName, useJournalDate } from '../hooks/useJournalDate';
 
 const PARTS = {
   sleep: ['sleepHours', 'sleepQuality'],
@@ -35,7 +30,7 @@ export function DayEditor({
     params: { part },
   },
 }) {
-  const { date, today } = useJournalDate();
+  const { date, today } = useRouteDate();
   const dayName = useDayName();
   const day = useDay(date);
   if (!day) return null;

@@ -8,25 +8,21 @@ import { timeNowOn } from '#core/journal/timeOfDay.js';
 import { itemFromName, splitTypedFoods, withItems } from '#core/journal/typedFoods.js';
 import { fieldProblem } from '#core/schema/validate.js';
 import { FRESHNESS, MEAL_TYPES } from '#core/vocabulary.js';
-import { ChoiceGroup, Field, SheetPage } from '@/shared/components';
-import { useFormats, useProblemText } from '@/shared/hooks';
-import { useDay } from '@/storage';
+import { ChoiceGroup, ClosedEditor, EditorFooter, Field, SheetPage } from '@/shared/components';
+import { useDayName, useFormats, useProblemText, useRouteDate } from '@/shared/hooks';
+import { useDay, useEditor } from '@/storage';
 import { ChosenFoods } from '../components/ChosenFoods';
-import { ClosedEditor } from '../components/ClosedEditor';
-import { EditorFooter } from '../components/EditorFooter';
 import { FamiliarFoods, FoodSearch } from '../components/FoodPicker';
 import { RepeatMealRow } from '../components/RepeatMealRow';
 import { WhenPicker } from '../components/WhenPicker';
-import { useEditor } from '../hooks/useEditor';
 import { useFoodUse, useHabits } from '../hooks/useHabits';
-import { useDayName, useJournalDate } from '../hooks/useJournalDate';
 import { useTimeText } from '../hooks/useTimeText';
 
 const MEALS_TO_REPEAT = 3;
 
 export function MealEditor({ route: { params: { mealId, food } = {} } }) {
   const { t } = useTranslation('journal');
-  const { date, today } = useJournalDate();
+  const { date, today } = useRouteDate();
   const day = useDay(date);
   const dayBefore = useDay(shiftDate(date, -1));
   const habits = useHabits(today);

@@ -7,21 +7,18 @@ import { timeNowOn } from '#core/journal/timeOfDay.js';
 import { MAX_NAME_LENGTH } from '#core/schema/values.js';
 import { symptomName } from '#core/translator.js';
 import { RescueDoseChips, rescueDoseChanges } from '@/features/factors';
-import { Field, SheetPage } from '@/shared/components';
-import { useDay } from '@/storage';
-import { ClosedEditor } from '../components/ClosedEditor';
+import { ClosedEditor, EditorFooter, Field, SheetPage } from '@/shared/components';
+import { useDayName, useRouteDate } from '@/shared/hooks';
+import { useDay, useEditor } from '@/storage';
 import { DurationChoices } from '../components/DurationChoices';
-import { EditorFooter } from '../components/EditorFooter';
 import { IntensitySlider } from '../components/scales';
 import { NEW_OTHER, SymptomPicker } from '../components/SymptomPicker';
 import { WhenPicker } from '../components/WhenPicker';
-import { useEditor } from '../hooks/useEditor';
 import { useSymptomChoices } from '../hooks/useHabits';
-import { useDayName, useJournalDate } from '../hooks/useJournalDate';
 
 export function SymptomEditor({ route: { params: { symptomId, choice } = {} } }) {
   const { t } = useTranslation('journal');
-  const { date, today } = useJournalDate();
+  const { date, today } = useRouteDate();
   const day = useDay(date);
   const choices = useSymptomChoices(today);
   if (!day || !choices) return null;

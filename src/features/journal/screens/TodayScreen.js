@@ -10,7 +10,7 @@ import { TrialBanner } from '@/features/account';
 import { FactorsCard } from '@/features/factors';
 import { SyncBadge } from '@/features/syncStatus';
 import { ActionButton, AppText, Callout, ListRow, Page, RowGroup, Spinner } from '@/shared/components';
-import { useGo } from '@/shared/hooks';
+import { useDayName, useGo, useRouteDate } from '@/shared/hooks';
 import { useDays, useProfile } from '@/storage';
 import { AddMealCard } from '../components/AddMealCard';
 import { CycleCard } from '../components/CycleCard';
@@ -20,7 +20,7 @@ import { MeasureCards } from '../components/MeasureCards';
 import { SymptomsCard } from '../components/SymptomsCard';
 import { UnfinishedEntries } from '../components/UnfinishedEntries';
 import { useHabits, useSymptomChoices } from '../hooks/useHabits';
-import { useDayName, useJournalDate, useLastReachableDate } from '../hooks/useJournalDate';
+import { useLastReachableDate } from '../hooks/useLastReachableDate';
 
 /** A day left open overnight must not take the next morning's entries. */
 function useReturnToNewDay(today) {
@@ -36,7 +36,7 @@ export function TodayScreen({ navigation }) {
   const { t } = useTranslation('journal');
   const go = useGo();
   const dayName = useDayName();
-  const { today, date: asked } = useJournalDate();
+  const { today, date: asked } = useRouteDate();
   const lastDate = useLastReachableDate(today);
   const date = asked > lastDate ? today : asked;
   useReturnToNewDay(today);
@@ -67,7 +67,7 @@ export function TodayScreen({ navigation }) {
       <TrialBanner />
       <DayPager {...{ date, today, lastDate, weekEnd, days }} onChange={show} />
       <UnfinishedEntries />
-      {canAdd ? <AddMealCard date={date} /> : <Callout text={t('dayAhead')} />}
+      {canAdd ? <AddMealCard date={date} /> : <Callout text={t('common:dayAhead')} />}
       {day ? (
         <Fragment key={date}>
           <MealsCard day={day} dayBefore={dayOn(shiftDate(date, -1))} habits={habits.meals} canAdd={canAdd} />

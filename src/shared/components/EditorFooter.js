@@ -1,8 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, RoundButton } from '@/shared/components';
-import { space } from '@/shared/theme';
+import { space } from '../theme';
+import { ActionButton, RoundButton } from './ActionButton';
+import { AppText } from './AppText';
 
 /** Save, which stays disabled while there is a `blocker` to explain why. */
 export function EditorFooter({ blocker, onSave, onDelete }) {

@@ -1,11 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Field, RoundButton } from '@/shared/components';
+import { RoundButton } from './ActionButton';
+import { Field } from './Field';
 
 /** A number that is typed or stepped. `onStep` gets -1 or 1. */
 export function SteppedField({ onStep, ...field }) {
-  const { t } = useTranslation('journal');
+  const { t } = useTranslation();
   const steppers = (
     <>
       <RoundButton icon={Minus} label={t('less', { name: field.label })} onPress={() => onStep(-1)} />

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { shiftDate } from '#core/dates.js';
+import { useFormats } from './useFormats';
+import { useToday } from './useToday';
+
+/** "Today", "Yesterday", or the date in the given style. */
+export function useDayName() {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const today = useToday();
+  return (date, style = 'full') => {
+    if (date === today) return t('today');
+    return date === shiftDate(today, -1) ? t('yesterday') : formats.date(date, style);
+  };
+}
