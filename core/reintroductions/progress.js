@@ -41,6 +41,12 @@ export function statusOf(trial, today) {
   return ['done', 'missed'].includes(trialDays(trial, today).at(-1).state) ? 'awaitingVerdict' : 'active';
 }
 
+/** What an active trial waits for: `verdict`, `checkIn` for today, or null. */
+export function stepDue(trial, today) {
+  if (statusOf(trial, today) === 'awaitingVerdict') return 'verdict';
+  return trialDays(trial, today).some(({ state }) => state === 'today') ? 'checkIn' : null;
+}
+
 /** What the check-ins add up to. `worstReaction` is null without any. */
 export function tallyOf(trial) {
   const checkIns = checkInsOf(trial);

@@ -1,6 +1,7 @@
 export default {
   title: 'Wiedereinführungen',
   invitation: 'Ein Lebensmittel einige Tage testen',
+  due: { checkIn: 'Wie war es heute?', verdict: 'Der Test ist vorbei. Wähle dein Ergebnis.' },
   none: 'Gerade läuft kein Test',
   noneHint: 'Öffne ein Lebensmittel, das du wieder essen möchtest, und wähle „Wiedereinführung starten“.',
   past: 'Frühere Tests',

@@ -1,6 +1,7 @@
 export default {
   title: 'Reintroductions',
   invitation: 'Test one food over a few days',
+  due: { checkIn: 'How did it go today?', verdict: 'The test is over. Choose your verdict.' },
   none: 'No test running',
   noneHint: 'Open a food that you would like back and choose “Start a reintroduction”.',
   past: 'Past tests',

@@ -1,6 +1,7 @@
 export default {
   title: 'Reintroduceri',
   invitation: 'Testează un aliment câteva zile',
+  due: { checkIn: 'Cum a fost azi?', verdict: 'Testul s-a încheiat. Alege verdictul.' },
   none: 'Niciun test în desfășurare',
   noneHint: 'Deschide un aliment pe care ai vrea să-l reiei și alege „Începe o reintroducere”.',
   past: 'Teste anterioare',

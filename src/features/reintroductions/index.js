@@ -1,0 +1,1 @@
+export { ReintroductionPrompt } from './components/ReintroductionPrompt';
