@@ -1,5 +1,4 @@
 export { BackupRefusal, UNPACK_LIMIT_BYTES, UNPACK_LIMIT_MB } from './format.js';
-export { previewRestore } from './previewRestore.js';
 export { readBackup } from './readBackup.js';
 export { tableTitle } from './wording.js';
 export { countRows, writeBackup } from './writeBackup.js';

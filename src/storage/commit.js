@@ -4,7 +4,7 @@ import { TABLES } from '#core/schema/tables.js';
 import { addressProblem, payloadProblem, wholeRowProblem } from '#core/schema/validate.js';
 import { enqueue, entryOf } from './outbox.js';
 import { refuseIf } from './problems.js';
-import { isLive, parentOf, storeRows } from './rows.js';
+import { isLive, parentOf } from './rows.js';
 import { changesToUndo } from './undo.js';
 import { createWorkingSet } from './workingSet.js';
 
@@ -67,7 +67,7 @@ export async function commitChanges(sql, changes, now) {
   const rows = await working.finish();
   const subject = edited.find((row) => row.table !== 'DayLog') ?? edited[0];
   const entry = entryOf(working.before(subject) ?? subject);
-  await storeRows(sql, rows);
+  await working.save();
   await enqueue(sql, rows, now, () => entry);
   return { undo: changesToUndo(rows.map((after) => ({ before: working.before(after), after }))) };
 }

@@ -1,11 +1,13 @@
 import { createSerial } from './serial.js';
+import { createWatchers } from './watchers.js';
 
 /**
  * @typedef {object} Sql The connection, for as long as one task holds the queue.
  * @property {(sql: string, params?: unknown[]) => Promise<object[]>} all
  * @property {(sql: string, params?: unknown[]) => Promise<unknown>} run
  * @property {(sql: string) => Promise<void>} exec
- * @property {(topic: string) => void} [touch] In a write: names a table whose readers must run again.
+ * @property {(topic: string, date?: string) => void} [touch] In a write: names a table whose readers must run again,
+ *   and the day that changed in it, if that is known.
  */
 
 // The rollback journal stays on: a write-ahead log would keep deleted entries, and the web has none.
@@ -15,7 +17,7 @@ const SETTINGS = 'PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA 
 /** Puts an expo-sqlite connection behind one queue, so that no statement lands in another task's transaction. */
 export async function queueDatabase(connection) {
   const inTurn = createSerial();
-  const watchers = new Set();
+  const watchers = createWatchers();
   let closing = null;
 
   const sql = {
@@ -27,18 +29,18 @@ export async function queueDatabase(connection) {
   const read = (task) => (closing ? Promise.reject(new Error('The journal is closed')) : inTurn(() => task(sql)));
 
   async function transaction(task) {
-    const touched = new Set();
+    const { touch, announce } = watchers.collect();
     await sql.exec('BEGIN IMMEDIATE');
     let result;
     try {
-      result = await task({ ...sql, touch: (topic) => touched.add(topic) });
+      result = await task({ ...sql, touch });
       await sql.exec('COMMIT');
     } catch (error) {
       // After a full disk SQLite has rolled back by itself, and this fails.
       await sql.exec('ROLLBACK').catch(() => {});
       throw error;
     }
-    for (const { topics, listener } of [...watchers]) if (topics.some((topic) => touched.has(topic))) listener();
+    announce();
     return result;
   }
 
@@ -46,12 +48,7 @@ export async function queueDatabase(connection) {
   return {
     read,
     write: (task) => read(() => transaction(task)),
-    /** Calls `listener` after each committed write that touched one of `topics`. Returns the way to stop. */
-    watch(topics, listener) {
-      const watcher = { topics, listener };
-      watchers.add(watcher);
-      return () => void watchers.delete(watcher);
-    },
+    watch: watchers.watch,
     isClosed: () => closing !== null,
     /** Work that is already queued finishes first. */
     close: () => (closing ??= inTurn(() => connection.closeAsync())),

@@ -1,9 +1,17 @@
+const PREFIX = 'draft:';
+
+/** The keys, as `createDraft` takes them, of the saved drafts that begin with `start`. */
+export async function readDraftKeys(store, start) {
+  const rows = await store.query('SELECT key FROM local WHERE instr(key, ?) = 1', [PREFIX + start]);
+  return rows.map(({ key }) => key.slice(PREFIX.length));
+}
+
 /**
  * An editor's unsaved input. It changes in memory at once, so typing never waits, and the disk follows.
  * The snapshot is undefined until read, and null when there is no draft.
  */
 export function createDraft(store, key) {
-  const localKey = `draft:${key}`;
+  const localKey = PREFIX + key;
   const listeners = new Set();
   let value;
   let writing = null;

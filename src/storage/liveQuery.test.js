@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as settled } from 'node:timers/promises';
-import { putRow } from '#core/changes.js';
+import { putRow, removeRow } from '#core/changes.js';
+import { DAY_TABLES } from '#core/days.js';
 import { mealOn, openTestStore } from '../../test/support/device.js';
-import { createDraft } from './draft.js';
+import { createDraft, readDraftKeys } from './draft.js';
 import { createLiveQuery } from './liveQuery.js';
 
 test('a live query runs again for its own tables only, until it is dropped', async () => {
@@ -21,6 +22,49 @@ test('a live query runs again for its own tables only, until it is dropped', asy
   await store.commit(mealOn('2026-03-01'));
   await settled();
   assert.deepEqual(shown, [0, 1]);
+});
+
+test('a query of some days runs again only when an entry enters, changes in or leaves them', async () => {
+  const store = await openTestStore();
+  const [inside, outside] = ['2026-03-01', '2026-03-02'];
+  let runs = 0;
+  createLiveQuery(store, async () => (runs += 1), DAY_TABLES, { to: inside }).subscribe(() => {});
+  async function rerunsFor(changes) {
+    const before = runs;
+    await store.commit(changes);
+    await settled();
+    return runs - before;
+  }
+  const [meal, ...items] = mealOn(outside, ['rice', 'peas', 'cod']);
+  const editItem = (amount) => [putRow('MealItem', { amount }, items[0].rowId)];
+  const moveTo = (dayLogId) => [putRow('Meal', { dayLogId }, meal.rowId)];
+
+  assert.equal(await rerunsFor([meal, ...items]), 0);
+  assert.equal(await rerunsFor(editItem('a bowl')), 0);
+  assert.equal(await rerunsFor(moveTo(inside)), 1);
+  assert.equal(await rerunsFor(editItem('a cup')), 1);
+  assert.equal(await rerunsFor([removeRow('MealItem', items[1].rowId)]), 1);
+  assert.equal(await rerunsFor([putRow('DayLog', { date: inside, stress: 2 })]), 1);
+  assert.equal(await rerunsFor(moveTo(outside)), 1);
+  assert.equal(await rerunsFor([removeRow('Meal', meal.rowId)]), 0);
+});
+
+test('days and records that did not change stay the same objects, and an equal result is not announced', async () => {
+  const store = await openTestStore();
+  await store.commit([...mealOn('2026-03-02'), ...mealOn('2026-03-03')]);
+  const query = createLiveQuery(store, () => store.days('2026-03-01', '2026-03-03'), DAY_TABLES);
+  const shown = [];
+  query.subscribe(() => shown.push(query.getSnapshot()));
+  await store.commit(mealOn('2026-04-01'));
+  await store.commit([...mealOn('2026-03-01'), ...mealOn('2026-03-03', ['oats'], { time: '07:00' })]);
+  await settled();
+
+  assert.equal(shown.length, 2);
+  const [[second, third], [, secondAgain, thirdAgain]] = shown;
+  assert.deepEqual(shown[1], await store.days('2026-03-01', '2026-03-03'));
+  assert.equal(secondAgain, second);
+  assert.equal(thirdAgain.meals[1], third.meals[0]);
+  assert.equal(thirdAgain.symptoms, third.symptoms);
 });
 
 test('writes that land during a slow read cause one more run, which sees them all', async () => {
@@ -64,6 +108,7 @@ test('a draft is written from its first change until it is cleared', async () =>
   assert.deepEqual(draft.getSnapshot(), { note: 'rice' });
   await settled();
   assert.deepEqual((await opened()).getSnapshot(), { note: 'rice' });
+  assert.deepEqual([await readDraftKeys(store, 'me'), await readDraftKeys(store, 'eal')], [['meal'], []]);
 
   draft.set({ note: 'rice and' });
   draft.set({ note: 'rice and peas' });

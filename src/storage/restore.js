@@ -2,8 +2,11 @@ import { rowProblem } from '#core/backup/rowProblem.js';
 import { TABLES } from '#core/schema/tables.js';
 import { enqueue } from './outbox.js';
 import { refuseIf } from './problems.js';
-import { isLive, keyOf, selectRows, shownRows, storeRows } from './rows.js';
+import { isLive, keyOf, selectRows, shownRows } from './rows.js';
 import { planMerge } from './workingSet.js';
+
+// The screen is drawn between statements, so this many rows are the most that it ever waits for.
+const PAGE_ROWS = 500;
 
 /**
  * @typedef {{added: number, updated: number, unchanged: number, deleted: number}} MergeCounts
@@ -23,28 +26,37 @@ function outcomeOf(working, row) {
   return after !== before && Object.keys(after.payload).some(differs) ? 'updated' : 'unchanged';
 }
 
-async function planRestore(sql, offered) {
-  const rows = offered.filter((row) => !TABLES[row.table]?.serverOwned);
-  for (const row of rows) refuseIf(rowProblem(row), row);
-  const { working, changed } = await planMerge(sql, rows);
+const noRows = () => ({ added: 0, updated: 0, unchanged: 0, deleted: 0 });
 
-  const noRows = () => ({ added: 0, updated: 0, unchanged: 0, deleted: 0 });
+/** Checks the rows and counts what they would do, a page at a time. `planPage` gives each page's working set. */
+async function inPages(offered, onProgress, planPage) {
   const summary = { ...noRows(), tables: {} };
-  for (const row of new Map(rows.map((each) => [keyOf(each), each])).values()) {
-    const outcome = outcomeOf(working, row);
-    summary[outcome] += 1;
-    (summary.tables[row.table] ??= noRows())[outcome] += 1;
+  const counted = new Set();
+  for (let start = 0; start < offered.length; start += PAGE_ROWS) {
+    onProgress?.(start / offered.length);
+    const rows = offered.slice(start, start + PAGE_ROWS).filter((row) => !TABLES[row.table]?.serverOwned);
+    for (const row of rows) refuseIf(rowProblem(row), row);
+    const working = await planPage(rows);
+    for (const row of rows) {
+      if (counted.has(keyOf(row))) continue;
+      counted.add(keyOf(row));
+      const outcome = outcomeOf(working, row);
+      summary[outcome] += 1;
+      (summary.tables[row.table] ??= noRows())[outcome] += 1;
+    }
   }
-  return { summary, changed };
-}
-
-/** @returns {Promise<MergeSummary>} */
-export const previewMerge = async (sql, rows) => (await planRestore(sql, rows)).summary;
-
-/** Rows keep their own stamps, so a newer value here is never overwritten. @returns {Promise<MergeSummary>} */
-export async function mergeIn(sql, rows, now) {
-  const { summary, changed } = await planRestore(sql, rows);
-  await storeRows(sql, changed);
-  await enqueue(sql, changed, now);
   return summary;
 }
+
+/** Each page takes its own turn with `read`, so other work goes on meanwhile. @returns {Promise<MergeSummary>} */
+export const previewMerge = (read, offered, onProgress) =>
+  inPages(offered, onProgress, async (rows) => (await read((sql) => planMerge(sql, rows))).working);
+
+/** Rows keep their own stamps, so a newer value here is never overwritten. @returns {Promise<MergeSummary>} */
+export const mergeIn = (sql, offered, now, onProgress) =>
+  inPages(offered, onProgress, async (rows) => {
+    const { working, changed } = await planMerge(sql, rows);
+    await working.save();
+    await enqueue(sql, changed, now);
+    return working;
+  });

@@ -75,12 +75,10 @@ export async function storeRows(sql, rows) {
        ON CONFLICT DO UPDATE SET payload = excluded.payload, stamps = excluded.stamps`,
       [JSON.stringify(batch.map((row) => [row.rowId, row.payload, row.updatedAt]))],
     );
-    sql.touch(table);
   }
   for (const [table, batch] of batchesByTable(rows.filter((row) => !isLive(row)))) {
     const ids = idList(batch);
     await sql.run(`DELETE FROM ${table} WHERE id ${IN_LIST}`, [ids]);
     await sql.run('INSERT OR IGNORE INTO deletion SELECT ?, value FROM json_each(?)', [table, ids]);
-    sql.touch(table);
   }
 }

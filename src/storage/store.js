@@ -84,8 +84,8 @@ export async function openStore(connection, { userId, now = Date.now, migrations
 
     exportRows: (table, page) => read((sql) => exportRows(sql, table, page)),
     /** Both skip server-owned rows, and reject with a `problem` if any other row is not valid. */
-    previewMerge: (rows) => read((sql) => previewMerge(sql, rows)),
-    mergeIn: (rows) => write((sql) => mergeIn(sql, rows, serverNow())),
+    previewMerge: (rows, onProgress) => previewMerge(read, rows, onProgress),
+    mergeIn: (rows, onProgress) => write((sql) => mergeIn(sql, rows, serverNow(), onProgress)),
 
     outbox: {
       count: () => read(countWaiting),

@@ -2,7 +2,7 @@
 import { TABLES } from '#core/schema/tables.js';
 import { readLocal, writeLocal } from './localValues.js';
 import { dequeue, enqueueEverything, settleOps, waitingOps } from './outbox.js';
-import { isLive, storeRows } from './rows.js';
+import { isLive } from './rows.js';
 import { planMerge } from './workingSet.js';
 
 const SINCE = 'sync.since';
@@ -33,8 +33,8 @@ function knownPart({ table, rowId, op, payload, updatedAt }) {
 }
 
 export async function savePulled(sql, { rows, since, more, account }) {
-  const { changed } = await planMerge(sql, rows.flatMap(knownPart));
-  await storeRows(sql, changed);
+  const { working, changed } = await planMerge(sql, rows.flatMap(knownPart));
+  await working.save();
   await dequeue(
     sql,
     changed.filter((row) => !isLive(row)),

@@ -1,12 +1,12 @@
 import { deletedRow, mergeRows } from '#core/merge.js';
 import { TABLES } from '#core/schema/tables.js';
-import { IN_LIST, idList, isLive, keyOf, loadRows, parentOf, selectRows } from './rows.js';
+import { IN_LIST, idList, isLive, keyOf, loadRows, parentOf, selectRows, storeRows } from './rows.js';
 
 const CHILD_TABLES = Object.keys(TABLES).filter((table) => TABLES[table].parent);
 
 /**
  * The rows that one transaction works on, before and after it. User actions, pulled pages and restores
- * all change rows through this, so they merge and cascade alike. It writes nothing itself.
+ * all change rows through this, so they merge and cascade alike. Only `save` writes.
  */
 export function createWorkingSet(sql) {
   const stored = new Map();
@@ -48,7 +48,22 @@ export function createWorkingSet(sql) {
     for (const row of rows) if (isDeleted(parentOf(row))) merge(deletedRow(row));
   }
 
+  /** Undefined for a row that belongs to no day, or whose meal has not been loaded. */
+  function dateOf(row) {
+    const parent = parentOf(row);
+    const dated = parent ? (before(parent) ?? current(parent)) : row;
+    return dated?.table === 'DayLog' ? dated.rowId : dated?.payload?.dayLogId;
+  }
+
+  async function save() {
+    await storeRows(sql, [...changed.values()]);
+    for (const row of changed.values()) {
+      for (const version of [before(row), row]) if (isLive(version)) sql.touch(row.table, dateOf(version));
+    }
+  }
+
   return {
+    save,
     load,
     before,
     current,

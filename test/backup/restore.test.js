@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { previewRestore, readBackup } from '#core/backup/index.js';
+import { readBackup } from '#core/backup/index.js';
 import { putRow, removeRow } from '#core/changes.js';
 import { DEVICE_TABLES } from '#core/schema/tables.js';
 import { mealOn, openDevice, openTestStore, transportTo } from '../support/device.js';
@@ -47,13 +47,13 @@ test('the preview changes nothing and counts what the restore then does; a secon
   const { rows } = await readBackup(await exported(await storeHolding(records)));
   const target = await openTestStore();
 
-  const preview = await previewRestore(target, rows);
+  const preview = await target.previewMerge(rows);
   assert.deepEqual(await rowsOf(target), []);
-  assert.equal(preview.addedByTable.MealItem, records.MealItem.length);
+  assert.equal(preview.tables.MealItem.added, records.MealItem.length);
   assert.equal((await target.mergeIn(rows)).added, preview.added);
 
-  const again = await previewRestore(target, rows);
-  assert.deepEqual(again, { added: 0, updated: 0, unchanged: preview.added, deleted: 0, addedByTable: {} });
+  const { tables, ...again } = await target.previewMerge(rows);
+  assert.deepEqual(again, { added: 0, updated: 0, unchanged: preview.added, deleted: 0 });
 });
 
 test('a newer value is kept, and an entry deleted since stays deleted and is counted', async () => {
@@ -63,7 +63,7 @@ test('a newer value is kept, and an entry deleted since stays deleted and is cou
   const { rows } = await readBackup(await exported(store));
   await store.commit([removeRow('Meal', meal[0].rowId), putRow('DayLog', { date: DATE, stress: 5 })]);
 
-  assert.equal((await previewRestore(store, rows)).deleted, 3);
+  assert.equal((await store.previewMerge(rows)).deleted, 3);
   await store.mergeIn(rows);
   const [day] = await store.days(DATE, DATE);
   assert.deepEqual([day.meals, day.log.stress], [[], 5]);

@@ -15,6 +15,3 @@ export async function readJournalForRange(store, { from, to }) {
   ]);
   return { ...journal, days: [...assembleDays({ DayLog: logs }), ...journal.days] };
 }
-
-/** Null for an empty journal. */
-export const readFirstDate = async (store) => (await store.query('SELECT min(date) AS date FROM DayLog', []))[0].date;

@@ -1,13 +1,14 @@
+import { IN_LIST } from '../rows.js';
+
 // Counted in logged days and not by the calendar, so that habits survive a long break from the journal.
 const startOfLast = (days) =>
   `coalesce((SELECT date FROM DayLog ORDER BY date DESC LIMIT 1 OFFSET ${days - 1}), '0000-01-01')`;
 
-const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+const edgeDate = (edge) => async (store) => (await store.query(`SELECT ${edge}(date) AS date FROM DayLog`))[0].date;
 
-export async function readLatestDate(store) {
-  const [{ date }] = await store.query('SELECT max(date) AS date FROM DayLog', []);
-  return date;
-}
+/** Both are null while the journal is empty. */
+export const readFirstDate = edgeDate('min');
+export const readLatestDate = edgeDate('max');
 
 export async function readLastDays(store, count, before) {
   const [{ date }] = await store.query(`SELECT ${startOfLast(count)} AS date`, []);
@@ -70,12 +71,4 @@ export async function readOccurrences(store, { foodIds, freeTexts, types, labels
     .sort(([a], [b]) => (a < b ? 1 : -1))
     .slice(0, limit)
     .map(([date, entries]) => ({ date, entries }));
-}
-
-/** The keys, as `useDraft` takes them, of the drafts that begin with `prefix`. */
-export async function readDraftKeys(store, prefix) {
-  const rows = await store.query("SELECT substr(key, length('draft:') + 1) AS key FROM local WHERE key GLOB ?", [
-    `draft:${prefix}*`,
-  ]);
-  return rows.map(({ key }) => key);
 }

@@ -4,8 +4,11 @@ import { ActionButton, AppText, Callout, Progress } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { CountList } from './CountList';
 
+const addedByTable = ({ tables }) =>
+  Object.fromEntries(Object.entries(tables).flatMap(([table, { added }]) => (added > 0 ? [[table, added]] : [])));
+
 /** @param {{restore: ReturnType<import('../hooks/useRestore').useRestore>}} props */
-export function RestorePreview({ restore: { step, name, exportedAt, preview, failed, confirm, cancel } }) {
+export function RestorePreview({ restore: { step, name, exportedAt, preview, fraction, failed, confirm, cancel } }) {
   const { t } = useTranslation('backup');
   const formats = useFormats();
   const hasNews = preview.added + preview.updated > 0;
@@ -21,13 +24,13 @@ export function RestorePreview({ restore: { step, name, exportedAt, preview, fai
       </AppText>
       {!hasNews && <AppText variant="label">{t('preview.nothing')}</AppText>}
       {outcome('added')}
-      {preview.added > 0 && <CountList label={t('preview.list')} counts={preview.addedByTable} />}
+      {preview.added > 0 && <CountList label={t('preview.list')} counts={addedByTable(preview)} />}
       {outcome('updated')}
       {outcome('unchanged')}
       {outcome('deleted')}
       {failed && <Callout tone="danger" text={t('restore.failed')} />}
       {step === 'restoring' ? (
-        <Progress label={t('restore.working')} />
+        <Progress label={t('restore.working')} fraction={fraction} />
       ) : (
         <>
           {hasNews && <ActionButton label={t('restore.confirm')} onPress={confirm} />}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { BackupRefusal, UNPACK_LIMIT_BYTES, previewRestore, readBackup } from '#core/backup/index.js';
+import { BackupRefusal, UNPACK_LIMIT_BYTES, readBackup } from '#core/backup/index.js';
 import { pickFile } from '@/shared/platform/filePicker';
 import { useStore } from '@/storage';
 import { useProgress } from './useProgress';
@@ -18,9 +18,7 @@ export function useRestore() {
     setFraction(0);
     setState({ step: 'reading', name });
     const { rows, exportedAt } = await readBackup(bytes, { onProgress: (done) => setFraction(READING_SHARE * done) });
-    const preview = await previewRestore(store, rows, (done) =>
-      setFraction(READING_SHARE + (1 - READING_SHARE) * done),
-    );
+    const preview = await store.previewMerge(rows, (done) => setFraction(READING_SHARE + (1 - READING_SHARE) * done));
     setState({ step: 'preview', name, rows, exportedAt, preview });
   }
 
@@ -36,9 +34,10 @@ export function useRestore() {
   }
 
   async function confirm() {
+    setFraction(0);
     setState({ ...state, step: 'restoring', failed: false });
     try {
-      setState({ step: 'restored', result: await store.mergeIn(state.rows) });
+      setState({ step: 'restored', result: await store.mergeIn(state.rows, setFraction) });
     } catch {
       setState({ ...state, failed: true });
     }

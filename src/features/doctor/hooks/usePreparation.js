@@ -9,7 +9,8 @@ import {
 } from '#core/doctor/index.js';
 import { useToday } from '@/shared/hooks';
 import { useDraft, useLive, useRecords } from '@/storage';
-import { readFirstDate, readJournalForRange } from '@/storage/queries/doctor';
+import { readJournalForRange } from '@/storage/queries/doctor';
+import { readFirstDate } from '@/storage/queries/journal';
 import { JOURNAL_TABLES } from '@/storage/records';
 
 const NOTHING_CHOSEN = {};

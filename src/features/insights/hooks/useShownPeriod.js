@@ -3,7 +3,7 @@ import { shiftDate } from '#core/dates.js';
 import { periodAfter, periodBefore, periodOf } from '#core/reports/index.js';
 import { useToday } from '@/shared/hooks';
 import { useLive } from '@/storage';
-import { readEarliestDate } from '@/storage/queries/insights';
+import { readFirstDate } from '@/storage/queries/journal';
 
 export const RECENT_DAYS = 30;
 
@@ -13,7 +13,7 @@ export const RECENT_DAYS = 30;
  */
 export function useShownPeriod() {
   const today = useToday();
-  const earliest = useLive(readEarliestDate, ['DayLog']) ?? today;
+  const earliest = useLive(readFirstDate, ['DayLog']) ?? today;
   const [period, setPeriod] = useState(null);
 
   // The latest finished period is the one with a whole report, if the journal reaches back to it.

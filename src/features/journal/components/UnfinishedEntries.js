@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Callout, Cluster } from '@/shared/components';
 import { useDayName, useGo } from '@/shared/hooks';
 import { EDITOR_DRAFTS, routeOfDraft, useDraft, useStore } from '@/storage';
-import { readDraftKeys } from '@/storage/queries/journal';
+import { readDraftKeys } from '@/storage/draft';
 
 function UnfinishedEntry({ draftKey }) {
   const { t } = useTranslation('journal');

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { removeRow } from '#core/changes.js';
 import { TABLES } from '#core/schema/tables.js';
+import { symptomName } from '#core/translator.js';
 import { ActionButton, AppText, Cluster, Panel } from '@/shared/components';
 import { useFormats, useGo, useProblemText } from '@/shared/hooks';
 import { useSave } from '@/storage';
@@ -10,7 +11,7 @@ const FROM_OLDER_SERVER = ['unknown_field', 'unknown_table'];
 
 function titleOf({ table, payload }, t) {
   if (payload && table === 'Meal') return t(`terms:mealType.${payload.type}`);
-  if (payload && table === 'Symptom') return payload.label || t(`terms:symptom.${payload.type}`);
+  if (payload && table === 'Symptom') return symptomName(payload, t);
   return t(`table.${table}`);
 }
 
