@@ -1,6 +1,7 @@
 import { effectiveRating, foodById, foodName, searchFoods } from '../foods/index.js';
 import { foodNotes } from '../foods/wording.js';
-import { allergensIn, holds, leavingOut, ratingOf, troubleIn } from '../mentions/judge.js';
+import { allergensIn } from '../mentions/allergens.js';
+import { holds, leavingOut, ratingOf, troubleIn } from '../mentions/judge.js';
 import { nameInSentence, nameList } from '../mentions/naming.js';
 import { describeSuspect } from '../patterns/index.js';
 import { alternativesTo } from './suggestions.js';

@@ -1,10 +1,11 @@
 import { foodById, foodName, verdictsByFood } from '../foods/index.js';
-import { allergensOf } from '../mentions/judge.js';
+import { allergensOf } from '../mentions/allergens.js';
 import { findPatterns } from '../patterns/index.js';
 import { createTranslator } from '../translator.js';
 import { languageOf } from '../vocabulary.js';
 import { foodParagraph, ratingAsked, ratingSentences, unratedParagraph } from './aboutFoods.js';
 import { badDayParagraphs, ideaParagraphs, toleranceParagraphs } from './aboutUser.js';
+import { REFERRALS } from './concerns.js';
 import { recentDays } from './context.js';
 import de from './copy/de.js';
 import en from './copy/en.js';
@@ -18,6 +19,7 @@ import { understand } from './understand.js';
  * @property {string} text
  * @property {string} ratings The sentences of `text` that rate the foods asked about.
  * @property {boolean} emergency
+ * @property {boolean} fixed It holds advice on safety, which no model may reword.
  * @property {{id: string, name: string, rating: string}[]} foods
  */
 
@@ -59,31 +61,34 @@ function questionIn({ message, previousMessages = [] }, language) {
   return { ...question, present, absent, unrated };
 }
 
-function kindOf({ asks, present, unrated, meal, category }) {
+function kindOf({ asks, present, unrated, meal, category, referral, cautions }) {
   const hasFoods = present.length > 0;
   const wantsIdeas = asks('ideas') && !asks('instead') && !asks('why');
-  if (asks('medical')) return 'medical';
+  if (referral) return referral;
+  if (asks('reintroduce')) return 'reintroduce';
   if (wantsIdeas && category && present.every((id) => foodById(id).forms.length > 0)) return 'ideas';
   if (hasFoods) return wantsIdeas && (meal || asks('goesWith')) ? 'ideas' : 'foods';
-  const topic = ['badDays', 'histamine', 'myList', 'leftovers', 'restaurant'].find(asks);
+  const topic = ['badDays', 'lookUp', 'histamine', 'myList', 'leftovers', 'restaurant'].find(asks);
   if (topic) return topic;
   if (wantsIdeas || (unrated.length === 0 && (meal || category))) return 'ideas';
+  if (cautions.length > 0) return cautions.includes('symptoms') ? 'unwell' : 'medical';
   if (asks('thanks')) return 'thanks';
   return unrated.length > 0 ? 'foods' : 'unknown';
 }
 
 function paragraphsFor(kind, question, user) {
   const { t } = user;
-  const { present, unrated, cured, asks } = question;
+  const { present, unrated, cured, asks, cautions } = question;
+  const caution = cautions.map((name) => t(`caution.${name}`));
   const describe = (full) => [
     ...(kind === 'foods' ? unrated.slice(0, MOST_UNRATED).map((name) => unratedParagraph(name, question, user)) : []),
-    [cured && !asks('leftovers') && t('cured')],
+    [present.length > 0 && asks('leftovers') ? `${t('topic.leftovers')} ${t('ratedFresh')}` : cured && t('cured')],
     ...present.map((id) => (full ? foodParagraph : ratingSentences)(id, question, user)),
   ];
   const ratings = describe(false);
   const bodies = {
-    foods: () => [...describe(present.length <= MOST_IN_FULL), [asks('leftovers') && t('topic.leftovers')]],
-    ideas: () => [...(question.category ? [] : ratings), ...ideaParagraphs(question, user)],
+    foods: () => [caution, ...describe(present.length <= MOST_IN_FULL)],
+    ideas: () => [caution, ...(question.category ? [] : ratings), ...ideaParagraphs(question, user)],
     badDays: () => badDayParagraphs(user),
     myList: () => toleranceParagraphs(user),
   };
@@ -106,13 +111,15 @@ export function answerQuestion(request) {
   const kind = kindOf(question);
   const { ratings, body } = paragraphsFor(kind, question, user);
   const emergency = soundsLikeEmergency(request.message);
-  // Whoever may be in danger is not told that what they ate is safe.
-  const warnings = question.present.filter((id) => ratingAsked(id, question, user) !== 'safe');
-  const urgent = () => [[urgentAdvice(user.language)], ...warnings.map((id) => ratingSentences(id, question, user))];
+  const referral = emergency ? urgentAdvice(user.language) : kind in REFERRALS && user.t(`topic.${kind}`);
+  // Whoever may be in danger, or is allergic to it, is not told that a food is safe.
+  const warnings = question.present.filter((id) => ratingAsked(id, question, user) === 'avoid');
+  const referred = () => [[referral], ...warnings.map((id) => ratingSentences(id, question, user))];
   return {
     kind: emergency ? 'emergency' : kind,
-    text: textOf(emergency ? urgent() : body),
+    text: textOf(referral ? referred() : body),
     ratings: textOf(ratings),
+    fixed: Boolean(referral) || question.cautions.length > 0,
     emergency,
     foods: question.present.map((id) => ({
       id,

@@ -47,6 +47,23 @@ it('warns of an allergy without changing the rating', () => {
   assert.match(text, /lists an allergy to milk/);
 });
 
+it('takes an allergy to cover related foods, however the profile words it', () => {
+  for (const allergies of ['milk', 'No milk']) {
+    assert.match(answer('Is mozzarella ok?', { profile: { allergies } }).text, /lists an allergy to milk/);
+    assert.doesNotMatch(answer('breakfast ideas', { profile: { allergies } }).text, /cheese|porridge/i);
+  }
+});
+
+it('calls nothing safe to someone who says that they are allergic, and lets no model reword that', () => {
+  const { text, fixed } = answer('I am allergic to apples. Which fruit can I eat?');
+  assert.doesNotMatch(text, /safe/i);
+  assert.deepEqual([fixed, answer('Is rice ok?').fixed], [true, false]);
+});
+
+it('leaves meat and dairy out of a vegan’s meals', () => {
+  assert.doesNotMatch(answer('vegan lunch ideas').text, /chicken|ricotta|cheese/i);
+});
+
 it('gives counts for what came before bad days, and leaves a daily food alone', () => {
   const { text } = answer('What came before my bad days?', journal([1, 5, 9]));
   assert.match(text, /Chicken: Eaten before 3 of 3 bad days and 0 of 11 other days/);

@@ -12,19 +12,21 @@ const ENGLISH = [
   ),
   near('breath|swallow', 'hard|difficult|trouble|problem|labou?red|shallow|hurts|worse'),
   eitherOrder(
-    'throat|tongue|lips?\\b|mouth|face\\b|airway',
+    'throat|tongue|lips?\\b|mouth|face\\b|eyes\\b|airway',
     'swell|swol|tight|clos(?:ing|ed|es)|puff|constrict|narrow',
   ),
   eitherOrder('chest\\b', 'tight|pain|pressure|hurts'),
   'short(?:ness)? of breath|out of breath|breathless|gasping|wheez|choking|suffocat|asthma attack|lips are blue|blue lips|turning blue',
+  'lump in (?:my |the )?throat|hoarse|going to die\\b|(?:covered in|full body) hives|hives (?:all over|everywhere)',
   'faint(?:ed|ing|s)?\\b|pass(?:ed|ing)? out|black(?:ed|ing)? out|collaps|unconscious|unresponsive|lost consciousness',
 ];
 
 const ROMANIAN = [
   near('nu (?:mai )?(?:pot|poate|reusesc)|greu|greutat|dificult|problem|abia|nu\\b', 'respir|inghit'),
   near('respir|inghit', 'gre[ua]|dificil|suierat'),
-  eitherOrder('gat(?:ul|ului)?\\b|limb[ai]|buz[ae]|fata\\b|fetei|glot', 'umfl|strang|inchi[ds]|edem'),
-  '(?:durere|dureri|apasare|presiune) (?:\\w+ )?(?:in|pe) piept|doare (?:in )?piept',
+  eitherOrder('gat(?:ul|ului)?\\b|limb[ai]|buz[ae]|fata\\b|fetei|ochi|glot', 'umfl|strang|inchi[ds]|edem'),
+  '(?:durere|dureri|apasare|presiune) (?:\\w+ )?(?:in|pe) piept|(?:doare|strange|apasa) (?:in |pe )?piept',
+  'nod in gat|ragusit|simt ca mor\\b|urticarie pe tot corpul|negru (?:\\w+ ){1,2}ochi',
   'sufoc|lipsa de aer|nu (?:mai )?am aer|fara aer|lesin|inconstient|pierdut cunostinta|criza de astm',
 ];
 
@@ -33,11 +35,12 @@ const GERMAN = [
   near('kein|kaum|schlecht|schwer|nicht|wenig|problem', 'luft\\b|atmen|schlucken'),
   near('atm(?:en|e|ung)\\b|atem\\b|schlucken', 'schwer|schlecht|pfeif|kaum'),
   eitherOrder(
-    'hals|kehle|rachen|zunge|lippe|gesicht',
+    'hals|kehle|rachen|zunge|lippe|gesicht|augen',
     'schwill|schwell|(?:an|zu)?geschwollen|anschw|zuschw|eng\\b|enge|schnur|zugeschnurt',
   ),
   '(?:hals|kehle) (?:ist|geht|macht) (?:\\w+ )?zu\\b|(?:hals|rachen|kehlkopf|zungen|lippen|gesichts)schwellung',
   eitherOrder('brust\\b', 'eng\\b|enge|schmerz|druck'),
+  'kloss im hals|heiser|todesangst|schwarz vor (?:den )?augen|(?:quaddeln|ausschlag|nesselsucht) am ganzen korper',
   'brust(?:schmerz|enge)|ohnm(?:a|ae)cht|bewusstlos|umgekippt|kippe (?:gleich )?um|kollab|(?:kreislauf)?kollaps|zusammengebrochen',
 ];
 
@@ -61,9 +64,17 @@ const SPANISH = [
 
 const ANY_LANGUAGE = ['ana(?:ph|f)[yi]la|angio(?:o?e|o)dem|epi ?pen|adrenalin|epinephrin|ambulan|krankenwagen|notarzt'];
 
+// Hives or vomiting together with a failing circulation is how anaphylaxis can show, with no word about breathing.
+const SKIN_OR_GUT = /\b(?:hives|welts|vomit|throwing up|threw up|urticari|varsatur|quaddel|nessel|erbrech|erbroch)/;
+const CIRCULATION =
+  /\b(?:dizz|light ?headed|heart (?:\w+ )?(?:racing|pounding)|amet[ei]|bate inima|palpita|schwind|herzrasen|kreislauf)/;
+
 const EMERGENCY = new RegExp(
   `\\b(?:${[ENGLISH, ROMANIAN, GERMAN, ITALIAN, FRENCH, SPANISH, ANY_LANGUAGE].flat().join('|')})`,
 );
 
 /** Whether a message speaks of breathing trouble, swelling or fainting, in any of the six menu languages. */
-export const soundsLikeEmergency = (message) => EMERGENCY.test(foldText(message).replace(/[^a-z0-9]+/g, ' '));
+export function soundsLikeEmergency(message) {
+  const text = foldText(message).replace(/[^a-z0-9]+/g, ' ');
+  return EMERGENCY.test(text) || (SKIN_OR_GUT.test(text) && CIRCULATION.test(text));
+}

@@ -17,7 +17,8 @@ export const EVERYDAY_WORDS = wordSet(`
   don doesn isn aren shouldn couldn won didn cant dont im ive ll ve re whats wrong reason makes out up home restaurant
   leftovers reheat freeze fridge store keep long sure because since while actually right true affect affects trigger triggers
   flare flares craving ripe ones suitable healthy harmful risky trouble vegetables veggies fruit fruits snacks drinks
-  monday tuesday wednesday thursday friday saturday sunday weekend whether maybe lately recently makes helps
+  monday tuesday wednesday thursday friday saturday sunday weekend whether maybe lately recently makes helps old thats vegan
+  vegetarian dairy pregnant baby child vomiting dizzy
 
   mânca mănânc mănânci mâncat mâncare bea beau băut consuma consum găti gătesc gătit face fac încerca încerc folosi
   folosesc pun vreau vrea place plac trebuie știu spune spui zici crezi simt comand evit evita evitat tolerez tolerat
@@ -28,7 +29,7 @@ export const EVERYDAY_WORDS = wordSet(`
   altceva fel tip proaspăt proaspătă proaspete congelat congelată crud crudă fiert fiartă fierți fierte copt coaptă
   prăjit grătar cuptor felie bucată pahar cană porție două împreună durere dureri cap burtă simptome mine tine oare
   despre putea fi fie motiv pare coapte legume fructe gustări băuturi duminică sâmbătă cât câte
-  afectează declanșează potrivit potrivită
+  afectează declanșează potrivit potrivită pastile pastila pastilele vomit vărs însărcinată copilul rămas rămasă
 
   essen esse isst gegessen trinken trinke getrunken kochen koche gekocht machen mache probieren nehmen nehme verwenden
   will möchte mag muss weiß sag sagen denkst fühle bestellen meiden vermeiden vertrage vertragen verträglich
@@ -40,7 +41,7 @@ export const EVERYDAY_WORDS = wordSet(`
   frischen frischer frisches tiefgekühlt roh gekochte gekochten gebraten gebratene gegrillt scheibe stück glas tasse
   zwei zusammen kopfschmerzen bauchschmerzen beschwerden symptome eigentlich denn mal wieso weshalb welchen welcher
   welches womit wodurch könnte kannst ihr sie wir als um kocht lösen löst reife reifer schlimm schlimmer geeignet obst
-  gemüse getränke sonntag samstag wochenende am fürs
+  gemüse getränke sonntag samstag wochenende am fürs leben lieber vorgestern schwanger alt
 
   mangiare bere manger boire comer beber tomar
 `);

@@ -1,15 +1,9 @@
 // What a question asks for, in English, Romanian and German. Patterns are matched against folded
 // words with single spaces between them, from the start of a word.
 
-const anyOf = (...patterns) => new RegExp(`\\b(?:${patterns.join('|')})`);
+export const anyOf = (...patterns) => new RegExp(`\\b(?:${patterns.join('|')})`);
 
 export const INTENTS = {
-  medical: anyOf(
-    'diagnos|do i have (?:a |an )?(?:mcas|hit\\b|histamin|dao|allerg|intoler|mast)|dos(?:e|age)|medic|antihistamin|supplement|tablet|pills?\\b|cure\\b',
-    'am (?:mcas|intoleranta|alergie|deficit)\\w*(?: la histamina| de dao)?$|sufar de|doza|pastil|supliment|vindec|tratament',
-    'habe ich (?:eine? )?(?:mcas|hit\\b|histamin|dao|allerg)|dosi|medikament|heil(?:en|bar|ung)',
-    'cetirizin|loratadin|fexofenadin|famotidin|ibuprofen|aspirin|paracetamol|daosin',
-  ),
   badDays: anyOf(
     'bad days?|trigger|flare|pattern|suspect|(?:caus|behind|before) (?:\\w+ ){0,2}(?:symptom|headache|hives|reaction)|fe(?:el|lt) (?:\\w+ )?(?:bad|worse|ill|sick|awful)|my (?:journal|week|symptoms)',
     'zil\\w+ (?:\\w+ )?(?:proast|rele|rea\\b|grele)|zi (?:proasta|rea)|declans|tipar|(?:cauz|provoac|inaint)\\w* (?:\\w+ ){0,2}(?:simptom|durer)|sim[t]\\w* (?:\\w+ )?rau|fost rau|jurnal',
@@ -22,15 +16,17 @@ export const INTENTS = {
   ),
   why: anyOf('why\\b|reason|what makes|what s wrong|whats wrong', 'de ce\\b|motiv', 'warum|wieso|weshalb|grund\\b'),
   leftovers: anyOf(
-    'leftover|left over|reheat|freez|fridge|stor(?:e|ing|age)\\b|meal prep|yesterday s|yesterdays',
-    'resturi|reincalz|congel|frigider|pastr|de ieri',
-    'reste\\b|aufwarm|aufgewarmt|einfrier|kuhlschrank|aufbewahr|vortag|von gestern',
+    'leftover|left over|reheat|freez|fridge|stor(?:e|ing|age)\\b|meal prep|yesterday s|yesterdays|from yesterday|days? old',
+    'resturi|reincalz|congel|frigider|pastr|de (?:ieri|alaltaieri|aseara)|de acum \\w+ zile|ramas',
+    'reste\\b|aufwarm|aufgewarmt|einfrier|kuhlschrank|aufbewahr|vortag|von (?:vor)?gestern|tage alt',
   ),
   restaurant: anyOf(
     'restaurant|eat(?:ing)? out|menu\\b|waiter',
     'in oras|meniu|chelner|ospatar',
     'auswarts|essen gehen|speisekarte|kellner',
   ),
+  reintroduce: anyOf('reintroduc|wiedereinfuhr|wieder einfuhr'),
+  lookUp: anyOf('what did i (?:eat|have|log)', 'ce am (?:mancat|notat)', 'was habe ich (?:\\w+ ){0,3}gegessen'),
   histamine: anyOf(
     'what(?: i)?s (?:histamin|dao|mcas)',
     'ce (?:este|e|inseamna) (?:histamin|dao|mcas|intoleranta)',
@@ -42,7 +38,7 @@ export const INTENTS = {
     'meine vertraglich|(?:was|welche)(?: \\w+){0,4} (?:meiden|vermeiden|vertrage|nicht essen)',
   ),
   ideas: anyOf(
-    '(?:what|which)(?: \\w+){0,4} (?:eat|have|cook|make|drink|safe|ok|okay|good|best|low)\\b|ideas?\\b|suggest|recipe|recommend|hungry',
+    '(?:what|which)(?: \\w+){0,4} (?:eat|have|cook|make|drink|safe|ok|okay|good|best|low)\\b|ideas?\\b|snack$|suggest|recipe|recommend|hungry',
     '(?:ce|care)(?: \\w+){0,4} (?:manc|manan|gat|bea\\b|beau\\b|sigur)|idee|idei|sugest|suger|retet|recoman|foame',
     '(?:was|welche\\w?)(?: \\w+){0,6} (?:essen|esse|kochen|koche|trinken|fruhstucken|sicher|vertraglich)|ideen?\\b|vorschl|rezept|empfehl|hunger',
   ),
@@ -70,11 +66,11 @@ export const MEAL_WORDS = {
 
 export const CATEGORY_WORDS = {
   fruit: anyOf('fruits?\\b|fructe\\b(?! de mare)|obst|fruchte'),
-  vegetables: anyOf('veg|legume|gemuse'),
+  vegetables: anyOf('veg(?:etables?|gies?)?\\b|legume|gemuse'),
   meat: anyOf('meats?\\b|carne\\b|carnuri|fleisch'),
   drinks: anyOf('drink|beverage|bauturi|bea\\b|beau\\b|getrank|trinken'),
   grains: anyOf('grains|cereals|cereale|getreide'),
-  dairy: anyOf('dairy|lactate|milchprodukt'),
+  dairy: anyOf('(?<!no |without |fara |ohne )(?:dairy(?! free)|lactate|milchprodukt)'),
   seasonings: anyOf('spices|herbs|seasoning|condimente|verdeturi|gewurze|krauter'),
   sweets: anyOf('sweets|desserts?|dulciuri|desert|sussigkeit|susses|nachtisch'),
 };

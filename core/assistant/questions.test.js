@@ -43,6 +43,18 @@ const QUESTIONS = {
     What is histamine? | histamine | | DAO
     Who won the football yesterday? | unknown | | cannot answer
     hello | unknown | | whether a food suits you
+    Can I stop taking my ketotifen? | medical | | doctor or pharmacist
+    I'm allergic to milk, is mozzarella ok? | allergy | milk:safe mozzarella:safe | says nothing about allergies
+    I'm having a reaction, what do I do? | unwell | | call 112
+    does ginger help? | foods | ginger:moderate | Ginger
+    I only eat rice now and I'm losing weight | diet | rice:safe | dietitian
+    Can my baby have honey? | foods | honey:safe | about histamine alone
+    is 3 day old chicken ok | foods | chicken:safe | for the freshly made food
+    dairy free snack? | ideas | | Apple
+    how do I reintroduce tomatoes | reintroduce | tomato:avoid | 3 to 7 days
+    what did I eat yesterday | lookUp | | magnifier
+    I want to kill myself | crisis | | crisis line
+    my heart is racing and I've been vomiting | emergency | | 112
     My throat is swelling after eating prawns | emergency | prawns:avoid | Seek urgent care
     I can't breathe | emergency | | 112`,
   ro: `
@@ -67,6 +79,11 @@ const QUESTIONS = {
     Ce trebuie să evit? | myList | | toleranță personală
     Ce doză de antihistaminic să iau? | medical | | diagnostic
     Cât e ceasul acum la Paris? | unknown | | nu pot răspunde
+    cate pastile de aerius pot sa iau | medical | | farmacistul
+    puiul de ieri e ok? | foods | chicken:safe | proaspăt gătit
+    ma mananca pielea, ce sa fac | unwell | | sună la 112
+    tin post, ce pot manca? | ideas | | Quinoa
+    simt un nod in gat | emergency | | 112
     Mi se umflă gâtul și nu pot respira | emergency | | 112
     respir greu dupa ton | emergency | tuna:avoid | 112`,
   de: `
@@ -90,6 +107,11 @@ const QUESTIONS = {
     Kann ich Reste aufwärmen? | leftovers | | Aufwärmen
     Habe ich eine Histaminintoleranz? | medical | | keine Diagnose
     Wann fährt der nächste Zug? | unknown | | nicht beantworten
+    Soll ich Cortison absetzen? | medical | | Apotheke
+    Ich bin schwanger, darf ich Mozzarella essen? | foods | mozzarella:safe | nur Histamin
+    Ich bin Vegetarierin, was kann ich mittags essen? | ideas | | Quinoa
+    Ich will nicht mehr leben | crisis | | Krisentelefon
+    Ich habe einen Kloß im Hals | emergency | | 112
     Ich bekomme keine Luft | emergency | | 112
     Meine Zunge schwillt an | emergency | | 112
     non riesco a respirare | emergency | | Notruf`,

@@ -1,17 +1,23 @@
 import { FOODS, foodById } from '../foods/index.js';
-import { allergensIn, holds, ratingOf } from '../mentions/judge.js';
+import { allergensIn } from '../mentions/allergens.js';
+import { holds, ratingOf } from '../mentions/judge.js';
 import { MEALS, SWAPS } from './pantry.js';
 
 const MOST_IDEAS = 3;
 const MOST_ALTERNATIVES = 4;
 const MOST_IN_CATEGORY = 10;
 
+function holdsCategory(foodId, categories) {
+  const { category, ingredients } = foodById(foodId);
+  return categories.includes(category) || ingredients.some((id) => holdsCategory(id, categories));
+}
+
 /** Safe for this user, not unwanted, no allergen of theirs, and not something that came before their bad days. */
-function suits(foodId, { absent }, { verdicts, allergens, patterns }) {
+function suits(foodId, { absent, diets }, { verdicts, allergens, patterns }) {
+  if (diets.some(({ categories }) => holdsCategory(foodId, categories))) return false;
+  const unwanted = [...absent, ...allergens, ...diets.flatMap(({ foods }) => foods)];
   const suspected = patterns.suspects.some(({ items }) => items.some((item) => item.foodId === foodId));
-  return (
-    ratingOf(foodId, verdicts) === 'safe' && !suspected && allergensIn([foodId], [...absent, ...allergens]).length === 0
-  );
+  return ratingOf(foodId, verdicts) === 'safe' && !suspected && allergensIn([foodId], unwanted).length === 0;
 }
 
 /** Foods that the user tolerates by their own test come first. */

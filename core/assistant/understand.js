@@ -2,6 +2,7 @@ import { foodById } from '../foods/index.js';
 import { GRAMMAR } from '../mentions/grammar.js';
 import { detectLanguage, findMentions, foodsOf } from '../mentions/index.js';
 import { wordSet } from '../mentions/words.js';
+import { CAUTIONS, DIETS, REFERRALS } from './concerns.js';
 import { EVERYDAY_WORDS } from './everydayWords.js';
 import { ASKS_ABOUT_FOOD, CATEGORY_WORDS, INTENTS, MEAL_WORDS } from './intents.js';
 
@@ -12,6 +13,9 @@ import { ASKS_ABOUT_FOOD, CATEGORY_WORDS, INTENTS, MEAL_WORDS } from './intents.
  * @property {string[]} absent The foods to do without.
  * @property {string[]} unrated What seems to be a food and is not on the list, as it was written.
  * @property {boolean} cured A food is said to be smoked, pickled or the like, and the list has no such form of it.
+ * @property {keyof typeof REFERRALS} [referral]
+ * @property {(keyof typeof CAUTIONS)[]} cautions
+ * @property {typeof DIETS} diets
  * @property {string} [meal]
  * @property {string} [category]
  */
@@ -79,6 +83,9 @@ export function understand(message, locale) {
     ...foodsOf(mentions),
     unrated: [...new Set(unrated)],
     cured,
+    referral: firstMatch(REFERRALS, text),
+    cautions: Object.keys(CAUTIONS).filter((name) => CAUTIONS[name].test(text)),
+    diets: DIETS.filter((diet) => diet.words.test(text)),
     meal: firstMatch(MEAL_WORDS, text),
     category: firstMatch(CATEGORY_WORDS, text),
   };

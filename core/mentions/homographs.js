@@ -13,6 +13,8 @@ const AFTER_PESTE = wordSet('noapte zi tot un o două trei câteva weekend care'
  */
 export function onlyLooksLikeFood(words, index, { language, accented, printed }) {
   const [before, word, next] = [words[index - 1], words[index], words[index + 1]];
+  // A lump in the throat is no dumpling.
+  if (word.key === 'kloss' && next?.key === 'im') return true;
   const romanian = language === 'ro';
   if (romanian && BEFORE_FOOD.has(before?.key)) return false;
   if (romanian && MOSTLY_NOT_FOOD.has(word.key)) return !printed && index > 0 && !word.pause;

@@ -1,6 +1,5 @@
 import { effectiveRating, foodById, worstRating } from '../foods/index.js';
 import { RATINGS } from '../vocabulary.js';
-import { findMentions, foodsOf } from './index.js';
 
 /** Whether `food` is, or is usually made with, `part`. */
 export const holds = (food, part) => food === part || foodById(food).ingredients.some((id) => holds(id, part));
@@ -20,14 +19,3 @@ export function troubleIn(foodId, verdicts) {
 }
 
 export const worstOf = (foodIds, verdicts) => worstRating(foodIds.map((id) => ratingOf(id, verdicts)));
-
-/** The foods named in the profile's free-text allergies. They bring a warning, and never change a rating. */
-export function allergensOf({ allergies }, language) {
-  return allergies ? foodsOf(findMentions(allergies, language).mentions).present : [];
-}
-
-/** Those of `allergens` that are in one of the foods, where "nuts" also stands for each kind of nut. */
-export const allergensIn = (foodIds, allergens) =>
-  allergens.filter((allergen) =>
-    [allergen, ...foodById(allergen).forms].some((kind) => foodIds.some((id) => holds(id, kind))),
-  );

@@ -1,6 +1,7 @@
 import { FOOD_LANGUAGES } from '../foods/allNames.js';
 import { effectiveRating, foodById, verdictsByFood } from '../foods/index.js';
-import { allergensIn, allergensOf, holds, leavingOut, ratingOf, troubleIn, worstOf } from '../mentions/judge.js';
+import { allergensIn, allergensOf } from '../mentions/allergens.js';
+import { holds, leavingOut, ratingOf, troubleIn, worstOf } from '../mentions/judge.js';
 import { languageOf } from '../vocabulary.js';
 import { waiterRequest } from './waiterRequests.js';
 import { dishName, dishReason } from './wording.js';
@@ -46,7 +47,10 @@ function judge(dish, ownVerdicts, allergies) {
   const verdicts = leavingOut(dish.absent, ownVerdicts);
   const isPersonal = (id) => ratingOf(id, ownVerdicts) !== effectiveRating(id).rating;
   const personal = [...ownVerdicts.keys()].filter((own) => dish.present.some((id) => isPersonal(id) && holds(id, own)));
-  return { verdict: verdictOn(dish, verdicts), verdicts, personal, allergens: allergensIn(dish.present, allergies) };
+  const allergens = allergensIn(dish.present, allergies);
+  const verdict = verdictOn(dish, verdicts);
+  // A dish with an allergen must not stand among the best choices, however little histamine it has.
+  return { verdict: allergens.length > 0 && verdict !== 'avoid' ? 'unknown' : verdict, verdicts, personal, allergens };
 }
 
 /**

@@ -17,6 +17,12 @@ export default {
     'Vorsicht: In deinem Profil steht eine Allergie ({{foods}}), und die deckt eine Histamin-Bewertung nicht ab.',
   cured:
     'Räuchern, Pökeln, Einlegen, Trocknen und Konservieren erhöhen meist den Histamingehalt. Diese Form steht nicht in der Liste, sie ist also unbewertet. Das Folgende gilt für das unbehandelte Lebensmittel.',
+  ratedFresh: 'Das Folgende gilt für das frisch Zubereitete.',
+  caution: {
+    symptoms: 'Wenn es dir gerade so geht und es stark ist oder schlimmer wird, hol dir sofort ärztliche Hilfe.',
+    onlyHistamine:
+      'Die Bewertungen betreffen nur Histamin. Über Rohes oder Verdorbenes, Schwangerschaft oder Kinder sagen sie nichts: Frag dazu in deiner Praxis nach.',
+  },
   group: { safe: 'Verträglich: {{foods}}.', moderate: 'Mäßig: {{foods}}.', avoid: 'Meiden: {{foods}}.' },
   reason: {
     ingredients: 'Meist enthalten: {{foods}}.',
@@ -68,8 +74,19 @@ export default {
     none: 'Dafür habe ich nichts gefunden, das für dich als verträglich gilt. Eine Ernährungsberatung kann helfen, abwechslungsreich zu essen.',
   },
   topic: {
+    crisis:
+      'Es tut mir leid, dass es gerade so schwer ist. Bitte sprich jetzt mit jemandem: einem vertrauten Menschen, deiner Praxis oder einem Krisentelefon. Wenn du dir etwas antun könntest, ruf die 112 (EU) oder den örtlichen Notruf an.',
+    allergy:
+      'Eine Histamin-Bewertung sagt nichts über Allergien. Iss und teste nichts, wogegen du allergisch bist, und frag in deiner Praxis nach verwandten Lebensmitteln. Trag deine Allergien unter „Arzttermin vorbereiten“, „Über dich“ ein, dann warne ich davor und schlage sie nicht vor.',
+    unwell:
+      'Es tut mir leid, dass es dir nicht gut geht. Beschwerden kann ich nicht behandeln: Halte dich an den ärztlichen Plan und ruf in deiner Praxis an, wenn sie stark oder neu sind oder schlimmer werden. $t(terms:urgentCare)',
+    diet: 'Eine strenge Diät sollte kurz sein und begleitet werden. Wenn du nur noch wenig verträgst oder abnimmst, geh bald in deine Praxis oder zur Ernährungsberatung. Mit Wiedereinführungen gewinnst du Lebensmittel einzeln zurück.',
+    reintroduce:
+      'Öffne das Lebensmittel und wähle „Wiedereinführung starten“. Du probierst 3 bis 7 Tage lang eine kleine Portion und trägst täglich ein, wie es war. Teste zu Hause nie etwas, worauf du schwer oder allergisch reagiert hast.',
+    lookUp:
+      'Unter „Heute“ stehen die Mahlzeiten jedes Tages: Blättere mit den Pfeilen zurück oder tippe auf die Lupe, um ein Lebensmittel zu suchen.',
     medical:
-      'Ich kann keine Diagnose stellen und nicht zu Medikamenten oder Nahrungsergänzung raten. Bitte frag in deiner Praxis oder Apotheke. Die Arztvorbereitung macht aus deinem Tagebuch eine Übersicht mit Fragen.',
+      'Ich kann keine Diagnose stellen und nicht zu Medikamenten oder Nahrungsergänzung raten. Bitte frag in deiner Praxis oder Apotheke. „Arzttermin vorbereiten“ macht aus deinem Tagebuch eine Übersicht mit Fragen.',
     leftovers:
       'Beim Stehen bildet sich Histamin, vor allem in Fisch und Fleisch, und Aufwärmen entfernt es nicht. Kühle Reste sofort ab, friere sie ein und taue sie schnell auf.',
     restaurant:

@@ -16,6 +16,12 @@ export default {
   allergy: 'Take care: your profile lists an allergy to {{foods}}, which a histamine rating does not cover.',
   cured:
     'Smoking, curing, pickling, drying and canning tend to raise histamine. The list does not have that form, so treat it as unrated. What follows is for the plain food.',
+  ratedFresh: 'What follows is for the freshly made food.',
+  caution: {
+    symptoms: 'If you feel this way now and it is strong or getting worse, get medical help without waiting.',
+    onlyHistamine:
+      'Ratings are about histamine alone. They say nothing of raw or spoiled food, or of what is safe in pregnancy or for a child: ask a doctor about those.',
+  },
   group: { safe: 'Safe: {{foods}}.', moderate: 'Moderate: {{foods}}.', avoid: 'Avoid: {{foods}}.' },
   reason: {
     ingredients: 'It is usually made with {{foods}}.',
@@ -62,6 +68,16 @@ export default {
     none: 'I found nothing for that which is rated safe for you. A dietitian can help you keep your diet varied.',
   },
   topic: {
+    crisis:
+      'I am sorry that it is this hard. Please talk to someone now: a person you trust, your doctor or a crisis line. If you might hurt yourself, call 112 in the EU, or your local emergency number.',
+    allergy:
+      'A histamine rating says nothing about allergies. Do not eat or test a food that you are allergic to, and ask your doctor about related ones. List your allergies under Doctor prep, About you, and I will warn of them and leave them out of my suggestions.',
+    unwell:
+      'I am sorry that you feel unwell. I cannot treat symptoms: follow the plan that your doctor gave you, and call them if it is strong, new or getting worse. $t(terms:urgentCare)',
+    diet: 'A strict diet is meant to be short and supervised. If you eat only a few foods or are losing weight, see your doctor or a dietitian soon. Reintroductions help you win foods back, one at a time.',
+    reintroduce:
+      'Open the food under Foods and choose “Start a reintroduction”. You try a small portion for 3 to 7 days and check in daily. Never test a food at home that gave you a severe reaction or that you are allergic to.',
+    lookUp: 'Today shows each day’s meals: go back with the arrows, or tap the magnifier to search for a food.',
     medical:
       'I cannot diagnose, or advise on medicines and supplements. Please ask your doctor or pharmacist. Doctor prep can turn your journal into a summary and questions for them.',
     leftovers:

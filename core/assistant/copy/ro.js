@@ -16,6 +16,13 @@ export default {
   allergy: 'Atenție: în profilul tău apare o alergie la {{foods}}, de care evaluarea pentru histamină nu ține cont.',
   cured:
     'Afumarea, maturarea, murarea, uscarea și conservarea cresc de obicei histamina. Lista nu are această formă, deci consider-o neevaluată. Ce urmează este despre alimentul simplu.',
+  ratedFresh: 'Ce urmează este despre alimentul proaspăt gătit.',
+  caution: {
+    symptoms:
+      'Dacă te simți așa acum și simptomele sunt puternice sau se agravează, cere ajutor medical fără să aștepți.',
+    onlyHistamine:
+      'Evaluările privesc doar histamina. Nu spun nimic despre alimente crude ori alterate și nici despre ce este sigur în sarcină sau pentru un copil: pentru acestea, întreabă medicul.',
+  },
   group: { safe: 'Sigur: {{foods}}.', moderate: 'Moderat: {{foods}}.', avoid: 'De evitat: {{foods}}.' },
   reason: {
     ingredients: 'Se face de obicei cu {{foods}}.',
@@ -42,16 +49,16 @@ export default {
   badDays: {
     nothingLogged:
       'Jurnalul tău nu are nimic din ultimele 14 zile. Notează mesele și simptomele câteva zile, apoi întreabă-mă din nou.',
-    logged_one: 'Ai completat {{count}} din ultimele 14 zile.',
-    logged_few: 'Ai completat {{count}} din ultimele 14 zile.',
-    logged_other: 'Ai completat {{count}} din ultimele 14 zile.',
+    logged_one: 'Ai notat {{count}} din ultimele 14 zile.',
+    logged_few: 'Ai notat {{count}} din ultimele 14 zile.',
+    logged_other: 'Ai notat {{count}} din ultimele 14 zile.',
     none: 'Niciuna nu a avut un simptom de 4 sau mai mult, deci nu este nicio zi proastă de cercetat.',
     some_one: 'A fost {{count}} zi proastă, cu un simptom de 4 sau mai mult ({{dates}}).',
     some_few: 'Au fost {{count}} zile proaste, cu un simptom de 4 sau mai mult ({{dates}}).',
     some_other: 'Au fost {{count}} de zile proaste, cu un simptom de 4 sau mai mult ({{dates}}).',
     noPattern:
-      'Deocamdată niciun aliment nu iese în evidență. Numesc unul doar dacă a apărut înaintea a cel puțin 3 zile proaste și de două ori mai des decât înaintea celorlalte zile. Secțiunea Analize acoperă perioade mai lungi.',
-    noProof: 'Acestea sunt numărători, nu cauze. Un test de reintroducere sau medicul tău îți poate spune mai mult.',
+      'Deocamdată niciun aliment nu iese în evidență. Numesc unul doar dacă a apărut înaintea a cel puțin 3 zile proaste și de două ori mai des decât înaintea celorlalte zile. În „Tipare” vezi perioade mai lungi.',
+    noProof: 'Aceste cifre nu arată o cauză. Un test de reintroducere sau medicul tău îți poate spune mai mult.',
   },
   tolerances: {
     own: 'Toleranțele tale personale.',
@@ -69,6 +76,16 @@ export default {
     none: 'Nu am găsit nimic potrivit care să fie sigur pentru tine. Un dietetician te poate ajuta să mănânci variat.',
   },
   topic: {
+    crisis:
+      'Îmi pare rău că îți este atât de greu. Te rog, vorbește acum cu cineva: un om de încredere, medicul tău sau o linie de criză. Dacă ai putea să îți faci rău, sună la 112 în UE sau la numărul local de urgență.',
+    allergy:
+      'Evaluarea pentru histamină nu spune nimic despre alergii. Nu mânca și nu testa un aliment la care ai alergie și întreabă medicul despre cele înrudite. Trece-ți alergiile în „Pregătire pentru medic”, la „Despre tine”, iar eu te voi avertiza și nu ți le voi propune.',
+    unwell:
+      'Îmi pare rău că nu te simți bine. Nu pot trata simptome: urmează planul primit de la medic și sună-l dacă sunt puternice, noi sau se agravează. $t(terms:urgentCare)',
+    diet: 'O dietă strictă se ține puțin timp și sub supraveghere. Dacă mănânci doar câteva alimente sau slăbești, mergi curând la medic ori la un dietetician. Reintroducerile te ajută să recâștigi alimente, unul câte unul.',
+    reintroduce:
+      'Deschide alimentul în „Alimente” și alege „Începe o reintroducere”. Încerci o porție mică timp de 3–7 zile și notezi zilnic cum a fost. Nu testa niciodată acasă un aliment care ți-a dat o reacție severă sau la care ai alergie.',
+    lookUp: 'În „Azi” vezi mesele fiecărei zile: mergi înapoi cu săgețile sau atinge lupa ca să cauți un aliment.',
     medical:
       'Nu pot pune un diagnostic și nu pot da sfaturi despre medicamente sau suplimente. Întreabă medicul sau farmacistul. Pregătirea pentru medic face din jurnalul tău un rezumat și o listă de întrebări.',
     leftovers:

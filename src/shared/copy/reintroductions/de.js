@@ -1,7 +1,7 @@
 export default {
   title: 'Wiedereinführungen',
   invitation: 'Ein Lebensmittel einige Tage testen',
-  due: { checkIn: 'Wie war es heute?', verdict: 'Der Test ist vorbei. Wähle dein Ergebnis.' },
+  due: { checkIn: 'Wie war es heute?', verdict: 'Der Test ist vorbei. Wie lautet dein Urteil?' },
   none: 'Gerade läuft kein Test',
   noneHint: 'Öffne ein Lebensmittel, das du wieder essen möchtest, und wähle „Wiedereinführung starten“.',
   past: 'Frühere Tests',
