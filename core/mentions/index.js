@@ -17,13 +17,16 @@ import { hasAccent, splitWords } from './words.js';
  */
 
 const SHORTEST_LOANWORD = 4;
+// Any sauce in Italian and Spanish, and only elsewhere the Mexican one.
+const NATIVE_WORDS = { it: /^sals[ae]$/, es: /^salsas?$/ };
 
 /** A word from another of the six languages, where those that know it agree on what it is. */
 function loanwordAt(words, index, language) {
-  if (words[index].key.length < SHORTEST_LOANWORD) return null;
+  const { key } = words[index];
+  if (key.length < SHORTEST_LOANWORD || NATIVE_WORDS[language]?.test(key)) return null;
   const names = FOOD_LANGUAGES.filter((other) => other !== language)
     .map((other) => nameAt(words, index, other))
-    .filter((name) => name && (!name.inflected || words[index].key.endsWith('s')))
+    .filter((name) => name && (!name.inflected || key.endsWith('s')))
     .sort((a, b) => b.length - a.length);
   const longest = names.filter((name) => name.length === names[0].length);
   return new Set(longest.map((name) => name.foodId)).size === 1 ? longest[0] : null;

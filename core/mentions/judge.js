@@ -13,9 +13,12 @@ export const ratingOf = (foodId, verdicts) => effectiveRating(foodId, verdicts).
 export function troubleIn(foodId, verdicts) {
   if (verdicts.has(foodId)) return [];
   const severity = (id) => RATINGS.indexOf(ratingOf(id, verdicts));
-  return foodById(foodId)
-    .ingredients.filter((id) => severity(id) > 0)
-    .sort((a, b) => severity(b) - severity(a));
+  // A dish that is built on another is explained by what is in that one.
+  const opened = (id) => (foodById(id).category === 'dishes' && !verdicts.has(id) ? troubleIn(id, verdicts) : [id]);
+  const trouble = foodById(foodId)
+    .ingredients.flatMap(opened)
+    .filter((id) => severity(id) > 0);
+  return [...new Set(trouble)].sort((a, b) => severity(b) - severity(a));
 }
 
 export const worstOf = (foodIds, verdicts) => worstRating(foodIds.map((id) => ratingOf(id, verdicts)));

@@ -16,6 +16,7 @@ const spellingOf = (words) => words.map((word) => word.text.toLowerCase()).join(
 function buildLexicon(language) {
   const byFirstWord = new Map();
   const singleWords = new Map();
+  const spellings = new Map();
   for (const { id } of FOODS) {
     for (const name of namesOf(id, language).flatMap((listed) => spellingsOf(listed, language))) {
       const words = splitWords(name);
@@ -23,9 +24,10 @@ function buildLexicon(language) {
       if (!byFirstWord.has(keys[0])) byFirstWord.set(keys[0], []);
       byFirstWord.get(keys[0]).push({ foodId: id, keys, spelling: spellingOf(words) });
       if (keys.length === 1) singleWords.set(keys[0], id);
+      for (const word of words) spellings.set(word.key, word.text);
     }
   }
-  return { byFirstWord, singleWords };
+  return { byFirstWord, singleWords, spellings };
 }
 
 const lexicons = {};
@@ -61,15 +63,26 @@ export function nameAt(words, start, language) {
 
 export const foodNamed = (key, language) => lexiconOf(language).singleWords.get(key);
 
-/** The food that a long word most likely was before OCR misread a letter or two of it. */
-export function misreadFood(key, language) {
+/** The value under the key that a long word most likely was before OCR misread a letter or two of it. */
+function nearestIn(dictionary, key) {
   if (key.length < SHORTEST_MISREAD) return undefined;
   let allowed = key.length >= LONG_WORD ? 2 : 1;
   let found;
-  for (const [name, foodId] of lexiconOf(language).singleWords) {
-    if (name.length < SHORTEST_MISREAD || Math.abs(name.length - key.length) > allowed) continue;
-    const errors = distance(key, name);
-    if (errors <= allowed) [found, allowed] = [foodId, errors - 1];
+  for (const [known, value] of dictionary) {
+    if (known.length < SHORTEST_MISREAD || Math.abs(known.length - key.length) > allowed) continue;
+    const errors = distance(key, known);
+    if (errors <= allowed) [found, allowed] = [value, errors - 1];
   }
   return found;
+}
+
+export const misreadFood = (key, language) => nearestIn(lexiconOf(language).singleWords, key);
+
+/** The word of a food's name that a misread word most likely was. A word that the list knows is left alone. */
+export function intendedWord(key, language) {
+  const { spellings } = lexiconOf(language);
+  if (dictionaryForms(key, language).some((form) => spellings.has(form))) return undefined;
+  const word = nearestIn(spellings, key);
+  // OCR mistakes one letter for another. A word that is much longer or shorter is another word.
+  return Math.abs(word?.length - key.length) <= 1 ? word : undefined;
 }

@@ -51,6 +51,7 @@ describe('false friends', () =>
     ['ro', 'pot manca peste si orez', 'fish rice'],
     ['ro', 'orez lasat peste noapte', 'rice'],
     ['ro', 'mă doare burta și nu am somn după roșii', 'tomato'],
+    ['es', 'helado con salsa de chocolate', 'ice-cream chocolate'],
     ['it', 'pesca e pesce', 'peach fish'],
     ['fr', 'du riz mais aussi du maïs', 'rice sweetcorn'],
   ]));

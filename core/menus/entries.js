@@ -6,7 +6,7 @@ import { median } from '../median.js';
  * @property {import('./printedLines.js').PrintedLine[]} lines The first is the title.
  * @property {boolean} priced
  * @property {boolean} heading
- * @property {boolean} doubtful The line after it was taken for the next dish, but may describe this one.
+ * @property {boolean} doubtful It may be only part of a dish: a line was taken for the next title, but may be a description.
  * @property {Entry} [section] The heading it stands under.
  */
 
@@ -86,7 +86,10 @@ export function groupEntries(printed, words) {
       entry = { lines: [], priced: false, heading, doubtful: false, section };
       entries.push(entry);
       const mayDescribe = adjoins(line) || (startsLow(line) && !line.priced);
-      if (previous && !heading && mayDescribe && !(previous.priced && line.priced)) previous.doubtful = true;
+      if (previous && !heading && mayDescribe && !(previous.priced && line.priced)) {
+        previous.doubtful = true;
+        entry.doubtful = !previous.heading;
+      }
     }
     entry.lines.push(line);
     entry.priced ||= line.priced;

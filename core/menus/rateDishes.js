@@ -33,14 +33,16 @@ function requestFor({ named, present }, { verdict, verdicts }) {
 
   const atFault = (id) => ratingOf(id, verdicts) === verdict;
   const culpritsIn = (id) => {
-    const parts = foodById(id).category === 'dishes' ? troubleIn(id, verdicts).filter(atFault) : [];
+    const isRecipe = foodById(id).category === 'dishes' || (id === named[0] && foodById(id).category === 'sweets');
+    const parts = isRecipe ? troubleIn(id, verdicts).filter(atFault) : [];
     return parts.length > 0 ? parts : [id];
   };
   const foodIds = [...new Set(present.filter(atFault).flatMap(culpritsIn))].slice(0, MOST_REQUESTED);
   if (foodIds.every((id) => foodById(id).forms.length > 0 && !verdicts.has(id))) return { kind: 'kind', foodIds };
   // A dish lists what it is mostly made of first.
   const isMain = (id) => id === named[0] || (named.length > 0 && id === foodById(named[0]).ingredients[0]);
-  return { kind: foodIds.some(isMain) ? 'instead' : 'without', foodIds };
+  const isDessert = named.length > 0 && foodById(named[0]).category === 'sweets' && atFault(named[0]);
+  return { kind: isDessert || foodIds.some(isMain) ? 'instead' : 'without', foodIds };
 }
 
 function judge(dish, ownVerdicts, allergies) {

@@ -80,6 +80,25 @@ it('asks for another dish when the main food is the trouble, and which kind when
   assert.match(rate('en', ['Potatoes with cheese'])[0].waiterAsk, /Which kind/);
 });
 
+it('keeps a dish with an allergen out of the best choices', () => {
+  const [dish] = rate('en', ['Rice with mozzarella'], { profile: { allergies: 'milk' } });
+  assert.equal(dish.verdict, 'unknown');
+  assert.match(dish.reason, /^Your profile lists an allergy to: milk/);
+});
+
+it('names a dish once, and explains it by its ingredients', () => {
+  const [dish] = rate('ro', ['Ciorbă de văcuță | ciorbă cu morcov'], { locale: 'ro' });
+  assert.equal(dish.reason, 'De evitat: ciorbă de văcuță (de obicei cu borș și roșii).');
+  assert.deepEqual(dish.foodIds, ['beef-ciorba', 'carrot']);
+});
+
+it('shows a misread title put right, but rests no verdict and no journal entry on the correction', () => {
+  const misread = readDishText('ROAST CHICKEM with Broccoll', '', 'en', new Set(['chickem', 'broccoll']));
+  const [dish] = rate('en', ['?'], {}, misread);
+  assert.deepEqual([dish.original, dish.verdict, dish.foodIds], ['ROAST CHICKEN with Broccoli', 'unknown', []]);
+  assert.equal(readDishText('Roast chickem', '', 'en', new Set()).original, 'Roast chickem');
+});
+
 it('logs a dish with no known food under its name', () => {
   const [meal, item, ...rest] = dishMealChanges(rate('en', ['Chef’s surprise'])[0], new Date(2026, 2, 1, 19, 30));
   assert.deepEqual(

@@ -1,6 +1,8 @@
+import { foodById } from '../foods/index.js';
 import { detectLanguage, findMentions, foodsOf } from '../mentions/index.js';
 import { GRAMMAR } from '../mentions/grammar.js';
-import { wordSet } from '../mentions/words.js';
+import { intendedWord } from '../mentions/lexicon.js';
+import { splitWords, wordSet } from '../mentions/words.js';
 import { groupEntries } from './entries.js';
 import { printedLines } from './printedLines.js';
 import { isPlainWord, isSmallPrint, layoutWords } from './vocabulary.js';
@@ -35,12 +37,30 @@ const MAX_TITLE_LENGTH = 120;
 const isConfident = ({ text, confidence }) => confidence >= CONFIDENT && /\p{L}{4}/u.test(text);
 const textOf = (lines) => lines.flatMap((line) => (line.isNutrition ? [] : line.text)).join(' ');
 
+function inCaseOf(printed, word) {
+  if (printed === printed.toUpperCase()) return word.toUpperCase();
+  const first = /^\p{Lu}/u.test(printed) ? word[0].toUpperCase() : word[0].toLowerCase();
+  return first + word.slice(1);
+}
+
+/** The title to show, with OCR's near misses put right. The verdict still rests on the words as they were read. */
+const respelled = (title, language, unsure) =>
+  title.replace(/\p{L}+/gu, (printed) => {
+    const [{ key }] = splitWords(printed);
+    const intended = unsure?.has(key) && !isPlainWord(key, language) && intendedWord(key, language);
+    return intended ? inCaseOf(printed, intended) : printed;
+  });
+
 /** @returns {Omit<ReadDish, 'sectionFoods' | 'doubtful'>} */
 export function readDishText(title, description, language, unsure) {
   const options = { printed: true, unsure, isOrdinary: (key) => isPlainWord(key, language) };
   const parts = [title, description].map((text) => findMentions(text, language, options));
   const mentions = parts.flatMap((part) => part.mentions);
-  const { present, absent } = foodsOf(mentions);
+  const { present: mentioned, absent } = foodsOf(mentions);
+  // A description that calls a beef ciorbă a ciorbă names no second dish.
+  const isBaseOfAnother = (id) =>
+    foodById(id).category === 'dishes' && mentioned.some((other) => foodById(other).ingredients.includes(id));
+  const present = mentioned.filter((id) => !isBaseOfAnother(id));
   const sure = foodsOf(mentions.filter((mention) => !mention.guessed)).present;
   const unknownIn = ({ words, unknown, mentions: found }) =>
     words.filter(({ key }, at) => {
@@ -48,8 +68,8 @@ export function readDishText(title, description, language, unsure) {
       return unknown.includes(at) || (GRAMMAR[language].cured.has(key) && !inName);
     });
   return {
-    original: [...title.replace(/[\s,/*|:&-]+$/, '')].slice(0, MAX_TITLE_LENGTH).join(''),
-    named: foodsOf(parts[0].mentions).present,
+    original: [...respelled(title, language, unsure).replace(/[\s,/*|:&-]+$/, '')].slice(0, MAX_TITLE_LENGTH).join(''),
+    named: foodsOf(parts[0].mentions).present.filter((id) => present.includes(id)),
     titleUnderstood: parts[0].unknown.length === 0,
     present,
     absent,

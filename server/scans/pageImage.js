@@ -2,6 +2,8 @@ import sharp from 'sharp';
 import { eraseLeaderDots } from './leaderDots.js';
 
 const PAGE_SIZE = 2000;
+// Enlarged any further, the print of a small picture is so soft that Tesseract reads less of it.
+const MOST_ENLARGED = 3;
 const LIGHT_BLUR = 25;
 const INK = 150;
 const MAX_TILT = 20;
@@ -28,8 +30,10 @@ function printIsLight(pixels, surroundings) {
 
 /** Dividing a photo by a blurred copy of itself removes shadows and the colour of the paper. @returns {Promise<Page>} */
 export async function evenlyLitPage(photo) {
+  const { width, height } = await sharp(photo).metadata();
+  const size = Math.min(PAGE_SIZE, MOST_ENLARGED * Math.max(width, height));
   const page = await pageOf(
-    sharp(photo).autoOrient().flatten({ background: 'white' }).resize(PAGE_SIZE, PAGE_SIZE, { fit: 'inside' }),
+    sharp(photo).autoOrient().flatten({ background: 'white' }).resize(size, size, { fit: 'inside' }),
   );
   const { pixels } = page;
   const { pixels: light } = await pageOf(imageOf(page).blur(LIGHT_BLUR));

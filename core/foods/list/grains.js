@@ -1,6 +1,6 @@
 // id | basis | notes | English | Romanian | German
 export default `
-rice | safe | leftovers | Rice, white rice, basmati, basmati rice, jasmine rice, steamed rice | Orez, orez alb, orez basmati | Reis, Basmatireis, Jasminreis
+rice | safe | leftovers | Rice, white rice, basmati, basmati rice, jasmine rice, steamed rice | Orez, orez fiert, orez alb, orez basmati | Reis, Basmatireis, Jasminreis
 brown-rice | of rice | leftovers | Brown rice, wholegrain rice | Orez brun, orez integral | Naturreis, Vollkornreis
 wild-rice | safe | | Wild rice | Orez sălbatic | Wildreis
 rice-cakes | safe of rice | | Rice cakes, rice cake, rice crackers | Rondele de orez, orez expandat | Reiswaffeln, Reiswaffel

@@ -1,7 +1,7 @@
 // id | basis | notes | English | Romanian | German
 export default `
 meat | any beef chicken pork game | form perishable | Meat | Carne | Fleisch
-chicken | safe | perishable | Chicken, chicken breast, chicken thigh, chicken thighs, chicken leg, roast chicken, grilled chicken | Pui, carne de pui, piept de pui, pulpe de pui, pulpă de pui, găină | Hähnchen, Huhn, Hühnchen, Hähnchenbrust, Hühnerbrust, Hühnerfleisch, Hendl, Poulet
+chicken | safe | perishable | Chicken, chicken breast, chicken thigh, chicken thighs, chicken leg, roast chicken, grilled chicken | Pui, carne de pui, piept de pui, pulpe de pui, pulpă de pui, găină, pui la grătar, pui la cuptor, pui fiert | Hähnchen, Huhn, Hühnchen, Hähnchenbrust, Hühnerbrust, Hühnerfleisch, Hendl, Poulet
 poultry | safe | perishable | Poultry | Carne de pasăre, pasăre | Geflügel
 turkey | safe | perishable | Turkey, turkey breast | Curcan, piept de curcan | Pute, Putenbrust, Putenfleisch, Truthahn, Puten
 duck | safe | perishable | Duck, duck breast | Rață, piept de rață | Ente, Entenbrust, Enten
@@ -16,7 +16,7 @@ veal | safe | perishable | Veal | Vițel, carne de vițel | Kalbfleisch, Kalb
 lamb | like beef | perishable | Lamb, lamb chops, mutton | Miel, carne de miel, berbecuț, carne de oaie | Lamm, Lammfleisch, Lammkoteletts
 goat | like beef | perishable | Goat meat | Carne de capră, ied | Ziegenfleisch, Zicklein
 rabbit | like poultry | perishable | Rabbit | Iepure | Kaninchen
-pork | moderate | perishable varies | Pork, pork chop, pork chops, pork loin, pork belly, roast pork | Porc, carne de porc, ceafă, ceafă de porc, cotlet de porc, mușchiuleț de porc | Schweinefleisch, Schwein, Schweine, Schweinefilet, Kotelett, Schweinebauch
+pork | moderate | perishable varies | Pork, pork chop, pork chops, pork loin, pork belly, roast pork | Porc, carne de porc, ceafă, ceafă de porc, ceafă la grătar, cotlet de porc, mușchiuleț de porc | Schweinefleisch, Schwein, Schweine, Schweinefilet, Kotelett, Schweinebauch
 game | moderate | histamine aged | Game meat, wild game | Vânat | Wild, Wildfleisch
 venison | moderate | histamine aged | Venison, deer | Căprioară, cerb | Hirsch, Reh, Rehrücken
 wild-boar | like game | aged | Wild boar | Mistreț | Wildschwein
@@ -36,7 +36,7 @@ ham | any cured-ham cooked-ham | histamine aged | Ham | Șuncă, jambon | Schink
 cured-ham | avoid | histamine aged | Cured ham, prosciutto, Parma ham, serrano ham | Prosciutto crudo, prosciutto, jambon crud-uscat | Rohschinken, Parmaschinken, Serranoschinken, Schwarzwälder Schinken
 cooked-ham | like smoked-meat | aged label | Cooked ham, gammon | Șuncă presată, șuncă de Praga | Kochschinken, Kasseler, Kassler
 bacon | like smoked-meat | histamine aged | Bacon, pancetta, lardons | Bacon, kaizer, slănină, costiță | Speck, Bacon, Frühstücksspeck
-smoked-meat | avoid | histamine aged | Smoked meat, smoked chicken, smoked turkey, smoked duck | Afumătură, carne afumată, ciolan afumat | Rauchfleisch, Geselchtes
+smoked-meat | avoid | histamine aged | Smoked meat, smoked chicken, smoked turkey, smoked duck | Afumătură, carne afumată, mușchi file, ciolan afumat | Rauchfleisch, Geselchtes
 dried-meat | avoid | histamine aged | Dried meat, jerky, bresaola, biltong | Carne uscată, mușchi crud-uscat | Trockenfleisch, Bündnerfleisch
 pastrami | like smoked-meat | aged | Pastrami, corned beef | Pastramă | Pastrami, Corned Beef
 salami | avoid | histamine aged | Salami | Salam, salam de Sibiu | Salami
@@ -46,6 +46,8 @@ sausage | avoid | histamine label | Sausage, sausages, bratwurst | Cârnați, c�
 frankfurter | like sausage | label | Frankfurter, frankfurters, wiener | Crenvurști, crenvurșt | Wiener Würstchen, Bockwurst, Frankfurter
 mortadella | like sausage | label | Mortadella, bologna, luncheon meat | Parizer, mortadella | Mortadella, Fleischwurst, Lyoner
 leberkaese | like sausage | label | Leberkäse | Leberkäse | Leberkäse, Fleischkäse
-black-pudding | like sausage | | Black pudding, blood sausage | Sângerete, caltaboș, tobă | Blutwurst
+black-pudding | like sausage | | Black pudding, blood sausage | Sângerete | Blutwurst
+liver-sausage | like sausage | | Liver sausage | Caltaboș, caltaboși | Grützwurst
+head-cheese | like sausage | | Head cheese | Tobă | Presssack, Schwartenmagen
 cold-cuts | any salami ham mortadella | histamine aged | Cold cuts, charcuterie, deli meat, cured meats | Mezeluri | Aufschnitt
 `;

@@ -47,5 +47,7 @@ frankfurter | Würstel | Saucisse de Francfort, knack | Salchicha de Frankfurt
 mortadella | Mortadella | Mortadelle | Mortadela
 leberkaese | Leberkäse | Leberkäse | Leberkäse
 black-pudding | Sanguinaccio | Boudin noir, boudin | Morcilla
+liver-sausage | Salsiccia di fegato | Saucisse de foie | Embutido de hígado
+head-cheese | Coppa di testa | Tête roulée | Queso de cerdo
 cold-cuts | Salumi, affettati | Charcuterie, charcuteries | Embutidos, embutido, ibéricos, fiambre
 `;

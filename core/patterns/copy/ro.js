@@ -36,10 +36,14 @@ export default {
     beforeBad: 'Înaintea zilelor proaste',
     beforeOther: 'Înaintea altor zile',
   },
-  verdict: { standsOut: 'Iese în evidență', couldBeChance: 'Poate fi o întâmplare', needsMore: 'Prea devreme de spus' },
+  verdict: {
+    standsOut: 'Iese în evidență',
+    couldBeChance: 'Poate fi o întâmplare',
+    needsMore: 'Încă prea puține date',
+  },
   meaning: {
     standsOut: 'O diferență atât de mare apare rar din întâmplare. Merită discutată cu medicul, dar nu este o dovadă.',
-    couldBeChance: 'Aceste numere pot apărea și din întâmplare, așa că nu sunt un motiv să schimbi ceva.',
+    couldBeChance: 'Aceste cifre pot apărea și din întâmplare, așa că nu sunt un motiv să schimbi ceva.',
   },
   needs: {
     days_one: 'încă o zi {{side}}',

@@ -20,10 +20,10 @@ export default {
   averageSleep: 'Ai dormit în medie {{value}} h.',
   averageStress: 'Stresul a fost în medie {{value}} din 5.',
   standsOut: 'Ce iese în evidență: {{list}}.',
-  nothingStandsOut: 'În această perioadă nu iese nimic în evidență dincolo de întâmplare.',
+  nothingStandsOut: 'În această perioadă nu se vede niciun tipar clar.',
   nothingToCompare: 'Fără zile proaste, nu este nimic de comparat.',
   noFoods:
     'Niciun aliment nu a apărut înaintea a cel puțin 3 zile proaste și de două ori mai des decât înaintea altor zile.',
   caveat:
-    'Aceste numere vin din jurnalul tău. Arată ce a apărut împreună, nu și de ce. Vorbește cu medicul înainte să renunți la un aliment.',
+    'Aceste cifre vin din jurnalul tău. Arată ce a apărut împreună, nu și de ce. Vorbește cu medicul înainte să renunți la un aliment.',
 };

@@ -62,7 +62,7 @@ export function AssistantScreen(screen) {
             <AppText variant="small">{t('terms:urgentCare')}</AppText>
           </Callout>
         )}
-        {chat.ready && online && !chat.waiting && (
+        {chat.ready && online && !chat.open && !chat.messages.at(-1)?.emergency && (
           <>
             <Suggestions messages={chat.messages} onAsk={chat.ask} />
             <RowGroup>

@@ -9,7 +9,7 @@ import { useTrialText } from '../hooks/useTrialText';
 export function DayGrid({ days, shownIndex, onShow }) {
   const { t } = useTranslation('reintroductions');
   const formats = useFormats();
-  const { intensity } = useColors();
+  const { intensity, raised } = useColors();
   const text = useTrialText();
   return (
     <View role="group" aria-label={t('grid')} style={styles.grid}>
@@ -18,7 +18,7 @@ export function DayGrid({ days, shownIndex, onShow }) {
           <DayCell
             label={`${t('day', { number: index + 1 })}, ${formats.date(date, 'weekdayDay')}: ${check ? text.answers(check) : t(`state.${state}`)}`}
             caption={formats.date(date, 'weekday')}
-            fill={check && intensity[check.reaction ?? 0]}
+            fill={check ? intensity[check.reaction ?? 0] : state === 'ahead' && raised}
             current={index === shownIndex}
             disabled={state === 'ahead'}
             onPress={() => onShow(index)}

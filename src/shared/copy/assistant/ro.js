@@ -19,7 +19,7 @@ export default {
     fruit: 'Ce fructe pot mânca?',
   },
   scanMenu: 'Scanează un meniu',
-  scanHint: 'Găsește preparatele potrivite ție',
+  scanHint: 'Găsește preparatele care ți se potrivesc',
   offline: {
     title: 'Ești offline',
     text: 'Asistentul are nevoie de conexiune. Jurnalul și căutarea alimentelor merg în continuare.',

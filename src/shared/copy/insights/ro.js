@@ -10,14 +10,14 @@ export default {
   chart: { symptoms: 'Evoluția simptomelor', sleep: 'Somn și simptome', stress: 'Stres și simptome' },
   worstEachDay: 'Cel mai puternic simptom al zilei',
   notLogged: {
-    symptoms: 'Notează un simptom sau atinge „Fără simptome” în Azi ca să vezi evoluția.',
-    sleep: 'Notează orele de somn în Azi ca să le vezi aici.',
-    stress: 'Notează stresul în Azi ca să îl vezi aici.',
+    symptoms: 'Notează un simptom sau atinge „Fără simptome” în „Azi” ca să vezi evoluția.',
+    sleep: 'Notează orele de somn în „Azi” ca să le vezi aici.',
+    stress: 'Notează stresul în „Azi” ca să îl vezi aici.',
   },
   badDay: 'Zi proastă',
   spokenDay: '{{date}}: {{value}}',
   spokenBadDay: '{{date}}: {{value}}, zi proastă',
-  suspectedFoods: 'Alimente suspectate',
+  suspectedFoods: 'Alimente suspecte',
   chanceNote:
     'Ce poate fi o întâmplare nu e un motiv să renunți la un aliment. O lună e adesea prea puțin, iar în „Pregătire pentru medic” poți alege o perioadă mai lungă.',
   sleepAndStress: 'Somn și stres',

@@ -2,7 +2,7 @@ export default {
   title: 'Scanare meniu',
   start: {
     title: 'Fotografiază o pagină din meniu',
-    text: 'Ține-o dreaptă, în lumină bună, cât să umple cadrul. Primești preparatele ordonate pentru tine și ce să întrebi chelnerul.',
+    text: 'Ține-o dreaptă, în lumină bună, cât să umple cadrul. Primești preparatele ordonate pentru tine și ce să întrebi ospătarul.',
   },
   camera: 'Fă o fotografie',
   retake: 'Refă fotografia',
@@ -26,16 +26,19 @@ export default {
       text: 'Ține pagina dreaptă, în lumină bună, și umple cadrul cu preparatele.',
     },
     unsupported_language: {
-      title: 'Această limbă nu poate fi citită aici',
+      title: 'Meniul este într-o limbă pe care aplicația nu o citește',
       text: 'Acest server citește meniuri în engleză, română, germană, italiană, franceză și spaniolă. Dacă este una dintre ele, încearcă o fotografie mai clară.',
     },
     notAnImage: {
       title: 'Fișierul nu este o imagine care poate fi deschisă',
       text: 'Alege un JPEG sau un PNG, ori fă o fotografie.',
     },
-    cameraDenied: { title: 'Camera nu este permisă', text: 'Permite-o din setări sau alege o fotografie din galerie.' },
+    cameraDenied: {
+      title: 'Aplicația nu are acces la cameră',
+      text: 'Permite accesul din setări sau alege o fotografie din galerie.',
+    },
     cameraFailed: {
-      title: 'Camera nu a dat nicio fotografie',
+      title: 'Fotografia nu a putut fi făcută',
       text: 'Încearcă din nou sau alege o fotografie din galerie.',
     },
   },
@@ -44,17 +47,17 @@ export default {
   found_other: '{{count}} de preparate, întâi cele mai potrivite',
   newScan: 'Scanare nouă',
   guidance: 'Doar orientativ',
-  confirm: 'Meniurile omit ingrediente, iar scanarea poate rata cuvinte, așa că verifică mereu cu chelnerul.',
+  confirm: 'Meniurile omit ingrediente, iar scanarea poate rata cuvinte, așa că verifică mereu cu ospătarul.',
   noneSafe:
-    'Nimic de aici nu este clar sigur pentru tine. Meniurile omit ingrediente, iar scanarea poate rata cuvinte, așa că verifică mereu cu chelnerul.',
+    'Nimic de aici nu este clar sigur pentru tine. Meniurile omit ingrediente, iar scanarea poate rata cuvinte, așa că verifică mereu cu ospătarul.',
   group: {
     safe: 'Cele mai bune alegeri',
     moderate: 'Cu moderație',
     unknown: 'Întreabă mai întâi',
-    avoid: 'Mai bine eviți',
+    avoid: 'De evitat',
   },
   unknown: 'Necunoscut',
-  askWaiter: 'Întreabă chelnerul',
+  askWaiter: 'Întreabă ospătarul',
   add: 'Adaugă în jurnal',
   added: 'Adăugat la ziua de azi: {{name}}',
   removed: 'Scos din jurnal: {{name}}',

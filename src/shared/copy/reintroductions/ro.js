@@ -10,7 +10,7 @@ export default {
   day: 'Ziua {{number}}',
   state: {
     today: 'azi, necompletată',
-    missed: 'ratată',
+    missed: 'necompletată',
     ahead: 'urmează',
   },
   missed_one: '{{count}} zi este necompletată. Atinge-o ca s-o completezi.',
@@ -21,7 +21,7 @@ export default {
   start: {
     title: 'Începe o reintroducere',
     how: 'Începe cu o porție mică într-o zi în care te simți bine și păstrează restul dietei neschimbat. Notează zilnic cum a fost. La final, tu dai verdictul.',
-    warningTitle: 'Nu după o reacție severă',
+    warningTitle: 'Nu testa după o reacție severă',
     warning:
       'Nu testa niciodată acasă un aliment care ți-a provocat dificultăți de respirație, umflături, leșin sau altă reacție severă ori la care ai alergie. Întreabă mai întâi medicul.',
     length: 'Durata în zile',
@@ -43,14 +43,14 @@ export default {
   checkIn: {
     today: 'Cum a fost azi',
     forDay: 'Cum a fost în ziua {{number}}',
-    ate: 'L-ai consumat?',
+    ate: 'Ai consumat alimentul?',
     reaction: 'Reacție',
     none: 'Deloc',
     note: 'Notă (opțional)',
     noteExample: 'Cât ai consumat și ce ai observat',
-    save: 'Salvează ziua',
-    saved: 'Zi salvată',
-    edit: 'Modifică ziua de azi',
+    save: 'Salvează răspunsurile',
+    saved: 'Răspunsuri salvate',
+    edit: 'Modifică răspunsurile',
     eaten: 'Consumat, reacție {{reaction}} din 5',
     notEaten: 'Neconsumat, reacție {{reaction}} din 5',
   },
