@@ -42,7 +42,9 @@ function requestFor({ named, present }, { verdict, verdicts }) {
   // A dish lists what it is mostly made of first.
   const isMain = (id) => id === named[0] || (named.length > 0 && id === foodById(named[0]).ingredients[0]);
   const isDessert = named.length > 0 && foodById(named[0]).category === 'sweets' && atFault(named[0]);
-  return { kind: isDessert || foodIds.some(isMain) ? 'instead' : 'without', foodIds };
+  if (!isDessert && !foodIds.some(isMain)) return { kind: 'without', foodIds };
+  // A moderate dish can be eaten, so what matters is that nothing worse hides in it.
+  return verdict === 'moderate' ? { kind: 'fresh' } : { kind: 'instead', foodIds };
 }
 
 function judge(dish, ownVerdicts, allergies) {

@@ -77,6 +77,7 @@ it('speaks to the user in their language, and to the waiter in the menu’s', ()
 
 it('asks for another dish when the main food is the trouble, and which kind when that decides', () => {
   assert.match(rate('en', ['Tuna with rice'])[0].waiterAsk, /need to avoid: tuna\. What could you offer instead/);
+  assert.match(rate('en', ['Pork with rice'])[0].waiterAsk, /freshly made today/);
   assert.match(rate('en', ['Potatoes with cheese'])[0].waiterAsk, /Which kind/);
 });
 

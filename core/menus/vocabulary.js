@@ -17,7 +17,7 @@ const PLAIN = {
     heiß knusprig zart jung grün weiß klein groß halb portion beilage glas tasse scheibe stück filet brust keule
     serviert grill ofen saison still allergene`),
   it: wordSet(`griglia grigliato grigliata ferri forno vapore arrosto lesso lessa bollito bollita fritto fritta fresco
-    fresca casa biologico naturale caldo calda freddo fredda croccante verde bianco bianca piccolo piccola grande mezzo
+    fresca casa biologico naturale caldo calda freddo fredda croccante verde bianco bianca piccolo piccola medio media grande mezzo
     porzione bicchiere fetta pezzo filetto petto coscia servito servita stagione extravergine novelle frizzante liscia
     gassata allergeni`),
   fr: wordSet(`grillé grillée rôti rôtie four vapeur poêlé poêlée poché bouilli frais fraîche maison bio nature chaud

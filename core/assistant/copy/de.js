@@ -60,7 +60,7 @@ export default {
   },
   tolerances: {
     own: 'Deine persönlichen Verträglichkeiten.',
-    more: 'Die Verträglichkeitskarte zeigt alle.',
+    more: 'Die Toleranzkarte zeigt alle.',
     none: 'Du hast noch keine persönliche Verträglichkeit festgelegt. Das geht auf der Seite eines Lebensmittels.',
     list: 'Insgesamt sind {{avoided}} Lebensmittel der Liste für dich mit „meiden“ eingestuft. Die meisten sind gereift, fermentiert, gepökelt oder nicht mehr frisch. Frag mich nach jedem davon.',
   },

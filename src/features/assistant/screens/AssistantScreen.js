@@ -62,9 +62,9 @@ export function AssistantScreen(screen) {
             <AppText variant="small">{t('terms:urgentCare')}</AppText>
           </Callout>
         )}
-        {chat.ready && online && !chat.open && !chat.messages.at(-1)?.emergency && (
+        {chat.ready && online && !chat.open && (
           <>
-            <Suggestions messages={chat.messages} onAsk={chat.ask} />
+            {!chat.messages.at(-1)?.emergency && <Suggestions messages={chat.messages} onAsk={chat.ask} />}
             <RowGroup>
               <ListRow icon={ScanText} title={t('scanMenu')} subtitle={t('scanHint')} onPress={() => go('MenuScan')} />
             </RowGroup>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { removeRow } from '#core/changes.js';
 import { dishMealChanges } from '#core/menus/dishMeal.js';
 import { Callout, Section } from '@/shared/components';
-import { showNotice } from '@/shared/notices';
 import { useLive, useSave } from '@/storage';
 import { DishCard } from './DishCard';
 
@@ -17,9 +16,7 @@ function useDishMeals(mealIds, rememberMeal) {
 
   async function add(dish, index) {
     const changes = dishMealChanges(dish);
-    if (!(await save(changes))) return;
-    rememberMeal(index, changes[0].rowId);
-    showNotice({ message: t('added', { name: dish.name }) });
+    if (await save(changes, { undoable: t('added', { name: dish.name }) })) rememberMeal(index, changes[0].rowId);
   }
 
   async function toggle(dish, index) {

@@ -22,7 +22,7 @@ export default {
   notSent: 'Das Foto wurde nicht gesendet',
   problem: {
     unreadable: {
-      title: 'Es war keine Speisekarte zu lesen',
+      title: 'Keine Speisekarte erkannt',
       text: 'Halte die Seite flach und in gutes Licht, und fülle das Bild mit den Gerichten.',
     },
     unsupported_language: {
