@@ -1,4 +1,13 @@
-import { expect, expectAccessible, goOffline, seed, test } from './support/fixtures.js';
+import {
+  expect,
+  expectAccessible,
+  expectNothingSpills,
+  goOffline,
+  seed,
+  shrinkScreenAndDoubleText,
+  test,
+} from './support/fixtures.js';
+import { openFood } from './support/foods.js';
 
 const field = (page) => page.getByRole('textbox', { name: 'Your question' });
 const answers = (page) => page.getByRole('group', { name: 'Answer', exact: true });
@@ -17,15 +26,23 @@ test('answers from the user’s own tolerances, as guidance only, in a thread th
     Tolerance: [{ id: 'tomato', foodId: 'tomato', verdict: 'tolerated', source: 'manual', setAt }],
   });
   const page = await openDevice(account, { path: '/assistant' });
+  await field(page).waitFor();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'What can I have for dinner?' }).click();
   await expect(answers(page)).toContainText('For dinner');
   await ask(page, 'Can I eat tomatoes?');
   await expect(answers(page).nth(1)).toContainText('Tomato: rated safe for you. That is your personal tolerance');
   await expect(answers(page).getByText('Guidance only')).toHaveCount(2);
+  await shrinkScreenAndDoubleText(page);
+  await expectNothingSpills(page);
   await expectAccessible(page);
 
-  const other = await openDevice(account, { path: '/assistant?question=Is%20spinach%20ok' });
+  const other = await openDevice(account);
+  await openFood(other, 'Spinach');
+  await other.getByRole('button', { name: 'Ask the assistant' }).click();
   await expect(answers(other)).toHaveText([/For dinner/, /Tomato/, /Spinach: rated avoid/]);
+  await other.getByRole('button', { name: /^Scan a menu/ }).click();
+  await expect(other.getByRole('button', { name: 'Take a photo' })).toBeVisible();
 });
 
 test('acceptance 8: Assistant offline', async ({ account, openDevice }) => {
@@ -53,6 +70,7 @@ test('an unanswered emergency gets its advice at once, times out after 30 second
   await expect(page.getByRole('button', { name: 'Call 112' })).toBeVisible();
 
   await expect(page.getByText('The server took too long')).toBeVisible({ timeout: 45_000 });
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(answers(page)).toContainText('Seek urgent care now');
   await expect(page.getByRole('group', { name: 'Your question' })).toHaveCount(1);

@@ -59,6 +59,7 @@ test('a search with no match offers to log the text', async ({ account, openDevi
   const page = await openDevice(account);
   await searchFor(page, 'Jackfruit <b>');
   await expect(page.getByText('Not on the list')).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Add “Jackfruit <b>” to a meal' }).click();
   await expect(sheet(page)).toContainText('Unrated');
   await saveSheet(page);

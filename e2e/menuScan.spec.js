@@ -1,36 +1,38 @@
 import { ITALIAN_MENU, drawMenu } from '../test/support/drawMenu.js';
-import { expect, expectAccessible, onServer, test } from './support/fixtures.js';
+import {
+  expect,
+  expectAccessible,
+  expectNothingSpills,
+  onServer,
+  shrinkScreenAndDoubleText,
+  test,
+} from './support/fixtures.js';
+import { choosePhoto } from './support/foods.js';
 import { card, logMeal } from './support/journal.js';
 
 const READING = { timeout: 60_000 };
 
-async function choose(page, button, buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: button }).click();
-  await (await chooser).setFiles({ name: 'menu.jpg', mimeType: 'image/jpeg', buffer });
-}
-
 test('acceptance 7: Menu scan', async ({ server, openDevice }) => {
   const account = await server.signUp({ profile: { locale: 'ro' } });
   const page = await openDevice(account, { locale: 'ro-RO', path: '/menu-scan' });
-  await choose(page, 'Fă o fotografie', await drawMenu(ITALIAN_MENU, { tilt: 3, shadow: true }));
+  await choosePhoto(page, 'Fă o fotografie', await drawMenu(ITALIAN_MENU, { tilt: 3, shadow: true }));
 
   const lamb = card(page, 'Miel');
   await expect(lamb).toContainText('De evitat: spanac.', READING);
   await expect(lamb).toContainText('Îl puteți pregăti fără: spanac?');
   await expect(lamb).toContainText('Potete prepararlo senza: spinaci?');
   await expect(page.getByRole('heading', { level: 3 }).first()).toHaveText('Pui');
+  await shrinkScreenAndDoubleText(page);
+  await expectNothingSpills(page);
   await expectAccessible(page);
 
   const tick = card(page, 'Pui').getByRole('checkbox', { name: 'Adaugă în jurnal' });
   await tick.click();
   await expect(tick).toBeChecked();
   await expect.poll(() => onServer(account, 'Meal')).toMatchObject([{ source: 'menuScan' }]);
-  expect((await onServer(account, 'MealItem')).map(({ foodId }) => foodId).sort()).toEqual([
-    'chicken',
-    'potato',
-    'zucchini',
-  ]);
+  await expect
+    .poll(async () => (await onServer(account, 'MealItem')).map(({ foodId }) => foodId).sort())
+    .toEqual(['chicken', 'potato', 'zucchini']);
 
   await page.reload();
   await expect(tick).toBeChecked();
@@ -53,15 +55,22 @@ test('acceptance 10: Expired trial', async ({ account, server, openDevice }) => 
   await expect.poll(() => onServer(account, 'MealItem')).toMatchObject([{ foodId: 'rice' }]);
 });
 
-test('a file that is no image is named, and a photo that is no menu asks for another', async ({
+test('a file that is no image is named, a failed upload is sent again, and a photo of no menu asks for another', async ({
   account,
   openDevice,
 }) => {
-  const page = await openDevice(account, { path: '/menu-scan' });
-  await choose(page, 'Choose from library', Buffer.from('not a photo'));
+  const page = await openDevice(account, { serviceWorkers: 'block' });
+  await page.getByRole('button', { name: /^Scan a menu/ }).click();
+  await page.getByRole('button', { name: 'Take a photo' }).waitFor();
+  await expectAccessible(page);
+  await choosePhoto(page, 'Choose from library', Buffer.from('not a photo'));
   await expect(page.getByRole('alert')).toContainText('not an image');
 
-  await choose(page, 'Choose from library', await drawMenu(['No parking']));
+  await page.route('**/scans', (route) => route.fulfill({ status: 503 }), { times: 1 });
+  await choosePhoto(page, 'Choose from library', await drawMenu(['No parking']));
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByRole('button', { name: 'Retake photo' })).toBeVisible(READING);
   await expectAccessible(page);
 });

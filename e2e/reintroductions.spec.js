@@ -1,10 +1,20 @@
-import { localDate, shiftDate } from '../core/dates.js';
-import { expect, expectAccessible, goOffline, onServer, seed, test } from './support/fixtures.js';
+import { shiftDate } from '../core/dates.js';
+import {
+  expect,
+  expectAccessible,
+  expectNothingSpills,
+  goOffline,
+  onServer,
+  seed,
+  shrinkScreenAndDoubleText,
+  test,
+} from './support/fixtures.js';
 import { goBack, openFood } from './support/foods.js';
 import { card, scaleStep } from './support/journal.js';
 
 const button = (page, name) => page.getByRole('button', { name });
-const noonIn = (days) => new Date(`${shiftDate(localDate(), days)}T12:00`);
+const TODAY = '2026-03-18';
+const noonIn = (days) => new Date(`${shiftDate(TODAY, days)}T12:00`);
 
 async function openStart(page, food) {
   await openFood(page, food);
@@ -55,7 +65,7 @@ test('acceptance 5: Reintroduction', async ({ account, openDevice }) => {
 });
 
 test('acceptance 6: One active test', async ({ account, openDevice }) => {
-  const page = await openDevice(account);
+  const page = await openDevice(account, { now: noonIn(0) });
   await startTest(page, 'Tomato');
   await goBack(page);
   await goBack(page);
@@ -63,6 +73,7 @@ test('acceptance 6: One active test', async ({ account, openDevice }) => {
   await openStart(page, 'Banana');
   await expect(page.getByText('Only one test can be active at a time')).toBeVisible();
   await expect(button(page, 'Start the test')).toBeHidden();
+  await expectAccessible(page);
   await button(page, 'Open the active test').click();
   await expect(card(page, 'Tomato')).toBeVisible();
   await expect.poll(() => onServer(account, 'Reintroduction')).toMatchObject([{ foodId: 'tomato' }]);
@@ -81,11 +92,16 @@ test('a missed day keeps its draft, a strong reaction offers to stop, and stoppi
   await button(page, /^Day 1/).click();
   await checkIn(page, 4);
 
+  await shrinkScreenAndDoubleText(page);
+  await expectNothingSpills(page);
   await button(page, 'Stop the test').click();
   await button(page, 'Abandon test').click();
   await expect(card(page, 'Past tests')).toContainText('Abandoned');
+  await expectAccessible(page);
   await expect.poll(() => onServer(account, 'Reintroduction')).toMatchObject([{ status: 'abandoned' }]);
-  expect(await onServer(account, 'ReintroCheck')).toMatchObject([{ dayIndex: 0, reaction: 4, note: 'Hives by noon' }]);
+  await expect
+    .poll(() => onServer(account, 'ReintroCheck'))
+    .toMatchObject([{ dayIndex: 0, reaction: 4, note: 'Hives by noon' }]);
   expect(await onServer(account, 'Tolerance')).toEqual([]);
 });
 
@@ -93,14 +109,15 @@ test('when another device started a test meanwhile, the user picks the one to ke
   account,
   openDevice,
 }) => {
-  const page = await openDevice(account);
+  const page = await openDevice(account, { now: noonIn(0) });
   await goOffline(page);
   await startTest(page, 'Tomato');
-  const earlier = { id: 'other', foodId: 'banana', startDate: shiftDate(localDate(), -1), days: 5, status: 'active' };
+  const earlier = { id: 'other', foodId: 'banana', startDate: shiftDate(TODAY, -1), days: 5, status: 'active' };
   await seed(account, { Reintroduction: [earlier] });
   await page.context().setOffline(false);
 
   await expect(card(page, 'Banana')).toBeVisible({ timeout: 30_000 });
+  await expectAccessible(page);
   await button(page, 'Keep: Tomato').click();
   await expect(card(page, 'Tomato')).toBeVisible();
   await expect(card(page, 'Past tests')).toContainText('Banana');

@@ -6,6 +6,7 @@ import {
   checkInChanges,
   startChanges,
   statusOf,
+  stepDue,
   tallyOf,
   trialDays,
   verdictChanges,
@@ -109,4 +110,10 @@ test('a reaction of 4 or more is strong, whether or not the food was eaten that 
     });
   assert.deepEqual(tallyOf(withReaction(4)), { daysEaten: 1, worstReaction: 4, strongReaction: true });
   assert.equal(tallyOf(withReaction(3)).strongReaction, false);
+});
+
+test('a trial asks for today’s check-in until it has one, and for its verdict once it is over', () => {
+  assert.equal(stepDue(checkedIn(0), DAY_2), 'checkIn');
+  assert.equal(stepDue(checkedIn(1), DAY_2), null);
+  assert.equal(stepDue(trial(), AFTER), 'verdict');
 });

@@ -17,3 +17,10 @@ export async function openFood(page, name) {
 }
 
 export const goBack = (page) => page.getByRole('button', { name: 'Back', exact: true }).click();
+
+/** Presses the button that opens the camera or the library, and hands it this photo. */
+export async function choosePhoto(page, button, buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: button }).click();
+  await (await chooser).setFiles({ name: 'menu.jpg', mimeType: 'image/jpeg', buffer });
+}

@@ -9,21 +9,24 @@ import { openSystemSettings } from '@/shared/platform/systemSettings';
 
 const RETAKE = ['unreadable', 'unsupported_language'];
 
-export function PhotoChoice({ online, problem, error, onChoose }) {
+export function PhotoChoice({ online, problem, error, onChoose, onResend }) {
   const { t } = useTranslation('menus');
   const errorText = useApiErrorText();
   return (
     <>
-      {problem ? (
+      {problem && (
         <Callout tone="danger" title={t(`problem.${problem}.title`)} text={t(`problem.${problem}.text`)}>
           {problem === 'cameraDenied' && openSystemSettings && (
             <ActionButton compact variant="secondary" label={t('openSettings')} onPress={openSystemSettings} />
           )}
         </Callout>
-      ) : (
-        <EmptyNote icon={ScanText} title={t('start.title')} text={t('start.text')} />
       )}
-      {error && online && <Callout tone="danger" title={t('notSent')} text={errorText(error)} />}
+      {!problem && !error && <EmptyNote icon={ScanText} title={t('start.title')} text={t('start.text')} />}
+      {error && (
+        <Callout tone="danger" title={t('notSent')} text={errorText(error)}>
+          <ActionButton compact variant="secondary" label={t('common:retry')} onPress={onResend} />
+        </Callout>
+      )}
       {!online && <Callout tone="warning" icon={WifiOff} title={t('offline.title')} text={t('offline.text')} />}
       <ActionButton
         icon={Camera}

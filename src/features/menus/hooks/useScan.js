@@ -44,6 +44,9 @@ export function useScan() {
   const { draft, update, discard } = useDraft('menuScan', NO_SCAN);
   const [openedAt] = useState(() => Date.now());
   const [{ sending, fraction, problem, error }, setAttempt] = useState({});
+  // A photo whose upload failed is kept while the screen is open, to be sent again.
+  const [unsent, setUnsent] = useState(null);
+  useEffect(() => () => void unsent?.discard(), [unsent]);
   const scan = draft?.id && draft.startedAt > openedAt - KEPT_MS ? draft : null;
 
   usePolling(scan && !scan.result ? scan.id : null, ({ status, resultJson }) => {
@@ -53,17 +56,18 @@ export function useScan() {
   });
 
   async function send(jpeg) {
+    setAttempt({ sending: true });
     try {
       const context = await readContext(store, locale);
       const id = await uploadScan(jpeg.file, context, (sent) => setAttempt({ sending: true, fraction: sent }));
       update(() => ({ id, startedAt: Date.now(), mealIds: {} }));
       setAttempt({});
+      jpeg.discard();
     } catch (failure) {
+      setUnsent(jpeg);
       setAttempt(errorCodeOf(failure) === 'not_an_image' ? { problem: 'notAnImage' } : { error: failure });
       // A sync learns that the trial is over, which brings up the paywall.
       syncNow();
-    } finally {
-      jpeg.discard();
     }
   }
 
@@ -94,6 +98,7 @@ export function useScan() {
     mealIds: scan?.mealIds ?? {},
     rememberMeal: (index, mealId) => update((now) => ({ ...now, mealIds: { ...now.mealIds, [index]: mealId } })),
     start,
+    resend: () => send(unsent),
     reset: discard,
   };
 }

@@ -21,7 +21,13 @@ export function MenuScanScreen() {
       <PaidGate feature="menuScan">
         {stage === 'loading' && <Spinner />}
         {stage === 'start' && (
-          <PhotoChoice online={online} problem={scan.problem} error={scan.error} onChoose={scan.start} />
+          <PhotoChoice
+            online={online}
+            problem={scan.problem}
+            error={scan.error}
+            onChoose={scan.start}
+            onResend={scan.resend}
+          />
         )}
         {stage === 'sending' && (
           <Panel title={t('sending.title')}>
