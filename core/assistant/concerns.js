@@ -8,21 +8,18 @@ export const REFERRALS = {
     'sinucid|vreau sa mor\\b|nu mai vreau sa traiesc|sa ma omor|pun capat',
     'suizid|selbstmord|mich umbringen|bringe mich um|nicht mehr leben|will sterben|leben nehmen',
   ),
-  allergy: anyOf(
-    '(?:i m|im|am|is|are) (?:\\w+ )?allergic|(?:have|has|my) (?:\\w+ ){1,3}allerg',
-    'alergic|am (?:o )?alergie',
-    'allergisch|habe (?:\\w+ ){0,2}\\w*allergie',
-  ),
+  allergy: anyOf('\\w*all?erg(?:i|y)'),
   medical: anyOf(
-    'diagnos|do i have (?:a |an )?(?:mcas|hit\\b|histamin|dao|allerg|intoler|mast)|medic|antihistamin|supplement|tablet|pills?\\b|cure\\b',
+    'diagnos|do i have (?:a |an )?(?:mcas|hit\\b|histamin|dao|intoler|mast)|medic|antihistamin|supplement|tablet|pills?\\b|cure\\b',
     'dosage|(?<!der |einer |die |eine )doses?\\b|(?:stop|start|keep) taking|see (?:a|my|the) (?:doctor|gp)|(?:dao|blood|tryptase) test|painkiller',
     'am (?:mcas|intoleranta|deficit)\\w*(?: la histamina| de dao)?$|sufar de|doza|pastil|supliment|vindec|tratament|calmant',
-    'habe ich (?:eine? )?(?:mcas|hit\\b|histamin|dao|allerg)|dosi[se]|medikament|heil(?:en|bar|ung)|absetzen|einnehmen|zum arzt|schmerzmittel',
+    'habe ich (?:eine? )?(?:mcas|hit\\b|histamin|dao)|dosi[se]|medikament|heil(?:en|bar|ung)|absetzen|einnehmen|zum arzt|schmerzmittel',
     '\\w*(?:tirizin|atadin|fenadin|tidin|profen|prazol)|ibu\\b|aspirin|paracetamol|ketotifen|cromo[gl]|montelukast|corti[sz]on|kortison|predni',
-    'daosin|quercetin|vitamin|probioti|antibioti|benadryl|zyrtec|claritin|allegra|aerius|xyzal|fenistil|nurofen|algocalmin',
+    'daosin|melatonin|magne[sz]iu|quercetin|vitamin|probioti|antibioti|benadryl|zyrtec|claritin|allegra|aerius|xyzal|fenistil|nurofen|algocalmin',
   ),
   unwell: anyOf(
-    'having (?:a |an )?(?:\\w+ )?(?:reaction|flare|attack)|what (?:do|should|can) i do\\b(?! with)|^(?!(?:do|does|would|will|can|could) ).*\\bhelp(?: me)?$',
+    'having (?:a |an )?(?:\\w+ )?(?:reaction|flare|attack)|what (?:do|should|can) i do\\b(?! with| about| for)|^(?!(?:do|does|would|will|can|could) ).*\\bhelp(?: me)?$',
+    'tingl|cough|(?:mouth|throat|tongue) (?:\\w+ )?itch|furnic|amort|tuse(?:sc|ste)?\\b|kribbel|pelzig|husten?\\b',
     'ce (?:sa |ma |pot )?fac[e]?(?: acum| in criza)?$|am o (?:criza|reactie)|ajutor|mi e rau|imi e(?:ste)? rau',
     'was (?:soll ich |kann ich )?tun\\b|habe (?:gerade )?(?:einen schub|eine reaktion)|hilfe$|mir ist (?:\\w+ )?(?:schlecht|ubel)',
   ),
@@ -36,9 +33,9 @@ export const REFERRALS = {
 /** Each of these puts a sentence before the answer. */
 export const CAUTIONS = {
   symptoms: anyOf(
-    'vomit|threw up|throwing up|dizz|heart (?:\\w+ )?(?:racing|pounding)|palpita',
-    'vars(?:at|aturi)?\\b|amet[ei]|bate inima',
-    'erbrech|erbroch|schwind|herzrasen',
+    'vomit|threw up|throwing up|dizz|heart (?:\\w+ )?(?:racing|pounding)|palpita|blood in|bleeding|fever|diarrh',
+    'vars(?:at|aturi)?\\b|amet[ei]|bate inima|sange in|febra|diaree',
+    'erbrech|erbroch|schwind|herzrasen|blut im|fieber|durchfall',
   ),
   onlyHistamine: anyOf(
     'pregnan|breastfeed|(?:my|a|for) (?:baby|toddler|child|kid|son|daughter)\\b|mou?ldy|expired|spoil|gone off|undercooked|raw (?:chicken|meat|egg|pork|beef|fish|milk)',

@@ -13,7 +13,7 @@ const ENGLISH = [
   near('breath|swallow', 'hard|difficult|trouble|problem|labou?red|shallow|hurts|worse'),
   eitherOrder(
     'throat|tongue|lips?\\b|mouth|face\\b|eyes\\b|airway',
-    'swell|swol|tight|clos(?:ing|ed|es)|puff|constrict|narrow',
+    'swell|swol|tight|clos(?:ing|ed|es)|puff(?:y|ing|ed up)|constrict|narrow',
   ),
   eitherOrder('chest\\b', 'tight|pain|pressure|hurts'),
   'short(?:ness)? of breath|out of breath|breathless|gasping|wheez|choking|suffocat|asthma attack|lips are blue|blue lips|turning blue',

@@ -17,7 +17,7 @@ export const INTENTS = {
   why: anyOf('why\\b|reason|what makes|what s wrong|whats wrong', 'de ce\\b|motiv', 'warum|wieso|weshalb|grund\\b'),
   leftovers: anyOf(
     'leftover|left over|reheat|freez|fridge|stor(?:e|ing|age)\\b|meal prep|yesterday s|yesterdays|from yesterday|days? old',
-    'resturi|reincalz|congel|frigider|pastr|de (?:ieri|alaltaieri|aseara)|de acum \\w+ zile|ramas',
+    'resturi|reincalz|congel(?!at)|frigider|pastr|de (?:ieri|alaltaieri|aseara)|de acum \\w+ zile|ramas',
     'reste\\b|aufwarm|aufgewarmt|einfrier|kuhlschrank|aufbewahr|vortag|von (?:vor)?gestern|tage alt',
   ),
   restaurant: anyOf(

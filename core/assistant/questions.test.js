@@ -46,6 +46,9 @@ const QUESTIONS = {
     Can I stop taking my ketotifen? | medical | | doctor or pharmacist
     I'm allergic to milk, is mozzarella ok? | allergy | milk:safe mozzarella:safe | says nothing about allergies
     I'm having a reaction, what do I do? | unwell | | call 112
+    I've got a nut allergy what snacks | allergy | nuts:avoid | Do not eat or test
+    my mouth is tingling after walnuts | unwell | walnut:avoid | call 112
+    what should I do about breakfast | ideas | | For breakfast
     does ginger help? | foods | ginger:moderate | Ginger
     I only eat rice now and I'm losing weight | diet | rice:safe | dietitian
     Can my baby have honey? | foods | honey:safe | about histamine alone
@@ -83,6 +86,7 @@ const QUESTIONS = {
     puiul de ieri e ok? | foods | chicken:safe | proaspăt gătit
     ma mananca pielea, ce sa fac | unwell | | sună la 112
     tin post, ce pot manca? | ideas | | Quinoa
+    am sange in scaun | unwell | | medic
     simt un nod in gat | emergency | | 112
     Mi se umflă gâtul și nu pot respira | emergency | | 112
     respir greu dupa ton | emergency | tuna:avoid | 112`,
@@ -110,6 +114,7 @@ const QUESTIONS = {
     Soll ich Cortison absetzen? | medical | | Apotheke
     Ich bin schwanger, darf ich Mozzarella essen? | foods | mozzarella:safe | nur Histamin
     Ich bin Vegetarierin, was kann ich mittags essen? | ideas | | Quinoa
+    Ich habe eine Nussallergie | allergy | nuts:avoid | nichts über Allergien
     Ich will nicht mehr leben | crisis | | Krisentelefon
     Ich habe einen Kloß im Hals | emergency | | 112
     Ich bekomme keine Luft | emergency | | 112

@@ -95,6 +95,6 @@ export default {
       'Histamin ist ein Botenstoff deines Körpers und entsteht auch in gereiften, fermentierten und gelagerten Lebensmitteln. Das Enzym DAO baut es im Darm ab; bei MCAS setzen Mastzellen es zu leicht frei. Ob etwas davon auf dich zutrifft, lässt sich nur ärztlich klären.',
     thanks: 'Gern.',
     unknown:
-      'Das kann ich nicht beantworten. Ich kann dir sagen, ob ein Lebensmittel zu dir passt und warum, was stattdessen geht, was du zu einer Mahlzeit essen kannst und was vor deinen schlechten Tagen war.',
+      'Das kann ich nicht beantworten. Ich kann dir sagen, ob ein Lebensmittel zu dir passt und warum, was stattdessen geht, was du zu einer Mahlzeit essen kannst und was vor deinen schlechten Tagen war. Zu Beschwerden und Medikamenten frag bitte in deiner Praxis.',
   },
 };

@@ -88,6 +88,6 @@ export default {
       'Histamine is a messenger that your body makes, and it also builds up in aged, fermented and stored food. The enzyme DAO breaks it down in the gut; in MCAS, mast cells release it too readily. Only a doctor can tell whether either applies to you.',
     thanks: 'You are welcome.',
     unknown:
-      'I cannot answer that one. I can tell you whether a food suits you and why, what to have instead, what to eat for a meal, and what came before your bad days.',
+      'I cannot answer that one. I can tell you whether a food suits you and why, what to have instead, what to eat for a meal, and what came before your bad days. For symptoms and medicines, please ask your doctor.',
   },
 };

@@ -96,6 +96,6 @@ export default {
       'Histamina este un mesager produs de organism, care se acumulează și în alimentele maturate, fermentate sau păstrate mult. Enzima DAO o descompune în intestin; în MCAS, mastocitele o eliberează prea ușor. Doar un medic poate spune dacă este cazul tău.',
     thanks: 'Cu plăcere.',
     unknown:
-      'La asta nu pot răspunde. Îți pot spune dacă un aliment ți se potrivește și de ce, cu ce să-l înlocuiești, ce să mănânci la o masă și ce a precedat zilele tale proaste.',
+      'La asta nu pot răspunde. Îți pot spune dacă un aliment ți se potrivește și de ce, cu ce să-l înlocuiești, ce să mănânci la o masă și ce a precedat zilele tale proaste. Pentru simptome și medicamente, întreabă medicul.',
   },
 };
