@@ -5,6 +5,8 @@ const UNUSED_ON_ANDROID = [
   'android.permission.SYSTEM_ALERT_WINDOW',
   // The system's photo and document pickers need no permission.
   'android.permission.READ_EXTERNAL_STORAGE',
+  // Ticks are the system's touch feedback, and it is the system that vibrates for a notification.
+  'android.permission.VIBRATE',
   'android.permission.ACCESS_WIFI_STATE',
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',

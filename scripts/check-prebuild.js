@@ -14,7 +14,6 @@ const ANDROID_PERMISSIONS = [
   'INTERNET',
   'POST_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',
-  'VIBRATE',
   'WRITE_EXTERNAL_STORAGE',
 ].map((name) => `android.permission.${name}`);
 
@@ -67,6 +66,21 @@ function checkAndroid(project) {
   assert.deepEqual(captured(rulesText, /<include domain="(\w+)"/g), ['sharedpref', 'sharedpref']);
 }
 
+// Nothing here can compile the receiver, so the call that it makes is compared with the library's source.
+function checkTimeZoneReceiver(project) {
+  const main = join(project, 'android/app/src/main');
+  const { android } = JSON.parse(read(project, 'app.json')).expo;
+  assert.match(read(main, 'AndroidManifest.xml'), /"\.TimeZoneReceiver"[^]*action\.TIMEZONE_CHANGED/);
+  const application = read(main, 'java', ...android.package.split('.'), 'MainApplication.kt');
+  const [, delegate, method] = application.match(/class TimeZoneReceiver[^]*?([\w.]+)\(context\)\.(\w+)\(\)/);
+  const source = read(
+    ROOT,
+    'node_modules/expo-notifications/android/src/main/java',
+    `${delegate.replaceAll('.', '/')}.kt`,
+  );
+  assert.match(source, RegExp(`^class \\w+\\([\\w ]*context: Context\\)[^]*override fun ${method}\\(\\)`, 'm'));
+}
+
 const project = mkdtempSync(join(tmpdir(), 'journal-prebuild-'));
 try {
   for (const source of SOURCES) cpSync(join(ROOT, source), join(project, source), { recursive: true });
@@ -74,6 +88,7 @@ try {
   await run('npx', ['expo', 'prebuild', '--no-install'], { cwd: project, env: { ...EXPO_ENV, CI: '1' } });
   checkIos(project);
   checkAndroid(project);
+  checkTimeZoneReceiver(project);
   say('The phone projects ask only for what the app uses, in every language, and keep the journal out of backups.');
 } finally {
   rmSync(project, { recursive: true, force: true });

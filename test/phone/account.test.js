@@ -1,62 +1,24 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
 import { openSettings } from 'expo-linking';
-import { getCalendars } from 'expo-localization';
 import { getItemAsync } from 'expo-secure-store';
-import { AppState } from 'react-native';
-import { api } from '@/shared/api';
 import { App } from '../../app/App';
+import { goOnline } from './support/backend';
 import { centre } from './support/notificationCentre';
+import { comeToFront, openApp, press } from './support/openApp';
+import { region } from './support/phone';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }], getCalendars: jest.fn() }));
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-jest.mock('@/shared/platform/NativeRoots', () => ({ NativeRoots: ({ children }) => children }));
-jest.mock('@/shared/api/address', () => ({ apiAddress: 'http://127.0.0.1' }));
 
-configure({ asyncUtilTimeout: 30_000 });
+goOnline();
 
-const dataDir = mkdtempSync(join(tmpdir(), 'journal-phone-'));
-const appStateListeners = new Set();
-let server;
-
-beforeAll(async () => {
-  const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir };
-  server = spawn(process.execPath, ['server/cli.js', '--local'], { env });
-  api.defaults.baseURL = await new Promise((resolve) =>
-    server.stdout.on('data', (line) => String(line).replace(/http:\/\/[\d.]+:\d+/, resolve)),
-  );
-  // React Native's XMLHttpRequest has no network under jest.
-  const overHttp = require('../../node_modules/axios/dist/node/axios.cjs').getAdapter('http');
-  api.defaults.adapter = (request) => {
-    // As axios does on a phone.
-    if (request.data === undefined) request.headers.setContentType(null);
-    return overHttp({ ...request, proxy: false });
-  };
-  AppState.addEventListener = (_event, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  };
-});
-
-afterAll(async () => {
-  server.kill();
-  await once(server, 'close');
-  rmSync(dataDir, { recursive: true });
-});
-
-const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-const comeToFront = () => act(async () => [...appStateListeners].forEach((listener) => listener('active')));
+const tap = (name, role = 'button') => press(role, name);
 const scheduled = () => [...centre.scheduled.values()];
 const triggers = () => scheduled().map(({ trigger: { channelId, ...when } }) => when);
 
 async function startAsNewUser({ notifications }) {
   Object.assign(centre, { status: 'undetermined', answer: notifications });
-  getCalendars.mockReturnValue([{ timeZone: 'Europe/Berlin' }]);
   render(<App />);
   await tap('Continue with a private key');
   await tap('Create my key');
@@ -73,15 +35,9 @@ async function startAsNewUser({ notifications }) {
   await screen.findByText('Free trial: 14 days left');
 }
 
-test('reminders follow edits, a flight and the language, and stop at sign-out', async () => {
+test('reminders follow edits and the language, and stop at sign-out', async () => {
   await startAsNewUser({ notifications: 'granted' });
   await waitFor(() => expect(triggers()).toEqual([{ type: 'daily', hour: 20, minute: 0 }]));
-
-  const [inBerlin] = scheduled();
-  getCalendars.mockReturnValue([{ timeZone: 'America/New_York' }]);
-  await comeToFront();
-  await waitFor(() => expect(scheduled().filter((request) => request !== inBerlin)).toHaveLength(1));
-  expect(triggers()).toEqual([{ type: 'daily', hour: 20, minute: 0 }]);
 
   await tap('Settings');
   await tap(/^20:00/);
@@ -132,4 +88,14 @@ test('denied notifications link to the system’s settings, and deleting the acc
   await tap('Delete my account');
   await screen.findByText(/^Your account has been deleted/);
   expect(scheduled()).toEqual([]);
+});
+
+test('a flight restarts the app, since Hermes would keep the old zone’s clock', async () => {
+  await openApp();
+  await comeToFront();
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+
+  region.timeZone = 'America/New_York';
+  await comeToFront();
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });

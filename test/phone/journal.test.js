@@ -1,31 +1,25 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { PATIENTLY, openApp, press, restartApp } from './support/openApp';
-
-const find = (role, name, state) => screen.findByRole(role, { name, ...state }, PATIENTLY);
+import { fireEvent, screen } from '@testing-library/react-native';
+import { find, openApp, press, restartApp } from './support/openApp';
+import { pick } from './support/pickers';
 
 test('a meal is saved at the time picked, and is still there after a restart', async () => {
   await openApp();
   expect(screen.getByText('Nothing logged yet')).toBeOnTheScreen();
   await press('button', 'Add a meal');
-  const search = await screen.findByLabelText('Search foods', {}, PATIENTLY);
+  const search = await screen.findByLabelText('Search foods');
   fireEvent.changeText(search, 'rice, tomato');
   fireEvent(search, 'submitEditing');
-  expect(await screen.findByText('Rated avoid', {}, PATIENTLY)).toBeOnTheScreen();
+  expect(await screen.findByText('Rated avoid')).toBeOnTheScreen();
   await press('radio', 'Breakfast');
-  const dialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
-  await press('button', /^Time, /);
-  const picker = Platform.OS === 'android' ? dialog.mock.lastCall[0] : screen.UNSAFE_getByType(DateTimePicker).props;
-  await act(async () => picker.onValueChange({}, new Date('2000-01-15T00:05')));
+  await pick(/^Time, /, new Date('2000-01-01T00:05Z'));
   await press('button', 'Save');
-  expect(await screen.findByText('Rice, Tomato', {}, PATIENTLY)).toBeOnTheScreen();
+  expect(await screen.findByText('Rice, Tomato')).toBeOnTheScreen();
   expect(screen.getByText('00:05')).toBeOnTheScreen();
 
   screen.unmount();
   await restartApp();
   expect(screen.getByText('Rice, Tomato')).toBeOnTheScreen();
-  expect(await screen.findByText(/Pending/, {}, PATIENTLY)).toBeOnTheScreen();
+  expect(await screen.findByText(/Pending/)).toBeOnTheScreen();
 });
 
 test('a symptom cannot be saved without its intensity', async () => {
@@ -44,7 +38,7 @@ test("the day's values are saved from their cards and their editor", async () =>
   expect(await find('radio', 'Stress: 4 of 5', { checked: true })).toBeOnTheScreen();
 
   await press('button', /^Sleep/);
-  fireEvent.changeText(await screen.findByLabelText('Hours of sleep', {}, PATIENTLY), '7,5');
+  fireEvent.changeText(await screen.findByLabelText('Hours of sleep'), '7,5');
   await press('button', 'Save');
   expect(await find('radio', '7.5 h', { checked: true })).toBeOnTheScreen();
 });

@@ -6,69 +6,51 @@ import { PAPER } from '#core/doctor/index.js';
 import { sharePdf } from '@/shared/platform/printing';
 import { PrintingPreview } from '@/shared/platform/printingPreview';
 import { removeSharedFiles, shareFile } from '@/shared/platform/sharing';
-
-const mockDisk = new Map();
+import { disk } from './support/phone';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
-jest.mock('expo-file-system', () => {
-  class Entry {
-    constructor(...parts) {
-      this.uri = parts.map((part) => part.uri ?? part).join('/');
-    }
-    paths = () => [...mockDisk.keys()].filter((path) => path.startsWith(this.uri));
-    get exists() {
-      return this.paths().length > 0;
-    }
-    create() {}
-    write = (bytes) => mockDisk.set(this.uri, bytes);
-    bytes = async () => mockDisk.get(this.uri);
-    delete = () => this.paths().forEach((path) => mockDisk.delete(path));
-  }
-  return { File: Entry, Directory: Entry, Paths: { cache: 'file:///cache' } };
-});
 
 const CSV = { name: 'a.csv', bytes: 'a,b', mimeType: 'text/csv' };
 
 beforeEach(() => {
   jest.useFakeTimers();
   shareAsync.mockReset();
-  mockDisk.clear();
+  disk.clear();
 });
 
 test('a page is printed on A4, shared under its name and then removed', async () => {
   printToFileAsync.mockImplementation(async ({ html }) => {
-    mockDisk.set('file:///cache/Print/1.pdf', `PDF of ${html}`);
+    disk.set('file:///cache/Print/1.pdf', `PDF of ${html}`);
     return { uri: 'file:///cache/Print/1.pdf' };
   });
   let shared;
   shareAsync.mockImplementation(
-    async (uri, { mimeType }) => (shared = [uri.split('/').pop(), mimeType, mockDisk.get(uri)]),
+    async (uri, { mimeType }) => (shared = [uri.split('/').pop(), mimeType, disk.get(uri)]),
   );
 
   await sharePdf({ name: 'summary', html: '<p>', paper: PAPER });
 
   expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842, textZoom: 100 }));
   expect(shared).toEqual(['summary.pdf', 'application/pdf', 'PDF of <p>']);
-  expect(mockDisk.size).toBe(Platform.OS === 'android' ? 1 : 0);
+  expect(disk.size).toBe(Platform.OS === 'android' ? 1 : 0);
   jest.runAllTimers();
-  expect(mockDisk.size).toBe(0);
+  expect(disk.size).toBe(0);
 });
 
 test('a failed share is reported and leaves no file', async () => {
   shareAsync.mockRejectedValue(new Error('No share sheet'));
   await expect(shareFile(CSV)).rejects.toThrow('No share sheet');
   jest.runAllTimers();
-  expect(mockDisk.size).toBe(0);
+  expect(disk.size).toBe(0);
 });
 
 test('a file left by a share that never ended can be swept away', () => {
   shareAsync.mockReturnValue(new Promise(() => {}));
   shareFile(CSV);
-  expect(mockDisk.size).toBe(1);
+  expect(disk.size).toBe(1);
   removeSharedFiles();
-  expect(mockDisk.size).toBe(0);
+  expect(disk.size).toBe(0);
 });
 
 test('the preview shows the page without scripts', () => {

@@ -1,46 +1,87 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { localDate, localTime } from '#core/dates.js';
 import { dateText } from '#core/format.js';
+import { AppText } from '../components/AppText';
+import { ConfirmDialog } from '../components/ConfirmDialog';
+import { Tap } from '../components/Tap';
 
-// Noon, and a winter day for a bare time, keep clear of the hours that clock changes skip.
-const momentOn = (date) => date && new Date(`${date}T12:00`);
+// Given only a last date, Android's dialog refuses every day before 1970.
+const EARLIEST_DATE = '1900-01-01';
+
+// Noon keeps clear of the hours that clock changes skip.
+const noonOn = (date) => new Date(`${date}T12:00`);
+
 const MODES = {
-  date: { toMoment: momentOn, fromMoment: localDate, show: dateText },
-  time: { toMoment: (time) => new Date(`2000-01-15T${time}`), fromMoment: localTime, show: (time) => time },
+  date: {
+    now: localDate,
+    show: dateText,
+    toMoment: noonOn,
+    fromMoment: localDate,
+    settings: (min, max) => ({ minimumDate: noonOn(min ?? EARLIEST_DATE), maximumDate: max ? noonOn(max) : undefined }),
+  },
+  // In UTC, since Hermes and the system disagree about the past offsets of some zones.
+  time: {
+    now: localTime,
+    show: (time) => time,
+    toMoment: (time) => new Date(`2000-01-01T${time}Z`),
+    fromMoment: (moment) => moment.toISOString().slice(11, 16),
+    settings: () => ({ timeZoneName: 'UTC' }),
+  },
 };
 
 /** The platform's own picker for a `YYYY-MM-DD` date or an `HH:mm` time. */
 export function ClockInput({ mode, label, value, min, max, onChange, boxStyle, textStyle }) {
   const { t, i18n } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const { toMoment, fromMoment, show } = MODES[mode];
+  const [onWheel, setOnWheel] = useState(null);
+  const { now, show, toMoment, fromMoment, settings } = MODES[mode];
   const shown = value ? show(value, i18n.language) : t('choose');
-  const picker = {
+  const picker = (current, choose) => ({
     mode,
-    value: value ? toMoment(value) : new Date(),
-    minimumDate: momentOn(min) || undefined,
-    maximumDate: momentOn(max) || undefined,
-    onValueChange: (_event, moment) => onChange(fromMoment(moment)),
-  };
+    value: toMoment(current),
+    onValueChange: (_event, moment) => choose(fromMoment(moment)),
+    ...settings(min, max),
+  });
 
-  function toggle() {
+  function open() {
+    Keyboard.dismiss();
     // Android's dialog is opened by a call: as a component, every render would reset a half-made choice.
-    if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...picker, is24Hour: true });
-    // The iOS wheel reports only turns, so the value that it opens on could otherwise not be chosen.
-    if (!open && !value) onChange(max ?? fromMoment(new Date()));
-    return setOpen(!open);
+    if (Platform.OS === 'android') DateTimePickerAndroid.open({ ...picker(value || now(), onChange), is24Hour: true });
+    else setOnWheel(value || now());
+  }
+
+  function accept() {
+    setOnWheel(null);
+    onChange(onWheel);
   }
 
   return (
     <>
-      <TouchableRipple borderless role="button" aria-label={`${label}, ${shown}`} style={boxStyle} onPress={toggle}>
-        <Text style={textStyle}>{shown}</Text>
-      </TouchableRipple>
-      {open && <DateTimePicker {...picker} display="spinner" locale={i18n.language} />}
+      <Tap label={`${label}, ${shown}`} style={boxStyle} onPress={open}>
+        <AppText style={textStyle}>{shown}</AppText>
+      </Tap>
+      {/* The iOS wheel sets its own width, which is more than a field's. */}
+      {onWheel && (
+        <ConfirmDialog
+          visible
+          title={label}
+          confirmLabel={t('done')}
+          onConfirm={accept}
+          onCancel={() => setOnWheel(null)}
+        >
+          <DateTimePicker
+            {...picker(onWheel, setOnWheel)}
+            display="spinner"
+            // The region gives the app's 24-hour clock and day-first dates in English too.
+            locale={`${i18n.language}_GB`}
+            style={styles.wheel}
+          />
+        </ConfirmDialog>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ wheel: { alignSelf: 'center' } });

@@ -1,4 +1,8 @@
-import { selectionAsync } from 'expo-haptics';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 
-// A phone without a vibrator rejects, and the choice itself must go on.
-export const tick = () => selectionAsync().catch(() => {});
+// On Android, `selectionAsync` buzzes the motor even for a user who has turned touch feedback off.
+const play = Platform.OS === 'android' ? () => performAndroidHapticsAsync(AndroidHaptics.Clock_Tick) : selectionAsync;
+
+// The choice itself must go on, whatever the phone makes of this.
+export const tick = () => play().catch(() => {});

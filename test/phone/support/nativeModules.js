@@ -1,5 +1,8 @@
 // Stand-ins for the native halves that jest-expo does not cover. SQL runs for real, on better-sqlite3.
+import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import 'react-native-gesture-handler/jestSetup';
+
+globalThis.FormData = PhoneFormData;
 
 jest.mock('expo-sqlite', () => require('../../support/sqliteAdapter'));
 jest.mock('expo-notifications', () => require('./notificationCentre'));
@@ -7,13 +10,18 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+jest.mock('@react-native-community/netinfo', () => require('./phone').network);
+jest.mock('expo-file-system', () => require('./phone').fileSystem);
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en' }],
+  getCalendars: () => [{ ...require('./phone').region }],
+}));
 
-// A phone in airplane mode.
-jest.mock('@react-native-community/netinfo', () => ({
-  configure() {},
-  addEventListener(listener) {
-    listener({ isConnected: false });
-    return () => {};
+// An offline phone has no address to call. An online one is given its backend's port by `goOnline`.
+jest.mock('@/shared/api/address', () => ({
+  get apiAddress() {
+    return require('./phone').network.isConnected ? 'http://127.0.0.1' : null;
   },
 }));
 

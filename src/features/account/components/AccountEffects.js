@@ -4,6 +4,7 @@ import { putRow } from '#core/changes.js';
 import { useGo } from '@/shared/hooks';
 import { showNotice } from '@/shared/notices';
 import { Reminders } from '@/shared/platform/reminders';
+import { setClockTo } from '@/shared/platform/timeZone';
 import { useProfile, useRecords, useStore } from '@/storage';
 import { useReminderPermission } from '../hooks/useReminderPermission';
 import { useTimeZone } from '../hooks/useTimeZone';
@@ -11,18 +12,17 @@ import { applyReminders } from '../services/reminderSchedule';
 
 const LAST_ZONE = 'lastTimeZone';
 
-function useScheduledReminders(timeZone) {
+function useScheduledReminders() {
   const { t } = useTranslation('account');
   const reminders = useRecords('Reminder');
   const permission = useReminderPermission();
 
-  // Android sets each alarm for an instant, so a new time zone needs new alarms.
   useEffect(() => {
     if (!reminders || !permission) return;
     applyReminders(permission === 'granted' ? reminders : [], t('reminder', { returnObjects: true })).catch(() =>
       showNotice({ message: t('remindersFailed'), tone: 'error' }),
     );
-  }, [reminders, permission, timeZone, t]);
+  }, [reminders, permission, t]);
 }
 
 function useTodayOnTap() {
@@ -47,10 +47,11 @@ function useReportedZone(timeZone) {
   }, [store, profileArrived, timeZone]);
 }
 
-/** Keeps the phone's reminders and the profile's time zone in step. Draws nothing. */
+/** Keeps the clock, the phone's reminders and the profile's time zone in step. Draws nothing. */
 export function AccountEffects() {
   const timeZone = useTimeZone();
-  useScheduledReminders(timeZone);
+  useEffect(() => setClockTo(timeZone), [timeZone]);
+  useScheduledReminders();
   useReportedZone(timeZone);
   useTodayOnTap();
   return null;

@@ -1,0 +1,2 @@
+// A browser's screen reader announces alerts and live regions by itself.
+export const useAnnouncement = () => {};
