@@ -1,13 +1,14 @@
-import { localDate } from '#core/dates.js';
 import { upsertOp } from '../test/support/apiClient.js';
 import { deviceHolds, enterKey, openSettings, press } from './support/account.js';
 import { expect, expectAccessible, goOffline, onServer, test, untilSynced } from './support/fixtures.js';
 
 const SECRET = 'Quince dumplings';
+const DAY = '2026-03-10';
+const ON_THAT_DAY = { now: new Date(`${DAY}T14:00Z`), timezoneId: 'UTC' };
 
 const logMeal = (account) =>
   account.push([
-    upsertOp('Meal', 'lunch', { dayLogId: localDate(), type: 'lunch', time: '12:00', source: 'manual' }),
+    upsertOp('Meal', 'lunch', { dayLogId: DAY, type: 'lunch', time: '12:00', source: 'manual' }),
     upsertOp('MealItem', 'dish', { mealId: 'lunch', freeText: SECRET }),
   ]);
 
@@ -28,7 +29,7 @@ async function signOut(page) {
 test('acceptance 12: Account deletion', async ({ openDevice, account }) => {
   await logMeal(account);
   const [page, tablet] = await Promise.all([openDevice(account), openDevice(account)]);
-  expect(await deviceHolds(tablet, SECRET)).toBe(true);
+  await expect.poll(() => deviceHolds(tablet, SECRET)).toBe(true);
   await goOffline(tablet);
 
   await openSettings(page);
@@ -43,8 +44,8 @@ test('acceptance 12: Account deletion', async ({ openDevice, account }) => {
   await tablet.context().setOffline(false);
   for (const device of [page, tablet]) {
     await expect(device.getByText(/^Your account has been deleted/)).toBeVisible({ timeout: 40_000 });
-    expect(await deviceHolds(device, SECRET)).toBe(false);
-    expect(await deviceHolds(device, account.key)).toBe(false);
+    await expect.poll(() => deviceHolds(device, SECRET)).toBe(false);
+    await expect.poll(() => deviceHolds(device, account.key)).toBe(false);
   }
 
   await enterKey(page, account.key);
@@ -53,7 +54,7 @@ test('acceptance 12: Account deletion', async ({ openDevice, account }) => {
 
 test('deleting while offline asks for a connection and removes nothing', async ({ openDevice, account }) => {
   await logMeal(account);
-  const page = await openDevice(account, { path: '/delete-account' });
+  const page = await openDevice(account, { ...ON_THAT_DAY, path: '/delete-account' });
   await goOffline(page);
   await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
   await press(page, 'Delete my account');
@@ -65,7 +66,7 @@ test('deleting while offline asks for a connection and removes nothing', async (
 
 test('a bare 410 from a proxy erases nothing', async ({ openDevice, account }) => {
   await logMeal(account);
-  const page = await openDevice(account, { serviceWorkers: 'block' });
+  const page = await openDevice(account, { ...ON_THAT_DAY, serviceWorkers: 'block' });
   await page.route('**/sync?*', (route) => route.fulfill({ status: 410, body: 'Gone' }));
   await Promise.all([page.waitForResponse((response) => response.status() === 410), page.reload()]);
   await expect(page.getByText(SECRET).first()).toBeVisible();
@@ -81,7 +82,7 @@ test('signing out with nothing waiting removes the journal and ends the session'
   await expectAccessible(page);
   await signOut(page);
   await expect(page.getByText(/has been removed from this device/)).toBeVisible();
-  expect(await deviceHolds(page, SECRET)).toBe(false);
+  await expect.poll(() => deviceHolds(page, SECRET)).toBe(false);
   await expect.poll(async () => (await account.request('GET', '/sync')).status).toBe(401);
 });
 
@@ -91,7 +92,7 @@ test('signing out with a change waiting keeps it, and shows it to no other user'
   server,
 }) => {
   await logMeal(account);
-  const page = await openDevice(account);
+  const page = await openDevice(account, ON_THAT_DAY);
   await changeOffline(page);
   await press(page, 'Sign out');
   await expect(page.getByText('1 entry has not synced')).toBeVisible();
@@ -109,7 +110,7 @@ test('signing out with a change waiting keeps it, and shows it to no other user'
 
   await enterKey(page, account.key);
   await untilSynced(page);
-  expect(await onServer(account, 'Profile')).toMatchObject([{ tracksCycle: true }]);
+  await expect.poll(() => onServer(account, 'Profile')).toMatchObject([{ tracksCycle: true }]);
 });
 
 test('a refused session goes to Welcome, and loses neither a change nor the key', async ({
@@ -123,12 +124,14 @@ test('a refused session goes to Welcome, and loses neither a change nor the key'
   await page.context().setOffline(false);
 
   await expect(page.getByText('Your session has ended')).toBeVisible({ timeout: 40_000 });
+  await expectAccessible(page);
   await page.reload();
   await press(page, 'Sign in again');
   await expect(page.getByRole('textbox', { name: 'Private key' })).toHaveValue(account.key);
   await press(page, 'Sign in');
   await untilSynced(page);
-  expect(await onServer(await server.signUp({ key: account.key }), 'Profile')).toMatchObject([{ tracksCycle: true }]);
+  const again = await server.signUp({ key: account.key });
+  await expect.poll(() => onServer(again, 'Profile')).toMatchObject([{ tracksCycle: true }]);
 });
 
 test('a server that has lost the account gets the journal back from the device', async ({

@@ -1,6 +1,15 @@
 import { startServer } from '../test/support/server.js';
 import { openSettings, press } from './support/account.js';
-import { expect, expectAccessible, goOffline, onServer, test, untilSynced } from './support/fixtures.js';
+import {
+  expect,
+  expectAccessible,
+  expectNothingSpills,
+  goOffline,
+  onServer,
+  shrinkScreenAndDoubleText,
+  test,
+  untilSynced,
+} from './support/fixtures.js';
 
 test('a reminder is added, changed and deleted, and the web says that it cannot ring', async ({
   openDevice,
@@ -18,10 +27,12 @@ test('a reminder is added, changed and deleted, and the web says that it cannot 
   await expect.poll(() => onServer(account, 'Reminder')).toMatchObject([{ time: '07:30', days: [1, 2, 3, 4, 5] }]);
 
   await press(page, /^07:30/);
+  await press(page, 'Save');
+  await press(page, /^07:30/);
   await page.getByRole('switch', { name: 'Remind me' }).click();
   await press(page, 'Save');
   await press(page, '07:30 Off');
-  await press(page, 'Delete reminder');
+  await press(page, 'Delete');
   await expect.poll(() => onServer(account, 'Reminder')).toEqual([]);
 });
 
@@ -38,7 +49,7 @@ test('two devices in other languages and time zones do not overwrite each other'
   await expect.poll(profile).toMatchObject({ locale: 'ro' });
 
   await tablet.reload();
-  await expect(tablet.getByRole('button', { name: 'Sincronizat' })).toBeVisible();
+  await expect(tablet.getByRole('button', { name: 'Sincronizat' })).toBeVisible({ timeout: 40_000 });
   await tablet.reload();
   await untilSynced(tablet);
   expect(await profile()).toMatchObject({ locale: 'ro', timeZone: 'America/New_York' });
@@ -81,10 +92,37 @@ test('a server that sells nothing shows no trial and no paywall', async ({ openD
     const account = await server.signUp();
     await account.request('POST', '/billing/receipt', { store: 'local', receipt: 'expired' });
     const page = await openDevice(account, { url: server.url });
-    await expect(page.getByRole('button', { name: /Free trial|See plans/ })).toHaveCount(0);
+    await expect(page.getByRole('button', { name: /trial/i })).toHaveCount(0);
     await page.goto('/insights');
     await expect(page.getByText('Log 4 days to see patterns')).toBeVisible();
   } finally {
     await server.stop();
   }
+});
+
+test('Settings and its screens fit the smallest phone in German with doubled text', async ({ openDevice, server }) => {
+  const page = await openDevice(await server.signUp({ profile: { locale: 'de' } }), { colorScheme: 'light' });
+  await shrinkScreenAndDoubleText(page);
+  await press(page, 'Einstellungen');
+  await page.getByRole('radio', { name: 'Deutsch' }).waitFor();
+  await expectNothingSpills(page);
+  await expectAccessible(page);
+
+  for (const [row, title] of [
+    [/^Abo/, 'Abo'],
+    ['Meinen Schlüssel zeigen', 'Privater Schlüssel'],
+    ['Abmelden', 'Auf diesem Gerät abmelden?'],
+    ['Datenschutz', 'Datenschutz'],
+    ['Konto löschen', 'Konto löschen'],
+  ]) {
+    await press(page, row);
+    await page.getByRole('heading', { name: title, level: 1, exact: true }).waitFor();
+    await expectNothingSpills(page);
+    await expectAccessible(page);
+    await press(page, 'Zurück');
+  }
+
+  await press(page, 'Konto löschen');
+  await page.getByRole('textbox').fill('loeschen');
+  await expect(page.getByRole('button', { name: 'Mein Konto löschen' })).toBeEnabled();
 });

@@ -14,6 +14,7 @@ test('acceptance 1: Fresh install', async ({ openDevice, server }) => {
   await expectAccessible(page);
   await press(page, 'Create my key');
   await press(page, 'Copy key');
+  await expect(page.getByRole('button', { name: 'Copied' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Continue', exact: true })).toBeDisabled();
   await expectAccessible(page);
   const key = await page.evaluate(() => navigator.clipboard.readText());
@@ -118,6 +119,7 @@ test('a key works in any spelling, and a mistyped one is refused', async ({ open
   await enterKey(page, account.key.slice(0, -1));
   await expect(page.getByRole('alert')).toContainText('not quite right');
   await page.getByRole('textbox', { name: 'Private key' }).fill(` ${account.key.toLowerCase().replaceAll('-', ' ')}`);
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await press(page, 'Sign in');
   await untilSynced(page);
   await openSettings(page);
@@ -141,4 +143,20 @@ test('a stored session opens the journal with no network', async ({ openDevice, 
   await page.reload();
   await expect(page.getByText('Nothing logged yet')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Free trial: 14 days left' })).toBeVisible();
+});
+
+test('the privacy notice names the operator before any consent, and still does offline', async ({ openDevice }) => {
+  const env = { OPERATOR_NAME: '<b>Example</b> Clinic', OPERATOR_CONTACT: 'privacy@example.org' };
+  const server = await startServer({ env });
+  try {
+    const page = await openDevice(null, { url: server.url });
+    await press(page, 'Privacy');
+    await expect(page.getByText(env.OPERATOR_NAME)).toBeVisible();
+    await expectAccessible(page);
+    await goOffline(page);
+    await page.reload();
+    await expect(page.getByText(env.OPERATOR_CONTACT)).toBeVisible();
+  } finally {
+    await server.stop();
+  }
 });

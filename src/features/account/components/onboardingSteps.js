@@ -1,14 +1,17 @@
 import Droplet from 'lucide-react-native/icons/droplet';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { TRIAL_DAYS } from '#core/entitlement.js';
 import { CONDITIONS } from '#core/vocabulary.js';
 import { FactorChoices } from '@/features/factors';
-import { ActionButton, Callout, CheckRow, RowGroup, Section, SwitchRow, TimeField } from '@/shared/components';
+import { ActionButton, AppText, Callout, CheckRow, RowGroup, Section, SwitchRow, TimeField } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { space } from '@/shared/theme';
+import { useEntitlement } from '../hooks/useEntitlement';
 import { useReminderPermission } from '../hooks/useReminderPermission';
 
 const PARTS_OF_DAY = {
@@ -29,6 +32,7 @@ export function ConditionStep({ answers: { conditions, consentedAt }, onChange }
           <CheckRow
             key={condition}
             title={t(`terms:condition.${condition}`)}
+            subtitle={t(`onboarding.condition.${condition}`)}
             checked={conditions.includes(condition)}
             onChange={(chosen) => choose(condition, chosen)}
           />
@@ -66,6 +70,9 @@ export function TrackingStep({ answers, onChange }) {
         />
       </RowGroup>
       <Section title={t('factors:title')}>
+        <AppText variant="small" tone="muted">
+          {t('onboarding.tracking.factors')}
+        </AppText>
         <FactorChoices chosen={answers.factors} onChange={(factors) => onChange({ factors })} />
       </Section>
     </>
@@ -75,6 +82,7 @@ export function TrackingStep({ answers, onChange }) {
 export function RemindersStep({ answers: { reminders }, onChange }) {
   const { t } = useTranslation('account');
   const permission = useReminderPermission();
+  const { status } = useEntitlement();
   const change = (part, patch) =>
     onChange({ reminders: reminders.map((each) => (each.part === part ? { ...each, ...patch } : each)) });
   return (
@@ -102,6 +110,9 @@ export function RemindersStep({ answers: { reminders }, onChange }) {
         ))}
       </RowGroup>
       <Callout text={t(permission === 'unavailable' ? 'remindersOnWeb' : 'onboarding.permission')} />
+      {status !== 'free' && (
+        <Callout tone="primary" icon={Hourglass} text={t('onboarding.trial', { days: TRIAL_DAYS })} />
+      )}
     </>
   );
 }

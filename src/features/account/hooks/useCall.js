@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useApiErrorText } from '@/shared/api';
 
-/** `run(task)` runs one call to the backend at a time, and puts its failure into `error` as words. */
+/** `run(task)` runs one call to the backend at a time, and puts its failure into `error` as words, until `forget()`. */
 export function useCall() {
   const errorText = useApiErrorText();
   const running = useRef(false);
@@ -21,5 +21,7 @@ export function useCall() {
     }
   }
 
-  return { run, busy, failure, error: failure && errorText(failure) };
+  const forget = () => setState((state) => ({ busy: state.busy }));
+
+  return { run, forget, busy, failure, error: failure && errorText(failure) };
 }

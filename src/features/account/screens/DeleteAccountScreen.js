@@ -9,6 +9,9 @@ import { useCall } from '../hooks/useCall';
 import { useEntitlement } from '../hooks/useEntitlement';
 import { useSession } from '../hooks/useSession';
 
+// A keyboard without umlauts writes LÖSCHEN as LOESCHEN.
+const spelling = (text) => foldText(text).replace('oe', 'o');
+
 export function DeleteAccountScreen() {
   const { t } = useTranslation('account');
   const go = useGo();
@@ -19,16 +22,13 @@ export function DeleteAccountScreen() {
   const word = t('deletion.word');
 
   const footer = (
-    <>
-      {error ? <Callout tone="danger" text={t(`deletion.failure.${errorCodeOf(failure)}`, error)} /> : null}
-      <ActionButton
-        variant="danger"
-        label={t('deletion.action')}
-        busy={busy}
-        disabled={foldText(typed) !== foldText(word)}
-        onPress={() => run(deleteAccount)}
-      />
-    </>
+    <ActionButton
+      variant="danger"
+      label={t('deletion.action')}
+      busy={busy}
+      disabled={spelling(typed) !== spelling(word)}
+      onPress={() => run(deleteAccount)}
+    />
   );
 
   return (
@@ -46,6 +46,7 @@ export function DeleteAccountScreen() {
       <Field
         label={t('deletion.label', { word })}
         value={typed}
+        error={error && t(`deletion.failure.${errorCodeOf(failure)}`, error)}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -29,7 +29,7 @@ export function EmailSignInScreen() {
 
 function AddressStep({ typed, onType, onSend }) {
   const { t } = useTranslation('account');
-  const { run, busy, error } = useCall();
+  const { run, forget, busy, error } = useCall();
   const [tried, setTried] = useState(false);
   const email = emailAddress.safeParse(typed).data;
 
@@ -56,6 +56,7 @@ function AddressStep({ typed, onType, onSend }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
+        onChange={forget}
         onChangeText={onType}
         onSubmitEditing={submit}
       />
@@ -66,7 +67,7 @@ function AddressStep({ typed, onType, onSend }) {
 function CodeStep({ email, onSend, onBack }) {
   const { t } = useTranslation('account');
   const { signIn } = useSession();
-  const { run, busy, error } = useCall();
+  const { run, forget, busy, error } = useCall();
   const [code, setCode] = useState('');
   const isWhole = (digits) => digits.length === EMAIL_CODE_LENGTH;
   const submit = (token) => run(() => signIn({ provider: 'email', email, token }));
@@ -74,6 +75,7 @@ function CodeStep({ email, onSend, onBack }) {
   function type(typed) {
     const digits = typed.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH);
     setCode(digits);
+    if (!isWhole(digits)) forget();
     if (isWhole(digits) && digits !== code) submit(digits);
   }
 

@@ -40,9 +40,10 @@ function CreateKey({ onCreated }) {
 function EnterKey({ initial }) {
   const { t } = useTranslation('account');
   const { signIn } = useSession();
-  const { run, busy, error } = useCall();
+  const { run, forget, busy, error } = useCall();
   const [typed, setTyped] = useState(initial);
-  const submit = () => run(() => signIn({ provider: 'key', token: typed.trim() }));
+  const token = typed.trim();
+  const submit = () => token && run(() => signIn({ provider: 'key', token }));
   return (
     <Panel icon={KeyRound} tone="meals" title={t('key.returning')}>
       <Field
@@ -56,10 +57,11 @@ function EnterKey({ initial }) {
         autoCorrect={false}
         spellCheck={false}
         enterKeyHint="go"
+        onChange={forget}
         onChangeText={setTyped}
         onSubmitEditing={submit}
       />
-      <ActionButton variant="secondary" label={t('signIn')} busy={busy} disabled={!typed.trim()} onPress={submit} />
+      <ActionButton variant="secondary" label={t('signIn')} busy={busy} disabled={!token} onPress={submit} />
     </Panel>
   );
 }
@@ -70,15 +72,11 @@ function NewKeyStep({ privateKey, onBack }) {
   const { run, busy, error } = useCall();
   const [saved, setSaved] = useState(false);
   const submit = () => run(() => signIn({ provider: 'key', token: privateKey }));
-  const footer = (
-    <>
-      {error ? <Callout tone="danger" text={error} /> : null}
-      <ActionButton label={t('common:continue')} busy={busy} disabled={!saved} onPress={submit} />
-    </>
-  );
+  const footer = <ActionButton label={t('common:continue')} busy={busy} disabled={!saved} onPress={submit} />;
   return (
     <Page back={onBack} title={t('key.saveTitle')} subtitle={t('key.saveIntro')} footer={footer}>
       <KeyCard privateKey={privateKey} saved={saved} onSavedChange={setSaved} />
+      {error ? <Callout tone="danger" text={error} /> : null}
     </Page>
   );
 }

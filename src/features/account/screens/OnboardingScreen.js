@@ -1,12 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TRIAL_DAYS } from '#core/entitlement.js';
 import { ActionButton, AppText, Page, Progress } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { useDraft, useSave } from '@/storage';
 import { ConditionStep, RemindersStep, TrackingStep } from '../components/onboardingSteps';
-import { useEntitlement } from '../hooks/useEntitlement';
 import { askToRemind } from '../hooks/useReminderPermission';
 import { useTimeZone } from '../hooks/useTimeZone';
 import { FIRST_ANSWERS, missingAnswer, onboardingChanges } from '../services/onboarding';
@@ -53,18 +51,15 @@ export function OnboardingScreen() {
 function StepPage({ index, missing, busy, onFinish, children }) {
   const { t } = useTranslation('account');
   const go = useGo();
-  const { status } = useEntitlement();
   const { name } = STEPS[index];
   const next = STEPS[index + 1];
   const step = index + 1;
 
-  const trialNote = !next && status !== 'free' && t('onboarding.trial', { days: TRIAL_DAYS });
-  const note = missing ? t(`onboarding.missing.${missing}`) : trialNote;
   const footer = (
     <>
-      {note ? (
+      {missing ? (
         <AppText variant="small" tone="muted" centered>
-          {note}
+          {t(`onboarding.missing.${missing}`)}
         </AppText>
       ) : null}
       <ActionButton

@@ -30,7 +30,6 @@ export function PaywallScreen() {
         title={useStandingText()}
         summary={status === 'free' ? undefined : t('paywall.alwaysFree')}
       />
-      {!settled && <PlanOffer />}
       <Section title={t('paywall.included')}>
         <RowGroup>
           {INCLUDED.map(({ feature, ...look }) => (
@@ -43,6 +42,7 @@ export function PaywallScreen() {
           ))}
         </RowGroup>
       </Section>
+      {!settled && <PlanOffer />}
       {status !== 'free' && <LocalStates />}
     </Page>
   );

@@ -2,26 +2,26 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { minutesOf } from '#core/dates.js';
 import { EVERY_DAY, askToRemind, useReminderPermission } from '@/features/account';
 import { ActionButton, AppText, Callout, ListRow, RowGroup, Section } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { openSystemSettings } from '@/shared/platform/systemSettings';
-import { useRecords } from '@/storage';
 import { useWeekdays } from '../hooks/useWeekdays';
 
 // iOS keeps 64 notifications, and a reminder takes up to six.
 const MOST_REMINDERS = 10;
 
-export function RemindersSection() {
+export function RemindersSection({ reminders }) {
   const { t } = useTranslation('settings');
   const go = useGo();
-  const reminders = [...(useRecords('Reminder') ?? [])].sort((a, b) => a.time.localeCompare(b.time));
+  const inOrder = [...reminders].sort((a, b) => minutesOf(a.time) - minutesOf(b.time));
   return (
     <Section title={t('reminders.title')}>
       <PermissionBanner wanted={reminders.some((reminder) => reminder.enabled)} />
       {reminders.length > 0 && (
         <RowGroup>
-          {reminders.map((reminder) => (
+          {inOrder.map((reminder) => (
             <ReminderRow key={reminder.id} reminder={reminder} />
           ))}
         </RowGroup>

@@ -1,66 +1,72 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { newRowId, putRow, removeRow } from '#core/changes.js';
+import { StyleSheet } from 'react-native';
+import { putRow, removeRow } from '#core/changes.js';
 import { EVERY_DAY, askToRemind } from '@/features/account';
-import { ActionButton, ChoiceGroup, SheetPage, SwitchRow, TimeField } from '@/shared/components';
-import { useRecords, useSave } from '@/storage';
+import { ChoiceGroup, ClosedEditor, EditorFooter, SheetPage, SwitchRow, TimeField } from '@/shared/components';
+import { corners, space } from '@/shared/theme';
+import { useRecords, useSaveAndClose } from '@/storage';
 import { useWeekdays } from '../hooks/useWeekdays';
 
-const NEW_REMINDER = { time: '20:00', days: EVERY_DAY, enabled: true };
+const USUAL_TIMES = ['20:00', '08:00', '13:00', '17:00'];
 
-export function ReminderEditorScreen({ navigation, route }) {
-  const { t } = useTranslation('settings');
-  const [id] = useState(() => route.params?.reminderId ?? newRowId());
+function newReminderBeside(reminders) {
+  const free = USUAL_TIMES.find((usual) => reminders.every(({ time }) => time !== usual));
+  return { time: free ?? USUAL_TIMES[0], days: EVERY_DAY, enabled: true };
+}
+
+export function ReminderEditorScreen({ route }) {
   const reminders = useRecords('Reminder');
-  const weekdays = useWeekdays();
-  const save = useSave();
-  const [edits, setEdits] = useState({});
-  const [busy, setBusy] = useState(false);
-  if (!reminders) return null;
+  return reminders ? <ReminderForm id={route.params?.reminderId} reminders={reminders} /> : null;
+}
 
-  const stored = reminders.find((reminder) => reminder.id === id);
-  const { time, days, enabled } = { ...(stored ?? NEW_REMINDER), ...edits };
+function ReminderForm({ id, reminders }) {
+  const { t } = useTranslation('settings');
+  const weekdays = useWeekdays();
+  const saveAndClose = useSaveAndClose();
+  const [initial] = useState(() => (id ? reminders.find((each) => each.id === id) : newReminderBeside(reminders)));
+  const [edits, setEdits] = useState({});
+  if (!initial) return <ClosedEditor title={t('reminders.editor')} reason="entryGone" />;
+
+  const reminder = { ...initial, ...edits };
   const edit = (patch) => setEdits({ ...edits, ...patch });
 
-  async function finish(change, options) {
-    setBusy(true);
-    if (!(await save([change], options))) return setBusy(false);
-    navigation.goBack();
-    if (enabled && !change.remove) askToRemind();
+  async function save() {
+    // Only what was changed here is written, so that another device's edit of the rest stands.
+    const change = putRow('Reminder', id ? edits : reminder, id);
+    if ((await saveAndClose([change])) && reminder.enabled) askToRemind();
   }
 
-  const footer = (
-    <ActionButton
-      label={t('common:save')}
-      busy={busy}
-      disabled={days.length === 0}
-      onPress={() => finish(putRow('Reminder', { time, days, enabled }, id))}
-    />
-  );
+  const remove = () => saveAndClose([removeRow('Reminder', id)], { undoable: t('reminders.removed') });
+  const blocker = reminder.days.length === 0 && t('reminders.noDays');
 
   return (
-    <SheetPage title={t('reminders.editor')} footer={footer}>
-      <TimeField label={t('reminders.time')} value={time} onChange={(chosen) => edit({ time: chosen })} />
+    <SheetPage
+      title={t('reminders.editor')}
+      footer={<EditorFooter blocker={blocker} onSave={save} onDelete={id && remove} />}
+    >
+      <TimeField label={t('reminders.time')} value={reminder.time} onChange={(time) => edit({ time })} />
       <ChoiceGroup
         multiple
         label={t('reminders.days')}
         options={weekdays}
-        value={days}
-        error={days.length === 0 ? t('reminders.noDays') : undefined}
-        onChange={(chosen) => edit({ days: chosen })}
+        value={reminder.days}
+        chipStyle={styles.weekday}
+        onChange={(days) => edit({ days })}
       />
-      {route.params?.reminderId && (
-        <>
-          <SwitchRow flush title={t('reminders.enabled')} value={enabled} onChange={(on) => edit({ enabled: on })} />
-          <ActionButton
-            compact
-            variant="danger"
-            label={t('reminders.remove')}
-            disabled={busy}
-            onPress={() => finish(removeRow('Reminder', id), { undoable: t('reminders.removed') })}
-          />
-        </>
+      {id && (
+        <SwitchRow
+          flush
+          title={t('reminders.enabled')}
+          value={reminder.enabled}
+          onChange={(enabled) => edit({ enabled })}
+        />
       )}
     </SheetPage>
   );
 }
+
+// Close enough together for a week to fit one line from 360 points up.
+const styles = StyleSheet.create({
+  weekday: { flexGrow: 1, maxWidth: 96, marginHorizontal: -3, paddingHorizontal: space.xs, borderRadius: corners.sm },
+});

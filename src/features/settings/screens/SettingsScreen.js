@@ -11,17 +11,27 @@ import { useTranslation } from 'react-i18next';
 import { putRow } from '#core/changes.js';
 import { CONDITIONS } from '#core/vocabulary.js';
 import { LanguageChoice, useSession, useStandingText } from '@/features/account';
-import { AppText, ChoiceGroup, ListRow, Page, RowGroup, Section, SwitchRow } from '@/shared/components';
+import { AppText, ChoiceGroup, ListRow, Page, RowGroup, Section, Spinner, SwitchRow } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
-import { useProfile, useSave } from '@/storage';
+import { useProfile, useRecords, useSave } from '@/storage';
 import { RemindersSection } from '../components/RemindersSection';
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
+  const profile = useProfile();
+  const reminders = useRecords('Reminder');
+  // Controls drawn before their values are read would show, and then save, the wrong ones.
+  if (profile === undefined || !reminders) {
+    return (
+      <Page back title={t('title')}>
+        <Spinner />
+      </Page>
+    );
+  }
   return (
     <Page back title={t('title')}>
-      <RemindersSection />
-      <ProfileSections />
+      <RemindersSection reminders={reminders} />
+      <ProfileSections profile={profile} />
       <AccountSection />
       <DataSection />
       <AppText variant="small" tone="muted" centered>
@@ -31,10 +41,9 @@ export function SettingsScreen() {
   );
 }
 
-function ProfileSections() {
+function ProfileSections({ profile }) {
   const { t } = useTranslation('settings');
   const go = useGo();
-  const profile = useProfile();
   const save = useSave();
   const change = (fields) => save([putRow('Profile', fields)]);
   return (

@@ -55,10 +55,17 @@ export default {
   },
   onboarding: {
     step: 'Schritt {{step}} von {{steps}}',
-    condition: { title: 'Was führt dich her?', intro: 'Wähle alles, was zutrifft. Du brauchst keine Diagnose.' },
+    condition: {
+      title: 'Was führt dich her?',
+      intro: 'Wähle alles, was zutrifft. Du brauchst keine Diagnose.',
+      hit: 'Histaminreiches Essen macht Beschwerden',
+      dao: 'Zu wenig von dem Enzym, das Histamin abbaut',
+      mcas: 'Mastzell\u00adaktivierungs\u00adsyndrom',
+      unsure: 'Die Ursache wird noch gesucht',
+    },
     consent: {
       heading: 'Deine Gesundheitsdaten',
-      title: 'Ich willige in die Speicherung meiner Gesundheitsdaten ein',
+      title: 'Ich willige in die Speicherung meiner Gesundheits\u00addaten ein',
       text: 'Sie liegen für mein Tagebuch auf diesem Gerät und auf dem Server der App. Keine Werbung, kein Verkauf. Ich kann sie jederzeit exportieren oder löschen.',
     },
     missing: {
@@ -69,12 +76,13 @@ export default {
       title: 'Was möchtest du noch erfassen?',
       intro:
         'Mahlzeiten, Symptome, Schlaf, Stress, Energie und Verdauung sind schon dabei. Den Rest kannst du später ändern.',
+      factors: 'Wähle, was du im Verdacht hast oder einnimmst. Unter „Heute“ genügt dann ein Tippen.',
     },
     reminders: { title: 'Eine sanfte Erinnerung?', intro: 'Wähle, wann es dir passt, oder lass alle aus.' },
     morning: { title: 'Morgens', text: 'Dein Schlaf und das Frühstück', time: 'Uhrzeit der Erinnerung am Morgen' },
     midday: {
       title: 'Mittags',
-      text: 'Das Mittagessen, solange du es noch weißt',
+      text: 'Dein Essen, solange du es noch weißt',
       time: 'Uhrzeit der Erinnerung am Mittag',
     },
     evening: { title: 'Abends', text: 'Der ganze Tag in zwei Minuten', time: 'Uhrzeit der Erinnerung am Abend' },
@@ -95,7 +103,7 @@ export default {
   banner: {
     trial_one: 'Testphase: noch {{count}} Tag',
     trial_other: 'Testphase: noch {{count}} Tage',
-    expired: 'Dein Tagebuch bleibt kostenlos. Abos ansehen',
+    expired: 'Testphase oder Abo abgelaufen. Dein Tagebuch bleibt kostenlos',
   },
   standing: {
     none: 'Kein Abo',
@@ -106,7 +114,7 @@ export default {
   },
   paywall: {
     title: 'Abo',
-    alwaysFree: 'Tagebuch, Lebensmittelsuche, Arztvorbereitung und alle Exporte bleiben kostenlos.',
+    alwaysFree: 'Tagebuch, Lebensmittel\u00adsuche, Arzt\u00advorbereitung und alle Exporte bleiben kostenlos.',
     locked: {
       assistant: 'Für den Assistenten brauchst du ein Abo',
       menuScan: 'Für Speisekarten-Scans brauchst du ein Abo',
@@ -168,6 +176,7 @@ export default {
   privacy: {
     title: 'Datenschutz',
     intro: 'Keine Werbung, kein Tracking, und deine Daten werden nie verkauft.',
+    operator: 'Verantwortlich für deine Daten',
     stored: {
       title: 'Was gespeichert wird',
       text: 'Was du eingibst: Profil, Tagebuch, Verträglichkeiten, Erinnerungen und Notizen für den Arzttermin. Dazu deine Chats mit dem Assistenten, Speisekarten-Ergebnisse, Berichte, Zeitzone und Abo-Status. Gesundheitsdaten werden nur mit deiner Einwilligung gespeichert.',

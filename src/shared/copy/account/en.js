@@ -54,7 +54,14 @@ export default {
   },
   onboarding: {
     step: 'Step {{step}} of {{steps}}',
-    condition: { title: 'What brings you here?', intro: 'Choose all that apply. You do not need a diagnosis.' },
+    condition: {
+      title: 'What brings you here?',
+      intro: 'Choose all that apply. You do not need a diagnosis.',
+      hit: 'Foods rich in histamine bring on symptoms',
+      dao: 'Too little of the enzyme that breaks it down',
+      mcas: 'Mast cell activation syndrome',
+      unsure: 'Still looking for the cause',
+    },
     consent: {
       heading: 'Your health data',
       title: 'I agree to my health data being stored',
@@ -67,6 +74,7 @@ export default {
     tracking: {
       title: 'What else should we track?',
       intro: 'Meals, symptoms, sleep, stress, energy and digestion are already in. You can change the rest later.',
+      factors: 'Pick what you suspect or take. Each is then one tap on Today.',
     },
     reminders: { title: 'A gentle reminder?', intro: 'Choose when it suits you, or leave them all off.' },
     morning: { title: 'Morning', text: 'How you slept, and breakfast', time: 'Time of the morning reminder' },
@@ -83,7 +91,7 @@ export default {
   banner: {
     trial_one: 'Free trial: {{count}} day left',
     trial_other: 'Free trial: {{count}} days left',
-    expired: 'Your journal stays free. See plans',
+    expired: 'Trial or subscription ended. Your journal stays free',
   },
   standing: {
     none: 'No subscription',
@@ -152,6 +160,7 @@ export default {
   privacy: {
     title: 'Privacy',
     intro: 'No ads, no tracking, and your data is never sold.',
+    operator: 'Responsible for your data',
     stored: {
       title: 'What is stored',
       text: 'What you enter: your profile, journal, tolerances, reminders and notes for your doctor. Also your assistant chats, menu results, reports, time zone and subscription status. Health data is stored only with your consent.',

@@ -54,7 +54,14 @@ export default {
   },
   onboarding: {
     step: 'Pasul {{step}} din {{steps}}',
-    condition: { title: 'Ce te aduce aici?', intro: 'Alege tot ce ți se potrivește. Nu ai nevoie de un diagnostic.' },
+    condition: {
+      title: 'Ce te aduce aici?',
+      intro: 'Alege tot ce ți se potrivește. Nu ai nevoie de un diagnostic.',
+      hit: 'Alimentele bogate în histamină dau simptome',
+      dao: 'Prea puțin din enzima care o descompune',
+      mcas: 'Sindrom de activare mastocitară',
+      unsure: 'Încă se caută cauza',
+    },
     consent: {
       heading: 'Datele tale de sănătate',
       title: 'Sunt de acord cu stocarea datelor mele de sănătate',
@@ -68,9 +75,10 @@ export default {
       title: 'Ce mai vrei să urmărești?',
       intro:
         'Mesele, simptomele, somnul, stresul, energia și digestia sunt deja incluse. Restul se poate schimba oricând.',
+      factors: 'Alege ce bănuiești sau ce iei. Apoi le notezi cu o singură atingere.',
     },
     reminders: { title: 'Un memento discret?', intro: 'Alege când îți convine sau lasă-le pe toate oprite.' },
-    morning: { title: 'Dimineața', text: 'Cum ai dormit și micul dejun', time: 'Ora mementoului de dimineață' },
+    morning: { title: 'Dimineața', text: 'Somnul și micul dejun', time: 'Ora mementoului de dimineață' },
     midday: { title: 'La prânz', text: 'Prânzul, cât încă îl ții minte', time: 'Ora mementoului de prânz' },
     evening: { title: 'Seara', text: 'Toată ziua în două minute', time: 'Ora mementoului de seară' },
     permission:
@@ -78,7 +86,7 @@ export default {
     trial: 'Acum încep cele {{days}} zile de probă gratuită. Fără card.',
     finish: 'Începe jurnalul',
   },
-  cycle: { title: 'Urmărește-mi ciclul menstrual', text: 'Adaugă menstruația și ziua ciclului la fiecare zi' },
+  cycle: { title: 'Urmărește-mi ciclul menstrual', text: 'Notezi menstruația și vezi ziua ciclului' },
   reminder: { title: 'Un moment pentru tine', body: 'Jurnalul te așteaptă când ai timp.', channel: 'Mementouri' },
   remindersOnWeb:
     'Un browser nu îți poate trimite mementouri. Orele se salvează și vor suna după ce te conectezi în aplicația de pe telefon.',
@@ -87,7 +95,7 @@ export default {
     trial_one: 'Probă gratuită: încă {{count}} zi',
     trial_few: 'Probă gratuită: încă {{count}} zile',
     trial_other: 'Probă gratuită: încă {{count}} de zile',
-    expired: 'Jurnalul rămâne gratuit. Vezi abonamentele',
+    expired: 'Proba sau abonamentul a expirat. Jurnalul rămâne gratuit',
   },
   standing: {
     none: 'Fără abonament',
@@ -102,14 +110,14 @@ export default {
     locked: {
       assistant: 'Asistentul necesită un abonament',
       menuScan: 'Scanarea meniurilor necesită un abonament',
-      reports: 'Analizele necesită un abonament',
+      reports: 'Tiparele și rapoartele necesită un abonament',
       reintroductions: 'Reintroducerile necesită un abonament',
     },
     included: 'Ce include',
     features: {
       assistant: { title: 'Asistent', text: 'Răspunsuri care țin cont de toleranțele tale' },
       menuScan: { title: 'Scanarea meniurilor', text: 'Ce să comanzi și ce să-i ceri ospătarului' },
-      reports: { title: 'Analize', text: 'Tipare săptămânale și lunare' },
+      reports: { title: 'Tipare', text: 'Rapoarte săptămânale și lunare' },
       reintroductions: { title: 'Reintroduceri', text: 'Testezi un aliment timp de câteva zile' },
     },
     choosePlan: 'Alege un abonament',
@@ -160,6 +168,7 @@ export default {
   privacy: {
     title: 'Confidențialitate',
     intro: 'Fără reclame, fără urmărire, iar datele tale nu se vând niciodată.',
+    operator: 'Cine răspunde de datele tale',
     stored: {
       title: 'Ce se stochează',
       text: 'Ce introduci tu: profilul, jurnalul, toleranțele, mementourile și notițele pentru medic. În plus, conversațiile cu asistentul, rezultatele meniurilor, rapoartele, fusul orar și starea abonamentului. Datele de sănătate se stochează doar cu acordul tău.',
@@ -191,7 +200,7 @@ export default {
   },
   apiError: {
     offline: 'Serverul nu poate fi contactat. Verifică-ți conexiunea și încearcă din nou.',
-    timeout: 'Serverul a răspuns prea greu. Încearcă din nou.',
+    timeout: 'Serverul nu a răspuns la timp. Încearcă din nou.',
     no_address:
       'Această versiune a aplicației nu are adresa serverului. Setează EXPO_PUBLIC_API_URL și construiește-o din nou.',
     bad_key: 'Cheia nu este corectă. Are 32 de litere și cifre; verifică-le pe rând.',

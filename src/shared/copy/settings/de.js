@@ -23,7 +23,6 @@ export default {
     days: 'Tage',
     noDays: 'Wähle mindestens einen Tag.',
     enabled: 'Mich erinnern',
-    remove: 'Erinnerung löschen',
     removed: 'Erinnerung gelöscht',
   },
 };

@@ -23,7 +23,6 @@ export default {
     days: 'Days',
     noDays: 'Choose at least one day.',
     enabled: 'Remind me',
-    remove: 'Delete reminder',
     removed: 'Reminder deleted',
   },
 };

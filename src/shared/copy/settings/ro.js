@@ -5,7 +5,7 @@ export default {
   account: 'Cont',
   data: 'Datele tale',
   factors: { title: 'Factori și medicamente', text: 'Alege ce urmărești în fiecare zi' },
-  backup: { title: 'Exportă toate datele', text: 'Salvează un fișier ZIP sau restaurează din unul' },
+  backup: { title: 'Exportă toate datele', text: 'Salvează sau restaurează un fișier ZIP' },
   showKey: 'Arată-mi cheia',
   signedInAs: 'Contul conectat',
   reminders: {
@@ -23,7 +23,6 @@ export default {
     days: 'Zile',
     noDays: 'Alege cel puțin o zi.',
     enabled: 'Amintește-mi',
-    remove: 'Șterge mementoul',
     removed: 'Memento șters',
   },
 };
