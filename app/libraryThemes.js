@@ -1,25 +1,15 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
-export function paperThemeFor({ dark, colors }) {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
-  return {
-    ...base,
-    colors: {
-      ...base.colors,
-      primary: colors.primary,
-      onPrimary: colors.onAccent,
-      background: colors.page,
-      surface: colors.card,
-      surfaceVariant: colors.raised,
-      onSurface: colors.text,
-      onSurfaceVariant: colors.muted,
-      outline: colors.outline,
-      outlineVariant: colors.hairline,
-      error: colors.danger,
-    },
-  };
-}
+// Only the colours that our Paper components read. Importing Paper's own themes would bundle all of Paper.
+export const paperThemeFor = ({ dark, colors }) => ({
+  dark,
+  colors: {
+    primary: colors.primary,
+    onSurface: colors.text,
+    surfaceVariant: colors.raised,
+    outlineVariant: colors.hairline,
+  },
+});
 
 export function navigationThemeFor({ dark, colors }) {
   return {
