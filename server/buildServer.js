@@ -56,7 +56,12 @@ export async function buildServer(settings, { clock = Date, logStream, inMemory,
   await addSecurityHeaders(app);
   await addRateLimits(app);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
-  await app.register(addResources);
+  try {
+    await app.register(addResources);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
   await serveWebApp(app, webRoot);
   return app;
 }

@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
+export const MIN_SECRET_LENGTH = 32;
+
 const urlWith = (protocol, error) => z.url({ protocol, error }).optional();
 const textUpTo = (length) => z.string().max(length, `must be at most ${length} characters`).optional();
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])]);
@@ -24,6 +26,11 @@ const environment = z
       'Mail server for sign-in codes',
     ),
     MAIL_FROM: z.string().includes('@', 'must hold an email address').optional().describe('Sender of those mails'),
+    EMAIL_SECRET: z
+      .string()
+      .min(MIN_SECRET_LENGTH, `must be at least ${MIN_SECRET_LENGTH} random characters`)
+      .optional()
+      .describe('Keys the hashes of email addresses (made once, in DATA_DIR/email-secret.txt)'),
     TRUST_PROXY: z
       .string()
       .refine(
@@ -68,6 +75,7 @@ export function readSettings(variables, { local = false } = {}) {
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL ?? null,
     mail: env.SMTP_URL ? { url: env.SMTP_URL, from: env.MAIL_FROM } : null,
+    emailSecret: env.EMAIL_SECRET ?? null,
     trustProxy: { true: true, false: false }[env.TRUST_PROXY.toLowerCase()] ?? listOf(env.TRUST_PROXY),
     paywall: env.PAYWALL,
     operator: { name: env.OPERATOR_NAME ?? null, contact: env.OPERATOR_CONTACT ?? null },

@@ -7,7 +7,8 @@ import { hashOf } from '../hashing.js';
 import { ApiError } from '../http/errors.js';
 import { HOUR_MS, MINUTE_MS, instantAt } from '../instants.js';
 import { createCodeSender } from './codeMail.js';
-import { emailCredential, forgetExpiredCodes, issueCode, redeemCode } from './emailCodes.js';
+import { createEmailCodes } from './emailCodes.js';
+import { openEmailHasher } from './emailSecret.js';
 import { newPrivateKey, readPrivateKey } from './privateKeys.js';
 import { endSession, forgetExpiredSessions, startSession } from './sessions.js';
 
@@ -23,9 +24,9 @@ const signInRequest = z.discriminatedUnion('provider', [
   z.object({ provider: z.literal('email'), email: emailAddress, ...attempt }),
 ]);
 
-async function provenCredential(db, { provider, token, email }, now) {
+async function provenCredential(codes, { provider, token, email }, now) {
   if (provider === 'email') {
-    if (await redeemCode(db, email, token, now)) return emailCredential(email);
+    if (await codes.redeem(email, token, now)) return codes.credentialOf(email);
     throw new ApiError(401, 'bad_code', 'The code is wrong, used up or too old.');
   }
   const key = readPrivateKey(token);
@@ -35,11 +36,12 @@ async function provenCredential(db, { provider, token, email }, now) {
 
 export async function routes(app) {
   const { db, clock, settings } = app;
+  const codes = createEmailCodes(db, await openEmailHasher(app));
   const sendCode = createCodeSender(settings, app.log);
   const countMail = app.createRateLimit({
     max: MAILS_PER_HOUR,
     timeWindow: HOUR_MS,
-    keyGenerator: (request) => request.body.email,
+    keyGenerator: (request) => codes.credentialOf(request.body.email),
   });
 
   app.post('/auth/key', { config, bodyLimit }, async () => ({ key: newPrivateKey() }));
@@ -51,13 +53,13 @@ export async function routes(app) {
       reply.header('retry-after', ttlInSeconds);
       throw new ApiError(429, 'rate_limited', `An address gets at most ${MAILS_PER_HOUR} codes an hour.`);
     }
-    await sendCode({ ...request.body, code: await issueCode(db, request.body.email, clock.now()) });
+    await sendCode({ ...request.body, code: await codes.issue(request.body.email, clock.now()) });
     return reply.code(204).send();
   });
 
   app.post('/auth/signin', { config, bodyLimit, schema: { body: signInRequest } }, async ({ body }) => {
     const now = clock.now();
-    const credentialHash = await provenCredential(db, body, now);
+    const credentialHash = await provenCredential(codes, body, now);
     const user = await findOrCreateUser(db, { authProvider: body.provider, credentialHash }, now);
     const { id, authProvider, createdAt, onboardedAt } = user;
     return {
@@ -74,7 +76,7 @@ export async function routes(app) {
   });
 
   app.jobs.schedule('forget-sign-ins', '5 * * * *', async (now) => {
-    await forgetExpiredCodes(db, now);
+    await codes.forgetExpired(now);
     await forgetExpiredSessions(db, now);
   });
 }

@@ -42,6 +42,7 @@ test('a wrong setting is named, and its value is not shown', () => {
     [{ SMTP_URL: 'smtps://me:secret@mail' }, /^MAIL_FROM must be set with SMTP_URL$/],
     [{ TRUST_PROXY: '1' }, /^TRUST_PROXY must be true, false, or the addresses/],
     [{ PAYWALL: 'secret' }, /^PAYWALL must be on or off$/],
+    [{ EMAIL_SECRET: 'hunter2' }, /^EMAIL_SECRET must be at least 32/],
     [{ OPERATOR_NAME: 'Example Health' }, /^OPERATOR_CONTACT must be set with OPERATOR_NAME$/],
     [{ AI_BASE_URL: 'http://model:8080/v1' }, /^AI_MODEL must be set with AI_BASE_URL$/],
   ]) {
@@ -105,7 +106,7 @@ test('SIGTERM lets a push finish, waits for no silent connection, and closes the
 
   assert.equal((await json((await once(push, 'response'))[0])).results[0].ok, true);
   assert.equal(await stopped, 0);
-  assert.deepEqual((await readdir(dataDir)).sort(), ['deleted-accounts.txt', 'journal.sqlite']);
+  assert.deepEqual((await readdir(dataDir)).sort(), ['deleted-accounts.txt', 'email-secret.txt', 'journal.sqlite']);
 });
 
 test('installing the server brings no React Native', async () => {
