@@ -1,12 +1,13 @@
 import { open, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { dropOldPages } from '../db/dialects.js';
+import { inChunks } from '../sync/rows.js';
 import { lockUsers } from './users.js';
 
 // The ledger lists the ids of deleted accounts outside the database, where restoring a backup cannot undo it.
 const ledgerIn = (dataDir) => join(dataDir, 'deleted-accounts.txt');
-const USER_ID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
-const IDS_PER_STATEMENT = 1000;
+// Only at a line's end, since a write that broke off leaves part of an id before the next.
+const USER_ID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}(?= *$)/gm;
 
 async function addToLedger(dataDir, userIds) {
   const ledger = await open(ledgerIn(dataDir), 'a', 0o600);
@@ -36,22 +37,26 @@ async function erase(db, userIds) {
     await trx.deleteFrom('emailCodes').where('credentialHash', 'in', credentials).execute();
     await trx.deleteFrom('users').where('id', 'in', userIds).execute();
   });
+}
+
+/** The ledger comes second. Otherwise a deletion that was refused would still happen later, with all logged since. */
+export async function deleteAccount({ db, settings }, userId) {
+  await erase(db, [userId]);
+  await addToLedger(settings.dataDir, [userId]);
   await dropOldPages(db);
 }
 
-export async function deleteAccount({ db, settings }, userId) {
-  await addToLedger(settings.dataDir, [userId]);
-  await erase(db, [userId]);
-}
-
-/** Erases the accounts that a restore brought back, and copies the deletions of other hosts into this one's ledger. */
+/** Erases the accounts that a restore brought back, and lists the deletions that this host's ledger lacks. */
 export async function replayLedger({ db, settings }) {
   const text = await readFile(ledgerIn(settings.dataDir), { encoding: 'utf8', flag: 'a+' });
   const listed = new Set(text.match(USER_ID));
   const erased = new Set((await db.selectFrom('deletedUsers').select('id').execute()).map(({ id }) => id));
 
   const revived = [...listed].filter((id) => !erased.has(id));
-  while (revived.length > 0) await erase(db, revived.splice(0, IDS_PER_STATEMENT));
+  for (const userIds of inChunks(revived)) {
+    await erase(db, userIds);
+    await dropOldPages(db);
+  }
   const unlisted = [...erased].filter((id) => !listed.has(id));
   if (unlisted.length > 0) await addToLedger(settings.dataDir, unlisted);
 }

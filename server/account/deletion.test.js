@@ -1,13 +1,17 @@
 import assert from 'node:assert/strict';
-import { readFile, readdir, rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { readFile, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 import { putRow } from '#core/changes.js';
 import { mealOp, outcomeOf, sessionAt } from '../../test/support/apiClient.js';
 import { backUp } from '../../test/support/backups.js';
 import { everythingIn, onEachDatabase } from '../../test/support/databases.js';
 import { generateJournal, toSyncOps } from '../../test/support/generateJournal.js';
+import { MINUTE_MS } from '../instants.js';
 import { writeServerRows } from '../sync/serverRows.js';
+import { deleteAccount, replayLedger } from './deletion.js';
 
 const PRIVATE = 'a very private note';
 
@@ -84,6 +88,22 @@ onEachDatabase('deleting an account', ({ start, newStorage }) => {
       ['204'],
     );
     assert.ok(!(await everythingIn(server.db)).includes(PRIVATE));
+  });
+
+  test("reaches another host's ledger within ten minutes, also after a write there broke off", async (t) => {
+    t.mock.timers.enable({ apis: ['setInterval'] });
+    const [storage, elsewhere] = [await newStorage(t), await newStorage(t)];
+    const ledger = join(storage.env.DATA_DIR, 'deleted-accounts.txt');
+    await writeFile(ledger, randomUUID().slice(0, -8));
+    const server = await start(t, { storage });
+    const { user } = await server.signUp();
+    await deleteAccount({ db: server.db, settings: { dataDir: elsewhere.env.DATA_DIR } }, user.id);
+
+    t.mock.timers.tick(10 * MINUTE_MS);
+    while (!(await readFile(ledger, 'utf8')).includes(user.id)) await pause(10);
+    await server.db.deleteFrom('deletedUsers').execute();
+    await replayLedger(server.app);
+    assert.deepEqual(await server.db.selectFrom('deletedUsers').select('id').execute(), [{ id: user.id }]);
   });
 
   test('a restored backup does not bring it back', async (t) => {

@@ -1,7 +1,15 @@
+import { MINUTE_MS } from '../instants.js';
 import { deleteAccount, replayLedger } from './deletion.js';
+
+const REPLAY_EVERY_MS = 10 * MINUTE_MS;
 
 export async function routes(app) {
   await replayLedger(app);
+  // Not a job, which only one process would run: each host keeps its own ledger whole.
+  const replay = () =>
+    replayLedger(app).catch((err) => app.log.error({ err }, 'the deletion ledger is not up to date'));
+  const timer = setInterval(replay, REPLAY_EVERY_MS).unref();
+  app.addHook('preClose', async () => clearInterval(timer));
 
   app.delete('/account', async (request, reply) => {
     await deleteAccount(app, request.user.id);

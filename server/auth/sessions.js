@@ -64,7 +64,9 @@ export function createSessionCheck({ db, clock }) {
         .updateTable('sessions')
         .set({ lastUsedAt: instantAt(now) })
         .where('tokenHash', '=', tokenHash)
-        .execute();
+        .execute()
+        // On a full disk the journal can still be read.
+        .catch((err) => request.log.warn({ err }, 'the use of a session was not noted'));
     }
     request.user = session.user;
   };

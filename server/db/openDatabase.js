@@ -1,4 +1,4 @@
-import { closeSync, openSync } from 'node:fs';
+import { closeSync, openSync, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -21,12 +21,30 @@ const SQLITE_PRAGMAS = [
   'wal_autocheckpoint = 16000',
 ];
 
+/** SQLite goes on writing to a file that was removed or replaced, and all of that would be gone at the next start. */
+function whileFilesStay(database, files) {
+  const identityOf = (file) => statSync(file, { bigint: true }).ino;
+  const opened = files.map(identityOf);
+  return {
+    close: () => database.close(),
+    prepare(statement) {
+      const startsOrCommits = statement === 'commit' || !database.inTransaction;
+      if (startsOrCommits && files.some((file, index) => identityOf(file) !== opened[index])) {
+        throw Object.assign(new Error('A database file was replaced'), { code: 'SQLITE_READONLY_DBMOVED' });
+      }
+      return database.prepare(statement);
+    },
+  };
+}
+
 function sqliteDialect(file) {
   // SQLite gives its write-ahead log the permissions of this file.
-  if (file !== ':memory:') closeSync(openSync(file, 'a', 0o600));
-  const database = new Sqlite(file);
+  if (file) closeSync(openSync(file, 'a', 0o600));
+  const database = new Sqlite(file ?? ':memory:');
   for (const pragma of SQLITE_PRAGMAS) database.pragma(pragma);
-  return new SqliteDialect({ database });
+  // The log is made at the first read.
+  database.pragma('schema_version');
+  return new SqliteDialect({ database: file ? whileFilesStay(database, [file, `${file}-wal`]) : database });
 }
 
 function postgresDialect(connectionString, log) {
@@ -42,6 +60,8 @@ function postgresDialect(connectionString, log) {
   // An error event with no listener ends the process. The pool replaces the connection, and its query fails by itself.
   pool.on('error', (err) => log.warn({ err }, 'lost a database connection'));
   pool.on('connect', (client) => client.on('error', () => {}));
+  // A `begin` that timed out may still arrive, and whoever got the connection next would write into its transaction.
+  pool.on('release', (_error, client) => client.readyForQuery || client.end());
   return new PostgresDialect({ pool });
 }
 
@@ -60,7 +80,7 @@ export async function openDatabase({ databaseUrl, dataDir }, { inMemory = false,
   try {
     const dialect = databaseUrl
       ? postgresDialect(databaseUrl, log)
-      : sqliteDialect(inMemory ? ':memory:' : path.join(dataDir, 'journal.sqlite'));
+      : sqliteDialect(inMemory ? null : path.join(dataDir, 'journal.sqlite'));
     const db = new Kysely({ dialect });
     await migrate(db);
     return db;

@@ -9,6 +9,9 @@ import { createDatabase } from './postgres.js';
 /** The databases that server tests run on. */
 export const DATABASES = process.env.TEST_DATABASE_URL ? ['sqlite', 'postgres'] : ['sqlite'];
 
+/** The options of a test that only PostgreSQL can run. */
+export const needsPostgres = { skip: !DATABASES.includes('postgres') && 'needs PostgreSQL' };
+
 /** Follows the real clock until it is set or advanced, and then stands still. */
 export function createClock(start) {
   let fixed = start === undefined ? null : new Date(start).getTime();
