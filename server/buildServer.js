@@ -3,7 +3,6 @@ import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
 import { createSessionCheck } from './auth/sessions.js';
 import { openDatabase } from './db/openDatabase.js';
 import { releaseConnectionsOnClose } from './http/connections.js';
@@ -11,6 +10,7 @@ import { replyWithError } from './http/errors.js';
 import { addSecurityHeaders } from './http/headers.js';
 import { loggerOptions } from './http/logging.js';
 import { addRateLimits } from './http/rateLimits.js';
+import { validatorCompiler } from './http/validation.js';
 import { serveWebApp } from './http/webApp.js';
 import { createScheduler } from './jobs/scheduler.js';
 

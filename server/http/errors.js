@@ -7,15 +7,12 @@ export class ApiError extends Error {
   }
 }
 
+export const badRequest = (message) => new ApiError(400, 'bad_request', message);
+
 const CODE_BY_STATUS = { 404: 'not_found', 413: 'too_large', 429: 'rate_limited' };
 
 function asApiError(error) {
   if (error instanceof ApiError) return error;
-  if (error.validation) {
-    const { instancePath, message } = error.validation[0];
-    const field = instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
-    return new ApiError(400, 'bad_request', `${field}: ${message}`);
-  }
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new ApiError(error.statusCode, CODE_BY_STATUS[error.statusCode] ?? 'bad_request', error.message);
   }

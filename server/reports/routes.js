@@ -3,7 +3,7 @@ import { REPORT_KINDS, periodOf, reportIdOf } from '#core/reports/index.js';
 import { PROFILE_ID } from '#core/schema/tables.js';
 import { calendarDate } from '#core/schema/values.js';
 import { requirePaid } from '../billing/standing.js';
-import { ApiError } from '../http/errors.js';
+import { ApiError, badRequest } from '../http/errors.js';
 import { MINUTE_MS } from '../instants.js';
 import { readRecord } from '../sync/readJournal.js';
 import { calendarOf } from './localTime.js';
@@ -21,7 +21,7 @@ function finishedPeriod({ kind, periodStart }, today) {
   const period = periodOf(kind, periodStart);
   if (period.periodStart !== periodStart) {
     const rule = kind === 'weekly' ? 'A week starts on a Monday' : 'A month starts on the 1st';
-    throw new ApiError(400, 'bad_request', `periodStart: ${rule}, such as ${period.periodStart}.`);
+    throw badRequest(`periodStart: ${rule}, such as ${period.periodStart}.`);
   }
   if (periodStart >= periodOf(kind, today).periodStart) {
     throw new ApiError(400, 'period_not_finished', 'periodStart: That period has not ended yet in your time zone.');

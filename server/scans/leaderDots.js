@@ -8,18 +8,26 @@ const SLACK = 2;
 function findDots({ pixels, width }, ink) {
   const seen = new Uint8Array(pixels.length);
   const dots = [];
+  const open = [];
+  function visit(at) {
+    if (seen[at] || !(pixels[at] < ink)) return;
+    seen[at] = 1;
+    open.push(at);
+  }
+
   for (let start = 0; start < pixels.length; start++) {
-    if (pixels[start] >= ink || seen[start]) continue;
+    visit(start);
+    if (open.length === 0) continue;
     const box = { left: width, right: 0, top: Math.floor(start / width), bottom: 0 };
-    const open = [start];
     while (open.length > 0) {
       const at = open.pop();
-      if (seen[at] || !(pixels[at] < ink)) continue;
-      seen[at] = 1;
       box.left = Math.min(box.left, at % width);
       box.right = Math.max(box.right, at % width);
       box.bottom = Math.max(box.bottom, Math.floor(at / width));
-      open.push(at - 1, at + 1, at - width, at + width);
+      visit(at - 1);
+      visit(at + 1);
+      visit(at - width);
+      visit(at + width);
     }
     if (Math.max(box.right - box.left, box.bottom - box.top) < LARGEST_DOT) dots.push(box);
   }

@@ -46,8 +46,9 @@ export async function claimScan(db, now) {
   }
 }
 
+/** Undefined if the account was deleted, or another process finished the scan, since it was claimed. */
 export const photoOf = async (db, { id }) =>
-  (await db.selectFrom('scanPhotos').select('photo').where('id', '=', id).executeTakeFirstOrThrow()).photo;
+  (await db.selectFrom('scanPhotos').select('photo').where('id', '=', id).executeTakeFirst())?.photo;
 
 export const renewClaim = (db, { id }, now) =>
   db

@@ -11,11 +11,10 @@ export function createScanWorker({ db, clock, log }, model) {
   let draining = null;
   let timer;
 
-  async function outcomeOf(scan) {
+  async function outcomeOf(scan, photo) {
     // Loaded with the first scan, since OCR would add to every start of the server.
     const { analysePhoto, failedScan } = await import('./analyse.js');
     if (scan.tries > MAX_TRIES) return failedScan('unreadable', scan.context);
-    const photo = await photoOf(db, scan);
     return analysePhoto(photo, scan.context, { model, signal }).catch((error) => {
       if (!signal.aborted) log.warn({ reason: error?.name }, 'a photo could not be read');
       return failedScan('unreadable', scan.context);
@@ -23,9 +22,11 @@ export function createScanWorker({ db, clock, log }, model) {
   }
 
   async function read(scan) {
+    const photo = await photoOf(db, scan);
+    if (!photo) return;
     // A renewal that fails only lets another process read the same photo.
     const renewing = setInterval(() => renewClaim(db, scan, clock.now()).catch(() => {}), CLAIM_MS / 3);
-    const outcome = await outcomeOf(scan).finally(() => clearInterval(renewing));
+    const outcome = await outcomeOf(scan, photo).finally(() => clearInterval(renewing));
     await (signal.aborted ? releaseScan(db, scan, clock.now()) : finishScan(db, scan, outcome, clock.now()));
   }
 

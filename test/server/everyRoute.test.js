@@ -5,18 +5,23 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { z } from 'zod';
+import { contextSchema } from '#core/assistant/context.js';
 import { putRow } from '#core/changes.js';
 import { TABLES, TABLE_NAMES } from '#core/schema/tables.js';
+import { newPrivateKey } from '../../server/auth/privateKeys.js';
 import { HOUR_MS } from '../../server/instants.js';
 import { writeServerRows } from '../../server/sync/serverRows.js';
-import { mealOp, outcomeOf, upsertOp } from '../support/apiClient.js';
+import { mealOp, outcomeOf, sessionAt, upsertOp } from '../support/apiClient.js';
 import { nearlyValid } from '../support/badValues.js';
 import { onEachDatabase } from '../support/databases.js';
+import { scanResult } from '../support/drawMenu.js';
+import { completion, startModelServer } from '../support/modelServer.js';
 import { createClock, startServer } from '../support/server.js';
 
 const SEED = 20270106;
 const RUNS = Number(process.env.FUZZ_RUNS ?? 120);
 const ERROR_LEVEL = 50;
+const KEY = newPrivateKey();
 const FOREIGN = 'belongs to someone else';
 const BROKEN_BODIES = ['', '{', 'null', '[]', '"text"', '{"__proto__":{"a":1}}', '['.repeat(2000) + ']'.repeat(2000)];
 const CONTENT_TYPES = [
@@ -62,19 +67,30 @@ const syncOp = fc.oneof(
   }),
 );
 
-const blankPhoto = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } })
+const PHOTO = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } })
   .png()
   .toBuffer();
+const TRANSCRIPT = completion({
+  language: 'it',
+  dishes: [
+    {
+      printedName: 'Riso',
+      printedDescription: 'con pomodoro',
+      translatedName: 'Rice',
+      englishName: 'Rice',
+      englishIngredients: ['rice', 'tomato'],
+    },
+  ],
+});
 
-/** A scan's form has no schema on its route. Its context is the one that the assistant takes. */
+/** A scan's form has no schema on its route. Its context is sent as text or as a file. */
 function scanUploads() {
-  const contexts = nearlyValid(new Map(ROUTES).get('POST /assistant').schema.body);
-  const photos = fc.constantFrom(blankPhoto, blankPhoto, blankPhoto.subarray(0, 60), '', '<svg/>');
-  return fc.tuple(contexts, photos).map(([context, photo]) => {
-    const body = new FormData();
-    body.set('context', JSON.stringify(context));
+  const photos = fc.constantFrom(PHOTO, PHOTO, PHOTO, PHOTO.subarray(0, 60), '', '<svg/>');
+  return fc.tuple(nearlyValid(contextSchema), fc.boolean(), photos).map(([context, asFile, photo]) => {
+    const [body, json] = [new FormData(), JSON.stringify(context)];
+    body.set('context', asFile ? new Blob([json], { type: 'application/json' }) : json);
     body.set('image', new Blob([photo]));
-    return { path: '/scans', body };
+    return { path: '/scans', body, readable: photo === PHOTO };
   });
 }
 
@@ -86,6 +102,7 @@ function requestsTo(name, { url, schema }) {
   const generated = (part) => (part ? nearlyValid(part) : fc.constant(undefined));
   const bodies = [generated(schema?.body)];
   if (name === 'POST /sync') bodies.push(fc.record({ ops: fc.array(syncOp, { minLength: 5 }) }));
+  if (name === 'POST /auth/signin') bodies.push(bodies[0].map((body) => ({ ...body, token: KEY })));
   return fc
     .tuple(nearlyValid(z.string()), generated(schema?.querystring), fc.oneof(...bodies))
     .map(([param, query, body]) => ({
@@ -132,7 +149,10 @@ test('every call but health, the operator and signing in needs a session', async
 onEachDatabase('bad requests', ({ start }) => {
   for (const [name, route] of ROUTES) {
     test(`${name} gives no server error, and nothing of another user`, async (t) => {
-      const server = await start(t, { env: { PAYWALL: 'off' }, clock: createClock('2027-01-06T12:00Z') });
+      // With a model set, each context also goes through the code that writes a prompt.
+      const model = await startModelServer();
+      t.after(model.stop);
+      const server = await start(t, { env: { PAYWALL: 'off', ...model.env }, clock: createClock('2027-01-06T12:00Z') });
       // Email codes are printed.
       t.mock.method(console, 'log', () => {});
       const other = await server.signUp({ profile: { name: FOREIGN } });
@@ -144,15 +164,28 @@ onEachDatabase('bad requests', ({ start }) => {
       let { token } = await server.signUp();
       const requests = requestsTo(name, route);
       const generated = requests ? fc.sample(requests, { seed: SEED, numRuns: RUNS }) : [];
-      for (const { path, ...options } of [...generated, ...brokenRequestsTo(route)]) {
+      const statuses = new Set();
+      for (const { path, readable, ...options } of [...generated, ...brokenRequestsTo(route)]) {
         // Keeps the rate limits from answering in the route's place.
         server.clock.advance(HOUR_MS / 5);
+        model.willReply(TRANSCRIPT);
         const { status, body } = await server.request(route.method, path, { token, ...options });
         const sent = `${path} ${JSON.stringify(options).slice(0, 1500)} ${server.logs}`;
         assert.ok(status < 500, `${status} for ${sent}`);
         if (status >= 400) assert.deepEqual(Object.keys(body.error), ['code', 'message'], sent);
         assert.ok(!JSON.stringify(body).includes(FOREIGN), sent);
+        statuses.add(status);
+        if (status === 202) {
+          const scan = await scanResult(sessionAt(server.url, token), body.id);
+          assert.equal(scan.status, readable ? 'done' : 'failed', sent);
+        }
         if (status === 204 && !route.config?.public) ({ token } = await server.signUp());
+      }
+      if (requests && route.method === 'POST') {
+        assert.ok(
+          Math.min(...statuses) < 300 && statuses.has(400),
+          `Requests must both pass and fail: ${[...statuses]}`,
+        );
       }
       await server.app.jobs.runDue();
       const afterwards = (await (await server.signUp({ key: other.key })).pull()).rows;
