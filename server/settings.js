@@ -43,6 +43,11 @@ const environment = z
       .stringbool({ error: 'must be on or off' })
       .default(true)
       .describe('off gives every feature to everyone (on)'),
+    ACCOUNT_QUOTA_MB: z
+      .string()
+      .regex(/^[1-9]\d*$/, 'must be a whole number of megabytes')
+      .default('500')
+      .describe('Most that one account may store (500)'),
     OPERATOR_NAME: textUpTo(200).describe('Who runs this server, as the privacy notice names them'),
     OPERATOR_CONTACT: textUpTo(500).describe('Where users reach them about their data'),
     AI_BASE_URL: urlWith(/^https?$/, 'must look like https://host/v1').describe('An OpenAI-compatible model server'),
@@ -78,6 +83,7 @@ export function readSettings(variables, { local = false } = {}) {
     emailSecret: env.EMAIL_SECRET ?? null,
     trustProxy: { true: true, false: false }[env.TRUST_PROXY.toLowerCase()] ?? listOf(env.TRUST_PROXY),
     paywall: env.PAYWALL,
+    accountQuotaMb: Number(env.ACCOUNT_QUOTA_MB),
     operator: { name: env.OPERATOR_NAME ?? null, contact: env.OPERATOR_CONTACT ?? null },
     ai: env.AI_BASE_URL ? { baseUrl: env.AI_BASE_URL, model: env.AI_MODEL, apiKey: env.AI_API_KEY ?? null } : null,
   };

@@ -7,7 +7,7 @@ import { logHeads, newHeadToken } from '../sync/cursor.js';
 /**
  * `head` is the sequence number of the account's latest change, and `headToken` was logged with it.
  * @typedef {{id: string, authProvider: string, createdAt: string, onboardedAt: string | null, subscription: string,
- *   trialEndsAt: string | null, head: number, headToken: string}} User
+ *   trialEndsAt: string | null, head: number, headToken: string, storedBytes: number}} User
  */
 export const USER_COLUMNS = [
   'id',
@@ -18,6 +18,7 @@ export const USER_COLUMNS = [
   'trialEndsAt',
   'head',
   'headToken',
+  'storedBytes',
 ];
 
 export const accountDeleted = () => new ApiError(410, 'account_deleted', 'This account was deleted.');

@@ -8,27 +8,33 @@ import { rowKey } from './rows.js';
 const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 const badValue = (field) => ({ problem: { code: 'bad_value', field } });
 
-/** Checks all that can be known from the op alone. @returns {{row: Row} | {problem: Problem}} */
+/** @typedef {{row: Row, key: string, parentKey: string | null, problem: Problem | null}} Reading */
+
+/** @returns {Reading} */
+const accepted = (row) => ({ row, key: rowKey(row.table, row.rowId), parentKey: parentKeyOf(row), problem: null });
+
+/** Checks all that can be known from the op alone. @returns {Reading | {problem: Problem}} */
 export function readOp({ table, rowId, op, payload, updatedAt }) {
   const misaddressed = typeof table === 'string' ? addressProblem(table, rowId) : { code: 'unknown_table' };
   if (misaddressed) return { problem: misaddressed };
-  if (op === 'delete') return { row: deletedRow({ table, rowId }) };
+  if (op === 'delete') return accepted(deletedRow({ table, rowId }));
   if (op !== 'upsert') return badValue('op');
   if (!isObject(payload)) return badValue('payload');
   const problem = payloadProblem(table, payload);
   if (problem) return { problem };
 
   const stamps = {};
+  let checked = null;
   for (const field of Object.keys(payload)) {
     const stamp = updatedAt?.[field];
-    if (typeof stamp !== 'string' || !STAMP_PATTERN.test(stamp)) return badValue('updatedAt');
-    stamps[field] = stamp;
+    if (typeof stamp !== 'string' || (stamp !== checked && !STAMP_PATTERN.test(stamp))) return badValue('updatedAt');
+    stamps[field] = checked = stamp;
   }
-  return { row: { table, rowId, op, payload, updatedAt: stamps } };
+  return accepted({ table, rowId, op, payload, updatedAt: stamps });
 }
 
 /** A keyed child's id starts with its parent's, so even its delete names the parent. */
-export function parentKeyOf({ table, rowId, payload }) {
+function parentKeyOf({ table, rowId, payload }) {
   const { parent, keyed } = TABLES[table];
   if (!parent) return null;
   const parentId = keyed ? rowId.slice(0, rowId.lastIndexOf('/')) : payload?.[parent.field];
@@ -36,35 +42,32 @@ export function parentKeyOf({ table, rowId, payload }) {
 }
 
 /**
- * Merges rows into the stored ones, in memory.
+ * Merges the ops' rows into the stored ones, in memory, and sets the `problem` of each that is refused.
+ * @param {Reading[]} readings
  * @param {(key: string) => Row | undefined} storedRow Gives the stored version of each row and of its parent, where there is one.
- * @param {Row[]} rows
- * @returns {{changed: Map<string, Row>, problems: Map<Row, Problem>}}
+ * @param {(before: Row | undefined, after: Row) => Problem | null} quotaProblem
+ * @returns {Map<string, Row>} The rows that changed.
  */
-export function mergeBatch(storedRow, rows) {
+export function mergeBatch(readings, storedRow, quotaProblem) {
   const changed = new Map();
-  const problems = new Map();
   const current = (key) => changed.get(key) ?? storedRow(key);
 
-  function merge(row) {
-    const key = rowKey(row.table, row.rowId);
-    const parentKey = parentKeyOf(row);
+  function merge({ row, key, parentKey }) {
     const orphaned = parentKey && current(parentKey)?.op === 'delete';
     if (row.op === 'delete' && TABLES[row.table].keyed && !orphaned) return { code: 'keyed_delete' };
 
     const before = current(key);
     const merged = mergeRows(before, orphaned ? deletedRow(row) : row);
     if (merged === before) return null;
-    const problem = merged.op === 'upsert' && wholeRowProblem(row.table, row.rowId, merged.payload);
+    const problem =
+      (merged.op === 'upsert' && wholeRowProblem(row.table, row.rowId, merged.payload)) || quotaProblem(before, merged);
     if (!problem) changed.set(key, merged);
     return problem;
   }
 
   // Parents go first, so that a child sees its parent's delete wherever that stands in the batch.
-  const isChild = (row) => Boolean(TABLES[row.table].parent);
-  for (const row of [...rows.filter((row) => !isChild(row)), ...rows.filter(isChild)]) {
-    const problem = merge(row);
-    if (problem) problems.set(row, problem);
-  }
-  return { changed, problems };
+  const isChild = ({ row }) => Boolean(TABLES[row.table].parent);
+  for (const reading of readings) if (!isChild(reading)) reading.problem = merge(reading);
+  for (const reading of readings) if (isChild(reading)) reading.problem = merge(reading);
+  return changed;
 }

@@ -6,6 +6,7 @@ import { DAY_MS, instantAt } from '../instants.js';
 // Every state is logged with a random token, so a database restored from before that state cannot vouch for it.
 const SINCE = /^(\d{1,9})\.(\d{1,9})\.([0-9a-f]{12})$/;
 const LOG_KEPT_MS = 366 * DAY_MS;
+const CHANGES_LOGGED = 100_000;
 
 export const newHeadToken = () => randomUUID().slice(-12);
 export const sinceAt = (position, { head, headToken }) => `${position}.${head}.${headToken}`;
@@ -15,6 +16,16 @@ export const logHeads = (trx, users, now) =>
     .insertInto('syncLog')
     .values(users.map(({ id, head, headToken }) => ({ userId: id, head, token: headToken, createdAt: instantAt(now) })))
     .execute();
+
+/** Bounds the log of an account that writes without end. Its head has just moved by `changes`. */
+export async function trimLog(trx, { id, head }, changes) {
+  if (head % CHANGES_LOGGED >= changes) return;
+  await trx
+    .deleteFrom('syncLog')
+    .where('userId', '=', id)
+    .where('head', '<', head - changes - CHANGES_LOGGED)
+    .execute();
+}
 
 async function isLogged(db, user, head, token) {
   if (head === user.head) return token === user.headToken;

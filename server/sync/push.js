@@ -3,16 +3,18 @@ import { deletedRow } from '#core/merge.js';
 import { PROFILE_ID, TABLES, TABLE_NAMES } from '#core/schema/tables.js';
 import { accountDeleted, lockUsers } from '../account/users.js';
 import { inBatches } from '../db/batching.js';
-import { mergeBatch, parentKeyOf, readOp } from './applyOps.js';
+import { mergeBatch, readOp } from './applyOps.js';
 import { positionIn, sinceAt, unknownSince } from './cursor.js';
+import { quotaCheck } from './quota.js';
 import { loadRows, readRows, rowKey, rowsOf, storeRows } from './rows.js';
 
 export const MAX_OPS = 1000;
 const MAX_PUSHES_TOGETHER = 100;
 const CHILD_TABLES = TABLE_NAMES.filter((table) => TABLES[table].parent);
 
-/** Adds the stored children of newly deleted parents to `changed`, as deletes. */
+/** Adds the stored children of newly deleted parents to `changed`, as deletes, and gives them as they were. */
 async function deleteChildren(trx, userId, changed) {
+  const found = new Map();
   const deleted = [...changed.values()].filter((row) => row.op === 'delete');
   for (const table of CHILD_TABLES) {
     const parentIds = deleted.filter((row) => row.table === TABLES[table].parent.table).map((row) => row.rowId);
@@ -20,8 +22,10 @@ async function deleteChildren(trx, userId, changed) {
     const children = await readRows(
       rowsOf(trx, userId).where('tableName', '=', table).where('anchor', 'in', parentIds),
     );
-    for (const child of children) changed.set(rowKey(table, child.rowId), deletedRow(child));
+    for (const child of children) found.set(rowKey(table, child.rowId), child);
   }
+  for (const [key, child] of found) changed.set(key, deletedRow(child));
+  return found;
 }
 
 /** The trial starts once, by the server's clock, when the first Profile with `onboardedAt` arrives. */
@@ -35,28 +39,30 @@ async function startTrial(trx, user, changed, now) {
 
 function readPush(userId, { since, ops }) {
   const readings = ops.map(readOp);
-  const rows = readings.flatMap(({ row }) => row ?? []);
-  const keys = new Set(rows.flatMap((row) => [rowKey(row.table, row.rowId), parentKeyOf(row)]).filter(Boolean));
-  return { userId, since, ops, readings, rows, keys: [...keys] };
+  const valid = readings.filter(({ problem }) => !problem);
+  const keys = new Set();
+  for (const { key, parentKey } of valid) keys.add(key).add(parentKey ?? key);
+  return { userId, since, ops, readings, valid, keys: [...keys] };
 }
 
 /** Works out what one push changes. A push that is refused as a whole gives its error, so that the others go on. */
-async function planPush(trx, { since, ops, readings, rows }, user, storedRow, now) {
+async function planPush(trx, { since, ops, readings, valid }, { user, storedRow, now, quotaMb }) {
   if (!user) return accountDeleted();
   const position = await positionIn(trx, user, since);
   if (position === null) return unknownSince();
 
-  const { changed, problems } = mergeBatch((key) => storedRow(user.id, key), rows);
-  await deleteChildren(trx, user.id, changed);
+  const changed = mergeBatch(valid, (key) => storedRow(user.id, key), quotaCheck(user, quotaMb));
+  const children = await deleteChildren(trx, user.id, changed);
   await startTrial(trx, user, changed, now);
+  const replaced = [...changed.keys()].map((key) => children.get(key) ?? storedRow(user.id, key));
   const results = ops.map(({ id }, index) => {
-    const error = readings[index].problem ?? problems.get(readings[index].row);
+    const error = readings[index].problem;
     return error ? { id, ok: false, error } : { id, ok: true };
   });
-  return { user, rows: [...changed.values()], results, position };
+  return { user, rows: [...changed.values()], replaced, results, position };
 }
 
-async function applyPushes(trx, pushes, now) {
+async function applyPushes(trx, pushes, now, quotaMb) {
   const users = await lockUsers(
     trx,
     pushes.map(({ userId }) => userId),
@@ -65,7 +71,7 @@ async function applyPushes(trx, pushes, now) {
   const plans = [];
   for (const push of pushes) {
     const user = users.find(({ id }) => id === push.userId);
-    plans.push(await planPush(trx, push, user, storedRow, now));
+    plans.push(await planPush(trx, push, { user, storedRow, now, quotaMb }));
   }
   await storeRows(
     trx,
@@ -87,9 +93,9 @@ const canShareTransaction = (pushes, next) =>
  * arrive together share one transaction, since round trips and the flush to disk are nearly all that they cost.
  * @returns {(userId: string, body: {since?: string, ops: object[]}) => Promise<{results: object[], since: string}>}
  */
-export function createPusher({ db, clock }) {
+export function createPusher({ db, clock, settings }) {
   const push = inBatches(
-    (pushes) => db.transaction().execute((trx) => applyPushes(trx, pushes, clock.now())),
+    (pushes) => db.transaction().execute((trx) => applyPushes(trx, pushes, clock.now(), settings.accountQuotaMb)),
     canShareTransaction,
   );
   return (userId, body) => push(readPush(userId, body));

@@ -10,7 +10,15 @@ const MAX_BYTES = 5 * 1024 * 1024;
 
 const since = z.string().max(200).nullish();
 // All else in an op is checked op by op, so that one bad op does not hold up the others.
-const op = z.looseObject({ id: z.union([z.string().max(200), z.number()]) });
+const unchecked = z.unknown().optional();
+const op = z.object({
+  id: z.union([z.string().max(200), z.number()]),
+  table: unchecked,
+  rowId: unchecked,
+  op: unchecked,
+  payload: unchecked,
+  updatedAt: unchecked,
+});
 
 async function refuseTooManyOps({ body }) {
   if (Array.isArray(body?.ops) && body.ops.length > MAX_OPS) {
@@ -24,7 +32,13 @@ export async function routes(app) {
 
   app.post(
     '/sync',
-    { bodyLimit: MAX_BYTES, preValidation: refuseTooManyOps, schema: { body: z.object({ since, ops: z.array(op) }) } },
+    {
+      // The reply is a twentieth of the request, so packing it costs more time than it saves.
+      compress: false,
+      bodyLimit: MAX_BYTES,
+      preValidation: refuseTooManyOps,
+      schema: { body: z.object({ since, ops: z.array(op) }) },
+    },
     async ({ user, body }) => ({
       ...(await push(user.id, body)),
       serverTime: instantAt(clock.now()),

@@ -1,5 +1,9 @@
 import { TABLES } from '#core/schema/tables.js';
-import { logHeads, newHeadToken } from './cursor.js';
+import { isAmong, withValues } from '../db/dialects.js';
+import { logHeads, newHeadToken, trimLog } from './cursor.js';
+import { bytesFor, bytesOfRow } from './quota.js';
+
+/** @typedef {import('#core/merge.js').Row} Row */
 
 // A row is stored as the JSON that is sent, so a pull parses nothing. Its `anchor` is the date or the parent
 // that it belongs to, by which a range of days or a parent's children are found.
@@ -22,21 +26,29 @@ function anchorOf({ table, payload }) {
 
 export const rowsOf = (db, userId) => db.selectFrom('syncRows').where('userId', '=', userId);
 
-/** @returns {Promise<import('#core/merge.js').Row[]>} */
+/** @returns {Promise<Row[]>} */
 export const readRows = async (query) => (await query.select('body').execute()).map(({ body }) => JSON.parse(body));
 
 /**
  * Finds rows by their `rowKey`, deleted ones too, for several users in one statement.
  * @param {{userId: string, keys: string[]}[]} wanted
- * @returns {Promise<(userId: string, key: string) => import('#core/merge.js').Row | undefined>}
+ * @returns {Promise<(userId: string, key: string) => Row | undefined>}
  */
 export async function loadRows(db, wanted) {
   const keys = wanted.flatMap(({ userId, keys }) => keys.map((key) => storedKey(userId, key)));
   const found = keys.length
-    ? await db.selectFrom('syncRows').select(['key', 'body']).where('key', 'in', keys).execute()
+    ? await db
+        .selectFrom('syncRows')
+        .select(['userId', 'body'])
+        .where(isAmong(db, 'key', keys))
+        .execute()
     : [];
-  const rows = new Map(found.map(({ key, body }) => [key, JSON.parse(body)]));
-  return (userId, key) => rows.get(storedKey(userId, key));
+  const byUser = new Map(wanted.map(({ userId }) => [userId, new Map()]));
+  for (const { userId, body } of found) {
+    const row = JSON.parse(body);
+    byUser.get(userId).set(rowKey(row.table, row.rowId), row);
+  }
+  return (userId, key) => byUser.get(userId).get(key);
 }
 
 /** One user's rows by `rowKey`; undefined where there is none. */
@@ -45,61 +57,38 @@ export async function rowsByKey(db, userId, keys) {
   return new Map(keys.map((key) => [key, storedRow(userId, key)]));
 }
 
-async function upsertRows(trx, stored) {
-  for (const chunk of inChunks(stored)) {
-    await trx
-      .insertInto('syncRows')
-      .values(chunk)
-      .onConflict((conflict) =>
-        conflict.column('key').doUpdateSet(({ ref }) => ({
-          seq: ref('excluded.seq'),
-          anchor: ref('excluded.anchor'),
-          body: ref('excluded.body'),
-        })),
-      )
-      .execute();
-  }
-}
+const upsertRows = (values) =>
+  `insert into "syncRows" (key, "userId", seq, "tableName", anchor, body) ${values}
+   on conflict (key) do update set seq = excluded.seq, anchor = excluded.anchor, body = excluded.body`;
 
-async function moveHeads(trx, users, now) {
-  await logHeads(trx, users, now);
-  const newest = (eb, column) =>
-    eb
-      .selectFrom('syncLog')
-      .select(column)
-      .whereRef('userId', '=', 'users.id')
-      .orderBy('syncLog.head', 'desc')
-      .limit(1);
-  await trx
-    .updateTable('users')
-    .set((eb) => ({ head: newest(eb, 'syncLog.head'), headToken: newest(eb, 'token') }))
-    .where(
-      'id',
-      'in',
-      users.map(({ id }) => id),
-    )
-    .execute();
-}
+const updateUsers = (values) =>
+  `update users set head = cast(column2 as integer), "headToken" = column3,
+   "storedBytes" = cast(column4 as double precision) from (${values}) as moved where id = column1`;
 
 /**
- * Stores each user's changed rows under that user's next sequence numbers, and moves the head of each `user` object.
+ * Stores each user's changed rows under that user's next sequence numbers, and brings each `user` object up to date.
  * The transaction must hold the users' locks.
- * @param {{user: import('../account/users.js').User, rows: import('#core/merge.js').Row[]}[]} writes One for each user.
+ * @param {{user: import('../account/users.js').User, rows: Row[], replaced: (Row | undefined)[]}[]} writes
+ *   One for each user. `replaced` holds the versions of `rows` that were stored until now.
  */
 export async function storeRows(trx, writes, now) {
-  const stored = writes.flatMap(({ user, rows }) =>
-    rows.map((row) => ({
-      key: storedKey(user.id, rowKey(row.table, row.rowId)),
-      userId: user.id,
-      seq: ++user.head,
-      tableName: row.table,
-      anchor: anchorOf(row),
-      body: JSON.stringify(row),
-    })),
-  );
-  if (stored.length === 0) return;
-  const moved = writes.filter(({ rows }) => rows.length > 0).map(({ user }) => user);
-  for (const user of moved) user.headToken = newHeadToken();
-  await upsertRows(trx, stored);
-  await moveHeads(trx, moved, now);
+  const tuples = [];
+  const moved = [];
+  for (const { user, rows, replaced } of writes.filter(({ rows }) => rows.length > 0)) {
+    for (const row of replaced) user.storedBytes -= bytesOfRow(row);
+    for (const row of rows) {
+      const key = storedKey(user.id, rowKey(row.table, row.rowId));
+      const body = JSON.stringify(row);
+      user.storedBytes += bytesFor(body);
+      tuples.push([key, user.id, ++user.head, row.table, anchorOf(row), body]);
+    }
+    user.headToken = newHeadToken();
+    moved.push(user);
+    await trimLog(trx, user, rows.length);
+  }
+  if (moved.length === 0) return;
+  for (const chunk of inChunks(tuples)) await withValues(trx, upsertRows, chunk);
+  await logHeads(trx, moved, now);
+  const heads = moved.map(({ id, head, headToken, storedBytes }) => [id, head, headToken, storedBytes]);
+  await withValues(trx, updateUsers, heads);
 }

@@ -33,5 +33,6 @@ export async function writeServerRows(db, userId, changes, now) {
     const after = mergeRows(before, rowFor(change, before, now));
     if (after !== before) changed.set(keys[index], after);
   });
-  await storeRows(db, [{ user, rows: [...changed.values()] }], now);
+  const replaced = [...changed.keys()].map((key) => stored.get(key));
+  await storeRows(db, [{ user, rows: [...changed.values()], replaced }], now);
 }

@@ -63,19 +63,33 @@ export async function enqueueEverything(sql, now) {
   announce(sql);
 }
 
+/** Each op with its row, by op id. */
 async function selectOps(sql, clause, params) {
-  const ops = await sql.all(
-    `SELECT opId, tableName AS "table", id AS "rowId", entry, queuedAt, problem FROM outbox WHERE ${clause}`,
+  const [{ list }] = await sql.all(
+    `SELECT json_group_array(json_array(opId, tableName, id, entry, queuedAt, problem)) AS list
+     FROM (SELECT * FROM outbox WHERE ${clause})`,
     params,
   );
+  const ops = JSON.parse(list)
+    .map(([opId, table, rowId, entry, queuedAt, problem]) => ({
+      opId,
+      table,
+      rowId,
+      entry,
+      queuedAt,
+      problem,
+      row: null,
+    }))
+    .sort((a, b) => a.opId - b.opId);
   const rows = new Map((await loadRows(sql, ops)).map((row) => [keyOf(row), row]));
-  return ops.map((op) => ({ ...op, row: rows.get(keyOf(op)) }));
+  for (const op of ops) op.row = rows.get(keyOf(op));
+  return ops;
 }
 
 /** The oldest ops that have not been refused, as they go on the wire. */
 export async function waitingOps(sql, limit, afterId = 0) {
   const ops = await selectOps(sql, 'problem IS NULL AND opId > ? ORDER BY opId LIMIT ?', [Number(afterId), limit]);
-  return ops.map(({ opId, queuedAt, row }) => ({ id: String(opId), queuedAt, ...row }));
+  return ops.map(({ opId, queuedAt, row }) => Object.assign({ id: String(opId), queuedAt }, row));
 }
 
 /** @param {{op: object, problem: object | null}[]} answers Accepted ops leave, and refused ones stay, marked. */
@@ -118,7 +132,7 @@ export async function failedEntries(sql, limit) {
     [limit],
   );
   const parents = await loadRows(sql, ops.map(({ row }) => parentOf(row)).filter(Boolean));
-  return ops.map(({ entry, row, problem }) => ({
+  return ops.reverse().map(({ entry, row, problem }) => ({
     entry,
     row: parents.find((parent) => keyOf(parent) === entry) ?? row,
     problem: { table: row.table, ...JSON.parse(problem) },

@@ -76,7 +76,7 @@ test('reading and saving a day never walks a whole table', async () => {
 
   assert.ok(steps.some((step) => step.startsWith('SEARCH MealItem USING INDEX MealItem_mealId')));
   assert.deepEqual(
-    steps.filter((step) => /^SCAN (?!json_each|CONSTANT ROW)/.test(step)),
+    steps.filter((step) => /^SCAN (?!json_each|CONSTANT ROW|\(subquery)/.test(step)),
     [],
   );
 });

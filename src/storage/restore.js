@@ -15,8 +15,10 @@ const PAGE_ROWS = 500;
  */
 
 /** A page of the rows that the app shows, with their stamps, in order of id. `after` is the last row id seen. */
-export const exportRows = (sql, table, { after, limit } = {}) =>
-  selectRows(sql, table, `id > ? AND ${shownRows(table)} ORDER BY id LIMIT ?`, [after ?? '', limit ?? -1]);
+export async function exportRows(sql, table, { after = '', limit = -1 } = {}) {
+  const rows = await selectRows(sql, table, `id > ? AND ${shownRows(table)} ORDER BY id LIMIT ?`, [after, limit]);
+  return rows.sort((a, b) => (a.rowId < b.rowId ? -1 : 1));
+}
 
 function outcomeOf(working, row) {
   const [before, after] = [working.before(row), working.current(row)];

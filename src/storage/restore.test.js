@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { putRow, removeRow } from '#core/changes.js';
 import { DEVICE_TABLES } from '#core/schema/tables.js';
 import { mealOn, openTestStore } from '../../test/support/device.js';
+import { generateJournal, toSyncOps } from '../../test/support/generateJournal.js';
 
 const DATE = '2026-03-01';
 const exported = async (store) => (await Promise.all(DEVICE_TABLES.map((table) => store.exportRows(table)))).flat();
@@ -69,4 +70,15 @@ test('an export pages through a table without gaps or repeats', async () => {
   const second = await store.exportRows('MealItem', { after: first.at(-1).rowId, limit: 3 });
   assert.deepEqual([first.length, second.length], [3, 2]);
   assert.deepEqual([...first, ...second], await store.exportRows('MealItem'));
+});
+
+test('a long restore reports its progress, and a bad row on its last page undoes the earlier ones', async () => {
+  const rows = toSyncOps(generateJournal({ days: 70, endDate: DATE }));
+  const store = await openTestStore();
+  await assert.rejects(store.mergeIn([...rows, { ...rows[0], rowId: 'no id' }]));
+  assert.deepEqual([await exported(store), await store.outbox.count()], [[], { pending: 0, failed: 0 }]);
+
+  const progress = [];
+  assert.equal((await store.mergeIn(rows, (done) => progress.push(done))).added, rows.length);
+  assert.deepEqual(progress.slice(0, 3), [0, 500 / rows.length, 1000 / rows.length]);
 });

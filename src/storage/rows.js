@@ -39,33 +39,31 @@ export function batchesByTable(items) {
 
 export const idList = (items) => JSON.stringify(items.map((item) => item.rowId));
 
-const liveRow = (table, { id, payload, stamps }) => ({
-  table,
-  rowId: id,
-  op: 'upsert',
-  payload: JSON.parse(payload),
-  updatedAt: JSON.parse(stamps),
-});
+// The stored texts are JSON already, so joining them is all that SQLite has to do.
+const AS_LIST = `'[' || coalesce(group_concat('[' || json_quote(id) || ',' || payload || ',' || stamps || ']'), '') || ']'`;
 
-export async function selectRows(sql, table, clause, params) {
-  const found = await sql.all(`SELECT id, payload, stamps FROM ${table} WHERE ${clause}`, params);
-  return found.map((stored) => liveRow(table, stored));
+/** `source` selects `id`, `payload` and `stamps`. Its rows come as one text, since every cell crosses to another thread. */
+async function readRows(sql, table, source, params) {
+  const [{ list }] = await sql.all(`SELECT ${AS_LIST} AS list FROM (${source})`, params);
+  return JSON.parse(list).map(([rowId, payload, updatedAt]) =>
+    payload ? { table, rowId, op: 'upsert', payload, updatedAt } : deletedRow({ table, rowId }),
+  );
 }
+
+/** In no set order. */
+export const selectRows = (sql, table, clause, params) =>
+  readRows(sql, table, `SELECT id, payload, stamps FROM ${table} WHERE ${clause}`, params);
 
 /** What is stored at these addresses, deletions included. */
 export async function loadRows(sql, addresses) {
-  const rows = [];
+  const found = [];
   for (const [table, batch] of batchesByTable(addresses)) {
     const ids = idList(batch);
-    const found = await sql.all(
-      `SELECT id, payload, stamps FROM ${table} WHERE id ${IN_LIST}
-       UNION ALL SELECT id, NULL, NULL FROM deletion WHERE tableName = ? AND id ${IN_LIST}`,
-      [ids, table, ids],
-    );
-    for (const stored of found)
-      rows.push(stored.payload ? liveRow(table, stored) : deletedRow({ table, rowId: stored.id }));
+    const source = `SELECT id, payload, stamps FROM ${table} WHERE id ${IN_LIST}
+      UNION ALL SELECT id, 'null', 'null' FROM deletion WHERE tableName = ? AND id ${IN_LIST}`;
+    found.push(...(await readRows(sql, table, source, [ids, table, ids])));
   }
-  return rows;
+  return found;
 }
 
 export async function storeRows(sql, rows) {

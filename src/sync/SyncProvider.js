@@ -2,17 +2,16 @@ import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } f
 import { AppState } from 'react-native';
 import { api, apiAddress } from '@/shared/api';
 import { watchConnection } from '@/shared/platform/connection';
-import { useLive, useLocal, useStore } from '@/storage';
-import { OUTBOX } from '@/storage/outbox';
+import { useLocal, useStore } from '@/storage';
 import { CAUGHT_UP } from '@/storage/syncState';
 import { createSyncEngine } from './engine';
 import { createTransport } from './transport';
+import { createWaitingCounter } from './waitingCounter';
 
 const StatusContext = createContext(null);
 const SyncNowContext = createContext(null);
 
-function useRunningEngine() {
-  const store = useStore();
+function useRunningEngine(store) {
   const engine = useMemo(() => createSyncEngine({ store, transport: createTransport(api) }), [store]);
 
   useEffect(() => {
@@ -29,16 +28,18 @@ function useRunningEngine() {
 }
 
 export function SyncProvider({ children }) {
-  const engine = useRunningEngine();
-  const { online, settled, stalled, received } = useSyncExternalStore(engine.subscribe, engine.getSnapshot);
-  const waiting = useLive((store) => store.outbox.count(), [OUTBOX]);
+  const store = useStore();
+  const engine = useRunningEngine(store);
+  const counter = useMemo(() => createWaitingCounter(store), [store]);
+  const { online, settled, stalled, progress } = useSyncExternalStore(engine.subscribe, engine.getSnapshot);
+  const waiting = useSyncExternalStore(counter.subscribe, counter.getSnapshot);
   const caughtUp = useLocal(CAUGHT_UP) === true;
 
   const { pending = 0, failed = 0 } = waiting ?? {};
   const synced = waiting !== undefined && settled && caughtUp && pending + failed === 0;
   const status = useMemo(
-    () => ({ online, pending, failed, caughtUp, synced, stalled, received }),
-    [online, pending, failed, caughtUp, synced, stalled, received],
+    () => ({ online, pending, failed, caughtUp, synced, stalled, progress }),
+    [online, pending, failed, caughtUp, synced, stalled, progress],
   );
 
   return (
@@ -50,9 +51,9 @@ export function SyncProvider({ children }) {
 
 /**
  * `pending` and `failed` count entries as the user sees them. `caughtUp` says that the last pull reached its end,
- * and outlasts a restart. `received` counts rows while a long history arrives.
+ * and outlasts a restart. `progress` runs from 0 to 1 while a long history arrives, and is null otherwise.
  * @returns {{online: boolean, pending: number, failed: number, caughtUp: boolean, synced: boolean, stalled: boolean,
- *   received: number}}
+ *   progress: number | null}}
  */
 export const useSyncStatus = () => useContext(StatusContext);
 

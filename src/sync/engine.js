@@ -18,7 +18,7 @@ const realTimers = {
  * @property {boolean} online False when there is no network, or the last request did not reach a working server.
  * @property {boolean} settled The last round ran to its end.
  * @property {boolean} stalled The last round failed: no server, a refused request, or a page that could not be saved.
- * @property {number} received Rows so far of a history that takes more than one page; otherwise 0.
+ * @property {number | null} progress From 0 to 1 while a history of more than one page arrives.
  */
 
 /**
@@ -28,7 +28,7 @@ const realTimers = {
 export function createSyncEngine({ store, transport, timers = realTimers }) {
   const listeners = new Set();
   /** @type {EngineState} */
-  let state = { online: true, settled: false, stalled: false, received: 0 };
+  let state = { online: true, settled: false, stalled: false, progress: null };
   let aborter = new AbortController();
   let exchange = createExchange(store, transport, aborter.signal);
   let running = null;
@@ -43,8 +43,8 @@ export function createSyncEngine({ store, transport, timers = realTimers }) {
     listeners.forEach((listener) => listener());
   }
 
-  const reportPage = ({ more, rows }) =>
-    report({ online: true, settled: !more, stalled: false, received: more ? state.received + rows.length : 0 });
+  const reportPage = ({ more, progress = 0 }) =>
+    report({ online: true, settled: !more, stalled: false, progress: more ? progress : null });
 
   // A pull pauses for a push, so an entry made during a long download does not wait for its end.
   async function pushAndPull({ pushAll, pullAll }) {
@@ -61,7 +61,7 @@ export function createSyncEngine({ store, transport, timers = realTimers }) {
       // The server was restored from a backup, and may lack what this device holds.
       if (error.status !== 409 || (await store.sync.since()) === null) throw error;
       await store.sync.startOver();
-      report({ received: 0 });
+      report({ progress: null });
       await pushAndPull(current);
     }
   }

@@ -1,12 +1,15 @@
 // The two requests of the protocol, each from reading the store to saving the reply.
 
 const MAX_OPS = 1000;
-// A request may be 5 MB, and a character is at most three bytes.
-const MAX_CHARACTERS = 1_500_000;
+const MAX_BYTES = 5_000_000;
+
+/** No less than an op takes as JSON, where one character can take six bytes. Measuring it would cost as much as sending it. */
+const mostBytesOf = ({ payload = {} }) =>
+  Object.values(payload).reduce((sum, value) => sum + 100 + 6 * String(value).length, 300);
 
 function withinSizeLimit(ops) {
-  if (ops.length <= 1 || JSON.stringify(ops).length <= MAX_CHARACTERS) return ops;
-  return withinSizeLimit(ops.slice(0, ops.length >> 1));
+  let bytes = 0;
+  return ops.filter((op) => (bytes += mostBytesOf(op)) <= MAX_BYTES);
 }
 
 /** A hotel's sign-in page also answers 200, so a reply is believed only in the shape that the server gives it. */

@@ -109,7 +109,7 @@ test('a new device logs and sends an entry while a long history is still arrivin
 
   const questionsOnServer = [];
   const progress = new Set();
-  engine.subscribe(() => progress.add(engine.getSnapshot().received));
+  engine.subscribe(() => progress.add(engine.getSnapshot().progress));
   intercept.pull = async (send, since) => {
     if (questionsOnServer.push((await held('Question')).length) === 2) {
       await store.commit([putRow('Question', { text: 'Why?' }), ...setDay({ cycleDay: 99 })]);
@@ -120,8 +120,11 @@ test('a new device logs and sends an entry while a long history is still arrivin
   await sync();
 
   assert.deepEqual(questionsOnServer.slice(0, 3), [0, 0, 1]);
-  assert.deepEqual([...progress].slice(0, 2), [1000, 2000]);
-  assert.equal(engine.getSnapshot().received, 0);
+  assert.deepEqual(
+    [...progress].slice(0, 2).map((share) => Math.floor(100 * share)),
+    [25, 50],
+  );
+  assert.equal(engine.getSnapshot().progress, null);
   assert.equal(await store.count('MealItem'), records.MealItem.length);
   assert.deepEqual((await store.days(DATE, DATE))[0].log, { ...records.DayLog.at(-1), cycleDay: 99 });
 });
@@ -162,4 +165,22 @@ test('batches shrink until they pass a proxy with a lower limit', async (t) => {
   await store.commit(mealOn(DATE, Array(38).fill('rice')));
   for (let attempt = 0; attempt < 3; attempt += 1) await sync();
   assert.deepEqual(await store.outbox.count(), NOTHING_WAITING);
+});
+
+test('what a full account refuses stays on the device, and is sent once there is room', async (t) => {
+  const { server, device, held } = await accountWithServer(t);
+  const { store, sync } = await device();
+  const setStored = (storedBytes) => server.db.updateTable('users').set({ storedBytes }).execute();
+  await setStored(500e6);
+  await store.commit(mealOn(DATE));
+  await sync();
+  const failures = await store.outbox.failed(10);
+  assert.deepEqual(new Set(failures.map(({ problem }) => problem.code)), new Set(['account_full']));
+  assert.deepEqual([await store.count('MealItem'), await held('MealItem')], [1, []]);
+
+  await setStored(0);
+  await store.outbox.retry();
+  await sync();
+  assert.deepEqual(await store.outbox.count(), NOTHING_WAITING);
+  assert.equal((await held('MealItem')).length, 1);
 });

@@ -58,7 +58,7 @@ test('retries back off with jitter, and reconnecting does not wait for them', as
   delete intercept.pull;
   engine.setConnected(true);
   assert.equal((await timers.next()).delay, 15_000);
-  assert.deepEqual(engine.getSnapshot(), { online: true, settled: true, stalled: false, received: 0 });
+  assert.deepEqual(engine.getSnapshot(), { online: true, settled: true, stalled: false, progress: null });
 });
 
 test('whatever goes wrong with a request, the queue is kept', async (t) => {
@@ -75,7 +75,7 @@ test('whatever goes wrong with a request, the queue is kept', async (t) => {
   for (const [push, online] of troubles) {
     intercept.push = push;
     await sync();
-    assert.deepEqual(engine.getSnapshot(), { online, settled: false, stalled: true, received: 0 });
+    assert.deepEqual(engine.getSnapshot(), { online, settled: false, stalled: true, progress: null });
     assert.equal((await store.query("SELECT 1 FROM outbox WHERE tableName = 'DayLog' AND problem IS NULL")).length, 1);
   }
 });

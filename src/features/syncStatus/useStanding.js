@@ -15,11 +15,11 @@ const LOOKS = {
   syncing: { icon: CloudUpload, tone: 'muted' },
 };
 
-function kindOf({ online, failed, stalled, received, synced }) {
+function kindOf({ online, failed, stalled, progress, synced }) {
   if (failed > 0) return 'failed';
   if (!online) return 'offline';
   if (stalled) return 'stalled';
-  if (received > 0) return 'receiving';
+  if (progress !== null) return 'receiving';
   return synced ? 'synced' : 'syncing';
 }
 
@@ -27,13 +27,13 @@ function kindOf({ online, failed, stalled, received, synced }) {
 export function useStanding() {
   const { t } = useTranslation('syncStatus');
   const status = useSyncStatus();
-  const { online, pending, failed, received } = status;
+  const { online, pending, failed, progress } = status;
   const kind = kindOf(status);
   const words = [
     !online && t('badge.offline'),
-    kind === 'receiving' && t('badge.receiving', { number: received }),
+    kind === 'receiving' && t('badge.receiving', { number: Math.floor(100 * progress) }),
     pending > 0 && t('badge.pending', { number: pending }),
     failed > 0 && t('badge.failed', { number: failed }),
   ].filter(Boolean);
-  return { kind, ...LOOKS[kind], words: words.join(' · ') || t(`badge.${kind}`) };
+  return { kind, progress, ...LOOKS[kind], words: words.join(' · ') || t(`badge.${kind}`) };
 }

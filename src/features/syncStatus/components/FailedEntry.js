@@ -7,7 +7,8 @@ import { useFormats, useGo, useProblemText } from '@/shared/hooks';
 import { useSave } from '@/storage';
 import { editorRoute } from '../editorRoute';
 
-const FROM_OLDER_SERVER = ['unknown_field', 'unknown_table'];
+// Refusals for which the entry itself is not at fault.
+const SERVER_REASONS = { unknown_field: 'olderServer', unknown_table: 'olderServer', account_full: 'accountFull' };
 
 function titleOf({ table, payload }, t) {
   if (payload && table === 'Meal') return t(`terms:mealType.${payload.type}`);
@@ -26,6 +27,7 @@ export function FailedEntry({ failure: { row, problem }, onRetry }) {
   const title = titleOf(row, t);
   const { dayLogId, startDate, date = dayLogId ?? startDate, onset, time = onset } = row.payload ?? {};
   const details = row.payload ? [date && formats.date(date), time].filter(Boolean).join(' · ') : t('failed.deletion');
+  const reason = SERVER_REASONS[problem.code];
   const route = editorRoute(row);
   const canDelete = row.payload && !TABLES[problem.table].keyed;
 
@@ -42,7 +44,7 @@ export function FailedEntry({ failure: { row, problem }, onRetry }) {
   return (
     <Panel title={title} summary={details}>
       <AppText variant="small" tone="danger">
-        {FROM_OLDER_SERVER.includes(problem.code) ? t('failed.olderServer') : problemText(problem)}
+        {reason ? t(`failed.${reason}`, { limit: problem.limit }) : problemText(problem)}
       </AppText>
       <Cluster>
         {route && action('edit', 'secondary', () => go(...route))}

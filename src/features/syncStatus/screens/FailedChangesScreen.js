@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, AppText, Page, Panel, Section } from '@/shared/components';
+import { ActionButton, AppText, Page, Panel, Progress, Section } from '@/shared/components';
 import { showNotice } from '@/shared/notices';
 import { useLive, useStore } from '@/storage';
 import { OUTBOX } from '@/storage/outbox';
@@ -22,7 +22,7 @@ export function FailedChangesScreen() {
 
 function Standing() {
   const { t } = useTranslation('syncStatus');
-  const { kind, icon, tone, words } = useStanding();
+  const { kind, icon, tone, words, progress } = useStanding();
   const syncNow = useSyncNow();
   const [busy, setBusy] = useState(false);
 
@@ -34,7 +34,11 @@ function Standing() {
 
   return (
     <Panel icon={icon} tone={tone} title={words}>
-      <AppText tone="muted">{t(`summary.${kind}`)}</AppText>
+      {kind === 'receiving' ? (
+        <Progress label={t('summary.receiving')} fraction={progress} />
+      ) : (
+        <AppText tone="muted">{t(`summary.${kind}`)}</AppText>
+      )}
       {kind !== 'failed' && (
         <ActionButton compact variant="secondary" label={t('syncNow')} busy={busy} onPress={sync} />
       )}

@@ -6,7 +6,7 @@ export default {
     offline: 'Offline',
     pending: '{{number}} ausstehend',
     failed: '{{number}} fehlgeschlagen',
-    receiving: 'Verlauf lädt: {{number}}',
+    receiving: 'Verlauf lädt: {{number}} %',
   },
   title: 'Synchronisierung',
   summary: {
@@ -31,6 +31,8 @@ export default {
     deleted: 'Eintrag gelöscht',
     deletion: 'Auf diesem Gerät gelöscht',
     partial: 'Du siehst die neuesten {{shown}} von {{total}}.',
+    accountFull:
+      'Dein Konto hat seine Grenze von {{limit}} MB erreicht. Lösche Einträge oder bitte den Betreiber deines Servers um mehr Platz und versuch es dann erneut.',
     olderServer:
       'Der Server kennt diese Art von Eintrag noch nicht. Sende ihn erneut, sobald der Server aktualisiert wurde.',
   },

@@ -6,7 +6,7 @@ export default {
     offline: 'Offline',
     pending: 'Pending {{number}}',
     failed: 'Failed {{number}}',
-    receiving: 'Loading history: {{number}}',
+    receiving: 'Loading history: {{number}}%',
   },
   title: 'Sync',
   summary: {
@@ -30,6 +30,8 @@ export default {
     deleted: 'Entry deleted',
     deletion: 'Deleted on this device',
     partial: 'Showing the latest {{shown}} of {{total}}.',
+    accountFull:
+      'Your account has reached its limit of {{limit}} MB. Delete entries or ask whoever runs your server for more space, then retry.',
     olderServer: 'The server does not know this kind of entry yet. Retry once it has been updated.',
   },
   table: {

@@ -6,7 +6,7 @@ export default {
     offline: 'Offline',
     pending: 'În așteptare: {{number}}',
     failed: 'Eșuate: {{number}}',
-    receiving: 'Se încarcă istoricul: {{number}}',
+    receiving: 'Se încarcă istoricul: {{number}}%',
   },
   title: 'Sincronizare',
   summary: {
@@ -31,6 +31,8 @@ export default {
     deleted: 'Însemnare ștearsă',
     deletion: 'Ștergere făcută pe acest dispozitiv',
     partial: 'Vezi ultimele {{shown}} din {{total}}.',
+    accountFull:
+      'Contul tău a atins limita de {{limit}} MB. Șterge însemnări sau cere mai mult spațiu administratorului serverului, apoi retrimite.',
     olderServer: 'Serverul nu cunoaște încă acest tip de însemnare. Retrimite după ce este actualizat.',
   },
   table: {
