@@ -7,7 +7,11 @@ export function LockedFeature({ feature, note }) {
   const { t } = useTranslation('account');
   return (
     <>
-      <EmptyNote icon={LockKeyhole} title={t(`paywall.locked.${feature}`)} text={t('paywall.alwaysFree')} />
+      <EmptyNote
+        icon={LockKeyhole}
+        title={t(`paywall.locked.${feature}`)}
+        text={`${t('paywall.unlocks')} ${t('paywall.alwaysFree')}`}
+      />
       {typeof note === 'string' ? <Callout tone="warning" text={note} /> : note}
       <PlanOffer />
     </>

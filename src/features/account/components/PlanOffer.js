@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionButton, AppText, Callout, CheckRow, RowGroup, Section } from '@/shared/components';
 import { showNotice } from '@/shared/notices';
+import { space } from '@/shared/theme';
 import { useBilling } from '../hooks/useBilling';
 import { useCall } from '../hooks/useCall';
 import { PLANS } from '../services/localBilling';
@@ -38,7 +40,7 @@ export function PlanOffer() {
         ))}
       </RowGroup>
       {error ? <Callout tone="danger" text={error} /> : null}
-      <ActionButton label={t('paywall.subscribe')} busy={busy} onPress={() => run(buy)} />
+      <ActionButton label={t('paywall.subscribe')} busy={busy} style={styles.subscribe} onPress={() => run(buy)} />
       <ActionButton variant="link" label={t('paywall.restore')} disabled={busy} onPress={() => run(restore)} />
       <AppText variant="small" tone="muted" centered>
         {t('paywall.noCharge')}
@@ -46,3 +48,5 @@ export function PlanOffer() {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ subscribe: { marginTop: space.sm } });

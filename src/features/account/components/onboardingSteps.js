@@ -46,6 +46,7 @@ export function ConditionStep({ answers: { conditions, consentedAt }, onChange }
           <CheckRow
             title={t('onboarding.consent.title')}
             subtitle={t('onboarding.consent.text')}
+            style={styles.consent}
             checked={consentedAt !== null}
             onChange={(agreed) => onChange({ consentedAt: agreed ? new Date().toISOString() : null })}
           />
@@ -117,4 +118,7 @@ export function RemindersStep({ answers: { reminders }, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({ time: { paddingHorizontal: space.md, paddingBottom: space.md } });
+const styles = StyleSheet.create({
+  consent: { paddingVertical: space.md },
+  time: { paddingHorizontal: space.md, paddingBottom: space.md },
+});

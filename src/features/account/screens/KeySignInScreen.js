@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { keyGroups } from '#core/signIn/credentials.js';
 import { api } from '@/shared/api';
 import { ActionButton, Callout, Field, Page, Panel } from '@/shared/components';
+import { ContinueFooter } from '../components/ContinueFooter';
 import { KeyCard } from '../components/KeyCard';
 import { useCall } from '../hooks/useCall';
 import { useSession } from '../hooks/useSession';
@@ -72,7 +73,14 @@ function NewKeyStep({ privateKey, onBack }) {
   const { run, busy, error } = useCall();
   const [saved, setSaved] = useState(false);
   const submit = () => run(() => signIn({ provider: 'key', token: privateKey }));
-  const footer = <ActionButton label={t('common:continue')} busy={busy} disabled={!saved} onPress={submit} />;
+  const footer = (
+    <ContinueFooter
+      label={t('common:continue')}
+      busy={busy}
+      blocker={!saved && t('key.confirmFirst')}
+      onPress={submit}
+    />
+  );
   return (
     <Page back={onBack} title={t('key.saveTitle')} subtitle={t('key.saveIntro')} footer={footer}>
       <KeyCard privateKey={privateKey} saved={saved} onSavedChange={setSaved} />

@@ -1,9 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, AppText, Page, Progress } from '@/shared/components';
+import { Page, Progress } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { useDraft, useSave } from '@/storage';
+import { ContinueFooter } from '../components/ContinueFooter';
 import { ConditionStep, RemindersStep, TrackingStep } from '../components/onboardingSteps';
 import { askToRemind } from '../hooks/useReminderPermission';
 import { useTimeZone } from '../hooks/useTimeZone';
@@ -56,19 +57,12 @@ function StepPage({ index, missing, busy, onFinish, children }) {
   const step = index + 1;
 
   const footer = (
-    <>
-      {missing ? (
-        <AppText variant="small" tone="muted" centered>
-          {t(`onboarding.missing.${missing}`)}
-        </AppText>
-      ) : null}
-      <ActionButton
-        label={t(next ? 'common:continue' : 'onboarding.finish')}
-        disabled={Boolean(missing)}
-        busy={busy}
-        onPress={next ? () => go(next.name) : onFinish}
-      />
-    </>
+    <ContinueFooter
+      label={t(next ? 'common:continue' : 'onboarding.finish')}
+      blocker={missing && t(`onboarding.missing.${missing}`)}
+      busy={busy}
+      onPress={next ? () => go(next.name) : onFinish}
+    />
   );
 
   return (

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, AppText, Callout, Page } from '@/shared/components';
+import { AppText, Callout, Page } from '@/shared/components';
 import { useSyncStatus } from '@/sync';
+import { ContinueFooter } from '../components/ContinueFooter';
 import { KeyCard } from '../components/KeyCard';
 import { useSession } from '../hooks/useSession';
 
@@ -17,7 +18,12 @@ export function SignOutScreen() {
       back
       title={t('signOut.title')}
       footer={
-        <ActionButton variant="danger" label={t('signOut.action')} disabled={hasKey && !keySaved} onPress={signOut} />
+        <ContinueFooter
+          variant="danger"
+          label={t('signOut.action')}
+          blocker={hasKey && !keySaved && t('key.confirmFirst')}
+          onPress={signOut}
+        />
       }
     >
       {waiting > 0 ? (

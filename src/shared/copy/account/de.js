@@ -51,6 +51,7 @@ export default {
       text: 'Niemand kann ihn dir erneut schicken, und wer ihn hat, kann dein Tagebuch lesen.',
     },
     saved: 'Ich habe meinen Schlüssel gesichert',
+    confirmFirst: 'Bestätige zuerst, dass du ihn gesichert hast.',
     none: 'Du meldest dich per E-Mail an, deshalb hat dieses Konto keinen Schlüssel.',
   },
   onboarding: {
@@ -114,6 +115,7 @@ export default {
   },
   paywall: {
     title: 'Abo',
+    unlocks: 'Ein Abo umfasst Assistent, Speisekarten-Scans, Einblicke und Wieder\u00adeinführungen.',
     alwaysFree: 'Tagebuch, Lebensmittel\u00adsuche, Arzt\u00advorbereitung und alle Exporte bleiben kostenlos.',
     locked: {
       assistant: 'Für den Assistenten brauchst du ein Abo',

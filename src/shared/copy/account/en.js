@@ -50,6 +50,7 @@ export default {
       text: 'Nobody can send it to you again, and anyone who has it can read your journal.',
     },
     saved: 'I have saved my key',
+    confirmFirst: 'First confirm that your key is saved.',
     none: 'You sign in by email, so this account has no key.',
   },
   onboarding: {
@@ -102,6 +103,7 @@ export default {
   },
   paywall: {
     title: 'Subscription',
+    unlocks: 'One plan covers the assistant, menu scans, Insights and reintroductions.',
     alwaysFree: 'Your journal, food search, doctor preparation and every export stay free.',
     locked: {
       assistant: 'The assistant needs a subscription',

@@ -50,6 +50,7 @@ export default {
       text: 'Nimeni nu ți-o poate retrimite, iar oricine o are îți poate citi jurnalul.',
     },
     saved: 'Mi-am salvat cheia',
+    confirmFirst: 'Confirmă mai întâi că ai salvat cheia.',
     none: 'Te conectezi prin e-mail, așa că acest cont nu are o cheie.',
   },
   onboarding: {
@@ -106,6 +107,7 @@ export default {
   },
   paywall: {
     title: 'Abonament',
+    unlocks: 'Un abonament include asistentul, scanarea meniurilor, tiparele și reintroducerile.',
     alwaysFree: 'Jurnalul, căutarea alimentelor, pregătirea pentru medic și toate exporturile rămân gratuite.',
     locked: {
       assistant: 'Asistentul necesită un abonament',
