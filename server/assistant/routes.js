@@ -17,9 +17,6 @@ const body = contextSchema.extend({
   messageId: z.uuid().optional(),
 });
 
-// A model is never asked about these, since their answers are fixed.
-const FIXED_KINDS = ['emergency', 'medical'];
-
 export async function routes(app) {
   const { db, clock, settings, log } = app;
   const model = createModelClient(settings.ai, log);
@@ -31,7 +28,7 @@ export async function routes(app) {
     }
     await requirePaid(request);
     const builtIn = answerQuestion(asked);
-    const worded = model && !FIXED_KINDS.includes(builtIn.kind) ? await wordedByModel(model, asked, builtIn) : null;
+    const worded = model && !builtIn.fixed ? await wordedByModel(model, asked, builtIn) : null;
     return { text: worded ?? builtIn.text, emergency: builtIn.emergency, isAI: worded !== null, foods: builtIn.foods };
   }
 

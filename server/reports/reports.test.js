@@ -132,6 +132,11 @@ for (const database of DATABASES) {
       assert.equal((await generate(stranger)).stats.loggedDays, 0);
       await runAt('2026-03-30T06:00Z');
       assert.deepEqual(await reportsOf(account), { [WEEK]: report });
+
+      await generate(account);
+      await account.push([deleteOp('Symptom', '2026-03-23/bad')]);
+      await runAt('2026-03-30T06:01Z');
+      assert.equal((await reportsOf(account))[WEEK].stats.badDays, report.stats.badDays - 1);
     });
 
     test('POST /reports/generate refuses a period that is unfinished or is none, with the reason', async (t) => {

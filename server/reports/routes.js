@@ -8,7 +8,7 @@ import { MINUTE_MS } from '../instants.js';
 import { readRecord } from '../sync/readJournal.js';
 import { calendarOf } from './localTime.js';
 import { makeDueReports } from './schedule.js';
-import { EARLIEST_REPORT_DATE, readSources } from './sources.js';
+import { EARLIEST_REPORT_DATE, UNKNOWN_SOURCES } from './sources.js';
 import { writeReports } from './writeReports.js';
 
 const body = z.object({
@@ -39,7 +39,7 @@ export async function routes(app) {
       const [userId, now] = [request.user.id, clock.now()];
       const profile = await readRecord(db, userId, 'Profile', PROFILE_ID);
       const period = finishedPeriod(request.body, calendarOf(profile, now).today);
-      await writeReports(db, userId, [period], await readSources(db, userId, profile), now);
+      await writeReports(db, userId, [period], UNKNOWN_SOURCES, now);
       return readRecord(db, userId, 'Report', reportIdOf(period));
     },
   );

@@ -8,6 +8,9 @@ import { readRows, rowsOf } from '../sync/rows.js';
 /** An earlier date is a typing error, and gets no report. */
 export const EARLIEST_REPORT_DATE = '1900-01-01';
 
+/** Matches no journal, so the schedule looks at the report once more. That spares a request the years of rows. */
+export const UNKNOWN_SOURCES = { fingerprintOf: () => '' };
+
 /** How many live rows each date has, and their latest sequence number. A meal item has its meal's date. */
 const rowsByDate = (db, userId) =>
   db
