@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { putRow } from '#core/changes.js';
 import { emptyDay } from '#core/days.js';
 import {
   changesForChoices,
@@ -11,6 +12,7 @@ import {
   factorEntry,
   factorTally,
   factorsOnDay,
+  openPointOf,
   planEntryEdits,
   rescueDoseChanges,
 } from '#core/factors/index.js';
@@ -74,6 +76,23 @@ test('a medicine taken with no dose typed is exported as taken', async () => {
   assert.equal((await entry('daoSupplement', MONDAY)).present, true);
   const [{ factorId, time, amount }] = await csv('Dose');
   assert.deepEqual([factorId, time, amount], ['daoSupplement', '12:00', '']);
+});
+
+test('a dose tapped within two hours after a symptom is left open, and any other is regular', async () => {
+  const { store, tap, entry } = await tracking('antihistamine');
+  await store.commit([putRow('Symptom', { dayLogId: MONDAY, type: 'hives', intensity: 4, onset: '02:00' })]);
+  for (const time of ['01:59', '02:00', '04:00', '04:01']) await tap('antihistamine', MONDAY, time);
+  assert.deepEqual((await entry('antihistamine', MONDAY)).doses.map(openPointOf), [null, 'rescue', 'rescue', null]);
+});
+
+test('a day ahead of the clock shows only the factors that it already holds', async () => {
+  const { store, day, tap } = await tracking('coffee', 'heat');
+  await tap('heat', TUESDAY);
+  const shown = factorsOnDay(await store.records('Factor'), await day(TUESDAY), MONDAY);
+  assert.deepEqual(
+    shown.map(({ id }) => id),
+    ['heat'],
+  );
 });
 
 test('each tap adds one to a count, Undo takes back the last, and no time is guessed', async () => {

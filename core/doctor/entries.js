@@ -13,6 +13,7 @@ import { isInRange } from './range.js';
  * @property {string | null} [unit]
  * @property {string} [details]
  * @property {string | null} [note]
+ * @property {boolean} [onlyNo] A factor that was answered "no", with nothing more to say.
  */
 
 const MEASURE_UNITS = { sleepHours: 'hours', sleepQuality: 'scale', stress: 'scale', energy: 'scale', cycleDay: null };
@@ -93,6 +94,7 @@ function factorEntries({ factorValues, doses }, kinds, words) {
       unit: value != null && kind === 'scale' ? 'scale' : null,
       details: answer == null ? '' : yesOrNo(answer, words),
       note,
+      onlyNo: answer === false && value == null && !note,
     };
   });
 }

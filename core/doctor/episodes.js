@@ -1,8 +1,10 @@
 import { MINUTES_PER_DAY, shiftDate, wallMinutes } from '../dates.js';
-import { BODY_SYSTEMS, isEmergencySign, symptomKey, systemOf } from './symptoms.js';
+import { isEmergencySign, symptomKey } from '../journal/symptomChoices.js';
+import { BODY_SYSTEMS, systemOf } from './symptoms.js';
 
 const SAME_EPISODE_MINUTES = 120;
 const MEDICINE_FOR_AN_EPISODE_MINUTES = 6 * 60;
+const NIGHT_ENDS = '06:00';
 
 /**
  * Symptoms that each began within two hours of the one before.
@@ -75,10 +77,20 @@ function dosesFor(episode, daysByDate) {
   };
   return [episode.date, shiftDate(episode.date, 1)]
     .flatMap((date) => daysByDate.get(date)?.doses ?? [])
-    .filter((dose) => (dose.rescue || dose.helped != null) && belongs(dose));
+    .filter((dose) => (dose.rescue !== false || dose.helped != null) && belongs(dose));
 }
 
-/** The worst episodes, each with its `lastMeal` (if within a day), `factorValues` and `doses`. */
+/** What was ticked without a time on the day of a night's episode came after it. The evening before is what counts. */
+function factorsBefore({ date, onset }, daysByDate) {
+  const presentOn = (day) => daysByDate.get(day)?.factorValues.filter(({ present }) => present) ?? [];
+  const atNight = onset < NIGHT_ENDS;
+  return {
+    sameDay: presentOn(date).filter(({ time }) => (time ? time <= onset : !atNight)),
+    dayBefore: atNight ? presentOn(shiftDate(date, -1)) : [],
+  };
+}
+
+/** The worst episodes, each with its `lastMeal` (if within a day), `factors` and `doses`. */
 export function worstEpisodes(episodes, daysByDate, count) {
   return [...episodes]
     .sort(worstFirst)
@@ -86,9 +98,7 @@ export function worstEpisodes(episodes, daysByDate, count) {
     .map((episode) => ({
       ...episode,
       lastMeal: mealsBefore({ date: episode.date, at: episode.start }, MINUTES_PER_DAY, daysByDate).at(-1) ?? null,
-      factorValues: daysByDate
-        .get(episode.date)
-        .factorValues.filter(({ present, time }) => present && (!time || time <= episode.onset)),
+      factors: factorsBefore(episode, daysByDate),
       doses: dosesFor(episode, daysByDate),
     }));
 }

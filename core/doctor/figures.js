@@ -1,7 +1,9 @@
 import { isBadDay, worstIntensity } from '../days.js';
 import { factorEntry, isMedicine } from '../factors/index.js';
+import { isEmergencySign, symptomKey } from '../journal/symptomChoices.js';
+import { median } from '../median.js';
 import { rangeLength } from './range.js';
-import { BODY_SYSTEMS, isEmergencySign, symptomKey, symptomsBy, systemOf } from './symptoms.js';
+import { BODY_SYSTEMS, symptomsBy, systemOf } from './symptoms.js';
 
 /** The four kinds of day add up to `total`; `bad` is part of `withSymptoms`. */
 export function countDays(loggedDays, range) {
@@ -18,13 +20,9 @@ export function countDays(loggedDays, range) {
 }
 
 function spreadOf(worstByDate) {
-  const sorted = [...worstByDate.values()].sort((a, b) => a - b);
-  const middle = (sorted.length - 1) / 2;
-  return {
-    days: sorted.length,
-    usual: sorted.length > 0 ? (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2 : null,
-    worst: sorted.at(-1) ?? null,
-  };
+  const worsts = [...worstByDate.values()];
+  if (worsts.length === 0) return { days: 0, usual: null, worst: null };
+  return { days: worsts.length, usual: median(worsts), worst: Math.max(...worsts) };
 }
 
 /** Every body system with its days, the median and the highest of their worst intensities, and its symptoms. */
@@ -44,12 +42,15 @@ export const emergencySigns = (days) =>
     .filter(({ example }) => isEmergencySign(example))
     .map(({ key, worstByDate }) => ({ type: key, dates: [...worstByDate.keys()].reverse() }));
 
-/** The rescue or the regular doses by medicine, the most taken first. `amount` is the latest one typed. */
+/**
+ * Doses by medicine, the most taken first. `amount` is the latest one typed.
+ * @param {{rescue: boolean | null}} kind Null is for the doses of which the user did not say.
+ */
 export function medicineFigures(days, { rescue }) {
   const medicines = new Map();
   for (const { date, doses } of days) {
     for (const { factorId, amount, helped, ...dose } of doses) {
-      if (Boolean(dose.rescue) !== rescue) continue;
+      if ((dose.rescue ?? null) !== rescue) continue;
       if (!medicines.has(factorId)) medicines.set(factorId, { factorId, dates: new Set(), rated: 0, helped: 0 });
       const medicine = medicines.get(factorId);
       medicine.dates.add(date);

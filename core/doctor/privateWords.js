@@ -5,14 +5,15 @@ const WORDS = {
   alcohol: `
     *alcohol* wine wines beer beers ale lager cider champagne prosecco cava spirits liquor liqueur* cocktail*
     whisky whiskey vodka gin rum tequila brandy cognac sherry sangria spritz aperol mojito booze drunk tipsy hangover*
-    hungover merlot chardonnay riesling
-    *alkohol* wein weine *rotwein* weisswein* gluhwein* weinschorle* *bier biere sekt radler *schnaps *likor wodka
+    hungover merlot chardonnay riesling sauvignon pinot rioja chianti stout ipa guinness pint pints pub bourbon grappa
+    ouzo martini margarita negroni
+    *alkohol* wein weine *rotwein* weisswein* gluhwein* weinschorle* weinprobe* pils pilsner *bier biere sekt radler *schnaps *likor wodka
     champagner kater verkatert betrunken
     *alcool* vin vinul vinului vinuri* bere berea beri tuica palinca rachiu vodca votca coniac sampani* lichior* cidru
     sprit visinata mahmur*`,
   cycle: `
-    period periods cycle cycles *menstru* menses pms pmdd ovula*
-    periode* *zyklus* regelschmerz* regelblutung* monatsblutung* eisprung*
+    period periods cycle cycles *menstru* menses pms pmdd ovula* luteal* tampon*
+    periode* *zyklus* mens regelschmerz* regelblutung* monatsblutung* eisprung*
     ciclu ciclul ciclului menstr*`,
 };
 

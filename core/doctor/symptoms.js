@@ -1,6 +1,3 @@
-import { foldText } from '../typedInput.js';
-import { EMERGENCY_SIGNS } from '../vocabulary.js';
-
 export const BODY_SYSTEMS = {
   skin: ['flushing', 'itching', 'hives'],
   gut: ['bloating', 'diarrhoea', 'nausea', 'vomiting', 'abdominalPain'],
@@ -14,10 +11,6 @@ const SYSTEM_OF_TYPE = new Map(
 );
 
 export const systemOf = ({ type }) => SYSTEM_OF_TYPE.get(type) ?? 'general';
-export const isEmergencySign = ({ type }) => EMERGENCY_SIGNS.includes(type);
-
-/** One key for a symptom type, or for every spelling of the user's own name for one. */
-export const symptomKey = ({ type, label }) => (type === 'other' && label ? `other:${foldText(label)}` : type);
 
 /**
  * Gathers the symptoms that share a key, the most frequent first.

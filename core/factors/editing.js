@@ -1,6 +1,6 @@
 import { putRow, removeRow } from '../changes.js';
 import { factorKind } from './catalogue.js';
-import { factorEntry } from './entries.js';
+import { factorEntry, saidNo } from './entries.js';
 import { changesToAnswer, changesToSetAmount, putValue, readCount } from './recording.js';
 
 /**
@@ -39,9 +39,9 @@ function medicineChanges(factorId, day, edits) {
   const isTaken = editedDoses(doses, edits.doses).length > 0;
   const changes = doseChanges(day.date, factorId, doses, edits.doses);
   if (isTaken) return present === false ? [...changes, ...changesToAnswer(day.date, factorId, null)] : changes;
-  const saidNo = day.factorValues.some((value) => value.factorId === factorId && value.present === false);
-  const answered = 'present' in edits && (edits.present === false) !== saidNo;
-  return answered ? [...changes, ...changesToAnswer(day.date, factorId, saidNo ? null : false)] : changes;
+  const wasNo = saidNo(day, factorId);
+  const answered = 'present' in edits && (edits.present === false) !== wasNo;
+  return answered ? [...changes, ...changesToAnswer(day.date, factorId, wasNo ? null : false)] : changes;
 }
 
 /** @param {EntryEdits} edits @returns {{changes: import('../changes.js').Change[]} | {problem: object}} */

@@ -23,10 +23,25 @@ export function factorEntry(day, factorId) {
   };
 }
 
-/** The tracked factors, and on past days the archived ones that were recorded then. */
+/** Whether the day holds a "no" for the factor, which a dose hides from `factorEntry`. */
+export const saidNo = (day, factorId) =>
+  day.factorValues.some((value) => value.factorId === factorId && value.present === false);
+
+/**
+ * The tracked factors, and on past days the archived ones that were recorded then.
+ * A day ahead of the clock, as after a flight west, shows only what it already holds.
+ */
 export function factorsOnDay(factors, day, today) {
-  const hasHistory = (factor) => day.date < today && factorEntry(day, factor.id).present !== null;
-  return factors.filter((factor) => !factor.archived || hasHistory(factor)).sort(byField('position'));
+  const isRecorded = (factor) => factorEntry(day, factor.id).present !== null;
+  const isShown = (factor) =>
+    day.date > today ? isRecorded(factor) : !factor.archived || (day.date < today && isRecorded(factor));
+  return factors.filter(isShown).sort(byField('position'));
+}
+
+/** What a dose still leaves open: whether it was for a symptom (`rescue`), and then whether it `helped`. */
+export function openPointOf({ rescue, helped }) {
+  if (rescue == null) return 'rescue';
+  return rescue && helped == null ? 'helped' : null;
 }
 
 export const unansweredFactors = (factors, day) =>

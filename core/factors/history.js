@@ -1,7 +1,6 @@
+import { mean, toTenths } from '../arithmetic.js';
 import { daysBetween } from '../dates.js';
 import { factorEntry } from './entries.js';
-
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 /**
  * How often a factor was there in a period. Counting starts at `since`, the factor's first entry in it,
@@ -22,7 +21,7 @@ export function factorTally(days, factorId, to) {
     no: recorded.length - present.length,
     recorded: recorded.length,
     notRecorded: since ? daysBetween(since, to) + 1 - recorded.length : 0,
-    averageAmount: amounts.length > 0 ? Math.round((10 * sum(amounts)) / amounts.length) / 10 : null,
+    averageAmount: amounts.length > 0 ? toTenths(mean(amounts)) : null,
     doses: doses.length,
     rescueDays: present.filter((entry) => entry.doses.some((dose) => dose.rescue)).length,
     helped: doses.filter((dose) => dose.helped === true).length,

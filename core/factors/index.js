@@ -1,6 +1,6 @@
 export { FACTOR_CATALOGUE, catalogueFactor, factorKind, factorName, isMedicine } from './catalogue.js';
 export { editedDoses, planEntryEdits } from './editing.js';
-export { factorEntry, factorsOnDay, unansweredFactors } from './entries.js';
+export { factorEntry, factorsOnDay, openPointOf, unansweredFactors } from './entries.js';
 export {
   archivedFactors,
   changesForChoices,

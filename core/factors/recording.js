@@ -1,10 +1,13 @@
 import { putRow } from '../changes.js';
+import { minutesOf } from '../dates.js';
 import { fieldProblem } from '../schema/validate.js';
 import { parseDecimal } from '../typedInput.js';
 import { factorKind } from './catalogue.js';
-import { factorEntry, unansweredFactors } from './entries.js';
+import { factorEntry, saidNo, unansweredFactors } from './entries.js';
 
 /** @typedef {import('../changes.js').Change} Change */
+
+const SOON_AFTER_MINUTES = 120;
 
 export const putValue = (date, factorId, fields) => putRow('FactorValue', { dayLogId: date, factorId, ...fields });
 
@@ -18,14 +21,10 @@ export const changesToSetAmount = (date, factorId, amount) => [
   putValue(date, factorId, amount > 0 ? { present: true, amount } : { present: false, amount, time: null }),
 ];
 
-/** @param {{time?: string | null, amount?: string | null, rescue?: boolean, helped?: boolean | null}} dose */
-function changesToAddDose(day, factorId, dose) {
-  const saidNo = day.factorValues.some((value) => value.factorId === factorId && value.present === false);
-  return [
-    putRow('Dose', { dayLogId: day.date, factorId, ...dose }),
-    ...(saidNo ? changesToAnswer(day.date, factorId, null) : []),
-  ];
-}
+const changesToAddDose = (day, factorId, dose) => [
+  putRow('Dose', { dayLogId: day.date, factorId, ...dose }),
+  ...(saidNo(day, factorId) ? changesToAnswer(day.date, factorId, null) : []),
+];
 
 /** The amount is copied, so a later change of the usual dose leaves this one as taken. A painkiller is taken at need. */
 export const usualDoseOf = (factor, time) => ({
@@ -33,6 +32,19 @@ export const usualDoseOf = (factor, time) => ({
   amount: factor.usualDose ?? null,
   rescue: factor.id === 'painkiller',
 });
+
+function mayFollowSymptom({ symptoms }, time) {
+  const minutesSince = ({ onset }) => minutesOf(time) - minutesOf(onset);
+  return symptoms.some(
+    (symptom) => !time || (minutesSince(symptom) >= 0 && minutesSince(symptom) <= SOON_AFTER_MINUTES),
+  );
+}
+
+/** Soon after a symptom, a tap could be the daily tablet or a rescue. That is left open for the user to say. */
+function tappedDose(factor, day, time) {
+  const dose = usualDoseOf(factor, time);
+  return !dose.rescue && mayFollowSymptom(day, time) ? { ...dose, rescue: null } : dose;
+}
 
 /**
  * One tap: a count goes up by one, a medicine gets its usual dose, anything else is ticked or unticked.
@@ -45,7 +57,7 @@ export function changesForTap(factor, day, time) {
   const { present, amount } = factorEntry(day, factor.id);
   switch (factorKind(factor)) {
     case 'medicine':
-      return changesToAddDose(day, factor.id, usualDoseOf(factor, time));
+      return changesToAddDose(day, factor.id, tappedDose(factor, day, time));
     case 'count':
       return changesToSetAmount(day.date, factor.id, Math.round(((amount ?? (present ? 1 : 0)) + 1) * 100) / 100);
     default:

@@ -1,14 +1,13 @@
+import { mean, toTenths } from '../../arithmetic.js';
 import { minutesOf, timeFromMinutes } from '../../dates.js';
-import { symptomKey, symptomsBy } from '../symptoms.js';
+import { symptomKey } from '../../journal/symptomChoices.js';
+import { symptomsBy } from '../symptoms.js';
 import { intensityTone } from './calendar.js';
 import { markup } from './html.js';
 import { axisHtml, barsSvg, columnValues, dateAxis, timelineOf } from './timeline.js';
 
 const MOST_SYMPTOMS_DRAWN = 12;
 const FULL_HEIGHT = { sleepHours: 10, sleepQuality: 5, stress: 5, energy: 5 };
-
-const mean = (numbers) => numbers.reduce((total, number) => total + number, 0) / numbers.length;
-const toTenths = (number) => Math.round(number * 10) / 10;
 
 const chartRow = (name, detail, bars) =>
   markup`<div class="chart"><p>${name} <small>${detail}</small></p>${barsSvg(bars, `${name}: ${detail}`)}</div>`;

@@ -1,3 +1,4 @@
+import { sum } from '../../arithmetic.js';
 import { lineStarts } from './measure.js';
 import { LINE_HEIGHT, PAGE } from './paper.js';
 
@@ -29,7 +30,6 @@ const MM_PER_POINT = 25.4 / 72;
 const TEXT_WIDTH = PAGE.width - PAGE.gutter;
 const RULE = 0.3;
 const TITLE_LINES = 2;
-const WIDEST_PADDING = 3.5;
 
 // A paragraph's `lines` hold at this size, so larger type never costs words.
 const CUTTING_POINTS = 8;
@@ -40,7 +40,6 @@ const LAYOUTS = [
   ...[7.5, 7].map((points) => ({ points, fewerLines: 1 })),
 ];
 
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const oneLine = (text = '') => text.replace(/[^\S\u00a0]+/g, ' ').trim();
 
 function startsOf({ lead, text, number, aside }, millimetres, points, most) {
@@ -99,15 +98,14 @@ function heightOf({ paragraphs = [], columns, rows, figure, shortened }, { point
  * The largest type at which the sections fit page one, and the sections with their long text cut short.
  * @param {Section[]} sections
  * @param {number} letterhead Its height.
- * @returns {{points: number, padding: number, sections: Section[]}} `padding` shares out the room that is left.
+ * @returns {{points: number, sections: Section[]}}
  */
 export function fitPageOne(sections, letterhead) {
   let fitted;
   for (const layout of LAYOUTS) {
     const shortened = sections.map((section) => shortenSection(section, layout));
     const spare = PAGE.height - letterhead - PAGE.footer - sum(shortened.map((one) => heightOf(one, layout)));
-    const padding = Math.min(WIDEST_PADDING, PAGE.sectionPadding + Math.max(0, spare) / (2 * sections.length));
-    fitted = { points: layout.points, padding: Math.floor(10 * padding) / 10, sections: shortened };
+    fitted = { points: layout.points, sections: shortened };
     if (spare >= 0) break;
   }
   return fitted;

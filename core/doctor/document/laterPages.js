@@ -43,7 +43,9 @@ const noteHtml = ({ note }) => note && markup` <q>${note}</q>`;
 
 // What holds for the whole day shares one row, which keeps a day to a few lines.
 function dayHtml(date, entries, words) {
-  const untimed = entries.filter(({ time }) => !time);
+  const absent = entries.filter(({ onlyNo }) => onlyNo).map(({ name }) => name);
+  const untimed = entries.filter(({ time, onlyNo }) => !time && !onlyNo);
+  if (absent.length > 0) untimed.push({ name: words.term('terms:no'), details: absent.join(', ') });
   const inline = (entry, index) =>
     markup`${index > 0 && ' · '}${[entry.name, entryText(entry, words)].filter(Boolean).join(': ')}${noteHtml(entry)}`;
   const row = (entry) =>

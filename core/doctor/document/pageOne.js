@@ -1,17 +1,12 @@
 import { daysBetween } from '../../dates.js';
-import { durationText, helpedText } from '../entries.js';
-import { distinctSymptoms, worstEpisodes } from '../episodes.js';
 import { emergencySigns, hasRescueDose, medicineFigures, systemFigures } from '../figures.js';
 import { findingsWhere } from '../questions/patternTopics.js';
 import { TOP_QUESTIONS } from '../questions/suggestions.js';
 import { calendarFigure } from './calendar.js';
+import { episodesSection } from './episodesSection.js';
+import { list, nothing } from './paragraphs.js';
 
-const WORST_EPISODES = 3;
 export const PATTERNS_ON_PAGE_ONE = 3;
-
-const list = (parts, separator = ', ') => parts.filter(Boolean).join(separator);
-const unbroken = (text) => text?.replaceAll(' ', '\u00a0');
-const nothing = (text) => ({ text, quiet: true, lines: 2 });
 
 /** A section of the paragraphs that there are, or one line saying that there are none. */
 function textSection(title, candidates, whenEmpty) {
@@ -70,49 +65,14 @@ function systems({ days }, { t, number, symptomInSentence }) {
   };
 }
 
-function episodeRow({ lastMeal, factorValues, doses, ...episode }, words) {
-  const { t } = words;
-  const symptoms = distinctSymptoms(episode).map((one) => `${words.symptomInSentence(one)}\u00a0${one.intensity}`);
-  const dose = (one) =>
-    list([list([words.factor(one.factorId), unbroken(one.amount)], ' '), unbroken(helpedText(one, words) || '')], ': ');
-  const meal = lastMeal && {
-    lead: t('episodes.before', { duration: durationText(episode.start - lastMeal.at, words) }),
-    items: lastMeal.items.length > 0 ? lastMeal.items.map(words.item) : [t(`terms:mealType.${lastMeal.type}`)],
-    lines: 3,
-  };
-  const factors = list(factorValues.map(({ factorId }) => words.factor(factorId)));
-  const systemNames = episode.systems.map((system, index) => {
-    const name = t(`systemInList.${system}`);
-    return index === 0 ? name : words.inSentence(name);
-  });
-  return [
-    [{ lead: words.date(episode.date) }, { text: episode.onset }],
-    [{ lead: `${list(systemNames)}:`, items: symptoms, lines: 3, essential: true }],
-    [
-      meal || nothing(t('episodes.noMeal')),
-      ...(factors ? [{ text: t('episodes.factors', { factors }), quiet: true, lines: 2 }] : []),
-    ],
-    [
-      doses.length > 0
-        ? { items: doses.map(dose), separator: '; ', lines: 3, essential: true }
-        : nothing(t('episodes.noMedicine')),
-    ],
-  ];
-}
-
-function episodes(facts, words) {
-  const shares = { onset: 0.16, symptoms: 0.29, lastMeal: 0.36, medicine: 0.19 };
-  const rows = worstEpisodes(facts.episodes, facts.daysByDate, WORST_EPISODES).map((one) => episodeRow(one, words));
-  const columns = Object.entries(shares).map(([key, share]) => ({ label: words.t(`episodes.${key}`), share }));
-  return rows.length > 0 && { title: words.t('episodes.title'), columns, rows };
-}
-
 function medicines({ days }, { t, factor }) {
   const describe = ({ factorId, amount, dates, rated, helped }) => {
     const counts = [t('days', { count: dates.size }), rated > 0 && t('medicines.helped', { helped, rated })];
     return `${list([factor(factorId), amount], ' ')} (${list(counts)})`;
   };
-  const [regular, rescue] = [false, true].map((kind) => medicineFigures(days, { rescue: kind }).map(describe));
+  const [regular, rescue, unsaid] = [false, true, null].map((kind) =>
+    medicineFigures(days, { rescue: kind }).map(describe),
+  );
   const rescueDays = days.filter(hasRescueDose).length;
   const paragraphs = [
     regular.length > 0 && { lead: t('medicines.regular'), items: regular, separator: '; ', lines: 2, essential: true },
@@ -122,6 +82,7 @@ function medicines({ days }, { t, factor }) {
       separator: '; ',
       lines: 2,
     },
+    unsaid.length > 0 && { lead: t('medicines.unsaid'), items: unsaid, separator: '; ' },
   ];
   return textSection(t('medicines.title'), paragraphs, t('medicines.none'));
 }
@@ -157,7 +118,7 @@ export function pageOneSections(facts, { appointment, questions }, words) {
     { title: t('calendar.title'), figure: calendarFigure(facts, words) },
     emergencies(facts, words),
     systems(facts, words),
-    episodes(facts, words),
+    episodesSection(facts, words),
     medicines(facts, words),
     diet(facts, words),
     textSection(

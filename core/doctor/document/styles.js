@@ -6,6 +6,7 @@ const SERIF = 'Georgia, "Times New Roman", "Liberation Serif", serif';
 const QUIET = '#4a4a4a';
 
 // `font-size-adjust` scales a wider fallback font down to the widths that page one was fitted with.
+// The rules between its sections share out the room that is left, so they give way if the text still runs longer.
 const TEXT = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
@@ -25,8 +26,12 @@ h1 + p { margin-top: 1mm; white-space: nowrap; }
 .person.long, .person.long b { font-size: 7.5pt; line-height: 1.15; }
 footer { margin-top: auto; padding-top: 1.6mm; min-height: ${PAGE.footer - 2}mm; border-top: 0.25mm solid #000; font-size: 7pt; }
 
-section { display: flow-root; padding: var(--padding, 3mm) 0; border-top: 0.2mm solid #b5b5b5; }
-header + section { border-top: 0; }
+hr { flex: 2 0 1mm; max-height: 7mm; display: flex; align-items: center; border: 0; }
+hr::before { content: ""; flex: 1; }
+hr:first-of-type, hr:last-of-type { flex-grow: 1; max-height: 3.5mm; }
+hr:not(:first-of-type):not(:last-of-type)::before, .later section + section { border-top: 0.2mm solid #b5b5b5; }
+section { display: flow-root; }
+.later section { padding: 3mm 0; }
 .title { float: left; width: ${PAGE.gutter}mm; padding-right: 4.5mm; }
 .title h2 { font-size: 7pt; line-height: 1.4; padding-top: 0.15em; letter-spacing: 0.05em; text-transform: uppercase; }
 .title small { display: block; font-size: 6.5pt; font-style: italic; }
@@ -101,7 +106,7 @@ const SCREEN = `
   h1, .heading, h1 + p, thead th { white-space: normal; }
   h1 { font-size: 25px; }
   .person { margin-top: 6px; text-align: left; }
-  section { padding: 12px 0; }
+  .first section, .later section { padding: 12px 0; }
   .content { margin-left: 0; }
   .title { float: none; width: auto; margin-bottom: 6px; }
   .title h2, .title small, thead th, footer, figcaption, .chart small { font-size: 11px; }
@@ -109,7 +114,10 @@ const SCREEN = `
   .prose thead { display: none; }
   .prose tr { padding: 4px 0; }
   .content table { table-layout: auto; font-size: 13px; overflow-wrap: normal; }
-  .content td:last-child, .prose td { overflow-wrap: anywhere; }
+  .prose td { overflow-wrap: anywhere; }
+  .first table:not(.prose) tr { display: grid; grid-template-columns: 3fr 1fr 1fr 1fr; }
+  .first table:not(.prose) td:last-child { grid-column: 1 / -1; padding-top: 0; overflow-wrap: anywhere; }
+  .first table:not(.prose) th:last-child { display: none; }
   .content th { width: auto !important; }
   .calendar, .counts { height: auto; }
   .counts { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; margin-bottom: 14px; font-size: 13px; white-space: normal; }

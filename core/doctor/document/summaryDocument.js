@@ -44,7 +44,7 @@ export function summaryDocument(facts, agenda, { locale, dayByDay = false }) {
   const appointment = nextAppointment(agenda.appointments, facts.today);
 
   const whole = pageOneSections(facts, { appointment, questions }, words);
-  const { points, padding, sections } = fitPageOne(
+  const { points, sections } = fitPageOne(
     whole,
     isLongName(facts.profile.name) ? PAGE.letterheadWithLongName : PAGE.letterhead,
   );
@@ -60,8 +60,8 @@ export function summaryDocument(facts, agenda, { locale, dayByDay = false }) {
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>${t('page.title')}</title><style>${trusted(styleSheet(runningTitle))}</style></head><body><main aria-label="${t('page.title')}">
-<div class="page first" style="font-size:${points}pt;--padding:${padding}mm">${letterhead(facts, appointment, words)}${draw(sections)}
-<footer>${t('page.footer', { date: words.date(facts.today) })}</footer></div>
+<div class="page first" style="font-size:${points}pt">${letterhead(facts, appointment, words)}${draw(sections).map((section) => markup`<hr>${section}`)}
+<hr><footer>${t('page.footer', { date: words.date(facts.today) })}</footer></div>
 ${details.length > 0 && laterPage(t('page.details'), draw(details))}
 ${journal && laterPage(t('page.dayByDay'), journal)}
 </main></body></html>`;

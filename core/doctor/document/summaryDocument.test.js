@@ -47,7 +47,7 @@ test('an episode runs across midnight, with the meal and factors before it and t
     j.symptom(0, 'flushing', 3, '23:30');
     j.symptom(1, 'nausea', 5, '01:30');
     j.dose(1, 'antihistamine', { time: '01:40', amount: '10 mg', rescue: true, helped: false });
-    j.dose(1, 'daoSupplement', { time: '02:00' });
+    j.dose(1, 'daoSupplement', { time: '02:00', rescue: false });
     j.symptom(1, 'headache', 2, '03:31');
   });
   includes(
@@ -61,6 +61,34 @@ test('an episode runs across midnight, with the meal and factors before it and t
 test('an episode on the first morning finds the dinner from before the range', () => {
   const text = pageOne((j) => [j.meal(-1, '20:00', ['tomato']), j.symptom(0, 'hives', 4, '02:00')]);
   includes(text, '2 Mar 2026 02:00 Skin: hives 4 6 h before: Tomato');
+});
+
+test("a night's episode has the factors of the day before, and not the coffee that came after it", () => {
+  const text = pageOne((j) => {
+    j.factor(0, 'alcohol', true);
+    j.factor(1, 'coffee', true);
+    j.factor(1, 'heat', true, { time: '01:00' });
+    j.symptom(1, 'hives', 4, '02:00');
+  });
+  includes(text, 'Factors: Heat. Factors the day before: Alcohol No rescue dose');
+});
+
+test('an episode says that its meal was leftovers, and gives no guessed time as exact', () => {
+  const text = pageOne((j) => {
+    j.meal(0, '08:10', ['rice', 'red-wine'], { freshness: 'leftover' });
+    j.symptom(0, 'headache', 4, '15:30', { approximate: true });
+  });
+  includes(text, 'about 15:30 Head/general: headache 4 about 7 h before, leftover: Red wine, Rice');
+});
+
+test('a dose that was not marked regular or rescue shows with its episode, and counts as neither', () => {
+  const text = pageOne((j) => [j.symptom(0, 'hives', 4, '02:00'), j.dose(0, 'antihistamine', { time: '02:00' })]);
+  includes(text, 'before Antihistamine Medicines Not marked regular or rescue: Antihistamine (1 day) Diet');
+});
+
+test('the day-by-day journal gathers the factors answered no', () => {
+  const write = (j) => ['coffee', 'heat', 'pollen'].forEach((id) => j.factor(0, id, id === 'heat'));
+  includes(wordsIn(htmlOf(write, { dayByDay: true })), 'Heat: Yes · No: Coffee, Pollen');
 });
 
 test('emergency signs are listed with their dates, however mild', () => {

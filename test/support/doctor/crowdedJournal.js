@@ -4,6 +4,7 @@ import { SYMPTOM_TYPES } from '#core/vocabulary.js';
 import { generateJournal } from '../generateJournal.js';
 
 const CROWDED_DAYS = 120;
+const DOSE_KINDS = [{ rescue: true, helped: false }, { rescue: false }, {}];
 
 /**
  * Five years with every part of page one overfull and every text at its limit.
@@ -54,7 +55,7 @@ export function crowdedJournal(endDate, filler) {
     factorIds.forEach((factorId, index) => {
       const dose = { dayLogId, factorId, time: '23:55', amount: text(MAX_NAME_LENGTH) };
       if (index % 2) add('FactorValue', { dayLogId, factorId, present: true });
-      else add('Dose', index % 4 ? dose : { ...dose, rescue: true, helped: false });
+      else add('Dose', { ...dose, ...DOSE_KINDS[(index / 2) % DOSE_KINDS.length] });
     });
   }
   return records;

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton, SheetPage, Spinner } from '@/shared/components';
+import { EditorFooter, SheetPage, Spinner } from '@/shared/components';
 
-/** A sheet with Save at its foot. `changes` gives what to save. @param {{editor: object, changes: () => object[]}} props */
-export function EditorSheet({ editor, loaded, canSave = true, changes, children, ...sheet }) {
-  const { t } = useTranslation();
-  const ready = editor.ready && loaded;
-  const saveButton = (
-    <ActionButton
-      label={t('save')}
-      busy={editor.busy}
-      disabled={!ready || !editor.valid || !canSave}
-      onPress={() => editor.finish(changes())}
-    />
-  );
+/**
+ * The frame of a `useRecordForm`.
+ * @param {object} props
+ * @param {() => object[]} props.changes What to save.
+ * @param {boolean} [props.hasError] The sheet marks a field for a reason of its own.
+ * @param {string} [props.missing] Says what must be filled in before saving.
+ */
+export function EditorSheet({ form, loaded, hasError, missing, changes, children, ...sheet }) {
+  const { t } = useTranslation('doctor');
+  const ready = form.draft && loaded;
+  const blocker = form.hasError || hasError ? t('fixFirst') : missing;
+  const footer = ready && <EditorFooter blocker={blocker} onSave={() => form.finish(changes())} />;
   return (
-    <SheetPage footer={saveButton} {...sheet}>
+    <SheetPage footer={footer} {...sheet}>
       {ready ? children : <Spinner />}
     </SheetPage>
   );

@@ -6,8 +6,10 @@ import { fieldProblem } from '#core/schema/validate.js';
 import { ActionButton, AppText, ConfirmDialog, DateField, Field, Panel, Section } from '@/shared/components';
 import { useFormats, useProblemText } from '@/shared/hooks';
 import { EditorSheet } from '../components/EditorSheet';
-import { useEditor } from '../hooks/useEditor';
+import { useRecordForm } from '../hooks/useRecordForm';
 import { usePreparation } from '../hooks/usePreparation';
+
+const answerProblem = (typed) => fieldProblem('Question', 'answer', typed ?? null);
 
 function Answers({ questions, answers, isAhead, onChange }) {
   const { t } = useTranslation('doctor');
@@ -27,7 +29,7 @@ function Answers({ questions, answers, isAhead, onChange }) {
             label={t('appointment.answerTo', { text })}
             placeholder={t('appointment.answerHint')}
             value={answers[id] ?? answer}
-            error={problemText(fieldProblem('Question', 'answer', answers[id] ?? null))}
+            error={problemText(answerProblem(answers[id]))}
             onChangeText={(typed) => onChange({ answers: { ...answers, [id]: typed } })}
           />
         </Panel>
@@ -43,36 +45,37 @@ export function AppointmentSheet({ route }) {
   const { today, agenda, facts } = usePreparation();
   const [confirming, setConfirming] = useState(false);
   const appointment = agenda?.appointments.find(({ id }) => id === appointmentId);
-  const editor = useEditor(`appointment.${appointmentId ?? 'new'}`, 'Appointment', appointment ?? { date: today });
-  const { date } = editor.values;
-  const answers = editor.draft?.answers ?? {};
+  const form = useRecordForm(`appointment.${appointmentId ?? 'new'}`, 'Appointment', appointment ?? { date: today });
+  const { date } = form.values;
+  const answers = form.draft?.answers ?? {};
   const questions = useMemo(
     () => (facts ? questionsAt({ id: appointmentId, date }, facts, agenda, locale) : []),
     [appointmentId, date, facts, agenda, locale],
   );
 
   function changes() {
-    const visit = putRow('Appointment', appointment ? editor.fields : { date, ...editor.fields }, appointment?.id);
+    const visit = putRow('Appointment', appointment ? form.fields : { date, ...form.fields }, appointment?.id);
     return [visit, ...changesToRecordAnswers(visit.rowId, questions, answers, agenda)];
   }
 
   function remove() {
     setConfirming(false);
-    editor.finish(changesToRemoveAppointment(appointmentId, agenda));
+    form.finish(changesToRemoveAppointment(appointmentId, agenda));
   }
 
   return (
     <EditorSheet
       tall
       title={t(appointmentId ? 'appointment.editTitle' : 'appointment.newTitle')}
-      editor={editor}
+      form={form}
       loaded={Boolean(facts)}
+      hasError={questions.some(({ id }) => answerProblem(answers[id]))}
       changes={changes}
     >
-      <DateField label={t('appointment.date')} {...editor.date('date')} />
-      <Field label={t('appointment.with')} placeholder={t('appointment.withHint')} {...editor.text('with')} />
-      <Field multiline label={t('appointment.reason')} hint={t('appointment.reasonHint')} {...editor.text('reason')} />
-      <Answers {...{ questions, answers }} isAhead={date > today} onChange={editor.update} />
+      <DateField label={t('appointment.date')} {...form.date('date')} />
+      <Field label={t('appointment.with')} placeholder={t('appointment.withHint')} {...form.text('with')} />
+      <Field multiline label={t('appointment.reason')} hint={t('appointment.reasonHint')} {...form.text('reason')} />
+      <Answers {...{ questions, answers }} isAhead={date > today} onChange={form.update} />
       {appointment && (
         <ActionButton variant="quiet" label={t('appointment.remove')} onPress={() => setConfirming(true)} />
       )}

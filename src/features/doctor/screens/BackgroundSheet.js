@@ -4,7 +4,7 @@ import { DateField, Field } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { useProfile } from '@/storage';
 import { EditorSheet } from '../components/EditorSheet';
-import { useEditor } from '../hooks/useEditor';
+import { useRecordForm } from '../hooks/useRecordForm';
 
 const DATE_FIELDS = ['birthDate', 'symptomsSince', 'dietSince'];
 
@@ -12,14 +12,14 @@ export function BackgroundSheet() {
   const { t } = useTranslation('doctor');
   const today = useToday();
   const profile = useProfile();
-  const editor = useEditor('background', 'Profile', profile);
-  const isAhead = (name) => editor.fields[name] > today;
+  const form = useRecordForm('background', 'Profile', profile);
+  const isAhead = (name) => form.fields[name] > today;
   const dateField = (name) => (
     <DateField
       clearable
       label={t(`background.${name}`)}
       max={today}
-      {...editor.date(name)}
+      {...form.date(name)}
       {...(isAhead(name) && { error: t('background.future') })}
     />
   );
@@ -29,18 +29,18 @@ export function BackgroundSheet() {
       tall
       title={t('background.title')}
       subtitle={t('background.subtitle')}
-      editor={editor}
+      form={form}
       loaded={Boolean(profile)}
-      canSave={!DATE_FIELDS.some(isAhead)}
-      changes={() => [putRow('Profile', editor.fields)]}
+      hasError={DATE_FIELDS.some(isAhead)}
+      changes={() => [putRow('Profile', form.fields)]}
     >
-      <Field label={t('background.name')} autoComplete="name" autoCapitalize="words" {...editor.text('name')} />
+      <Field label={t('background.name')} autoComplete="name" autoCapitalize="words" {...form.text('name')} />
       {dateField('birthDate')}
       <Field
         multiline
         label={t('background.allergies')}
         hint={t('background.allergiesHint')}
-        {...editor.text('allergies')}
+        {...form.text('allergies')}
       />
       {dateField('symptomsSince')}
       {dateField('dietSince')}

@@ -19,6 +19,13 @@ const FIRST_CHOICES = { name: true, cycle: true, alcohol: true, notes: true, day
 // The rest of the screen stays in reach, so the page never traps a scrolling thumb.
 const PAPER_SHARE_OF_SCREEN = 0.55;
 
+/** The switches are exact for the app's own fields, and cannot be for what the user typed. */
+const ownWordsWarning = ({ name, cycle, alcohol, dayByDay }, t) =>
+  [!(cycle && alcohol) && 'wordList', !name && 'typedName', dayByDay ? 'readFirst' : 'readDayByDay']
+    .filter(Boolean)
+    .map((key) => t(`preview.${key}`))
+    .join(' ');
+
 export function PreviewScreen() {
   const { t } = useTranslation('doctor');
   const styles = useStyles();
@@ -53,6 +60,7 @@ export function PreviewScreen() {
     <Page back title={t('preview.title')} footer={buttons}>
       {!synced && <Callout tone="warning" text={t('preview.notSynced')} />}
       {choices && <DocumentChoices choices={choices} locale={locale} onChange={update} />}
+      {summary && !(choices.name && choices.cycle && choices.alcohol) && <Callout text={ownWordsWarning(choices, t)} />}
       {summary?.withheldQuestions > 0 && <Callout text={t('preview.withheld', { count: summary.withheldQuestions })} />}
       {obstacle && <ObstacleNote obstacle={obstacle} />}
       {!obstacle && !summary && <Spinner />}

@@ -4,7 +4,7 @@ import { changesToAsk, changesToDrop, changesToReword, planQuestions } from '#co
 import { ActionButton, Field } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { EditorSheet } from '../components/EditorSheet';
-import { useEditor } from '../hooks/useEditor';
+import { useRecordForm } from '../hooks/useRecordForm';
 import { usePreparation } from '../hooks/usePreparation';
 
 export function QuestionSheet({ route }) {
@@ -17,15 +17,15 @@ export function QuestionSheet({ route }) {
     () => facts && planQuestions(facts, agenda, locale).chosen.find(({ id }) => id === questionId),
     [facts, agenda, locale, questionId],
   );
-  const editor = useEditor(`question.${questionId ?? 'new'}`, 'Question', question);
-  const text = editor.values.text?.trim();
+  const form = useRecordForm(`question.${questionId ?? 'new'}`, 'Question', question);
+  const text = form.values.text?.trim();
 
   return (
     <EditorSheet
       title={t(questionId ? 'question.editTitle' : 'question.newTitle')}
-      editor={editor}
+      form={form}
       loaded={Boolean(facts)}
-      canSave={Boolean(text)}
+      missing={text ? null : t('question.needsText')}
       changes={() => (question ? changesToReword(question, text) : changesToAsk(text, agenda))}
     >
       <Field
@@ -33,13 +33,13 @@ export function QuestionSheet({ route }) {
         autoFocus={!questionId}
         label={t('question.label')}
         hint={question?.evidence}
-        {...editor.text('text')}
+        {...form.text('text')}
       />
       {question && (
         <ActionButton
           variant="quiet"
           label={t('question.remove')}
-          onPress={() => editor.finish(changesToDrop(question), { undoable: t('question.removed') })}
+          onPress={() => form.finish(changesToDrop(question), { undoable: t('question.removed') })}
         />
       )}
     </EditorSheet>

@@ -1,8 +1,6 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { factorKind } from '#core/factors/index.js';
 import { parseDecimal } from '#core/typedInput.js';
-import { ChoiceGroup, Field, RoundButton, ScaleSlider, TimeField } from '@/shared/components';
+import { ChoiceGroup, ScaleSlider, SteppedField, TimeField } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { useFactorText } from '../hooks/useFactorText';
 
@@ -31,22 +29,15 @@ export function AnswerFields({ factor, entry, edits, amountError, onChange }) {
   const stepBy = (step) => setAmount(formats.number(Math.max(0, (amount || 0) + step)));
   const setAnswer = (present) => onChange(present && amount > 0 ? { present } : { present, amount: '' });
 
-  const steppers = (
-    <>
-      <RoundButton icon={Minus} label={t('entry.less')} disabled={!(amount > 0)} onPress={() => stepBy(-1)} />
-      <RoundButton icon={Plus} label={t('entry.more')} onPress={() => stepBy(1)} />
-    </>
-  );
-
   return (
     <>
       <AnswerChoice label={t('entry.answer')} value={shown.present} onChange={setAnswer} />
       {kind === 'count' && (
-        <Field
+        <SteppedField
           label={t('entry.count')}
           inputMode="decimal"
           error={amountError}
-          after={steppers}
+          onStep={stepBy}
           value={shown.amount}
           onChangeText={setAmount}
         />

@@ -11,7 +11,7 @@ export function DayFactorRow({ factor, entry, onAnswer, onOpen }) {
     [
       time,
       amount,
-      t(rescue ? 'dose.rescue' : 'dose.regular'),
+      rescue != null && t(rescue ? 'dose.rescue' : 'dose.regular'),
       helped != null && t(helped ? 'dose.didHelp' : 'dose.didNotHelp'),
     ]
       .filter(Boolean)

@@ -2,8 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 import { newRowId } from '#core/changes.js';
-import { localDate, localTime } from '#core/dates.js';
 import { editedDoses, usualDoseOf } from '#core/factors/index.js';
+import { timeNowOn } from '#core/journal/timeOfDay.js';
 import { MAX_NAME_LENGTH } from '#core/schema/values.js';
 import { ActionButton, ChoiceGroup, Cluster, Field, Panel, RoundButton, TimeField } from '@/shared/components';
 import { useFactorText } from '../hooks/useFactorText';
@@ -48,7 +48,7 @@ function DosePanel({ title, dose, onChange, onRemove }) {
           { value: false, label: t('dose.regular') },
           { value: true, label: t('dose.rescue') },
         ]}
-        value={Boolean(dose.rescue)}
+        value={dose.rescue}
         onChange={(rescue) => onChange({ rescue })}
       />
       <AnswerChoice label={t('dose.helped')} value={dose.helped ?? null} onChange={(helped) => onChange({ helped })} />
@@ -64,8 +64,7 @@ export function DoseFields({ factor, date, entry, edits, onChange }) {
 
   const setDose = (id, edit) =>
     onChange({ doses: { ...edits.doses, [id]: edit && { ...edits.doses?.[id], ...edit } } });
-  const addDose = () =>
-    setDose(newRowId(), { isNew: true, ...usualDoseOf(factor, date === localDate() ? localTime() : null) });
+  const addDose = () => setDose(newRowId(), { isNew: true, ...usualDoseOf(factor, timeNowOn(date)) });
 
   return (
     <>

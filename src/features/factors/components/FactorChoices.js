@@ -11,28 +11,28 @@ import { BLANK_FACTOR, OwnFactorFields } from './OwnFactorFields';
 const CATALOGUE = unpickedFactors([]);
 const isOwn = (choice) => typeof choice !== 'string';
 
-/** Picks factors before anything is saved. `chosen` holds catalogue keys and the user's own factors. */
+/**
+ * Picks factors before anything is saved. `chosen` holds catalogue keys and the user's own factors.
+ * The one being typed is among them, so going on without "Add factor" does not lose it.
+ */
 export function FactorChoices({ chosen, onChange }) {
   const { t, name, nameError } = useFactorText();
-  const [wanted, setWanted] = useState(null);
-  const [problem, setProblem] = useState(null);
-  const own = chosen.filter(isOwn);
+  const [tried, setTried] = useState(false);
+  const wanted = chosen.find((choice) => choice.beingTyped);
+  const settled = chosen.filter((choice) => choice !== wanted);
+  const own = settled.filter(isOwn);
+  const plan = wanted && planNewFactor(wanted, own);
+  const problem = plan?.problem?.code === 'empty' && !tried ? null : plan?.problem;
 
   const toggle = (choice) =>
     onChange(chosen.includes(choice) ? chosen.filter((other) => other !== choice) : [...chosen, choice]);
+  const edit = (patch) => onChange([...settled, { ...wanted, ...patch, beingTyped: true }]);
 
   function addOwn() {
-    const plan = planNewFactor(wanted, own);
-    setProblem(plan.problem);
+    setTried(Boolean(plan.problem));
     if (plan.problem) return;
     const choice = plan.factor.builtIn ? plan.factor.id : plan.factor;
-    if (!chosen.includes(choice)) toggle(choice);
-    setWanted(null);
-  }
-
-  function edit(patch) {
-    setWanted({ ...wanted, ...patch });
-    setProblem(null);
+    onChange(settled.includes(choice) ? settled : [...settled, choice]);
   }
 
   return (
@@ -51,7 +51,7 @@ export function FactorChoices({ chosen, onChange }) {
             />
           );
         })}
-        {!wanted && <ChoiceChip dashed icon={Plus} label={t('addOwn')} onPress={() => setWanted(BLANK_FACTOR)} />}
+        {!wanted && <ChoiceChip dashed icon={Plus} label={t('addOwn')} onPress={() => edit(BLANK_FACTOR)} />}
       </Cluster>
       {wanted && (
         <Panel>

@@ -1,19 +1,27 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { factorEntry, factorKind, factorsOnDay, unansweredFactors } from '#core/factors/index.js';
+import { factorEntry, factorKind, factorsOnDay, openPointOf, unansweredFactors } from '#core/factors/index.js';
 import { ActionButton, AppText, Cluster, Panel, ScaleSlider } from '@/shared/components';
 import { useGo, useToday } from '@/shared/hooks';
 import { space } from '@/shared/theme';
 import { useRecords } from '@/storage';
 import { useFactorText } from '../hooks/useFactorText';
 import { useQuickRecording } from '../hooks/useQuickRecording';
+import { DoseFollowUp } from './DoseFollowUp';
 import { FactorTile } from './FactorTile';
 
 const isScale = (factor) => factorKind(factor) === 'scale';
 
-export function FactorsCard({ day }) {
+const sameRecords = (some, others) => some.length === others.length && some.every((one, at) => one === others[at]);
+
+// The card reads nothing else of the day, so a meal or a symptom does not redraw its tiles.
+const sameFactorData = ({ day }, { day: next }) =>
+  day.date === next.date && sameRecords(day.factorValues, next.factorValues) && sameRecords(day.doses, next.doses);
+
+export const FactorsCard = memo(function FactorsCard({ day }) {
   const { t, name, answer } = useFactorText();
   const go = useGo();
   const today = useToday();
@@ -25,6 +33,7 @@ export function FactorsCard({ day }) {
   const shown = factorsOnDay(factors, day, today);
   const addFactor = () => go('NewFactor');
   if (shown.length === 0) {
+    if (day.date > today) return null;
     return (
       <Panel {...card} summary={t('card.invitation')}>
         <ActionButton compact variant="dashed" icon={Plus} label={t('addFactor')} onPress={addFactor} />
@@ -88,9 +97,21 @@ export function FactorsCard({ day }) {
         )}
         <ActionButton variant="quiet" icon={Plus} label={t('addFactor')} onPress={addFactor} />
       </Cluster>
+      {shown.flatMap((factor) =>
+        factorEntry(day, factor.id)
+          .doses.filter(openPointOf)
+          .map((dose) => (
+            <DoseFollowUp
+              key={dose.id}
+              factor={factor}
+              dose={dose}
+              onAnswer={(point, yes) => record.answerAboutDose(factor, dose, point, yes)}
+            />
+          )),
+      )}
     </Panel>
   );
-}
+}, sameFactorData);
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },

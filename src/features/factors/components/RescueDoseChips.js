@@ -32,14 +32,7 @@ export function RescueDoseChips({ selected, onChange }) {
             onPress={() => toggle(medicine)}
           />
         ))}
-        {medicines.length === 0 && (
-          <ChoiceChip
-            dashed
-            icon={Plus}
-            label={t('rescue.add')}
-            onPress={() => go('NewFactor', { kind: 'medicine' })}
-          />
-        )}
+        <ChoiceChip dashed icon={Plus} label={t('rescue.add')} onPress={() => go('NewFactor', { kind: 'medicine' })} />
       </Cluster>
     </Labelled>
   );

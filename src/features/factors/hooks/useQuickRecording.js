@@ -1,4 +1,4 @@
-import { localDate, localTime } from '#core/dates.js';
+import { putRow } from '#core/changes.js';
 import { emptyDay } from '#core/days.js';
 import {
   changesForNoneOfTheOthers,
@@ -7,9 +7,12 @@ import {
   changesToSetAmount,
   isMedicine,
 } from '#core/factors/index.js';
+import { timeNowOn } from '#core/journal/timeOfDay.js';
 import { useSave, useStore } from '@/storage';
 import { createSerial } from '@/storage/serial';
 import { useFactorText } from './useFactorText';
+
+const DOSE_ANSWERS = { rescue: ['dose.regular', 'dose.rescue'], helped: ['dose.didNotHelp', 'dose.didHelp'] };
 
 // Each tap reads the day after the one before was saved, so two quick taps count two.
 const inTurn = createSerial();
@@ -34,7 +37,7 @@ export function useQuickRecording(date) {
       return t(dose ? 'doseLoggedWith' : 'doseLogged', { name: name(factor), dose });
     };
 
-  const tapChanges = (factor) => (day) => changesForTap(factor, day, date === localDate() ? localTime() : null);
+  const tapChanges = (factor) => (day) => changesForTap(factor, day, timeNowOn(date));
 
   return {
     tap: (factor) => record(tapChanges(factor), describeFor(factor)),
@@ -51,6 +54,11 @@ export function useQuickRecording(date) {
         () => (level === null ? changesToAnswer(date, factor.id, null) : changesToSetAmount(date, factor.id, level)),
         describeFor(factor),
       ),
+
+    answerAboutDose: (factor, dose, point, yes) =>
+      save([putRow('Dose', { [point]: yes }, dose.id)], {
+        undoable: t('state', { name: name(factor), answer: t(DOSE_ANSWERS[point][Number(yes)]) }),
+      }),
 
     answerRestWithNo: (factors) =>
       record(

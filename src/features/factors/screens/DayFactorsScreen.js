@@ -1,18 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { factorEntry, factorsOnDay } from '#core/factors/index.js';
-import { ActionButton, AppText, Page, RowGroup, Spinner } from '@/shared/components';
-import { useFormats, useGo, useToday } from '@/shared/hooks';
+import { ActionButton, AppText, Callout, Page, RowGroup, Spinner } from '@/shared/components';
+import { useDayName, useGo, useRouteDate } from '@/shared/hooks';
 import { useDay, useRecords } from '@/storage';
 import { DayFactorRow } from '../components/DayFactorRow';
 import { useFactorText } from '../hooks/useFactorText';
 import { useQuickRecording } from '../hooks/useQuickRecording';
 
-export function DayFactorsScreen({ route }) {
-  const { date } = route.params;
+export function DayFactorsScreen() {
+  const { date, today } = useRouteDate();
   const { t } = useFactorText();
-  const formats = useFormats();
+  const dayName = useDayName();
   const go = useGo();
-  const today = useToday();
   const day = useDay(date);
   const factors = useRecords('Factor');
   const record = useQuickRecording(date);
@@ -22,7 +21,7 @@ export function DayFactorsScreen({ route }) {
     <Page
       back
       title={t('title')}
-      subtitle={formats.date(date, 'full')}
+      subtitle={dayName(date)}
       action={<ActionButton variant="link" label={t('day.manage')} onPress={() => go('Factors')} />}
     >
       {!shown && <Spinner />}
@@ -39,10 +38,16 @@ export function DayFactorsScreen({ route }) {
           ))}
         </RowGroup>
       )}
-      <ActionButton compact variant="dashed" icon={Plus} label={t('addFactor')} onPress={() => go('NewFactor')} />
-      <AppText variant="small" tone="muted">
-        {t('day.why')}
-      </AppText>
+      {date > today ? (
+        <Callout text={t('common:dayAhead')} />
+      ) : (
+        <>
+          <ActionButton compact variant="dashed" icon={Plus} label={t('addFactor')} onPress={() => go('NewFactor')} />
+          <AppText variant="small" tone="muted">
+            {t('day.why')}
+          </AppText>
+        </>
+      )}
     </Page>
   );
 }

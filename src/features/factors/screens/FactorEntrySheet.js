@@ -1,24 +1,25 @@
 import { factorEntry, isMedicine, planEntryEdits } from '#core/factors/index.js';
 import { fieldProblem } from '#core/schema/validate.js';
-import { ActionButton, Field, SheetPage } from '@/shared/components';
-import { useFormats, useProblemText } from '@/shared/hooks';
-import { useDay, useDraft } from '@/storage';
+import { ActionButton, ClosedEditor, EditorFooter, Field, SheetPage } from '@/shared/components';
+import { useDayName, useProblemText, useRouteDate } from '@/shared/hooks';
+import { useDay, useEditor } from '@/storage';
 import { AnswerFields } from '../components/AnswerFields';
 import { DoseFields } from '../components/DoseFields';
 import { MissingFactor } from '../components/MissingFactor';
 import { useFactor } from '../hooks/useFactor';
 import { useFactorText } from '../hooks/useFactorText';
-import { useSaveAndClose } from '../hooks/useSaveAndClose';
+
+const noEdits = () => ({});
 
 export function FactorEntrySheet({ route }) {
-  const { date, factorId } = route.params;
+  const { factorId } = route.params;
   const { t, name } = useFactorText();
-  const formats = useFormats();
+  const { date, today } = useRouteDate();
+  const dayName = useDayName();
   const problemText = useProblemText();
-  const save = useSaveAndClose();
   const day = useDay(date);
   const { factor, factors } = useFactor(factorId);
-  const { draft: edits, update, discard, changed } = useDraft(`factorEntry/${date}/${factorId}`, {});
+  const { draft: edits, update, finish } = useEditor({ date, factorId }, noEdits);
 
   if (!factor || !day || !edits) {
     return (
@@ -29,18 +30,20 @@ export function FactorEntrySheet({ route }) {
   }
 
   const entry = factorEntry(day, factorId);
+  if (date > today && entry.present === null) return <ClosedEditor title={name(factor)} reason="dayAhead" />;
+
   const { changes, problem } = planEntryEdits(factor, day, edits);
-  const noteProblem = fieldProblem('FactorValue', 'note', edits.note ?? null);
+  const noteError = problemText(fieldProblem('FactorValue', 'note', edits.note ?? null));
   const amountError = problem?.code === 'bad_value' ? t('entry.notANumber') : problemText(problem);
-
-  async function submit() {
-    if (await save(changes, { undoable: t('entry.saved', { name: name(factor) }) })) discard();
-  }
-
-  const footer = <ActionButton label={t('common:save')} disabled={Boolean(problem || noteProblem)} onPress={submit} />;
+  const footer = (
+    <EditorFooter
+      blocker={amountError || noteError ? t('entry.fixFirst') : null}
+      onSave={() => finish(changes, { undoable: t('entry.saved', { name: name(factor) }) })}
+    />
+  );
   const fields = { factor, entry, edits, onChange: update };
   return (
-    <SheetPage tall title={name(factor)} subtitle={formats.date(date, 'full')} footer={footer}>
+    <SheetPage tall title={name(factor)} subtitle={dayName(date)} footer={footer}>
       {isMedicine(factor) ? (
         <DoseFields date={date} {...fields} />
       ) : (
@@ -49,11 +52,13 @@ export function FactorEntrySheet({ route }) {
       <Field
         multiline
         label={t('entry.note')}
-        error={problemText(noteProblem)}
+        error={noteError}
         value={edits.note ?? entry.note}
         onChangeText={(note) => update({ note })}
       />
-      {changed && <ActionButton variant="quiet" label={t('entry.discard')} onPress={discard} />}
+      {Object.keys(edits).length > 0 && (
+        <ActionButton variant="quiet" label={t('entry.discard')} onPress={() => update(noEdits)} />
+      )}
     </SheetPage>
   );
 }

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { changesToSetUsualDose, isMedicine, planRename } from '#core/factors/index.js';
 import { ActionButton, Field, SheetPage } from '@/shared/components';
-import { useDraft } from '@/storage';
+import { useDraft, useSaveAndClose } from '@/storage';
 import { MissingFactor } from '../components/MissingFactor';
 import { UsualDoseField } from '../components/OwnFactorFields';
 import { useFactor } from '../hooks/useFactor';
 import { useFactorText } from '../hooks/useFactorText';
-import { useSaveAndClose } from '../hooks/useSaveAndClose';
 
 export function FactorSettingsSheet({ route }) {
   const { factorId } = route.params;

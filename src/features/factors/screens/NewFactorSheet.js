@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { isMedicine, planNewFactor, unpickedFactors } from '#core/factors/index.js';
 import { ActionButton, ChoiceChip, Cluster, Section, SheetPage, Spinner } from '@/shared/components';
 import { showNotice } from '@/shared/notices';
-import { useDraft, useRecords } from '@/storage';
+import { useDraft, useRecords, useSaveAndClose } from '@/storage';
 import { BLANK_FACTOR, OwnFactorFields } from '../components/OwnFactorFields';
 import { useFactorText } from '../hooks/useFactorText';
-import { useSaveAndClose } from '../hooks/useSaveAndClose';
 import { iconOf } from '../icons';
 
 export function NewFactorSheet({ route }) {

@@ -2,6 +2,7 @@ export default {
   title: 'Arzttermin vorbereiten',
   subtitle: 'Eine Seite für die Praxis, erstellt aus deinem Tagebuch.',
   openPreview: 'Übersicht ansehen',
+  fixFirst: 'Korrigiere das markierte Feld, um zu speichern.',
   dates: {
     label: 'Zeitraum',
     weeks_one: '{{count}} Woche',
@@ -19,7 +20,7 @@ export default {
   },
   questions: {
     title: 'Deine Fragen',
-    noneYet: 'Solange du keine auswählst, stehen die ersten drei Vorschläge in der Übersicht.',
+    noneYet: 'Solange du keine auswählst, stehen bis zu drei der Vorschläge in der Übersicht.',
     topThree: 'Die ersten drei stehen auf Seite eins, die übrigen folgen.',
     add: 'Eigene Frage hinzufügen',
     reorder: 'Sortieren',
@@ -41,6 +42,7 @@ export default {
     editTitle: 'Frage bearbeiten',
     label: 'Deine Frage',
     remove: 'Aus meinen Fragen entfernen',
+    needsText: 'Schreib deine Frage, um zu speichern.',
     removed: 'Frage entfernt',
   },
   appointments: {
@@ -98,6 +100,11 @@ export default {
     csv: 'CSV',
     notSynced:
       'Dieses Gerät ist noch nicht fertig synchronisiert. Alles, was du hier eingetragen hast, ist enthalten. Einträge von einem anderen Gerät können fehlen.',
+    wordList:
+      'Deine eigenen Texte werden nur mit einer Wortliste geprüft. Marken oder Andeutungen können stehen bleiben.',
+    typedName: 'Dein Name bleibt, wo du ihn selbst in einen Text geschrieben hast.',
+    readFirst: 'Lies die Vorschau, bevor du sie teilst.',
+    readDayByDay: 'Mit „Tag für Tag“ siehst du alles, was in der CSV steht.',
     withheld_one: '{{count}} deiner Fragen fehlt, weil sie ein ausgeschaltetes Thema betrifft.',
     withheld_other: '{{count}} deiner Fragen fehlen, weil sie ein ausgeschaltetes Thema betreffen.',
     failed: 'Die Datei konnte nicht erstellt werden. Prüfe den freien Speicher und versuch es noch einmal.',

@@ -2,6 +2,7 @@ export default {
   title: 'Doctor prep',
   subtitle: 'One page for your doctor, made from your journal.',
   openPreview: 'Preview summary',
+  fixFirst: 'Correct the marked field to save.',
   dates: {
     label: 'Dates to cover',
     weeks_one: '{{count}} week',
@@ -19,7 +20,7 @@ export default {
   },
   questions: {
     title: 'Your questions',
-    noneYet: 'Until you choose some, the summary asks the first three suggestions.',
+    noneYet: 'Until you choose some, the summary asks up to three of the suggestions.',
     topThree: 'The first three go on page one, and the rest follow.',
     add: 'Add your own question',
     reorder: 'Reorder',
@@ -41,6 +42,7 @@ export default {
     editTitle: 'Edit question',
     label: 'Your question',
     remove: 'Remove from my questions',
+    needsText: 'Type your question to save.',
     removed: 'Question removed',
   },
   appointments: {
@@ -97,6 +99,10 @@ export default {
     csv: 'CSV',
     notSynced:
       'This device has not finished syncing. Everything you entered here is included, but entries from another device may be missing.',
+    wordList: 'Your own words are only checked against a word list, which can miss a brand or a hint.',
+    typedName: 'Your name stays wherever you typed it yourself.',
+    readFirst: 'Read the preview before you share.',
+    readDayByDay: 'Switch on Day by day to read all that the CSV holds.',
     withheld_one: '{{count}} of your questions is left out, because it is about something you switched off.',
     withheld_other: '{{count}} of your questions are left out, because they are about something you switched off.',
     failed: 'The file could not be made. Check that the device has free space, and try again.',

@@ -1,7 +1,8 @@
 export default {
   title: 'Pregătire pentru medic',
-  subtitle: 'O pagină pentru medicul tău, făcută din jurnalul tău.',
+  subtitle: 'Jurnalul tău, rezumat pe o pagină pentru medic.',
   openPreview: 'Vezi rezumatul',
+  fixFirst: 'Corectează câmpul marcat ca să salvezi.',
   dates: {
     label: 'Interval',
     weeks_one: '{{count}} săptămână',
@@ -21,9 +22,9 @@ export default {
   },
   questions: {
     title: 'Întrebările tale',
-    noneYet: 'Până alegi tu, rezumatul cuprinde primele trei sugestii.',
+    noneYet: 'Până alegi tu, rezumatul cuprinde sugestiile de mai jos (cel mult trei).',
     topThree: 'Primele trei apar pe prima pagină, iar restul urmează.',
-    add: 'Adaugă o întrebare a ta',
+    add: 'Adaugă o întrebare',
     reorder: 'Reordonează',
     moveUp: 'Mută mai sus: {{text}}',
     moveDown: 'Mută mai jos: {{text}}',
@@ -31,7 +32,7 @@ export default {
   },
   suggestions: {
     title: 'Sugestii din jurnalul tău',
-    pick: 'Întreb asta',
+    pick: 'Vreau să întreb',
     dismiss: 'Ascunde',
     wasDismissed: 'Sugestie ascunsă',
     dismissed: 'Ascunse',
@@ -43,6 +44,7 @@ export default {
     editTitle: 'Modifică întrebarea',
     label: 'Întrebarea ta',
     remove: 'Scoate din întrebările mele',
+    needsText: 'Scrie întrebarea ca să salvezi.',
     removed: 'Întrebare scoasă',
   },
   appointments: {
@@ -84,16 +86,20 @@ export default {
     dietSince: 'Dietă restrictivă din',
     future: 'Această dată este în viitor.',
   },
-  include: { label: 'Include', name: 'Nume', cycle: 'Ciclu', alcohol: 'Alcool', notes: 'Notițe', dayByDay: 'Zi de zi' },
+  include: { label: 'Include', name: 'Nume', cycle: 'Ciclu', alcohol: 'Alcool', notes: 'Note', dayByDay: 'Zi de zi' },
   preview: {
     title: 'Previzualizare',
     frame: 'Rezumatul',
     language: 'Limba rezumatului',
     pdf: 'Trimite PDF',
-    pdf_web: 'Tipărește sau PDF',
+    pdf_web: 'Tipărește / PDF',
     csv: 'CSV',
     notSynced:
       'Acest dispozitiv nu a terminat sincronizarea. Tot ce ai notat aici este inclus, dar pot lipsi înregistrări de pe alt dispozitiv.',
+    wordList: 'Textele tale sunt verificate doar după o listă de cuvinte, care poate scăpa o marcă sau o aluzie.',
+    typedName: 'Numele tău rămâne acolo unde l-ai scris tu într-un text.',
+    readFirst: 'Citește previzualizarea înainte să o trimiți.',
+    readDayByDay: 'Pornește „Zi de zi” ca să vezi tot ce conține fișierul CSV.',
     withheld_one: '{{count}} întrebare lipsește, fiindcă este despre ceva ce ai dezactivat.',
     withheld_few: '{{count}} întrebări lipsesc, fiindcă sunt despre ceva ce ai dezactivat.',
     withheld_other: '{{count}} de întrebări lipsesc, fiindcă sunt despre ceva ce ai dezactivat.',

@@ -50,7 +50,7 @@ export default {
   },
   rescue: {
     label: 'Etwas dagegen genommen?',
-    hint: 'Wird als Einnahme bei Bedarf erfasst. Ob es geholfen hat, trägst du unter Faktoren nach.',
+    hint: 'Wird als Einnahme bei Bedarf erfasst. Ob es geholfen hat, sagst du später unter Heute.',
     add: 'Medikament hinzufügen',
   },
   missing: {
@@ -65,8 +65,7 @@ export default {
     answer: 'An diesem Tag',
     count: 'Wie viele',
     level: 'Wie stark',
-    less: 'Eins weniger',
-    more: 'Eins mehr',
+    fixFirst: 'Korrigiere das markierte Feld, um zu speichern.',
     notANumber: 'Gib eine Zahl ein, etwa 2 oder 0,5.',
     time: 'Uhrzeit (optional)',
     timeHint: 'Was erst nach Beginn deiner Symptome kam, wird nicht als davor gezählt.',
@@ -83,6 +82,7 @@ export default {
     purpose: 'Regelmäßig oder bei Bedarf',
     regular: 'Regelmäßig',
     rescue: 'Bei Bedarf',
+    forSymptom: 'War es wegen eines Symptoms?',
     helped: 'Hat es geholfen?',
     didHelp: 'Hat geholfen',
     didNotHelp: 'Hat nicht geholfen',

@@ -1,7 +1,7 @@
 export default {
   title: 'Factori',
   addFactor: 'Factor nou',
-  addOwn: 'Adaugă unul propriu',
+  addOwn: 'Adaugă alt factor',
   suggestions: 'Atinge unul ca să îl urmărești',
   noneOfThese: 'Niciunul',
   noneOfTheOthers: 'Nimic altceva',
@@ -19,7 +19,7 @@ export default {
   tapHint: { yesNo: 'Bifează sau debifează', count: 'Adaugă unu', medicine: 'Notează doza ta obișnuită' },
   card: {
     invitation: 'Urmărește cafeaua, vremea, medicamentele sau orice altceva bănuiești.',
-    progress: 'Notați: {{done}} din {{total}}',
+    progress: '{{done}} din {{total}} notați',
     complete: 'Totul este notat',
     open: 'Factori, {{summary}}. Editează detaliile',
   },
@@ -48,7 +48,7 @@ export default {
   },
   rescue: {
     label: 'Ai luat ceva pentru asta?',
-    hint: 'Se notează ca doză la nevoie. Poți adăuga la Factori dacă a ajutat.',
+    hint: 'Se notează ca doză la nevoie. În Azi poți spune apoi dacă a ajutat.',
     add: 'Adaugă un medicament',
   },
   missing: {
@@ -63,8 +63,7 @@ export default {
     answer: 'În această zi',
     count: 'Câte',
     level: 'Cât de puternic',
-    less: 'Scade unu',
-    more: 'Adaugă unu',
+    fixFirst: 'Corectează câmpul marcat ca să salvezi.',
     notANumber: 'Scrie un număr, de exemplu 2 sau 0,5.',
     time: 'Ora (opțional)',
     timeHint: 'Ce a venit după începutul simptomelor nu este socotit înaintea lor.',
@@ -81,6 +80,7 @@ export default {
     purpose: 'Regulat sau la nevoie',
     regular: 'Regulat',
     rescue: 'La nevoie',
+    forSymptom: 'A fost pentru un simptom?',
     helped: 'A ajutat?',
     didHelp: 'A ajutat',
     didNotHelp: 'Nu a ajutat',

@@ -1,25 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { fieldProblem } from '#core/schema/validate.js';
 import { useProblemText } from '@/shared/hooks';
-import { useDraft, useSave } from '@/storage';
+import { useDraft, useSaveAndClose } from '@/storage';
 
 const NOTHING_TYPED = {};
 
-const storable = (typed) => (typeof typed === 'string' && typed.trim()) || null;
+const storable = (typed) => typed?.trim() || null;
 
 /**
- * A sheet's input. Only the fields that were touched are kept and saved, so another device's edits survive.
+ * A sheet's fields for one record. Only those that were touched are kept and saved, so another device's edits survive.
  * @param {string} key
  * @param {string} table
  * @param {object} [stored] The values to start from.
  */
-export function useEditor(key, table, stored) {
-  const navigation = useNavigation();
-  const save = useSave();
+export function useRecordForm(key, table, stored) {
+  const saveAndClose = useSaveAndClose();
   const problemText = useProblemText();
   const { draft, update, discard } = useDraft(`doctor.${key}`, NOTHING_TYPED);
-  const [busy, setBusy] = useState(false);
 
   const fields = Object.fromEntries(
     Object.entries(draft?.fields ?? {}).map(([name, typed]) => [name, storable(typed)]),
@@ -29,22 +25,13 @@ export function useEditor(key, table, stored) {
   const setter = (name) => (value) => update((last) => ({ ...last, fields: { ...last.fields, [name]: value } }));
 
   return {
-    ready: draft !== undefined,
     draft,
     update,
     fields,
     values,
-    busy,
-    valid: !Object.keys(fields).some(errorOf),
+    hasError: Object.keys(fields).some(errorOf),
     text: (name) => ({ value: values[name], error: errorOf(name), onChangeText: setter(name) }),
     date: (name) => ({ value: values[name], error: errorOf(name), onChange: setter(name) }),
-
-    /** Closes the sheet once saved. After a failure the input stays. */
-    async finish(changes, options) {
-      setBusy(true);
-      if (!(await save(changes, options))) return setBusy(false);
-      discard();
-      navigation.goBack();
-    },
+    finish: async (changes, options) => (await saveAndClose(changes, options)) && discard(),
   };
 }

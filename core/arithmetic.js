@@ -1,0 +1,6 @@
+export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+/** NaN for no numbers. */
+export const mean = (numbers) => sum(numbers) / numbers.length;
+
+export const toTenths = (number) => Math.round(number * 10) / 10;

@@ -1,0 +1,5 @@
+/** The parts that there are, joined. */
+export const list = (parts, separator = ', ') => parts.filter(Boolean).join(separator);
+
+/** Says that there is nothing to tell. @returns {import('./fit.js').Paragraph} */
+export const nothing = (text) => ({ text, quiet: true, lines: 2 });
