@@ -112,6 +112,7 @@ for (const [name, days] of Object.entries(JOURNALS)) {
 const FILLERS = {
   'long names': 'Wolfeschlegelsteinhausen Maximiliane ',
   'the widest letter': 'W',
+  'narrow letters': 'tr ',
   'line breaks': 'ii\n',
 };
 
@@ -124,8 +125,8 @@ for (const [name, filler] of Object.entries(FILLERS)) {
       // The later pages run to hundreds here, and cannot move page one.
       const pageOne = html.replace('</style>', '.later section { display: none; }</style>');
       expectPageOneToStandAlone(await printedPages(page, pageOne), locale);
-      if (name !== 'long names') continue;
-      const inWiderFont = pageOne.replace('</style>', 'body { font-family: Verdana, "DejaVu Sans"; }</style>');
+      // A device without any of the page's fonts falls back to one such as these.
+      const inWiderFont = pageOne.replace('</style>', 'body, h1 { font-family: Verdana, "DejaVu Sans"; }</style>');
       expectPageOneToStandAlone(await printedPages(page, inWiderFont), locale);
     }
   });

@@ -11,6 +11,7 @@ import {
   test,
   untilSynced,
 } from './support/fixtures.js';
+import { saveSheet } from './support/journal.js';
 
 const LAST_DAY = 27;
 const DEVICE = { now: `${dayAt(LAST_DAY)}T10:00:00Z`, timezoneId: 'UTC' };
@@ -31,11 +32,6 @@ const button = (page, name) => page.getByRole('button', { name });
 const summaryIn = (page) => page.frameLocator('iframe[title="The summary"]').locator('body');
 const questionList = (page) => page.getByRole('group', { name: 'Your questions' });
 const listed = (page) => questionList(page).getByRole('button');
-
-async function saveSheet(page) {
-  await page.getByRole('dialog').getByRole('button', { name: 'Save', exact: true }).click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
 
 async function addQuestion(page, text) {
   await button(page, 'Add your own question').click();
@@ -93,10 +89,14 @@ test('the switches and the language hold in the preview and the CSV, and are rem
 
   for (const name of ['Name', 'Cycle', 'Alcohol', 'Notes']) await page.getByRole('switch', { name }).click();
   await page.getByRole('radio', { name: 'Deutsch' }).click();
+  await button(page, 'Back').click();
+  await button(page, /^Doctor prep/).click();
+  await button(page, 'Preview summary').click();
   await expect(summaryIn(page)).toContainText('Symptomübersicht');
   await page.reload();
 
   await expect(page.getByText('1 of your questions is left out')).toBeVisible();
+  await expect(page.getByText(/only checked against a word list.*Your name stays wherever you typed it/)).toBeVisible();
   await expect(summaryIn(page)).toContainText(/Symptomübersicht.*Tag für Tag/s);
   const { name, text } = await downloadCsv(page);
   expect(name).toBe(`Symptomuebersicht-${dayAt(0)}-${dayAt(LAST_DAY)}.csv`);
@@ -216,7 +216,12 @@ test('the background survives a restart, is checked, and heads the summary on th
   await expect(button(page, 'Save')).toBeDisabled();
   await expectAccessible(page);
 
-  await page.reload();
+  // Opening the sheet again reads the draft from the disk, so the restart cannot overtake its write.
+  await button(page, 'Close').click();
+  await button(page, /^Doctor prep/).click();
+  await button(page, /^About you/).click();
+  await expect(page.getByRole('alert')).toHaveText('This date is in the future.');
+  await page.goto('/doctor/background');
   await shrinkScreenAndDoubleText(page);
   await page.getByLabel('Birth date', { exact: true }).fill('1988-04-12');
   await saveSheet(page);

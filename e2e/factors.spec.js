@@ -1,9 +1,10 @@
-import { localDate, shiftDate } from '#core/dates.js';
+import { shiftDate } from '#core/dates.js';
 import { changesForChoices } from '#core/factors/index.js';
 import { generateJournal } from '../test/support/generateJournal.js';
 import {
   expect,
   expectAccessible,
+  expectNothingSpills,
   goOffline,
   onServer,
   seed,
@@ -13,11 +14,19 @@ import {
 } from './support/fixtures.js';
 import { card, openSymptomEditor, saveSheet, scaleStep, sheet } from './support/journal.js';
 
+const TODAY = '2026-05-27';
+const DEVICE = { now: `${TODAY}T10:00:00Z`, timezoneId: 'UTC' };
+
 const button = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
 const tile = (page, name) => button(card(page, 'Factors'), name);
 const tracking = (account, ...chosen) =>
   seed(account, { Factor: changesForChoices(chosen).map(({ rowId, fields }) => ({ id: rowId, ...fields })) });
 const ANTIHISTAMINE = { name: 'Antihistamine', kind: 'medicine', usualDose: '10 mg' };
+
+async function undo(page, notice) {
+  await expect(page.getByRole('alert').filter({ hasText: notice })).toBeVisible();
+  await button(page, 'Undo').click();
+}
 
 async function makeFactor(page, name, kind) {
   await tile(page, 'Add factor').click();
@@ -30,7 +39,9 @@ test('a factor made on Today, even offline on two devices, has one page on the s
   account,
   openDevice,
 }) => {
-  const [phone, tablet] = [await openDevice(account), await openDevice(account)];
+  const phone = await openDevice(account, DEVICE);
+  // The later spelling wins, so the tablet's clock is well ahead.
+  const tablet = await openDevice(account, { ...DEVICE, now: `${TODAY}T11:00:00Z` });
   await goOffline(phone);
   await goOffline(tablet);
   await makeFactor(phone, 'Saună', 'Count');
@@ -59,14 +70,16 @@ test('one tap records each kind, one more answers the rest, and Undo takes a tap
   openDevice,
 }) => {
   await tracking(account, 'coffee', 'heat', 'pollen', ANTIHISTAMINE, { name: 'Noise', kind: 'scale' }, 'alcohol');
-  const page = await openDevice(account);
+  const page = await openDevice(account, DEVICE);
   await tile(page, 'Coffee: Not recorded').click();
   await tile(page, 'Coffee: 1×').click();
-  await expect(tile(page, 'Coffee: 2×')).toBeVisible();
-  await button(page, 'Undo').click();
+  await undo(page, 'Coffee: 2×');
   await tile(page, 'Heat: Not recorded').click();
   await tile(page, 'Antihistamine: Not recorded').click();
   await scaleStep(page, 'Noise', 4).click();
+  await tile(page, 'None of the others').click();
+  await undo(page, '2 factors set to No');
+  await expect(tile(page, 'Pollen: Not recorded')).toBeVisible();
   await tile(page, 'None of the others').click();
 
   for (const state of ['Coffee: 1×', 'Heat: Yes', 'Pollen: No', 'Antihistamine: 1 dose', 'Alcohol: No']) {
@@ -74,14 +87,12 @@ test('one tap records each kind, one more answers the rest, and Undo takes a tap
   }
   await expect(scaleStep(page, 'Noise', 4)).toBeChecked();
   await expectAccessible(page);
-  await button(page, 'Undo').click();
-  await expect(tile(page, 'Pollen: Not recorded')).toBeVisible();
   await expect.poll(() => onServer(account, 'Dose')).toMatchObject([{ amount: '10 mg', rescue: false }]);
 });
 
 test('the editor names a bad count, reads 0,5 and keeps a note through a restart', async ({ account, openDevice }) => {
   await tracking(account, 'coffee');
-  const page = await openDevice(account, { path: `/day-factors/${localDate()}` });
+  const page = await openDevice(account, { ...DEVICE, path: `/day-factors/${TODAY}` });
   await button(page, /^Coffee/).click();
   const count = sheet(page).getByRole('textbox', { name: 'How many' });
   await count.fill('-1');
@@ -94,6 +105,10 @@ test('the editor names a bad count, reads 0,5 and keeps a note through a restart
   await sheet(page).getByRole('textbox', { name: 'Note' }).fill('Decaf');
   await button(sheet(page), 'Close').click();
   await expectAccessible(page);
+  await button(page, /^Coffee/).click();
+  await expect(count).toHaveValue('0,5');
+  await button(sheet(page), 'Close').click();
+  await expect(sheet(page)).toBeHidden();
   await page.reload();
   await button(page, /^Coffee/).click();
   await saveSheet(page);
@@ -104,7 +119,7 @@ test('the editor names a bad count, reads 0,5 and keeps a note through a restart
 
 test('a rescue dose is logged with its symptom and rated later', async ({ account, openDevice }) => {
   await tracking(account, ANTIHISTAMINE);
-  const page = await openDevice(account);
+  const page = await openDevice(account, DEVICE);
   const editor = await openSymptomEditor(page);
   await editor.getByRole('checkbox', { name: 'Hives' }).click();
   await scaleStep(editor, 'Hives', 4).click();
@@ -128,12 +143,12 @@ test('a rescue dose is logged with its symptom and rated later', async ({ accoun
 });
 
 test('reordering, renaming, archiving and restoring keep the history', async ({ account, openDevice }) => {
-  const yesterday = shiftDate(localDate(), -1);
+  const yesterday = shiftDate(TODAY, -1);
   await tracking(account, 'coffee', 'heat');
   await seed(account, {
     FactorValue: [{ id: `${yesterday}/heat`, dayLogId: yesterday, factorId: 'heat', present: true }],
   });
-  const page = await openDevice(account, { path: '/factors' });
+  const page = await openDevice(account, { ...DEVICE, path: '/factors' });
   await button(page, 'Reorder').click();
   await button(page, 'Move Heat up').click();
   await expect(button(page, 'Move Heat up')).toBeDisabled();
@@ -166,9 +181,9 @@ test('reordering, renaming, archiving and restoring keep the history', async ({ 
 });
 
 test('a real pattern stands out on its page after the trial has ended', async ({ account, openDevice }) => {
-  await seed(account, generateJournal({ days: 365, sensitiveTo: ['alcohol'] }));
+  await seed(account, generateJournal({ days: 365, endDate: TODAY, sensitiveTo: ['alcohol'] }));
   await account.request('POST', '/billing/receipt', { store: 'local', receipt: 'expired' });
-  const page = await openDevice(account, { path: '/factors/alcohol' });
+  const page = await openDevice(account, { ...DEVICE, path: '/factors/alcohol' });
   await page.getByRole('radio', { name: '12 months' }).click();
   await expect(card(page, 'The same day').getByText('Stands out')).toBeVisible();
   await expect(card(page, 'The same day').getByRole('img', { name: /with it: \d+ of \d+/ })).toBeVisible();
@@ -177,13 +192,38 @@ test('a real pattern stands out on its page after the trial has ended', async ({
 test('thirty factors with long names fit the smallest phone at double text size', async ({ account, openDevice }) => {
   const names = Array.from({ length: 30 }, (_, index) => `Nahrungsergänzungsmittel Nr ${index}`);
   await tracking(account, ...names.map((name) => ({ name, kind: 'yesNo' })));
-  const page = await openDevice(account);
+  const page = await openDevice(account, DEVICE);
   await shrinkScreenAndDoubleText(page);
   await tile(page, `${names[29]}: Not recorded`).click();
   await tile(page, 'None of the others').click();
   await expect(tile(page, /: No$/)).toHaveCount(29);
-  for (const each of await tile(page, /Nr \d+:/).all()) {
-    const { x, width } = await each.boundingBox();
-    expect(x + width).toBeLessThanOrEqual(320);
+  await expectNothingSpills(page);
+});
+
+test('a dose tapped after a symptom is asked about on Today', async ({ account, openDevice }) => {
+  await tracking(account, ANTIHISTAMINE);
+  await seed(account, { Symptom: [{ id: 'hives', dayLogId: TODAY, type: 'hives', intensity: 4, onset: '09:30' }] });
+  const page = await openDevice(account, DEVICE);
+  await tile(page, 'Antihistamine: Not recorded').click();
+  await button(page.getByRole('group', { name: 'Was it for a symptom?' }), 'Yes').click();
+  const followUp = page.getByRole('group', { name: 'Did it help?' });
+  await expect(followUp).toBeVisible();
+  await expectAccessible(page);
+  await button(followUp, 'No').click();
+  await expect(followUp).toBeHidden();
+  await expect.poll(() => onServer(account, 'Dose')).toMatchObject([{ rescue: true, helped: false }]);
+});
+
+test('a link to a day ahead adds nothing, and one with a broken date opens today', async ({ account, openDevice }) => {
+  await tracking(account, 'coffee');
+  const page = await openDevice(account, DEVICE);
+  for (const path of ['', '/coffee']) {
+    await page.goto(`/day-factors/${shiftDate(TODAY, 1)}${path}`);
+    await expect(page.getByText('This day has not begun')).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'Yes', exact: true })).toHaveCount(0);
   }
+  await page.goto('/day-factors/2026-02-31/coffee');
+  await sheet(page).getByRole('radio', { name: 'Yes' }).click();
+  await saveSheet(page);
+  await expect.poll(() => onServer(account, 'FactorValue')).toMatchObject([{ dayLogId: TODAY, present: true }]);
 });

@@ -100,33 +100,33 @@ figcaption, .axis, .strip span, .chart small { font-size: 7pt; }
 const SCREEN = `
 @media screen { .page { box-sizing: content-box; margin: 0 auto; padding: 8mm; } .page + .page { border-top: 3mm solid #e3e3e3; } }
 @media screen and (max-width: 760px) {
-  body, .first header, .person b, .person.long, .person.long b { font-size: 14px; }
-  .page { width: auto; min-height: 0; padding: 16px; font-size: 14px !important; }
+  body, .first header, .person b, .person.long, .person.long b { font-size: 0.875rem; }
+  .page { width: auto; min-height: 0; padding: 16px; font-size: 0.875rem !important; }
   header, .prose tr, .prose td, .chart { display: block; }
   h1, .heading, h1 + p, thead th { white-space: normal; }
-  h1 { font-size: 25px; }
+  h1 { font-size: 1.5625rem; }
   .person { margin-top: 6px; text-align: left; }
   .first section, .later section { padding: 12px 0; }
   .content { margin-left: 0; }
   .title { float: none; width: auto; margin-bottom: 6px; }
-  .title h2, .title small, thead th, footer, figcaption, .chart small { font-size: 11px; }
+  .title h2, .title small, thead th, footer, figcaption, .chart small { font-size: 0.6875rem; }
   .urgent h2 { display: inline-block; }
   .prose thead { display: none; }
   .prose tr { padding: 4px 0; }
-  .content table { table-layout: auto; font-size: 13px; overflow-wrap: normal; }
+  .content table { table-layout: auto; font-size: 0.8125rem; overflow-wrap: normal; }
   .prose td { overflow-wrap: anywhere; }
   .first table:not(.prose) tr { display: grid; grid-template-columns: 3fr 1fr 1fr 1fr; }
   .first table:not(.prose) td:last-child { grid-column: 1 / -1; padding-top: 0; overflow-wrap: anywhere; }
   .first table:not(.prose) th:last-child { display: none; }
   .content th { width: auto !important; }
   .calendar, .counts { height: auto; }
-  .counts { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; margin-bottom: 14px; font-size: 13px; white-space: normal; }
-  .chart p, .chart svg { width: 100%; font-size: 13px; }
+  .counts { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; margin-bottom: 14px; font-size: 0.8125rem; white-space: normal; }
+  .chart p, .chart svg { width: 100%; font-size: 0.8125rem; }
   .chart small { display: inline; }
   .charts .axis, .charts figcaption { margin-left: 0; }
   .chart { padding-top: 8px; }
   .axis span:nth-child(even) { display: none; }
-  .journal, .journal tbody, .journal tr:first-child, .journal th, .journal td { display: block; font-size: 13px; }
+  .journal, .journal tbody, .journal tr:first-child, .journal th, .journal td { display: block; font-size: 0.8125rem; }
   .journal thead, .journal td:empty:first-child { display: none; }
   .journal tr { display: grid; grid-template-columns: 48px 2fr 3fr; }
 }`;

@@ -7,6 +7,7 @@ import { FOUR_WEEKS, datesWhere, hasSymptom, longestSpell } from './counting.js'
 
 const QUICK_REACTIONS = ['hives', 'throatSwelling', 'vomiting'];
 const QUICK_REACTION_MINUTES = 120;
+const LEAST_SHARE_TO_NAME = 1 / 3;
 const SIX_WEEKS = 42;
 
 function emergencyPlan({ days }, words) {
@@ -48,7 +49,7 @@ function foodsBeforeQuickReactions({ episodes, daysByDate }) {
 }
 
 // A staple comes before many reactions by chance. So only the food followed most reliably is named, with any
-// that the journal cannot tell from it, and with how often it was eaten.
+// that the journal cannot tell from it, and with how often it was eaten. One that mostly passed quietly is not named.
 function allergy(facts, words) {
   const foods = foodsBeforeQuickReactions(facts);
   for (const food of foods.values()) food.times = Math.min(food.episodes.size, food.meals.size);
@@ -63,12 +64,13 @@ function allergy(facts, words) {
   // Without the wine that a switch hides, the salami beside it would take the blame alone.
   if (named.some((food) => food.hasHiddenCompany)) return [{ topic: 'allergy', evidence: null }];
   const types = QUICK_REACTIONS.filter((type) => named.some((food) => food.types.has(type)));
+  const signs = types.map((type) => words.symptomInSentence({ type })).join(', ');
+  if (share(named[0]) < LEAST_SHARE_TO_NAME) {
+    return [{ topic: 'allergy', evidence: words.t('evidence.allergyNoFood', { signs }) }];
+  }
   const withCounts = ({ item, times, meals }) =>
     words.t('evidence.allergyFood', { food: words.item(item), part: times, count: meals.size });
-  const evidence = words.t('evidence.allergy', {
-    signs: types.map((type) => words.symptomInSentence({ type })).join(', '),
-    foods: named.map(withCounts).join('; '),
-  });
+  const evidence = words.t('evidence.allergy', { signs, foods: named.map(withCounts).join('; ') });
   return [{ topic: 'allergy', evidence }];
 }
 

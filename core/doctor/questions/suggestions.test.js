@@ -247,6 +247,18 @@ test('the allergy question counts across midnight, stops at two hours and leaves
   assert.equal(find('allergy', write('01:01')), undefined);
 });
 
+test('the allergy question names a food only if a third of its meals were followed by a reaction', () => {
+  const write = (meals) => (j) => {
+    offsets(meals).forEach((day) => j.meal(day, '14:00', ['parsley']));
+    for (const day of [0, 4]) j.symptom(day, 'hives');
+  };
+  assert.match(find('allergy', write(6)).evidence, /Parsley \(2 of 6 meals\)/);
+  assert.match(
+    find('allergy', write(7)).evidence,
+    /^More than once I recorded hives within 2 hours of a meal\. No single/,
+  );
+});
+
 test('one reaction is one occasion, however many meals and symptoms it has', () => {
   const write = (j) => {
     for (const time of ['13:30', '14:30']) j.meal(0, time, ['tomato']);

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { putRow } from '#core/changes.js';
-import { DateField, Field } from '@/shared/components';
+import { AppText, DateField, Field } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { useProfile } from '@/storage';
 import { EditorSheet } from '../components/EditorSheet';
@@ -28,12 +28,14 @@ export function BackgroundSheet() {
     <EditorSheet
       tall
       title={t('background.title')}
-      subtitle={t('background.subtitle')}
       form={form}
       loaded={Boolean(profile)}
       hasError={DATE_FIELDS.some(isAhead)}
       changes={() => [putRow('Profile', form.fields)]}
     >
+      <AppText variant="small" tone="muted">
+        {t('background.subtitle')}
+      </AppText>
       <Field label={t('background.name')} autoComplete="name" autoCapitalize="words" {...form.text('name')} />
       {dateField('birthDate')}
       <Field

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View, useWindowDimensions } from 'react-native';
 import { summaryDocument } from '#core/doctor/index.js';
 import { languageOf } from '#core/vocabulary.js';
-import { ActionButton, Callout, Cluster, Page, Spinner } from '@/shared/components';
+import { ActionButton, Callout, Page, Spinner } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { PrintingPreview } from '@/shared/platform/printingPreview';
 import { corners, themedStyles } from '@/shared/theme';
@@ -49,15 +49,13 @@ export function PreviewScreen() {
     disabled: !summary || underWay !== null,
     onPress: () => share(format),
   });
-  const buttons = (
-    <Cluster>
-      <ActionButton icon={Share} style={styles.mainAction} {...button('pdf')} />
-      <ActionButton variant="secondary" style={styles.otherAction} {...button('csv')} />
-    </Cluster>
-  );
-
   return (
-    <Page back title={t('preview.title')} footer={buttons}>
+    <Page
+      back
+      title={t('preview.title')}
+      action={<ActionButton variant="link" {...button('csv')} />}
+      footer={<ActionButton icon={Share} {...button('pdf')} />}
+    >
       {!synced && <Callout tone="warning" text={t('preview.notSynced')} />}
       {choices && <DocumentChoices choices={choices} locale={locale} onChange={update} />}
       {summary && !(choices.name && choices.cycle && choices.alcohol) && <Callout text={ownWordsWarning(choices, t)} />}
@@ -75,6 +73,4 @@ export function PreviewScreen() {
 
 const useStyles = themedStyles(({ colors }) => ({
   paper: { overflow: 'hidden', borderRadius: corners.sm, borderWidth: 1, borderColor: colors.hairline },
-  mainAction: { flexGrow: 3 },
-  otherAction: { flexGrow: 1 },
 }));

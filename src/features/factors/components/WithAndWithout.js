@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { describeComparison, findPatterns } from '#core/patterns/index.js';
 import { ComparisonBars } from '@/shared/charts';
-import { AppText, Panel, Section, Tag } from '@/shared/components';
+import { AppText, Cluster, Panel, Section, Tag } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { useFactorText } from '../hooks/useFactorText';
 
@@ -21,9 +21,11 @@ export function WithAndWithout({ factorId, journal, from, to }) {
     <Section title={t('page.badDays')}>
       {comparisons.map((comparison) => {
         const text = describeComparison(comparison, locale);
-        const verdict = <Tag label={text.verdict} tone={comparison.standsOut ? 'warning' : 'muted'} />;
         return (
-          <Panel key={comparison.key} title={t(comparison.lag ? 'page.nextDay' : 'page.sameDay')} trailing={verdict}>
+          <Panel key={comparison.key} title={t(comparison.lag ? 'page.nextDay' : 'page.sameDay')}>
+            <Cluster>
+              <Tag label={text.verdict} tone={comparison.standsOut ? 'warning' : 'muted'} />
+            </Cluster>
             <ComparisonBars bars={text.bars} />
             <AppText variant="small" tone="muted">
               {text.meaning}

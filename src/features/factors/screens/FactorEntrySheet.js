@@ -43,7 +43,7 @@ export function FactorEntrySheet({ route }) {
   );
   const fields = { factor, entry, edits, onChange: update };
   return (
-    <SheetPage tall title={name(factor)} subtitle={dayName(date)} footer={footer}>
+    <SheetPage tall title={name(factor)} subtitle={dayName(date, 'weekdayDay')} footer={footer}>
       {isMedicine(factor) ? (
         <DoseFields date={date} {...fields} />
       ) : (

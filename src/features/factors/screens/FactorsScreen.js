@@ -3,9 +3,11 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { archivedFactors, changesToMove, trackedFactors } from '#core/factors/index.js';
 import {
   ActionButton,
+  AppText,
   Cluster,
   EmptyNote,
   ListRow,
@@ -16,6 +18,7 @@ import {
   Spinner,
 } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
+import { space } from '@/shared/theme';
 import { useRecords, useSave } from '@/storage';
 import { useFactorText } from '../hooks/useFactorText';
 import { iconOf } from '../icons';
@@ -49,13 +52,17 @@ export function FactorsScreen() {
         onPress={() => save(changesToMove(factor, step, factors))}
       />
     );
-    const movers = (
-      <Cluster>
-        {mover(-1, ArrowUp, 'manage.moveUp')}
-        {mover(1, ArrowDown, 'manage.moveDown')}
+    return (
+      <Cluster key={factor.id} style={styles.ordering}>
+        <AppText variant="label" style={styles.name}>
+          {name(factor)}
+        </AppText>
+        <Cluster>
+          {mover(-1, ArrowUp, 'manage.moveUp')}
+          {mover(1, ArrowDown, 'manage.moveDown')}
+        </Cluster>
       </Cluster>
     );
-    return <ListRow key={factor.id} title={name(factor)} subtitle={kind(factor)} trailing={movers} />;
   };
 
   const orderToggle = tracked.length > 1 && (
@@ -87,3 +94,8 @@ export function FactorsScreen() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  ordering: { justifyContent: 'flex-end', paddingHorizontal: space.md, paddingVertical: space.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
+});

@@ -97,7 +97,7 @@ export default {
     language: 'Sprache der Übersicht',
     pdf: 'PDF teilen',
     pdf_web: 'Drucken oder PDF',
-    csv: 'CSV',
+    csv: 'CSV exportieren',
     notSynced:
       'Dieses Gerät ist noch nicht fertig synchronisiert. Alles, was du hier eingetragen hast, ist enthalten. Einträge von einem anderen Gerät können fehlen.',
     wordList:

@@ -96,7 +96,7 @@ export default {
     language: 'Language of the summary',
     pdf: 'Share PDF',
     pdf_web: 'Print or save PDF',
-    csv: 'CSV',
+    csv: 'Export CSV',
     notSynced:
       'This device has not finished syncing. Everything you entered here is included, but entries from another device may be missing.',
     wordList: 'Your own words are only checked against a word list, which can miss a brand or a hint.',

@@ -93,7 +93,7 @@ export default {
     language: 'Limba rezumatului',
     pdf: 'Trimite PDF',
     pdf_web: 'Tipărește / PDF',
-    csv: 'CSV',
+    csv: 'Exportă CSV',
     notSynced:
       'Acest dispozitiv nu a terminat sincronizarea. Tot ce ai notat aici este inclus, dar pot lipsi înregistrări de pe alt dispozitiv.',
     wordList: 'Textele tale sunt verificate doar după o listă de cuvinte, care poate scăpa o marcă sau o aluzie.',
