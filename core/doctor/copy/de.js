@@ -65,8 +65,7 @@ export default {
     severalSystems_one: '{{count}} Episode betraf mindestens zwei Organsysteme und erreichte Stärke 4 oder 5.',
     severalSystems_other: '{{count}} Episoden betrafen mindestens zwei Organsysteme und erreichten Stärke 4 oder 5.',
     allergy: 'Ich habe {{signs}} notiert, binnen 2 Stunden nach: {{foods}}.',
-    allergyNoFood:
-      'Ich habe mehrmals binnen 2 Stunden nach dem Essen {{signs}} notiert, nach keinem Lebensmittel regelmäßig.',
+    allergyNoFood: 'Ich habe mehrmals binnen 2 Stunden nach dem Essen {{signs}} notiert.',
     allergyFood_one: '{{food}} ({{part}} von {{count}} Mahlzeit)',
     allergyFood_other: '{{food}} ({{part}} von {{count}} Mahlzeiten)',
     dietSince: 'Meine Ernährung ist seit dem {{date}} eingeschränkt.',

@@ -64,8 +64,7 @@ export default {
     severalSystems_one: '{{count}} episode involved two or more body systems and reached intensity 4 or 5.',
     severalSystems_other: '{{count}} episodes involved two or more body systems and reached intensity 4 or 5.',
     allergy: 'I recorded {{signs}} within 2 hours of eating: {{foods}}.',
-    allergyNoFood:
-      'More than once I recorded {{signs}} within 2 hours of a meal. No single food goes with it reliably.',
+    allergyNoFood: 'More than once I recorded {{signs}} within 2 hours of a meal.',
     allergyFood_one: '{{food}} ({{part}} of {{count}} meal)',
     allergyFood_other: '{{food}} ({{part}} of {{count}} meals)',
     dietSince: 'My diet has been restricted since {{date}}.',

@@ -70,8 +70,7 @@ export default {
     severalSystems_few: '{{count}} episoade au cuprins cel puțin două sisteme și au atins intensitatea 4 sau 5.',
     severalSystems_other: '{{count}} de episoade au cuprins cel puțin două sisteme și au atins intensitatea 4 sau 5.',
     allergy: 'Am notat {{signs}} în cel mult 2 ore după: {{foods}}.',
-    allergyNoFood:
-      'Am notat de mai multe ori {{signs}} în cel mult 2 ore după masă, dar după niciun aliment în mod constant.',
+    allergyNoFood: 'Am notat de mai multe ori {{signs}} în cel mult 2 ore după masă.',
     allergyFood_one: '{{food}} ({{part}} din {{count}} masă)',
     allergyFood_few: '{{food}} ({{part}} din {{count}} mese)',
     allergyFood_other: '{{food}} ({{part}} din {{count}} de mese)',

@@ -253,10 +253,7 @@ test('the allergy question names a food only if a third of its meals were follow
     for (const day of [0, 4]) j.symptom(day, 'hives');
   };
   assert.match(find('allergy', write(6)).evidence, /Parsley \(2 of 6 meals\)/);
-  assert.match(
-    find('allergy', write(7)).evidence,
-    /^More than once I recorded hives within 2 hours of a meal\. No single/,
-  );
+  assert.match(find('allergy', write(7)).evidence, /^More than once I recorded hives within 2 hours of a meal\.$/);
 });
 
 test('one reaction is one occasion, however many meals and symptoms it has', () => {
