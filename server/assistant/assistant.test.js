@@ -120,6 +120,14 @@ describe('POST /assistant with a model', () => {
     });
   }
 
+  it('lets no model reword advice on safety', async () => {
+    for (const message of ['I am allergic to rice. Can I eat rice?', 'Should I double my antihistamine?']) {
+      model.willReply();
+      const { status } = await ask(account, message);
+      assert.deepEqual([status, model.calls.length], [200, 0], message);
+    }
+  });
+
   it('never waits for the model in an emergency', async () => {
     model.willReply('silence');
     const { body } = await ask(account, 'no puedo respirar');

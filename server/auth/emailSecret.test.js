@@ -15,11 +15,7 @@ after(mailbox.stop);
 const env = { SMTP_URL: mailbox.url, MAIL_FROM: 'journal@example.org' };
 const secretFileOf = (storage) => join(storage.env.DATA_DIR, 'email-secret.txt');
 
-async function userIdAt(asked, answered = asked) {
-  await asked.request('POST', '/auth/email-code', { body: { email: ANA } });
-  const body = { provider: 'email', email: ANA, token: mailbox.lastCodeFor(ANA) };
-  return (await answered.request('POST', '/auth/signin', { body })).body.user.id;
-}
+const userIdAt = async (asked, answered) => (await mailbox.signIn(asked, ANA, answered)).user.id;
 
 onEachDatabase('the email secret', ({ database, start, newStorage }) => {
   test('two servers that know one address store nothing alike for it', async (t) => {

@@ -28,6 +28,8 @@ function whileFilesStay(database, files) {
   return {
     close: () => database.close(),
     prepare(statement) {
+      // A full disk has rolled back already, and the error of a second rollback would hide that cause.
+      if (statement === 'rollback' && !database.inTransaction) return database.prepare('select 1');
       const startsOrCommits = statement === 'commit' || !database.inTransaction;
       if (startsOrCommits && files.some((file, index) => identityOf(file) !== opened[index])) {
         throw Object.assign(new Error('A database file was replaced'), { code: 'SQLITE_READONLY_DBMOVED' });

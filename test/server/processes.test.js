@@ -43,13 +43,7 @@ describe('two processes that share only PostgreSQL and their settings', needsPos
     const email = 'ana@example.org';
     const userIds = new Set();
     for (let turn = 0; turn < 5; turn += 1) {
-      await postAt(turn, '/auth/email-code', { email });
-      const { body } = await postAt(turn + 1, '/auth/signin', {
-        provider: 'email',
-        email,
-        token: mailbox.lastCodeFor(email),
-      });
-      userIds.add(body.user.id);
+      userIds.add((await mailbox.signIn(servers[turn % 2], email, servers[(turn + 1) % 2])).user.id);
     }
     assert.equal(userIds.size, 1);
     assert.equal(outcomeOf(await postAt(5, '/auth/email-code', { email })), '429 rate_limited');
