@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { reloadAppAsync } from 'expo';
-import { Component, Suspense } from 'react';
+import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, EmptyNote, Page, Spinner } from '@/shared/components';
+import { ActionButton, EmptyNote, Page } from '@/shared/components';
 
 function BrokenScreen() {
   const { t } = useTranslation();
@@ -28,8 +28,4 @@ class FailureBoundary extends Component {
 }
 
 /** A screen that fails, or whose code cannot be fetched, must not take the journal down with it. */
-export const guardScreen = ({ children }) => (
-  <FailureBoundary>
-    <Suspense fallback={<Spinner />}>{children}</Suspense>
-  </FailureBoundary>
-);
+export const guardScreen = ({ children }) => <FailureBoundary>{children}</FailureBoundary>;

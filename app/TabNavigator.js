@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph } from '@/shared/components';
+import { withdrawOffer } from '@/shared/notices';
 import { typeScale, useColors } from '@/shared/theme';
 import { TAB_ROUTES } from './routes';
 import { guardScreen } from './ScreenGuard';
@@ -24,7 +25,11 @@ export function TabNavigator() {
     tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 4 },
   };
   return (
-    <Tabs.Navigator screenOptions={screenOptions} screenLayout={guardScreen}>
+    <Tabs.Navigator
+      screenOptions={screenOptions}
+      screenLayout={guardScreen}
+      screenListeners={{ tabPress: withdrawOffer }}
+    >
       {TAB_ROUTES.map(({ name, component, icon }) => (
         <Tabs.Screen
           key={name}

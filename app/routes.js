@@ -1,4 +1,3 @@
-import { lazy } from 'react';
 import { onboardingRoutes, routes as account, signedOutRoutes } from '@/features/account/routes';
 import { routes as assistant } from '@/features/assistant/routes';
 import { routes as backup } from '@/features/backup/routes';
@@ -11,6 +10,7 @@ import { routes as menus } from '@/features/menus/routes';
 import { routes as reintroductions } from '@/features/reintroductions/routes';
 import { routes as settings } from '@/features/settings/routes';
 import { routes as syncStatus } from '@/features/syncStatus/routes';
+import { loadOnDemand } from '@/shared/components';
 
 /**
  * @typedef {object} Route
@@ -24,7 +24,7 @@ import { routes as syncStatus } from '@/features/syncStatus/routes';
 
 const withComponent = (route) => ({
   ...route,
-  component: route.component ?? lazy(async () => ({ default: await route.load() })),
+  component: route.component ?? loadOnDemand(route.load),
 });
 
 // Tabs appear in this order.

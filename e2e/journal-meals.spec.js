@@ -140,3 +140,21 @@ test('a double tap on Save logs the meal once', async ({ account, openDevice }) 
   await untilSynced(page);
   await stored(account, 'Meal').toHaveLength(1);
 });
+
+test('a dinner typed as a phrase is its foods, and comes back as leftovers in one tap', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openDevice(account, { now: '2027-03-10T12:00:00Z', timezoneId: 'UTC' });
+  await page.getByRole('button', { name: 'Previous day' }).click();
+  const editor = await openMealEditor(page);
+  await addFoods(editor, 'rice with tomato and butter');
+  await expect(editor.getByRole('listitem')).toHaveCount(3);
+  await editor.getByRole('radio', { name: 'Dinner' }).click();
+  await saveSheet(page);
+
+  await page.getByRole('button', { name: 'Back to today' }).click();
+  await (await openMealEditor(page)).getByRole('button', { name: /Add Lunch · leftovers/ }).click();
+  await saveSheet(page);
+  await expect(card(page, 'Meals')).toContainText(/Rice, Tomato, Butter.*Leftover/);
+});

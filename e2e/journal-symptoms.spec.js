@@ -79,3 +79,21 @@ test('an emergency sign brings urgent-care advice at once, offline too', async (
   await expect(editor.getByRole('alert')).toContainText('Seek urgent care now: call 112');
   await expect(editor.getByRole('button', { name: 'Call 112' })).toBeInViewport();
 });
+
+test('at 02:00 a tapped symptom shows its scale, and one that began before midnight goes on yesterday', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openDevice(account, { now: '2027-03-10T02:00:00Z', timezoneId: 'UTC' });
+  await page.setViewportSize({ width: 390, height: 700 });
+  const symptoms = card(page, 'Symptoms');
+  await symptoms.getByRole('button', { name: 'Hives' }).click();
+  await expect(scaleStep(symptoms, 'Hives', 4)).toBeInViewport({ ratio: 1 });
+  await symptoms.getByRole('radio', { name: 'Before midnight' }).click();
+  await scaleStep(symptoms, 'Hives', 4).click();
+  await expect(page.getByText('Added to yesterday: Hives')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Previous day' }).click();
+  await expect(symptoms.getByRole('button', { name: 'Hives, intensity 4, Late evening' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden();
+});

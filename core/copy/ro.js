@@ -3,7 +3,7 @@ export default {
   condition: { hit: 'Intoleranță la histamină', dao: 'Deficit de DAO', mcas: 'MCAS', unsure: 'Încă nu știu' },
   mealType: { breakfast: 'Mic dejun', lunch: 'Prânz', dinner: 'Cină', snack: 'Gustare' },
   freshness: { fresh: 'Proaspăt', leftover: 'Mâncare rămasă', frozen: 'Congelat', restaurant: 'Restaurant' },
-  transit: { normal: 'Normal', constipated: 'Constipație', loose: 'Moale', none: 'Absent' },
+  transit: { normal: 'Normal', constipated: 'Constipație', loose: 'Scaun moale', none: 'Fără scaun' },
   measure: {
     sleep: 'Somn',
     sleepHours: 'Ore de somn',
@@ -55,7 +55,7 @@ export default {
   },
   yes: 'Da',
   no: 'Nu',
-  notRecorded: 'Neînregistrat',
+  notRecorded: 'Nenotat',
   urgentCare:
     'Respirația dificilă, umflarea gâtului sau leșinul pot fi o urgență. Cere ajutor medical imediat: sună la 112 în UE sau la numărul local de urgență.',
   disclaimer:

@@ -1,4 +1,7 @@
 import { putRow, removeRow } from '../changes.js';
+import { dateOfEntry } from './timeOfDay.js';
+
+/** @typedef {import('./timeOfDay.js').When} When */
 
 const blankToNull = (text) => text?.trim() || null;
 
@@ -16,7 +19,7 @@ const approximateFlag = (approximate, opened) =>
   Boolean(approximate) === Boolean(opened?.approximate) ? (opened?.approximate ?? null) : approximate;
 
 /**
- * @param {{type: string, time: string, approximate?: boolean, freshness?: string, note?: string, items: object[]}} meal
+ * @param {When & {type: string, freshness?: string, note?: string, items: object[]}} meal
  * @param {object} [opened] The stored meal as the editor found it; none for a new meal.
  * @param {object} [current] The stored meal now.
  */
@@ -28,7 +31,7 @@ export function mealChanges(date, meal, opened, current = opened) {
     freshness: meal.freshness ?? null,
     note: blankToNull(meal.note),
   };
-  const created = opened ? [] : [putRow('Meal', { dayLogId: date, source: 'manual', ...fields })];
+  const created = opened ? [] : [putRow('Meal', { dayLogId: dateOfEntry(date, meal), source: 'manual', ...fields })];
   const mealId = opened?.id ?? created[0].rowId;
   const openedItems = opened?.items ?? [];
   const nextPosition = Math.max(-1, ...openedItems.map((item) => item.position ?? 0)) + 1;
@@ -46,11 +49,12 @@ export function mealChanges(date, meal, opened, current = opened) {
 }
 
 /**
- * @param {import('../days.js').Day} day
- * @param {{picked: {type: string, label?: string, intensity: number}[], time: string, approximate?: boolean, durationMinutes?: number}} entry
+ * @param {When & {picked: {type: string, label?: string, intensity: number}[], durationMinutes?: number}} entry
  * @param {object} [opened] The stored symptom as the editor found it; none for new ones.
  */
-export function symptomChanges(day, { picked, time, approximate, durationMinutes = null }, opened) {
+export function symptomChanges(madeOn, entry, opened) {
+  const { picked, time, approximate, durationMinutes = null } = entry;
+  const date = dateOfEntry(madeOn, entry);
   const changes = picked.flatMap(({ type, label, intensity }) => {
     const fields = {
       type,
@@ -60,7 +64,7 @@ export function symptomChanges(day, { picked, time, approximate, durationMinutes
       approximate: approximateFlag(approximate, opened),
       durationMinutes,
     };
-    return opened ? editOf('Symptom', fields, opened) : [putRow('Symptom', { dayLogId: day.date, ...fields })];
+    return opened ? editOf('Symptom', fields, opened) : [putRow('Symptom', { dayLogId: date, ...fields })];
   });
-  return day.log.noSymptoms ? [...changes, putRow('DayLog', { date: day.date, noSymptoms: null })] : changes;
+  return opened ? changes : [...changes, putRow('DayLog', { date, noSymptoms: null })];
 }

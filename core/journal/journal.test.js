@@ -2,10 +2,18 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { emptyDay } from '../days.js';
 import { mealChanges, symptomChanges } from './entryChanges.js';
-import { guessMealTime, guessMealType, mealHabitsFrom, mealTypesToOffer, mealsToRepeat } from './mealHabits.js';
+import {
+  guessMealTime,
+  guessMealType,
+  leftoversFor,
+  mealHabitsFrom,
+  mealTypesToOffer,
+  mealsToRepeat,
+} from './mealHabits.js';
 import { sleepChoices } from './sleep.js';
 import { symptomChoices } from './symptomChoices.js';
-import { itemFromName, mergeSpellings, splitTypedFoods, withItems } from './typedFoods.js';
+import { whenAt, whenChoices } from './timeOfDay.js';
+import { itemsFromNames, mergeSpellings, splitTypedFoods, withItems } from './typedFoods.js';
 
 const date = '2027-01-05';
 const lunchDay = (time, ...foods) => ({
@@ -17,21 +25,40 @@ const foodsOf = (meals) => meals.map((meal) => meal.items.map((item) => item.foo
 test('a usual meal was eaten twice, in any order, and the day before is always offered', () => {
   const days = [lunchDay('12:00', 'rice', 'apple'), lunchDay('13:10', 'apple', 'rice'), lunchDay('14:00', 'potato')];
   const habits = mealHabitsFrom(days);
-  assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, emptyDay(date), 2)), ['apple+rice']);
-  assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, days[2], 2)), ['apple+rice', 'potato']);
-  assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, days[0], 2)), ['rice+apple']);
+  assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, [], 2)), ['apple+rice']);
+  assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, days[2].meals, 2)), ['apple+rice', 'potato']);
+  assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, days[0].meals, 2)), ['rice+apple']);
   assert.deepEqual(guessMealTime('lunch', habits, '21:00'), { time: '13:10', approximate: true });
 });
 
 test('the clock guesses the type, and a guessed time never lies ahead', () => {
   const habits = mealHabitsFrom([]);
   assert.deepEqual(
-    ['02:00', '07:00', '12:00', '16:00', '19:00'].map((now) => guessMealType(emptyDay(date), now)),
+    ['02:00', '07:00', '12:00', '16:00', '19:00'].map((now) => guessMealType([], now)),
     ['snack', 'breakfast', 'lunch', 'snack', 'dinner'],
   );
   assert.deepEqual(guessMealTime('lunch', habits, '12:05'), { time: '12:05', approximate: false });
   assert.deepEqual(guessMealTime('dinner', habits, '16:00'), { time: '16:00', approximate: true });
-  assert.deepEqual(mealTypesToOffer(lunchDay('12:00', 'rice'), '13:00'), ['breakfast']);
+  assert.deepEqual(mealTypesToOffer(lunchDay('12:00', 'rice').meals, '13:00'), ['breakfast']);
+});
+
+test('a meal eaten out is neither repeated nor offered as leftovers', () => {
+  const [cooked] = lunchDay('12:00', 'rice').meals;
+  const eatenOut = { type: 'dinner', freshness: 'restaurant', items: [{ foodId: 'pizza' }] };
+  assert.deepEqual(mealsToRepeat('dinner', mealHabitsFrom([]), [eatenOut], 2), []);
+  assert.deepEqual(foodsOf(leftoversFor('lunch', [cooked, eatenOut])), ['rice']);
+  assert.deepEqual(leftoversFor('breakfast', [cooked]), []);
+});
+
+test('in the small hours, an evening time belongs to yesterday', () => {
+  const dayOf = (when) =>
+    symptomChanges(date, { picked: [{ type: 'hives', intensity: 2 }], ...when })[0].fields.dayLogId;
+  assert.equal(dayOf(whenChoices('02:00', true).lastNight), '2027-01-04');
+  assert.equal(dayOf(whenAt('23:30', '02:00', true)), '2027-01-04');
+  assert.equal(dayOf(whenAt('02:05', '02:00', true)), date);
+  assert.equal(dayOf(whenAt('23:30', '09:00', true)), date);
+  assert.equal(dayOf(whenAt('23:30', '02:00', false)), date);
+  assert.deepEqual(Object.keys(whenChoices('06:00', true)), ['now', 'night', 'morning']);
 });
 
 test('typed foods split at commas, but not at a decimal comma', () => {
@@ -45,8 +72,8 @@ test('typed foods split at commas, but not at a decimal comma', () => {
 });
 
 test('only an exact name becomes a listed food, and spellings of typed text are one food', () => {
-  assert.equal(itemFromName('RICE', 'en').foodId, 'rice');
-  assert.deepEqual(itemFromName('ric', 'en'), { foodId: null, freeText: 'ric' });
+  assert.equal(itemsFromNames(['RICE'], 'en')[0].foodId, 'rice');
+  assert.deepEqual(itemsFromNames(['ric'], 'en'), [{ foodId: null, freeText: 'ric' }]);
   assert.equal(withItems([{ freeText: 'Plätzchen' }], [{ freeText: 'platzchen' }]).length, 1);
   const spellings = [
     { freeText: 'platzchen', uses: 2, lastUsed: '1' },
@@ -76,8 +103,7 @@ test('a meal deleted elsewhere while it was edited is saved whole under new ids'
 });
 
 test('a symptom takes back "No symptoms"', () => {
-  const day = { ...emptyDay(date), log: { date, noSymptoms: true } };
-  const changes = symptomChanges(day, { picked: [{ type: 'hives', intensity: 2 }], time: '10:00' });
+  const changes = symptomChanges(date, { picked: [{ type: 'hives', intensity: 2 }], time: '10:00' });
   assert.deepEqual(changes.at(-1).fields, { date, noSymptoms: null });
 });
 

@@ -40,25 +40,37 @@ export function guessMealTime(type, habits, timeNow) {
   return eatenNow ? { time: timeNow, approximate: false } : approximateTime(habits[type].time, timeNow);
 }
 
-const missingMainMeals = (day) => MAIN_MEALS.filter((type) => !day.meals.some((meal) => meal.type === type));
+const missingMainMeals = (meals) => MAIN_MEALS.filter((type) => !meals.some((meal) => meal.type === type));
 
 /** By the clock today; on a past day, the first meal that it lacks. */
-export const guessMealType = (day, timeNow) => (timeNow ? mealTypeAt(timeNow) : (missingMainMeals(day)[0] ?? 'snack'));
+export const guessMealType = (meals, timeNow) =>
+  timeNow ? mealTypeAt(timeNow) : (missingMainMeals(meals)[0] ?? 'snack');
 
 /** The main meals that the day lacks and whose hours have begun, and a snack when it is the time for one. */
-export function mealTypesToOffer(day, timeNow) {
-  const due = missingMainMeals(day).filter((type) => !timeNow || mealHoursBegin(type) <= timeNow);
+export function mealTypesToOffer(meals, timeNow) {
+  const due = missingMainMeals(meals).filter((type) => !timeNow || mealHoursBegin(type) <= timeNow);
   return timeNow && mealTypeAt(timeNow) === 'snack' ? [...due, 'snack'] : due;
 }
 
+const isRepeatable = ({ items, freshness, source }) =>
+  items.length > 0 && freshness !== 'restaurant' && source !== 'menuScan';
+
 /**
- * Up to `limit` meals to repeat in one tap. The day before's is always among them.
+ * Up to `limit` meals to repeat in one tap. The day before's is among them, unless it was eaten out.
  * @returns {{key: string, items: object[], dayBefore?: boolean}[]}
  */
-export function mealsToRepeat(type, habits, dayBefore, limit) {
-  const previous = dayBefore.meals.findLast((meal) => meal.type === type && meal.items.length > 0);
+export function mealsToRepeat(type, habits, mealsBefore, limit) {
+  const previous = mealsBefore.findLast((meal) => meal.type === type && isRepeatable(meal));
   if (!previous) return habits[type].usual.slice(0, limit);
   const key = foodsKey(previous.items);
   const others = habits[type].usual.filter((meal) => meal.key !== key);
   return [...others.slice(0, limit - 1), { key, items: previous.items, dayBefore: true }];
+}
+
+const isCooked = (type) => type === 'lunch' || type === 'dinner';
+
+/** The latest lunch or dinner among `meals`, to be eaten again at another. Histamine builds up in what is kept. */
+export function leftoversFor(type, meals) {
+  const cooked = isCooked(type) && meals.findLast((meal) => isCooked(meal.type) && isRepeatable(meal));
+  return cooked ? [{ key: 'leftovers', items: cooked.items, leftovers: true }] : [];
 }

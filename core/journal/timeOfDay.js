@@ -1,7 +1,7 @@
-import { localDate, localTime } from '../dates.js';
+import { localDate, localTime, shiftDate } from '../dates.js';
 
 /** What stands in for a time that is not remembered. It is stored as `time`, marked approximate. */
-export const DAY_PARTS = [
+const DAY_PARTS = [
   { name: 'night', from: '00:00', time: '03:00' },
   { name: 'morning', from: '05:00', time: '08:00' },
   { name: 'midday', from: '11:00', time: '12:30' },
@@ -33,3 +33,32 @@ export const approximateTime = (time, timeNow) => ({
   time: timeNow && time > timeNow ? timeNow : time,
   approximate: true,
 });
+
+/** @typedef {{time: string, approximate?: boolean, isNow?: boolean, lastNight?: boolean}} When */
+
+const EXACT = { approximate: false, isNow: false, lastNight: false };
+const isNight = (time) => Boolean(time) && dayPartAt(time) === 'night';
+
+/**
+ * The one-tap times by name. Someone who is up at 02:00 has not left the evening behind, so `canMove` adds last night.
+ * @returns {Record<string, When>}
+ */
+export function whenChoices(timeNow, canMove) {
+  const begun = DAY_PARTS.filter(({ from }) => !timeNow || from <= timeNow);
+  const lastNight = { ...EXACT, ...approximateTime(DAY_PARTS.at(-1).time), lastNight: true };
+  return {
+    ...(timeNow && { now: { ...EXACT, time: timeNow, isNow: true } }),
+    ...Object.fromEntries(begun.map(({ name, time }) => [name, { ...EXACT, ...approximateTime(time, timeNow) }])),
+    ...(canMove && isNight(timeNow) && { lastNight }),
+  };
+}
+
+/** An exact time. One after noon that is entered in the small hours can only be yesterday's. @returns {When} */
+export const whenAt = (time, timeNow, canMove) => ({
+  ...EXACT,
+  time,
+  lastNight: Boolean(canMove) && isNight(timeNow) && time >= '12:00',
+});
+
+/** The day that an entry made on `date` belongs to. @param {When} when */
+export const dateOfEntry = (date, { lastNight }) => (lastNight ? shiftDate(date, -1) : date);

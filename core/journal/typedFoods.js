@@ -1,4 +1,4 @@
-import { exactFood, itemKey, searchFoods } from '../foods/index.js';
+import { itemKey, listedItems, searchFoods } from '../foods/index.js';
 import { foldText } from '../typedInput.js';
 
 const SEARCH_RESULTS = 8;
@@ -14,10 +14,8 @@ export const splitTypedFoods = (typed) =>
     .filter(Boolean);
 
 /** Only an exact name becomes a listed food, so "beer" is never taken for beef. Anything else stays as typed. */
-export function itemFromName(name, locale) {
-  const food = exactFood(name, locale);
-  return food ? { foodId: food.id, freeText: null } : { foodId: null, freeText: name };
-}
+export const itemsFromNames = (names, locale) =>
+  names.flatMap((name) => listedItems(name, locale) ?? { foodId: null, freeText: name });
 
 /** `items` followed by those of `added` that are not there yet. */
 export function withItems(items, added) {

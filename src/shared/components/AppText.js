@@ -1,5 +1,8 @@
 import { Text } from 'react-native-paper';
-import { themedStyles, typeScale, useColors } from '../theme';
+import { growthCap, themedStyles, typeScale, useColors } from '../theme';
+
+// Large type is legible already, and doubled it would break long words.
+const MOST_GROWTH = { display: 1.3, title: 1.4, heading: 1.8, bigFigure: 1.5 };
 
 /**
  * @param {object} props
@@ -10,12 +13,15 @@ import { themedStyles, typeScale, useColors } from '../theme';
 export function AppText({ variant = 'body', tone = 'text', level, centered, style, ...rest }) {
   const styles = useStyles();
   const color = useColors()[tone];
+  const growth = rest.maxFontSizeMultiplier ?? MOST_GROWTH[variant];
+  const cap = growth && growthCap(typeScale[variant], growth);
   const heading = level && { role: 'heading', 'aria-level': level };
   return (
     <Text
       {...heading}
       {...rest}
-      style={[styles.base, styles[variant], { color }, centered && styles.centered, style]}
+      maxFontSizeMultiplier={growth}
+      style={[styles.base, styles[variant], cap, { color }, centered && styles.centered, style]}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { ChoiceChip } from './ChoiceChip';
 import { Cluster } from './Cluster';
 import { Labelled } from './Labelled';
@@ -7,8 +8,9 @@ import { Labelled } from './Labelled';
  * @param {object} props
  * @param {{value: any, label: string, spoken?: string, icon?: Function}[]} props.options
  * @param {boolean} [props.clearable] Tapping the chosen chip again gives null.
+ * @param {boolean} [props.even] Stretches a few short chips over one line.
  */
-export function ChoiceGroup({ label, options, value, onChange, multiple, clearable, tone, chipStyle, ...labelling }) {
+export function ChoiceGroup({ label, options, value, onChange, multiple, clearable, tone, even, ...labelling }) {
   const isChosen = (option) => (multiple ? value.includes(option) : value === option);
 
   function choose(option) {
@@ -25,7 +27,7 @@ export function ChoiceGroup({ label, options, value, onChange, multiple, clearab
             {...chip}
             role={multiple ? 'checkbox' : 'radio'}
             tone={tone}
-            style={chipStyle}
+            style={even && styles.even}
             selected={isChosen(option)}
             onPress={() => choose(option)}
           />
@@ -34,3 +36,5 @@ export function ChoiceGroup({ label, options, value, onChange, multiple, clearab
     </Labelled>
   );
 }
+
+const styles = StyleSheet.create({ even: { flexGrow: 1, paddingHorizontal: 8 } });

@@ -32,6 +32,7 @@ const useStyles = themedStyles(({ colors, boxes }) => ({
     flexGrow: 1,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 2,
     paddingTop: 2,
     paddingBottom: space.xs + 1,

@@ -29,8 +29,16 @@ export function MonthGrid({ month, lastDate, onMonthChange, renderDay }) {
       />
       <View style={styles.grid}>
         {dates.slice(0, 7).map((date) => (
-          <AppText key={`weekday-${date}`} aria-hidden variant="caption" tone="muted" centered style={styles.cell}>
-            {formats.date(date, 'weekdayInitial')}
+          <AppText
+            key={`weekday-${date}`}
+            aria-hidden
+            maxFontSizeMultiplier={1.5}
+            variant="caption"
+            tone="muted"
+            centered
+            style={styles.cell}
+          >
+            {formats.date(date, 'weekday').slice(0, 2)}
           </AppText>
         ))}
         {dates.map((date) => (

@@ -40,7 +40,7 @@ export function Page({ title, subtitle, back, action, children, ...body }) {
         {title ? (
           <View style={[styles.heading, !back && styles.tabHeading]}>
             <Cluster spread>
-              <AppText variant={back ? 'title' : 'display'} level={1} maxFontSizeMultiplier={1.4}>
+              <AppText variant={back ? 'title' : 'display'} level={1}>
                 {title}
               </AppText>
               {!back && action}

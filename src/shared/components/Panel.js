@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
-import { TOUCH_TARGET, corners, space, themedStyles } from '../theme';
+import { TOUCH_TARGET, corners, space, textWidth, themedStyles } from '../theme';
 import { AppText } from './AppText';
 import { Glyph, IconDisc } from './Glyph';
 import { Tap } from './Tap';
@@ -65,13 +65,15 @@ const useStyles = themedStyles(({ boxes }) => ({
   panel: { ...boxes.card, padding: space.md, gap: 12 },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: 12,
     minHeight: TOUCH_TARGET,
     marginVertical: -space.xs,
     borderRadius: corners.md,
   },
-  titles: { flex: 1 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(84) },
   section: { gap: space.sm, marginTop: space.sm },
   sectionHeader: {
     flexDirection: 'row',

@@ -1,20 +1,27 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { withdrawOffer } from '../notices';
 import { CONTENT_WIDTH, space, themedStyles } from '../theme';
 import { NoticeHost } from './NoticeHost';
+import { RevealContext, useReveal } from './Revealed';
 
 /** What pages and sheets share: scrolling content, notices and a footer, clear of the home bar. */
 export function ScreenBody({ scroll = true, scrollRef, footer, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const ownRef = useRef(null);
+  const { reveal, onScroll } = useReveal(scrollRef ?? ownRef);
+  useEffect(() => withdrawOffer(), []);
   return (
-    <>
+    <RevealContext value={reveal}>
       {scroll ? (
         <ScrollView
-          ref={scrollRef}
+          ref={scrollRef ?? ownRef}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
           tabIndex={0}
           nestedScrollEnabled
           keyboardShouldPersistTaps="handled"
@@ -29,7 +36,7 @@ export function ScreenBody({ scroll = true, scrollRef, footer, children }) {
         <NoticeHost />
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-    </>
+    </RevealContext>
   );
 }
 

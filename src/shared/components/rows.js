@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { corners, space, themedStyles } from '../theme';
+import { corners, space, textWidth, themedStyles } from '../theme';
 import { AppText } from './AppText';
 import { Glyph, IconDisc } from './Glyph';
 import { Tap } from './Tap';
@@ -109,8 +109,8 @@ const useStyles = themedStyles(({ colors, boxes }) => ({
     paddingHorizontal: space.md,
     paddingVertical: 10,
   },
-  flush: { paddingHorizontal: 0 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', gap: 2 },
+  flush: { paddingHorizontal: space.sm, marginHorizontal: -space.sm, borderRadius: corners.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(108), gap: 2 },
   track: { width: 50, padding: 3, borderRadius: corners.pill, borderWidth: 2, borderColor: colors.outline },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary, borderColor: colors.primary },
   thumb: { width: 20, height: 20, borderRadius: corners.pill, backgroundColor: colors.outline },

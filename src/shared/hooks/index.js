@@ -1,6 +1,6 @@
+export { useTimeNowOn, useToday } from './useClock';
 export { useDayName } from './useDayName';
 export { useFormats } from './useFormats';
 export { useGo } from './useGo';
 export { useProblemText } from './useProblemText';
 export { useRouteDate } from './useRouteDate';
-export { useToday } from './useToday';

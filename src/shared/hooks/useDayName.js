@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { shiftDate } from '#core/dates.js';
+import { useToday } from './useClock';
 import { useFormats } from './useFormats';
-import { useToday } from './useToday';
 
 /** "Today", "Yesterday", or the date in the given style. */
 export function useDayName() {

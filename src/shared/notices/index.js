@@ -17,6 +17,11 @@ function replaceNotice(notice) {
 
 export const dismissNotice = () => replaceNotice(null);
 
+/** For when the user moves on: Undo would then change something that is out of sight. */
+export function withdrawOffer() {
+  if (current?.action && current.tone !== 'error') dismissNotice();
+}
+
 /** A short message at the foot of whichever screen is in front. An error stays until dismissed. @param {Notice} notice */
 export function showNotice(notice) {
   replaceNotice(notice);

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const corners = { sm: 8, md: 14, lg: 20, sheet: 28, pill: 999 };
@@ -7,6 +7,16 @@ export const CONTENT_WIDTH = 640;
 
 // Phones scale text by themselves. A browser applies the reader's text size only to rem.
 const scalable = (points) => (Platform.OS === 'web' ? `${points / 16}rem` : points);
+
+/** A width that grows with the reader's text size. */
+export const textWidth = (points) => (Platform.OS === 'web' ? scalable(points) : points * PixelRatio.getFontScale());
+
+/** What `maxFontSizeMultiplier` does on a phone, as a style for a browser. */
+export function growthCap({ fontSize, lineHeight }, multiplier) {
+  if (Platform.OS !== 'web') return null;
+  const capped = (size) => `min(${size}, ${parseFloat(size) * 16 * multiplier}px)`;
+  return { fontSize: capped(fontSize), lineHeight: capped(lineHeight) };
+}
 
 const sans = Platform.select({ android: 'sans-serif', default: 'System' });
 const mono = Platform.select({

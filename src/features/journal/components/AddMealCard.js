@@ -1,11 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Glyph, Tap } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { corners, space, themedStyles } from '@/shared/theme';
 
-export function AddMealCard({ date }) {
+export const AddMealCard = memo(function AddMealCard({ date }) {
   const { t } = useTranslation('journal');
   const go = useGo();
   const styles = useStyles();
@@ -24,7 +25,7 @@ export function AddMealCard({ date }) {
       </View>
     </Tap>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   card: {

@@ -6,7 +6,7 @@ import { MAX_NAME_LENGTH } from '#core/schema/values.js';
 import { RatingBadge, useVerdicts } from '@/features/foods';
 import { AppText, Cluster, Field, Labelled, RoundButton } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
-import { TOUCH_TARGET, space, themedStyles } from '@/shared/theme';
+import { TOUCH_TARGET, space, textWidth, themedStyles } from '@/shared/theme';
 import { FoodWarning, needsWarning } from './FoodWarning';
 
 export function ChosenFoods({ items, onAmount, onRemove }) {
@@ -59,7 +59,7 @@ export function ChosenFoods({ items, onAmount, onRemove }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   item: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: colors.hairline },
-  food: { flexGrow: 1000, flexBasis: 130, alignItems: 'flex-start', gap: space.xs },
+  food: { flexGrow: 1000, flexBasis: textWidth(130), alignItems: 'flex-start', gap: space.xs },
   amount: { flexGrow: 1, flexBasis: 148 },
   amountInput: { minHeight: TOUCH_TARGET, paddingHorizontal: 10, paddingVertical: space.sm },
 }));

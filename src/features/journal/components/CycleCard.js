@@ -1,4 +1,5 @@
 import Droplet from 'lucide-react-native/icons/droplet';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LONGEST_COUNTED_CYCLE, cycleDayOn, periodStarts } from '#core/cycle.js';
 import { shiftDate } from '#core/dates.js';
@@ -11,12 +12,12 @@ import { useDayAnswer } from '../hooks/useQuickSave';
 // Two weeks beyond the longest cycle, so that the period which began it is read whole.
 const LOOK_BACK_DAYS = LONGEST_COUNTED_CYCLE + 14;
 
-export function CycleCard({ day: { date, log } }) {
+export const CycleCard = memo(function CycleCard({ date, menstruating, typedDay }) {
   const { t } = useTranslation('journal');
   const go = useGo();
   const answer = useDayAnswer(date);
   const marks = useLive((store) => readCycleMarks(store, shiftDate(date, -LOOK_BACK_DAYS), date), ['DayLog'], [date]);
-  const cycleDay = log.cycleDay ?? cycleDayOn(date, periodStarts(marks ?? []));
+  const cycleDay = typedDay ?? cycleDayOn(date, periodStarts(marks ?? []));
   return (
     <Panel
       title={t('cycle.card')}
@@ -29,10 +30,10 @@ export function CycleCard({ day: { date, log } }) {
         <ChoiceChip
           tone="cycle"
           label={t('terms:measure.menstruating')}
-          selected={log.menstruating === true}
-          onPress={() => answer('menstruating', log.menstruating ? null : true)}
+          selected={menstruating}
+          onPress={() => answer('menstruating', menstruating ? null : true)}
         />
       </Cluster>
     </Panel>
   );
-}
+});

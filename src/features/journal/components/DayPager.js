@@ -4,11 +4,35 @@ import { StyleSheet, View } from 'react-native';
 import { datesBetween, shiftDate } from '#core/dates.js';
 import { PagerPill, RoundButton } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';
-import { space } from '@/shared/theme';
+import { TOUCH_TARGET, space } from '@/shared/theme';
+import { useDays } from '@/storage';
 import { IntensityCell } from './IntensityCell';
 
+function WeekStrip({ date, lastDate, weekEnd, onChange }) {
+  const { t } = useTranslation('journal');
+  const formats = useFormats();
+  const weekStart = shiftDate(weekEnd, -6);
+  const days = useDays(weekStart, weekEnd);
+  return (
+    <View role="group" aria-label={t('week')} style={styles.week}>
+      {datesBetween(weekStart, weekEnd).map((other) => (
+        <View key={other} style={styles.grow}>
+          <IntensityCell
+            date={other}
+            day={days?.find((day) => day.date === other)}
+            caption={`${formats.date(other, 'weekday').slice(0, 2)} ${Number(other.slice(8))}`}
+            current={other === date}
+            disabled={other > lastDate}
+            onPick={onChange}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** The date's arrows, and the seven days up to `weekEnd` with their worst intensity. */
-export function DayPager({ date, today, lastDate, weekEnd, days, onChange }) {
+export function DayPager({ date, today, lastDate, weekEnd, onChange }) {
   const { t } = useTranslation('journal');
   const formats = useFormats();
   const go = useGo();
@@ -28,20 +52,7 @@ export function DayPager({ date, today, lastDate, weekEnd, days, onChange }) {
         />
         <RoundButton icon={Search} label={t('search.title')} onPress={() => go('JournalSearch')} />
       </View>
-      <View role="group" aria-label={t('week')} style={styles.week}>
-        {datesBetween(shiftDate(weekEnd, -6), weekEnd).map((other) => (
-          <View key={other} style={styles.grow}>
-            <IntensityCell
-              date={other}
-              day={days?.find((day) => day.date === other)}
-              caption={formats.date(other, 'weekdayInitial')}
-              current={other === date}
-              disabled={other > lastDate}
-              onPress={() => onChange(other)}
-            />
-          </View>
-        ))}
-      </View>
+      <WeekStrip {...{ date, lastDate, weekEnd, onChange }} />
     </View>
   );
 }
@@ -49,6 +60,6 @@ export function DayPager({ date, today, lastDate, weekEnd, days, onChange }) {
 const styles = StyleSheet.create({
   pager: { gap: space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  week: { flexDirection: 'row', marginHorizontal: -6 },
+  week: { flexDirection: 'row', alignSelf: 'center', width: '100%', minWidth: 7 * TOUCH_TARGET },
   grow: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { itemKey, itemName } from '#core/foods/index.js';
-import { familiarFoods, foodsMatching, itemFromName, splitTypedFoods } from '#core/journal/typedFoods.js';
+import { familiarFoods, foodsMatching, itemsFromNames, splitTypedFoods } from '#core/journal/typedFoods.js';
 import { RatingBadge } from '@/features/foods';
 import { ChoiceChip, Cluster, Field, Glyph, Labelled, ListRow, Tag } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
@@ -17,11 +17,13 @@ export function FoodSearch({ typed, error, foodUse, onType, onAdd }) {
   const { locale } = useFormats();
   const input = useRef(null);
   const names = splitTypedFoods(typed);
-  const asTyped = names.map((name) => itemFromName(name, locale));
+  const asTyped = itemsFromNames(names, locale);
   const matches = names.length > 0 ? foodsMatching(names.at(-1), foodUse, locale) : [];
-  const several = names.length > 1;
+  const several = asTyped.length > 1;
   const offersAsTyped =
-    names.length > 0 && !error && (several || !matches.some((match) => itemKey(match) === itemKey(asTyped[0])));
+    names.length > 0 &&
+    !error &&
+    Boolean(several || asTyped[0].amount || !matches.some((match) => itemKey(match) === itemKey(asTyped[0])));
 
   function add(items) {
     if (error) return;
@@ -35,8 +37,8 @@ export function FoodSearch({ typed, error, foodUse, onType, onAdd }) {
       leading={<Glyph icon={Plus} tone="meals" />}
       trailing={null}
       onPress={() => add(asTyped)}
-      title={several ? t('meal.addSeveral', { count: names.length }) : t('meal.addTyped', { name: names[0] })}
-      subtitle={several ? foodList(asTyped, locale) : t('meal.typedIsUnrated')}
+      title={several ? t('meal.addSeveral', { count: asTyped.length }) : t('meal.addTyped', { name: names[0] })}
+      subtitle={several || asTyped[0].foodId ? foodList(asTyped, locale) : t('meal.typedIsUnrated')}
     />
   );
 
@@ -65,7 +67,7 @@ export function FoodSearch({ typed, error, foodUse, onType, onAdd }) {
           key={itemKey(match)}
           title={itemName(match, locale)}
           trailing={<RatingBadge foodId={match.foodId} />}
-          onPress={() => add([...asTyped.slice(0, -1), match])}
+          onPress={() => add([...itemsFromNames(names.slice(0, -1), locale), match])}
         />
       ))}
       {!several && asTypedRow}

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isLoggedDay, worstIntensity } from '#core/days.js';
@@ -13,12 +14,16 @@ const Figure = ({ children }) => (
 );
 
 /** A day's worst intensity: its number, a tick for none, a dot when it was not answered, a gap when nothing was logged. */
-export function IntensityCell({ date, day, ...cell }) {
+export function IntensityCell({ day, ...cell }) {
+  return <MarkedCell worst={day ? worstIntensity(day) : null} isLogged={Boolean(day) && isLoggedDay(day)} {...cell} />;
+}
+
+// Most answers leave the day's mark as it is.
+const MarkedCell = memo(function MarkedCell({ date, worst, isLogged, onPick, ...cell }) {
   const { t } = useTranslation('journal');
   const formats = useFormats();
   const colors = useColors();
   const styles = useStyles();
-  const worst = day ? worstIntensity(day) : null;
 
   let mark = { meaning: t('mark.gap') };
   if (worst > 0)
@@ -29,15 +34,19 @@ export function IntensityCell({ date, day, ...cell }) {
       fill: colors.intensity[0],
       content: <Glyph icon={Check} tone="onIntensity" size={16} />,
     };
-  else if (day && isLoggedDay(day))
-    mark = { meaning: t('mark.logged'), fill: colors.hairline, content: <View style={styles.dot} /> };
+  else if (isLogged) mark = { meaning: t('mark.logged'), fill: colors.hairline, content: <View style={styles.dot} /> };
 
   return (
-    <DayCell label={`${formats.date(date, 'full')}: ${mark.meaning}`} fill={mark.fill} {...cell}>
+    <DayCell
+      label={`${formats.date(date, 'full')}: ${mark.meaning}`}
+      fill={mark.fill}
+      onPress={() => onPick(date)}
+      {...cell}
+    >
       {mark.content}
     </DayCell>
   );
-}
+});
 
 export function IntensityDisc({ intensity }) {
   const styles = useStyles();

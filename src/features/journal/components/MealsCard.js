@@ -1,12 +1,12 @@
 import Utensils from 'lucide-react-native/icons/utensils';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isLoggedDay } from '#core/days.js';
 import { mealChanges } from '#core/journal/entryChanges.js';
 import { guessMealTime, mealTypesToOffer, mealsToRepeat } from '#core/journal/mealHabits.js';
 import { timeNowOn } from '#core/journal/timeOfDay.js';
 import { AppText, Cluster, ListRow, Panel, Tag } from '@/shared/components';
-import { useFormats, useGo } from '@/shared/hooks';
+import { useFormats, useGo, useTimeNowOn } from '@/shared/hooks';
 import { space } from '@/shared/theme';
 import { useQuickAdd } from '../hooks/useQuickSave';
 import { useTimeText } from '../hooks/useTimeText';
@@ -46,14 +46,13 @@ function MealRow({ meal }) {
   );
 }
 
-export function MealsCard({ day, dayBefore, habits, canAdd }) {
+export const MealsCard = memo(function MealsCard({ date, meals, mealsBefore, habits, isLogged, canAdd }) {
   const { t } = useTranslation('journal');
   const go = useGo();
   const add = useQuickAdd();
-  const { date, meals } = day;
-  const timeNow = timeNowOn(date);
-  const offers = (canAdd ? mealTypesToOffer(day, timeNow) : []).flatMap((type) =>
-    mealsToRepeat(type, habits, dayBefore, OFFERS_PER_TYPE).map((meal) => ({ type, meal })),
+  const timeNow = useTimeNowOn(date);
+  const offers = (canAdd ? mealTypesToOffer(meals, timeNow) : []).flatMap((type) =>
+    mealsToRepeat(type, habits, mealsBefore, OFFERS_PER_TYPE).map((meal) => ({ type, meal })),
   );
 
   function repeat(type, { items }) {
@@ -64,7 +63,7 @@ export function MealsCard({ day, dayBefore, habits, canAdd }) {
   return (
     <Panel
       title={t('meal.card')}
-      summary={meals.length > 0 ? undefined : t(isLoggedDay(day) ? 'meal.none' : 'nothingLogged')}
+      summary={meals.length > 0 ? undefined : t(isLogged ? 'meal.none' : 'nothingLogged')}
       icon={Utensils}
       tone="meals"
       onPress={canAdd ? () => go('MealEditor', { date }) : undefined}
@@ -91,7 +90,7 @@ export function MealsCard({ day, dayBefore, habits, canAdd }) {
       )}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   meals: { marginVertical: -space.xs },

@@ -7,13 +7,14 @@ import { space, themedStyles } from '@/shared/theme';
 
 export const foodList = (items, locale) => items.map((item) => itemName(item, locale)).join(', ');
 
-/** A meal from `mealsToRepeat`, offered in one tap. */
+/** A meal from `mealsToRepeat` or `leftoversFor`, offered in one tap. */
 export function RepeatMealRow({ type, meal, isToday, onPress }) {
   const { t } = useTranslation('journal');
   const { locale } = useFormats();
   const styles = useStyles();
   const repeated = isToday ? 'sameAsYesterday' : 'sameAsDayBefore';
-  const why = `${t(`terms:mealType.${type}`)} · ${t(`meal.${meal.dayBefore ? repeated : 'usual'}`)}`;
+  const kind = meal.leftovers ? 'leftovers' : 'usual';
+  const why = `${t(`terms:mealType.${type}`)} · ${t(`meal.${meal.dayBefore ? repeated : kind}`)}`;
   const foods = foodList(meal.items, locale);
   return (
     <ListRow

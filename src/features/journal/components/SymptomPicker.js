@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isEmergencySign } from '#core/journal/symptomChoices.js';
 import { symptomName } from '#core/translator.js';
 import { EMERGENCY_SIGNS } from '#core/vocabulary.js';
-import { ChoiceChip, Cluster, UrgentCare } from '@/shared/components';
+import { ChoiceChip, Cluster, Revealed, UrgentCare } from '@/shared/components';
 
 /** An "other" that is being named in this editor. */
 export const NEW_OTHER = { key: 'other', type: 'other', label: null };
@@ -44,7 +44,11 @@ export function SymptomPicker({ choices, picked, single, onChange }) {
         {chip(NEW_OTHER, { dashed: true, icon: Plus })}
         {SIGNS.map((sign) => chip(sign, { icon: TriangleAlert, tone: 'danger' }))}
       </Cluster>
-      {picked.some(isEmergencySign) && <UrgentCare />}
+      {picked.some(isEmergencySign) && (
+        <Revealed>
+          <UrgentCare />
+        </Revealed>
+      )}
     </>
   );
 }

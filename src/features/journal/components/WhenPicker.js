@@ -1,51 +1,44 @@
 import { useTranslation } from 'react-i18next';
-import { DAY_PARTS, approximateTime, dayPartAt, timeNowOn } from '#core/journal/timeOfDay.js';
+import { dayPartAt, timeNowOn, whenAt, whenChoices } from '#core/journal/timeOfDay.js';
 import { ChoiceGroup, TimeField } from '@/shared/components';
 
-const NOW = 'now';
+function choiceOf({ time, approximate, isNow, lastNight }) {
+  if (lastNight) return 'lastNight';
+  if (approximate) return dayPartAt(time);
+  return isNow ? 'now' : null;
+}
 
-/** "Now" and the parts of the day that have begun. `when` and `onChange`'s value are `{time, approximate}`. */
-export function DayPartChips({ label, date, when, onChange, ...group }) {
+/**
+ * "Now" and the parts of the day that have begun. A stored entry cannot change its day, so only a new one has "Last night".
+ * @param {{when: import('#core/journal/timeOfDay.js').When, isNew?: boolean}} props
+ */
+export function DayPartChips({ date, when, isNew, onChange, ...group }) {
   const { t } = useTranslation('journal');
   const timeNow = timeNowOn(date);
-  const parts = DAY_PARTS.filter(({ from }) => !timeNow || from <= timeNow);
-  const options = [...(timeNow ? [NOW] : []), ...parts.map(({ name }) => name)].map((value) => ({
-    value,
-    label: t(`dayPart.${value}`),
-  }));
-
-  function choose(name) {
-    const clock = timeNowOn(date);
-    if (name === NOW) onChange({ time: clock ?? timeNow, approximate: false, isNow: true });
-    else onChange({ ...approximateTime(parts.find((part) => part.name === name).time, clock), isNow: false });
-  }
-
-  const exact = when.isNow ? NOW : null;
-  return (
-    <ChoiceGroup
-      label={label}
-      options={options}
-      value={when.approximate ? dayPartAt(when.time) : exact}
-      onChange={choose}
-      {...group}
-    />
-  );
+  const options = Object.keys(whenChoices(timeNow, isNew)).map((value) => ({ value, label: t(`dayPart.${value}`) }));
+  // The clock has moved on since these chips were drawn.
+  const choose = (name) => onChange({ ...whenChoices(timeNow, isNew), ...whenChoices(timeNowOn(date), isNew) }[name]);
+  return <ChoiceGroup options={options} value={choiceOf(when)} onChange={choose} {...group} />;
 }
 
 /** A part of the day, or an exact time. */
-export function WhenPicker({ label, timeLabel, tone, ...choice }) {
+export function WhenPicker({ timeLabel, ...chips }) {
   const { t } = useTranslation('journal');
-  const { date, when, onChange } = choice;
+  const { date, when, isNew, onChange } = chips;
   const timeNow = timeNowOn(date);
-  const ahead = timeNow && when.time > timeNow ? t('timeAhead') : undefined;
+  const hints = [
+    when.lastNight && t('timeLastNight'),
+    when.approximate && t('timeApproximate'),
+    !when.lastNight && timeNow && when.time > timeNow && t('timeAhead'),
+  ];
   return (
     <>
-      <DayPartChips label={label} tone={tone} {...choice} />
+      <DayPartChips {...chips} />
       <TimeField
         label={timeLabel}
         value={when.time}
-        hint={when.approximate ? t('timeApproximate') : ahead}
-        onChange={(time) => onChange({ time, approximate: false, isNow: false })}
+        hint={hints.filter(Boolean).join(' ')}
+        onChange={(time) => onChange(whenAt(time, timeNow, isNew))}
       />
     </>
   );

@@ -26,5 +26,7 @@ export function IntensitySlider(slider) {
 export function TransitChoices(group) {
   const { t } = useTranslation('terms');
   const options = TRANSIT.map((value) => ({ value, label: t(`transit.${value}`) }));
-  return <ChoiceGroup clearable hideLabel label={t('measure.transit')} tone="transit" options={options} {...group} />;
+  return (
+    <ChoiceGroup clearable even hideLabel label={t('measure.transit')} tone="transit" options={options} {...group} />
+  );
 }

@@ -16,8 +16,9 @@ export const useHabits = (today) =>
       const days = await readLastDays(store, HABIT_DAYS, shiftDate(today, -1));
       return { days, meals: mealHabitsFrom(days) };
     },
-    ['Meal', 'MealItem'],
-    [today],
+    ['DayLog', 'Meal', 'MealItem'],
+    [],
+    { to: shiftDate(today, -1) },
   );
 
 export const useFoodUse = () =>

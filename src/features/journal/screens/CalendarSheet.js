@@ -22,7 +22,7 @@ export function CalendarSheet() {
       caption={Number(date.slice(8))}
       current={date === current}
       disabled={date > lastDate}
-      onPress={() => go('Today', { date })}
+      onPick={(picked) => go('Today', { date: picked })}
     />
   );
 

@@ -3,9 +3,9 @@ import { removeRow } from '#core/changes.js';
 import { shiftDate } from '#core/dates.js';
 import { itemKey } from '#core/foods/index.js';
 import { mealChanges } from '#core/journal/entryChanges.js';
-import { guessMealTime, guessMealType, mealsToRepeat } from '#core/journal/mealHabits.js';
-import { timeNowOn } from '#core/journal/timeOfDay.js';
-import { itemFromName, splitTypedFoods, withItems } from '#core/journal/typedFoods.js';
+import { guessMealTime, guessMealType, leftoversFor, mealsToRepeat } from '#core/journal/mealHabits.js';
+import { dateOfEntry, timeNowOn } from '#core/journal/timeOfDay.js';
+import { itemsFromNames, splitTypedFoods, withItems } from '#core/journal/typedFoods.js';
 import { fieldProblem } from '#core/schema/validate.js';
 import { FRESHNESS, MEAL_TYPES } from '#core/vocabulary.js';
 import { ChoiceGroup, ClosedEditor, EditorFooter, Field, SheetPage } from '@/shared/components';
@@ -36,12 +36,9 @@ function firstDraft({ day, habits, mealId, food }, locale) {
   const opened = day.meals.find((meal) => meal.id === mealId);
   if (opened) return { ...opened, opened, typed: '', timeChosen: true };
   const timeNow = timeNowOn(day.date);
-  const type = guessMealType(day, timeNow);
+  const type = guessMealType(day.meals, timeNow);
   const when = guessMealTime(type, habits, timeNow);
-  const items = withItems(
-    [],
-    splitTypedFoods(food ?? '').map((name) => itemFromName(name, locale)),
-  );
+  const items = withItems([], itemsFromNames(splitTypedFoods(food ?? ''), locale));
   return { type, ...when, isNow: !when.approximate, items, typed: '' };
 }
 
@@ -70,6 +67,16 @@ function MealForm(props) {
   const setAmount = (item, amount) =>
     setItems((items) => items.map((other) => (isSame(other, item) ? { ...other, amount } : other)));
 
+  const offers = [
+    ...mealsToRepeat(draft.type, habits, dayBefore.meals, MEALS_TO_REPEAT),
+    ...leftoversFor(draft.type, [...dayBefore.meals, ...day.meals.filter((meal) => meal.time < draft.time)]),
+  ];
+
+  function repeat(meal) {
+    add(meal.items);
+    if (meal.leftovers) update({ freshness: 'leftover' });
+  }
+
   function chooseType(type) {
     const when = guessMealTime(type, habits, timeNowOn(date));
     update(draft.timeChosen ? { type } : { type, ...when, isNow: !when.approximate });
@@ -77,11 +84,9 @@ function MealForm(props) {
 
   function save() {
     // What is still in the search field counts too. A meal deleted elsewhere meanwhile is saved as a new one.
-    const items = withItems(
-      draft.items,
-      typedNames.map((name) => itemFromName(name, locale)),
-    );
-    finish(mealChanges(date, { ...draft, items }, stored && draft.opened, stored));
+    const items = withItems(draft.items, itemsFromNames(typedNames, locale));
+    const undoable = draft.lastNight && t('addedToYesterday', { name: t(`terms:mealType.${draft.type}`) });
+    finish(mealChanges(date, { ...draft, items }, stored && draft.opened, stored), { undoable });
   }
 
   const erase = () =>
@@ -93,7 +98,7 @@ function MealForm(props) {
     <SheetPage
       tall
       title={t(mealId ? 'meal.edit' : 'meal.add')}
-      subtitle={`${dayName(date)} · ${t(`terms:mealType.${draft.type}`)} · ${timeText(draft.time, draft.approximate)}`}
+      subtitle={`${dayName(dateOfEntry(date, draft))} · ${t(`terms:mealType.${draft.type}`)} · ${timeText(draft.time, draft.approximate)}`}
       footer={<EditorFooter blocker={blocker} onSave={save} onDelete={stored && erase} />}
     >
       <FoodSearch
@@ -107,17 +112,27 @@ function MealForm(props) {
         <FamiliarFoods foodUse={foodUse} items={draft.items} onAdd={add} onRemove={remove} />
       )}
       {isEmpty &&
-        mealsToRepeat(draft.type, habits, dayBefore, MEALS_TO_REPEAT).map((meal) => (
+        offers.map((meal) => (
           <RepeatMealRow
             key={meal.key}
             type={draft.type}
             meal={meal}
             isToday={timeNowOn(date) !== null}
-            onPress={() => add(meal.items)}
+            onPress={() => repeat(meal)}
           />
         ))}
       <ChosenFoods items={draft.items} onAmount={setAmount} onRemove={remove} />
       <ChoiceGroup
+        clearable
+        even
+        label={t('meal.freshness')}
+        tone="meals"
+        options={options(FRESHNESS, 'freshness')}
+        value={draft.freshness}
+        onChange={(freshness) => update({ freshness })}
+      />
+      <ChoiceGroup
+        even
         label={t('meal.type')}
         tone="meals"
         options={options(MEAL_TYPES, 'mealType')}
@@ -125,20 +140,13 @@ function MealForm(props) {
         onChange={chooseType}
       />
       <WhenPicker
+        isNew={!mealId}
         label={t('meal.when')}
         timeLabel={t('meal.time')}
         tone="meals"
         date={date}
         when={draft}
         onChange={(when) => update({ ...when, timeChosen: true })}
-      />
-      <ChoiceGroup
-        clearable
-        label={t('meal.freshness')}
-        tone="meals"
-        options={options(FRESHNESS, 'freshness')}
-        value={draft.freshness}
-        onChange={(freshness) => update({ freshness })}
       />
       <Field
         multiline

@@ -1,14 +1,16 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { removeRow } from '#core/changes.js';
 import { symptomChanges } from '#core/journal/entryChanges.js';
 import { symptomKey } from '#core/journal/symptomChoices.js';
-import { timeNowOn } from '#core/journal/timeOfDay.js';
+import { dateOfEntry, timeNowOn } from '#core/journal/timeOfDay.js';
 import { MAX_NAME_LENGTH } from '#core/schema/values.js';
 import { symptomName } from '#core/translator.js';
 import { RescueDoseChips, rescueDoseChanges } from '@/features/factors';
-import { ClosedEditor, EditorFooter, Field, SheetPage } from '@/shared/components';
+import { ClosedEditor, EditorFooter, Field, Revealed, SheetPage } from '@/shared/components';
 import { useDayName, useRouteDate } from '@/shared/hooks';
+import { space } from '@/shared/theme';
 import { useDay, useEditor } from '@/storage';
 import { DurationChoices } from '../components/DurationChoices';
 import { IntensitySlider } from '../components/scales';
@@ -59,19 +61,27 @@ function SymptomForm(props) {
       ...current,
       picked: current.picked.map((one) => (one.key === key ? { ...one, ...patch } : one)),
     }));
+  const entryDate = dateOfEntry(date, draft);
+  const names = draft.picked.map((one) => symptomName(one, t)).join(', ');
   const save = () =>
-    finish([
-      ...symptomChanges(day, draft, stored && draft.opened),
-      ...rescueDoseChanges(draft.rescue, date, draft.time),
-    ]);
+    finish(
+      [
+        ...symptomChanges(date, draft, stored && draft.opened),
+        ...rescueDoseChanges(draft.rescue, entryDate, draft.time),
+      ],
+      { undoable: draft.lastNight && t('addedToYesterday', { name: names }) },
+    );
   const erase = () =>
     finish([removeRow('Symptom', symptomId)], { undoable: t('deleted', { name: symptomName(stored, t) }) });
+
+  // A symptom that was picked on Today still lacks these answers.
+  const Answers = choice ? Revealed : View;
 
   return (
     <SheetPage
       tall
       title={t(symptomId ? 'symptom.edit' : 'symptom.add')}
-      subtitle={dayName(date)}
+      subtitle={dayName(entryDate)}
       footer={<EditorFooter blocker={blockerOf(draft, t)} onSave={save} onDelete={stored && erase} />}
     >
       <SymptomPicker
@@ -80,33 +90,38 @@ function SymptomForm(props) {
         single={Boolean(symptomId)}
         onChange={(picked) => update({ picked })}
       />
-      {draft.picked.map((one) => (
-        <Fragment key={one.key}>
-          {one.key === NEW_OTHER.key && (
-            <Field
-              label={t('symptom.name')}
-              maxLength={MAX_NAME_LENGTH}
-              value={one.label}
-              onChangeText={(label) => change(one.key, { label })}
+      <Answers style={styles.answers}>
+        {draft.picked.map((one) => (
+          <Fragment key={one.key}>
+            {one.key === NEW_OTHER.key && (
+              <Field
+                label={t('symptom.name')}
+                maxLength={MAX_NAME_LENGTH}
+                value={one.label}
+                onChangeText={(label) => change(one.key, { label })}
+              />
+            )}
+            <IntensitySlider
+              label={symptomName(one, t)}
+              value={one.intensity}
+              onChange={(intensity) => change(one.key, { intensity })}
             />
-          )}
-          <IntensitySlider
-            label={symptomName(one, t)}
-            value={one.intensity}
-            onChange={(intensity) => change(one.key, { intensity })}
-          />
-        </Fragment>
-      ))}
-      <WhenPicker
-        label={t('symptom.began')}
-        timeLabel={t('symptom.onset')}
-        tone="symptoms"
-        date={date}
-        when={draft}
-        onChange={update}
-      />
+          </Fragment>
+        ))}
+        <WhenPicker
+          isNew={!symptomId}
+          label={t('symptom.began')}
+          timeLabel={t('symptom.onset')}
+          tone="symptoms"
+          date={date}
+          when={draft}
+          onChange={update}
+        />
+      </Answers>
       <DurationChoices value={draft.durationMinutes} onChange={(durationMinutes) => update({ durationMinutes })} />
       <RescueDoseChips selected={draft.rescue} onChange={(rescue) => update({ rescue })} />
     </SheetPage>
   );
 }
+
+const styles = StyleSheet.create({ answers: { gap: space.md } });

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { shiftDate } from '#core/dates.js';
+import { emptyDay, isLoggedDay } from '#core/days.js';
+import { FactorsCard } from '@/features/factors';
+import { AppText, Spinner } from '@/shared/components';
+import { useDays, useProfile } from '@/storage';
+import { useHabits, useSymptomChoices } from '../hooks/useHabits';
+import { CycleCard } from './CycleCard';
+import { MealsCard } from './MealsCard';
+import { MeasureCards } from './MeasureCards';
+import { SymptomsCard } from './SymptomsCard';
+import { TodayLinks } from './TodayLinks';
+
+/** The cards of one day. Each takes only its own part of the day, so a tap redraws one card. */
+export function DayCards({ date, today, weekEnd }) {
+  const { t } = useTranslation('terms');
+  // The week is read at once, so paging within it needs no read. The day before its first has meals to repeat.
+  const days = useDays(shiftDate(weekEnd, -7), weekEnd);
+  const habits = useHabits(today);
+  const choices = useSymptomChoices(today);
+  const profile = useProfile();
+  if (!days || !habits || !choices || !profile) return <Spinner />;
+
+  const dayOn = (wanted) => days.find((day) => day.date === wanted) ?? emptyDay(wanted);
+  const day = dayOn(date);
+  const canAdd = date <= today;
+  if (!canAdd && !isLoggedDay(day)) return null;
+  return (
+    <>
+      <MealsCard
+        date={date}
+        meals={day.meals}
+        mealsBefore={dayOn(shiftDate(date, -1)).meals}
+        habits={habits.meals}
+        isLogged={isLoggedDay(day)}
+        canAdd={canAdd}
+      />
+      <SymptomsCard
+        key={date}
+        date={date}
+        symptoms={day.symptoms}
+        noSymptoms={day.log.noSymptoms === true}
+        choices={choices}
+        isToday={date === today}
+        canAdd={canAdd}
+      />
+      <MeasureCards day={day} recentDays={habits.days} />
+      {(profile.tracksCycle || day.log.menstruating) && (
+        <CycleCard date={date} menstruating={day.log.menstruating === true} typedDay={day.log.cycleDay} />
+      )}
+      <FactorsCard day={day} />
+      <TodayLinks />
+      <AppText variant="small" tone="muted" centered>
+        {t('disclaimer')}
+      </AppText>
+    </>
+  );
+}
