@@ -25,12 +25,20 @@ const zones = [
 
 // Node and browsers have these and Hermes does not, so no test would notice their use.
 const missingOnPhones = [
-  ...['RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].map((property) => ({
+  ...['RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter', 'Locale', 'DurationFormat'].map((property) => ({
     object: 'Intl',
     property,
   })),
-  ...['toSorted', 'groupBy', 'toWellFormed', 'isWellFormed'].map((property) => ({ property })),
+  ...['toSorted', 'groupBy', 'fromAsync', 'withResolvers', 'formatRange', 'formatToParts'].map((property) => ({
+    property,
+  })),
 ].map((rule) => ({ ...rule, message: 'Hermes lacks this.' }));
+
+const syntaxMissingOnPhones = [
+  // Array methods on an iterator, such as `map.values().filter(…)`.
+  'MemberExpression[property.name=/^(map|flatMap|filter|find|some|every|reduce|forEach|take|drop|toArray)$/] > ' +
+    'CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]',
+].map((selector) => ({ selector, message: 'Hermes lacks this.' }));
 
 export default [
   { ignores: ['dist/', '.expo/', '.cache/', '.data*/', 'ios/', 'android/', 'test-results/', '**/node_modules/'] },
@@ -53,8 +61,16 @@ export default [
     ignores: ['**/*.test.js'],
     rules: {
       'no-restricted-properties': ['error', ...missingOnPhones],
+      'no-restricted-syntax': ['error', ...syntaxMissingOnPhones],
       'import/no-nodejs-modules': 'error',
       'react/jsx-no-literals': ['error', { allowedStrings: ['·', '–'] }],
+    },
+  },
+  {
+    files: ['app/**', 'src/**', 'core/**'],
+    ignores: ['**/*.test.js', '**/*.web.js'],
+    rules: {
+      'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage', 'crypto', 'Iterator'],
     },
   },
   {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { find, openApp, press, restartApp } from './support/openApp';
 import { pick } from './support/pickers';
 
@@ -41,4 +42,15 @@ test("the day's values are saved from their cards and their editor", async () =>
   fireEvent.changeText(await screen.findByLabelText('Hours of sleep'), '7,5');
   await press('button', 'Save');
   expect(await find('radio', '7.5 h', { checked: true })).toBeOnTheScreen();
+});
+
+test('a screen reader says the urgent-care advice as it appears', async () => {
+  await openApp();
+  await press('button', 'Add a symptom');
+  await press('checkbox', 'Throat swelling');
+  await find('button', 'Call 112');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    expect.stringMatching(/^Get help now\. .*112/),
+    { queue: true },
+  );
 });

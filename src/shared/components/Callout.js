@@ -4,6 +4,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../platform/announcements';
 import { corners, space, tintOf, useColors } from '../theme';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -12,6 +13,7 @@ import { Glyph } from './Glyph';
 /** A tinted message. A `danger` one is announced at once. Children, such as a button, go below the text. */
 export function Callout({ tone = 'muted', icon, title, text, style, children }) {
   const color = useColors()[tone];
+  useAnnouncement(tone === 'danger' && [title, text].filter(Boolean).join('. '));
   const alarming = tone === 'danger' || tone === 'warning';
   return (
     <View

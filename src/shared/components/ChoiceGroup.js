@@ -10,7 +10,18 @@ import { Labelled } from './Labelled';
  * @param {boolean} [props.clearable] Tapping the chosen chip again gives null.
  * @param {boolean} [props.even] Stretches a few short chips over one line.
  */
-export function ChoiceGroup({ label, options, value, onChange, multiple, clearable, tone, even, ...labelling }) {
+export function ChoiceGroup({
+  label,
+  options,
+  value,
+  onChange,
+  multiple,
+  clearable,
+  tone,
+  even,
+  chipStyle,
+  ...labelling
+}) {
   const isChosen = (option) => (multiple ? value.includes(option) : value === option);
 
   function choose(option) {
@@ -27,7 +38,7 @@ export function ChoiceGroup({ label, options, value, onChange, multiple, clearab
             {...chip}
             role={multiple ? 'checkbox' : 'radio'}
             tone={tone}
-            style={even && styles.even}
+            style={[even && styles.even, chipStyle]}
             selected={isChosen(option)}
             onPress={() => choose(option)}
           />

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../platform/announcements';
 import { space } from '../theme';
 import { AppText } from './AppText';
 
 /** A control with its label above, and its error or hint below. */
 export function Labelled({ label, hideLabel, error, hint, style, children }) {
+  useAnnouncement(error);
   return (
     <View style={[styles.stack, style]}>
       {!hideLabel && (

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { dismissNotice, useNotice } from '../notices';
+import { useAnnouncement } from '../platform/announcements';
 import { corners, space, themedStyles } from '../theme';
 import { ActionButton, RoundButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -14,10 +14,7 @@ export function NoticeHost() {
   const styles = useStyles();
   const current = useNotice();
   const notice = useIsFocused() ? current : null;
-
-  useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice.message);
-  }, [notice]);
+  useAnnouncement(notice?.message);
 
   if (!notice) return null;
 

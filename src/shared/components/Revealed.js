@@ -1,37 +1,29 @@
-import { createContext, useCallback, useContext, useRef } from 'react';
+import { createContext, useContext, useRef } from 'react';
 import { View } from 'react-native';
 import { space } from '../theme';
 
-export const RevealContext = createContext(null);
+/** The ref of the screen's ScrollView. */
+export const ScrollerContext = createContext(null);
 
-/** For a ScrollView: its `onScroll`, and `reveal(view)`, which scrolls just far enough down to show that view. */
-export function useReveal(scrollRef) {
-  const offset = useRef(0);
-  const reveal = useCallback(
-    (view) =>
-      scrollRef.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
-        view.measureInWindow((_left, top, _across, height) => {
-          const hidden = top + height + space.md - (frameTop + frameHeight);
-          const distance = Math.min(hidden, top - frameTop);
-          if (distance > 0) scrollRef.current?.scrollTo({ y: offset.current + distance });
-        }),
-      ),
-    [scrollRef],
+const spanOf = (view) =>
+  new Promise((measured) =>
+    view.measureInWindow((_left, top, _width, height) => measured({ top, bottom: top + height })),
   );
-  const onScroll = ({ nativeEvent }) => {
-    offset.current = nativeEvent.contentOffset.y;
-  };
-  return { reveal, onScroll };
+
+async function scrollDownTo(view, scroller) {
+  const [wanted, frame, content] = await Promise.all([view, scroller, scroller.getInnerViewRef()].map(spanOf));
+  const distance = Math.min(wanted.bottom + space.md - frame.bottom, wanted.top - frame.top);
+  if (distance > 0) scroller.scrollTo({ y: frame.top - content.top + distance });
 }
 
 /** What a tap has opened. It scrolls into view once, since below the fold the tap would seem to have done nothing. */
 export function Revealed(props) {
-  const reveal = useContext(RevealContext);
+  const scroller = useContext(ScrollerContext);
   const view = useRef(null);
   const shown = useRef(false);
 
   function showOnce() {
-    if (!shown.current && view.current) reveal(view.current);
+    if (!shown.current && view.current) scrollDownTo(view.current, scroller.current);
     shown.current = true;
   }
 

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { withdrawOffer } from '../notices';
+import { FormScrollView } from '../platform/FormScrollView';
 import { CONTENT_WIDTH, space, themedStyles } from '../theme';
 import { NoticeHost } from './NoticeHost';
-import { RevealContext, useReveal } from './Revealed';
+import { ScrollerContext } from './Revealed';
 
 /** What pages and sheets share: scrolling content, notices and a footer, clear of the home bar. */
 export function ScreenBody({ scroll = true, scrollRef, footer, children }) {
@@ -13,22 +14,19 @@ export function ScreenBody({ scroll = true, scrollRef, footer, children }) {
   const { bottom } = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const ownRef = useRef(null);
-  const { reveal, onScroll } = useReveal(scrollRef ?? ownRef);
+  const scroller = scrollRef ?? ownRef;
   useEffect(() => withdrawOffer(), []);
   return (
-    <RevealContext value={reveal}>
+    <ScrollerContext value={scroller}>
       {scroll ? (
-        <ScrollView
-          ref={scrollRef ?? ownRef}
-          onScroll={onScroll}
-          scrollEventThrottle={16}
+        <FormScrollView
+          ref={scroller}
           tabIndex={0}
-          nestedScrollEnabled
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.content]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.column, styles.content, styles.fixed]}>{children}</View>
       )}
@@ -36,7 +34,7 @@ export function ScreenBody({ scroll = true, scrollRef, footer, children }) {
         <NoticeHost />
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-    </RevealContext>
+    </ScrollerContext>
   );
 }
 
