@@ -39,10 +39,25 @@ function whileFilesStay(database, files) {
   };
 }
 
+const STATEMENTS_KEPT = 200;
+
+/** Kysely prepares each statement anew, which for a long upload is a tenth of the database's work. */
+function keepingStatements(database) {
+  const kept = new Map();
+  const prepare = database.prepare.bind(database);
+  database.prepare = (sql) => {
+    // Some pragmas act when they are prepared.
+    if (/^pragma/i.test(sql)) return prepare(sql);
+    if (kept.size === STATEMENTS_KEPT) kept.clear();
+    return kept.get(sql) ?? kept.set(sql, prepare(sql)).get(sql);
+  };
+  return database;
+}
+
 function sqliteDialect(file) {
   // SQLite gives its write-ahead log the permissions of this file.
   if (file) closeSync(openSync(file, 'a', 0o600));
-  const database = new Sqlite(file ?? ':memory:');
+  const database = keepingStatements(new Sqlite(file ?? ':memory:'));
   for (const pragma of SQLITE_PRAGMAS) database.pragma(pragma);
   // The log is made at the first read.
   database.pragma('schema_version');

@@ -8,7 +8,7 @@ import { bytesFor, bytesOfRow } from './quota.js';
 // A row is stored as the JSON that is sent, so a pull parses nothing. Its `anchor` is the date or the parent
 // that it belongs to, by which a range of days or a parent's children are found.
 
-const ROWS_PER_STATEMENT = 2000;
+const ROWS_PER_STATEMENT = 250;
 
 export const rowKey = (table, rowId) => `${table}/${rowId}`;
 

@@ -24,7 +24,7 @@ export function useSave() {
 
       const saved = await attempt(changes);
       if (undoable && saved?.undo.length > 0) {
-        showNotice({ message: undoable, action: { label: t('save.undo'), onPress: () => attempt(saved.undo) } });
+        showNotice({ message: undoable, action: { label: t('common:undo'), onPress: () => attempt(saved.undo) } });
       }
       return saved !== undefined;
     },

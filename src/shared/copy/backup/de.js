@@ -46,7 +46,8 @@ export default {
     unchanged: 'Es wurde nichts geändert.',
     foreign:
       'Das ist kein Export aus dieser App. Wähle die ZIP-Datei, die journal.json enthält. Wurde sie entpackt, packe den Ordner wieder als ZIP.',
-    damaged: 'Die Datei ist beschädigt oder unvollständig. Kopiere sie noch einmal oder lade sie erneut herunter.',
+    damaged:
+      'Die Datei ist beschädigt, unvollständig oder wurde bearbeitet. Kopiere das Original noch einmal oder lade es erneut herunter.',
     newer: 'Sie stammt aus einer neueren Version der App. Aktualisiere zuerst die App.',
     tooLarge: 'Entpackt ist sie größer als die erlaubten {{limit}} MB.',
     unsupported:

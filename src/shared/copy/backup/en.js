@@ -44,7 +44,7 @@ export default {
     unchanged: 'Nothing was changed.',
     foreign:
       'It is not an export from this app. Choose the ZIP that holds journal.json; if it was unpacked, zip its folder again.',
-    damaged: 'The file is damaged or incomplete. Copy or download it again.',
+    damaged: 'The file is damaged, incomplete or was edited. Copy or download the original again.',
     newer: 'It was made by a newer version of the app. Update the app first.',
     tooLarge: 'It unpacks to more than the limit of {{limit}} MB.',
     unsupported: 'It has a password or an unusual compression. Unpack it, and zip it again with the standard settings.',

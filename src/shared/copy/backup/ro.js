@@ -50,7 +50,7 @@ export default {
     unchanged: 'Nu s-a schimbat nimic.',
     foreign:
       'Nu este un export din această aplicație. Alege arhiva ZIP care conține journal.json; dacă a fost dezarhivată, arhivează din nou dosarul.',
-    damaged: 'Fișierul este deteriorat sau incomplet. Copiază-l sau descarcă-l din nou.',
+    damaged: 'Fișierul este deteriorat, incomplet sau a fost modificat. Copiază sau descarcă din nou originalul.',
     newer: 'A fost creat de o versiune mai nouă a aplicației. Actualizează mai întâi aplicația.',
     tooLarge: 'Dezarhivat, depășește limita de {{limit}} MB.',
     unsupported:

@@ -56,7 +56,6 @@ export default {
     failed:
       'Das konnte auf deinem Gerät nicht gespeichert werden. Prüfe den freien Speicherplatz und versuche es erneut.',
     deleted: 'Dieser Eintrag wurde gelöscht, vielleicht auf einem anderen Gerät. Lege ihn neu an, um ihn zu behalten.',
-    undo: 'Rückgängig',
   },
   gate: {
     elsewhere: {

@@ -53,7 +53,6 @@ export default {
   save: {
     failed: 'This could not be saved on your device. Check that it has free space, then try again.',
     deleted: 'This entry has been deleted, perhaps on another device. Add it as a new entry to keep it.',
-    undo: 'Undo',
   },
   gate: {
     elsewhere: {

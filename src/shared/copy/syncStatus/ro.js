@@ -54,7 +54,6 @@ export default {
   save: {
     failed: 'Nu s-a putut salva pe dispozitiv. Verifică spațiul liber, apoi încearcă din nou.',
     deleted: 'Această însemnare a fost ștearsă, poate de pe alt dispozitiv. Adaug-o din nou ca să o păstrezi.',
-    undo: 'Anulează',
   },
   gate: {
     elsewhere: {
