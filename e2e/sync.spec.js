@@ -59,14 +59,12 @@ test('a refused meal stays on screen, and can be edited, deleted or retried', as
   await expect(card(page, 'Meals')).toContainText('Gran’s stew');
 
   await badge(page).click();
-  const reasons = page.getByText('The server does not know this kind of entry yet');
-  await expect(reasons).toHaveCount(2);
+  await expect(page.getByText('The server does not know this kind of entry yet')).toBeVisible();
+  const deleteButtons = page.getByRole('button', { name: /^Delete: / });
+  await expect(deleteButtons).toHaveCount(2);
   await expectAccessible(page);
-  await page
-    .getByRole('button', { name: /^Delete: / })
-    .first()
-    .click();
-  await expect(reasons).toHaveCount(1);
+  await deleteButtons.first().click();
+  await expect(deleteButtons).toHaveCount(1);
 
   await page.getByRole('button', { name: /^Edit: / }).click();
   await sheet(page).getByRole('textbox', { name: 'Note' }).fill('second try');

@@ -1,14 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, AppText, Page, Panel, Progress, Section } from '@/shared/components';
+import { ActionButton, AppText, Callout, Page, Panel, Progress, Section } from '@/shared/components';
+import { useProblemText } from '@/shared/hooks';
 import { showNotice } from '@/shared/notices';
 import { useLive, useStore } from '@/storage';
 import { OUTBOX } from '@/storage/outbox';
 import { useSyncNow, useSyncStatus } from '@/sync';
 import { FailedEntry } from '../components/FailedEntry';
+import { useEntryWords } from '../useEntryWords';
 import { useStanding } from '../useStanding';
 
 const MOST_SHOWN = 50;
+// Refusals for which the entry itself is not at fault.
+const SERVER_REASONS = { unknown_field: 'olderServer', unknown_table: 'olderServer', account_full: 'accountFull' };
 
 export function FailedChangesScreen() {
   const { t } = useTranslation('syncStatus');
@@ -51,8 +55,16 @@ function Failures() {
   const { outbox } = useStore();
   const { failed } = useSyncStatus();
   const failures = useLive((store) => store.outbox.failed(MOST_SHOWN), [OUTBOX]);
+  const wordsFor = useEntryWords();
+  const problemText = useProblemText();
   if (!failures?.length) return null;
 
+  const reasons = failures.map(({ problem }) =>
+    SERVER_REASONS[problem.code]
+      ? t(`failed.${SERVER_REASONS[problem.code]}`, { limit: problem.limit })
+      : problemText(problem),
+  );
+  const sharedReason = failures.length > 1 && new Set(reasons).size === 1 ? reasons[0] : undefined;
   const retry = (entry) => outbox.retry(entry).catch(() => showNotice({ message: t('save.failed'), tone: 'error' }));
 
   return (
@@ -60,8 +72,15 @@ function Failures() {
       title={t('failed.heading')}
       action={failed > 1 && <ActionButton variant="link" label={t('failed.retryAll')} onPress={() => retry()} />}
     >
-      {failures.map((failure) => (
-        <FailedEntry key={failure.entry} failure={failure} onRetry={() => retry(failure.entry)} />
+      {sharedReason && <Callout tone="danger" text={sharedReason} />}
+      {failures.map((failure, index) => (
+        <FailedEntry
+          key={failure.entry}
+          failure={failure}
+          {...wordsFor(failure.row)}
+          reason={sharedReason ? undefined : reasons[index]}
+          onRetry={() => retry(failure.entry)}
+        />
       ))}
       {failed > MOST_SHOWN && (
         <AppText variant="small" tone="muted">

@@ -15,13 +15,13 @@ export default {
     failed: 'Der Export ließ sich nicht erstellen. Schaffe Platz auf diesem Gerät und versuche es noch einmal.',
   },
   restore: {
-    title: 'Wiederherstellen',
+    title: 'Wieder\u00adherstellen',
     summary: 'Aus einem Export dieses oder eines anderen Kontos',
     promise:
       'Du siehst vorher, was hinzukommt, und nichts Neueres wird überschrieben. Entpackt darf die ZIP-Datei höchstens {{limit}} MB groß sein.',
     choose: 'ZIP-Datei auswählen',
     reading: '{{name}} wird geprüft',
-    confirm: 'Wiederherstellen',
+    confirm: 'Wieder\u00adherstellen',
     working: 'Wird wiederhergestellt',
     done_one: '{{count}} Eintrag wiederhergestellt.',
     done_other: '{{count}} Einträge wiederhergestellt.',
@@ -42,7 +42,7 @@ export default {
     deleted_other: '{{count}} Einträge, die du inzwischen gelöscht hast, bleiben gelöscht.',
   },
   refused: {
-    title: '{{name}} lässt sich nicht wiederherstellen',
+    title: '{{name}} lässt sich nicht wieder\u00adherstellen',
     unchanged: 'Es wurde nichts geändert.',
     foreign:
       'Das ist kein Export aus dieser App. Wähle die ZIP-Datei, die journal.json enthält. Wurde sie entpackt, packe den Ordner wieder als ZIP.',

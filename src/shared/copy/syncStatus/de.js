@@ -5,10 +5,10 @@ export default {
     stalled: 'Nicht synchronisiert',
     offline: 'Offline',
     pending: '{{number}} ausstehend',
-    failed: '{{number}} fehlgeschlagen',
+    failed: '{{number}} fehl\u00adgeschlagen',
     receiving: 'Verlauf lädt: {{number}} %',
   },
-  title: 'Synchronisierung',
+  title: 'Abgleich',
   summary: {
     synced: 'Alles ist auf diesem Gerät und in deinem Konto gespeichert.',
     syncing: 'Deine Einträge sind auf diesem Gerät gespeichert und auf dem Weg in dein Konto.',
@@ -20,7 +20,7 @@ export default {
       'Der Server hat die folgenden Änderungen abgelehnt. Sie sind nur auf diesem Gerät gespeichert, bis du sie bearbeitest oder erneut sendest.',
     receiving: 'Dein Verlauf wird geladen. Du kannst währenddessen wie gewohnt eintragen.',
   },
-  syncNow: 'Jetzt synchronisieren',
+  syncNow: 'Jetzt abgleichen',
   failed: {
     heading: 'Fehlgeschlagene Änderungen',
     retry: 'Erneut senden',
