@@ -7,6 +7,7 @@ import { MAX_NOTE_LENGTH, nameUpTo, noteText } from '#core/schema/values.js';
 import { hasPaidAccess, requirePaid } from '../billing/standing.js';
 import { instantAt } from '../instants.js';
 import { createModelClient } from '../model/client.js';
+import { requireRoom } from '../sync/quota.js';
 import { writeServerRows } from '../sync/serverRows.js';
 import { wordedByModel } from './modelAnswer.js';
 
@@ -45,10 +46,13 @@ export async function routes(app) {
         replyIdOf(messageId),
       ),
     ];
-    await writeServerRows(db, request.user.id, thread, now).catch((error) => {
+    try {
+      await requireRoom(request);
+      await writeServerRows(db, request.user.id, thread, now);
+    } catch (error) {
       // Urgent advice matters more than its copy in the thread.
       if (!emergency) throw error;
-    });
+    }
     return reply;
   });
 }

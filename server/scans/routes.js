@@ -3,6 +3,7 @@ import { identifier } from '#core/schema/values.js';
 import { requirePaid } from '../billing/standing.js';
 import { ApiError } from '../http/errors.js';
 import { createModelClient } from '../model/client.js';
+import { requireRoom } from '../sync/quota.js';
 import { readRecord } from '../sync/readJournal.js';
 import { enqueueScan } from './queue.js';
 import { UPLOAD_LIMITS, readUpload } from './upload.js';
@@ -15,7 +16,7 @@ export async function routes(app) {
   app.addHook('preClose', () => worker.stop());
   await app.register(multipart, { limits: UPLOAD_LIMITS });
 
-  app.post('/scans', { onRequest: requirePaid }, async (request, reply) => {
+  app.post('/scans', { onRequest: [requirePaid, requireRoom] }, async (request, reply) => {
     const scan = await enqueueScan(db, request.user.id, await readUpload(request), clock.now());
     worker.wake();
     return reply.code(202).send(scan);

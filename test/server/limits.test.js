@@ -17,6 +17,7 @@ const CAPPED = [
   ...[process.execPath, '--max-old-space-size=192', CLI, '--local'],
 ];
 const NEEDS_ULIMIT = { skip: process.platform === 'win32', timeout: 300_000 };
+const QUOTA_MB = 6;
 const TOO_LARGE = '413 too_large';
 const MENU = await drawMenu([
   ['Grilled chicken', 'with rice and tomatoes', '12.50'],
@@ -41,7 +42,7 @@ describe('each limit, at it and far past it, on a capped process', NEEDS_ULIMIT,
   let storage, server, account;
   before(async () => {
     storage = await createStorage('sqlite-file');
-    server = await spawnServer(storage.env, { command: CAPPED });
+    server = await spawnServer({ ...storage.env, ACCOUNT_QUOTA_MB: `${QUOTA_MB}` }, { command: CAPPED });
     account = await server.signUp();
   });
   after(async () => {
@@ -145,6 +146,21 @@ describe('each limit, at it and far past it, on a capped process', NEEDS_ULIMIT,
     const head = '--x\r\nContent-Disposition: form-data; name="image"; filename="a"\r\n\r\n';
     assert.equal(await unfinished('/scans', form, head.padEnd(10 * MIB + KIB)), TOO_LARGE);
     assert.equal(await unfinished('/scans', { ...form, 'content-length': 100 * GIB }), TOO_LARGE);
+  });
+
+  test("an account's quota", async () => {
+    const { token, request, push } = await server.signUp();
+    const fill = async (round) =>
+      (await push(many(1000, (n) => mealOp(`${round}-${n}`, { note: 'a'.repeat(2000) })))).at(-1);
+    const ask = (message) => request('POST', '/assistant', { message });
+    // Each round takes 2.6 MB, and the one that fills the account is stored whole.
+    for (const round of [1, 2]) await fill(round);
+    assert.equal((await ask('Rice?')).status, 200);
+    assert.deepEqual([(await fill(3)).ok, (await fill(4)).error], [true, { code: 'account_full', limit: QUOTA_MB }]);
+    assert.equal(outcomeOf(await ask('Rice?')), '413 account_full');
+    const form = { 'content-type': 'multipart/form-data; boundary=x', authorization: `Bearer ${token}` };
+    assert.equal(await unfinished('/scans', form), '413 account_full');
+    assert.equal((await ask('I cannot breathe')).body.emergency, true);
   });
 
   test('3 waiting photos', async () => {
