@@ -1,4 +1,4 @@
-export { nextAppointment, pastAppointments } from './appointments.js';
+export { pastAppointments } from './appointments.js';
 export { PAPER } from './document/paper.js';
 export { exportName, summaryDocument } from './document/summaryDocument.js';
 export { gatherFacts } from './facts.js';

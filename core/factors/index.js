@@ -1,4 +1,4 @@
-export { FACTOR_CATALOGUE, catalogueFactor, factorKind, factorName, isMedicine } from './catalogue.js';
+export { catalogueFactor, factorKind, factorName, isMedicine } from './catalogue.js';
 export { editedDoses, planEntryEdits } from './editing.js';
 export { factorEntry, factorsOnDay, openPointOf, unansweredFactors } from './entries.js';
 export {
