@@ -14,7 +14,7 @@ const READING = { timeout: 60_000 };
 
 test('acceptance 7: Menu scan', async ({ server, openDevice }) => {
   const account = await server.signUp({ profile: { locale: 'ro' } });
-  const page = await openDevice(account, { locale: 'ro-RO', path: '/menu-scan' });
+  const page = await openDevice(account, { locale: 'ro-RO', path: '/menu-scan', now: new Date('2026-03-18T12:00') });
   await choosePhoto(page, 'Fă o fotografie', await drawMenu(ITALIAN_MENU, { tilt: 3, shadow: true }));
 
   const lamb = card(page, 'Miel');

@@ -72,7 +72,7 @@ test('a week in Romanian, from Welcome to the doctor', async ({ backend, openDev
     await press(page, common.continue);
     await expectScreen(page, account.onboarding.reminders.title);
     await press(page, account.onboarding.finish);
-    await eat(page, 'sarmale, mamaliga, vin rosu');
+    await eat(page, 'sarmale cu mamaliga, vin rosu');
     await expect(card(page, journal.meal.card)).toContainText('Sarmale, Mămăligă, Vin roșu');
     return shown;
   });
@@ -145,7 +145,9 @@ test('a week in Romanian, from Welcome to the doctor', async ({ backend, openDev
 
     await tap(page, 'tab', common.tabs.Insights);
     await expectScreen(page, 'Ai notat 5 din 30 de zile.');
-    await page.goto('/reintroductions');
+    await tap(page, 'tab', common.tabs.Today);
+    await press(page, journal.backToToday);
+    await tap(page, 'button', reintroductions.due.verdict);
     await tap(page, 'radio', terms.verdict.moderate);
     await press(page, reintroductions.verdict.save);
     await expectScreen(page, reintroductions.past);

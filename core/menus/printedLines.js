@@ -1,3 +1,4 @@
+import { mean } from '../arithmetic.js';
 import { median } from '../median.js';
 
 /**
@@ -30,7 +31,6 @@ const LEADER_DOTS = /[._…·]{3,}/g;
 
 const hasLetters = (text) => /\p{L}{2}/u.test(text);
 const isPrice = ({ text }) => PRICE.test(text) && !/^(19|20)\d\d$/.test(text);
-const mean = (numbers) => numbers.reduce((sum, number) => sum + number, 0) / numbers.length;
 
 /** OCR often joins two columns into one row, so a row is cut at wide gaps and after a price. */
 function cutIntoRuns(row) {

@@ -30,6 +30,11 @@ test('a factor timed after the onset is not before it, but is before the next da
   assert.deepEqual([counts(found['factor:heat/0']), counts(found['factor:heat/1'])], ['1/1 1/2', '1/2 0/0']);
 });
 
+test('a factor ticked without a time is not before a flare in the night', () => {
+  const found = comparisonsIn([heat(true, { bad: '02:00' }), heat(true, { bad: '07:00' }), heat(false)]);
+  assert.equal(counts(found['factor:heat/0']), '1/1 1/2');
+});
+
 test('the verdict says how much is missing, then "could be chance", then "stands out"', () => {
   const thin = comparisonsIn([heat(true, BAD), ...repeated(4, heat(false))])['factor:heat/0'];
   assert.deepEqual([thin.verdict, thin.missing], ['needsMore', { daysWith: 4, daysWithout: 1, badDays: 2 }]);

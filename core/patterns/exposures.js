@@ -21,6 +21,9 @@ export const LONGEST_COMPARED_CYCLE = 35;
 /** With a smaller share of days without it, a factor is compared by its amount. */
 const ALMOST_DAILY = 0.2;
 
+/** A factor ticked without a time belongs to the waking day, so it did not come before a flare in the night. */
+export const NIGHT_ENDS = '06:00';
+
 const PAINKILLER = 'painkiller';
 const BOTH_DAYS = [0, 1];
 
@@ -79,7 +82,7 @@ function trackedFactor(factor, atLeast) {
     const entry = factorEntry(day, factor.id);
     const amount = amountOf(entry);
     if (entry.present === null || (atLeast !== null && amount === null)) return null;
-    return (atLeast === null ? amount !== 0 : amount >= atLeast) && (entry.time ?? true);
+    return (atLeast === null ? amount !== 0 : amount >= atLeast) && (entry.time ?? NIGHT_ENDS);
   };
 }
 

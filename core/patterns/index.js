@@ -1,3 +1,3 @@
-export { HIGH_STRESS, SHORT_SLEEP_HOURS } from './exposures.js';
+export { HIGH_STRESS, NIGHT_ENDS, SHORT_SLEEP_HOURS } from './exposures.js';
 export { PATTERN_LOOKBACK_DAYS, findPatterns, strongestComparisons } from './findPatterns.js';
 export { describeComparison, describeSuspect } from './wording.js';

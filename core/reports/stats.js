@@ -1,3 +1,4 @@
+import { mean, toTenths } from '../arithmetic.js';
 import { datesBetween } from '../dates.js';
 import { emptyDay, worstIntensity } from '../days.js';
 import { describeSuspect, findPatterns, strongestComparisons } from '../patterns/index.js';
@@ -39,9 +40,7 @@ function commonSymptoms(days) {
 
 function averageOf(series, field) {
   const values = series.map((day) => day[field]).filter((value) => value !== null);
-  return values.length === 0
-    ? null
-    : Math.round((10 * values.reduce((sum, value) => sum + value)) / values.length) / 10;
+  return values.length === 0 ? null : toTenths(mean(values));
 }
 
 function dailySeries(days, { from, to }) {

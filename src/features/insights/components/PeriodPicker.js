@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { REPORT_KINDS } from '#core/reports/index.js';
 import { ChoiceGroup, PagerPill } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
@@ -36,11 +35,9 @@ export function PeriodPicker({ onKind, ...shown }) {
         options={options}
         value={shown.period?.kind ?? 'recent'}
         onChange={onKind}
-        chipStyle={styles.chip}
+        even
       />
       {shown.period && <PeriodPager {...shown} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ chip: { flexGrow: 1 } });
