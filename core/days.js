@@ -20,6 +20,7 @@
  */
 
 export const DAY_TABLES = ['DayLog', 'Meal', 'MealItem', 'Symptom', 'FactorValue', 'Dose'];
+export const UNDATED_TABLES = ['Profile', 'Factor', 'Tolerance', 'Reintroduction', 'ReintroCheck'];
 export const BAD_DAY_INTENSITY = 4;
 
 const MEASURES = ['sleepHours', 'sleepQuality', 'stress', 'energy', 'transit', 'cycleDay', 'menstruating'];

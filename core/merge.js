@@ -16,6 +16,8 @@ export function nextStamp(now, rowStamps = {}) {
 
 export const deletedRow = ({ table, rowId }) => ({ table, rowId, op: 'delete' });
 
+export const isLive = (row) => row?.op === 'upsert';
+
 function incomingWins(stored, incoming, field) {
   const held = stored.updatedAt[field];
   const offered = incoming.updatedAt[field];

@@ -2,7 +2,16 @@ import { readFile } from 'node:fs/promises';
 import { TABLE_NAMES } from '#core/schema/tables.js';
 import { csvRecords, unzipped, zipped } from '../test/backup/support.js';
 import { generateJournal } from '../test/support/generateJournal.js';
-import { expect, expectAccessible, goOffline, onServer, seed, test } from './support/fixtures.js';
+import {
+  expect,
+  expectAccessible,
+  expectNothingSpills,
+  goOffline,
+  onServer,
+  seed,
+  shrinkScreenAndDoubleText,
+  test,
+} from './support/fixtures.js';
 import { logMeal } from './support/journal.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -51,6 +60,8 @@ test('a restore refuses a bad file by name, previews a good one, and adds it onc
   const meals = csvRecords(files['Meal.csv']).length;
   await expect(page.getByRole('list', { name: 'What will be added' })).toContainText(`Meals${meals}`);
   await expectAccessible(page);
+  await shrinkScreenAndDoubleText(page);
+  await expectNothingSpills(page);
   expect(await onServer(account, 'Meal')).toEqual([]);
   await button(page, 'Restore').click();
   await expect(page.getByText(/\d+ entries restored/)).toBeVisible();

@@ -1,10 +1,10 @@
 import { deviceHolds, enterKey, press } from './support/account.js';
 import { expect, expectAccessible, goOffline, onServer, test, untilSynced } from './support/fixtures.js';
 import { addFoods, card, logMeal, openMealEditor, saveSheet, sheet } from './support/journal.js';
-import { badge } from './support/sync.js';
+import { AT_NOON, badge } from './support/sync.js';
 
 test('a second tab waits, and takes over when the first closes', async ({ account, openDevice }) => {
-  const first = await openDevice(account);
+  const first = await openDevice(account, AT_NOON);
   await logMeal(first, 'rice');
   const second = await first.context().newPage();
   await second.goto('/');
@@ -22,7 +22,7 @@ test('a meal waits out an expired session and another user’s visit, and reache
   server,
   openDevice,
 }) => {
-  const page = await openDevice();
+  const page = await openDevice(null, AT_NOON);
   const endSessions = ({ user }) => server.db.deleteFrom('sessions').where('userId', '=', user.id).execute();
   const sessionEnded = page.getByText('Your session has ended');
   await enterKey(page, account.key);
@@ -58,7 +58,7 @@ test('with no room on the device a save says so, keeps the input, and works once
   server,
   openDevice,
 }) => {
-  const page = await openDevice(account);
+  const page = await openDevice(account, AT_NOON);
   const devTools = await page.context().newCDPSession(page);
   const setQuota = (quotaSize) => devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize });
   await setQuota(1);
@@ -75,7 +75,7 @@ test('with no room on the device a save says so, keeps the input, and works once
 });
 
 test('a deleted meal leaves none of its words in the browser’s files', async ({ account, openDevice }) => {
-  const page = await openDevice(account);
+  const page = await openDevice(account, AT_NOON);
   await logMeal(page, 'Gran’s stew');
   await untilSynced(page);
   await expect.poll(() => deviceHolds(page, 'Gran’s stew')).toBe(true);

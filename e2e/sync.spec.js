@@ -3,16 +3,14 @@ import { generateJournal } from '../test/support/generateJournal.js';
 import { enterKey, press } from './support/account.js';
 import { expect, expectAccessible, goOffline, onServer, seed, test, untilSynced } from './support/fixtures.js';
 import { card, logMeal, saveSheet, scaleStep, sheet } from './support/journal.js';
-import { badge, interceptSync, refuseMeals } from './support/sync.js';
+import { AT_NOON, badge, interceptSync, refuseMeals } from './support/sync.js';
 
 // A device that finds its own time zone in the profile has nothing to report, so only the test's entries are pending.
-const timeZone = 'Europe/Berlin';
-const IN_ZONE = { timezoneId: timeZone };
-test.beforeEach(({ account }) => account.push([upsertOp('Profile', 'me', { timeZone })]));
+test.beforeEach(({ account }) => account.push([upsertOp('Profile', 'me', { timeZone: AT_NOON.timezoneId })]));
 
 test('acceptance 3: Offline logging', async ({ account, openDevice }) => {
-  const phone = await openDevice(account, IN_ZONE);
-  const tablet = await openDevice(account, IN_ZONE);
+  const phone = await openDevice(account, AT_NOON);
+  const tablet = await openDevice(account, AT_NOON);
   await goOffline(phone);
   await logMeal(phone, 'rice, zucchini');
   await expect(badge(phone)).toHaveText('Offline · Pending 1');
@@ -32,7 +30,7 @@ test('a lost reply leaves the meal pending, and sending it again makes no second
   account,
   openDevice,
 }) => {
-  const page = await openDevice(account, IN_ZONE);
+  const page = await openDevice(account, AT_NOON);
   const mend = await interceptSync(page, 'POST', async (route) => {
     await route.fetch();
     await route.abort();
@@ -49,7 +47,7 @@ test('a lost reply leaves the meal pending, and sending it again makes no second
 });
 
 test('a refused meal stays on screen, and can be edited, deleted or retried', async ({ account, openDevice }) => {
-  const page = await openDevice(account, IN_ZONE);
+  const page = await openDevice(account, AT_NOON);
   const relent = await refuseMeals(page);
   await logMeal(page, 'rice');
   await logMeal(page, 'Gran’s stew');
@@ -88,7 +86,7 @@ test('a new device logs while its history arrives, and goes on from there after 
 }) => {
   const records = generateJournal({ days: 160, endDate: '2026-03-01' });
   await seed(account, records);
-  const page = await openDevice(null, IN_ZONE);
+  const page = await openDevice(null, AT_NOON);
   // Only the first page gets through.
   await interceptSync(page, 'GET', (route) => route.request().url().includes('since=') || route.continue());
   await enterKey(page, account.key);

@@ -3,10 +3,13 @@ export const badge = (page) =>
 
 /** Puts `handle(route)` between the page and the server for one method of /sync. Resolves to the way to take it out. */
 export async function interceptSync(page, method, handle) {
-  const matches = (url) => url.pathname === '/sync';
-  const handler = (route) => (route.request().method() === method ? handle(route) : route.fallback());
-  await page.context().route(matches, handler);
-  return () => page.context().unroute(matches, handler);
+  let active = true;
+  await page.context().route(
+    (url) => url.pathname === '/sync',
+    (route) => (active && route.request().method() === method ? handle(route) : route.fallback()),
+  );
+  // Unrouting would take away a request that `handle` is still working on, and fail the test.
+  return async () => void (active = false);
 }
 
 /** Makes the real server refuse every meal, as an older one would a field that it does not know. */
@@ -16,3 +19,6 @@ export const refuseMeals = (page) =>
     for (const op of body.ops) if (op.table === 'Meal' && op.payload) op.payload.unknownHere = true;
     return route.continue({ postData: JSON.stringify(body) });
   });
+
+/** Device options for a test that looks at Today, which must not meet midnight. */
+export const AT_NOON = { timezoneId: 'Europe/Berlin', now: '2026-06-10T10:00:00Z' };

@@ -1,17 +1,15 @@
-import { DAY_TABLES, assembleJournal } from '#core/days.js';
+import { DAY_TABLES, UNDATED_TABLES, assembleJournal } from '#core/days.js';
+import { isLive } from '#core/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 import { inChunks, readRows, rowKey, rowsByKey, rowsOf } from './rows.js';
 
 const DATED_TABLES = DAY_TABLES.filter((table) => !TABLES[table].parent);
-const UNDATED_TABLES = ['Profile', 'Factor', 'Tolerance', 'Reintroduction', 'ReintroCheck'];
 
 function recordOf({ table, rowId, payload }) {
   const record = { id: rowId };
   for (const field of Object.keys(TABLES[table].fields)) record[field] = payload[field] ?? null;
   return record;
 }
-
-const isLive = (row) => row.op === 'upsert';
 
 /** One live row as a record, or null. */
 export async function readRecord(db, userId, table, rowId) {

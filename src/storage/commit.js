@@ -1,10 +1,10 @@
 import { putRow } from '#core/changes.js';
-import { deletedRow, nextStamp } from '#core/merge.js';
+import { deletedRow, isLive, nextStamp } from '#core/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 import { addressProblem, payloadProblem, wholeRowProblem } from '#core/schema/validate.js';
 import { enqueue, entryOf } from './outbox.js';
 import { refuseIf } from './problems.js';
-import { isLive, parentOf } from './rows.js';
+import { parentOf } from './rows.js';
 import { changesToUndo } from './undo.js';
 import { createWorkingSet } from './workingSet.js';
 

@@ -1,7 +1,8 @@
 // The queue of changes for the server. An op only points at its row, which is read whole when it is sent,
 // so the queue holds no second copy of anything that the user later deletes.
+import { isLive } from '#core/merge.js';
 import { DEVICE_TABLES, TABLES } from '#core/schema/tables.js';
-import { IN_LIST, batchesByTable, idList, isLive, keyOf, loadRows, parentOf } from './rows.js';
+import { IN_LIST, batchesByTable, idList, keyOf, loadRows, parentOf } from './rows.js';
 
 /** The topic to watch for any change to the queue. */
 export const OUTBOX = 'outbox';

@@ -1,10 +1,9 @@
-import { DAY_TABLES, assembleDays, assembleJournal } from '#core/days.js';
+import { DAY_TABLES, UNDATED_TABLES, assembleDays, assembleJournal } from '#core/days.js';
 import { TABLES } from '#core/schema/tables.js';
 import { IN_LIST, shownRows } from './rows.js';
 
 /** @typedef {Record<string, unknown | unknown[] | {from?: unknown, to?: unknown}>} Where All of its fields must match. */
 
-const UNDATED_TABLES = ['Profile', 'Factor', 'Tolerance', 'Reintroduction', 'ReintroCheck'];
 export const JOURNAL_TABLES = [...DAY_TABLES, ...UNDATED_TABLES];
 
 const joined = (conditions) => ({

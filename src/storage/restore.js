@@ -1,8 +1,9 @@
 import { rowProblem } from '#core/backup/rowProblem.js';
+import { isLive } from '#core/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 import { enqueue } from './outbox.js';
 import { refuseIf } from './problems.js';
-import { isLive, keyOf, selectRows, shownRows } from './rows.js';
+import { keyOf, selectRows, shownRows } from './rows.js';
 import { planMerge } from './workingSet.js';
 
 // The screen is drawn between statements, so this many rows are the most that it ever waits for.

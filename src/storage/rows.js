@@ -1,5 +1,5 @@
 // Wire rows in and out of SQLite. A call costs far more than a row does, so each statement takes a JSON list.
-import { deletedRow } from '#core/merge.js';
+import { deletedRow, isLive } from '#core/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 
 const ROWS_PER_STATEMENT = 2000;
@@ -8,8 +8,6 @@ export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 /** A row's name across all tables. */
 export const keyOf = ({ table, rowId }) => `${table}/${rowId}`;
-
-export const isLive = (row) => row?.op === 'upsert';
 
 /** The address of a live row's parent, if it has one. */
 export function parentOf({ table, payload }) {

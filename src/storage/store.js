@@ -79,7 +79,6 @@ export async function openStore(connection, { userId, now = Date.now, migrations
     local: {
       get: (key) => read((sql) => readLocal(sql, key)),
       set: (key, value) => write((sql) => writeLocal(sql, key, value)),
-      remove: (key) => write((sql) => writeLocal(sql, key, null)),
     },
 
     exportRows: (table, page) => read((sql) => exportRows(sql, table, page)),

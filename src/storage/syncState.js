@@ -1,8 +1,8 @@
 // The store's side of sync. Each function is one transaction.
+import { isLive } from '#core/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 import { readLocal, writeLocal } from './localValues.js';
 import { dequeue, enqueueEverything, settleOps, waitingOps } from './outbox.js';
-import { isLive } from './rows.js';
 import { planMerge } from './workingSet.js';
 
 const SINCE = 'sync.since';

@@ -1,6 +1,7 @@
 import { newRowId, putRow, removeRow } from '#core/changes.js';
+import { isLive } from '#core/merge.js';
 import { TABLES } from '#core/schema/tables.js';
-import { isLive, keyOf, parentOf } from './rows.js';
+import { keyOf, parentOf } from './rows.js';
 
 const isReference = (field) => field.endsWith('Id');
 

@@ -1,6 +1,6 @@
-import { deletedRow, mergeRows } from '#core/merge.js';
+import { deletedRow, isLive, mergeRows } from '#core/merge.js';
 import { TABLES } from '#core/schema/tables.js';
-import { IN_LIST, idList, isLive, keyOf, loadRows, parentOf, selectRows, storeRows } from './rows.js';
+import { IN_LIST, idList, keyOf, loadRows, parentOf, selectRows, storeRows } from './rows.js';
 
 const CHILD_TABLES = Object.keys(TABLES).filter((table) => TABLES[table].parent);
 
