@@ -1,8 +1,7 @@
-import { Suspense, lazy } from 'react';
-import { Spinner } from '@/shared/components';
+import { loadOnDemand } from '@/shared/components';
 import { useEntitlement } from '../hooks/useEntitlement';
 
-const LockedFeature = lazy(async () => ({ default: (await import('./LockedFeature')).LockedFeature }));
+const LockedFeature = loadOnDemand(async () => (await import('./LockedFeature')).LockedFeature);
 
 /**
  * Its children, or the paywall in their place. It belongs inside a Page that scrolls.
@@ -11,10 +10,5 @@ const LockedFeature = lazy(async () => ({ default: (await import('./LockedFeatur
  * @param {import('react').ReactNode} [props.note] Shown above the offer, such as advice that must never be locked.
  */
 export function PaidGate({ feature, note, children }) {
-  if (useEntitlement().paid) return children;
-  return (
-    <Suspense fallback={<Spinner />}>
-      <LockedFeature feature={feature} note={note} />
-    </Suspense>
-  );
+  return useEntitlement().paid ? children : <LockedFeature feature={feature} note={note} />;
 }

@@ -29,7 +29,7 @@ export function WelcomeScreen() {
         <AppText variant="eyebrow" tone="primary">
           {t('terms:appName')}
         </AppText>
-        <AppText variant="display" level={1} maxFontSizeMultiplier={1.4}>
+        <AppText variant="display" level={1}>
           {t('welcome.title')}
         </AppText>
         <AppText tone="muted">{t('welcome.description')}</AppText>

@@ -218,6 +218,7 @@ export default {
     email_failed: 'Die E-Mail ließ sich nicht senden. Prüfe die Adresse oder versuch es gleich noch einmal.',
     rate_limited: 'Zu viele Versuche. Warte eine Weile und versuch es dann erneut.',
     too_large: 'Das ist zu groß zum Senden.',
+    account_full: 'Der Speicher deines Kontos ist voll. Bitte den Betreiber des Servers um mehr Platz.',
     payment_required: 'Dafür brauchst du ein Abo.',
     store_unavailable: 'Dieser Server kann diese Zahlung nicht annehmen. Es hat sich nichts geändert.',
     bad_receipt: 'Der Kauf ließ sich nicht bestätigen. Es hat sich nichts geändert.',

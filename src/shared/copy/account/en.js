@@ -202,6 +202,7 @@ export default {
     email_failed: 'The email could not be sent. Check the address, or try again in a moment.',
     rate_limited: 'Too many tries. Wait a while, then try again.',
     too_large: 'This is too large to send.',
+    account_full: 'Your account has reached its storage limit. Ask whoever runs the server for more room.',
     payment_required: 'This needs a subscription.',
     store_unavailable: 'This server cannot take that payment. Nothing has changed.',
     bad_receipt: 'The purchase could not be confirmed. Nothing has changed.',

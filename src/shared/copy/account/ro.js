@@ -211,6 +211,7 @@ export default {
     email_failed: 'E-mailul nu a putut fi trimis. Verifică adresa sau încearcă din nou în câteva clipe.',
     rate_limited: 'Prea multe încercări. Așteaptă puțin, apoi încearcă din nou.',
     too_large: 'Este prea mare pentru a fi trimis.',
+    account_full: 'Contul tău a atins limita de stocare. Cere mai mult spațiu celui care administrează serverul.',
     payment_required: 'Ai nevoie de un abonament.',
     store_unavailable: 'Acest server nu poate accepta plata. Nu s-a schimbat nimic.',
     bad_receipt: 'Achiziția nu a putut fi confirmată. Nu s-a schimbat nimic.',
