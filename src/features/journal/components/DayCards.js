@@ -3,7 +3,7 @@ import { shiftDate } from '#core/dates.js';
 import { emptyDay, isLoggedDay } from '#core/days.js';
 import { FactorsCard } from '@/features/factors';
 import { AppText, Spinner } from '@/shared/components';
-import { useDays, useProfile } from '@/storage';
+import { useProfile } from '@/storage';
 import { useHabits, useSymptomChoices } from '../hooks/useHabits';
 import { CycleCard } from './CycleCard';
 import { MealsCard } from './MealsCard';
@@ -12,10 +12,8 @@ import { SymptomsCard } from './SymptomsCard';
 import { TodayLinks } from './TodayLinks';
 
 /** The cards of one day. Each takes only its own part of the day, so a tap redraws one card. */
-export function DayCards({ date, today, weekEnd }) {
+export function DayCards({ date, today, days }) {
   const { t } = useTranslation('terms');
-  // The week is read at once, so paging within it needs no read. The day before its first has meals to repeat.
-  const days = useDays(shiftDate(weekEnd, -7), weekEnd);
   const habits = useHabits(today);
   const choices = useSymptomChoices(today);
   const profile = useProfile();

@@ -5,17 +5,14 @@ import { datesBetween, shiftDate } from '#core/dates.js';
 import { PagerPill, RoundButton } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';
 import { TOUCH_TARGET, space } from '@/shared/theme';
-import { useDays } from '@/storage';
 import { IntensityCell } from './IntensityCell';
 
-function WeekStrip({ date, lastDate, weekEnd, onChange }) {
+function WeekStrip({ date, lastDate, weekEnd, days, onChange }) {
   const { t } = useTranslation('journal');
   const formats = useFormats();
-  const weekStart = shiftDate(weekEnd, -6);
-  const days = useDays(weekStart, weekEnd);
   return (
     <View role="group" aria-label={t('week')} style={styles.week}>
-      {datesBetween(weekStart, weekEnd).map((other) => (
+      {datesBetween(shiftDate(weekEnd, -6), weekEnd).map((other) => (
         <View key={other} style={styles.grow}>
           <IntensityCell
             date={other}
@@ -32,7 +29,7 @@ function WeekStrip({ date, lastDate, weekEnd, onChange }) {
 }
 
 /** The date's arrows, and the seven days up to `weekEnd` with their worst intensity. */
-export function DayPager({ date, today, lastDate, weekEnd, onChange }) {
+export function DayPager({ date, today, lastDate, weekEnd, days, onChange }) {
   const { t } = useTranslation('journal');
   const formats = useFormats();
   const go = useGo();
@@ -52,7 +49,7 @@ export function DayPager({ date, today, lastDate, weekEnd, onChange }) {
         />
         <RoundButton icon={Search} label={t('search.title')} onPress={() => go('JournalSearch')} />
       </View>
-      <WeekStrip {...{ date, lastDate, weekEnd, onChange }} />
+      <WeekStrip {...{ date, lastDate, weekEnd, days, onChange }} />
     </View>
   );
 }

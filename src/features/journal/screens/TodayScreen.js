@@ -9,6 +9,7 @@ import { SyncBadge } from '@/features/syncStatus';
 import { ActionButton, Callout, Page } from '@/shared/components';
 import { useDayName, useGo, useRouteDate } from '@/shared/hooks';
 import { withdrawOffer } from '@/shared/notices';
+import { useDays } from '@/storage';
 import { AddMealCard } from '../components/AddMealCard';
 import { DayCards } from '../components/DayCards';
 import { DayPager } from '../components/DayPager';
@@ -34,7 +35,9 @@ export function TodayScreen({ navigation }) {
   const date = asked > lastDate ? today : asked;
   useReturnToNewDay(today);
 
+  // One read serves the strip, the day and the day before it, so paging within a week shows at once.
   const weekEnd = shiftDate(today, 7 * Math.ceil(daysBetween(today, date) / 7));
+  const days = useDays(shiftDate(weekEnd, -7), weekEnd);
   const show = useCallback(
     (next) => {
       withdrawOffer();
@@ -55,11 +58,11 @@ export function TodayScreen({ navigation }) {
         <SyncBadge />
       </View>
       <TrialBanner />
-      <DayPager {...{ date, today, lastDate, weekEnd }} onChange={show} />
+      <DayPager {...{ date, today, lastDate, weekEnd, days }} onChange={show} />
       <UnfinishedEntries />
       {date === today && <ReintroductionPrompt />}
       {date <= today ? <AddMealCard date={date} /> : <Callout text={t('common:dayAhead')} />}
-      <DayCards {...{ date, today, weekEnd }} />
+      <DayCards {...{ date, today, days }} />
     </Page>
   );
 }
