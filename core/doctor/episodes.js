@@ -1,10 +1,10 @@
 import { MINUTES_PER_DAY, shiftDate, wallMinutes } from '../dates.js';
 import { isEmergencySign, symptomKey } from '../journal/symptomChoices.js';
+import { NIGHT_ENDS } from '../patterns/index.js';
 import { BODY_SYSTEMS, systemOf } from './symptoms.js';
 
 const SAME_EPISODE_MINUTES = 120;
 const MEDICINE_FOR_AN_EPISODE_MINUTES = 6 * 60;
-const NIGHT_ENDS = '06:00';
 
 /**
  * Symptoms that each began within two hours of the one before.

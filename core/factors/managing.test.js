@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { payloadProblem } from '../schema/validate.js';
 import { createTranslator } from '../translator.js';
+import { FACTOR_CATALOGUE } from './catalogue.js';
 import {
-  FACTOR_CATALOGUE,
   catalogueFactor,
   changesForChoices,
   changesToArchive,

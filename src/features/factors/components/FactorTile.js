@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
 import Plus from 'lucide-react-native/icons/plus';
-import { Platform, View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { factorKind } from '#core/factors/index.js';
 import { AppText, Glyph, Tap } from '@/shared/components';
-import { corners, space, themedStyles } from '@/shared/theme';
+import { corners, space, textWidth, themedStyles } from '@/shared/theme';
 import { useFactorText } from '../hooks/useFactorText';
 
 // Room for the longest built-in name. It grows with the text, so large type gets one column.
@@ -19,7 +19,6 @@ function markFor(kind, present) {
 export function FactorTile({ factor, entry, onPress, onLongPress }) {
   const { t, name, answer } = useFactorText();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const kind = factorKind(factor);
   const { present } = entry;
   const quiet = present ? 'onAccent' : 'muted';
@@ -30,12 +29,7 @@ export function FactorTile({ factor, entry, onPress, onLongPress }) {
       accessibilityHint={t(`tapHint.${kind}`)}
       onPress={onPress}
       onLongPress={onLongPress}
-      style={[
-        styles.tile,
-        { flexBasis: Platform.OS === 'web' ? `${NARROWEST / 16}rem` : NARROWEST * fontScale },
-        present === true && styles.yes,
-        present === false && styles.no,
-      ]}
+      style={[styles.tile, present === true && styles.yes, present === false && styles.no]}
     >
       <AppText variant="small" tone={present ? 'onAccent' : 'text'} style={styles.strong}>
         {name(factor)}
@@ -54,6 +48,7 @@ const useStyles = themedStyles(({ colors, boxes }) => ({
   tile: {
     ...boxes.dashed,
     flexGrow: 1,
+    flexBasis: textWidth(NARROWEST),
     maxWidth: '100%',
     justifyContent: 'space-between',
     paddingHorizontal: 9,
