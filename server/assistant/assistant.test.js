@@ -99,6 +99,15 @@ describe('POST /assistant with a model', () => {
     assert.equal(user.content, 'Can I eat tomatoes?');
   });
 
+  it('asks the model 60 times an hour for one user, and then answers by itself', async () => {
+    const talkative = await server.signUp();
+    model.willReply();
+    for (let asked = 0; asked < 61; asked += 1) assert.equal((await ask(talkative, 'Can I eat rice?')).status, 200);
+    assert.equal(model.calls.length, 60);
+    await ask(account, 'Can I eat rice?');
+    assert.equal(model.calls.length, 61);
+  });
+
   for (const [name, reply] of Object.entries({
     'is loading': { status: 503, body: {} },
     'is cut off': completion('{"answer":"Tomatoes are', 'length'),

@@ -5,7 +5,7 @@ import { soundsLikeEmergency } from '#core/assistant/emergency.js';
 import { newRowId, putRow } from '#core/changes.js';
 import { MAX_NOTE_LENGTH, nameUpTo, noteText } from '#core/schema/values.js';
 import { hasPaidAccess, requirePaid } from '../billing/standing.js';
-import { instantAt } from '../instants.js';
+import { HOUR_MS, instantAt } from '../instants.js';
 import { createModelClient } from '../model/client.js';
 import { requireRoom } from '../sync/quota.js';
 import { writeServerRows } from '../sync/serverRows.js';
@@ -18,9 +18,13 @@ const body = contextSchema.extend({
   messageId: z.uuid().optional(),
 });
 
+// A model costs its operator money. Past this, a user still gets the built-in answers.
+const MODEL_ALLOWANCE = { max: 60, timeWindow: HOUR_MS, keyGenerator: ({ user }) => `model ${user.id}` };
+
 export async function routes(app) {
   const { db, clock, settings, log } = app;
   const model = createModelClient(settings.ai, log);
+  const countModelCall = app.createRateLimit(MODEL_ALLOWANCE);
 
   async function replyTo(request) {
     const { user, body: asked } = request;
@@ -29,7 +33,8 @@ export async function routes(app) {
     }
     await requirePaid(request);
     const builtIn = answerQuestion(asked);
-    const worded = model && !builtIn.fixed ? await wordedByModel(model, asked, builtIn) : null;
+    const asksModel = model && !builtIn.fixed && !(await countModelCall(request)).isExceeded;
+    const worded = asksModel ? await wordedByModel(model, asked, builtIn) : null;
     return { text: worded ?? builtIn.text, emergency: builtIn.emergency, isAI: worded !== null, foods: builtIn.foods };
   }
 
