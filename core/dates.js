@@ -7,7 +7,7 @@ export const MINUTES_PER_DAY = 1440;
 const twoDigits = (number) => String(number).padStart(2, '0');
 
 export const dayNumber = (date) => Date.parse(date) / DAY_MS;
-export const dateFromDayNumber = (days) => new Date(days * DAY_MS).toISOString().slice(0, 10);
+const dateFromDayNumber = (days) => new Date(days * DAY_MS).toISOString().slice(0, 10);
 export const shiftDate = (date, days) => dateFromDayNumber(dayNumber(date) + days);
 export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
 

@@ -223,10 +223,3 @@ export const TABLES = {
 
 export const TABLE_NAMES = Object.keys(TABLES);
 export const DEVICE_TABLES = TABLE_NAMES.filter((name) => !TABLES[name].serverOwned);
-
-/** How a field is kept in a column or a cell: 'text', 'number', 'boolean' or 'json'. */
-export function fieldKind(table, field) {
-  const { type } = TABLES[table].fields[field];
-  if (type === 'number' || type === 'boolean') return type;
-  return type === 'array' || type === 'object' ? 'json' : 'text';
-}

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { storedSessionFor } from './session.js';
 
-export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, colorScheme: 'dark', locale: 'en-GB' };
+const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, colorScheme: 'dark', locale: 'en-GB' };
 
 /** Playwright's options for a phone-sized browser, signed in if given an account from `signUp`. */
 export function phoneOptions(url, account, overrides) {

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../platform/announcements';
 import { space } from '../theme';
 import { AppText } from './AppText';
+import { Subtitle } from './Subtitle';
 
 /** A control with its label above, and its error or hint below. */
 export function Labelled({ label, hideLabel, error, hint, style, children }) {
@@ -19,11 +20,7 @@ export function Labelled({ label, hideLabel, error, hint, style, children }) {
           {error}
         </AppText>
       ) : null}
-      {hint && !error ? (
-        <AppText variant="small" tone="muted">
-          {hint}
-        </AppText>
-      ) : null}
+      <Subtitle text={!error && hint} />
     </View>
   );
 }

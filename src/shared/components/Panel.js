@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { TOUCH_TARGET, corners, space, textWidth, themedStyles } from '../theme';
 import { AppText } from './AppText';
 import { Glyph, IconDisc } from './Glyph';
+import { Subtitle } from './Subtitle';
 import { Tap } from './Tap';
 
 /**
@@ -21,11 +22,7 @@ export function Panel({ title, summary, icon, tone, onPress, pressLabel, trailin
         <AppText variant="heading" level={onPress ? undefined : 2}>
           {title}
         </AppText>
-        {summary ? (
-          <AppText variant="small" tone="muted">
-            {summary}
-          </AppText>
-        ) : null}
+        <Subtitle text={summary} />
       </View>
       {onPress ? <Glyph icon={ChevronRight} /> : trailing}
     </>

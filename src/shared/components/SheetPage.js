@@ -7,6 +7,7 @@ import { space, themedStyles } from '../theme';
 import { RoundButton } from './ActionButton';
 import { AppText } from './AppText';
 import { ScreenBody } from './ScreenBody';
+import { Subtitle } from './Subtitle';
 
 /**
  * The frame of a route whose kind is `sheet`. A swipe can close it without asking, so keep typed text in a draft.
@@ -25,11 +26,7 @@ export function SheetPage({ title, subtitle, tall, children, ...body }) {
           <AppText variant="heading" level={1}>
             {title}
           </AppText>
-          {subtitle ? (
-            <AppText variant="small" tone="muted">
-              {subtitle}
-            </AppText>
-          ) : null}
+          <Subtitle text={subtitle} />
         </View>
         <RoundButton icon={X} label={t('close')} onPress={close} />
       </View>

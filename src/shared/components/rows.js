@@ -6,6 +6,7 @@ import { Divider } from 'react-native-paper';
 import { corners, space, textWidth, themedStyles } from '../theme';
 import { AppText } from './AppText';
 import { Glyph, IconDisc } from './Glyph';
+import { Subtitle } from './Subtitle';
 import { Tap } from './Tap';
 
 /** A card of rows with hairlines between them. */
@@ -52,11 +53,7 @@ export function ListRow({
         <AppText variant="label" tone={titleTone}>
           {title}
         </AppText>
-        {subtitle ? (
-          <AppText variant="small" tone="muted">
-            {subtitle}
-          </AppText>
-        ) : null}
+        <Subtitle text={subtitle} />
         {children}
       </View>
       {trailing === undefined && onPress ? <Glyph icon={ChevronRight} /> : trailing}

@@ -2,7 +2,7 @@ import { shiftDate } from '#core/dates.js';
 import { catalogueFactor } from '#core/factors/index.js';
 import { DEVICE_TABLES, TABLES } from '#core/schema/tables.js';
 
-export const FIRST_DATE = '2026-03-02';
+const FIRST_DATE = '2026-03-02';
 
 /** The date that many days after FIRST_DATE. */
 export const dayAt = (offset) => shiftDate(FIRST_DATE, offset);

@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { putRow } from '#core/changes.js';
-import { useGo } from '@/shared/hooks';
+import { useGo, useTimeZone } from '@/shared/hooks';
 import { showNotice } from '@/shared/notices';
 import { Reminders } from '@/shared/platform/reminders';
 import { setClockTo } from '@/shared/platform/timeZone';
 import { useProfile, useRecords, useStore } from '@/storage';
 import { useReminderPermission } from '../hooks/useReminderPermission';
-import { useTimeZone } from '../hooks/useTimeZone';
 import { applyReminders } from '../services/reminderSchedule';
 
 const LAST_ZONE = 'lastTimeZone';

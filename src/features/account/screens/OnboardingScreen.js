@@ -2,12 +2,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, Progress } from '@/shared/components';
-import { useGo } from '@/shared/hooks';
+import { useGo, useTimeZone } from '@/shared/hooks';
 import { useDraft, useSave } from '@/storage';
 import { ContinueFooter } from '../components/ContinueFooter';
 import { ConditionStep, RemindersStep, TrackingStep } from '../components/onboardingSteps';
 import { askToRemind } from '../hooks/useReminderPermission';
-import { useTimeZone } from '../hooks/useTimeZone';
 import { FIRST_ANSWERS, missingAnswer, onboardingChanges } from '../services/onboarding';
 
 const STEPS = [
