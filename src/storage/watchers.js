@@ -24,7 +24,12 @@ export function createWatchers() {
         topics.some((topic) => [...(touched.get(topic) ?? [])].some((date) => isWithin(date, dates)));
       return {
         touch: (topic, date) => void touched.set(topic, (touched.get(topic) ?? new Set()).add(date)),
-        announce: () => [...watchers].filter(concerns).forEach(({ listener }) => listener()),
+        // The screen in front subscribed last, and its reads should not queue behind those of the sender.
+        announce: () =>
+          [...watchers]
+            .reverse()
+            .filter(concerns)
+            .forEach(({ listener }) => listener()),
       };
     },
   };
