@@ -6,12 +6,12 @@ import { AppText } from './AppText';
 import { IconDisc } from './Glyph';
 
 /** What stands where there is nothing yet. `text` says what to do next, and children may be the way to do it. */
-export function EmptyNote({ icon, title, text, children }) {
+export function EmptyNote({ icon, title, level, text, children }) {
   const styles = useStyles();
   return (
     <View style={styles.empty}>
       {icon && <IconDisc icon={icon} size={48} />}
-      <AppText variant="heading" centered>
+      <AppText variant="heading" level={level} centered>
         {title}
       </AppText>
       {text ? (

@@ -8,7 +8,7 @@ export function JournalUnavailable({ onRetry }) {
   const { t } = useTranslation('account');
   return (
     <View role="alert" style={styles.page}>
-      <EmptyNote icon={HardDrive} title={t('unavailable.title')} text={t('unavailable.text')}>
+      <EmptyNote icon={HardDrive} level={1} title={t('unavailable.title')} text={t('unavailable.text')}>
         <ActionButton label={t('common:retry')} onPress={onRetry} />
       </EmptyNote>
     </View>

@@ -1,0 +1,28 @@
+import { expect, expectAccessible, test } from './support/fixtures.js';
+import { card, logMeal } from './support/journal.js';
+
+// With the service worker, the code would come from its cache.
+const uncached = { serviceWorkers: 'block' };
+
+test('a screen whose code cannot be fetched says so, and the journal goes on', async ({ account, openDevice }) => {
+  const page = await openDevice(account, uncached);
+  await page.route('**/SettingsScreen-*.js', (route) => route.abort());
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await expect(page.getByText('Your journal is safe')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await logMeal(page, 'rice');
+  await expect(card(page, 'Meals')).toContainText('Rice');
+});
+
+test('a journal that cannot be opened says so, and is whole at the next try', async ({ account, openDevice }) => {
+  const page = await openDevice(account, uncached);
+  await logMeal(page, 'rice');
+  await page.context().route('**/*.wasm', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('Your journal could not be opened')).toBeVisible();
+  await expectAccessible(page);
+  await page.context().unroute('**/*.wasm');
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(card(page, 'Meals')).toContainText('Rice');
+});
