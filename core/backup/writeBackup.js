@@ -1,4 +1,5 @@
 import JSZip from 'jszip';
+import { sum } from '../arithmetic.js';
 import { csvDocument, csvLines } from '../csv.js';
 import { localDate } from '../dates.js';
 import { TABLES, TABLE_NAMES } from '../schema/tables.js';
@@ -69,7 +70,7 @@ async function zipBytes(zip, onProgress) {
  */
 export async function writeBackup(store, { user, locale, now = new Date(), onProgress = () => {} }) {
   const counts = await countRows(store);
-  const total = Object.values(counts).reduce((sum, count) => sum + count);
+  const total = sum(Object.values(counts));
   const account = Object.fromEntries(ACCOUNT_FIELDS.map((field) => [field, user[field] ?? null]));
   const pace = createPacer();
   let read = 0;

@@ -1,7 +1,7 @@
+import { median } from '../arithmetic.js';
 import { isBadDay, worstIntensity } from '../days.js';
 import { factorEntry, isMedicine } from '../factors/index.js';
 import { isEmergencySign, symptomKey } from '../journal/symptomChoices.js';
-import { median } from '../median.js';
 import { rangeLength } from './range.js';
 import { BODY_SYSTEMS, symptomsBy, systemOf } from './symptoms.js';
 

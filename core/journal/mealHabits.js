@@ -5,7 +5,7 @@ const MAIN_MEALS = ['breakfast', 'lunch', 'dinner'];
 const TYPICAL_TIMES = { breakfast: '08:00', lunch: '12:30', dinner: '19:00', snack: '15:30' };
 const USUAL_AFTER = 2;
 
-export const middleOf = (sorted) => sorted[Math.floor(sorted.length / 2)];
+const middleOf = (sorted) => sorted[Math.floor(sorted.length / 2)];
 
 const foodsKey = (items) => [...new Set(items.map(itemKey))].sort().join('|');
 

@@ -1,4 +1,4 @@
-import { median } from '../median.js';
+import { median } from '../arithmetic.js';
 
 /**
  * A title with the lines printed under it.

@@ -1,5 +1,4 @@
-import { mean } from '../arithmetic.js';
-import { median } from '../median.js';
+import { mean, median } from '../arithmetic.js';
 
 /**
  * A word as OCR found it, in pixels. `confidence` runs from 0 to 100.

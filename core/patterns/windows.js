@@ -1,6 +1,6 @@
+import { median } from '../arithmetic.js';
 import { minutesOf, timeFromMinutes } from '../dates.js';
 import { itemKey } from '../foods/index.js';
-import { median } from '../median.js';
 
 // A day's window is the 24 hours up to its onset, or on a day that is not bad up to the usual onset. So it runs from a
 // time on the day before to the same time on the day itself, and only the windows of neighbouring days can overlap.
