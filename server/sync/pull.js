@@ -13,14 +13,21 @@ export async function pullPage(db, user, since) {
   if (position === null) throw unknownSince();
   if (position === user.head) return { bodies: [], more: false, progress: 1, since: sinceAt(position, user) };
 
-  const page = await rowsOf(db, user.id)
-    .select(['seq', 'body'])
-    .where('seq', '>', position)
-    .where('seq', '<=', user.head)
-    .orderBy('seq')
-    .limit(PAGE_ROWS)
-    .execute();
-  const reached = page.length === PAGE_ROWS ? page.at(-1).seq : user.head;
-  const bodies = page.map(({ body }) => body);
+  const bodies = [];
+  let reached = position;
+  while (reached < user.head && bodies.length < PAGE_ROWS) {
+    // PostgreSQL has no statistics of a journal that just arrived, and would sort all the rest of it for each page.
+    const upTo = Math.min(user.head, reached + PAGE_ROWS);
+    const room = PAGE_ROWS - bodies.length;
+    const rows = await rowsOf(db, user.id)
+      .select(['seq', 'body'])
+      .where('seq', '>', reached)
+      .where('seq', '<=', upTo)
+      .orderBy('seq')
+      .limit(room)
+      .execute();
+    bodies.push(...rows.map(({ body }) => body));
+    reached = rows.length === room ? rows.at(-1).seq : upTo;
+  }
   return { bodies, more: reached < user.head, progress: reached / user.head, since: sinceAt(reached, user) };
 }

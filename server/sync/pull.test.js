@@ -29,6 +29,16 @@ onEachDatabase('pulling', ({ start, newStorage }) => {
     assert.deepEqual((await user.pull(rest.since)).rows, []);
   });
 
+  test('pages are full and miss nothing where edits have left gaps', async (t) => {
+    const user = await (await start(t)).signUp({ onboarded: false });
+    const ids = Array.from({ length: 1800 }, (_, n) => `m${n}`);
+    await user.push(ids.map((id) => mealOp(id)));
+    await user.push(ids.slice(300).map((id) => mealOp(id, { note: 'edited' })));
+    const { body: first } = await user.request('GET', '/sync');
+    assert.equal(first.rows.length, 1000);
+    assert.deepEqual([...idsOf(first), ...idsOf(await user.pull(first.since))], ids);
+  });
+
   test('a push does not skip what another device wrote before it', async (t) => {
     const user = await (await start(t)).signUp({ onboarded: false });
     const { since } = await user.pull();
