@@ -6,13 +6,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SessionProvider } from '@/features/account';
 import { deviceLanguage, setLanguage } from '@/shared/copy';
 import { NativeRoots } from '@/shared/platform/NativeRoots';
-import { useLook } from '@/shared/theme';
+import { LookContext, useDeviceLook } from '@/shared/theme';
 import { SingleTabGate } from '@/storage';
 import { paperThemeFor } from './libraryThemes';
 import { Navigation } from './Navigation';
 
 export function App() {
-  const look = useLook();
+  const look = useDeviceLook();
   const paperTheme = useMemo(() => paperThemeFor(look), [look]);
   const [worded, setWorded] = useState(false);
 
@@ -23,21 +23,23 @@ export function App() {
   }, []);
 
   return (
-    <NativeRoots>
-      <SafeAreaProvider>
-        <PaperProvider theme={paperTheme}>
-          <StatusBar style="auto" />
-          <View role="main" style={{ flex: 1, backgroundColor: look.colors.page }}>
-            {worded && (
-              <SingleTabGate>
-                <SessionProvider>
-                  <Navigation />
-                </SessionProvider>
-              </SingleTabGate>
-            )}
-          </View>
-        </PaperProvider>
-      </SafeAreaProvider>
-    </NativeRoots>
+    <LookContext value={look}>
+      <NativeRoots>
+        <SafeAreaProvider>
+          <PaperProvider theme={paperTheme}>
+            <StatusBar style="auto" />
+            <View role="main" style={{ flex: 1, backgroundColor: look.colors.page }}>
+              {worded && (
+                <SingleTabGate>
+                  <SessionProvider>
+                    <Navigation />
+                  </SessionProvider>
+                </SingleTabGate>
+              )}
+            </View>
+          </PaperProvider>
+        </SafeAreaProvider>
+      </NativeRoots>
+    </LookContext>
   );
 }

@@ -1,3 +1,3 @@
 export { CONTENT_WIDTH, TOUCH_TARGET, corners, growthCap, space, textWidth, typeScale } from './metrics';
 export { tintOf } from './palettes';
-export { themedStyles, useColors, useLook } from './themes';
+export { LookContext, themedStyles, useColors, useDeviceLook, useLook } from './themes';

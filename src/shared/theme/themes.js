@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { corners } from './metrics';
 import { darkPalette, lightPalette } from './palettes';
@@ -15,7 +16,11 @@ const themeFrom = (colors, dark) => ({
 const DARK = themeFrom(darkPalette, true);
 const LIGHT = themeFrom(lightPalette, false);
 
-export const useLook = () => (useColorScheme() === 'dark' ? DARK : LIGHT);
+// The root alone listens to the device. Every text and button doing so made a list slow to mount.
+export const useDeviceLook = () => (useColorScheme() === 'dark' ? DARK : LIGHT);
+export const LookContext = createContext(LIGHT);
+
+export const useLook = () => useContext(LookContext);
 export const useColors = () => useLook().colors;
 
 /** Turns `({colors, boxes}) => styles` into a hook. Each theme's sheet is made once, on first use. */
