@@ -2,14 +2,11 @@ import { createHmac, randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { link, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { dropOldPages } from '../db/dialects.js';
-import { hashOf } from '../hashing.js';
 import { MIN_SECRET_LENGTH } from '../settings.js';
 
 // Having an account here reveals a health condition, and an address can be guessed. So its hash is keyed with a
 // secret that is kept out of the database and its backups.
 const SECRET_FILE = 'email-secret.txt';
-const KEYED = 'keyed:';
 
 /** Processes that start together all read the first one's file, and never half of it. */
 async function createSecretFile(file) {
@@ -46,32 +43,14 @@ async function insistOnFirstSecret(db, fingerprint) {
   );
 }
 
-const emailUsers = (db) => db.selectFrom('users').select(['id', 'credentialHash']).where('authProvider', '=', 'email');
-
-/** A database may hold plain hashes. The key is applied to the hash, so they are converted without their addresses. */
-async function keyPlainHashes(db, keyed) {
-  const users = await emailUsers(db).where('credentialHash', 'not like', `${KEYED}%`).orderBy('id').execute();
-  if (users.length === 0) return;
-  await db.transaction().execute(async (trx) => {
-    for (const { id, credentialHash } of users) {
-      await trx
-        .updateTable('users')
-        .set({ credentialHash: keyed(credentialHash) })
-        .where('id', '=', id)
-        .execute();
-    }
-  });
-  await dropOldPages(db);
-}
+const anyEmailUser = (db) =>
+  db.selectFrom('users').select('id').where('authProvider', '=', 'email').limit(1).executeTakeFirst();
 
 /** @returns {Promise<(text: string) => string>} Gives what is stored in place of a text that holds an address. */
 export async function openEmailHasher({ db, settings }) {
   const secret = settings.emailSecret ?? (await secretIn(settings.dataDir));
-  const keyed = (plainHash) => KEYED + createHmac('sha256', secret).update(plainHash).digest('base64url');
+  const keyed = (text) => createHmac('sha256', secret).update(text).digest('base64url');
   // A server whose users all have private keys needs no agreement on a secret.
-  if (settings.mail || (await emailUsers(db).limit(1).executeTakeFirst())) {
-    await insistOnFirstSecret(db, keyed('fingerprint'));
-    await keyPlainHashes(db, keyed);
-  }
-  return (text) => keyed(hashOf(text));
+  if (settings.mail || (await anyEmailUser(db))) await insistOnFirstSecret(db, keyed('fingerprint'));
+  return keyed;
 }

@@ -88,7 +88,7 @@ async function migrate(db) {
     path: { join: (...parts) => pathToFileURL(path.join(...parts)).href },
     migrationFolder: fileURLToPath(new URL('migrations', import.meta.url)),
   });
-  const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) throw error;
 }
 

@@ -3,18 +3,24 @@ import { copyFile, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { mealOp, outcomeOf, sessionAt } from '../support/apiClient.js';
+import { startMailbox } from '../support/mailbox.js';
 import { createClock, createStorage, startServer } from '../support/server.js';
 
 // A database that release 1.0 wrote, for an invented person. Never make it again: every later release must open it.
 const FIXTURE = new URL('../fixtures/server-1.0/', import.meta.url);
 const contents = JSON.parse(await readFile(new URL('contents.json', FIXTURE)));
 
-test('the database of release 1.0 opens whole', async (t) => {
+async function startOnCopy(t, settings) {
   const storage = await createStorage('sqlite-file');
   await copyFile(new URL('journal.sqlite', FIXTURE), join(storage.env.DATA_DIR, 'journal.sqlite'));
-  const server = await startServer({ storage, clock: createClock(contents.madeAt) });
+  const env = { EMAIL_SECRET: contents.emailSecret, ...settings };
+  const server = await startServer({ storage, env, clock: createClock(contents.madeAt) });
   t.after(() => server.stop().then(storage.remove));
+  return server;
+}
 
+test('the database of release 1.0 opens whole', async (t) => {
+  const server = await startOnCopy(t);
   const { user, pull } = await server.signUp({ key: contents.key });
   assert.deepEqual([user.id, user.trialEndsAt], [contents.userId, contents.trialEndsAt]);
   const { rows } = await pull();
@@ -34,4 +40,11 @@ test('the database of release 1.0 opens whole', async (t) => {
     outcomeOf(await server.request('GET', '/sync', { token: contents.deletedToken })),
     '410 account_deleted',
   );
+});
+
+test('an email address still opens the account that it had in release 1.0', async (t) => {
+  const mailbox = await startMailbox();
+  t.after(mailbox.stop);
+  const server = await startOnCopy(t, { SMTP_URL: mailbox.url, MAIL_FROM: 'journal@example.org' });
+  assert.equal((await mailbox.signIn(server, contents.email)).user.id, contents.emailUserId);
 });

@@ -16,6 +16,8 @@ async function createAccountTables(db) {
     .addColumn('trialEndsAt', 'text')
     .addColumn('head', 'integer', required)
     .addColumn('headToken', 'text', required)
+    // An integer ends at 2 GB on PostgreSQL, whose driver gives a bigint as text.
+    .addColumn('storedBytes', 'double precision', (column) => column.notNull().defaultTo(0))
     .execute();
   await db.schema
     .createTable('sessions')
@@ -69,6 +71,12 @@ async function createProcessTables(db) {
     .addColumn('resetsAt', 'text', required)
     .execute();
   await db.schema.createTable('jobs').addColumn('name', 'text', primary).addColumn('dueAt', 'text', required).execute();
+  // One row, by which a process knows whether it has the secret that the email addresses were hashed with.
+  await db.schema
+    .createTable('secretChecks')
+    .addColumn('name', 'text', primary)
+    .addColumn('fingerprint', 'text', required)
+    .execute();
 }
 
 export async function up(db) {
