@@ -3,9 +3,10 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { PAPER } from '#core/doctor/index.js';
+import { removeLeftoverFiles } from '@/shared/platform/localFiles';
 import { sharePdf } from '@/shared/platform/printing';
 import { PrintingPreview } from '@/shared/platform/printingPreview';
-import { removeSharedFiles, shareFile } from '@/shared/platform/sharing';
+import { shareFile } from '@/shared/platform/sharing';
 import { disk } from './support/phone';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -45,12 +46,13 @@ test('a failed share is reported and leaves no file', async () => {
   expect(disk.size).toBe(0);
 });
 
-test('a file left by a share that never ended can be swept away', () => {
+test('files left by a share, a print or a restore that never ended are swept away, and no others', () => {
   shareAsync.mockReturnValue(new Promise(() => {}));
   shareFile(CSV);
-  expect(disk.size).toBe(1);
-  removeSharedFiles();
-  expect(disk.size).toBe(0);
+  for (const path of ['Print/1.pdf', 'DocumentPicker/1.zip', 'fonts/1.ttf']) disk.set(`file:///cache/${path}`, '');
+  expect(disk.size).toBe(4);
+  removeLeftoverFiles();
+  expect([...disk.keys()]).toEqual(['file:///cache/fonts/1.ttf']);
 });
 
 test('the preview shows the page without scripts', () => {

@@ -1,3 +1,5 @@
 export const formFile = async (uri, name, type) => new File([await (await fetch(uri)).blob()], name, { type });
 
 export const discardFile = (uri) => URL.revokeObjectURL(uri);
+
+export function removeLeftoverFiles() {}

@@ -2,32 +2,24 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { v4 as randomUuid } from 'uuid';
+import { OUTBOX, removeEntry } from './localFiles';
 
 // Android's share sheet can close while the chosen app is still reading the file.
 const ANDROID_READING_TIME_MS = 5 * 60_000;
-
-const outbox = () => new Directory(Paths.cache, 'outbox');
-
-function removeFolder(folder) {
-  if (folder.exists) folder.delete();
-}
 
 /**
  * Opens the share sheet with a temporary file, and removes the file afterwards.
  * @param {{name: string, bytes: Uint8Array | string, mimeType: string}} file A string is written as UTF-8.
  */
 export async function shareFile({ name, bytes, mimeType }) {
-  const folder = new Directory(outbox(), randomUuid());
+  const folder = new Directory(Paths.cache, OUTBOX, randomUuid());
   folder.create({ intermediates: true });
   try {
     const file = new File(folder, name);
     file.write(bytes);
     await shareAsync(file.uri, { mimeType });
   } finally {
-    if (Platform.OS === 'android') setTimeout(() => removeFolder(folder), ANDROID_READING_TIME_MS);
-    else removeFolder(folder);
+    if (Platform.OS === 'android') setTimeout(() => removeEntry(folder), ANDROID_READING_TIME_MS);
+    else removeEntry(folder);
   }
 }
-
-/** Removes what was left behind when the app was closed in the middle of sharing. */
-export const removeSharedFiles = () => removeFolder(outbox());

@@ -11,4 +11,3 @@ export async function shareFile({ name, bytes, mimeType }) {
 }
 
 /** A download leaves no temporary file. */
-export function removeSharedFiles() {}

@@ -1,7 +1,7 @@
 import { foldKey } from '#core/signIn/credentials.js';
 import { api, configureApi } from '@/shared/api';
+import { removeLeftoverFiles } from '@/shared/platform/localFiles';
 import { eraseSecret, readSecret, writeSecret } from '@/shared/platform/secrets';
-import { removeSharedFiles } from '@/shared/platform/sharing';
 import { adoptStoreOf, eraseUserStore, openUserStore, previousUserIdOf, releaseUserStore } from '@/storage';
 import { applyReminders } from './reminderSchedule';
 
@@ -32,7 +32,7 @@ async function clearDevice({ user, ending }) {
  * @returns {Promise<{session?: Session, store?: object, lapsed?: Session, farewell?: 'signedOut' | 'kept' | 'deleted'}>}
  */
 export async function resumeSession() {
-  removeSharedFiles();
+  removeLeftoverFiles();
   const session = JSON.parse(await readSecret(SECRET));
   if (!session) return {};
   if (session.ending) return clearDevice(session);
