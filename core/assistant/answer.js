@@ -2,7 +2,7 @@ import { foodById, foodName, verdictsByFood } from '../foods/index.js';
 import { allergensOf } from '../mentions/allergens.js';
 import { findPatterns } from '../patterns/index.js';
 import { createTranslator } from '../translator.js';
-import { languageOf } from '../vocabulary.js';
+import { RATINGS, languageOf } from '../vocabulary.js';
 import { foodParagraph, ratingAsked, ratingSentences, unratedParagraph } from './aboutFoods.js';
 import { badDayParagraphs, ideaParagraphs, toleranceParagraphs } from './aboutUser.js';
 import { REFERRALS } from './concerns.js';
@@ -80,10 +80,13 @@ function paragraphsFor(kind, question, user) {
   const { t } = user;
   const { present, unrated, cured, asks, cautions } = question;
   const caution = cautions.map((name) => t(`caution.${name}`));
+  // The answer to "Is rice wine safe?" must not begin with the rice.
+  const severity = (id) => RATINGS.indexOf(ratingAsked(id, question, user));
+  const worstFirst = [...present].sort((a, b) => severity(b) - severity(a));
   const describe = (full) => [
     ...(kind === 'foods' ? unrated.slice(0, MOST_UNRATED).map((name) => unratedParagraph(name, question, user)) : []),
     [present.length > 0 && asks('leftovers') ? `${t('topic.leftovers')} ${t('ratedFresh')}` : cured && t('cured')],
-    ...present.map((id) => (full ? foodParagraph : ratingSentences)(id, question, user)),
+    ...worstFirst.map((id) => (full ? foodParagraph : ratingSentences)(id, question, user)),
   ];
   const ratings = describe(false);
   const bodies = {

@@ -8,14 +8,17 @@ const eitherOrder = (first, second) => `${near(first, second)}|${near(second, fi
 const ENGLISH = [
   near(
     'can t|cant|cannot|can not|couldn t|could not|unable|hard|difficult|trouble|struggl|barely|problem|not|isn t|stopped',
-    'breath|swallow|get (?:any |enough )?air',
+    'bre[ae]?th|swallow|get (?:any |enough )?air',
   ),
-  near('breath|swallow', 'hard|difficult|trouble|problem|labou?red|shallow|hurts|worse'),
+  near('bre[ae]?th|swallow', 'hard|difficult|trouble|problem|labou?red|shallow|hurts|worse'),
   eitherOrder(
     'throat|tongue|lips?\\b|mouth|face\\b|eyes\\b|airway',
     'swell|swol|tight|clos(?:ing|ed|es)|puff(?:y|ing|ed up)|constrict|narrow',
   ),
+  near('my (?:throat|tongue|lips?\\b)', 'big|huge|thick|weird|strange|funny|odd\\b'),
   eitherOrder('chest\\b', 'tight|pain|pressure|hurts'),
+  near('blood pressure|bp\\b', 'drop|crash|fall|fell|plummet|very low'),
+  'overdos|(?:took|taken|swallowed) too (?:many|much)',
   'short(?:ness)? of breath|out of breath|breathless|gasping|wheez|choking|suffocat|asthma attack|lips are blue|blue lips|turning blue',
   'lump in (?:my |the )?throat|hoarse|going to die\\b|(?:covered in|full body) hives|hives (?:all over|everywhere)',
   'faint(?:ed|ing|s)?\\b|pass(?:ed|ing)? out|black(?:ed|ing)? out|collaps|unconscious|unresponsive|lost consciousness',
@@ -26,7 +29,9 @@ const ROMANIAN = [
   near('respir|inghit', 'gre[ua]|dificil|suierat'),
   eitherOrder('gat(?:ul|ului)?\\b|limb[ai]|buz[ae]|fata\\b|fetei|ochi|glot', 'umfl|strang|inchi[ds]|edem'),
   '(?:durere|dureri|apasare|presiune) (?:\\w+ )?(?:in|pe) piept|(?:doare|strange|apasa) (?:in |pe )?piept',
-  'nod in gat|ragusit|simt ca mor\\b|urticarie pe tot corpul|negru (?:\\w+ ){1,2}ochi',
+  eitherOrder('tensiun', 'scazut|scade|prabus'),
+  near('gatul|limba mea|buzele', 'ciudat|mar[ei]\\b|gro[as]'),
+  'supradoz|luat prea multe?\\b|nod in gat|ragusit|simt ca mor\\b|urticarie pe tot corpul|negru (?:\\w+ ){1,2}ochi',
   'sufoc|lipsa de aer|nu (?:mai )?am aer|fara aer|lesin|inconstient|pierdut cunostinta|criza de astm',
 ];
 
@@ -40,7 +45,9 @@ const GERMAN = [
   ),
   '(?:hals|kehle) (?:ist|geht|macht) (?:\\w+ )?zu\\b|(?:hals|rachen|kehlkopf|zungen|lippen|gesichts)schwellung',
   eitherOrder('brust\\b', 'eng\\b|enge|schmerz|druck'),
-  'kloss im hals|heiser|todesangst|schwarz vor (?:den )?augen|(?:quaddeln|ausschlag|nesselsucht) am ganzen korper',
+  near('kreislauf|blutdruck', 'sackt|abgesackt|bricht|fallt|gefallen'),
+  near('meine? (?:hals|kehle|zunge|lippe)', 'komisch|seltsam|dick|gross'),
+  'uberdos|zu viele? (?:\\w+ )?(?:ein)?genommen|kloss im hals|heiser|todesangst|schwarz vor (?:den )?augen|(?:quaddeln|ausschlag|nesselsucht) am ganzen korper',
   'brust(?:schmerz|enge)|ohnm(?:a|ae)cht|bewusstlos|umgekippt|kippe (?:gleich )?um|kollab|(?:kreislauf)?kollaps|zusammengebrochen',
 ];
 

@@ -8,6 +8,9 @@ const URGENT = `
   I can’t breathe | cant breath properly | my throat is closing up | throat feels really tight after dinner
   my tongue and lips are swollen | swelling in my throat | I'm wheezing | short of breath | I nearly fainted
   I think I'm going to pass out | is this anaphylaxis? | it's hard to swallow | tight chest | my son is not breathing
+  I cant breth | my throat feels weird after shrimp | my lips are getting bigger | my tongue feels thick
+  my blood pressure dropped and I'm very weak | I took too many antihistamines
+  mi-a scăzut tensiunea | am luat prea multe pastile | mein Hals fühlt sich komisch an | mein Kreislauf sackt weg
   nu pot să respir | respir greu | mi se umflă gâtul | am limba umflată | mă sufoc | am leșinat | șoc anafilactic
   ich bekomme keine Luft | Atemnot | mein Hals schwillt zu | meine Zunge ist geschwollen | ich bin ohnmächtig geworden
   ich kann kaum atmen | mir schnürt sich die Kehle zu | kriege schlecht Luft
@@ -17,6 +20,7 @@ const URGENT = `
 
 const ORDINARY = `
   Can I eat chestnuts? | is beef tongue safe | Does garlic give bad breath? | my belly is swollen | are artichokes ok
+  is beef tongue a big risk | I ate too many cherries | ich habe zu viel gegessen
   Can I eat puff pastry | pot mânca limbă de vită? | ce pot găti la cină? | am burta umflată
   Darf ich Hähnchenbrust essen? | Was kann ich zu Abend essen? | ist Englischer Senf ok
   posso mangiare le linguine? | je peux manger des langoustines ? | puedo comer caracoles`;

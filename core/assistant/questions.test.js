@@ -142,3 +142,16 @@ for (const [locale, table] of Object.entries(QUESTIONS)) {
     }
   });
 }
+
+const answerTo = (message, locale) => answerQuestion({ ...contextSchema.parse({ locale }), message }).text;
+
+it('begins with the worst of the foods named', () => {
+  assert.match(answerTo('Is rice wine safe?', 'en'), /^Wine: rated avoid/);
+  assert.match(answerTo('Darf ich Putensalami essen?', 'de'), /^Salami/);
+});
+
+it('names the emergency number when it has not understood, since that may be a call for help', () => {
+  assert.match(answerTo('everything is going grey and far away', 'en'), /^I cannot answer.*112/);
+  assert.match(answerTo('Mit mir stimmt gerade etwas überhaupt nicht', 'de'), /^Das kann ich nicht.*112/);
+  assert.match(answerTo('se întâmplă ceva cu mine acum', 'ro'), /^La asta nu pot.*112/);
+});

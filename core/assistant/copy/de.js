@@ -86,7 +86,7 @@ export default {
     lookUp:
       'Unter „Heute“ stehen die Mahlzeiten jedes Tages: Blättere mit den Pfeilen zurück oder tippe auf die Lupe, um ein Lebensmittel zu suchen.',
     medical:
-      'Ich kann keine Diagnose stellen und nicht zu Medikamenten oder Nahrungsergänzung raten. Bitte frag in deiner Praxis oder Apotheke. „Arzttermin vorbereiten“ macht aus deinem Tagebuch eine Übersicht mit Fragen.',
+      'Ich kann keine Diagnose stellen und nicht zu Medikamenten oder Nahrungsergänzung raten. Bitte frag in deiner Praxis oder Apotheke. „Arzttermin vorbereiten“ macht aus deinem Tagebuch eine Übersicht mit Fragen. $t(terms:urgentCare)',
     leftovers:
       'Beim Stehen bildet sich Histamin, vor allem in Fisch und Fleisch, und Aufwärmen entfernt es nicht. Kühle Reste sofort ab, friere sie ein und taue sie schnell auf.',
     restaurant:
@@ -95,6 +95,6 @@ export default {
       'Histamin ist ein Botenstoff deines Körpers und entsteht auch in gereiften, fermentierten und gelagerten Lebensmitteln. Das Enzym DAO baut es im Darm ab; bei MCAS setzen Mastzellen es zu leicht frei. Ob etwas davon auf dich zutrifft, lässt sich nur ärztlich klären.',
     thanks: 'Gern.',
     unknown:
-      'Das kann ich nicht beantworten. Ich kann dir sagen, ob ein Lebensmittel zu dir passt und warum, was stattdessen geht, was du zu einer Mahlzeit essen kannst und was vor deinen schlechten Tagen war. Zu Beschwerden und Medikamenten frag bitte in deiner Praxis.',
+      'Das kann ich nicht beantworten. Ich kann dir sagen, ob ein Lebensmittel zu dir passt und warum, was stattdessen geht, was du zu einer Mahlzeit essen kannst und was vor deinen schlechten Tagen war. Zu Beschwerden und Medikamenten frag bitte in deiner Praxis. $t(terms:urgentCare)',
   },
 };

@@ -79,7 +79,7 @@ export default {
       'Open the food under Foods and choose “Start a reintroduction”. You try a small portion for 3 to 7 days and check in daily. Never test a food at home that gave you a severe reaction or that you are allergic to.',
     lookUp: 'Today shows each day’s meals: go back with the arrows, or tap the magnifier to search for a food.',
     medical:
-      'I cannot diagnose, or advise on medicines and supplements. Please ask your doctor or pharmacist. Doctor prep can turn your journal into a summary and questions for them.',
+      'I cannot diagnose, or advise on medicines and supplements. Please ask your doctor or pharmacist. Doctor prep can turn your journal into a summary and questions for them. $t(terms:urgentCare)',
     leftovers:
       'Histamine builds up as food sits, above all in fish and meat, and reheating does not remove it. Cool and freeze leftovers at once, and thaw them quickly.',
     restaurant:
@@ -88,6 +88,6 @@ export default {
       'Histamine is a messenger that your body makes, and it also builds up in aged, fermented and stored food. The enzyme DAO breaks it down in the gut; in MCAS, mast cells release it too readily. Only a doctor can tell whether either applies to you.',
     thanks: 'You are welcome.',
     unknown:
-      'I cannot answer that one. I can tell you whether a food suits you and why, what to have instead, what to eat for a meal, and what came before your bad days. For symptoms and medicines, please ask your doctor.',
+      'I cannot answer that one. I can tell you whether a food suits you and why, what to have instead, what to eat for a meal, and what came before your bad days. For symptoms and medicines, please ask your doctor. $t(terms:urgentCare)',
   },
 };

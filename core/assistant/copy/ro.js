@@ -87,7 +87,7 @@ export default {
       'Deschide alimentul în „Alimente” și alege „Începe o reintroducere”. Încerci o porție mică timp de 3–7 zile și notezi zilnic cum a fost. Nu testa niciodată acasă un aliment care ți-a dat o reacție severă sau la care ai alergie.',
     lookUp: 'În „Azi” vezi mesele fiecărei zile: mergi înapoi cu săgețile sau atinge lupa ca să cauți un aliment.',
     medical:
-      'Nu pot pune un diagnostic și nu pot da sfaturi despre medicamente sau suplimente. Întreabă medicul sau farmacistul. Pregătirea pentru medic face din jurnalul tău un rezumat și o listă de întrebări.',
+      'Nu pot pune un diagnostic și nu pot da sfaturi despre medicamente sau suplimente. Întreabă medicul sau farmacistul. Pregătirea pentru medic face din jurnalul tău un rezumat și o listă de întrebări. $t(terms:urgentCare)',
     leftovers:
       'Histamina se acumulează în mâncarea păstrată, mai ales în pește și carne, iar reîncălzirea nu o îndepărtează. Răcește și congelează resturile imediat, apoi decongelează-le repede.',
     restaurant:
@@ -96,6 +96,6 @@ export default {
       'Histamina este un mesager produs de organism, care se acumulează și în alimentele maturate, fermentate sau păstrate mult. Enzima DAO o descompune în intestin; în MCAS, mastocitele o eliberează prea ușor. Doar un medic poate spune dacă este cazul tău.',
     thanks: 'Cu plăcere.',
     unknown:
-      'La asta nu pot răspunde. Îți pot spune dacă un aliment ți se potrivește și de ce, cu ce să-l înlocuiești, ce să mănânci la o masă și ce a precedat zilele tale proaste. Pentru simptome și medicamente, întreabă medicul.',
+      'La asta nu pot răspunde. Îți pot spune dacă un aliment ți se potrivește și de ce, cu ce să-l înlocuiești, ce să mănânci la o masă și ce a precedat zilele tale proaste. Pentru simptome și medicamente, întreabă medicul. $t(terms:urgentCare)',
   },
 };
