@@ -22,6 +22,7 @@ const MEAL_HOURS = [
 const spanAt = (spans, time) => spans.findLast(({ from }) => from <= time);
 
 export const dayPartAt = (time) => spanAt(DAY_PARTS, time).name;
+export const dayPartBegin = (time) => spanAt(DAY_PARTS, time).from;
 export const mealTypeAt = (time) => spanAt(MEAL_HOURS, time).type;
 export const mealHoursBegin = (type) => MEAL_HOURS.find((span) => span.type === type).from;
 

@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { repeated, writtenJournal } from '../../test/support/writtenJournal.js';
+import { repeated, writtenJournal, writtenRecords } from '../../test/support/writtenJournal.js';
 import { catalogueFactor } from '../factors/index.js';
 import { findPatterns } from './index.js';
 
+const FROM = '2026-03-02';
 const BAD = { bad: '15:00' };
 const Factor = ['heat', 'coffee', 'painkiller', 'antihistamine'].map(catalogueFactor);
 
 function comparisonsIn(days, { leaveOut, ...more } = {}) {
-  const { journal, range } = writtenJournal(days, { Factor, ...more });
+  const { journal, range } = writtenJournal(days, { Factor, ...more }, FROM);
   return Object.fromEntries(findPatterns(journal, { ...range, leaveOut }).comparisons.map((one) => [one.key, one]));
 }
 const counts = ({ badWith, daysWith, badWithout, daysWithout }) =>
@@ -68,6 +69,22 @@ test('medicines are not tested, except a painkiller taken before any symptom', (
   ]);
   assert.equal(counts(found['factor:painkiller/0']), '1/2 3/4');
   assert.equal(found['factor:antihistamine/0'], undefined);
+});
+
+test('a painkiller logged in one sitting with its symptom is not blamed for it', () => {
+  const without = { factors: { painkiller: false } };
+  const takenAt = (time) =>
+    comparisonsIn(repeated(6, { doses: { painkiller: time }, ...BAD }, without, without))['factor:painkiller/0'];
+  assert.equal(counts(takenAt('14:59')), '0/0 6/18');
+  assert.equal(counts(takenAt('14:50')), '0/0 6/18');
+  assert.equal(takenAt('14:49').verdict, 'standsOut');
+});
+
+test('a painkiller is before a symptom of "the afternoon" only if it was taken before the afternoon', () => {
+  const days = ['13:30', '14:30'].map((painkiller) => ({ doses: { painkiller }, bad: '15:30' }));
+  const { Symptom } = writtenRecords(FROM, days);
+  const found = comparisonsIn(days, { Symptom: Symptom.map((symptom) => ({ ...symptom, approximate: true })) });
+  assert.equal(counts(found['factor:painkiller/0']), '1/1 1/1');
 });
 
 test('sleep is short under 6 hours or at quality 2, and stress is high from 4', () => {

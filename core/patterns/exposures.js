@@ -1,6 +1,7 @@
 import { periodStarts } from '../cycle.js';
-import { dayNumber } from '../dates.js';
+import { dayNumber, minutesOf } from '../dates.js';
 import { factorEntry, factorKind, isMedicine } from '../factors/index.js';
+import { dayPartBegin } from '../journal/timeOfDay.js';
 
 /**
  * Something other than a food that a day can have.
@@ -25,6 +26,8 @@ const ALMOST_DAILY = 0.2;
 export const NIGHT_ENDS = '06:00';
 
 const PAINKILLER = 'painkiller';
+/** A tablet and the symptom that it was for are often logged together, and in that order. */
+const ONE_SITTING_MINUTES = 10;
 const BOTH_DAYS = [0, 1];
 
 function shortSleep({ log: { sleepHours, sleepQuality } }) {
@@ -86,12 +89,14 @@ function trackedFactor(factor, atLeast) {
   };
 }
 
+const earliestOnset = ({ onset, approximate }) => minutesOf(approximate ? dayPartBegin(onset) : onset);
+
 // People take painkillers because of symptoms, so a dose counts only when it came before any symptom that day.
 function painkiller(day) {
   const entry = factorEntry(day, PAINKILLER);
-  const firstOnset = day.symptoms[0]?.onset;
-  if (!entry.present || !firstOnset) return entry.present;
-  return [entry, ...entry.doses].some(({ time }) => time != null && time < firstOnset);
+  if (!entry.present || day.symptoms.length === 0) return entry.present;
+  const surelyBefore = Math.min(...day.symptoms.map(earliestOnset)) - ONE_SITTING_MINUTES;
+  return [entry, ...entry.doses].some(({ time }) => time != null && minutesOf(time) < surelyBefore);
 }
 
 function factorExposure(factor, outcomes) {
