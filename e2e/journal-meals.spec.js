@@ -158,3 +158,23 @@ test('a dinner typed as a phrase is its foods, and comes back as leftovers in on
   await saveSheet(page);
   await expect(card(page, 'Meals')).toContainText(/Rice, Tomato, Butter.*Leftover/);
 });
+
+test('a dinner entered after midnight goes on yesterday, and a snack stays on today', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openDevice(account, { now: '2027-03-10T00:30:00Z', timezoneId: 'UTC' });
+  const editor = await openMealEditor(page);
+  await addFoods(editor, 'rice');
+  for (const [type, subtitle] of [
+    ['Dinner', 'Yesterday · Dinner · Evening'],
+    ['Snack', 'Today · Snack · 00:3'],
+    ['Dinner', 'Yesterday · Dinner · Evening'],
+  ]) {
+    await editor.getByRole('radio', { name: type }).click();
+    await expect(editor).toContainText(subtitle);
+  }
+  await saveSheet(page);
+  await expect(page.getByText('Added to yesterday: Dinner')).toBeVisible();
+  await stored(account, 'Meal').toMatchObject([{ dayLogId: '2027-03-09', time: '19:00', approximate: true }]);
+});

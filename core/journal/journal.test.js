@@ -20,6 +20,7 @@ const lunchDay = (time, ...foods) => ({
   ...emptyDay(date),
   meals: [{ type: 'lunch', time, items: foods.map((foodId) => ({ foodId })) }],
 });
+const guessed = (time) => ({ time, approximate: true, isNow: false, lastNight: false });
 const foodsOf = (meals) => meals.map((meal) => meal.items.map((item) => item.foodId).join('+'));
 
 test('a usual meal was eaten twice, in any order, and the day before is always offered', () => {
@@ -28,7 +29,7 @@ test('a usual meal was eaten twice, in any order, and the day before is always o
   assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, [], 2)), ['apple+rice']);
   assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, days[2].meals, 2)), ['apple+rice', 'potato']);
   assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, days[0].meals, 2)), ['rice+apple']);
-  assert.deepEqual(guessMealTime('lunch', habits, '21:00'), { time: '13:10', approximate: true });
+  assert.deepEqual(guessMealTime('lunch', habits, '21:00'), guessed('13:10'));
 });
 
 test('the clock guesses the type, and a guessed time never lies ahead', () => {
@@ -37,8 +38,8 @@ test('the clock guesses the type, and a guessed time never lies ahead', () => {
     ['02:00', '07:00', '12:00', '16:00', '19:00'].map((now) => guessMealType([], now)),
     ['snack', 'breakfast', 'lunch', 'snack', 'dinner'],
   );
-  assert.deepEqual(guessMealTime('lunch', habits, '12:05'), { time: '12:05', approximate: false });
-  assert.deepEqual(guessMealTime('dinner', habits, '16:00'), { time: '16:00', approximate: true });
+  assert.deepEqual(guessMealTime('lunch', habits, '12:05'), whenChoices('12:05').now);
+  assert.deepEqual(guessMealTime('dinner', habits, '16:00'), guessed('16:00'));
   assert.deepEqual(mealTypesToOffer(lunchDay('12:00', 'rice').meals, '13:00'), ['breakfast']);
 });
 
@@ -59,6 +60,18 @@ test('in the small hours, an evening time belongs to yesterday', () => {
   assert.equal(dayOf(whenAt('23:30', '09:00', true)), date);
   assert.equal(dayOf(whenAt('23:30', '02:00', false)), date);
   assert.deepEqual(Object.keys(whenChoices('06:00', true)), ['now', 'night', 'morning']);
+});
+
+test('a dinner entered after midnight is the one of the evening before', () => {
+  const stored = (type, timeNow) => {
+    const when = guessMealTime(type, mealHabitsFrom([]), timeNow);
+    const { dayLogId, time, approximate } = mealChanges(date, { type, items: [], ...when })[0].fields;
+    return [dayLogId, time, Boolean(approximate)];
+  };
+  assert.deepEqual(stored('dinner', '00:30'), ['2027-01-04', '19:00', true]);
+  assert.deepEqual(stored('snack', '00:30'), [date, '00:30', false]);
+  assert.deepEqual(stored('breakfast', '03:30'), [date, '03:30', true]);
+  assert.deepEqual(stored('dinner', '06:00'), [date, '06:00', true]);
 });
 
 test('typed foods split at commas, but not at a decimal comma', () => {

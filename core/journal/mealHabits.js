@@ -1,5 +1,5 @@
 import { itemKey } from '../foods/index.js';
-import { approximateTime, mealHoursBegin, mealTypeAt } from './timeOfDay.js';
+import { approximateTime, mealHoursBegin, mealTypeAt, whenAt } from './timeOfDay.js';
 
 const MAIN_MEALS = ['breakfast', 'lunch', 'dinner'];
 const TYPICAL_TIMES = { breakfast: '08:00', lunch: '12:30', dinner: '19:00', snack: '15:30' };
@@ -34,10 +34,15 @@ export function mealHabitsFrom(days) {
   return Object.fromEntries(Object.keys(TYPICAL_TIMES).map((type) => [type, habitFor(type)]));
 }
 
-/** Now during that meal's hours; otherwise its usual time, so breakfast logged at night does not count as eaten then. */
+/**
+ * Now during that meal's hours; otherwise its usual time, so breakfast logged at night does not count as eaten then.
+ * @returns {import('./timeOfDay.js').When}
+ */
 export function guessMealTime(type, habits, timeNow) {
   const eatenNow = timeNow && (type === 'snack' || mealTypeAt(timeNow) === type);
-  return eatenNow ? { time: timeNow, approximate: false } : approximateTime(habits[type].time, timeNow);
+  if (eatenNow) return { time: timeNow, approximate: false, isNow: true, lastNight: false };
+  const usual = whenAt(habits[type].time, timeNow, true);
+  return { ...usual, ...approximateTime(usual.time, usual.lastNight ? null : timeNow) };
 }
 
 const missingMainMeals = (meals) => MAIN_MEALS.filter((type) => !meals.some((meal) => meal.type === type));

@@ -39,7 +39,7 @@ function firstDraft({ day, habits, mealId, food }, locale) {
   const type = guessMealType(day.meals, timeNow);
   const when = guessMealTime(type, habits, timeNow);
   const items = withItems([], itemsFromNames(splitTypedFoods(food ?? ''), locale));
-  return { type, ...when, isNow: !when.approximate, items, typed: '' };
+  return { type, ...when, items, typed: '' };
 }
 
 function MealForm(props) {
@@ -77,10 +77,8 @@ function MealForm(props) {
     if (meal.leftovers) update({ freshness: 'leftover' });
   }
 
-  function chooseType(type) {
-    const when = guessMealTime(type, habits, timeNowOn(date));
-    update(draft.timeChosen ? { type } : { type, ...when, isNow: !when.approximate });
-  }
+  const chooseType = (type) =>
+    update(draft.timeChosen ? { type } : { type, ...guessMealTime(type, habits, timeNowOn(date)) });
 
   function save() {
     // What is still in the search field counts too. A meal deleted elsewhere meanwhile is saved as a new one.
