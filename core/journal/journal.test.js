@@ -84,6 +84,13 @@ test('typed foods split at commas, but not at a decimal comma', () => {
   ]);
 });
 
+test('a last "and" is no part of a food, and a comma in brackets does not end one', () => {
+  assert.deepEqual(splitTypedFoods('rice, chicken, and zucchini'), ['rice', 'chicken', 'zucchini']);
+  assert.deepEqual(splitTypedFoods('Reis, Möhren, und Lachs'), ['Reis', 'Möhren', 'Lachs']);
+  assert.deepEqual(splitTypedFoods('orez, și pui, andouille'), ['orez', 'pui', 'andouille']);
+  assert.deepEqual(splitTypedFoods('pizza (no tomato, olives), apple'), ['pizza (no tomato, olives)', 'apple']);
+});
+
 test('only an exact name becomes a listed food, and spellings of typed text are one food', () => {
   assert.equal(itemsFromNames(['RICE'], 'en')[0].foodId, 'rice');
   assert.deepEqual(itemsFromNames(['ric'], 'en'), [{ foodId: null, freeText: 'ric' }]);
@@ -93,6 +100,12 @@ test('only an exact name becomes a listed food, and spellings of typed text are 
     { freeText: 'Plätzchen', uses: 1, lastUsed: '2' },
   ];
   assert.deepEqual(mergeSpellings(spellings), [{ freeText: 'Plätzchen', uses: 3, lastUsed: '2' }]);
+});
+
+test('an amount typed for a food that the meal already has is kept', () => {
+  const egg = { id: 'i1', foodId: 'egg', freeText: null, amount: '1' };
+  assert.deepEqual(withItems([egg], itemsFromNames(['2 eggs'], 'en')), [{ ...egg, amount: '2' }]);
+  assert.deepEqual(withItems([egg], itemsFromNames(['eggs'], 'en')), [egg]);
 });
 
 test('an edit writes only what the user changed', () => {

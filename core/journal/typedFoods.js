@@ -4,8 +4,8 @@ import { foldText } from '../typedInput.js';
 const SEARCH_RESULTS = 8;
 const RECENT_FOODS = 6;
 
-// A comma between digits is a decimal mark, as in "milk 1,5%".
-const SEPARATOR = /[;\n]|,(?!\d)|(?<!\d),/;
+// A comma between digits is a decimal mark, as in "milk 1,5%", and one in brackets belongs to the dish before them.
+const SEPARATOR = /(?:[;\n]|,(?!\d)|(?<!\d),)(?<!\([^)]*)(?: *(?:and|und|[sșş]i) )?/i;
 
 export const splitTypedFoods = (typed) =>
   typed
@@ -17,12 +17,14 @@ export const splitTypedFoods = (typed) =>
 export const itemsFromNames = (names, locale) =>
   names.flatMap((name) => listedItems(name, locale) ?? { foodId: null, freeText: name });
 
-/** `items` followed by those of `added` that are not there yet. */
+/** `items` followed by those of `added` that are not there yet. One that is there takes the new amount, if any. */
 export function withItems(items, added) {
   const all = [...items];
   for (const { foodId, freeText, amount = null } of added) {
     const item = { foodId, freeText, amount };
-    if (!all.some((other) => itemKey(other) === itemKey(item))) all.push(item);
+    const at = all.findIndex((other) => itemKey(other) === itemKey(item));
+    if (at < 0) all.push(item);
+    else if (amount) all[at] = { ...all[at], amount };
   }
   return all;
 }
