@@ -170,6 +170,14 @@ test('a future or broken date in a link shows today', async ({ account, openDevi
 test('the calendar and the search jump to a day', async ({ account, openDevice }) => {
   const history = twoWeeksOfHistory();
   history.Symptom.push({ id: 'flare', dayLogId: '2026-12-24', type: 'hives', intensity: 5, onset: '02:00' });
+  history.Symptom.push({
+    id: 'vague',
+    dayLogId: '2026-12-26',
+    type: 'dizziness',
+    intensity: 2,
+    onset: '03:00',
+    approximate: true,
+  });
   history.MealItem.push({ id: 'treat', mealId: '2026-12-25-dinner', freeText: 'Omas Plätzchen' });
   await seed(account, history);
   const page = await openDevice(account, EVENING);
@@ -192,6 +200,9 @@ test('the calendar and the search jump to a day', async ({ account, openDevice }
     await search.fill(typed);
     await expect(days).toHaveCount(count);
   }
+  await search.fill('dizziness');
+  await expect(page.getByRole('button', { name: '26 December 2026 After midnight Dizziness' })).toBeVisible();
+  await search.fill('platzchen');
   await days.click();
   await expect(page.getByRole('heading', { name: '25 Dec' })).toBeVisible();
 });

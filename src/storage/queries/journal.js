@@ -56,7 +56,7 @@ export async function readOccurrences(store, { foodIds, freeTexts, types, labels
     params.every((list) => list.length === 0)
       ? []
       : store.query(
-          `SELECT dayLogId AS date, ${columns} ${source}
+          `SELECT dayLogId AS date, approximate, ${columns} ${source}
            AND dayLogId IN (SELECT DISTINCT dayLogId ${source} ORDER BY dayLogId DESC LIMIT ${limit})`,
           lists(...params, ...params),
         );

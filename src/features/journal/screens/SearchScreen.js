@@ -1,33 +1,23 @@
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { itemName, searchFoods } from '#core/foods/index.js';
-import { freeTextsLike } from '#core/journal/typedFoods.js';
+import { itemName } from '#core/foods/index.js';
+import { wantedFor } from '#core/journal/journalSearch.js';
 import { symptomName } from '#core/translator.js';
-import { foldText } from '#core/typedInput.js';
-import { SYMPTOM_TYPES } from '#core/vocabulary.js';
 import { ActionButton, EmptyNote, Field, ListRow, Page, RowGroup, Spinner } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';
 import { useLive } from '@/storage';
 import { readOccurrences, readTypedNames } from '@/storage/queries/journal';
+import { useTimeText } from '../hooks/useTimeText';
 
 const DAYS_A_PAGE = 30;
 const SHORTEST_QUERY = 2;
 const TABLES = ['Meal', 'MealItem', 'Symptom'];
 
-function wantedFor(query, typedNames, locale, t) {
-  const fits = (symptom) => foldText(symptomName(symptom, t)).includes(foldText(query));
-  return {
-    foodIds: searchFoods(query, { locale, limit: Infinity }).map(({ id }) => id),
-    freeTexts: freeTextsLike(query, typedNames.foods).map(({ freeText }) => freeText),
-    types: SYMPTOM_TYPES.filter((type) => fits({ type })),
-    labels: typedNames.symptoms.filter(fits).map(({ label }) => label),
-  };
-}
-
 function FoundDays({ query, typedNames }) {
   const { t } = useTranslation('journal');
   const formats = useFormats();
+  const timeText = useTimeText();
   const go = useGo();
   const [limit, setLimit] = useState(DAYS_A_PAGE);
   const read = (store) => readOccurrences(store, wantedFor(query, typedNames, formats.locale, t), limit + 1);
@@ -41,7 +31,7 @@ function FoundDays({ query, typedNames }) {
     return <EmptyNote icon={Search} title={t('search.none', { query })} text={t('search.noneHint')} />;
 
   const entryText = (entry) =>
-    `${entry.time} ${entry.type ? `${symptomName(entry, t)} (${entry.intensity}/5)` : itemName(entry, formats.locale)}`;
+    `${timeText(entry.time, entry.approximate)} ${entry.type ? `${symptomName(entry, t)} (${entry.intensity}/5)` : itemName(entry, formats.locale)}`;
   return (
     <>
       <RowGroup>
