@@ -39,7 +39,9 @@ test("the day's values are saved from their cards and their editor", async () =>
   expect(await find('radio', 'Stress: 4 of 5', { checked: true })).toBeOnTheScreen();
 
   await press('button', /^Sleep/);
-  fireEvent.changeText(await screen.findByLabelText('Hours of sleep'), '7,5');
+  const hours = await screen.findByLabelText('Hours of sleep');
+  expect(hours).toHaveProp('keyboardType', 'numbers-and-punctuation');
+  fireEvent.changeText(hours, '7:30');
   await press('button', 'Save');
   expect(await find('radio', '7.5 h', { checked: true })).toBeOnTheScreen();
 });

@@ -16,8 +16,9 @@ const PARTS = {
 };
 
 const TYPED = {
-  sleepHours: { parse: parseHours, step: 0.5, start: 7, inputMode: 'decimal' },
-  cycleDay: { parse: parseDecimal, step: 1, start: 1, inputMode: 'numeric' },
+  // A decimal keypad has no colon for 7:30.
+  sleepHours: { parse: parseHours, step: 0.5, start: 7, keyboardType: 'numbers-and-punctuation' },
+  cycleDay: { parse: parseDecimal, step: 1, start: 1, keyboardType: 'number-pad' },
 };
 
 function valueOf(field, entered) {
@@ -74,7 +75,7 @@ function DayForm({ day: { date, log }, part }) {
           label={label}
           hint={t(`typed.${field}.hint`)}
           error={errorOf(field)}
-          inputMode={TYPED[field].inputMode}
+          keyboardType={TYPED[field].keyboardType}
           value={shown}
           onChangeText={(text) => update({ [field]: text })}
           onStep={(direction) => step(field, direction)}
