@@ -97,3 +97,24 @@ test('at 02:00 a tapped symptom shows its scale, and one that began before midni
   await expect(symptoms.getByRole('button', { name: 'Hives, intensity 4, Late evening' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden();
 });
+
+test('a symptom left unsaved in the morning does not pass for "Now" in the evening', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openDevice(account, { now: '2027-03-10T08:00:00Z', timezoneId: 'UTC' });
+  const editor = await openSymptomEditor(page);
+  const now = editor.getByRole('radio', { name: 'Now' });
+  await editor.getByRole('checkbox', { name: 'Headache' }).click();
+  await expect(now).toBeChecked();
+  await page.keyboard.press('Escape');
+  await page.getByText('Unsaved symptom').waitFor();
+
+  await page.context().clock.setSystemTime('2027-03-10T19:00:00Z');
+  await openSymptomEditor(page);
+  await expect(editor.getByLabel('Onset time')).toHaveValue(/^08:0/);
+  await expect(now).not.toBeChecked();
+  await now.click();
+  await expect(editor.getByLabel('Onset time')).toHaveValue(/^19:0/);
+  await expect(now).toBeChecked();
+});

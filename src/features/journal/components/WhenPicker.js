@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { minutesOf } from '#core/dates.js';
 import { dayPartAt, timeNowOn, whenAt, whenChoices } from '#core/journal/timeOfDay.js';
 import { ChoiceGroup, TimeField } from '@/shared/components';
 
-function choiceOf({ time, approximate, isNow, lastNight }) {
+// A draft keeps the time at which it was begun, which must not pass for "Now" hours later.
+const STILL_NOW_MINUTES = 15;
+
+function choiceOf({ time, approximate, isNow, lastNight }, timeNow) {
   if (lastNight) return 'lastNight';
   if (approximate) return dayPartAt(time);
-  return isNow ? 'now' : null;
+  return isNow && timeNow && minutesOf(timeNow) - minutesOf(time) <= STILL_NOW_MINUTES ? 'now' : null;
 }
 
 /**
@@ -18,7 +22,7 @@ export function DayPartChips({ date, when, isNew, onChange, ...group }) {
   const options = Object.keys(whenChoices(timeNow, isNew)).map((value) => ({ value, label: t(`dayPart.${value}`) }));
   // The clock has moved on since these chips were drawn.
   const choose = (name) => onChange({ ...whenChoices(timeNow, isNew), ...whenChoices(timeNowOn(date), isNew) }[name]);
-  return <ChoiceGroup options={options} value={choiceOf(when)} onChange={choose} {...group} />;
+  return <ChoiceGroup options={options} value={choiceOf(when, timeNow)} onChange={choose} {...group} />;
 }
 
 /** A part of the day, or an exact time. */
