@@ -80,6 +80,18 @@ test('an emergency sign brings urgent-care advice at once, offline too', async (
   await expect(editor.getByRole('button', { name: 'Call 112' })).toBeInViewport();
 });
 
+test('an emergency sign typed as another symptom brings the same advice', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  const editor = await openSymptomEditor(page);
+  await editor.getByRole('checkbox', { name: 'Other' }).click();
+  const name = editor.getByRole('textbox', { name: 'Name of the symptom' });
+  await name.pressSequentially('tongue is swollen');
+  await expect(editor.getByRole('button', { name: 'Call 112' })).toBeInViewport();
+  await expect(name).toHaveValue('tongue is swollen');
+  await name.fill('Ringing ears');
+  await expect(editor.getByRole('button', { name: 'Call 112' })).toBeHidden();
+});
+
 test('at 02:00 a tapped symptom shows its scale, and one that began before midnight goes on yesterday', async ({
   account,
   openDevice,
