@@ -1,6 +1,6 @@
-import { foldText } from '../typedInput.js';
+import { anyOfWords } from './wordList.js';
 
-// Folded words in English, German and Romanian. A * stands for the rest of a word, for compounds and endings.
+// In English, German and Romanian.
 const WORDS = {
   alcohol: `
     *alcohol* wine wines beer beers ale lager cider champagne prosecco cava spirits liquor liqueur* cocktail*
@@ -17,13 +17,7 @@ const WORDS = {
     ciclu ciclul ciclului menstr*`,
 };
 
-const patternOf = (words) => new RegExp(`\\b(?:${words.trim().split(/\s+/).join('|').replaceAll('*', '\\w*')})\\b`);
-
-const PATTERNS = { alcohol: patternOf(WORDS.alcohol), cycle: patternOf(WORDS.cycle) };
+const NAMES = { alcohol: anyOfWords(WORDS.alcohol), cycle: anyOfWords(WORDS.cycle) };
 
 /** Whether the user's own words name one of the subjects. @param {('alcohol' | 'cycle')[]} subjects */
-export function namesSubject(text, subjects) {
-  if (!text || subjects.length === 0) return false;
-  const folded = foldText(text);
-  return subjects.some((subject) => PATTERNS[subject].test(folded));
-}
+export const namesSubject = (text, subjects) => Boolean(text) && subjects.some((subject) => NAMES[subject](text));

@@ -1,12 +1,12 @@
 import { datesBetween } from '../../dates.js';
 import { hasRescueDose } from '../figures.js';
 import { FOUR_WEEKS, MONTH, datesWhere, hasSymptom, mostWithin } from './counting.js';
+import { tookPainkiller } from './painkillers.js';
 
 // Half of a handful of logged days would say nothing.
 const FEWEST_LOGGED_DAYS_IN_FOUR_WEEKS = 14;
 
 const hasLooseStools = (day) => day.log.transit === 'loose' || hasSymptom(['diarrhoea'])(day);
-const tookPainkiller = (day) => day.doses.some(({ factorId }) => factorId === 'painkiller');
 
 /** Raised by `atLeast` days, within any `within` days of the range where that is given. */
 const SYMPTOM_THRESHOLDS = [
@@ -53,7 +53,7 @@ export const frequentSymptoms = (facts, words) =>
   ].sort((a, b) => b.dayCount - a.dayCount);
 
 export const frequentPainkillers = (facts, words) =>
-  byThreshold({ topic: 'painkillers', test: tookPainkiller, atLeast: 10, within: MONTH }, facts, words);
+  byThreshold({ topic: 'painkillers', test: tookPainkiller(facts.factors), atLeast: 10, within: MONTH }, facts, words);
 
 export const frequentRescueDoses = (facts, words) =>
   byThreshold({ topic: 'treatment', test: hasRescueDose, atLeast: 8, within: FOUR_WEEKS }, facts, words);

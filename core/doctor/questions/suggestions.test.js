@@ -263,3 +263,20 @@ test('one reaction is one occasion, however many meals and symptoms it has', () 
   };
   assert.equal(find('allergy', write), undefined);
 });
+
+test("the user's own painkillers count together with the built-in one, each day once", () => {
+  const painkillers = (names) =>
+    find('painkillers', (j) => {
+      for (const name of names) j.records.Factor.push({ id: name, name, kind: 'medicine' });
+      names.forEach((name, day) => j.dose(day, name));
+      j.records.Factor.push({ id: 'ticked', name: 'Paracetamol 500', kind: 'yesNo' });
+      j.factor(20, 'ticked', true);
+      j.factor(21, 'ticked', false);
+      [0, 22].forEach((day) => j.dose(day, 'painkiller'));
+    });
+  const names = ['Ibuprofen 400', 'NUROFEN', 'Aspirină', 'Algocalmin', 'Ibu600', 'ASS 500', 'Kopfschmerztablette'];
+  assert.equal(painkillers([...names, 'Naproxen']).evidence, 'I recorded a painkiller on 10 of 11 logged days.');
+  for (const other of ['Ketotifen', 'Cetirizine', 'Passionflower', 'Ibudilast', 'Diclofenac gel']) {
+    assert.equal(painkillers([...names, other]), undefined, other);
+  }
+});
