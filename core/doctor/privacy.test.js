@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { dayAt, firstDays, handwritten, offsets } from '../../test/support/doctor/handwritten.js';
 import { agendaOf, factsOf, summaryHtml, wordsIn } from '../../test/support/doctor/summaries.js';
+import { FOODS } from '../foods/index.js';
 import { LANGUAGES } from '../vocabulary.js';
 import { doctorCsv, summaryDocument } from './index.js';
 import { namesSubject } from './privateWords.js';
@@ -95,4 +96,15 @@ test('private words are found in any case and compound, and not inside other wor
   for (const text of ['ginger', 'Schweinefleisch', 'vinete', 'kale', 'rump steak', 'Weintrauben', 'drumstick']) {
     assert.ok(!namesSubject(text, ['alcohol']), text);
   }
+});
+
+test("a note is caught by the food list's own names for drinks, and by everyday words for a period", () => {
+  const drinks = FOODS.filter(({ category }) => category === 'alcohol').flatMap(({ names }) => Object.values(names));
+  const missed = [...drinks.flat(), '2beers', 'Biergarten'].filter((name) => !namesSubject(name, ['alcohol']));
+  // Hiding these would hide "my pulse rose" and "my port was flushed".
+  assert.deepEqual(missed, ['rosé', 'Rosé', 'port']);
+  for (const text of ['habe meine Tage', 'Tag 2 der Regel', 'Schmierblutung', 'some spotting']) {
+    assert.ok(namesSubject(text, ['cycle']), text);
+  }
+  assert.ok(!namesSubject('seit zwei Tagen regelmäßig, alle drei Tage', ['cycle']));
 });

@@ -6,14 +6,16 @@ const WORDS = {
     *alcohol* wine wines beer beers ale lager cider champagne prosecco cava spirits liquor liqueur* cocktail*
     whisky whiskey vodka gin rum tequila brandy cognac sherry sangria spritz aperol mojito booze drunk tipsy hangover*
     hungover merlot chardonnay riesling sauvignon pinot rioja chianti stout ipa guinness pint pints pub bourbon grappa
-    ouzo martini margarita negroni
-    *alkohol* wein weine *rotwein* weisswein* gluhwein* weinschorle* weinprobe* pils pilsner *bier biere sekt radler *schnaps *likor wodka
-    champagner kater verkatert betrunken
+    ouzo martini margarita negroni vermouth marsala madeira schnapps slivovitz amaretto limoncello
+    *alkohol* wein weine *rotwein* weisswein* rosewein* schaumwein* portwein* apfelwein* gluhwein* weinschorle*
+    weinprobe* weinglas weinbrand pils pilsner *bier biere bierchen biergarten sekt radler cidre *schnaps *likor*
+    wodka wermut spirituosen obstler zwetschgenwasser sliwowitz champagner kater verkatert betrunken
     *alcool* vin vinul vinului vinuri* bere berea beri tuica palinca rachiu vodca votca coniac sampani* lichior* cidru
-    sprit visinata mahmur*`,
+    sprit visinata afinata roze vermut rom tarie spirtoase mahmur*`,
   cycle: `
-    period periods cycle cycles *menstru* menses pms pmdd ovula* luteal* tampon*
-    periode* *zyklus* mens regelschmerz* regelblutung* monatsblutung* eisprung*
+    period periods cycle cycles *menstru* menses pms pmdd ovula* luteal* tampon* spotting
+    *periode* *zyklus* mens regel meine_tage meinen_tagen regelschmerz* regelblutung* monatsblutung* schmierblutung*
+    zwischenblutung* eisprung*
     ciclu ciclul ciclului menstr*`,
 };
 
