@@ -2,6 +2,7 @@ import { isLoggedDay } from '../days.js';
 import { findPatterns, strongestComparisons } from '../patterns/index.js';
 import { findEpisodes } from './episodes.js';
 import { privacyFilter } from './privacy.js';
+import { findQuickReactions } from './quickReactions.js';
 import { isInRange } from './range.js';
 
 /**
@@ -13,6 +14,7 @@ import { isInRange } from './range.js';
  * @property {import('../days.js').Day[]} days The range's logged days.
  * @property {Map<string, import('../days.js').Day>} daysByDate Also the days before it, for the meal before an episode.
  * @property {import('./episodes.js').Episode[]} episodes
+ * @property {ReturnType<typeof findQuickReactions>} quickReactions
  * @property {object[]} factors
  * @property {string[]} reactionFoodIds
  * @property {object[]} reintroductions
@@ -30,8 +32,9 @@ export function gatherFacts(whole, { range, today, include = {} }) {
   const privacy = privacyFilter(include, whole.factors);
   const journal = privacy.journal(whole);
   const days = journal.days.filter((day) => isInRange(day.date, range) && isLoggedDay(day));
-  // Patterns come from the whole journal and are then dropped whole. With the wine taken out first,
-  // the cheese that always came with it would stand out alone.
+  const episodes = findEpisodes(days);
+  // Patterns and quick reactions come from the whole journal and are then dropped whole. With the wine taken out
+  // first, the cheese that always came with it would stand out alone.
   const { suspects, comparisons } = findPatterns(whole, range);
   return {
     range,
@@ -40,7 +43,8 @@ export function gatherFacts(whole, { range, today, include = {} }) {
     days,
     profile: journal.profile,
     daysByDate: new Map(journal.days.map((day) => [day.date, day])),
-    episodes: findEpisodes(days),
+    episodes,
+    quickReactions: findQuickReactions(episodes, whole.days, range, privacy.allowsFood),
     factors: journal.factors,
     reactionFoodIds: journal.tolerances.filter(({ verdict }) => verdict === 'reaction').map(({ foodId }) => foodId),
     reintroductions: journal.reintroductions,

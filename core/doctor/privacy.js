@@ -25,8 +25,8 @@ export function privacyFilter({ name = true, cycle = true, alcohol = true, notes
 
   const meal = (record) => {
     const items = record.items.filter(allowsFood).map((item) => ({ ...item, amount: text(item.amount) }));
-    const partlyHidden = items.length < record.items.length;
-    return partlyHidden && items.length === 0 ? [] : [{ ...record, items, partlyHidden, note: note(record.note) }];
+    const allHidden = items.length === 0 && record.items.length > 0;
+    return allHidden ? [] : [{ ...record, items, note: note(record.note) }];
   };
 
   const day = ({ date, log, meals, symptoms, factorValues, doses }) => ({

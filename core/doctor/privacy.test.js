@@ -4,7 +4,7 @@ import { dayAt, firstDays, handwritten, offsets } from '../../test/support/docto
 import { agendaOf, factsOf, summaryHtml, wordsIn } from '../../test/support/doctor/summaries.js';
 import { FOODS } from '../foods/index.js';
 import { LANGUAGES } from '../vocabulary.js';
-import { doctorCsv, summaryDocument } from './index.js';
+import { doctorCsv, planQuestions, summaryDocument } from './index.js';
 import { namesSubject } from './privateWords.js';
 
 const range = firstDays(84);
@@ -78,6 +78,28 @@ test('a food always eaten with a hidden drink is not blamed alone', () => {
   assert.deepEqual(named({ alcohol: false }), []);
   const html = summaryHtml(revealingJournal(), { range, include: { alcohol: false } });
   assert.doesNotMatch(wordsIn(html), /within 2 hours of eating: Salami/);
+});
+
+test('the allergy question names the same foods with a drink hidden, or none', () => {
+  function evidence(write, include) {
+    const j = handwritten();
+    offsets(6).forEach((day) => write(j, day, day < 2));
+    [0, 1].forEach((day) => j.symptom(day, 'hives', 3, '20:30'));
+    const { suggested } = planQuestions(factsOf(j.records, { range, include }), agendaOf(j.records), 'en');
+    return suggested.find(({ topic }) => topic === 'allergy').evidence;
+  }
+  const wineAfterDinner = (j, day, reacts) => [
+    j.meal(day, '19:00', ['rice']),
+    reacts && j.meal(day, '20:00', ['wine']),
+  ];
+  assert.match(evidence(wineAfterDinner, {}), /eating: Wine \(2 of 2 meals\)\.$/);
+  assert.equal(
+    evidence(wineAfterDinner, { alcohol: false }),
+    'More than once I recorded hives within 2 hours of a meal.',
+  );
+
+  const wineEveryDay = (j, day, reacts) => j.meal(day, '19:00', reacts ? ['wine', 'peanut'] : ['wine']);
+  assert.match(evidence(wineEveryDay, { alcohol: false }), /eating: Peanuts? \(2 of 2 meals\)\.$/i);
 });
 
 test('with everything off, symptoms and allergies stay and the left-out questions are counted', () => {
