@@ -156,6 +156,7 @@ export default {
     since: 'seit {{date}} ({{length}})',
     reactions: 'Mit „Reaktion“ markiert ({{count}}):',
     reintroductions: 'Wiedereinführungen:',
+    noVerdict: 'ohne Urteil, stärkste Reaktion {{worstReaction}} von 5',
     none: 'Keine Einschränkung, Reaktion oder Wiedereinführung notiert.',
   },
   patterns: {

@@ -143,6 +143,7 @@ export default {
     since: 'since {{date}} ({{length}})',
     reactions: 'Marked as reactions ({{count}}):',
     reintroductions: 'Reintroductions:',
+    noVerdict: 'no verdict, worst reaction {{worstReaction}} of 5',
     none: 'No restriction, reaction or reintroduction recorded.',
   },
   patterns: {

@@ -164,6 +164,7 @@ export default {
     since: 'din {{date}} ({{length}})',
     reactions: 'Marcate cu „reacție” ({{count}}):',
     reintroductions: 'Reintroduceri:',
+    noVerdict: 'fără verdict, reacție maximă {{worstReaction}} din 5',
     none: 'Nicio restricție, reacție sau reintroducere notată.',
   },
   patterns: {

@@ -1,4 +1,5 @@
 import { daysBetween } from '../../dates.js';
+import { tallyOf } from '../../reintroductions/index.js';
 import { emergencySigns, hasRescueDose, medicineFigures, systemFigures } from '../figures.js';
 import { findingsWhere } from '../questions/patternTopics.js';
 import { TOP_QUESTIONS } from '../questions/suggestions.js';
@@ -87,18 +88,26 @@ function medicines({ days }, { t, factor }) {
   return textSection(t('medicines.title'), paragraphs, t('medicines.none'));
 }
 
+// The app offers to stop after a strong reaction, so the trials that matter most often have no verdict.
+function trialResult(trial, { t, date, food, inSentence }) {
+  const { daysEaten, worstReaction } = tallyOf(trial);
+  if (!trial.verdict && daysEaten === 0) return [];
+  const outcome = trial.verdict
+    ? inSentence(t(`terms:verdict.${trial.verdict}`))
+    : t('diet.noVerdict', { worstReaction });
+  return [`${food(trial.foodId)}: ${outcome} (${date(trial.startDate)})`];
+}
+
 function diet({ profile: { dietSince }, today, reactionFoodIds, reintroductions }, words) {
   const { t, date, food } = words;
-  const result = ({ foodId, verdict, startDate }) =>
-    `${food(foodId)}: ${words.inSentence(t(`terms:verdict.${verdict}`))} (${date(startDate)})`;
-  const results = reintroductions.filter(({ status, verdict }) => status === 'completed' && verdict).reverse();
+  const results = reintroductions.flatMap((trial) => trialResult(trial, words)).reverse();
   const dietDays = dietSince ? Math.max(0, daysBetween(dietSince, today)) : 0;
   const length = dietDays < 14 ? t('days', { count: dietDays }) : t('weeks', { count: Math.floor(dietDays / 7) });
   const count = reactionFoodIds.length;
   const paragraphs = [
     dietSince && { lead: t('diet.restricted'), text: t('diet.since', { date: date(dietSince), length }) },
     count > 0 && { lead: t('diet.reactions', { count }), items: reactionFoodIds.map(food).sort(), lines: 2 },
-    results.length > 0 && { lead: t('diet.reintroductions'), items: results.map(result), separator: '; ', lines: 2 },
+    results.length > 0 && { lead: t('diet.reintroductions'), items: results, separator: '; ', lines: 2 },
   ];
   return textSection(t('diet.title'), paragraphs, t('diet.none'));
 }

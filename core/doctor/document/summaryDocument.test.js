@@ -100,6 +100,17 @@ test('emergency signs are listed with their dates, however mild', () => {
   );
 });
 
+test('a reintroduction that was stopped after a reaction is told, and one with no check-in is not', () => {
+  const text = pageOne((j) => {
+    j.add('Reintroduction', { foodId: 'tomato', startDate: dayAt(0), days: 3, status: 'abandoned' });
+    const { id } = j.add('Reintroduction', { foodId: 'avocado', startDate: dayAt(2), days: 3, status: 'abandoned' });
+    [1, 5].forEach((reaction, dayIndex) =>
+      j.add('ReintroCheck', { reintroductionId: id, dayIndex, ate: true, reaction }),
+    );
+  });
+  includes(text, 'Reintroductions: Avocado: no verdict, worst reaction 5 of 5 (4 Mar 2026) Patterns');
+});
+
 test('the reason is that of the next visit, not of a past or a later one', () => {
   const text = pageOne((j) =>
     [3, 13, 30].forEach((day) => j.add('Appointment', { date: dayAt(day), reason: `R${day}` })),
