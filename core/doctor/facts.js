@@ -1,4 +1,5 @@
 import { isLoggedDay } from '../days.js';
+import { verdictsByFood } from '../foods/index.js';
 import { findPatterns, strongestComparisons } from '../patterns/index.js';
 import { findEpisodes } from './episodes.js';
 import { privacyFilter } from './privacy.js';
@@ -16,6 +17,7 @@ import { isInRange } from './range.js';
  * @property {import('./episodes.js').Episode[]} episodes
  * @property {ReturnType<typeof findQuickReactions>} quickReactions
  * @property {object[]} factors
+ * @property {Map<string, string>} verdicts The user's own tolerances, by food id.
  * @property {string[]} reactionFoodIds
  * @property {object[]} reintroductions
  * @property {object[]} suspects
@@ -46,6 +48,7 @@ export function gatherFacts(whole, { range, today, include = {} }) {
     episodes,
     quickReactions: findQuickReactions(episodes, whole.days, range, privacy.allowsFood),
     factors: journal.factors,
+    verdicts: verdictsByFood(journal.tolerances),
     reactionFoodIds: journal.tolerances.filter(({ verdict }) => verdict === 'reaction').map(({ foodId }) => foodId),
     reintroductions: journal.reintroductions,
     suspects: suspects.filter(({ items }) => items.every(privacy.allowsFood)),

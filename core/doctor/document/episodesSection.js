@@ -9,7 +9,6 @@ const COLUMN_SHARES = { onset: 0.16, symptoms: 0.29, lastMeal: 0.36, medicine: 0
 const MEAL_ORDER = ['avoid', 'unrated', 'moderate', 'safe'];
 
 const unbroken = (text) => text && text.replaceAll(' ', '\u00a0');
-const placeInMeal = ({ foodId }) => MEAL_ORDER.indexOf(effectiveRating(foodId).rating);
 
 function onsetCell({ date, onset, symptoms }, words) {
   const time = symptoms[0].approximate ? words.t('episodes.about', { value: onset }) : onset;
@@ -33,10 +32,11 @@ function delayText({ start, symptoms, lastMeal }, words) {
   return words.t('episodes.about', { value: durationText(60 * hours, words) });
 }
 
-function mealParagraph(episode, words) {
+function mealParagraph(episode, verdicts, words) {
   const { t } = words;
   if (!episode.lastMeal) return nothing(t('episodes.noMeal'));
   const { items, type, freshness } = episode.lastMeal;
+  const placeInMeal = ({ foodId }) => MEAL_ORDER.indexOf(effectiveRating(foodId, verdicts).rating);
   const foods = [...items].sort((a, b) => placeInMeal(a) - placeInMeal(b)).map(words.item);
   const before = t('episodes.before', { duration: delayText(episode, words) });
   const kept = freshness && freshness !== 'fresh' && words.inSentence(t(`terms:freshness.${freshness}`));
@@ -64,11 +64,11 @@ function medicineCell({ doses }, words) {
 }
 
 /** @returns {import('./fit.js').Section | false} */
-export function episodesSection({ episodes, daysByDate }, words) {
+export function episodesSection({ episodes, daysByDate, verdicts }, words) {
   const rows = worstEpisodes(episodes, daysByDate, WORST_EPISODES).map((episode) => [
     onsetCell(episode, words),
     symptomsCell(episode, words),
-    [mealParagraph(episode, words), ...factorParagraphs(episode, words)],
+    [mealParagraph(episode, verdicts, words), ...factorParagraphs(episode, words)],
     medicineCell(episode, words),
   ]);
   const columns = Object.entries(COLUMN_SHARES).map(([key, share]) => ({ label: words.t(`episodes.${key}`), share }));

@@ -81,6 +81,16 @@ test('an episode says that its meal was leftovers, and gives no guessed time as 
   includes(text, 'about 15:30 Head/general: headache 4 about 7 h before, leftover: Red wine, Rice');
 });
 
+test("an episode's meal is ordered by the user's own tolerances, since its end may be cut", () => {
+  const text = pageOne((j) => {
+    j.add('Tolerance', { foodId: 'tomato', verdict: 'tolerated' });
+    j.add('Tolerance', { foodId: 'rice', verdict: 'reaction' });
+    j.meal(0, '14:00', ['tomato', 'rice']);
+    j.symptom(0, 'hives', 4);
+  });
+  includes(text, '1 h before: Rice, Tomato');
+});
+
 test('a dose that was not marked regular or rescue shows with its episode, and counts as neither', () => {
   const text = pageOne((j) => [j.symptom(0, 'hives', 4, '02:00'), j.dose(0, 'antihistamine', { time: '02:00' })]);
   includes(text, 'before Antihistamine Medicines Not marked regular or rescue: Antihistamine (1 day) Diet');
