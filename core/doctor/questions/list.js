@@ -78,11 +78,10 @@ export function changesToReorder(questionId, step, agenda) {
 export function changesToRecordAnswers(appointmentId, questions, answers, agenda) {
   // Correcting an old appointment's reason must not file newer questions under it.
   if (Object.keys(answers).length === 0) return [];
-  return questions.flatMap(({ id, topic, position }, index) => {
+  return questions.map(({ id, topic, position }, index) => {
     const answer = id in answers ? { answer: answers[id].trim() || null } : {};
-    if (position != null) return putRow('Question', { appointmentId, ...answer }, id);
-    const picked = { topic, position: nextPosition(agenda) + index };
-    return answer.answer ? putRow('Question', { ...picked, appointmentId, ...answer }, id) : [];
+    const picked = position == null ? { topic, position: nextPosition(agenda) + index } : {};
+    return putRow('Question', { ...picked, appointmentId, ...answer }, id);
   });
 }
 
