@@ -43,7 +43,7 @@ export const emergencySigns = (days) =>
     .map(({ key, worstByDate }) => ({ type: key, dates: [...worstByDate.keys()].reverse() }));
 
 /**
- * Doses by medicine, the most taken first. `amount` is the latest one typed.
+ * Doses by medicine, the most taken first. `amount` is the latest one typed, and `varied` says that others differ.
  * @param {{rescue: boolean | null}} kind Null is for the doses of which the user did not say.
  */
 export function medicineFigures(days, { rescue }) {
@@ -54,6 +54,7 @@ export function medicineFigures(days, { rescue }) {
       if (!medicines.has(factorId)) medicines.set(factorId, { factorId, dates: new Set(), rated: 0, helped: 0 });
       const medicine = medicines.get(factorId);
       medicine.dates.add(date);
+      if (amount && medicine.amount && amount !== medicine.amount) medicine.varied = true;
       if (amount) medicine.amount = amount;
       if (helped != null) medicine.rated += 1;
       if (helped) medicine.helped += 1;

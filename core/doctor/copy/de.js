@@ -145,6 +145,7 @@ export default {
     title: 'Medikamente',
     regular: 'Regelmäßig:',
     unsaid: 'Ohne Angabe, ob bei Bedarf:',
+    latest: 'zuletzt {{amount}}',
     rescue_one: 'Bei Bedarf an {{count}} Tag:',
     rescue_other: 'Bei Bedarf an {{count}} Tagen:',
     helped: 'half bei {{helped}} von {{rated}} bewerteten Einnahmen',

@@ -132,6 +132,7 @@ export default {
     title: 'Medicines',
     regular: 'Regular:',
     unsaid: 'Not marked regular or rescue:',
+    latest: 'latest dose {{amount}}',
     rescue_one: 'Rescue dose on {{count}} day:',
     rescue_other: 'Rescue doses on {{count}} days:',
     helped: '{{helped}} of {{rated}} rated doses helped',

@@ -152,6 +152,7 @@ export default {
     title: 'Medicamente',
     regular: 'Regulat:',
     unsaid: 'Nu s-a precizat dacă la nevoie:',
+    latest: 'ultima doză {{amount}}',
     rescue_one: 'La nevoie în {{count}} zi:',
     rescue_few: 'La nevoie în {{count}} zile:',
     rescue_other: 'La nevoie în {{count}} de zile:',

@@ -1,7 +1,7 @@
 import { effectiveRating } from '../../foods/index.js';
 import { durationText, helpedText } from '../entries.js';
 import { distinctSymptoms, worstEpisodes } from '../episodes.js';
-import { list, nothing } from './paragraphs.js';
+import { list, medicineWithAmount, nothing } from './paragraphs.js';
 
 const WORST_EPISODES = 3;
 const COLUMN_SHARES = { onset: 0.16, symptoms: 0.29, lastMeal: 0.36, medicine: 0.19 };
@@ -59,7 +59,10 @@ function factorParagraphs({ factors }, words) {
 function medicineCell({ doses }, words) {
   if (doses.length === 0) return [nothing(words.t('episodes.noMedicine'))];
   const describe = (dose) =>
-    list([list([words.factor(dose.factorId), unbroken(dose.amount)], ' '), unbroken(helpedText(dose, words))], ': ');
+    list(
+      [medicineWithAmount(words.factor(dose.factorId), unbroken(dose.amount)), unbroken(helpedText(dose, words))],
+      ': ',
+    );
   return [{ items: doses.map(describe), separator: '; ', lines: 3, essential: true }];
 }
 

@@ -5,7 +5,7 @@ import { findingsWhere } from '../questions/patternTopics.js';
 import { TOP_QUESTIONS } from '../questions/suggestions.js';
 import { calendarFigure } from './calendar.js';
 import { episodesSection } from './episodesSection.js';
-import { list, nothing } from './paragraphs.js';
+import { list, medicineWithAmount, nothing } from './paragraphs.js';
 
 export const PATTERNS_ON_PAGE_ONE = 3;
 
@@ -67,9 +67,13 @@ function systems({ days }, { t, number, symptomInSentence }) {
 }
 
 function medicines({ days }, { t, factor }) {
-  const describe = ({ factorId, amount, dates, rated, helped }) => {
-    const counts = [t('days', { count: dates.size }), rated > 0 && t('medicines.helped', { helped, rated })];
-    return `${list([factor(factorId), amount], ' ')} (${list(counts)})`;
+  const describe = ({ factorId, amount, varied, dates, rated, helped }) => {
+    const counts = [
+      t('days', { count: dates.size }),
+      varied && t('medicines.latest', { amount }),
+      rated > 0 && t('medicines.helped', { helped, rated }),
+    ];
+    return `${medicineWithAmount(factor(factorId), !varied && amount)} (${list(counts)})`;
   };
   const [regular, rescue, unsaid] = [false, true, null].map((kind) =>
     medicineFigures(days, { rescue: kind }).map(describe),

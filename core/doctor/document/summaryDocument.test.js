@@ -96,6 +96,17 @@ test('a dose that was not marked regular or rescue shows with its episode, and c
   includes(text, 'before Antihistamine Medicines Not marked regular or rescue: Antihistamine (1 day) Diet');
 });
 
+test('a changed amount is not given for all the days, and never runs into a number in the name', () => {
+  const text = pageOne((j) => {
+    offsets(10).forEach((day) => j.dose(day, 'antihistamine', { amount: day < 9 ? '10 mg' : '20 mg', rescue: false }));
+    j.records.Factor.push({ id: 'own', name: 'Ibuprofen 400', kind: 'medicine' });
+    j.symptom(0, 'headache', 4);
+    j.dose(0, 'own', { time: '15:10', amount: '2', rescue: true });
+  });
+  includes(text, 'Ibuprofen 400, 2 Medicines Regular: Antihistamine (10 days, latest dose 20 mg)');
+  includes(text, 'Rescue dose on 1 day: Ibuprofen 400, 2 (1 day)');
+});
+
 test('the day-by-day journal gathers the factors answered no', () => {
   const write = (j) => ['coffee', 'heat', 'pollen'].forEach((id) => j.factor(0, id, id === 'heat'));
   includes(wordsIn(htmlOf(write, { dayByDay: true })), 'Heat: Yes · No: Coffee, Pollen');
