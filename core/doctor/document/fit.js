@@ -40,7 +40,12 @@ const LAYOUTS = [
   ...[7.5, 7].map((points) => ({ points, fewerLines: 1 })),
 ];
 
-const oneLine = (text = '') => text.replace(/[^\S\u00a0]+/g, ' ').trim();
+// Allergies or reasons typed one to a line must not run together.
+const oneLine = (text = '') =>
+  text
+    .trim()
+    .replace(/([^\s.,;:!?])\s*\n/g, '$1; ')
+    .replace(/[^\S\u00a0]+/g, ' ');
 
 function startsOf({ lead, text, number, aside }, millimetres, points, most) {
   const width = millimetres - (number || aside ? PAGE.indent : 0);

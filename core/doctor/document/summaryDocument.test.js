@@ -132,6 +132,11 @@ test('a reintroduction that was stopped after a reaction is told, and one with n
   includes(text, 'Reintroductions: Avocado: no verdict, worst reaction 5 of 5 (4 Mar 2026) Patterns');
 });
 
+test('allergies typed one to a line stay apart', () => {
+  const text = pageOne((j) => Object.assign(j.records.Profile[0], { allergies: 'Penicillin\n\nBirch pollen,\nLatex' }));
+  includes(text, 'Allergies: Penicillin; Birch pollen, Latex');
+});
+
 test('the reason is that of the next visit, not of a past or a later one', () => {
   const text = pageOne((j) =>
     [3, 13, 30].forEach((day) => j.add('Appointment', { date: dayAt(day), reason: `R${day}` })),
