@@ -1,13 +1,15 @@
+import { amountReadings } from './amounts.js';
 import { exactFood } from './search.js';
 
 const JOINT = /(\s+(?:and|with|[sșş]i|cu|und|mit|[&+])\s+)/i;
-const AMOUNT_FIRST = /^(\d{1,4}(?:[.,/]\d{1,2})?(?: ?(?:k?g|gr|ml|l|x))?) (?:of |de )?(.+)$/i;
 const MOST_PARTS = 10;
 
 function itemNamed(text, locale) {
-  const [, amount, name] = (!exactFood(text, locale) && AMOUNT_FIRST.exec(text)) || [text, null, text];
-  const food = exactFood(name, locale);
-  return food && { foodId: food.id, freeText: null, amount };
+  for (const { amount, name } of [{ amount: null, name: text }, ...amountReadings(text)]) {
+    const food = exactFood(name, locale);
+    if (food) return { foodId: food.id, freeText: null, amount };
+  }
+  return null;
 }
 
 /** `pieces` are names with a joint between each two. The longest name wins, so "fish and chips" stays one dish. */
