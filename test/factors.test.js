@@ -85,6 +85,13 @@ test('a dose tapped within two hours after a symptom is left open, and any other
   assert.deepEqual((await entry('antihistamine', MONDAY)).doses.map(openPointOf), [null, 'rescue', 'rescue', null]);
 });
 
+test('a tap on an own painkiller is not taken for a regular dose', async () => {
+  const { store, tap, entry } = await tracking();
+  await store.commit([putRow('Factor', { name: 'Ibuprofen 400', kind: 'medicine' }, 'own')]);
+  await tap('own', MONDAY, '09:00');
+  assert.deepEqual((await entry('own', MONDAY)).doses.map(openPointOf), ['rescue']);
+});
+
 test('a day ahead of the clock shows only the factors that it already holds', async () => {
   const { store, day, tap } = await tracking('coffee', 'heat');
   await tap('heat', TUESDAY);

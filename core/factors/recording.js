@@ -4,6 +4,7 @@ import { fieldProblem } from '../schema/validate.js';
 import { parseDecimal } from '../typedInput.js';
 import { factorKind } from './catalogue.js';
 import { factorEntry, saidNo, unansweredFactors } from './entries.js';
+import { isPainkiller } from './painkillers.js';
 
 /** @typedef {import('../changes.js').Change} Change */
 
@@ -40,10 +41,11 @@ function mayFollowSymptom({ symptoms }, time) {
   );
 }
 
-/** Soon after a symptom, a tap could be the daily tablet or a rescue. That is left open for the user to say. */
+/** Soon after a symptom, or for aspirin and its kind, a tap could be the daily tablet or a rescue. The user says which. */
 function tappedDose(factor, day, time) {
   const dose = usualDoseOf(factor, time);
-  return !dose.rescue && mayFollowSymptom(day, time) ? { ...dose, rescue: null } : dose;
+  const unclear = !dose.rescue && (isPainkiller(factor) || mayFollowSymptom(day, time));
+  return unclear ? { ...dose, rescue: null } : dose;
 }
 
 /**

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { repeated, writtenJournal, writtenRecords } from '../../test/support/writtenJournal.js';
 import { catalogueFactor } from '../factors/index.js';
-import { findPatterns } from './index.js';
+import { describeComparison, findPatterns } from './index.js';
 
 const FROM = '2026-03-02';
 const BAD = { bad: '15:00' };
@@ -78,6 +78,19 @@ test('a painkiller logged in one sitting with its symptom is not blamed for it',
   assert.equal(counts(takenAt('14:59')), '0/0 6/18');
   assert.equal(counts(takenAt('14:50')), '0/0 6/18');
   assert.equal(takenAt('14:49').verdict, 'standsOut');
+});
+
+test('an own painkiller, also as a plain tick, is not blamed for the days that it was taken for', () => {
+  const ownOf = (kind, taken) => {
+    const days = repeated(6, { ...taken, ...BAD }, { factors: { own: false } }, { factors: { own: false } });
+    return comparisonsIn(days, { Factor: [{ id: 'own', name: 'Ibuprofen 400', kind }] })['factor:own/0'];
+  };
+  assert.equal(counts(ownOf('yesNo', { factors: { own: true } })), '0/0 6/18');
+  assert.equal(counts(ownOf('medicine', { doses: { own: '16:00' } })), '0/0 6/18');
+  assert.match(
+    describeComparison(ownOf('medicine', { doses: { own: '12:00' } }), 'en').counts,
+    /6 of 6 days with a dose before any symptom/,
+  );
 });
 
 test('a painkiller is before a symptom of "the afternoon" only if it was taken before the afternoon', () => {

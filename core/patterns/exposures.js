@@ -1,6 +1,6 @@
 import { periodStarts } from '../cycle.js';
 import { dayNumber, minutesOf } from '../dates.js';
-import { factorEntry, factorKind, isMedicine } from '../factors/index.js';
+import { factorEntry, factorKind, isMedicine, isPainkiller } from '../factors/index.js';
 import { dayPartBegin } from '../journal/timeOfDay.js';
 
 /**
@@ -25,7 +25,6 @@ const ALMOST_DAILY = 0.2;
 /** A factor ticked without a time belongs to the waking day, so it did not come before a flare in the night. */
 export const NIGHT_ENDS = '06:00';
 
-const PAINKILLER = 'painkiller';
 /** A tablet and the symptom that it was for are often logged together, and in that order. */
 const ONE_SITTING_MINUTES = 10;
 const BOTH_DAYS = [0, 1];
@@ -92,8 +91,8 @@ function trackedFactor(factor, atLeast) {
 const earliestOnset = ({ onset, approximate }) => minutesOf(approximate ? dayPartBegin(onset) : onset);
 
 // People take painkillers because of symptoms, so a dose counts only when it came before any symptom that day.
-function painkiller(day) {
-  const entry = factorEntry(day, PAINKILLER);
+function takenFirst(day, factorId) {
+  const entry = factorEntry(day, factorId);
   if (!entry.present || day.symptoms.length === 0) return entry.present;
   const surelyBefore = Math.min(...day.symptoms.map(earliestOnset)) - ONE_SITTING_MINUTES;
   return [entry, ...entry.doses].some(({ time }) => time != null && minutesOf(time) < surelyBefore);
@@ -101,11 +100,13 @@ function painkiller(day) {
 
 function factorExposure(factor, outcomes) {
   const { id, name } = factor;
-  const atLeast = ['count', 'scale'].includes(factorKind(factor)) ? dividingAmount(factor, outcomes) : null;
+  const painkiller = isPainkiller(factor);
+  const hasAmounts = !painkiller && ['count', 'scale'].includes(factorKind(factor));
+  const atLeast = hasAmounts ? dividingAmount(factor, outcomes) : null;
   return {
     subject: { kind: 'factor', factorId: id, factor: { id, name }, atLeast },
     lags: BOTH_DAYS,
-    on: id === PAINKILLER ? painkiller : trackedFactor(factor, atLeast),
+    on: painkiller ? (day) => takenFirst(day, id) : trackedFactor(factor, atLeast),
   };
 }
 
@@ -113,7 +114,7 @@ function factorExposure(factor, outcomes) {
 export function exposuresOf({ profile, factors }, outcomes, days) {
   return [
     ...factors
-      .filter((factor) => !isMedicine(factor) || factor.id === PAINKILLER)
+      .filter((factor) => !isMedicine(factor) || isPainkiller(factor))
       .map((factor) => factorExposure(factor, outcomes)),
     { subject: { kind: 'shortSleep' }, lags: BOTH_DAYS, on: shortSleep },
     { subject: { kind: 'highStress' }, lags: BOTH_DAYS, on: highStress },

@@ -1,4 +1,4 @@
-import { factorName } from '../factors/index.js';
+import { factorName, isPainkiller } from '../factors/index.js';
 import { itemName } from '../foods/index.js';
 import { numberText } from '../format.js';
 import { createTranslator } from '../translator.js';
@@ -56,7 +56,8 @@ export function describeComparison(comparison, locale) {
   const t = translatorFor(locale);
   const name = factor ? factorName(factor, t) : t(`subject.${kind}`);
   const amount = atLeast ? numberText(atLeast, locale) : undefined;
-  const sides = t(`sides.${atLeast ? 'amount' : kind}`, { returnObjects: true, amount });
+  const subject = factor && isPainkiller(factor) ? 'painkiller' : kind;
+  const sides = t(`sides.${atLeast ? 'amount' : subject}`, { returnObjects: true, amount });
   return withSentence(t, {
     name,
     title: lag === 1 ? t('nextDay', { name }) : name,

@@ -1,7 +1,7 @@
 import { datesBetween } from '../../dates.js';
+import { factorEntry, isPainkiller } from '../../factors/index.js';
 import { hasRescueDose } from '../figures.js';
 import { FOUR_WEEKS, MONTH, datesWhere, hasSymptom, mostWithin } from './counting.js';
-import { tookPainkiller } from './painkillers.js';
 
 // Half of a handful of logged days would say nothing.
 const FEWEST_LOGGED_DAYS_IN_FOUR_WEEKS = 14;
@@ -52,8 +52,11 @@ export const frequentSymptoms = (facts, words) =>
     ...PERSISTENT_SYMPTOMS.flatMap((symptom) => byPersistence(symptom, facts, words)),
   ].sort((a, b) => b.dayCount - a.dayCount);
 
-export const frequentPainkillers = (facts, words) =>
-  byThreshold({ topic: 'painkillers', test: tookPainkiller(facts.factors), atLeast: 10, within: MONTH }, facts, words);
+export function frequentPainkillers(facts, words) {
+  const painkillers = facts.factors.filter(isPainkiller);
+  const tookAny = (day) => painkillers.some(({ id }) => factorEntry(day, id).present);
+  return byThreshold({ topic: 'painkillers', test: tookAny, atLeast: 10, within: MONTH }, facts, words);
+}
 
 export const frequentRescueDoses = (facts, words) =>
   byThreshold({ topic: 'treatment', test: hasRescueDose, atLeast: 8, within: FOUR_WEEKS }, facts, words);

@@ -21,6 +21,7 @@ export default {
   },
   sides: {
     factor: { with: 'mit diesem Faktor', without: 'ohne ihn' },
+    painkiller: { with: 'mit Einnahme ohne vorherige Symptome', without: 'ohne solche Einnahme' },
     amount: { with: 'mit {{amount}} oder mehr', without: 'mit weniger' },
     shortSleep: { with: 'mit kurzem oder schlechtem Schlaf', without: 'mit besserem Schlaf' },
     highStress: { with: 'mit viel Stress', without: 'mit weniger Stress' },

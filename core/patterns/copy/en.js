@@ -21,6 +21,7 @@ export default {
   },
   sides: {
     factor: { with: 'with it', without: 'without it' },
+    painkiller: { with: 'with a dose before any symptom', without: 'without such a dose' },
     amount: { with: 'with {{amount}} or more', without: 'with less' },
     shortSleep: { with: 'with short or poor sleep', without: 'with better sleep' },
     highStress: { with: 'with high stress', without: 'with less stress' },

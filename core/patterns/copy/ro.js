@@ -24,6 +24,7 @@ export default {
   },
   sides: {
     factor: { with: 'cu acest factor', without: 'fără el' },
+    painkiller: { with: 'cu o doză înaintea oricărui simptom', without: 'fără o astfel de doză' },
     amount: { with: 'cu {{amount}} sau mai mult', without: 'cu mai puțin' },
     shortSleep: { with: 'cu somn scurt sau prost', without: 'cu somn mai bun' },
     highStress: { with: 'cu stres ridicat', without: 'cu stres mai mic' },

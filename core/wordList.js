@@ -1,4 +1,4 @@
-import { foldText } from '../typedInput.js';
+import { foldText } from './typedInput.js';
 
 /**
  * Whether a text holds one of the words, in any case or accent. A number beside a word, as in "Ibu400", is no part of it.

@@ -1,4 +1,3 @@
-import { factorEntry } from '../../factors/index.js';
 import { anyOfWords } from '../wordList.js';
 
 // Plain words, substances, and common brands where English, German and Romanian are spoken.
@@ -12,10 +11,4 @@ const namesPainkiller = anyOfWords(`
 const namesRub = anyOfWords('*gel cream *creme crema *salbe unguent');
 
 // A built-in keeps its id when it is renamed.
-const isPainkiller = ({ id, name }) => id === 'painkiller' || (namesPainkiller(name) && !namesRub(name));
-
-/** A test of whether a day has any of the user's painkillers, as a dose or as a ticked or counted factor. */
-export function tookPainkiller(factors) {
-  const painkillers = factors.filter(isPainkiller);
-  return (day) => painkillers.some(({ id }) => factorEntry(day, id).present);
-}
+export const isPainkiller = ({ id, name }) => id === 'painkiller' || (namesPainkiller(name) && !namesRub(name));
