@@ -45,7 +45,7 @@ const putTopic = (topic, fields, agenda) => [putRow('Question', { topic, ...fiel
 export const changesToPick = (topic, agenda) =>
   putTopic(topic, { position: nextPosition(agenda), dismissed: false }, agenda);
 
-export const changesToDismiss = (topic, agenda) => putTopic(topic, { dismissed: true, position: null }, agenda);
+export const changesToDismiss = (occasion, agenda) => putTopic(occasion, { dismissed: true, position: null }, agenda);
 
 export const changesToAsk = (text, agenda) => [putRow('Question', { text, position: nextPosition(agenda) })];
 

@@ -83,6 +83,15 @@ test('a removed or dismissed suggestion can be picked again', () => {
   assert.deepEqual([topics(p.plan().chosen), p.plan().dismissed], [['headache'], []]);
 });
 
+test('a dismissed emergency plan is suggested again after a new emergency sign', () => {
+  const p = person();
+  p.symptom(3, 'fainting');
+  p.apply(changesToDismiss(p.plan().suggested[0].occasion, p.agenda()));
+  assert.deepEqual(topics(p.plan().dismissed), ['emergency']);
+  p.symptom(26, 'throatSwelling');
+  assert.deepEqual([p.plan().suggested[0].topic, p.plan().dismissed], ['emergency', []]);
+});
+
 test('reordering works when two devices gave their questions one position', () => {
   const p = person();
   for (const text of ['A', 'B', 'C']) p.add('Question', { text, position: 1 });

@@ -23,6 +23,7 @@ const RULES = [
  * @property {string} text
  * @property {string | null} evidence What the range's entries say, if they raise the topic.
  * @property {string | null} topic
+ * @property {string} [occasion] What dismissing a suggestion applies to. A new emergency sign is a new occasion.
  * @property {string | null} [suggestedText] The topic's own wording, where the user may have changed it.
  */
 
@@ -71,13 +72,14 @@ export function planQuestions(facts, agenda, locale) {
   const offered = raised
     .filter((suggestion) => !open.some(({ topic }) => topic === suggestion.topic))
     .filter((suggestion) => !isSettled(suggestion, facts, agenda))
-    .map(({ topic, evidence }) => ({
+    .map(({ topic, evidence, latest }) => ({
       id: rowOfTopic(topic, agenda).id,
       topic,
+      occasion: latest ? `${topic}/${latest}` : topic,
       evidence,
       text: topicText(topic, facts, words),
     }));
-  const isDismissed = ({ topic }) => rowOfTopic(topic, agenda).dismissed;
+  const isDismissed = ({ occasion }) => rowOfTopic(occasion, agenda).dismissed;
 
   return {
     chosen,

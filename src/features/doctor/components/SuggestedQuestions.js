@@ -7,11 +7,11 @@ import { ActionButton, Cluster, ListRow, RowGroup, Section } from '@/shared/comp
 import { space } from '@/shared/theme';
 import { useSave } from '@/storage';
 
-function Suggestion({ suggestion: { topic, text, evidence }, dismissed, agenda }) {
+function Suggestion({ suggestion: { topic, occasion, text, evidence }, dismissed, agenda }) {
   const { t } = useTranslation('doctor');
   const save = useSave();
   const named = (key) => ({ label: t(key), spoken: `${t(key)}: ${text}` });
-  const dismiss = () => save(changesToDismiss(topic, agenda), { undoable: t('suggestions.wasDismissed') });
+  const dismiss = () => save(changesToDismiss(occasion, agenda), { undoable: t('suggestions.wasDismissed') });
   return (
     <ListRow title={text} subtitle={evidence}>
       <Cluster style={styles.actions}>
