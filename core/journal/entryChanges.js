@@ -1,4 +1,5 @@
 import { putRow, removeRow } from '../changes.js';
+import { storedKindOf } from './symptomChoices.js';
 import { dateOfEntry } from './timeOfDay.js';
 
 /** @typedef {import('./timeOfDay.js').When} When */
@@ -57,8 +58,7 @@ export function symptomChanges(madeOn, entry, opened) {
   const date = dateOfEntry(madeOn, entry);
   const changes = picked.flatMap(({ type, label, intensity }) => {
     const fields = {
-      type,
-      label: type === 'other' ? blankToNull(label) : null,
+      ...storedKindOf({ type, label }),
       intensity,
       onset: time,
       approximate: approximateFlag(approximate, opened),

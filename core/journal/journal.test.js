@@ -152,3 +152,14 @@ test('sleep answers centre on the usual night, and show what is recorded', () =>
   assert.deepEqual(sleepChoices([], null), [5, 6, 7, 8, 9]);
   assert.deepEqual(sleepChoices(nights, 0), [0, 6, 6.5, 7, 7.5]);
 });
+
+test('an "other" that bears a listed symptom’s name is stored as that symptom', () => {
+  const stored = (label) => {
+    const picked = [{ type: 'other', label, intensity: 3 }];
+    const [{ fields }] = symptomChanges('2026-03-02', { picked, time: '10:00' });
+    return [fields.type, fields.label];
+  };
+  assert.deepEqual(stored(' throat SWELLING '), ['throatSwelling', null]);
+  assert.deepEqual(stored('Ubelkeit'), ['nausea', null]);
+  assert.deepEqual(stored('Tinnitus '), ['other', 'Tinnitus']);
+});

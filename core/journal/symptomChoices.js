@@ -1,7 +1,22 @@
+import { soundsLikeEmergency } from '../assistant/emergency.js';
+import de from '../copy/de.js';
+import en from '../copy/en.js';
+import ro from '../copy/ro.js';
 import { foldText } from '../typedInput.js';
 import { EMERGENCY_SIGNS, SYMPTOM_TYPES } from '../vocabulary.js';
 
 export const isEmergencySign = ({ type }) => EMERGENCY_SIGNS.includes(type);
+
+/** A frightened person may type a sign as an "other" without seeing its chip. */
+export const needsUrgentCare = (symptom) => isEmergencySign(symptom) || soundsLikeEmergency(symptom.label ?? '');
+
+/** An "other" with a listed symptom's name, in any of the app's languages, is that symptom. */
+export function storedKindOf({ type, label }) {
+  const name = (type === 'other' && label?.trim()) || null;
+  const isNamed = (listed) => [en, ro, de].some((terms) => foldText(terms.symptom[listed]) === foldText(name));
+  const listed = name && SYMPTOM_TYPES.find(isNamed);
+  return listed ? { type: listed, label: null } : { type, label: name };
+}
 
 /** Each named "other" is a symptom of its own. */
 export const symptomKey = ({ type, label }) => (type === 'other' ? `other:${foldText(label ?? '')}` : type);

@@ -1,8 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { soundsLikeEmergency } from '#core/assistant/emergency.js';
-import { isEmergencySign } from '#core/journal/symptomChoices.js';
+import { needsUrgentCare } from '#core/journal/symptomChoices.js';
 import { symptomName } from '#core/translator.js';
 import { EMERGENCY_SIGNS } from '#core/vocabulary.js';
 import { ChoiceChip, Cluster, Revealed, UrgentCare } from '@/shared/components';
@@ -11,9 +10,6 @@ import { ChoiceChip, Cluster, Revealed, UrgentCare } from '@/shared/components';
 export const NEW_OTHER = { key: 'other', type: 'other', label: null };
 
 const SIGNS = EMERGENCY_SIGNS.map((type) => ({ key: type, type, label: null }));
-
-// A frightened person may type the sign as an "other" without seeing its chip.
-const isUrgent = (symptom) => isEmergencySign(symptom) || soundsLikeEmergency(symptom.label ?? '');
 
 /** Any number of symptoms, or with `single` exactly one, which keeps its intensity. */
 export function SymptomPicker({ choices, picked, single, onChange }) {
@@ -48,7 +44,7 @@ export function SymptomPicker({ choices, picked, single, onChange }) {
         {chip(NEW_OTHER, { dashed: true, icon: Plus })}
         {SIGNS.map((sign) => chip(sign, { icon: TriangleAlert, tone: 'danger' }))}
       </Cluster>
-      {picked.some(isUrgent) && (
+      {picked.some(needsUrgentCare) && (
         <Revealed>
           <UrgentCare />
         </Revealed>

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isEmergencySign } from '#core/journal/symptomChoices.js';
+import { needsUrgentCare } from '#core/journal/symptomChoices.js';
 import { symptomName } from '#core/translator.js';
 import { AppText, ChoiceChip, Cluster, ListRow, Panel, UrgentCare } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
@@ -55,7 +55,7 @@ export const SymptomsCard = memo(function SymptomsCard({ date, symptoms, noSympt
 
   return (
     <Panel title={t('symptom.card')} icon={Activity} tone="symptoms" onPress={canAdd ? () => openEditor() : undefined}>
-      {isToday && symptoms.some(isEmergencySign) && <UrgentCare />}
+      {isToday && symptoms.some(needsUrgentCare) && <UrgentCare />}
       {symptoms.length > 0 && (
         <View style={styles.list}>
           {symptoms.map((symptom) => (
