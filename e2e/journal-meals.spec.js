@@ -108,6 +108,18 @@ test('a half-filled meal is back after the app is killed', async ({ account, ope
   await expect(restarted.getByText('Unsaved meal')).toBeHidden();
 });
 
+test('a discarded draft can be brought back', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await addFoods(await openMealEditor(page), 'a banana, rice 100g');
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByRole('button', { name: 'Continue' })).toBeHidden();
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await saveSheet(page);
+  await expect(card(page, 'Meals')).toContainText(/Banana, Rice/);
+});
+
 test('an editor left at once, or saved untouched, changes nothing', async ({ account, openDevice }) => {
   const page = await openDevice(account, EVENING);
   await logMeal(page, 'rice');

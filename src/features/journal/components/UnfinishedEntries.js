@@ -4,6 +4,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Callout, Cluster } from '@/shared/components';
 import { useDayName, useGo } from '@/shared/hooks';
+import { showNotice } from '@/shared/notices';
 import { EDITOR_DRAFTS, routeOfDraft, useDraft, useStore } from '@/storage';
 import { readDraftKeys } from '@/storage/draft';
 
@@ -11,18 +12,22 @@ function UnfinishedEntry({ draftKey }) {
   const { t } = useTranslation('journal');
   const dayName = useDayName();
   const go = useGo();
-  const { draft, discard } = useDraft(draftKey, null);
+  const { draft, update, discard } = useDraft(draftKey, null);
   const { name, params } = routeOfDraft(draftKey);
   if (!draft) return null;
+  const title = `${t([`unfinished.${name}`, 'unfinished.DayEditor'])} · ${dayName(params.date, 'weekdayDay')}`;
+
+  function discardWithUndo() {
+    discard();
+    const undo = { label: t('common:undo'), onPress: () => update(() => draft) };
+    showNotice({ message: t('deleted', { name: title }), action: undo });
+  }
+
   return (
-    <Callout
-      tone="meals"
-      icon={Pencil}
-      title={`${t([`unfinished.${name}`, 'unfinished.DayEditor'])} · ${dayName(params.date, 'weekdayDay')}`}
-    >
+    <Callout tone="meals" icon={Pencil} title={title}>
       <Cluster>
         <ActionButton compact variant="secondary" label={t('common:continue')} onPress={() => go(name, params)} />
-        <ActionButton variant="quiet" label={t('unfinished.discard')} onPress={discard} />
+        <ActionButton variant="quiet" label={t('unfinished.discard')} onPress={discardWithUndo} />
       </Cluster>
     </Callout>
   );
