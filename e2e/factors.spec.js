@@ -189,6 +189,14 @@ test('a real pattern stands out on its page after the trial has ended', async ({
   await expect(card(page, 'The same day').getByRole('img', { name: /with it: \d+ of \d+/ })).toBeVisible();
 });
 
+test('a remedy that was made as a tick says on its page why it is not compared', async ({ account, openDevice }) => {
+  await tracking(account, { name: 'Cetirizine', kind: 'yesNo' });
+  const page = await openDevice(account, { ...DEVICE, path: '/factors' });
+  await button(page, /^Cetirizine/).click();
+  await expect(page.getByText('Medicines are not compared with bad days')).toBeVisible();
+  await expect(page.getByText('Bad days with and without it')).toBeHidden();
+});
+
 test('thirty factors with long names fit the smallest phone at double text size', async ({ account, openDevice }) => {
   const names = Array.from({ length: 30 }, (_, index) => `Nahrungsergänzungsmittel Nr ${index}`);
   await tracking(account, ...names.map((name) => ({ name, kind: 'yesNo' })));

@@ -1,4 +1,5 @@
 import { MIN_OCCASIONS, beatsChance, chanceOf, isSuspect } from './evidence.js';
+import { NIGHT_ENDS } from './exposures.js';
 import { continuesFlare } from './outcomes.js';
 
 /**
@@ -24,6 +25,7 @@ const MIN_DAYS_A_SIDE = 5;
 
 function hadIt(exposure, lag, { day, dayBefore, onset }) {
   if (lag === 1) return dayBefore ? exposure.on(dayBefore) : null;
+  if (exposure.followsNight && onset && onset < NIGHT_ENDS) return null;
   const had = exposure.on(day);
   return typeof had === 'string' && onset ? had <= onset : had;
 }
@@ -43,23 +45,25 @@ function count(counts, had, bad) {
 // All comparisons share one pass, which keeps the time linear once a journal outgrows the processor's cache.
 function measure(exposures, outcomes) {
   const tallies = exposures.flatMap((exposure) =>
-    exposure.lags.map((lag) => ({ exposure, lag, counts: noCounts(), occasions: noCounts() })),
+    exposure.lags.map((lag) => ({ exposure, lag, counts: noCounts(), occasions: noCounts(), withGaps: noCounts() })),
   );
   for (const outcome of outcomes) {
     const bad = outcome.onset ? 1 : 0;
-    for (const { exposure, lag, counts, occasions } of tallies) {
+    for (const { exposure, lag, counts, occasions, withGaps } of tallies) {
       const had = hadIt(exposure, lag, outcome);
-      if (had === null) continue;
-      count(counts, had, bad);
+      if (had !== null) count(counts, had, bad);
       // Pollen, stress and periods come in runs, and so do flares. Counting each day would make luck look like proof.
-      if (!continuesFlare(outcome)) count(occasions, had, bad);
+      if (continuesFlare(outcome)) continue;
+      if (had !== null) count(occasions, had, bad);
+      // On a bad day people tick what they had and skip the noes, so a finding must also hold if each gap was a no.
+      if (counts.total + counts.otherTotal > 0) count(withGaps, had, bad);
     }
   }
-  return tallies.map(({ exposure: { subject }, lag, counts, occasions }) => ({
+  return tallies.map(({ exposure: { subject }, lag, counts, occasions, withGaps }) => ({
     subject,
     lag,
     counts,
-    chance: chanceOf(occasions),
+    chance: Math.max(chanceOf(occasions), chanceOf(withGaps)),
   }));
 }
 

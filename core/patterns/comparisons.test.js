@@ -44,6 +44,18 @@ test('the verdict says how much is missing, then "could be chance", then "stands
   assert.equal(verdictOf(heat(true, BAD), heat(false), heat(false)), 'standsOut');
 });
 
+test('a factor is not blamed when its noes were skipped on bad days only', () => {
+  const verdictWith = (unanswered) =>
+    comparisonsIn(repeated(8, heat(true, BAD), heat(true), heat(false), unanswered, heat(false)))['factor:heat/0']
+      .verdict;
+  assert.deepEqual([verdictWith(BAD), verdictWith({ stress: 2 })], ['couldBeChance', 'standsOut']);
+});
+
+test('bad days before a factor was first recorded do not weaken it', () => {
+  const days = [...repeated(15, BAD, { stress: 2 }), ...repeated(5, heat(true, BAD), heat(false), heat(false))];
+  assert.equal(comparisonsIn(days)['factor:heat/0'].verdict, 'standsOut');
+});
+
 test('one long flare in one heat wave is one occasion', () => {
   const wave = comparisonsIn([...repeated(6, heat(true, BAD)), ...repeated(14, heat(false))])['factor:heat/0'];
   assert.deepEqual([counts(wave), wave.verdict], ['6/6 0/14', 'couldBeChance']);
@@ -69,6 +81,15 @@ test('medicines are not tested, except a painkiller taken before any symptom', (
   ]);
   assert.equal(counts(found['factor:painkiller/0']), '1/2 3/4');
   assert.equal(found['factor:antihistamine/0'], undefined);
+});
+
+test('a remedy that was made as a tick or a count is not compared either', () => {
+  const days = repeated(6, { factors: { own: 1 }, ...BAD }, ...repeated(2, { factors: { own: false } }));
+  const verdictFor = (kind) => (name) =>
+    comparisonsIn(days, { Factor: [{ id: 'own', name, kind }] })['factor:own/0']?.verdict;
+  const remedies = ['Cetirizine', 'DAO', 'Nasenspray', 'Loperamid', 'Desloratadină 5mg', 'Allergietablette'];
+  assert.deepEqual([...remedies.filter(verdictFor('yesNo')), ...remedies.filter(verdictFor('count'))], []);
+  assert.deepEqual(['Sauna', 'Hair spray', 'Pillow', 'Tablet time'].map(verdictFor('yesNo')), repeated(4, 'standsOut'));
 });
 
 test('a painkiller logged in one sitting with its symptom is not blamed for it', () => {
@@ -110,6 +131,15 @@ test('sleep is short under 6 hours or at quality 2, and stress is high from 4', 
     { energy: 3 },
   ]);
   assert.deepEqual([counts(found['shortSleep/0']), counts(found['highStress/0'])], ['1/3 0/2', '1/2 0/1']);
+});
+
+test('sleep and stress are not blamed for a flare in the night before they were rated', () => {
+  const countsWith = (bad) => {
+    const found = comparisonsIn(repeated(6, { sleepHours: 4, stress: 5, bad }, { sleepHours: 8, stress: 2 }));
+    return [counts(found['shortSleep/0']), counts(found['highStress/0'])];
+  };
+  assert.deepEqual(countsWith('05:59'), ['0/0 0/6', '0/0 0/6']);
+  assert.deepEqual(countsWith('06:00'), ['6/6 0/6', '6/6 0/6']);
 });
 
 test('leftovers count on days with a meal, and only before the onset', () => {

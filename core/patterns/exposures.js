@@ -1,7 +1,8 @@
 import { periodStarts } from '../cycle.js';
-import { dayNumber, minutesOf } from '../dates.js';
-import { factorEntry, factorKind, isMedicine, isPainkiller } from '../factors/index.js';
-import { dayPartBegin } from '../journal/timeOfDay.js';
+import { dayNumber } from '../dates.js';
+import { factorEntry, factorKind, isPainkiller } from '../factors/index.js';
+import { cameBeforeSymptoms } from './beforeSymptoms.js';
+import { isRemedy } from './remedies.js';
 
 /**
  * Something other than a food that a day can have.
@@ -10,6 +11,7 @@ import { dayPartBegin } from '../journal/timeOfDay.js';
  * @property {(0 | 1)[]} lags Whether it is held against the same day, the next day or both.
  * @property {(day: import('../days.js').Day) => boolean | string | null} on True, false, the time at which it
  *   happened, or null when the day does not say.
+ * @property {boolean} [followsNight] It is rated after the night, so a flare in that night may have caused it.
  */
 
 export const SHORT_SLEEP_HOURS = 6;
@@ -25,8 +27,6 @@ const ALMOST_DAILY = 0.2;
 /** A factor ticked without a time belongs to the waking day, so it did not come before a flare in the night. */
 export const NIGHT_ENDS = '06:00';
 
-/** A tablet and the symptom that it was for are often logged together, and in that order. */
-const ONE_SITTING_MINUTES = 10;
 const BOTH_DAYS = [0, 1];
 
 function shortSleep({ log: { sleepHours, sleepQuality } }) {
@@ -88,14 +88,10 @@ function trackedFactor(factor, atLeast) {
   };
 }
 
-const earliestOnset = ({ onset, approximate }) => minutesOf(approximate ? dayPartBegin(onset) : onset);
-
 // People take painkillers because of symptoms, so a dose counts only when it came before any symptom that day.
 function takenFirst(day, factorId) {
   const entry = factorEntry(day, factorId);
-  if (!entry.present || day.symptoms.length === 0) return entry.present;
-  const surelyBefore = Math.min(...day.symptoms.map(earliestOnset)) - ONE_SITTING_MINUTES;
-  return [entry, ...entry.doses].some(({ time }) => time != null && minutesOf(time) < surelyBefore);
+  return entry.present && [entry, ...entry.doses].some((taken) => cameBeforeSymptoms(taken, day));
 }
 
 function factorExposure(factor, outcomes) {
@@ -113,11 +109,9 @@ function factorExposure(factor, outcomes) {
 /** @returns {Exposure[]} */
 export function exposuresOf({ profile, factors }, outcomes, days) {
   return [
-    ...factors
-      .filter((factor) => !isMedicine(factor) || isPainkiller(factor))
-      .map((factor) => factorExposure(factor, outcomes)),
-    { subject: { kind: 'shortSleep' }, lags: BOTH_DAYS, on: shortSleep },
-    { subject: { kind: 'highStress' }, lags: BOTH_DAYS, on: highStress },
+    ...factors.filter((factor) => !isRemedy(factor)).map((factor) => factorExposure(factor, outcomes)),
+    { subject: { kind: 'shortSleep' }, lags: BOTH_DAYS, on: shortSleep, followsNight: true },
+    { subject: { kind: 'highStress' }, lags: BOTH_DAYS, on: highStress, followsNight: true },
     { subject: { kind: 'leftovers' }, lags: BOTH_DAYS, on: leftovers },
     // The days around a period already run past its start, so "the next day" would add nothing.
     ...(profile.tracksCycle === false ? [] : [{ subject: { kind: 'period' }, lags: [0], on: aroundPeriod(days) }]),

@@ -3,7 +3,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
 import { shiftDate } from '#core/dates.js';
 import { changesToArchive, changesToRestore, factorTally, isMedicine } from '#core/factors/index.js';
-import { PATTERN_LOOKBACK_DAYS } from '#core/patterns/index.js';
+import { PATTERN_LOOKBACK_DAYS, isRemedy } from '#core/patterns/index.js';
 import { ActionButton, Callout, ChoiceGroup, Page, Spinner } from '@/shared/components';
 import { useGo, useToday } from '@/shared/hooks';
 import { useJournal, useSave } from '@/storage';
@@ -22,6 +22,7 @@ function Findings({ factor, today }) {
   const from = shiftDate(today, 1 - period);
   const journal = useJournal(shiftDate(from, -PATTERN_LOOKBACK_DAYS), today);
   const days = journal?.days.filter((day) => day.date >= from);
+  const isCompared = !isMedicine(factor) && !isRemedy(factor);
   return (
     <>
       <ChoiceGroup
@@ -33,10 +34,8 @@ function Findings({ factor, today }) {
         onChange={setPeriod}
       />
       {journal ? <HowOften factor={factor} tally={factorTally(days, factor.id, today)} /> : <Spinner />}
-      {isMedicine(factor) && <Callout text={t('page.medicine')} />}
-      {journal && !isMedicine(factor) && (
-        <WithAndWithout factorId={factor.id} journal={journal} from={from} to={today} />
-      )}
+      {!isCompared && <Callout text={t('page.medicine')} />}
+      {journal && isCompared && <WithAndWithout factorId={factor.id} journal={journal} from={from} to={today} />}
     </>
   );
 }

@@ -123,7 +123,7 @@ export default {
     sameDay: 'Am selben Tag',
     nextDay: 'Am Tag danach',
     method:
-      'Ein schlechter Tag hat ein Symptom der Stärke 4 oder 5. Das sind Zahlen aus deinem Tagebuch. Eine Ursache zeigen sie nicht.',
+      'Ein schlechter Tag hat ein Symptom der Stärke 4 oder 5. Das sind Zahlen aus deinem Tagebuch. Eine Ursache zeigen sie nicht. Auch was du wegen der Symptome tust oder nimmst, fällt auf schlechte Tage.',
     medicine:
       'Medikamente werden hier nicht mit schlechten Tagen verglichen, denn oft sind Symptome der Grund für die Einnahme. Fragen zur Dosis klärst du in der Arztpraxis oder Apotheke.',
   },

@@ -113,7 +113,7 @@ export default {
     sameDay: 'The same day',
     nextDay: 'The next day',
     method:
-      'A bad day has a symptom of intensity 4 or 5. These are counts from your journal, and they do not show a cause.',
+      'A bad day has a symptom of intensity 4 or 5. These are counts from your journal, and they do not show a cause. Anything that you do or take because of symptoms goes with bad days too.',
     medicine:
       'Medicines are not compared with bad days here, since symptoms are often why they are taken. For anything about doses, ask your doctor or pharmacist.',
   },

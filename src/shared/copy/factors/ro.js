@@ -125,7 +125,7 @@ export default {
     sameDay: 'În aceeași zi',
     nextDay: 'A doua zi',
     method:
-      'O zi proastă are un simptom de intensitate 4 sau 5. Acestea sunt cifre din jurnalul tău și nu arată o cauză.',
+      'O zi proastă are un simptom de intensitate 4 sau 5. Acestea sunt cifre din jurnalul tău și nu arată o cauză. Și ce faci sau iei din cauza simptomelor apare în zilele proaste.',
     medicine:
       'Medicamentele nu sunt comparate aici cu zilele proaste, fiindcă adesea le iei tocmai din cauza simptomelor. Pentru orice ține de doze, întreabă medicul sau farmacistul.',
   },
