@@ -1,5 +1,6 @@
 import { MIN_OCCASIONS, beatsChance, chanceOf, isSuspect } from './evidence.js';
 import { continuesFlare } from './outcomes.js';
+import { isBlandFood } from './remedies.js';
 import { foodWindows } from './windows.js';
 
 /**
@@ -21,6 +22,7 @@ const COMES_IN_RUNS = 1 / 3;
 
 const isBad = (window) => window.outcome.onset !== undefined;
 const isIndependent = (window) => window.independent;
+const lowerQuartile = (numbers) => numbers.sort((a, b) => a - b)[Math.floor(numbers.length / 4)];
 
 /** Gives a food's counts among `windows`, from the windows that hold it. */
 function counterFor(windows) {
@@ -32,13 +34,34 @@ function counterFor(windows) {
 }
 
 // One pot of soup that lasts through a three-day flare is one occasion, not three.
-function withoutRepeats(counts, { windows }) {
+function repeatsOf({ windows }) {
   const secondHelpings = windows
     .filter(({ outcome }, index) => index > 0 && windows[index - 1].outcome === outcome.previous)
     .filter(isIndependent);
-  if (secondHelpings.length < COMES_IN_RUNS * (counts.hits + counts.otherHits)) return counts;
-  const repeats = secondHelpings.filter(({ outcome }) => continuesFlare(outcome)).length;
-  return { ...counts, hits: counts.hits - repeats, total: counts.total - repeats };
+  if (secondHelpings.length < COMES_IN_RUNS * windows.filter(isIndependent).length) return [];
+  return secondHelpings.filter(({ outcome }) => continuesFlare(outcome));
+}
+
+// Rice and tea that were had because a flare had begun say nothing about what set it off.
+function eatenWhileUnwell({ windows, whileWell }) {
+  const well = new Set(whileWell);
+  return windows.filter((window) => isBad(window) && isIndependent(window) && !well.has(window));
+}
+
+/** Gives how often luck alone would put a food in as many bad-day windows. */
+function testFor(windows, testCount) {
+  // A meal that was not logged is not a meal without the food, and people log more fully around a bad day.
+  const fewestMeals = lowerQuartile(windows.filter(isBad).map(({ mealCount }) => mealCount));
+  const isTested = (window) => isIndependent(window) && (isBad(window) || window.mealCount >= fewestMeals);
+  const count = counterFor(windows.filter(isTested));
+  return (food) => {
+    const counts = count(food.windows.filter(isTested));
+    const chanceWithout = ({ length }) =>
+      chanceOf({ ...counts, hits: counts.hits - length, total: counts.total - length });
+    const chance = chanceWithout(repeatsOf(food));
+    // The first test has allowed for the number of foods, so the second need not do so again.
+    return isBlandFood(food.item) ? Math.max(chance, chanceWithout(eatenWhileUnwell(food)) / testCount) : chance;
+  };
 }
 
 function eatenTogether(food, other) {
@@ -61,10 +84,9 @@ function groupCompanions(ranked) {
 export function suspectFoods(outcomes) {
   if (!outcomes.some(({ onset }) => onset)) return [];
   const { windows, foods } = foodWindows(outcomes);
-  const [countAll, countIndependent] = [counterFor(windows), counterFor(windows.filter(isIndependent))];
-  const chanceFor = (food) => chanceOf(withoutRepeats(countIndependent(food.windows.filter(isIndependent)), food));
-
   const tested = foods.filter((food) => food.windows.length >= MIN_OCCASIONS);
+  const [countAll, chanceFor] = [counterFor(windows), testFor(windows, tested.length)];
+
   const ranked = tested
     .map((food) => ({ ...food, counts: countAll(food.windows) }))
     .filter(({ counts }) => isSuspect(counts))

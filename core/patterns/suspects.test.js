@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { generateJournal } from '../../test/support/generateJournal.js';
-import { repeated, writtenJournal } from '../../test/support/writtenJournal.js';
+import { repeated, writtenJournal, writtenRecords } from '../../test/support/writtenJournal.js';
 import { shiftDate } from '../dates.js';
 import { assembleJournal } from '../days.js';
 import { findPatterns } from './index.js';
@@ -95,6 +95,37 @@ test('a flare logged at 23:00 and again at 01:00 is one occasion for the test', 
 test('one dish eaten all through one long flare does not stand out', () => {
   const days = [...repeated(4, badAfter('soup')), ...repeated(12, lunch())];
   assert.deepEqual([countsIn(days), standingOutIn(days)], [['soup 4/4 0/12'], []]);
+});
+
+test('a bland food that is eaten once a flare has begun stays a suspect, but does not stand out', () => {
+  const quiet = repeated(3, lunch());
+  const afterMildSymptom = (food) => repeated(6, { ...badAfter(food), mild: '10:00' }, ...quiet);
+  const onSecondDay = (food) => repeated(6, badAfter(), badAfter(food), ...quiet);
+  const inOneSitting = (food) => repeated(6, { meals: { '15:00': [food] }, bad: '15:00' }, ...quiet);
+  for (const daysWith of [afterMildSymptom, onSecondDay, inOneSitting]) {
+    for (const food of ['oats', 'tea', { freeText: 'Magentee' }]) {
+      assert.deepEqual([suspectsIn(daysWith(food)).length, standingOutIn(daysWith(food))], [1, []]);
+    }
+    assert.deepEqual(standingOutIn(daysWith('tomato')), ['tomato']);
+  }
+  assert.deepEqual(standingOutIn(repeated(6, badAfter('oats'), ...quiet)), ['oats']);
+});
+
+test('tea "in the afternoon" is not known to come before a symptom of that afternoon', () => {
+  const days = repeated(6, { meals: { '15:30': ['tea'] }, bad: '17:00' }, ...repeated(3, lunch()));
+  const standsOutIf = (approximate) => {
+    const Meal = writtenRecords('2026-03-02', days).Meal.map((meal) => ({ ...meal, approximate }));
+    const { journal, range } = writtenJournal(days, { Meal });
+    return findPatterns(journal, range).suspects[0].standsOut;
+  };
+  assert.deepEqual([standsOutIf(false), standsOutIf(true)], [true, false]);
+});
+
+test('the usual lunch does not stand out because good days hold only a breakfast', () => {
+  const breakfast = { '08:00': ['bread'] };
+  const badDay = { meals: { ...breakfast, '13:00': ['pasta'] }, bad: '15:00' };
+  const days = repeated(6, badDay, ...repeated(3, { meals: breakfast }));
+  assert.deepEqual([countsIn(days), standingOutIn(days)], [['pasta 6/6 0/18'], []]);
 });
 
 test('foods that were nearly always eaten together are one finding', () => {
