@@ -3,7 +3,8 @@ import { TABLES } from './schema/tables.js';
 
 /**
  * One part of a user's action. `fields` holds only what is being set, and null clears a field.
- * @typedef {{table: string, rowId: string, fields: object} | {table: string, rowId: string, remove: true}} Change
+ * One that `yields` only fills a gap: it loses to any edit of the row that this device has not seen yet.
+ * @typedef {{table: string, rowId: string, fields: object, yields?: true} | {table: string, rowId: string, remove: true}} Change
  */
 
 // Rows made together then sit together in every index, which keeps a long journal's sync linear.
@@ -13,6 +14,9 @@ export const newRowId = () => timeOrderedUuid();
 export function putRow(table, fields, rowId = TABLES[table].idFrom?.(fields) ?? newRowId()) {
   return { table, rowId, fields };
 }
+
+/** @param {Change[]} changes @returns {Change[]} */
+export const yielding = (changes) => changes.map((change) => ({ ...change, yields: true }));
 
 /** Its children go with it. @returns {Change} */
 export const removeRow = (table, rowId) => ({ table, rowId, remove: true });

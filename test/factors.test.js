@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { putRow } from '#core/changes.js';
 import { emptyDay } from '#core/days.js';
 import {
@@ -183,6 +184,30 @@ test('with a server', async (t) => {
       assert.equal(factorTally(await store.days(MONDAY, TUESDAY), factors[0].id, TUESDAY).yes, 2);
     }
   });
+
+  for (const undone of [false, true]) {
+    await t.test(`"none of the others"${undone ? ', undone,' : ''} keeps a yes that it has not seen`, async () => {
+      const { token } = await server.signUp();
+      const [phone, tablet] = await Promise.all([1, 2].map(() => openDevice(transportTo(server.url, token))));
+      await phone.sync();
+      await phone.store.commit(changesForChoices(['heat', 'pollen']));
+      for (const device of [phone, tablet]) await device.sync();
+
+      await phone.store.commit(changesToAnswer(MONDAY, 'heat', true));
+      await setTimeout(5);
+      const factors = await tablet.store.records('Factor');
+      assert.equal(factors.length, 2);
+      const { undo } = await tablet.store.commit(changesForNoneOfTheOthers(factors, emptyDay(MONDAY)));
+      if (undone) await tablet.store.commit(undo);
+      for (const device of [phone, tablet, phone]) await device.sync();
+
+      for (const { store } of [phone, tablet]) {
+        const [day] = await store.days(MONDAY, MONDAY);
+        assert.equal(factorEntry(day, 'heat').present, true);
+        assert.equal(factorEntry(day, 'pollen').present, undone ? null : false);
+      }
+    });
+  }
 
   await t.test('it refuses an empty or over-long name and a negative count, with the reason', async () => {
     const { push } = await server.signUp();

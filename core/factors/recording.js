@@ -1,4 +1,4 @@
-import { putRow } from '../changes.js';
+import { putRow, yielding } from '../changes.js';
 import { minutesOf } from '../dates.js';
 import { fieldProblem } from '../schema/validate.js';
 import { parseDecimal } from '../typedInput.js';
@@ -67,8 +67,9 @@ export function changesForTap(factor, day, time) {
   }
 }
 
+/** What looks unanswered here may be a yes on a device that has not synced yet. */
 export const changesForNoneOfTheOthers = (factors, day) =>
-  unansweredFactors(factors, day).flatMap((factor) => changesToAnswer(day.date, factor.id, false));
+  yielding(unansweredFactors(factors, day).flatMap((factor) => changesToAnswer(day.date, factor.id, false)));
 
 /** A typed count such as `2` or `0,5`; nothing typed is no amount. @returns {{amount: number | null} | {problem: object}} */
 export function readCount(typed) {

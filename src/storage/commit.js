@@ -1,4 +1,4 @@
-import { putRow } from '#core/changes.js';
+import { putRow, yielding } from '#core/changes.js';
 import { deletedRow, isLive, nextStamp } from '#core/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 import { addressProblem, payloadProblem, wholeRowProblem } from '#core/schema/validate.js';
@@ -15,14 +15,14 @@ const sameValue = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? nu
 const givenFields = (fields) => Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 
 /** The fields that differ from the held row, under one new stamp; null when there are none. */
-function stampedEdit({ table, rowId }, fields, held, now) {
+function stampedEdit({ table, rowId, yields }, fields, held, now) {
   const { together = [] } = TABLES[table];
   const differing = Object.keys(fields).filter((field) => !sameValue(fields[field], held?.payload[field]));
   if (differing.length === 0) return null;
   if (differing.some((field) => together.includes(field))) differing.push(...together);
 
   const values = { ...held?.payload, ...fields };
-  const stamp = nextStamp(now, held?.updatedAt);
+  const stamp = nextStamp(yields ? 0 : now, held?.updatedAt);
   const edit = { table, rowId, op: 'upsert', payload: {}, updatedAt: {} };
   for (const field of differing) {
     edit.payload[field] = values[field] ?? null;
@@ -69,5 +69,6 @@ export async function commitChanges(sql, changes, now) {
   const entry = entryOf(working.before(subject) ?? subject);
   await working.save();
   await enqueue(sql, rows, now, () => entry);
-  return { undo: changesToUndo(rows.map((after) => ({ before: working.before(after), after }))) };
+  const undo = changesToUndo(rows.map((after) => ({ before: working.before(after), after })));
+  return { undo: changes.every(({ yields }) => yields) ? yielding(undo) : undo };
 }
