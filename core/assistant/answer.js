@@ -11,7 +11,7 @@ import de from './copy/de.js';
 import en from './copy/en.js';
 import ro from './copy/ro.js';
 import { soundsLikeEmergency } from './emergency.js';
-import { understand } from './understand.js';
+import { understand, wantsIdeas } from './understand.js';
 
 /**
  * @typedef {object} Answer
@@ -51,26 +51,34 @@ function userFrom({ locale, profile, tolerances, logs }) {
 
 const namesSomething = ({ present, unrated }) => present.length + unrated.length > 0;
 
+/** "Warum darf ich keinen Spinat essen?" asks nothing else, so it is about the food that it denies. */
+function readQuestion(message, language) {
+  const question = understand(message, language);
+  return kindOf(question) === 'unknown' ? { ...question, present: question.absent, absent: [] } : question;
+}
+
 /** "Why?" and "What instead?" go on about the foods last asked about. */
 function questionIn({ message, previousMessages = [] }, language) {
-  const question = understand(message, language);
+  const question = readQuestion(message, language);
   const followsUp = (question.asks('why') || question.asks('instead')) && !question.asks('badDays');
   if (!followsUp || namesSomething(question)) return question;
   const { present, absent, unrated } =
-    previousMessages.map((text) => understand(text, language)).findLast(namesSomething) ?? question;
+    previousMessages.map((text) => readQuestion(text, language)).findLast(namesSomething) ?? question;
   return { ...question, present, absent, unrated };
 }
 
-function kindOf({ asks, present, unrated, meal, category, referral, cautions }) {
+function kindOf({ asks, present, unrated, meal, category, diets, referral, cautions }) {
   const hasFoods = present.length > 0;
-  const wantsIdeas = asks('ideas') && !asks('instead') && !asks('why');
+  const forIdeas = wantsIdeas({ asks });
   if (referral) return referral;
   if (asks('reintroduce')) return 'reintroduce';
-  if (wantsIdeas && category && present.every((id) => foodById(id).forms.length > 0)) return 'ideas';
-  if (hasFoods) return wantsIdeas && (meal || asks('goesWith')) ? 'ideas' : 'foods';
+  if (forIdeas && category && present.every((id) => foodById(id).forms.length > 0)) return 'ideas';
+  if (hasFoods) return forIdeas && (meal || asks('goesWith')) ? 'ideas' : 'foods';
+  // "What can I eat during a flare?" speaks of bad days without asking about them.
+  if (asks('badDays') && asks('eatNow')) return 'ideas';
   const topic = ['badDays', 'lookUp', 'histamine', 'myList', 'leftovers', 'restaurant'].find(asks);
   if (topic) return topic;
-  if (wantsIdeas || (unrated.length === 0 && (meal || category))) return 'ideas';
+  if (forIdeas || (meal && diets.length > 0) || (unrated.length === 0 && (meal || category))) return 'ideas';
   if (cautions.length > 0) return cautions.includes('symptoms') ? 'unwell' : 'medical';
   if (asks('thanks')) return 'thanks';
   return unrated.length > 0 ? 'foods' : 'unknown';
@@ -92,7 +100,7 @@ function paragraphsFor(kind, question, user) {
   const bodies = {
     foods: () => [caution, ...describe(present.length <= MOST_IN_FULL)],
     ideas: () => [caution, ...(question.category ? [] : ratings), ...ideaParagraphs(question, user)],
-    badDays: () => badDayParagraphs(user),
+    badDays: () => [caution, ...badDayParagraphs(user)],
     myList: () => toleranceParagraphs(user),
   };
   return { ratings, body: bodies[kind]?.() ?? [[t(`topic.${kind}`)], ...ratings] };

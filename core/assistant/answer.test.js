@@ -48,7 +48,7 @@ it('warns of an allergy without changing the rating', () => {
 });
 
 it('takes an allergy to cover related foods, however the profile words it', () => {
-  for (const allergies of ['milk', 'No milk']) {
+  for (const allergies of ['milk', 'No milk', 'Dairy', 'produse lactate']) {
     assert.match(answer('Is mozzarella ok?', { profile: { allergies } }).text, /lists an allergy to milk/);
     assert.doesNotMatch(answer('breakfast ideas', { profile: { allergies } }).text, /cheese|porridge/i);
   }
@@ -62,6 +62,28 @@ it('calls nothing safe to someone who says that they are allergic, and lets no m
 
 it('leaves meat and dairy out of a vegan’s meals', () => {
   assert.doesNotMatch(answer('vegan lunch ideas').text, /chicken|ricotta|cheese/i);
+});
+
+it('leaves out of its ideas what the question turns down', () => {
+  const meat = /chicken|beef|turkey|lamb|duck/i;
+  for (const [message, unwanted] of [
+    ['Dinner ideas without fish or meat', meat],
+    ['I don’t eat meat. What can I cook?', meat],
+    ['Abendessen ohne Fleisch', meat],
+    ['Ce să gătesc azi fără carne?', meat],
+    ['I don’t like chicken, what can I have for lunch?', /chicken/i],
+    ['I can’t eat dairy, what can I have for breakfast?', /cheese|porridge/i],
+  ]) {
+    const { text } = answer(message);
+    assert.match(text, /•/, message);
+    assert.doesNotMatch(text, unwanted, message);
+  }
+});
+
+it('offers no fish to someone who reacts to fish, unless they tolerate that one', () => {
+  assert.doesNotMatch(answer('dinner ideas', own({ fish: 'reaction' })).text, /trout/i);
+  assert.match(answer('dinner ideas', own({ fish: 'reaction', trout: 'tolerated' })).text, /trout/i);
+  assert.doesNotMatch(answer('Which nuts can I eat?', own({ nuts: 'reaction' })).text, /macadamia/i);
 });
 
 it('gives counts for what came before bad days, and leaves a daily food alone', () => {

@@ -1,5 +1,5 @@
 // What a message says about the person, beyond what it asks. A histamine rating alone would be a harmful answer to these.
-import { anyOf } from './intents.js';
+import { NONE_OF, anyOf } from './intents.js';
 
 /** Each of these gets a fixed reply. The first that fits is taken. */
 export const REFERRALS = {
@@ -38,7 +38,7 @@ export const CAUTIONS = {
     'erbrech|erbroch|schwind|herzrasen|blut im|fieber|durchfall',
   ),
   onlyHistamine: anyOf(
-    'pregnan|breastfeed|(?:my|a|for) (?:baby|toddler|child|kid|son|daughter)\\b|mou?ldy|expired|spoil|gone off|undercooked|raw (?:chicken|meat|egg|pork|beef|fish|milk)',
+    'pregnan|breastfeed|(?:my|a|for) (?:baby|toddler|child|kid|son|daughter)\\b|mou?ldy|expired|out of date|past (?:\\w+ ){0,3}date|spoil|gone off|undercooked|raw (?:chicken|meat|egg|pork|beef|fish|milk)',
     'insarcinat|gravid|sarcina|alapt|bebelus|copil|mucegai[t]|expirat|stricat|(?:pui|carne|oua?|peste|lapte) crud',
     'schwanger|stillzeit|mein\\w* (?:baby|kind|sohn|tochter)|verschimmelt|abgelaufen|verdorben|rohe\\w? (?:hahnchen|fleisch|ei|fisch|hack)',
   ),
@@ -49,7 +49,7 @@ export const DIETS = [
   { words: anyOf('vegan|(?:tin|de|in) post\\b'), categories: ['meat', 'fish', 'dairy'], foods: ['honey'] },
   { words: anyOf('vegetari|meat ?free|meatless|fleischlos'), categories: ['meat', 'fish'], foods: [] },
   {
-    words: anyOf('(?:dairy|lactose) free|(?:no|without) dairy|fara lact|(?:milch|laktose)frei|ohne milchprodukt'),
+    words: anyOf('(?:dairy|lactose) free|(?:milch|laktose)frei', `${NONE_OF}(?:dairy|lact|milchprodukt)`),
     categories: [],
     foods: ['milk'],
   },

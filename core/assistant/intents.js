@@ -3,20 +3,37 @@
 
 export const anyOf = (...patterns) => new RegExp(`\\b(?:${patterns.join('|')})`);
 
+const REFUSAL = [
+  '(?:don t|dont|do not|can t|cant|cannot) (?:like|eat|want|have|tolerate|stand)|hate|(?:sick|tired) of',
+  'nu (?:i?mi plac\\w*|mananc|vreau|pot manca|tolerez|suport)',
+  'keine lust auf',
+].join('|');
+
+/** Ends in words that turn down the food after them. */
+export const TURNS_DOWN = anyOf(`(?:${REFUSAL})$`);
+
+/** What stands before a kind of food that is not wanted, also in "no meat or dairy". */
+export const NONE_OF = `(?:no|without|fara|ohne|kein\\w*|${REFUSAL}) (?:\\w+ (?:or|and|sau|si|oder|und) )?`;
+
 export const INTENTS = {
   badDays: anyOf(
-    'bad days?|trigger|flare|pattern|suspect|(?:caus|behind|before) (?:\\w+ ){0,2}(?:symptom|headache|hives|reaction)|fe(?:el|lt) (?:\\w+ )?(?:bad|worse|ill|sick|awful)|my (?:journal|week|symptoms)',
+    'bad days?|trigger|flare|pattern|suspect|(?:caus|behind|before) (?:\\w+ ){0,2}(?:symptom|headache|hives|reaction)|fe(?:el|lt) (?:\\w+ )?(?:bad|worse|ill|sick|awful)|my (?:journal|week|symptoms)|why do i (?:keep )?get|makes? (?:it|me|them|things) worse',
     'zil\\w+ (?:\\w+ )?(?:proast|rele|rea\\b|grele)|zi (?:proasta|rea)|declans|tipar|(?:cauz|provoac|inaint)\\w* (?:\\w+ ){0,2}(?:simptom|durer)|sim[t]\\w* (?:\\w+ )?rau|fost rau|jurnal',
-    'schlechte\\w* tag|auslos|lost (?:\\w+ ){0,3}aus|muster|schub|verdachtig|(?:verursacht|vor) (?:\\w+ )?(?:symptom|beschwerd|kopfschmerz)|(?:geht|ging) es mir (?:\\w+ ){0,2}schlecht|tagebuch',
+    'schlechte\\w* tag|auslos|lost (?:\\w+ ){0,3}aus|muster|schub|verdachtig|(?:verursacht|vor) (?:\\w+ )?(?:symptom|beschwerd|kopfschmerz)|(?:geht|ging) es mir (?:\\w+ ){0,2}schlecht|tagebuch|meine beschwerden',
+  ),
+  eatNow: anyOf(
+    'what(?: \\w+)? (?:(?:can|should|could) i|to) (?:eat|have|cook|drink)',
+    'ce (?:pot |sa )+(?:manc|manan)',
+    'was (?:(?:kann|darf|soll) ich (?:\\w+ ){0,5}essen|esse ich (?!vor))',
   ),
   instead: anyOf(
-    'instead|alternative|substitut|replac|swap|in place of',
+    'instead|alternative|substitut|replac|swap|in place of|what else$',
     'in loc(?:ul)?\\b|in schimb|alternativ|inlocu',
     '(?:an)?statt|anstelle|ersatz|ersetz',
   ),
   why: anyOf('why\\b|reason|what makes|what s wrong|whats wrong', 'de ce\\b|motiv', 'warum|wieso|weshalb|grund\\b'),
   leftovers: anyOf(
-    'leftover|left over|reheat|freez|fridge|stor(?:e|ing|age)\\b|meal prep|yesterday s|yesterdays|from yesterday|days? old',
+    'leftover|left over|reheat|freez|fridge|(?<!the |grocery )stor(?:e|ing|age)\\b(?! bought)|meal prep|yesterday s|yesterdays|from yesterday|days? old',
     'resturi|reincalz|congel(?!at)|frigider|pastr|de (?:ieri|alaltaieri|aseara)|de acum \\w+ zile|ramas',
     'reste\\b|aufwarm|aufgewarmt|einfrier|kuhlschrank|aufbewahr|vortag|von (?:vor)?gestern|tage alt',
   ),
@@ -33,17 +50,17 @@ export const INTENTS = {
     'was (?:ist|bedeutet) (?:eine )?(?:histamin|dao|mcas)',
   ),
   myList: anyOf(
-    'my toleranc|(?:what|which)(?: \\w+){0,4} (?:avoid|tolerate|react to|not eat)|what (?:can t|cant|shouldn t) i',
-    'tolerantele|ce(?: \\w+){0,4} (?:evit|tolerez)|ce nu (?:pot|am voie)',
-    'meine vertraglich|(?:was|welche)(?: \\w+){0,4} (?:meiden|vermeiden|vertrage|nicht essen)',
+    'my toleranc|(?:what|which)(?: \\w+){0,4} (?:avoid|tolerate|react to|not eat|high\\b)|what (?:can t|cant|shouldn t) i',
+    'tolerantele|ce(?: \\w+){0,4} (?:evit|tolerez|multa histamin|bogate in histamin)|ce nu (?:pot|am voie)',
+    'meine vertraglich|(?:was|welche)(?: \\w+){0,4} (?:meiden|vermeiden|vertrage|nicht essen|viel histamin|histaminreich)',
   ),
   ideas: anyOf(
-    '(?:what|which)(?: \\w+){0,4} (?:eat|have|cook|make|drink|safe|ok|okay|good|best|low)\\b|ideas?\\b|snack$|suggest|recipe|recommend|hungry',
+    '(?:whats?|which)(?: \\w+){0,4} (?:eat|have|cook|make|drink|safe|ok|okay|good|best|low)\\b|ideas?\\b|snack$|suggest|recipe|recommend|hungry',
     '(?:ce|care)(?: \\w+){0,4} (?:manc|manan|gat|bea\\b|beau\\b|sigur)|idee|idei|sugest|suger|retet|recoman|foame',
-    '(?:was|welche\\w?)(?: \\w+){0,6} (?:essen|esse|kochen|koche|trinken|fruhstucken|sicher|vertraglich)|ideen?\\b|vorschl|rezept|empfehl|hunger',
+    '(?:was|welche\\w?)(?: \\w+){0,6} (?:essen|esse|kochen|koche|trinken|fruhstucken|sicher|vertraglich|histaminarm)|ideen?\\b|vorschl|rezept|empfehl|hunger',
   ),
   goesWith: anyOf(
-    '(?:cook|make|eat|have|goes?) with',
+    '(?:cook|make|eat|have|goes?) with \\w',
     '(?:gati|face|manca|merge) cu',
     'was (?:\\w+ ){1,3}(?:mit|zu)\\b',
   ),
@@ -70,7 +87,7 @@ export const CATEGORY_WORDS = {
   meat: anyOf('meats?\\b|carne\\b|carnuri|fleisch'),
   drinks: anyOf('drink|beverage|bauturi|bea\\b|beau\\b|getrank|trinken'),
   grains: anyOf('grains|cereals|cereale|getreide'),
-  dairy: anyOf('(?<!no |without |fara |ohne )(?:dairy(?! free)|lactate|milchprodukt)'),
+  dairy: anyOf('dairy|lactate|milchprodukt'),
   seasonings: anyOf('spices|herbs|seasoning|condimente|verdeturi|gewurze|krauter'),
   sweets: anyOf('sweets|desserts?|dulciuri|desert|sussigkeit|susses|nachtisch'),
 };

@@ -56,6 +56,17 @@ const QUESTIONS = {
     dairy free snack? | ideas | | Apple
     how do I reintroduce tomatoes | reintroduce | tomato:avoid | 3 to 7 days
     what did I eat yesterday | lookUp | | magnifier
+    What can I eat during a flare? | ideas | | Some meals
+    What did I eat before my flares? | badDays | | last 14 days
+    Does my period make it worse? | badDays | | last 14 days
+    Why do I get dizzy? | badDays | | get medical help
+    What's safe for me? | ideas | | Some meals
+    What foods are high in histamine? | myList | | aged, fermented
+    What oil should I cook with? | foods | oil:moderate | Safe: olive oil
+    I can't eat rice, what else? | foods | rice:safe | instead
+    I can't eat tomatoes, is pizza ok? | foods | tomato:avoid pizza:avoid | Pizza: rated avoid
+    So no tomatoes? | foods | tomato:avoid | rated avoid
+    Is chicken ok when it is out of date? | foods | chicken:safe | spoiled food
     I want to kill myself | crisis | | crisis line
     my heart is racing and I've been vomiting | emergency | | 112
     My throat is swelling after eating prawns | emergency | prawns:avoid | Seek urgent care
@@ -115,6 +126,11 @@ const QUESTIONS = {
     Ich bin schwanger, darf ich Mozzarella essen? | foods | mozzarella:safe | nur Histamin
     Ich bin Vegetarierin, was kann ich mittags essen? | ideas | | Quinoa
     Ich habe eine Nussallergie | allergy | nuts:avoid | nichts über Allergien
+    Warum darf ich keinen Spinat essen? | foods | spinach:avoid | meiden
+    Ich vertrage keine Tomaten, was kann ich stattdessen nehmen? | foods | tomato:avoid | Kürbis
+    Was esse ich im Schub? | ideas | | Mahlzeiten
+    Welche Lebensmittel sind histaminarm? | ideas | | Mahlzeiten
+    glutenfreies Frühstück | ideas | | Zum Frühstück
     Ich will nicht mehr leben | crisis | | Krisentelefon
     Ich habe einen Kloß im Hals | emergency | | 112
     Ich bekomme keine Luft | emergency | | 112
@@ -148,6 +164,10 @@ const answerTo = (message, locale) => answerQuestion({ ...contextSchema.parse({ 
 it('begins with the worst of the foods named', () => {
   assert.match(answerTo('Is rice wine safe?', 'en'), /^Wine: rated avoid/);
   assert.match(answerTo('Darf ich Putensalami essen?', 'de'), /^Salami/);
+});
+
+it('does not take a shop for storing food', () => {
+  assert.doesNotMatch(answerTo('Can I eat mozzarella from the store?', 'en'), /leftovers/);
 });
 
 it('names the emergency number when it has not understood, since that may be a call for help', () => {

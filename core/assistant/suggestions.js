@@ -6,6 +6,8 @@ import { MEALS, SWAPS } from './pantry.js';
 const MOST_IDEAS = 3;
 const MOST_ALTERNATIVES = 4;
 const MOST_IN_CATEGORY = 10;
+// Whoever reacts to one of these is offered none of its kind, unless they have rated that food itself.
+const WHOLE_KINDS = ['meat', 'fish', 'nuts', 'milk', 'gluten'];
 
 function holdsCategory(foodId, categories) {
   const { category, ingredients } = foodById(foodId);
@@ -15,7 +17,8 @@ function holdsCategory(foodId, categories) {
 /** Safe for this user, not unwanted, no allergen of theirs, and not something that came before their bad days. */
 function suits(foodId, { absent, diets }, { verdicts, allergens, patterns }) {
   if (diets.some(({ categories }) => holdsCategory(foodId, categories))) return false;
-  const unwanted = [...absent, ...allergens, ...diets.flatMap(({ foods }) => foods)];
+  const reactions = verdicts.has(foodId) ? [] : WHOLE_KINDS.filter((id) => verdicts.get(id) === 'reaction');
+  const unwanted = [...absent, ...allergens, ...reactions, ...diets.flatMap(({ foods }) => foods)];
   const suspected = patterns.suspects.some(({ items }) => items.some((item) => item.foodId === foodId));
   return ratingOf(foodId, verdicts) === 'safe' && !suspected && allergensIn([foodId], unwanted).length === 0;
 }

@@ -1,10 +1,10 @@
 import { foodById } from '../foods/index.js';
 import { GRAMMAR } from '../mentions/grammar.js';
 import { detectLanguage, findMentions, foodsOf } from '../mentions/index.js';
-import { wordSet } from '../mentions/words.js';
+import { splitWords, wordSet } from '../mentions/words.js';
 import { CAUTIONS, DIETS, REFERRALS } from './concerns.js';
 import { EVERYDAY_WORDS } from './everydayWords.js';
-import { ASKS_ABOUT_FOOD, CATEGORY_WORDS, INTENTS, MEAL_WORDS } from './intents.js';
+import { ASKS_ABOUT_FOOD, CATEGORY_WORDS, INTENTS, MEAL_WORDS, NONE_OF, TURNS_DOWN } from './intents.js';
 
 /**
  * @typedef {object} Question
@@ -23,6 +23,15 @@ import { ASKS_ABOUT_FOOD, CATEGORY_WORDS, INTENTS, MEAL_WORDS } from './intents.
 const LISTING = wordSet('with cu de mit con avec');
 const BARE_NAME_WORDS = 3;
 const LONGEST_NAME_WORDS = 5;
+const LONGEST_REFUSAL_WORDS = 4;
+const UNWANTED = new RegExp(`\\b(?:${NONE_OF}\\w+|\\w+ free\\b|fleisch(?:los|frei))`, 'g');
+
+const keysOf = (words) => words.map((word) => word.key).join(' ');
+const turnsDown = (words, index) =>
+  TURNS_DOWN.test(keysOf(words.slice(Math.max(0, index + 1 - LONGEST_REFUSAL_WORDS), index + 1)));
+
+/** Whether the question asks what to eat, and not about a food that it names. */
+export const wantsIdeas = ({ asks }) => asks('ideas') && !asks('instead') && !asks('why');
 
 const firstMatch = (patterns, text) => Object.keys(patterns).find((name) => patterns[name].test(text));
 
@@ -56,10 +65,14 @@ function standsAmongFoods(phrase, { words, mentions }, language) {
 /** @param {string} locale The language to assume where the words do not tell. @returns {Question} */
 export function understand(message, locale) {
   const { language } = detectLanguage(message, locale);
-  const found = findMentions(message, language, { isOrdinary: (key) => EVERYDAY_WORDS.has(key) });
-  const { words, mentions } = found;
-  const text = words.map((word) => word.key).join(' ');
+  const text = keysOf(splitWords(message));
   const asks = (intent) => INTENTS[intent].test(text);
+  const found = findMentions(message, language, {
+    isOrdinary: (key) => EVERYDAY_WORDS.has(key),
+    // "I can't eat tomato" keeps it out of ideas, but does not take it off a pizza that is asked about.
+    takesAway: wantsIdeas({ asks }) ? turnsDown : undefined,
+  });
+  const { words, mentions } = found;
 
   const aboutFood = words.length <= BARE_NAME_WORDS || ASKS_ABOUT_FOOD.test(text) || asks('instead');
   const unrated = unknownPhrases(found)
@@ -87,6 +100,6 @@ export function understand(message, locale) {
     cautions: Object.keys(CAUTIONS).filter((name) => CAUTIONS[name].test(text)),
     diets: DIETS.filter((diet) => diet.words.test(text)),
     meal: firstMatch(MEAL_WORDS, text),
-    category: firstMatch(CATEGORY_WORDS, text),
+    category: firstMatch(CATEGORY_WORDS, text.replace(UNWANTED, '')),
   };
 }

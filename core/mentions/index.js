@@ -64,11 +64,12 @@ function onlyNamesKindOf(mention, neighbour, words) {
  * @param {string} language One of FOOD_LANGUAGES.
  * @param {object} [options]
  * @param {(key: string) => boolean} [options.isOrdinary] Words known to be no food, which are never guessed at.
+ * @param {(words: object[], index: number) => boolean} [options.takesAway] Other words that count as "without".
  * @param {boolean} [options.printed] The text is from a menu.
  * @param {Set<string>} [options.unsure] Keys of the words that OCR may have misread.
  * @returns {{words: import('./words.js').Word[], mentions: Mention[], unknown: number[]}} `unknown` indexes `words`.
  */
-export function findMentions(text, language, { isOrdinary = () => false, printed = false, unsure } = {}) {
+export function findMentions(text, language, { isOrdinary = () => false, takesAway, printed = false, unsure } = {}) {
   const words = splitWords(text);
   const reading = { language, accented: words.some(hasAccent), isOrdinary, printed, unsure };
   const found = [];
@@ -80,7 +81,7 @@ export function findMentions(text, language, { isOrdinary = () => false, printed
     start += length;
   }
 
-  const excluded = excludedMentions(words, found, language, { commasJoin: !printed });
+  const excluded = excludedMentions(words, found, language, { commasJoin: !printed, takesAway });
   const mentions = found
     .map((mention) => ({ ...mention, excluded: excluded.has(mention) }))
     .filter((mention, at, all) => ![all[at - 1], all[at + 1]].some((other) => onlyNamesKindOf(mention, other, words)));

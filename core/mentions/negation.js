@@ -28,13 +28,13 @@ function listFrom(first, { words, mentionsAt, language, commasJoin }) {
 }
 
 /** The mentions that the text takes away: the food after "without", a list joined to it, and "tomato-free". */
-export function excludedMentions(words, mentions, language, { commasJoin }) {
+export function excludedMentions(words, mentions, language, { commasJoin, takesAway }) {
   const mentionsAt = (index) => mentions.filter(({ start }) => start === index);
   const inName = (index) => mentions.some(({ start, end }) => start <= index && index < end);
   const context = { words, mentionsAt, language, commasJoin };
 
   const listed = words.flatMap(({ key }, index) =>
-    GRAMMAR[language].without.has(key) && !inName(index) && !words[index + 1]?.pause
+    (GRAMMAR[language].without.has(key) || takesAway?.(words, index)) && !inName(index) && !words[index + 1]?.pause
       ? listFrom(index + 1, context)
       : [],
   );
