@@ -23,6 +23,22 @@ test('other ways to type a name find the same food', () => {
   assert.equal(found('wine red')[0], 'red-wine');
 });
 
+test('foods are found as people call them, and as the right food', () => {
+  for (const [locale, typed, id] of [
+    ['en', 'cheddar cheese', 'cheddar'],
+    ['en', 'whole wheat bread', 'bread'],
+    ['en', 'hard boiled egg', 'egg'],
+    ['en', 'apple cider', 'cider'],
+    ['en', 'fresh fish', 'fish'],
+    ['de', 'Hähnchenfilet', 'chicken'],
+    ['de', 'Putenschnitzel', 'turkey-schnitzel'],
+    ['de', 'Kroketten', 'potato-croquettes'],
+    ['ro', 'ardei rosu', 'bell-pepper'],
+  ]) {
+    assert.deepEqual([found(typed, locale)[0], exactFood(typed, locale)?.id], [id, id], typed);
+  }
+});
+
 test('every food comes first for its own name', () => {
   for (const locale of LANGUAGES) {
     assert.deepEqual(

@@ -11,9 +11,9 @@ champagne | avoid | histamine blocker | Champagne | Șampanie | Champagner
 fortified-wine | like wine | histamine blocker | Fortified wine, port, sherry, vermouth, Marsala, Madeira | Vin fortificat, vin de Porto, vermut | Likörwein, Portwein, Sherry, Wermut
 mulled-wine | of red-wine orange cinnamon cloves | | Mulled wine | Vin fiert | Glühwein
 sangria | of red-wine orange sugar | | Sangria | Sangria | Sangria
-beer | avoid | histamine blocker | Beer, beers, lager, ale, stout | Bere | Bier, Pils, Weißbier, Weizenbier, Radler
-cider | like alcohol | fermented blocker | Cider | Cidru | Cidre, Apfelwein
-spirits | avoid | liberator blocker | Spirits, schnapps, liquor | Băuturi spirtoase, tărie, rachiu | Schnaps, Spirituosen, Obstler
+beer | avoid | histamine blocker | Beer, beers, lager, ale, stout | Bere | Bier, Pils, Weißbier, Weizenbier, Radler, Hefeweizen, Kristallweizen
+cider | like alcohol | fermented blocker | Cider, apple cider, hard cider | Cidru | Cidre, Apfelwein
+spirits | avoid | liberator blocker | Spirits, schnapps, liquor | Băuturi spirtoase, tărie, rachiu | Schnaps, Spirituosen, Obstler, Kirschwasser, Obstbrand, Birnenbrand
 vodka | like spirits | liberator blocker | Vodka | Vodcă, votcă | Wodka
 gin | like spirits | liberator blocker | Gin, gin and tonic | Gin | Gin, Gin Tonic
 whisky | like spirits | histamine blocker | Whisky, whiskey, bourbon | Whisky | Whisky

@@ -1,10 +1,10 @@
 // id | basis | notes | English | Romanian | German
 export default `
-biscuits | of wheat butter sugar egg | label | Biscuits, biscuit, cookies, cookie | Biscuiți, fursecuri | Kekse, Keks, Plätzchen
+biscuits | of wheat butter sugar egg | label | Biscuits, biscuit, cookies, cookie, digestives | Biscuiți, fursecuri | Kekse, Keks, Plätzchen, Butterkeks, Butterkekse
 shortbread | of wheat butter sugar | | Shortbread | Biscuiți cu unt | Shortbread, Mürbegebäck
 wafers | of wheat sugar palm-oil cocoa | label | Wafers, wafer | Napolitane | Waffelschnitten
 gingerbread | of wheat honey ginger cinnamon egg | | Gingerbread | Turtă dulce | Lebkuchen
-cake | of wheat egg sugar butter | | Cake, cakes, sponge cake, cupcake | Prăjitură, prăjituri, tort, chec, pandișpan | Kuchen, Torte, Rührkuchen
+cake | of wheat egg sugar butter | | Cake, cakes, sponge cake, cupcake | Prăjitură, prăjituri, tort, chec, pandișpan | Kuchen, Torte, Rührkuchen, Marmorkuchen
 chocolate-cake | of cake chocolate | | Chocolate cake, chocolate fondant | Tort de ciocolată, amandină, lava cake | Schokoladenkuchen, Sachertorte
 brownie | of chocolate egg butter sugar wheat | | Brownie, brownies | Negresă, brownie | Brownie, Brownies
 carrot-cake | of cake carrot walnut cream-cheese | | Carrot cake | Tort de morcovi | Karottenkuchen, Rüeblitorte

@@ -1,9 +1,9 @@
 // id | basis | notes | English | Romanian | German
 export default `
 water | safe | | Water, tap water | Apă, apă de la robinet | Wasser, Leitungswasser
-still-water | safe | | Still mineral water, still water | Apă plată | Stilles Wasser
-sparkling-water | moderate | liberator | Sparkling water, soda water, fizzy water | Apă minerală, apă carbogazoasă, sifon | Sprudel, Mineralwasser, Sprudelwasser
-coffee | moderate | caffeine | Coffee, black coffee, americano, filter coffee | Cafea | Kaffee, Filterkaffee
+still-water | safe | | Still mineral water, still water | Apă plată | Stilles Wasser, stilles Mineralwasser
+sparkling-water | moderate | liberator | Sparkling water, soda water, fizzy water, seltzer, club soda | Apă minerală, apă carbogazoasă, sifon | Sprudel, Mineralwasser, Sprudelwasser
+coffee | moderate | caffeine | Coffee, black coffee, americano, filter coffee, instant coffee, iced coffee | Cafea, ness | Kaffee, Filterkaffee
 espresso | moderate | caffeine | Espresso | Espresso | Espresso
 decaf | like coffee | | Decaf coffee, decaf | Cafea decofeinizată | Entkoffeinierter Kaffee
 latte | of coffee milk | caffeine | Coffee with milk, latte, flat white | Cafea cu lapte, latte | Milchkaffee, Latte macchiato, Kaffee mit Milch
@@ -48,8 +48,8 @@ soya-milk | avoid | | Soya milk, soy milk | Lapte de soia | Sojamilch, Sojadrink
 almond-milk | of almond | label | Almond milk | Lapte de migdale | Mandelmilch, Mandeldrink
 horchata | of tiger-nuts sugar | label | Horchata | Horchata | Horchata
 elderflower-cordial | safe | label | Elderflower cordial | Sirop de soc | Holunderblütensirup
-cola | moderate | caffeine | Cola, Coke, Coca-Cola, Pepsi | Cola, Coca-Cola, Pepsi | Cola, Coca-Cola
-soft-drink | moderate | label | Soft drink, soda, fizzy drink, lemonade | Băutură răcoritoare, suc acidulat | Limonade, Limo, Softdrink
+cola | moderate | caffeine | Cola, Coke, Coca-Cola, Pepsi, Diet Coke | Cola, Coca-Cola, Pepsi | Cola, Coca-Cola
+soft-drink | moderate | label | Soft drink, soda, fizzy drink, lemonade, Sprite, Fanta, ginger ale | Băutură răcoritoare, suc acidulat | Limonade, Limo, Softdrink
 fresh-lemonade | of lemon sugar | | Fresh lemonade, homemade lemonade | Limonadă | Zitronenlimonade
 tonic-water | avoid | | Tonic water, tonic, bitter lemon | Apă tonică | Tonic Water, Bitter Lemon
 energy-drink | avoid | blocker caffeine | Energy drink, Red Bull | Energizant | Energydrink

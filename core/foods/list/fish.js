@@ -1,18 +1,18 @@
 // id | basis | notes | English | Romanian | German
 export default `
-fish | any fresh-fish counter-fish smoked-fish canned-fish | form perishable | Fish | Pește | Fisch, Fischfilet
+fish | any fresh-fish counter-fish smoked-fish canned-fish | form perishable | Fish, fresh fish, white fish | Pește, pește proaspăt | Fisch, Fischfilet, frischer Fisch
 fresh-fish | safe | perishable | Freshly caught or frozen fish, frozen fish, freshly caught fish | Pește proaspăt prins sau congelat, pește congelat | Fangfrischer oder tiefgekühlter Fisch, Tiefkühlfisch, TK-Fisch, fangfrischer Fisch
 counter-fish | avoid | perishable amines | Fish from the counter, chilled fish | Pește de la vitrină, pește refrigerat | Fisch von der Theke, Thekenfisch
 smoked-fish | avoid | histamine aged | Smoked fish, kippers, smoked mackerel, smoked haddock | Pește afumat, macrou afumat | Räucherfisch, geräucherter Fisch, Bückling
 canned-fish | like tuna | histamine amines | Canned fish, tinned fish | Conservă de pește | Fischkonserve, Dosenfisch
-tuna | avoid | histamine amines | Tuna, canned tuna, tinned tuna | Ton | Thunfisch
+tuna | avoid | histamine amines | Tuna, canned tuna, tinned tuna, tuna steak | Ton, ton la conservă | Thunfisch
 anchovies | avoid | histamine amines | Anchovies, anchovy | Anșoa, hamsii | Sardellen, Sardelle, Anchovis
 sardines | like anchovies | histamine perishable | Sardines, sardine, sprats, pilchards | Sardine, șprot | Sardinen, Sardine, Sprotten
 mackerel | like tuna | histamine perishable | Mackerel | Macrou | Makrele
 herring | like anchovies | histamine perishable | Herring, pickled herring, rollmops | Hering, scrumbie | Hering, Matjes, Rollmops
 trout | safe | perishable | Trout, rainbow trout | Păstrăv | Forelle, Forellen, Forellenfilet
 smoked-trout | like smoked-fish | histamine aged | Smoked trout | Păstrăv afumat | Räucherforelle, geräucherte Forelle
-salmon | like counter-fish | form perishable | Salmon, salmon fillet | Somon | Lachs, Lachsfilet
+salmon | like counter-fish | form perishable | Salmon, salmon fillet, fresh salmon | Somon | Lachs, Lachsfilet
 frozen-salmon | like fresh-fish | perishable | Frozen salmon | Somon congelat | Tiefkühllachs, TK-Lachs
 smoked-salmon | like smoked-fish | histamine aged | Smoked salmon, gravlax, lox | Somon afumat, somon fume | Räucherlachs, geräucherter Lachs, Graved Lachs
 cod | like counter-fish | form perishable | Cod | Cod | Kabeljau, Dorsch

@@ -1,7 +1,7 @@
 // id | basis | notes | English | Romanian | German
 export default `
 apple | safe | | Apple, apples | Măr, mere | Apfel, Äpfel
-apple-sauce | of apple sugar | label | Apple sauce, applesauce, stewed apple, baked apple | Piure de mere, mere coapte | Apfelmus, Apfelkompott, Bratapfel
+apple-sauce | of apple sugar | label | Apple sauce, applesauce, stewed apple, baked apple | Piure de mere, mere coapte, măr copt, compot de mere | Apfelmus, Apfelkompott, Bratapfel
 apricot | safe | | Apricot, apricots | Caise, caisă | Aprikose, Aprikosen, Marille, Marillen
 dried-apricots | of apricot sulphites | sulphites | Dried apricots | Caise uscate | Getrocknete Aprikosen
 acerola | safe | | Acerola | Acerola | Acerola
@@ -38,7 +38,7 @@ guava | avoid | | Guava | Guava | Guave
 kiwi | avoid | liberator | Kiwi, kiwis, kiwi fruit | Kiwi | Kiwi, Kiwis
 lychee | safe | | Lychee, lychees | Litchi | Litschi, Litschis
 mango | moderate | varies | Mango, mangoes | Mango | Mango, Mangos
-melon | safe | | Melon, cantaloupe, honeydew | Pepene galben | Melone, Honigmelone, Zuckermelone
+melon | safe | | Melon, cantaloupe, honeydew, honeydew melon | Pepene galben | Melone, Honigmelone, Zuckermelone
 watermelon | moderate | liberator | Watermelon | Pepene roșu, pepene verde, pepene, lubeniță | Wassermelone
 nectarine | safe | | Nectarine, nectarines | Nectarine, nectarină | Nektarine, Nektarinen
 peach | safe | | Peach, peaches | Piersici, piersică | Pfirsich, Pfirsiche

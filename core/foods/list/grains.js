@@ -7,15 +7,15 @@ rice-cakes | safe of rice | | Rice cakes, rice cake, rice crackers | Rondele de 
 rice-noodles | safe of rice | | Rice noodles, rice pasta | Tăiței de orez, paste de orez | Reisnudeln
 puffed-rice | safe of rice | label | Puffed rice, rice crispies | Cereale de orez | Puffreis
 rice-flour | of rice | | Rice flour | Făină de orez | Reismehl
-potato | safe | | Potato, potatoes, boiled potatoes, baked potato, jacket potato, new potatoes | Cartofi, cartof, cartofi fierți, cartofi natur, cartofi noi | Kartoffeln, Kartoffel, Salzkartoffeln, Pellkartoffeln, Ofenkartoffel, Erdäpfel
-mashed-potato | of potato milk butter | | Mashed potato, mashed potatoes, mash | Piure de cartofi | Kartoffelpüree, Kartoffelbrei, Kartoffelstampf
+potato | safe | | Potato, potatoes, boiled potatoes, baked potato, jacket potato, new potatoes | Cartofi, cartof, cartofi fierți, cartofi natur, cartofi noi | Kartoffeln, Kartoffel, Salzkartoffeln, Pellkartoffeln, Ofenkartoffel, Erdäpfel, Backkartoffel
+mashed-potato | of potato milk butter | | Mashed potato, mashed potatoes, mash | Piure de cartofi, pireu | Kartoffelpüree, Kartoffelbrei, Kartoffelstampf
 roast-potatoes | of potato olive-oil rosemary | | Roast potatoes, roasted potatoes | Cartofi la cuptor, cartofi copți | Rosmarinkartoffeln, Ofenkartoffeln
 chips | of potato sunflower-oil | | Chips, fries, French fries, potato wedges, wedges | Cartofi prăjiți, cartofi pai, cartofi wedges | Pommes frites, Pommes, Fritten
 crisps | of potato sunflower-oil | label | Crisps, potato chips | Chipsuri, chips | Chips, Kartoffelchips
 sweet-potato | safe | | Sweet potato, sweet potatoes | Cartof dulce, cartofi dulci | Süßkartoffel, Süßkartoffeln
 yam | safe | | Yam, yams | Ignamă | Yamswurzel
 chestnut | safe | | Chestnuts, chestnut | Castane, castană | Maronen, Maroni, Esskastanien, Kastanien
-oats | safe | | Oats, oat, oat flakes, rolled oats, oat bran | Ovăz, fulgi de ovăz | Haferflocken, Hafer, Haferkleie
+oats | safe | | Oats, oat, oat flakes, rolled oats, oat bran, oat flour | Ovăz, fulgi de ovăz | Haferflocken, Hafer, Haferkleie, Hafermehl
 oatcakes | of oats sunflower-oil | label | Oatcakes | Biscuiți de ovăz | Haferkekse
 millet | safe | | Millet | Mei | Hirse
 quinoa | safe | | Quinoa | Quinoa | Quinoa
@@ -24,7 +24,7 @@ buckwheat | avoid | varies | Buckwheat, soba | Hrișcă | Buchweizen
 barley | moderate | | Barley, pearl barley | Orz, arpacaș | Gerste, Graupen
 malt | avoid | | Malt, barley malt, malt extract | Malț | Malz, Gerstenmalz, Malzextrakt
 rye | moderate | | Rye | Secară | Roggen
-spelt | safe | | Spelt, spelt flour | Spelta, alac, făină de spelta | Dinkel, Dinkelmehl
+spelt | safe | | Spelt, spelt flour | Spelta, alac, făină de spelta | Dinkel, Dinkelmehl, Dinkelflocken
 khorasan | safe | | Khorasan wheat, kamut | Grâu khorasan, kamut | Khorasan-Weizen, Kamut
 wheat | moderate | digestion | Wheat, wheat flour, flour | Grâu, făină, făină de grâu | Weizen, Mehl, Weizenmehl
 wheat-germ | avoid | amines liberator | Wheat germ | Germeni de grâu | Weizenkeime
@@ -45,12 +45,12 @@ granola | of oats honey almond sunflower-seeds | label | Granola | Granola | Gra
 starch | safe | | Starch, cornstarch, potato starch | Amidon | Speisestärke, Stärke, Maisstärke
 sago | safe | | Sago | Sago | Sago
 tapioca | like starch | | Tapioca | Tapioca | Tapioka
-pasta | of wheat | | Pasta, spaghetti, penne, macaroni, fusilli, linguine, rigatoni | Paste, spaghete, macaroane, penne | Nudeln, Pasta, Spaghetti, Penne, Makkaroni
+pasta | of wheat | | Pasta, spaghetti, penne, macaroni, fusilli, linguine, rigatoni | Paste, spaghete, macaroane, penne | Nudeln, Pasta, Spaghetti, Penne, Makkaroni, Vollkornnudeln
 egg-pasta | of wheat egg | | Egg pasta, egg noodles, noodles, tagliatelle, fettuccine, pappardelle | Paste cu ou, tăiței, tagliatelle | Eiernudeln, Bandnudeln, Tagliatelle
 spelt-pasta | of spelt | label | Spelt pasta | Paste de spelta | Dinkelnudeln
 gluten-free-pasta | of cornmeal rice | label | Gluten-free pasta, corn pasta | Paste fără gluten | Glutenfreie Nudeln, Maisnudeln
-bread | moderate of wheat yeast | label | Bread, white bread, toast, wholemeal bread | Pâine, pâine albă, pâine prăjită, pâine integrală, toast | Brot, Weißbrot, Toast, Toastbrot, Vollkornbrot
-bread-roll | of bread | label | Bread roll, roll, rolls, bun, buns | Chiflă, chifle | Brötchen, Semmel, Semmeln, Weckerl
+bread | moderate of wheat yeast | label | Bread, white bread, toast, wholemeal bread, brown bread, whole wheat bread, wholegrain bread | Pâine, pâine albă, pâine prăjită, pâine integrală, toast, pâine neagră, franzelă | Brot, Weißbrot, Toast, Toastbrot, Vollkornbrot, Mischbrot, Graubrot
+bread-roll | of bread | label | Bread roll, roll, rolls, bun, buns | Chiflă, chifle | Brötchen, Semmel, Semmeln, Weckerl, Vollkornbrötchen, Schrippe
 baguette | of bread | | Baguette, ciabatta | Baghetă, ciabatta | Baguette, Ciabatta
 sourdough | like bread of wheat | fermented varies | Sourdough, sourdough bread | Pâine cu maia | Sauerteigbrot, Sauerteig
 rye-bread | like bread of rye | fermented | Rye bread, pumpernickel | Pâine de secară | Roggenbrot, Schwarzbrot, Pumpernickel

@@ -37,7 +37,8 @@ savoury-crepe | of buckwheat egg ham emmental | | Buckwheat galette, galette | C
 cheese-pie | of pastry telemea egg | | Cheese pie, börek, burek | Plăcintă cu brânză, merdenea | Börek, Käsestrudel
 empanada | of pastry tuna tomato onion egg | | Empanada, empanadas | Empanada | Empanada
 sausage-roll | of pastry sausage | | Sausage roll | Crenvurșt în foietaj | Würstchen im Schlafrock
-croquettes | of bechamel cured-ham breading | | Croquettes | Crochete | Kroketten
+croquettes | of bechamel cured-ham breading | | Croquettes | Crochete | Schinkenkroketten, Croquetas
+potato-croquettes | of potato egg breading | | Potato croquettes | Crochete de cartofi | Kroketten, Kartoffelkroketten
 arancini | of rice bolognese mozzarella breading | | Arancini | Arancini | Arancini
 fried-cheese | of cheese breading | | Fried cheese, mozzarella sticks | Cașcaval pane | Gebackener Käse, gebackener Camembert
 onion-rings | of onion breading | | Onion rings | Inele de ceapă | Zwiebelringe

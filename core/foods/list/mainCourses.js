@@ -2,8 +2,9 @@
 export default `
 schnitzel | of pork breading sunflower-oil | | Schnitzel, escalope | Șnițel, șnițel de porc | Schnitzel, Schweineschnitzel, Schnitzel Wiener Art
 wiener-schnitzel | of veal breading lemon | | Wiener schnitzel, veal Milanese | Șnițel vienez | Wiener Schnitzel
-chicken-schnitzel | of chicken breading sunflower-oil | | Chicken schnitzel | Șnițel de pui | Hähnchenschnitzel, Putenschnitzel
-fried-chicken | of chicken breading sunflower-oil black-pepper | | Fried chicken | Pui pane | Backhendl
+chicken-schnitzel | of chicken breading sunflower-oil | | Chicken schnitzel | Șnițel de pui | Hähnchenschnitzel
+turkey-schnitzel | of turkey breading sunflower-oil | | Turkey schnitzel | Șnițel de curcan | Putenschnitzel
+fried-chicken | of chicken breading sunflower-oil black-pepper | | Fried chicken | Pui pane | Backhendl, Backhuhn
 chicken-nuggets | of chicken breading sunflower-oil | label | Chicken nuggets, nuggets | Nuggets de pui, crispy de pui | Chicken Nuggets
 hunter-schnitzel | of pork mushrooms cream-sauce | | Jägerschnitzel | Șnițel cu sos de ciuperci | Jägerschnitzel, Rahmschnitzel
 cordon-bleu | of schnitzel cooked-ham emmental | | Cordon bleu | Cordon bleu | Cordon bleu
@@ -18,7 +19,7 @@ beef-roulade | of beef bacon gherkins mustard onion | | Beef roulade | Ruladă d
 boiled-beef | of beef carrot leek celery horseradish | leftovers | Boiled beef, pot-au-feu | Rasol, rasol de vită | Tafelspitz
 beef-wellington | of beef pastry mushrooms cured-ham mustard | | Beef Wellington | Vită Wellington | Filet Wellington
 stew | of meat onion carrot tomato potato | leftovers | Stew, casserole, beef stew | Tocană, tocăniță | Eintopf, Ragout
-goulash | of beef onion paprika tomato | leftovers | Goulash | Gulaș | Gulasch, Gulaschsuppe
+goulash | of beef onion paprika tomato | leftovers | Goulash | Gulaș | Gulasch, Gulaschsuppe, Rindergulasch
 bourguignon | of beef red-wine bacon mushrooms onion | | Beef bourguignon | Vită bourguignon | Bœuf bourguignon, Boeuf bourguignon
 braised-beef | of beef red-wine onion carrot | leftovers | Braised beef, braised cheeks, oxtail | Vită înăbușită, obrăjori de vită | Schmorbraten, Ochsenbacke, Ochsenschwanz
 stroganoff | of beef mushrooms sour-cream mustard gherkins | | Stroganoff, beef stroganoff | Vită Stroganoff | Stroganoff
@@ -32,7 +33,7 @@ chicken-cacciatore | of chicken tomato wine onion | | Chicken cacciatore | Ostro
 chicken-fricassee | of chicken mushrooms cream-sauce | | Chicken fricassee | Ciulama, ciulama de pui | Hühnerfrikassee, Frikassee
 paprikash | of chicken onion paprika sour-cream tomato | | Chicken paprikash | Papricaș, papricaș de pui | Paprikahuhn, Paprikahendl
 duck-confit | of duck garlic black-pepper | leftovers | Duck confit, confit duck | Rață confiată | Entenconfit
-meatballs | of minced-meat egg breadcrumbs onion | | Meatballs, meatball, kofta | Chiftele, chifteluțe, pârjoale | Frikadellen, Frikadelle, Buletten, Fleischbällchen, Königsberger Klopse
+meatballs | of minced-meat egg breadcrumbs onion | | Meatballs, meatball, kofta | Chiftele, chifteluțe, pârjoale | Frikadellen, Frikadelle, Buletten, Fleischbällchen, Königsberger Klopse, Fleischpflanzerl
 meatloaf | of minced-meat egg bread onion | | Meatloaf | Ruladă de carne | Hackbraten
 mici | of minced-meat garlic savory black-pepper baking-soda | | Mici, ćevapčići | Mici, mititei | Ćevapčići, Mici
 skewers | of meat bell-pepper onion | | Skewers, souvlaki, shish kebab | Frigărui, frigăruie | Fleischspieß, Schaschlik, Souvlaki

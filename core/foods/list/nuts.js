@@ -3,7 +3,7 @@ export default `
 nuts | avoid | form | Nuts, nut, mixed nuts | Mix de nuci, fructe oleaginoase | Nüsse, Nuss, Nussmischung
 almond | moderate | portion | Almonds, almond, almond flour | Migdale, migdală | Mandeln, Mandel
 brazil-nut | safe | portion | Brazil nuts, Brazil nut | Nuci braziliene | Paranüsse, Paranuss
-cashew | moderate | amines liberator | Cashews, cashew, cashew nuts | Caju | Cashewkerne, Cashews, Cashew
+cashew | moderate | amines liberator | Cashews, cashew, cashew nuts | Caju, nuci caju | Cashewkerne, Cashews, Cashew
 hazelnut | moderate | liberator | Hazelnuts, hazelnut | Alune de pădure | Haselnüsse, Haselnuss
 macadamia | safe | | Macadamias, macadamia, macadamia nuts | Nuci de macadamia, macadamia | Macadamia, Macadamianüsse
 peanut | avoid | | Peanuts, peanut | Arahide, alune | Erdnüsse, Erdnuss

@@ -38,7 +38,7 @@ iodised-salt | avoid | iodine | Iodised salt, iodized salt | Sare iodată | Jods
 yeast | moderate | varies | Yeast, baker’s yeast | Drojdie | Hefe, Germ
 yeast-extract | avoid | liberator glutamate | Yeast extract, Marmite, Vegemite | Extract de drojdie | Hefeextrakt
 nutritional-yeast | like yeast | varies | Nutritional yeast | Fulgi de drojdie | Hefeflocken
-stock-cube | avoid | glutamate | Stock cube, bouillon, stock, stock powder | Cub de supă, bază pentru mâncăruri, Vegeta | Brühwürfel, Bouillon, Brühe, Gemüsebrühe
+stock-cube | avoid | glutamate | Stock cube, bouillon, stock, stock powder, chicken stock, beef stock, vegetable stock | Cub de supă, bază pentru mâncăruri, Vegeta | Brühwürfel, Bouillon, Brühe, Gemüsebrühe
 meat-extract | avoid | glutamate | Meat extract | Extract de carne | Fleischextrakt
 baking-soda | safe | | Baking soda, bicarbonate of soda | Bicarbonat de sodiu, bicarbonat | Natron
 gelatine | moderate | varies | Gelatine, gelatin | Gelatină | Gelatine

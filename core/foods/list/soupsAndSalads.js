@@ -1,8 +1,8 @@
 // id | basis | notes | English | Romanian | German
 export default `
-broth | of beef chicken carrot celery onion black-pepper | leftovers | Broth, bone broth, consommé | Supă de oase, supă clară | Kraftbrühe, Knochenbrühe, Rinderbrühe, Rindsuppe
-chicken-soup | of chicken carrot celery onion egg-pasta | leftovers | Chicken soup, chicken noodle soup | Supă de pui, supă cu tăiței, supă de găină | Hühnersuppe, Nudelsuppe
-dumpling-soup | of broth semolina egg | | Dumpling soup | Supă cu găluște | Grießnockerlsuppe, Grießklößchensuppe
+broth | of beef chicken carrot celery onion black-pepper | leftovers | Broth, bone broth, consommé, chicken broth, beef broth | Supă de oase, supă clară | Kraftbrühe, Knochenbrühe, Rinderbrühe, Rindsuppe, Hühnerbrühe
+chicken-soup | of chicken carrot celery onion egg-pasta | leftovers | Chicken soup, chicken noodle soup | Supă de pui, supă cu tăiței, supă de găină, supă de tăiței | Hühnersuppe, Nudelsuppe
+dumpling-soup | of broth semolina egg | | Dumpling soup | Supă cu găluște, supă de găluște | Grießnockerlsuppe, Grießklößchensuppe
 vegetable-soup | of carrot potato celery leek onion stock-cube | | Vegetable soup | Supă de legume, supă cremă de legume | Gemüsesuppe
 tomato-soup | of tomato onion cream stock-cube | | Tomato soup | Supă de roșii, supă cremă de roșii | Tomatensuppe, Tomatencremesuppe
 pumpkin-soup | of pumpkin onion cream stock-cube | | Pumpkin soup, butternut squash soup | Supă cremă de dovleac | Kürbissuppe, Kürbiscremesuppe

@@ -15,7 +15,7 @@ sorbitol | safe | digestion | Sorbitol | Sorbitol | Sorbit
 sweetener | moderate | varies | Artificial sweetener, sweetener, aspartame, saccharin | Îndulcitor, aspartam, zaharină | Süßstoff, Aspartam
 cocoa | avoid | amines liberator | Cocoa, cacao, cocoa powder | Cacao | Kakao, Kakaopulver
 carob | avoid | | Carob | Roșcove | Johannisbrot, Carob
-chocolate | avoid | amines | Chocolate, dark chocolate, milk chocolate, chocolates | Ciocolată, ciocolată neagră, ciocolată cu lapte | Schokolade, Schoko, Zartbitterschokolade, Vollmilchschokolade, Pralinen
+chocolate | avoid | amines | Chocolate, dark chocolate, milk chocolate, chocolates, chocolate bar, candy bar | Ciocolată, ciocolată neagră, ciocolată cu lapte | Schokolade, Schoko, Zartbitterschokolade, Vollmilchschokolade, Pralinen, Schokoriegel
 white-chocolate | moderate | | White chocolate | Ciocolată albă | Weiße Schokolade
 marzipan | moderate | portion | Marzipan | Marțipan | Marzipan
 liquorice | avoid | liberator | Liquorice, licorice | Lemn-dulce | Lakritz, Lakritze, Süßholz

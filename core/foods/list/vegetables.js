@@ -5,7 +5,7 @@ asparagus | safe | | Asparagus | Sparanghel | Spargel
 aubergine | avoid | histamine | Aubergine, aubergines, eggplant, eggplants, brinjal | Vinete, vânătă | Aubergine, Auberginen, Melanzani
 avocado | avoid | histamine liberator | Avocado, avocados | Avocado | Avocado, Avocados
 beetroot | safe | | Beetroot, beet, beets | Sfeclă roșie, sfeclă | Rote Bete, Rote Beete, Rote Rübe, Randen
-bell-pepper | safe | | Bell pepper, bell peppers, peppers, sweet pepper, red pepper, green pepper, yellow pepper, capsicum | Ardei gras, ardei, ardei grași, ardei capia, gogoșar, gogoșari, ardei copt, ardei copți | Paprika, Paprikaschote, Paprikaschoten, Gemüsepaprika, Spitzpaprika
+bell-pepper | safe | | Bell pepper, bell peppers, peppers, sweet pepper, red pepper, green pepper, yellow pepper, capsicum, red bell pepper | Ardei gras, ardei, ardei grași, ardei capia, gogoșar, gogoșari, ardei copt, ardei copți, ardei roșu | Paprika, Paprikaschote, Paprikaschoten, Gemüsepaprika, Spitzpaprika, rote Paprika
 chilli | avoid | hot | Chilli, chillies, chili, chilies, chilli pepper, hot pepper, hot peppers | Ardei iute, ardei iuți, chili | Chili, Chilischote, Chilischoten, Peperoni, Pfefferoni
 jalapeno | like chilli | hot | Jalapeño, jalapeños | Jalapeño | Jalapeño, Jalapeños
 pak-choi | safe | | Pak choi, bok choy, bok choi | Pak choi | Pak Choi
@@ -18,7 +18,7 @@ chinese-cabbage | safe | | Chinese cabbage, napa cabbage, Chinese leaf | Varză 
 kale | like cabbage | | Kale, cavolo nero | Kale, varză kale | Grünkohl, Federkohl
 sauerkraut | avoid | histamine fermented | Sauerkraut, pickled cabbage | Varză murată, varză acră | Sauerkraut
 kimchi | like sauerkraut | histamine fermented | Kimchi | Kimchi | Kimchi
-carrot | safe | | Carrot, carrots | Morcov, morcovi | Karotte, Karotten, Möhre, Möhren, Rüebli
+carrot | safe | | Carrot, carrots, baby carrots | Morcov, morcovi | Karotte, Karotten, Möhre, Möhren, Rüebli, Mohrrüben, Gelbe Rüben
 cauliflower | safe | | Cauliflower | Conopidă | Blumenkohl, Karfiol
 romanesco | like cauliflower | | Romanesco | Conopidă romanesco | Romanesco
 celery | safe | | Celery | Țelină apio, apio | Staudensellerie, Sellerie, Stangensellerie
@@ -28,20 +28,20 @@ chicory | safe | | Chicory | Cicoare | Chicorée
 endive | safe | | Endive, endives, frisée, escarole | Andive, andivă | Endivie, Endivien, Frisée
 radicchio | like chicory | | Radicchio | Radicchio | Radicchio
 lambs-lettuce | safe | | Lamb’s lettuce, corn salad | Valeriană, fetică | Feldsalat, Vogerlsalat
-lettuce | safe | | Lettuce, salad leaves, green salad, mixed leaves, romaine, little gem | Salată verde, lăptucă, mix de salată | Kopfsalat, Blattsalat, Blattsalate, grüner Salat, Römersalat
+lettuce | safe | | Lettuce, salad leaves, green salad, mixed leaves, romaine, little gem, romaine lettuce | Salată verde, lăptucă, mix de salată | Kopfsalat, Blattsalat, Blattsalate, grüner Salat, Römersalat
 iceberg-lettuce | safe | | Iceberg lettuce, iceberg | Salată iceberg, iceberg | Eisbergsalat
 rocket | avoid | liberator | Rocket, arugula | Rucola | Rucola, Rauke
 spinach | avoid | | Spinach, baby spinach | Spanac | Spinat, Blattspinat
 nettles | avoid | histamine | Nettles, nettle, stinging nettle | Urzici, urzică | Brennnessel, Brennnesseln
 zucchini | safe | | Courgette, courgettes, zucchini, zucchinis, marrow | Dovlecel, dovlecei, zucchini | Zucchini, Zucchetti
 cucumber | safe | | Cucumber, cucumbers | Castravete, castraveți | Gurke, Gurken, Salatgurke
-gherkins | avoid | histamine | Gherkins, gherkin, pickled cucumber, cornichons | Castraveți murați, castravete murat, castraveciori | Gewürzgurken, Gewürzgurke, Essiggurke, Essiggurken, saure Gurken
+gherkins | avoid | histamine | Gherkins, gherkin, pickled cucumber, cornichons | Castraveți murați, castravete murat, castraveciori | Gewürzgurken, Gewürzgurke, Essiggurke, Essiggurken, saure Gurken, Salzgurke, Salzgurken
 pickles | avoid | histamine | Pickles, pickle, pickled vegetables, pickled onions | Murături, gogonele | Eingelegtes Gemüse, Mixed Pickles
 capers | like pickles | histamine | Capers | Capere | Kapern
 olives | avoid | fermented | Olives, olive | Măsline, măslină | Oliven, Olive
 fennel | safe | | Fennel | Fenicul | Fenchel
-garlic | moderate | portion | Garlic | Usturoi | Knoblauch
-onion | moderate | liberator portion | Onion, onions, red onion, red onions | Ceapă, cepe, ceapă roșie | Zwiebel, Zwiebeln, Röstzwiebeln
+garlic | moderate | portion | Garlic, garlic powder | Usturoi | Knoblauch
+onion | moderate | liberator portion | Onion, onions, red onion, red onions, yellow onion, onion powder | Ceapă, cepe, ceapă roșie | Zwiebel, Zwiebeln, Röstzwiebeln
 white-onion | safe | | White onion, white onions | Ceapă albă | Weiße Zwiebel, weiße Zwiebeln
 spring-onion | like onion | portion | Spring onion, spring onions, scallion, scallions, green onion | Ceapă verde | Frühlingszwiebel, Frühlingszwiebeln, Lauchzwiebeln
 shallot | like onion | portion | Shallot, shallots | Eșalotă, șalotă | Schalotte, Schalotten
@@ -51,14 +51,14 @@ kohlrabi | moderate | | Kohlrabi | Gulie, gulii | Kohlrabi
 parsnip | safe | | Parsnip, parsnips | Păstârnac | Pastinake, Pastinaken
 parsley-root | like parsley | | Parsley root | Rădăcină de pătrunjel | Petersilienwurzel
 pumpkin | safe | | Pumpkin, pumpkins | Dovleac | Kürbis, Hokkaido
-squash | safe | | Squash, butternut squash, butternut | Dovleac plăcintar | Butternusskürbis, Butternut
+squash | safe | | Squash, butternut squash, butternut, acorn squash | Dovleac plăcintar | Butternusskürbis, Butternut
 radish | safe | | Radish, radishes | Ridichi, ridiche | Radieschen
 white-radish | safe | | White radish, daikon, mooli | Ridiche albă, daikon | Rettich, Radi
 sweetcorn | safe | digestion | Sweetcorn, corn, sweet corn, corn on the cob, maize | Porumb, porumb fiert, porumb dulce | Mais, Maiskolben, Zuckermais
 tomato | avoid | histamine liberator | Tomato, tomatoes, cherry tomato, cherry tomatoes, tinned tomatoes, canned tomatoes | Roșii, roșie, tomate, roșii cherry | Tomate, Tomaten, Kirschtomaten, Cherrytomaten, Paradeiser
 dried-tomatoes | like tomato | histamine liberator | Sun-dried tomatoes, dried tomatoes, sundried tomatoes | Roșii uscate | Getrocknete Tomaten
 green-beans | moderate | varies | Green beans, French beans, runner beans, string beans | Fasole verde, păstăi, fasole păstăi | Grüne Bohnen, Fisolen, Prinzessbohnen
-peas | moderate | | Peas, pea, green peas, garden peas | Mazăre | Erbsen, Erbse
+peas | moderate | | Peas, pea, green peas, garden peas, frozen peas | Mazăre | Erbsen, Erbse
 split-peas | moderate | | Split peas | Mazăre uscată | Schälerbsen
 mangetout | moderate | | Mangetout, snow peas, sugar snap peas | Mazăre păstăi | Zuckerschoten, Kaiserschoten
 beans | avoid | liberator | Beans, bean, pulses | Fasole, fasole boabe | Bohnen, Bohne, Hülsenfrüchte

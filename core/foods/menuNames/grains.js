@@ -7,7 +7,7 @@ rice-cakes | Gallette di riso | Galettes de riz | Tortitas de arroz
 rice-noodles | Spaghetti di riso | Nouilles de riz, vermicelles de riz | Fideos de arroz
 puffed-rice | Riso soffiato | Riz soufflé | Arroz inflado
 rice-flour | Farina di riso | Farine de riz | Harina de arroz
-potato | Patate, patata, patate lesse | Pommes de terre, pomme de terre, pommes vapeur, grenailles | Patatas, patata, papas
+potato | Patate, patata, patate lesse | Pommes de terre, pomme de terre, pommes vapeur, grenailles, pommes grenaille | Patatas, patata, papas
 mashed-potato | Purè di patate | Purée de pommes de terre, écrasé de pommes de terre | Puré de patatas, puré de patata
 roast-potatoes | Patate al forno, patate arrosto | Pommes de terre rôties | Patatas asadas, patatas al horno
 chips | Patatine fritte, patate fritte | Frites, pommes frites | Patatas fritas, papas fritas

@@ -37,7 +37,8 @@ savoury-crepe | Galette | Galette, galette complète | Galette
 cheese-pie | Torta al formaggio | Feuilleté au fromage | Hojaldre de queso
 empanada | Empanada | Empanada | Empanada, empanadas, empanadillas
 sausage-roll | Rustico con würstel | Friand | Hojaldre de salchicha
-croquettes | Crocchette, crocchè | Croquettes | Croquetas, croqueta
+croquettes | Crocchette | Croquettes | Croquetas, croqueta
+potato-croquettes | Crocchette di patate, crocchè | Pommes croquettes | Croquetas de patata
 arancini | Arancini, arancino, supplì | Arancini | Arancini
 fried-cheese | Mozzarella in carrozza | Fromage pané | Queso frito
 onion-rings | Anelli di cipolla | Rondelles d’oignon | Aros de cebolla

@@ -3,6 +3,7 @@ export default `
 schnitzel | Cotoletta | Escalope panée | Escalope, filete empanado
 wiener-schnitzel | Cotoletta alla milanese | Escalope viennoise, escalope milanaise | Milanesa
 chicken-schnitzel | Cotoletta di pollo | Poulet pané | Pollo empanado
+turkey-schnitzel | Cotoletta di tacchino | Escalope de dinde panée | Pavo empanado
 fried-chicken | Pollo fritto | Poulet frit | Pollo frito
 chicken-nuggets | Crocchette di pollo | Nuggets | Nuggets
 hunter-schnitzel | Scaloppine ai funghi | Escalope à la crème | Escalope con setas
