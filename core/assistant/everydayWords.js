@@ -38,7 +38,7 @@ export const EVERYDAY_WORDS = wordSet(`
   oft heute jetzt morgen gestern abend abends morgens tag tage täglich histamin histaminarm histaminreich
   histaminintoleranz intoleranz lebensmittel mahlzeit frühstück mittag mittagessen abendessen liste statt anstatt
   anstelle stattdessen ersatz ersetzen alternativen idee ideen rezept sonst anderes sorte sorten art frisch frische
-  frischen frischer frisches tiefgekühlt roh gekochte gekochten gebraten gebratene gegrillt scheibe stück glas tasse
+  frischen frischer frisches tiefgekühlt roh gekochte gekochten gebraten gebratene gebacken gegrillt scheibe stück glas tasse
   zwei zusammen kopfschmerzen bauchschmerzen beschwerden symptome eigentlich denn mal wieso weshalb welchen welcher
   welches womit wodurch könnte kannst ihr sie wir als um kocht lösen löst reife reifer schlimm schlimmer geeignet obst
   gemüse getränke sonntag samstag wochenende am fürs leben lieber vorgestern schwanger alt

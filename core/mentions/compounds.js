@@ -1,9 +1,9 @@
 import { dictionaryForms, foodNamed } from './lexicon.js';
 import { wordSet } from './words.js';
 
-// Parts that name a cut, a shape or a way of cooking, and so add no food.
+// Parts that name a cut, a shape or a way of cooking, and so add no food. Salz- may be a brine, and Back- a batter.
 const PLAIN_PARTS = wordSet(`filet brust keule schenkel rücken steak streifen würfel scheiben stücke spalten spieß püree
-  stampf brei mus flocken mehl blatt blätter röschen brat grill ofen salz dampf pell back haus bio land jung baby mini
+  stampf brei mus flocken mehl blatt blätter röschen brat grill ofen dampf pell haus bio land jung baby mini
   preis teller portion`);
 const SHORTEST_PART = 3;
 // Among unknown letters a short name is mostly chance: the Eis in Fleisch, the Aal in Saal.
@@ -27,6 +27,13 @@ function longestPart(letters, cut) {
   return null;
 }
 
+/** A linking s may as well begin the next part: Puten-steak is not Putens-teak. */
+function longestHead(letters) {
+  const head = longestPart(letters, (all, length) => all.slice(0, length));
+  if (!head || letters[head.length - 1] !== 's' || !partNamed(letters.slice(head.length - 1))) return head;
+  return partNamed(letters.slice(0, head.length - 1)) ?? head;
+}
+
 /**
  * The foods in a German compound, read from both of its ends. `whole` says that no letters were left over.
  * @returns {{foodIds: string[], whole: boolean}}
@@ -36,7 +43,7 @@ export function compoundParts(key) {
   // Tomatenfrei names a food only to say that it is absent.
   let rest = key.length > LONGEST_WORD || /frei(e[mnrs]?)?$/.test(key) ? null : key;
   while (rest) {
-    const head = longestPart(rest, (letters, length) => letters.slice(0, length));
+    const head = longestHead(rest);
     const tail = longestPart(rest, (letters, length) => letters.slice(-length));
     if (!head && !tail) break;
     if (tail && tail.length >= (head?.length ?? 0)) {

@@ -5,6 +5,7 @@ import { GRAMMAR, isSmallWord } from './grammar.js';
 import { onlyLooksLikeFood } from './homographs.js';
 import { misreadFood, nameAt } from './lexicon.js';
 import { excludedMentions } from './negation.js';
+import { onlyNamesShape } from './shapes.js';
 import { hasAccent, splitWords } from './words.js';
 
 /**
@@ -82,10 +83,14 @@ export function findMentions(text, language, { isOrdinary = () => false, takesAw
   }
 
   const excluded = excludedMentions(words, found, language, { commasJoin: !printed, takesAway });
+  const shapes = found.filter((mention, at) => onlyNamesShape(mention, [found[at - 1], found[at + 1]], words));
+  // A steak is the plain food, but a tartare is raw and dressed with something.
+  unknown.push(...shapes.filter(({ foodId }) => foodId !== 'steak').map(({ start }) => start));
   const mentions = found
+    .filter((mention) => !shapes.includes(mention))
     .map((mention) => ({ ...mention, excluded: excluded.has(mention) }))
     .filter((mention, at, all) => ![all[at - 1], all[at + 1]].some((other) => onlyNamesKindOf(mention, other, words)));
-  return { words, mentions, unknown };
+  return { words, mentions, unknown: unknown.sort((a, b) => a - b) };
 }
 
 /** The distinct foods that the mentions put in, and those that they only take away. */

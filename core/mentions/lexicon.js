@@ -9,6 +9,12 @@ const SHORTEST_STEM = 2;
 const SHORTEST_MISREAD = 6;
 const LONG_WORD = 10;
 
+// Names that hold another food's name. As aliases, they would make a search for beer find soft drinks.
+const MISLEADING_NAMES = {
+  en: { 'soft-drink': ['ginger beer', 'root beer'], chicken: ['corn-fed chicken'], tomato: ['beef tomato'] },
+  de: { chicken: ['Maishähnchen', 'Maispoularde'], tomato: ['Fleischtomate'] },
+};
+
 /** @typedef {{foodId: string, keys: string[], spelling: string}} Name */
 
 const spellingOf = (words) => words.map((word) => word.text.toLowerCase()).join(' ');
@@ -18,7 +24,8 @@ function buildLexicon(language) {
   const singleWords = new Map();
   const spellings = new Map();
   for (const { id } of FOODS) {
-    for (const name of namesOf(id, language).flatMap((listed) => spellingsOf(listed, language))) {
+    const names = [...namesOf(id, language), ...(MISLEADING_NAMES[language]?.[id] ?? [])];
+    for (const name of names.flatMap((listed) => spellingsOf(listed, language))) {
       const words = splitWords(name);
       const keys = words.map((word) => word.key);
       if (!byFirstWord.has(keys[0])) byFirstWord.set(keys[0], []);

@@ -92,7 +92,7 @@ export function rateDishes({ dishes, language: menuLanguage }, { locale, profile
       reason: dishReason(dish, judgement, language),
       waiterAsk: waiterRequest(request, language),
       waiterAskOriginal: waiterRequest(request, FOOD_LANGUAGES.includes(menuLanguage) ? menuLanguage : 'en'),
-      // A guess may warn against a dish, but must not enter the journal and be blamed for a bad day.
+      // A guess or a choice may warn against a dish, but must not enter the journal and be blamed for a bad day.
       foodIds: dish.present.filter((id) => !dish.guessed.includes(id)),
     };
   });

@@ -48,6 +48,38 @@ it('calls a dish safe only when all of it was understood', () => {
   assert.equal(verdictOf('en', 'Chicken', {}, { sectionFoods: ['pizza'] }), 'unknown');
 });
 
+it('does not call a battered, pickled, raw or distilled food safe for its plain form', () => {
+  for (const [language, dish] of [
+    ['en', 'Crispy chicken'],
+    ['en', 'Trout tartare'],
+    ['de', 'Gebackener Blumenkohl'],
+    ['de', 'Backhuhn'],
+    ['de', 'Salzgurken'],
+    ['de', 'Kirschwasser'],
+    ['it', 'Fritto di zucchine'],
+  ]) {
+    assert.notEqual(verdictOf(language, dish), 'safe', dish);
+  }
+});
+
+it('puts into the journal only foods that the dish holds', () => {
+  for (const [language, dish, foodIds] of [
+    ['en', 'Lamb steak', 'lamb'],
+    ['en', 'Garlic steak', 'garlic steak'],
+    ['en', 'Ginger beer', 'soft-drink'],
+    ['en', 'Chicken | with peas and rice or chips', 'chicken peas'],
+    ['en', 'Porridge | with honey. Add banana', 'porridge honey'],
+    ['en', 'Rice | may contain nuts', 'rice'],
+    ['de', 'Lachssteak | mit Karottensalat', 'salmon carrot mixed-salad'],
+    ['de', 'Maishähnchen gebacken', 'chicken'],
+    ['it', 'Tartare di salmone', 'salmon'],
+    ['fr', 'Poulet | pommes grenaille', 'chicken potato'],
+  ]) {
+    assert.equal(rate(language, [dish])[0].foodIds.join(' '), foodIds, dish);
+  }
+  assert.equal(verdictOf('en', 'Chicken | with rice or spinach'), 'avoid');
+});
+
 it('a personal tolerance changes a verdict either way, and the reason says so', () => {
   const [dish] = rate('it', ['Pollo con spinaci'], { tolerances: [{ foodId: 'spinach', verdict: 'tolerated' }] });
   assert.deepEqual([verdictOf('it', 'Pollo con spinaci'), dish.verdict], ['avoid', 'safe']);

@@ -1,11 +1,11 @@
 import { foodById } from '../foods/index.js';
 import { detectLanguage, findMentions, foodsOf } from '../mentions/index.js';
-import { GRAMMAR } from '../mentions/grammar.js';
 import { intendedWord } from '../mentions/lexicon.js';
 import { splitWords, wordSet } from '../mentions/words.js';
+import { offeredMentions } from './choices.js';
 import { groupEntries } from './entries.js';
 import { printedLines } from './printedLines.js';
-import { isPlainWord, isSmallPrint, layoutWords } from './vocabulary.js';
+import { changesFood, hidesIngredients, isPlainWord, isSmallPrint, layoutWords } from './vocabulary.js';
 
 /**
  * A dish as it was read, before any user's ratings are applied.
@@ -16,7 +16,7 @@ import { isPlainWord, isSmallPrint, layoutWords } from './vocabulary.js';
  * @property {boolean} titleUnderstood
  * @property {string[]} present Those and the foods in its description.
  * @property {string[]} absent Foods that it is said to be without.
- * @property {string[]} guessed Those of `present` that come from misread words.
+ * @property {string[]} guessed Those of `present` that it may not hold: they come from misread words, or are a choice.
  * @property {string[]} unknownWords
  * @property {string[]} sectionFoods Foods named in the heading above it, which it may hold too.
  * @property {boolean} doubtful Some of its text may have been missed.
@@ -61,11 +61,12 @@ export function readDishText(title, description, language, unsure) {
   const isBaseOfAnother = (id) =>
     foodById(id).category === 'dishes' && mentioned.some((other) => foodById(other).ingredients.includes(id));
   const present = mentioned.filter((id) => !isBaseOfAnother(id));
-  const sure = foodsOf(mentions.filter((mention) => !mention.guessed)).present;
+  const offered = offeredMentions(parts[1], language);
+  const sure = foodsOf(mentions.filter((mention) => !mention.guessed && !offered.includes(mention))).present;
   const unknownIn = ({ words, unknown, mentions: found }) =>
     words.filter(({ key }, at) => {
       const inName = found.some(({ start, end }) => start <= at && at < end);
-      return unknown.includes(at) || (GRAMMAR[language].cured.has(key) && !inName);
+      return unknown.includes(at) || (changesFood(key, language) && !inName);
     });
   return {
     original: [...respelled(title, language, unsure).replace(/[\s,/*|:&-]+$/, '')].slice(0, MAX_TITLE_LENGTH).join(''),
@@ -83,10 +84,11 @@ function readEntry({ lines: [title, ...rest], section, doubtful }, language, { e
   const titleLines = endsOpen(title.text) && !/[/:]$/.test(title.text) ? [title, ...rest.splice(0, 1)] : [title];
   const lines = [...titleLines, ...rest];
   const unsure = wordSet(lines.flatMap((line) => line.unsureWords).join(' '));
+  const heading = textOf(section?.lines ?? []);
   return {
     ...readDishText(textOf(titleLines), textOf(rest), language, unsure),
-    sectionFoods: section ? readDishText(textOf(section.lines), '', language).present : [],
-    doubtful: doubtful || lines.some((line) => line.confidence < SURE),
+    sectionFoods: readDishText(heading, '', language).present,
+    doubtful: doubtful || hidesIngredients(heading) || lines.some((line) => line.confidence < SURE),
   };
 }
 

@@ -28,6 +28,9 @@ const PLAIN = {
     copa pieza filete pechuga muslo servido servida temporada virgen extra alérgenos`),
 };
 
+// These name no food either, but often stand for a batter.
+const BATTERED = /^(?:crispy|gebacken|fritt[oaie]$)/;
+
 // Of all six languages together, since many menus give their headings twice.
 const SECTIONS =
   wordSet(`menu starters appetizers appetisers mains main courses dishes meals sides soups salads desserts
@@ -38,9 +41,18 @@ const SECTIONS =
   carte entrées plats salades accompagnements boissons fromages viandes poissons nos
   carta entrantes primeros segundos platos tapas raciones ensaladas sopas carnes pescados postres bebidas frías calientes`);
 
+// Under these headings a dish is named for its main food alone, without its stock or batter.
+const RECIPE_SECTIONS = wordSet(`soup soups supe ciorbe suppen zuppe minestre soupes potages sopas cremas
+  fritti fritture frituras gebackenes`);
+
 const NOT_A_DISH = /www\.|@|\b(?:tel|telefon|phone|wifi|coperto|servizio|service charge|cubierto)\b|\d\d:\d\d/i;
 
 export const isPlainWord = (key, language) => dictionaryForms(key, language).some((form) => PLAIN[language].has(form));
+
+/** A treatment after which the plain food's rating no longer holds. */
+export const changesFood = (key, language) => GRAMMAR[language].cured.has(key) || BATTERED.test(key);
+
+export const hidesIngredients = (heading) => splitWords(heading).some(({ key }) => RECIPE_SECTIONS.has(key));
 
 /** An address, opening hours or a cover charge. */
 export const isSmallPrint = (text) => NOT_A_DISH.test(text);

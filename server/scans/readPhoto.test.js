@@ -58,6 +58,15 @@ async function assertReads(language, look, assumed = language) {
 }
 
 describe('reading a photo', { concurrency: 2 }, () => {
+  it('doubts a dish that only its heading calls a soup', async () => {
+    const rows = ['Suppen', ['Kürbis', 'mit Sahne', '5,90'], 'Hauptgerichte', ['Forelle', 'mit Reis', '17,80']];
+    const { dishes } = await read(await drawMenu(rows), 'de');
+    assert.deepEqual(
+      dishes.map(({ original, doubtful }) => `${original}: ${doubtful}`),
+      ['Kürbis: true', 'Forelle: false'],
+    );
+  });
+
   it('keeps a capitalised description with its dish', () => assertReads('en', { font: 'sans-serif' }));
   it('reads a price that follows the description', () => assertReads('en', { layout: 'priceLast' }));
   it('reads light print on a dark page', () => assertReads('ro', { dark: true, layout: 'dotted' }));
