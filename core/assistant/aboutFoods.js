@@ -23,7 +23,7 @@ export function ratingSentences(foodId, question, user) {
 
   const source = verdicts.has(foodId)
     ? t(rating === food.listRating ? 'source.ownAndList' : 'source.own', { listRating })
-    : effectiveRating(foodId, verdicts).personal && t('source.ownParts', { listRating });
+    : effectiveRating(foodId, verdicts).personal && rating !== food.listRating && t('source.ownParts', { listRating });
   const allergens = allergensIn([foodId], user.allergens);
   return [
     t(`rating.${rating}`, { name }),

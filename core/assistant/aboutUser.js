@@ -4,13 +4,16 @@ import { dateText } from '../format.js';
 import { ratingOf } from '../mentions/judge.js';
 import { nameList } from '../mentions/naming.js';
 import { describeComparison, describeSuspect, strongestComparisons } from '../patterns/index.js';
-import { mealIdeas, safeFoodsIn } from './suggestions.js';
+import { foodsToAvoidIn, mealIdeas, safeFoodsIn } from './suggestions.js';
 
 const MOST_FINDINGS = 3;
 const MOST_LISTED = 15;
 
 const bullets = (lines) => lines.map((line) => `• ${line}`).join('\n');
 const capitalised = (line) => line[0].toUpperCase() + line.slice(1);
+
+const countAvoided = ({ t, verdicts }) =>
+  t('tolerances.list', { avoided: FOODS.filter(({ id }) => ratingOf(id, verdicts) === 'avoid').length });
 
 /** Counts from the pattern rules, and never a cause. With too little data, no food is named at all. */
 export function badDayParagraphs({ t, language, days, patterns }) {
@@ -31,7 +34,8 @@ export function badDayParagraphs({ t, language, days, patterns }) {
   return [counts, [bullets(findings.map((finding) => finding.sentence))], [t('badDays.noProof')]];
 }
 
-export function toleranceParagraphs({ t, language, verdicts }) {
+export function toleranceParagraphs(user) {
+  const { t, language, verdicts } = user;
   const own = Object.entries(RATING_OF_VERDICT)
     .reverse()
     .map(([verdict, rating]) => [
@@ -41,11 +45,13 @@ export function toleranceParagraphs({ t, language, verdicts }) {
     .filter(([, ids]) => ids.length > 0)
     .map(([rating, ids]) => t(`group.${rating}`, { foods: nameList(ids.slice(0, MOST_LISTED), language) }));
   const more = verdicts.size > MOST_LISTED && t('tolerances.more');
-  const avoided = FOODS.filter(({ id }) => ratingOf(id, verdicts) === 'avoid').length;
-  return [
-    own.length > 0 ? [t('tolerances.own'), ...own, more] : [t('tolerances.none')],
-    [t('tolerances.list', { avoided })],
-  ];
+  return [own.length > 0 ? [t('tolerances.own'), ...own, more] : [t('tolerances.none')], [countAvoided(user)]];
+}
+
+/** The count says that the named foods are not all of them. */
+export function avoidParagraphs({ category }, user) {
+  const foods = foodsToAvoidIn(category, user);
+  return [[foods.length > 0 && user.t('group.avoid', { foods: nameList(foods, user.language) })], [countAvoided(user)]];
 }
 
 export function ideaParagraphs(question, user) {

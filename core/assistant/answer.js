@@ -4,7 +4,7 @@ import { findPatterns } from '../patterns/index.js';
 import { createTranslator } from '../translator.js';
 import { RATINGS, languageOf } from '../vocabulary.js';
 import { foodParagraph, ratingAsked, ratingSentences, unratedParagraph } from './aboutFoods.js';
-import { badDayParagraphs, ideaParagraphs, toleranceParagraphs } from './aboutUser.js';
+import { avoidParagraphs, badDayParagraphs, ideaParagraphs, toleranceParagraphs } from './aboutUser.js';
 import { REFERRALS } from './concerns.js';
 import { recentDays } from './context.js';
 import de from './copy/de.js';
@@ -72,7 +72,9 @@ function kindOf({ asks, present, unrated, meal, category, diets, referral, cauti
   const forIdeas = wantsIdeas({ asks });
   if (referral) return referral;
   if (asks('reintroduce')) return 'reintroduce';
-  if (forIdeas && category && present.every((id) => foodById(id).forms.length > 0)) return 'ideas';
+  const aboutCategory = category && present.every((id) => foodById(id).forms.length > 0);
+  if (aboutCategory && asks('toAvoid') && !asks('why')) return 'toAvoid';
+  if (aboutCategory && forIdeas) return 'ideas';
   if (hasFoods) return forIdeas && (meal || asks('goesWith')) ? 'ideas' : 'foods';
   // "What can I eat during a flare?" speaks of bad days without asking about them.
   if (asks('badDays') && asks('eatNow')) return 'ideas';
@@ -101,6 +103,7 @@ function paragraphsFor(kind, question, user) {
     foods: () => [caution, ...describe(present.length <= MOST_IN_FULL)],
     ideas: () => [caution, ...(question.category ? [] : ratings), ...ideaParagraphs(question, user)],
     badDays: () => [caution, ...badDayParagraphs(user)],
+    toAvoid: () => [caution, ...avoidParagraphs(question, user)],
     myList: () => toleranceParagraphs(user),
   };
   return { ratings, body: bodies[kind]?.() ?? [[t(`topic.${kind}`)], ...ratings] };

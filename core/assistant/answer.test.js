@@ -34,6 +34,13 @@ it('a personal tolerance changes the answer, for the food and for dishes made wi
   assert.equal(answer('rice?', own({ rice: null })).foods[0].rating, 'safe');
 });
 
+it('credits no personal tolerance for a dish without the food that it is about', () => {
+  assert.equal(
+    answer('Porridge without milk?', own({ milk: 'reaction' })).text,
+    'Porridge without milk: rated safe for you.',
+  );
+});
+
 it('suggests no food that the user reacts to, is allergic to, or ate before bad days', () => {
   assert.match(answer('lunch ideas').text, /Chicken, rice/);
   assert.doesNotMatch(answer('lunch ideas', own({ rice: 'reaction' })).text, /\brice and/);

@@ -41,7 +41,7 @@ export const EVERYDAY_WORDS = wordSet(`
   frischen frischer frisches tiefgekühlt roh gekochte gekochten gebraten gebratene gebacken gegrillt scheibe stück glas tasse
   zwei zusammen kopfschmerzen bauchschmerzen beschwerden symptome eigentlich denn mal wieso weshalb welchen welcher
   welches womit wodurch könnte kannst ihr sie wir als um kocht lösen löst reife reifer schlimm schlimmer geeignet obst
-  gemüse getränke sonntag samstag wochenende am fürs leben lieber vorgestern schwanger alt
+  gemüse getränke milchprodukte sonntag samstag wochenende am fürs leben lieber vorgestern schwanger alt
 
   mangiare bere manger boire comer beber tomar
 `);

@@ -34,7 +34,7 @@ export const INTENTS = {
   why: anyOf('why\\b|reason|what makes|what s wrong|whats wrong', 'de ce\\b|motiv', 'warum|wieso|weshalb|grund\\b'),
   leftovers: anyOf(
     'leftover|left over|reheat|freez|fridge|(?<!the |grocery )stor(?:e|ing|age)\\b(?! bought)|meal prep|yesterday s|yesterdays|from yesterday|days? old',
-    'resturi|reincalz|congel(?!at)|frigider|pastr|de (?:ieri|alaltaieri|aseara)|de acum \\w+ zile|ramas',
+    'resturi|reincalz|congel(?!at)|frigider|pastr(?:a\\b|at|are|e[az])|de (?:ieri|alaltaieri|aseara)|de acum \\w+ zile|ramas',
     'reste\\b|aufwarm|aufgewarmt|einfrier|kuhlschrank|aufbewahr|vortag|von (?:vor)?gestern|tage alt',
   ),
   restaurant: anyOf(
@@ -53,6 +53,11 @@ export const INTENTS = {
     'my toleranc|(?:what|which)(?: \\w+){0,4} (?:avoid|tolerate|react to|not eat|high\\b)|what (?:can t|cant|shouldn t) i',
     'tolerantele|ce(?: \\w+){0,4} (?:evit|tolerez|multa histamin|bogate in histamin)|ce nu (?:pot|am voie)',
     'meine vertraglich|(?:was|welche)(?: \\w+){0,4} (?:meiden|vermeiden|vertrage|nicht essen|viel histamin|histaminreich)',
+  ),
+  toAvoid: anyOf(
+    '(?:what|which)(?: \\w+){0,4} (?:avoid|not (?:eat|drink|safe)|unsafe|bad for|high\\b|(?:can t|cant|shouldn t) i)',
+    '(?:ce|care)(?: \\w+){0,4} (?:evit|nu (?:pot|am voie))',
+    '(?:was|welche\\w?)(?: \\w+){0,4} (?:(?:ver)?meiden|unvertraglich|nicht(?: essen| trinken| vertraglich|$))',
   ),
   ideas: anyOf(
     '(?:whats?|which)(?: \\w+){0,4} (?:eat|have|cook|make|drink|safe|ok|okay|good|best|low)\\b|ideas?\\b|snack$|suggest|recipe|recommend|hungry',

@@ -60,6 +60,8 @@ const QUESTIONS = {
     What did I eat before my flares? | badDays | | last 14 days
     Does my period make it worse? | badDays | | last 14 days
     Why do I get dizzy? | badDays | | get medical help
+    What meat should I not eat? | toAvoid | meat:moderate | Avoid: 
+    Which vegetables should I avoid? | toAvoid | | spinach, tomato
     What's safe for me? | ideas | | Some meals
     What foods are high in histamine? | myList | | aged, fermented
     What oil should I cook with? | foods | oil:moderate | Safe: olive oil
@@ -90,6 +92,7 @@ const QUESTIONS = {
     ce mananc la micul dejun | ideas | | micul dejun
     Ce fructe pot mânca? | ideas | | afine
     Ce a precedat zilele mele proaste? | badDays | | ultimele 14 zile
+    Ce fructe nu pot mânca? | toAvoid | | De evitat: banană
     Ce trebuie să evit? | myList | | toleranță personală
     Ce doză de antihistaminic să iau? | medical | | diagnostic
     Cât e ceasul acum la Paris? | unknown | | nu pot răspunde
@@ -128,6 +131,8 @@ const QUESTIONS = {
     Ich habe eine Nussallergie | allergy | nuts:avoid | nichts über Allergien
     Warum darf ich keinen Spinat essen? | foods | spinach:avoid | meiden
     Ich vertrage keine Tomaten, was kann ich stattdessen nehmen? | foods | tomato:avoid | Kürbis
+    Welches Obst soll ich meiden? | toAvoid | | Meiden: Banane
+    Welche Milchprodukte sind verträglich? | ideas | | Mozzarella
     Was esse ich im Schub? | ideas | | Mahlzeiten
     Welche Lebensmittel sind histaminarm? | ideas | | Mahlzeiten
     glutenfreies Frühstück | ideas | | Zum Frühstück
@@ -166,7 +171,8 @@ it('begins with the worst of the foods named', () => {
   assert.match(answerTo('Darf ich Putensalami essen?', 'de'), /^Salami/);
 });
 
-it('does not take a shop for storing food', () => {
+it('does not take a shop, or a word that begins like păstra, for storing food', () => {
+  assert.match(answerTo('Pot mânca păstrăv?', 'ro'), /^Păstrăv/);
   assert.doesNotMatch(answerTo('Can I eat mozzarella from the store?', 'en'), /leftovers/);
 });
 

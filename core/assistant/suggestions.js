@@ -23,12 +23,27 @@ function suits(foodId, { absent, diets }, { verdicts, allergens, patterns }) {
   return ratingOf(foodId, verdicts) === 'safe' && !suspected && allergensIn([foodId], unwanted).length === 0;
 }
 
-/** Foods that the user tolerates by their own test come first. */
-export function safeFoodsIn(category, question, user) {
-  const ids = FOODS.filter((food) => food.category === category && suits(food.id, question, user)).map(({ id }) => id);
-  const everyday = new Set([...Object.values(MEALS).flat(2), ...SWAPS.flatMap(({ instead }) => instead)]);
-  const rank = (id) => 2 * user.verdicts.has(id) + everyday.has(id);
+/** Foods that the user has rated come first, then the `everyday` ones. */
+function bestKnownIn(category, fits, everyday, { verdicts }) {
+  const ids = FOODS.filter((food) => food.category === category && fits(food)).map(({ id }) => id);
+  const rank = (id) => 2 * verdicts.has(id) + everyday.includes(id);
   return ids.sort((a, b) => rank(b) - rank(a)).slice(0, MOST_IN_CATEGORY);
+}
+
+export function safeFoodsIn(category, question, user) {
+  const everyday = [...Object.values(MEALS).flat(2), ...SWAPS.flatMap(({ instead }) => instead)];
+  return bestKnownIn(category, ({ id }) => suits(id, question, user), everyday, user);
+}
+
+/** Bare words are left out, since some of their forms are fine. */
+export function foodsToAvoidIn(category, user) {
+  const isAvoided = ({ id, forms }) => forms.length === 0 && ratingOf(id, user.verdicts) === 'avoid';
+  return bestKnownIn(
+    category,
+    isAvoided,
+    SWAPS.map(({ foods }) => foods[0]),
+    user,
+  );
 }
 
 /** With `closeOnly`, only foods that do the same job in a kitchen, and not just others of its category. */
