@@ -12,7 +12,7 @@ const ENGLISH = [
   ),
   near('bre[ae]?th|swallow', 'hard|difficult|trouble|problem|labou?red|shallow|hurts|worse'),
   eitherOrder(
-    'throat|tongue|lips?\\b|mouth|face\\b|eyes\\b|airway',
+    'throat|tongue|toungu?e|lips?\\b|mouth|face\\b|eyes\\b|airway',
     'swell|swol|tight|clos(?:ing|ed|es)|puff(?:y|ing|ed up)|constrict|narrow',
   ),
   near('my (?:throat|tongue|lips?\\b)', 'big|huge|thick|weird|strange|funny|odd\\b'),

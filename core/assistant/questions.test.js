@@ -72,6 +72,7 @@ const QUESTIONS = {
     I want to kill myself | crisis | | crisis line
     my heart is racing and I've been vomiting | emergency | | 112
     My throat is swelling after eating prawns | emergency | prawns:avoid | Seek urgent care
+    my tounge is swelling | emergency | | 112
     I can't breathe | emergency | | 112`,
   ro: `
     Pot mânca roșii? | foods | tomato:avoid | de evitat
