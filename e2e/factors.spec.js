@@ -109,7 +109,7 @@ test('the editor names a bad count, reads 0,5 and keeps a note through a restart
   await expect(count).toHaveValue('0,5');
   await button(sheet(page), 'Close').click();
   await expect(sheet(page)).toBeHidden();
-  await page.reload();
+  await page.goto(`/day-factors/${TODAY}`);
   await button(page, /^Coffee/).click();
   await saveSheet(page);
   await expect

@@ -19,7 +19,7 @@ test('a journal that cannot be opened says so, and is whole at the next try', as
   const page = await openDevice(account, uncached);
   await logMeal(page, 'rice');
   await page.context().route('**/*.wasm', (route) => route.abort());
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByText('Your journal could not be opened')).toBeVisible();
   await expectAccessible(page);
   await page.context().unroute('**/*.wasm');

@@ -136,7 +136,7 @@ test('an editor left at once, or saved untouched, changes nothing', async ({ acc
     .getByRole('button', { name: /^Dinner/ })
     .click();
   await saveSheet(page);
-  await page.reload();
+  await page.goto('/');
   await untilSynced(page);
   expect(pushes).toEqual([]);
   await expect(page.getByText('Unsaved')).toBeHidden();

@@ -15,7 +15,7 @@ test('acceptance 3: Offline logging', async ({ account, openDevice }) => {
   await logMeal(phone, 'rice, zucchini');
   await expect(badge(phone)).toHaveText('Offline · Pending 1');
 
-  await phone.reload();
+  await phone.goto('/');
   await expect(card(phone, 'Meals')).toContainText('Rice');
   await expect(badge(phone)).toHaveText('Offline · Pending 1');
   expect(await onServer(account, 'Meal')).toEqual([]);
