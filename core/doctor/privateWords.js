@@ -9,7 +9,8 @@ const WORDS = {
     ouzo martini margarita negroni vermouth marsala madeira schnapps slivovitz amaretto limoncello
     *alkohol* wein weine *rotwein* weisswein* rosewein* schaumwein* portwein* apfelwein* gluhwein* weinschorle*
     weinprobe* weinglas weinbrand pils pilsner *bier biere bierchen biergarten sekt radler cidre *schnaps *likor*
-    wodka wermut spirituosen obstler zwetschgenwasser sliwowitz champagner kater verkatert betrunken
+    wodka wermut spirituosen obstler zwetschgenwasser kirschwasser obstbrand birnenbrand sliwowitz
+    hefeweizen kristallweizen champagner kater verkatert betrunken
     *alcool* vin vinul vinului vinuri* bere berea beri tuica palinca rachiu vodca votca coniac sampani* lichior* cidru
     sprit visinata afinata roze vermut rom tarie spirtoase mahmur*`,
   cycle: `
