@@ -14,16 +14,14 @@ export const RECENT_DAYS = 30;
 export function useShownPeriod() {
   const today = useToday();
   const earliest = useLive(readFirstDate, ['DayLog']) ?? today;
-  const [period, setPeriod] = useState(null);
+  const [{ kind, paged }, setChoice] = useState({ kind: 'recent' });
+  const onKind = (next) => setChoice({ kind: next });
+  const pageTo = (next) => setChoice({ kind, paged: next });
+  if (kind === 'recent') return { period: null, onKind, from: shiftDate(today, 1 - RECENT_DAYS), to: today };
 
   // The latest finished period is the one with a whole report, if the journal reaches back to it.
-  function onKind(kind) {
-    if (kind === 'recent') return setPeriod(null);
-    const current = periodOf(kind, today);
-    setPeriod(earliest < current.periodStart ? periodBefore(current) : current);
-  }
-
-  if (!period) return { period, onKind, from: shiftDate(today, 1 - RECENT_DAYS), to: today };
+  const current = periodOf(kind, today);
+  const period = paged ?? (earliest < current.periodStart ? periodBefore(current) : current);
   const finished = period.periodEnd < today;
   return {
     period,
@@ -31,7 +29,7 @@ export function useShownPeriod() {
     finished,
     from: period.periodStart,
     to: finished ? period.periodEnd : today,
-    onEarlier: earliest < period.periodStart ? () => setPeriod(periodBefore(period)) : undefined,
-    onLater: finished ? () => setPeriod(periodAfter(period)) : undefined,
+    onEarlier: earliest < period.periodStart ? () => pageTo(periodBefore(period)) : undefined,
+    onLater: finished ? () => pageTo(periodAfter(period)) : undefined,
   };
 }
