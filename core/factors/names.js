@@ -1,8 +1,6 @@
 import { v5 as uuidFromName } from 'uuid';
-import de from '../copy/de.js';
-import en from '../copy/en.js';
-import ro from '../copy/ro.js';
 import { fieldProblem } from '../schema/validate.js';
+import { isNameOf } from '../termNames.js';
 import { foldText } from '../typedInput.js';
 import { FACTOR_CATALOGUE, catalogueFactor, hasCatalogueName } from './catalogue.js';
 
@@ -14,9 +12,7 @@ export const tidyName = (typed) => typed.normalize('NFC').replace(/\s+/g, ' ').t
 /** @returns {import('../schema/validate.js').Problem | null} */
 export const nameProblem = (typed) => fieldProblem('Factor', 'name', tidyName(typed));
 
-/** Whether the text is this built-in's name in any of the app's languages. */
-export const isCatalogueNameOf = (key, typed) =>
-  [en, ro, de].some((terms) => foldText(terms.factor[key]) === foldText(typed));
+export const isCatalogueNameOf = (key, typed) => isNameOf('factor', key, typed);
 
 /** The factor, tracked or archived, that goes by this name in any case, accent or language. */
 export function factorNamed(typed, factors) {

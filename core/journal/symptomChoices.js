@@ -1,7 +1,5 @@
 import { soundsLikeEmergency } from '../assistant/emergency.js';
-import de from '../copy/de.js';
-import en from '../copy/en.js';
-import ro from '../copy/ro.js';
+import { isNameOf } from '../termNames.js';
 import { foldText } from '../typedInput.js';
 import { EMERGENCY_SIGNS, SYMPTOM_TYPES } from '../vocabulary.js';
 
@@ -13,8 +11,7 @@ export const needsUrgentCare = (symptom) => isEmergencySign(symptom) || soundsLi
 /** An "other" with a listed symptom's name, in any of the app's languages, is that symptom. */
 export function storedKindOf({ type, label }) {
   const name = (type === 'other' && label?.trim()) || null;
-  const isNamed = (listed) => [en, ro, de].some((terms) => foldText(terms.symptom[listed]) === foldText(name));
-  const listed = name && SYMPTOM_TYPES.find(isNamed);
+  const listed = name && SYMPTOM_TYPES.find((key) => isNameOf('symptom', key, name));
   return listed ? { type: listed, label: null } : { type, label: name };
 }
 

@@ -1,0 +1,8 @@
+import de from './copy/de.js';
+import en from './copy/en.js';
+import ro from './copy/ro.js';
+import { foldText } from './typedInput.js';
+
+/** Whether the text is a built-in's name in any of the app's languages. @param {'factor' | 'symptom'} kind */
+export const isNameOf = (kind, key, typed) =>
+  [en, ro, de].some((terms) => foldText(terms[kind][key]) === foldText(typed));
