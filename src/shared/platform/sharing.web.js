@@ -9,5 +9,3 @@ export async function shareFile({ name, bytes, mimeType }) {
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
 }
-
-/** A download leaves no temporary file. */
