@@ -40,16 +40,17 @@ function useStepDrag(steps, onRelease) {
       setDragged(stepAt(nativeEvent));
     },
     onResponderRelease({ nativeEvent }) {
-      onRelease(stepAt(nativeEvent));
+      const releasedOn = stepAt(nativeEvent);
+      onRelease(releasedOn);
       setDragged(null);
-      gesture.current.releasedAt = Date.now();
+      Object.assign(gesture.current, { releasedOn, releasedAt: Date.now() });
     },
     onResponderTerminationRequest: () => false,
     onResponderTerminate: () => setDragged(null),
   };
   // A mouse drag that ends on its first step is also a click there, which would clear the value again.
-  const justDragged = () => Date.now() - gesture.current.releasedAt < 100;
-  return { dragged, handlers, justDragged };
+  const justDraggedTo = (step) => step === gesture.current.releasedOn && Date.now() - gesture.current.releasedAt < 100;
+  return { dragged, handlers, justDraggedTo };
 }
 
 /**
@@ -64,7 +65,7 @@ export function ScaleSlider({ label, value, onChange, low, high, min = 1, max = 
   const styles = useStyles();
   const accent = useColors()[tone];
   const steps = Array.from({ length: max - min + 1 }, (_, index) => min + index);
-  const { dragged, handlers, justDragged } = useStepDrag(steps, onChange);
+  const { dragged, handlers, justDraggedTo } = useStepDrag(steps, onChange);
   const shown = dragged ?? value ?? null;
   const fillOf = (step) =>
     shown === null || step > shown ? null : { backgroundColor: step === shown ? accent : `${accent}33` };
@@ -79,7 +80,7 @@ export function ScaleSlider({ label, value, onChange, low, high, min = 1, max = 
             aria-checked={step === value}
             label={t('scaleStep', { label, value: step, max })}
             style={[styles.step, fillOf(step)]}
-            onPress={() => justDragged() || onChange(step === value ? null : step)}
+            onPress={() => justDraggedTo(step) || onChange(step === value ? null : step)}
           >
             <AppText variant="figure" tone={step === shown ? 'onAccent' : 'text'}>
               {step}
