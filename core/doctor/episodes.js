@@ -1,6 +1,7 @@
 import { MINUTES_PER_DAY, shiftDate, wallMinutes } from '../dates.js';
+import { isPainkiller } from '../factors/index.js';
 import { isEmergencySign, symptomKey } from '../journal/symptomChoices.js';
-import { NIGHT_ENDS } from '../patterns/index.js';
+import { NIGHT_ENDS, earliestOnset } from '../patterns/index.js';
 import { BODY_SYSTEMS, systemOf } from './symptoms.js';
 
 const SAME_EPISODE_MINUTES = 120;
@@ -12,12 +13,17 @@ const MEDICINE_FOR_AN_EPISODE_MINUTES = 6 * 60;
  * @property {string} date
  * @property {string} onset
  * @property {number} start Wall minutes of its first symptom.
- * @property {number} lastStart Wall minutes of its last symptom.
- * @property {number} nextStart Wall minutes of the next episode, or Infinity.
+ * @property {{from: number, to: number}} treated The wall minutes in which a dose counts as taken for it.
  * @property {object[]} symptoms In order of onset, each with its wall minutes as `at`.
  * @property {string[]} systems
  * @property {number} worst
  */
+
+/** People often log the tablet and then the symptom. A dose soon after the episode before still belongs to that one. */
+function treatedFrom([{ dayLogId, onset, approximate }], symptomsBefore) {
+  const earliest = wallMinutes(dayLogId, '00:00') + earliestOnset(onset, approximate);
+  return symptomsBefore ? Math.max(earliest, symptomsBefore.at(-1).at + SAME_EPISODE_MINUTES + 1) : earliest;
+}
 
 /** @param {import('../days.js').Day[]} days @returns {Episode[]} In time order. */
 export function findEpisodes(days) {
@@ -30,12 +36,15 @@ export function findEpisodes(days) {
       groups.at(-1).push({ ...symptom, at });
     }
   }
+  const firstDoseAt = groups.map((symptoms, index) => treatedFrom(symptoms, groups[index - 1]));
   return groups.map((symptoms, index) => ({
     date: symptoms[0].dayLogId,
     onset: symptoms[0].onset,
     start: symptoms[0].at,
-    lastStart: symptoms.at(-1).at,
-    nextStart: groups[index + 1]?.[0].at ?? Infinity,
+    treated: {
+      from: firstDoseAt[index],
+      to: Math.min(symptoms.at(-1).at + MEDICINE_FOR_AN_EPISODE_MINUTES, (firstDoseAt[index + 1] ?? Infinity) - 1),
+    },
     symptoms,
     systems: Object.keys(BODY_SYSTEMS).filter((system) => symptoms.some((symptom) => systemOf(symptom) === system)),
     worst: symptoms.reduce((worst, { intensity }) => Math.max(worst, intensity), 0),
@@ -68,37 +77,46 @@ export function mealsBefore({ date, at }, minutes, daysByDate) {
     .filter((meal) => meal.at <= at && at - meal.at <= minutes);
 }
 
-function dosesFor(episode, daysByDate) {
-  const end = Math.min(episode.lastStart + MEDICINE_FOR_AN_EPISODE_MINUTES, episode.nextStart - 1);
+function dosesFor({ date, treated }, daysByDate) {
   const belongs = ({ dayLogId, time }) => {
-    if (!time) return dayLogId === episode.date;
+    if (!time) return dayLogId === date;
     const at = wallMinutes(dayLogId, time);
-    return at >= episode.start && at <= end;
+    return at >= treated.from && at <= treated.to;
   };
-  return [episode.date, shiftDate(episode.date, 1)]
-    .flatMap((date) => daysByDate.get(date)?.doses ?? [])
+  return [-1, 0, 1]
+    .flatMap((days) => daysByDate.get(shiftDate(date, days))?.doses ?? [])
     .filter((dose) => (dose.rescue !== false || dose.helped != null) && belongs(dose));
 }
 
-/** What was ticked without a time on the day of a night's episode came after it. The evening before is what counts. */
-function factorsBefore({ date, onset }, daysByDate) {
-  const presentOn = (day) => daysByDate.get(day)?.factorValues.filter(({ present }) => present) ?? [];
+/**
+ * Factor ids, with any painkiller taken beforehand, since one can set off a reaction.
+ * What was ticked without a time on the day of a night's episode came after it. The evening before is what counts.
+ */
+function factorsBefore({ date, onset, treated }, { daysByDate, factors }) {
+  const painkillerIds = factors.filter(isPainkiller).map(({ id }) => id);
+  const isEarlierPainkiller = ({ factorId, dayLogId, time }) =>
+    painkillerIds.includes(factorId) && (time ? wallMinutes(dayLogId, time) < treated.from : dayLogId < date);
+  function presentOn(day, cameBefore) {
+    const { factorValues = [], doses = [] } = daysByDate.get(day) ?? {};
+    const values = factorValues.filter((value) => value.present && cameBefore(value));
+    return [...new Set([...doses.filter(isEarlierPainkiller), ...values].map(({ factorId }) => factorId))];
+  }
   const atNight = onset < NIGHT_ENDS;
   return {
-    sameDay: presentOn(date).filter(({ time }) => (time ? time <= onset : !atNight)),
-    dayBefore: atNight ? presentOn(shiftDate(date, -1)) : [],
+    sameDay: presentOn(date, ({ time }) => (time ? time <= onset : !atNight)),
+    dayBefore: atNight ? presentOn(shiftDate(date, -1), () => true) : [],
   };
 }
 
 /** The worst episodes, each with its `lastMeal` (if within a day), `factors` and `doses`. */
-export function worstEpisodes(episodes, daysByDate, count) {
+export function worstEpisodes({ episodes, daysByDate, factors }, count) {
   return [...episodes]
     .sort(worstFirst)
     .slice(0, count)
     .map((episode) => ({
       ...episode,
       lastMeal: mealsBefore({ date: episode.date, at: episode.start }, MINUTES_PER_DAY, daysByDate).at(-1) ?? null,
-      factors: factorsBefore(episode, daysByDate),
+      factors: factorsBefore(episode, { daysByDate, factors }),
       doses: dosesFor(episode, daysByDate),
     }));
 }

@@ -5,11 +5,14 @@ import { dayPartBegin } from '../journal/timeOfDay.js';
 const ONE_SITTING_MINUTES = 10;
 
 /**
- * Whether a dose or meal surely came before every symptom of its day, mild ones included.
+ * The minute of the day from which a dose or meal may have followed a symptom. It is negative just after midnight.
  * Where either time is approximate, their order within one part of the day is not known.
  */
+export const earliestOnset = (onset, approximate) =>
+  minutesOf(approximate ? dayPartBegin(onset) : onset) - ONE_SITTING_MINUTES;
+
+/** Whether a dose or meal surely came before every symptom of its day, mild ones included. */
 export const cameBeforeSymptoms = ({ time, approximate }, { symptoms }) =>
-  symptoms.every((symptom) => {
-    const earliestOnset = approximate || symptom.approximate ? dayPartBegin(symptom.onset) : symptom.onset;
-    return time != null && minutesOf(time) < minutesOf(earliestOnset) - ONE_SITTING_MINUTES;
-  });
+  symptoms.every(
+    (symptom) => time != null && minutesOf(time) < earliestOnset(symptom.onset, approximate || symptom.approximate),
+  );

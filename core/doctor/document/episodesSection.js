@@ -49,10 +49,8 @@ function mealParagraph(episode, verdicts, words) {
 
 function factorParagraphs({ factors }, words) {
   const parts = Object.entries(factors)
-    .filter(([, values]) => values.length > 0)
-    .map(([when, values]) =>
-      words.t(`episodes.${when}`, { factors: list(values.map(({ factorId }) => words.factor(factorId))) }),
-    );
+    .filter(([, ids]) => ids.length > 0)
+    .map(([when, ids]) => words.t(`episodes.${when}`, { factors: list(ids.map(words.factor)) }));
   return parts.length > 0 ? [{ text: list(parts, '. '), quiet: true, lines: 2 }] : [];
 }
 
@@ -67,11 +65,11 @@ function medicineCell({ doses }, words) {
 }
 
 /** @returns {import('./fit.js').Section | false} */
-export function episodesSection({ episodes, daysByDate, verdicts }, words) {
-  const rows = worstEpisodes(episodes, daysByDate, WORST_EPISODES).map((episode) => [
+export function episodesSection(facts, words) {
+  const rows = worstEpisodes(facts, WORST_EPISODES).map((episode) => [
     onsetCell(episode, words),
     symptomsCell(episode, words),
-    [mealParagraph(episode, verdicts, words), ...factorParagraphs(episode, words)],
+    [mealParagraph(episode, facts.verdicts, words), ...factorParagraphs(episode, words)],
     medicineCell(episode, words),
   ]);
   const columns = Object.entries(COLUMN_SHARES).map(([key, share]) => ({ label: words.t(`episodes.${key}`), share }));

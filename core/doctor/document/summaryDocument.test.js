@@ -96,6 +96,39 @@ test('a dose that was not marked regular or rescue shows with its episode, and c
   includes(text, 'before Antihistamine Medicines Not marked regular or rescue: Antihistamine (1 day) Diet');
 });
 
+test('a rescue dose logged just before its symptom, or within the part of the day guessed for it, is its medicine', () => {
+  const episodeWith = (time, onset, more) =>
+    pageOne((j) => {
+      j.dose(0, 'antihistamine', { time, rescue: true, helped: true });
+      j.symptom(onset < time ? 1 : 0, 'hives', 4, onset, more);
+    });
+  includes(episodeWith('14:50', '15:00'), 'Antihistamine: helped');
+  includes(episodeWith('14:49', '15:00'), 'No rescue dose logged');
+  includes(episodeWith('23:58', '00:01'), 'Antihistamine: helped');
+  includes(episodeWith('14:15', '15:30', { approximate: true }), 'Antihistamine: helped');
+});
+
+test('a guessed onset does not take the dose of the episode before it', () => {
+  const text = pageOne((j) => {
+    j.symptom(0, 'hives', 5, '05:30');
+    j.dose(0, 'antihistamine', { time: '05:40', rescue: true });
+    j.symptom(0, 'headache', 4, '08:00', { approximate: true });
+  });
+  assert.match(text, /hives 5 [^:]* Antihistamine 2 Mar 2026 about 08:00 .* No rescue dose logged/);
+});
+
+test('a painkiller taken before an episode is among its factors, and one taken for it is not', () => {
+  const episodeWith = (time, onset) =>
+    pageOne((j) => {
+      j.dose(0, 'painkiller', { time, rescue: true });
+      j.dose(0, 'daoSupplement', { time: '08:00', rescue: false });
+      j.symptom(onset < time ? 1 : 0, 'hives', 5, onset);
+    });
+  includes(episodeWith('14:20', '15:00'), '24 h before Factors: Painkiller No rescue dose logged');
+  includes(episodeWith('23:00', '01:00'), '24 h before Factors the day before: Painkiller No rescue dose logged');
+  includes(episodeWith('14:55', '15:00'), '24 h before Painkiller Medicines');
+});
+
 test('a changed amount is not given for all the days, and never runs into a number in the name', () => {
   const text = pageOne((j) => {
     offsets(10).forEach((day) => j.dose(day, 'antihistamine', { amount: day < 9 ? '10 mg' : '20 mg', rescue: false }));
