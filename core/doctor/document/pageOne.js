@@ -8,6 +8,8 @@ import { episodesSection } from './episodesSection.js';
 import { list, medicineWithAmount, nothing } from './paragraphs.js';
 
 export const PATTERNS_ON_PAGE_ONE = 3;
+// A regular medicine that is missing for this long may have been stopped, and must not read as current.
+const LOGGED_DAYS_WITHOUT_A_DOSE = 7;
 
 /** A section of the paragraphs that there are, or one line saying that there are none. */
 function textSection(title, candidates, whenEmpty) {
@@ -66,17 +68,21 @@ function systems({ days }, { t, number, symptomInSentence }) {
   };
 }
 
-function medicines({ days }, { t, factor }) {
-  const describe = ({ factorId, amount, varied, dates, rated, helped }) => {
+function medicines(facts, { t, date, factor }) {
+  const { days } = facts;
+  const recentFrom = days.at(-LOGGED_DAYS_WITHOUT_A_DOSE)?.date;
+  const describe = ({ factorId, amount, varied, days: count, doses, lastDate, rated, helped }, isRegular) => {
     const counts = [
-      t('days', { count: dates.size }),
+      t('days', { count }),
+      doses > count && t('medicines.doses', { count: doses }),
+      isRegular && lastDate < recentFrom && t('medicines.lastLogged', { date: date(lastDate) }),
       varied && t('medicines.latest', { amount }),
       rated > 0 && t('medicines.helped', { helped, rated }),
     ];
     return `${medicineWithAmount(factor(factorId), !varied && amount)} (${list(counts)})`;
   };
   const [regular, rescue, unsaid] = [false, true, null].map((kind) =>
-    medicineFigures(days, { rescue: kind }).map(describe),
+    medicineFigures(facts, { rescue: kind }).map((figures) => describe(figures, kind === false)),
   );
   const rescueDays = days.filter(hasRescueDose).length;
   const paragraphs = [

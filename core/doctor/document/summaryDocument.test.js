@@ -140,6 +140,32 @@ test('a changed amount is not given for all the days, and never runs into a numb
   includes(text, 'Rescue dose on 1 day: Ibuprofen 400, 2 (1 day)');
 });
 
+test('a medicine that was made as a tick or a count is still listed as one', () => {
+  const text = pageOne((j) => {
+    j.records.Factor.push({ id: 'a', name: 'Cetirizine', kind: 'yesNo' }, { id: 'b', name: 'Aspirin', kind: 'count' });
+    offsets(3).forEach((day) => j.factor(day, 'a', day < 2));
+    j.factor(0, 'b', true, { amount: 2 });
+    j.factor(0, 'coffee', true);
+  });
+  includes(text, 'Medicines Not marked regular or rescue: Cetirizine (2 days); Aspirin (1 day) Diet');
+});
+
+test('a medicine taken twice a day does not read as once', () => {
+  const dose = { amount: '10 mg', rescue: false };
+  const text = pageOne((j) => [0, 0, 1, 1, 2].forEach((day) => j.dose(day, 'antihistamine', dose)));
+  includes(text, 'Regular: Antihistamine 10 mg (3 days, 5 doses) Diet');
+});
+
+test('a regular medicine that is missing from the last seven logged days has the date of its last dose', () => {
+  const withDaysAfter = (count) =>
+    pageOne((j) => {
+      j.dose(0, 'antihistamine', { rescue: false });
+      offsets(count, 1, 1).forEach((day) => j.log(day, { noSymptoms: true }));
+    });
+  includes(withDaysAfter(6), 'Regular: Antihistamine (1 day) Diet');
+  includes(withDaysAfter(7), 'Regular: Antihistamine (1 day, last logged 2 Mar 2026) Diet');
+});
+
 test('the day-by-day journal gathers the factors answered no', () => {
   const write = (j) => ['coffee', 'heat', 'pollen'].forEach((id) => j.factor(0, id, id === 'heat'));
   includes(wordsIn(htmlOf(write, { dayByDay: true })), 'Heat: Yes · No: Coffee, Pollen');
