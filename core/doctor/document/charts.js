@@ -4,10 +4,15 @@ import { symptomKey } from '../../journal/symptomChoices.js';
 import { symptomsBy } from '../symptoms.js';
 import { intensityTone } from './calendar.js';
 import { markup } from './html.js';
+import { list } from './paragraphs.js';
 import { axisHtml, barsSvg, columnValues, dateAxis, timelineOf } from './timeline.js';
 
 const MOST_SYMPTOMS_DRAWN = 12;
 const FULL_HEIGHT = { sleepHours: 10, sleepQuality: 5, stress: 5, energy: 5 };
+const MARKED_DAYS = [
+  ...['loose', 'constipated', 'none'].map((value) => ({ field: 'transit', value, label: `terms:transit.${value}` })),
+  { field: 'menstruating', value: true },
+];
 
 const chartRow = (name, detail, bars) =>
   markup`<div class="chart"><p>${name} <small>${detail}</small></p>${barsSvg(bars, `${name}: ${detail}`)}</div>`;
@@ -44,10 +49,13 @@ function measureCharts({ days }, timeline, words) {
     return chartRow(t(`terms:measure.${field}`), average, columns.map(barOf));
   });
 
-  const periodDays = columnValues(timeline, (date) => (logs.get(date)?.menstruating ? 1 : null));
-  const count = periodDays.flat().length;
-  const periodBars = periodDays.map((marks) => (marks.length > 0 ? { height: 0.4, tone: 'strong' } : null));
-  if (count > 0) rows.push(chartRow(t('terms:measure.menstruating'), t('days', { count }), periodBars));
+  for (const { field, value, label } of MARKED_DAYS) {
+    const columns = columnValues(timeline, (date) => (logs.get(date)?.[field] === value ? 1 : null));
+    const count = columns.flat().length;
+    const bars = columns.map((marks) => (marks.length > 0 ? { height: 0.4, tone: 'strong' } : null));
+    const detail = list([label && t(label), t('days', { count })], ': ');
+    if (count > 0) rows.push(chartRow(t(`terms:measure.${field}`), detail, bars));
+  }
 
   const caption = t(timeline.byWeek ? 'charts.measuresByWeek' : 'charts.measuresByDay');
   return (

@@ -171,6 +171,11 @@ test('the day-by-day journal gathers the factors answered no', () => {
   includes(wordsIn(htmlOf(write, { dayByDay: true })), 'Heat: Yes · No: Coffee, Pollen');
 });
 
+test('bowel transit is charted, since the table of symptoms does not count it', () => {
+  const write = (j) => ['loose', 'normal', 'loose', 'constipated'].forEach((transit, day) => j.log(day, { transit }));
+  includes(wordsIn(htmlOf(write)), 'Daily measures Bowel transit Loose: 2 days Bowel transit Constipated: 1 day 2 Mar');
+});
+
 test('emergency signs are listed with their dates, however mild', () => {
   const text = pageOne((j) => [2, 9].forEach((day) => j.symptom(day, 'throatSwelling', 1)));
   includes(text, 'Emergency signs Throat swelling, 2 days: 11 Mar 2026, 4 Mar 2026');
