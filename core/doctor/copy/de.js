@@ -138,7 +138,7 @@ export default {
     before: '{{duration}} zuvor',
     dayBefore: 'Faktoren am Vortag: {{factors}}',
     sameDay: 'Faktoren: {{factors}}',
-    noMeal: 'Keine Mahlzeit in den 24 Std. zuvor',
+    noMeal: 'Keine Mahlzeit in den 24 Std. zuvor notiert',
     noMedicine: 'Keine Bedarfsdosis notiert',
   },
   medicines: {

@@ -145,7 +145,7 @@ export default {
     before: 'Cu {{duration}} înainte',
     dayBefore: 'Factori în ajun: {{factors}}',
     sameDay: 'Factori: {{factors}}',
-    noMeal: 'Nicio masă notată în ultimele 24 h',
+    noMeal: 'Nicio masă notată în cele 24 h dinainte',
     noMedicine: 'Nicio doză la nevoie notată',
   },
   medicines: {

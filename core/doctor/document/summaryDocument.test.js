@@ -63,6 +63,12 @@ test('an episode on the first morning finds the dinner from before the range', (
   includes(text, '2 Mar 2026 02:00 Skin: hives 4 6 h before: Tomato');
 });
 
+test('a meal that was not logged is not told as a day of fasting, in any language', () => {
+  const phrases = { en: 'No meal logged', de: 'Mahlzeit in den 24 Std. zuvor notiert', ro: 'Nicio masă notată' };
+  const write = (j) => j.symptom(0, 'hives');
+  for (const [locale, phrase] of Object.entries(phrases)) includes(pageOne(write, { locale }), phrase);
+});
+
 test("a night's episode has the factors of the day before, and not the coffee that came after it", () => {
   const text = pageOne((j) => {
     j.factor(0, 'alcohol', true);
