@@ -125,7 +125,8 @@ test("a note is caught by the food list's own names for drinks, and by everyday 
   const missed = [...drinks.flat(), '2beers', 'Biergarten'].filter((name) => !namesSubject(name, ['alcohol']));
   // Hiding these would hide "my pulse rose" and "my port was flushed".
   assert.deepEqual(missed, ['rosé', 'Rosé', 'port']);
-  for (const text of ['habe meine Tage', 'Tag 2 der Regel', 'Schmierblutung', 'some spotting']) {
+  const periodPain = ['Regelkrämpfe', 'Regelbeschwerden', 'Mittelschmerz', 'dysmenorrhoea', 'dismenoree'];
+  for (const text of ['habe meine Tage', 'Tag 2 der Regel', 'Schmierblutung', 'some spotting', ...periodPain]) {
     assert.ok(namesSubject(text, ['cycle']), text);
   }
   assert.ok(!namesSubject('seit zwei Tagen regelmäßig, alle drei Tage', ['cycle']));

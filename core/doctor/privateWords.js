@@ -14,10 +14,10 @@ const WORDS = {
     *alcool* vin vinul vinului vinuri* bere berea beri tuica palinca rachiu vodca votca coniac sampani* lichior* cidru
     sprit visinata afinata roze vermut rom tarie spirtoase mahmur*`,
   cycle: `
-    period periods cycle cycles *menstru* menses pms pmdd ovula* luteal* tampon* spotting
+    period periods cycle cycles *menstru* menses pms pmdd ovula* luteal* tampon* spotting *menorrh*
     *periode* *zyklus* mens regel meine_tage meinen_tagen regelschmerz* regelblutung* monatsblutung* schmierblutung*
-    zwischenblutung* eisprung*
-    ciclu ciclul ciclului menstr*`,
+    zwischenblutung* eisprung* regelkr* regelbeschwerde* mittelschmerz*
+    ciclu ciclul ciclului menstr* *menoree*`,
 };
 
 const NAMES = { alcohol: anyOfWords(WORDS.alcohol), cycle: anyOfWords(WORDS.cycle) };
