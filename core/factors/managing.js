@@ -15,6 +15,12 @@ export const changesToArchive = (factor) => editFactor(factor, { archived: true 
 export const changesToRestore = (factor) => editFactor(factor, { archived: false });
 export const changesToSetUsualDose = (factor, typed) => editFactor(factor, { usualDose: typed.trim() || null });
 
+/** Yes or no is what the form starts with. Any other kind was chosen, and could never be put right later. */
+function builtInFor({ name, kind }, factors) {
+  const fitting = unpickedFactors(factors).filter((builtIn) => kind === 'yesNo' || kind === builtIn.kind);
+  return factorNamed(name, fitting);
+}
+
 /**
  * What tracking a name comes to. A name that exists leads to that factor, and a built-in's name to the built-in.
  * @param {{name: string, kind: string, usualDose?: string}} wanted
@@ -29,7 +35,7 @@ export function planNewFactor({ name, kind, usualDose }, factors) {
   if (existing) return { outcome: 'tracked', factor: existing, changes: [] };
 
   const own = { name: tidyName(name), kind, builtIn: false };
-  const { id, ...fields } = factorNamed(name, unpickedFactors(factors)) ?? { id: idForOwnFactor(own, factors), ...own };
+  const { id, ...fields } = builtInFor(own, factors) ?? { id: idForOwnFactor(own, factors), ...own };
   Object.assign(fields, { archived: false, position: nextPosition(factors) });
   if (fields.kind === 'medicine' && usualDose?.trim()) fields.usualDose = usualDose.trim();
   return { outcome: 'added', factor: { id, ...fields }, changes: editFactor({ id }, fields) };

@@ -66,6 +66,12 @@ test('typing the name of a built-in picks the built-in', () => {
   assert.deepEqual([factor.id, factor.kind, factor.builtIn], ['coffee', 'count', true]);
 });
 
+test("a built-in's name keeps the kind that the user chose for it", () => {
+  const made = (name, kind) => planNewFactor({ name, kind }, []).factor;
+  assert.deepEqual([made('Pollen', 'scale').kind, made('Pollen', 'scale').builtIn], ['scale', false]);
+  assert.equal(made('Kaffee', 'count').id, 'coffee');
+});
+
 test('two devices derive the same id from the same name, and this release fixes it', () => {
   const idOf = (name) => planNewFactor(yesNo(name), []).factor.id;
   assert.equal(idOf('Saună'), '1e566305-3854-5344-9284-8dc41c8f2459');
