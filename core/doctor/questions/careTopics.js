@@ -38,6 +38,6 @@ function otherExplanations(facts, words) {
 const precautions = (facts, words) =>
   hasCondition(facts, 'mcas') ? [{ topic: 'precautions', evidence: words.t('evidence.mcas') }] : [];
 
-const gettingWorse = () => [{ topic: 'gettingWorse', evidence: null }];
+const gettingWorse = () => [{ topic: 'gettingWorse', evidence: null, everyVisit: true }];
 
 export const CARE_RULES = [dietitian, otherExplanations, precautions, gettingWorse];

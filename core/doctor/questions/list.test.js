@@ -127,6 +127,13 @@ test('a suggestion that was printed without being picked can be answered, and th
   assert.deepEqual(topics(p.plan().chosen), ['headache', 'gettingWorse']);
 });
 
+test('what to do if it gets worse is offered for every visit', () => {
+  const p = person();
+  p.pick('gettingWorse');
+  p.answer(p.add('Appointment', { date: dayAt(10) }), 0, 'Come back in two weeks.');
+  assert.equal(p.plan().suggested.at(-1).topic, 'gettingWorse');
+});
+
 test('an answered topic returns only on later evidence, as a new question', () => {
   const p = person();
   p.pick('headache');

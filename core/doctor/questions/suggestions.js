@@ -71,7 +71,7 @@ export function planQuestions(facts, agenda, locale) {
     }));
   const offered = raised
     .filter((suggestion) => !open.some(({ topic }) => topic === suggestion.topic))
-    .filter((suggestion) => !isSettled(suggestion, facts, agenda))
+    .filter((suggestion) => suggestion.everyVisit || !isSettled(suggestion, facts, agenda))
     .map(({ topic, evidence, latest }) => ({
       id: rowOfTopic(topic, agenda).id,
       topic,
