@@ -8,9 +8,9 @@ const FROM = '2026-03-02';
 const BAD = { bad: '15:00' };
 const Factor = ['heat', 'coffee', 'painkiller', 'antihistamine'].map(catalogueFactor);
 
-function comparisonsIn(days, { leaveOut, ...more } = {}) {
+function comparisonsIn(days, more) {
   const { journal, range } = writtenJournal(days, { Factor, ...more }, FROM);
-  return Object.fromEntries(findPatterns(journal, { ...range, leaveOut }).comparisons.map((one) => [one.key, one]));
+  return Object.fromEntries(findPatterns(journal, range).comparisons.map((one) => [one.key, one]));
 }
 const counts = ({ badWith, daysWith, badWithout, daysWithout }) =>
   `${badWith}/${daysWith} ${badWithout}/${daysWithout}`;
@@ -166,11 +166,4 @@ test('a period counts from 3 days before its start to 2 after, and unknown parts
   ];
   assert.equal(counts(comparisonsIn(days)['period/0']), '1/6 1/32');
   assert.equal(comparisonsIn(days, { Profile: [{ tracksCycle: false }] })['period/0'], undefined);
-});
-
-test('leaving things out hides them and changes nothing else', () => {
-  const days = repeated(5, heat(true, { stress: 5, ...BAD }), heat(false, { stress: 1, menstruating: true }));
-  const { 'period/0': period, 'factor:heat/0': sameDay, 'factor:heat/1': nextDay, ...rest } = comparisonsIn(days);
-  assert.ok(period && sameDay && nextDay);
-  assert.deepEqual(comparisonsIn(days, { leaveOut: ['period', 'heat'] }), rest);
 });

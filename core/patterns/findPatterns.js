@@ -10,12 +10,10 @@ export const PATTERN_LOOKBACK_DAYS = LONGEST_COMPARED_CYCLE + 7;
 /**
  * What went with bad days from `from` to `to`, both included.
  * @param {import('../days.js').Journal} journal
- * @param {{from: string, to: string, leaveOut?: string[]}} options `leaveOut` holds factor ids, and kinds such as
- *   'period'. They are only hidden, so that every other verdict is the same wherever it is shown.
  * @returns {{loggedDays: number, badDays: number, suspects: import('./suspects.js').Suspect[],
  *   comparisons: import('./comparisons.js').Comparison[]}}
  */
-export function findPatterns(journal, { from, to, leaveOut = [] }) {
+export function findPatterns(journal, { from, to }) {
   const earliest = shiftDate(from, -PATTERN_LOOKBACK_DAYS);
   const days = journal.days.filter(({ date }) => date >= earliest && date <= to);
   const outcomes = outcomesFrom(from, days);
@@ -24,9 +22,7 @@ export function findPatterns(journal, { from, to, leaveOut = [] }) {
     loggedDays: outcomes.length,
     badDays: outcomes.filter(({ onset }) => onset).length,
     suspects: suspectFoods(outcomes),
-    comparisons: compareExposures(exposures, outcomes).filter(
-      ({ kind, factorId }) => !leaveOut.includes(factorId ?? kind),
-    ),
+    comparisons: compareExposures(exposures, outcomes),
   };
 }
 
