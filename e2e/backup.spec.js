@@ -14,6 +14,8 @@ import {
 } from './support/fixtures.js';
 import { logMeal } from './support/journal.js';
 
+const FIRST_RELEASE_EXPORT = new URL('../test/fixtures/export-1.0.zip', import.meta.url);
+
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function chooseFile(page, name, buffer) {
@@ -49,7 +51,7 @@ test('acceptance 11: Full export', async ({ account, openDevice }) => {
 });
 
 test('a restore refuses a bad file by name, previews a good one, and adds it once', async ({ account, openDevice }) => {
-  const bytes = await readFile(new URL('../test/fixtures/export-1.0.zip', import.meta.url));
+  const bytes = await readFile(FIRST_RELEASE_EXPORT);
   const files = await unzipped(bytes);
   const page = await openDevice(account, { path: '/backup' });
 
@@ -70,4 +72,18 @@ test('a restore refuses a bad file by name, previews a good one, and adds it onc
   await chooseFile(page, 'export.zip', bytes);
   await expect(page.getByText('There is nothing new in this file.')).toBeVisible();
   await expect(button(page, 'Restore')).toBeHidden();
+});
+
+test('on the smallest phone, a refusal and the end of a restore are seen without scrolling', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openDevice(account, { path: '/backup' });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await chooseFile(page, 'notes.zip', Buffer.from('notes'));
+  await expect(page.getByText('notes.zip cannot be restored')).toBeInViewport({ ratio: 1 });
+
+  await chooseFile(page, 'export.zip', await readFile(FIRST_RELEASE_EXPORT));
+  await button(page, 'Restore').click();
+  await expect(page.getByText(/\d+ entries restored/)).toBeInViewport({ ratio: 1 });
 });

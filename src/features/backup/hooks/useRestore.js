@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BackupRefusal, UNPACK_LIMIT_BYTES, readBackup } from '#core/backup/index.js';
+import { showNotice } from '@/shared/notices';
 import { pickFile } from '@/shared/platform/filePicker';
 import { useStore } from '@/storage';
 import { useProgress } from './useProgress';
@@ -7,8 +9,9 @@ import { useProgress } from './useProgress';
 const READING_SHARE = 0.6;
 const IDLE = { step: 'idle' };
 
-/** The steps are idle, reading, refused, preview, restoring and restored. Only `confirm` writes anything. */
+/** The steps are idle, reading, refused, preview and restoring. Only `confirm` writes anything. */
 export function useRestore() {
+  const { t } = useTranslation('backup');
   const store = useStore();
   const [state, setState] = useState(IDLE);
   const [fraction, setFraction] = useProgress();
@@ -37,7 +40,9 @@ export function useRestore() {
     setFraction(0);
     setState({ ...state, step: 'restoring', failed: false });
     try {
-      setState({ step: 'restored', result: await store.mergeIn(state.rows, setFraction) });
+      const { added, updated } = await store.mergeIn(state.rows, setFraction);
+      setState(IDLE);
+      showNotice({ message: t('restore.done', { count: added + updated }) });
     } catch {
       setState({ ...state, failed: true });
     }
