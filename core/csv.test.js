@@ -23,8 +23,21 @@ test('a note with a comma, quotes and a line break is one cell', () => {
   for (const locale of ['en', 'de']) assert.equal(oneCell(note, locale), note);
 });
 
-test('text that a spreadsheet would run or turn into a date stays text', () => {
-  for (const text of ['=1+1', '- itchy', '+49', '@home', '=A1\nmore', ' =1', '\t=1', '-5', '1/2', '1-0-1']) {
+test('text that a spreadsheet would run or turn into a date or another number stays text', () => {
+  for (const text of [
+    '=1+1',
+    '- itchy',
+    '+49',
+    '@home',
+    '=A1\nmore',
+    ' =1',
+    '\t=1',
+    '-5',
+    '1/2',
+    '1-0-1',
+    '(2)',
+    '2:1',
+  ]) {
     assert.equal(oneCell(text), `'${text}`);
   }
   assert.equal(oneCell('1.5', 'de'), "'1.5");
