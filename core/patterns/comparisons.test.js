@@ -87,9 +87,18 @@ test('a remedy that was made as a tick or a count is not compared either', () =>
   const days = repeated(6, { factors: { own: 1 }, ...BAD }, ...repeated(2, { factors: { own: false } }));
   const verdictFor = (kind) => (name) =>
     comparisonsIn(days, { Factor: [{ id: 'own', name, kind }] })['factor:own/0']?.verdict;
-  const remedies = ['Cetirizine', 'DAO', 'Nasenspray', 'Loperamid', 'Desloratadină 5mg', 'Allergietablette'];
+  const remedies = [
+    'Cetirizine',
+    'DAO',
+    'Nasenspray',
+    'Nasal spray',
+    'Loperamid',
+    'Desloratadină 5mg',
+    'Allergietablette',
+  ];
   assert.deepEqual([...remedies.filter(verdictFor('yesNo')), ...remedies.filter(verdictFor('count'))], []);
-  assert.deepEqual(['Sauna', 'Hair spray', 'Pillow', 'Tablet time'].map(verdictFor('yesNo')), repeated(4, 'standsOut'));
+  const others = ['Sauna', 'Hair spray', 'Pillow', 'Tablet time', 'Pressure drops', 'Nasal drip'];
+  assert.deepEqual(others.map(verdictFor('yesNo')), repeated(others.length, 'standsOut'));
 });
 
 test('a painkiller logged in one sitting with its symptom is not blamed for it', () => {

@@ -6,8 +6,8 @@ import { anyOfWords } from '../wordList.js';
 
 // Plain words, substances, and common brands where English, German and Romanian are spoken.
 const namesRemedy = anyOfWords(`
-  medicine* medication* meds *medikament* medicament* tablets *tablette* pills pastil* *capsule* *kapsel* drops *tropfen
-  picaturi inhaler* inhalator* nasal nose_spray *nasenspray nazal asthmaspray ointment *salbe unguent
+  medicine* medication* meds *medikament* medicament* tablets *tablette* pills pastil* *capsule* *kapsel* eye_drops nose_drops
+  *tropfen picaturi inhaler* inhalator* nasal_spray nose_spray *nasenspray spray_nazal asthmaspray ointment *salbe unguent
   antihist* allergy_pill allergy_tablet h1 h2 *tirizin* *loratadin* fexofenadin* bilastin* rupatadin* ebastin* azelastin*
   hydroxyzin* diphenhydramin* dimetinden* clemastin* chlorphen* promethazin* ketotifen* *cromo* montelukast quercetin*
   zyrtec xyzal xusal claritin* clarityn* lorano aerius allegra telfast benadryl piriton piriteze fenistil tavegil
