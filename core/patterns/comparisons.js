@@ -1,4 +1,4 @@
-import { MIN_OCCASIONS, beatsChance, chanceOf, isSuspect } from './evidence.js';
+import { MIN_OCCASIONS, beatsChance, chanceOf, countDay, isSuspect, noCounts } from './evidence.js';
 import { NIGHT_ENDS } from './exposures.js';
 import { continuesFlare } from './outcomes.js';
 
@@ -17,6 +17,7 @@ import { continuesFlare } from './outcomes.js';
  * @property {number} daysWithout
  * @property {boolean} suspect Whether the counts meet the rule that foods are held to.
  * @property {boolean} standsOut
+ * @property {true} [bystander] It would stand out, but something that came with it explains its counts.
  * @property {'standsOut' | 'couldBeChance' | 'needsMore'} verdict
  * @property {{daysWith: number, daysWithout: number, badDays: number}} missing How many more of each it takes to compare.
  */
@@ -30,44 +31,37 @@ function hadIt(exposure, lag, { day, dayBefore, onset }) {
   return typeof had === 'string' && onset ? had <= onset : had;
 }
 
-const noCounts = () => ({ hits: 0, total: 0, otherHits: 0, otherTotal: 0 });
-
-function count(counts, had, bad) {
-  if (had) {
-    counts.total += 1;
-    counts.hits += bad;
-  } else {
-    counts.otherTotal += 1;
-    counts.otherHits += bad;
-  }
-}
-
 // All comparisons share one pass, which keeps the time linear once a journal outgrows the processor's cache.
 function measure(exposures, outcomes) {
   const tallies = exposures.flatMap((exposure) =>
     exposure.lags.map((lag) => ({ exposure, lag, counts: noCounts(), occasions: noCounts(), withGaps: noCounts() })),
   );
   for (const outcome of outcomes) {
-    const bad = outcome.onset ? 1 : 0;
     for (const { exposure, lag, counts, occasions, withGaps } of tallies) {
       const had = hadIt(exposure, lag, outcome);
-      if (had !== null) count(counts, had, bad);
+      if (had !== null) countDay(counts, had, outcome);
       // Pollen, stress and periods come in runs, and so do flares. Counting each day would make luck look like proof.
       if (continuesFlare(outcome)) continue;
-      if (had !== null) count(occasions, had, bad);
+      if (had !== null) countDay(occasions, had, outcome);
       // On a bad day people tick what they had and skip the noes, so a finding must also hold if each gap was a no.
-      if (counts.total + counts.otherTotal > 0) count(withGaps, had, bad);
+      if (counts.total + counts.otherTotal > 0) countDay(withGaps, had, outcome);
     }
   }
-  return tallies.map(({ exposure: { subject }, lag, counts, occasions, withGaps }) => ({
-    subject,
+  return tallies.map(({ exposure, lag, counts, occasions, withGaps }) => ({
+    exposure,
     lag,
     counts,
     chance: Math.max(chanceOf(occasions), chanceOf(withGaps)),
   }));
 }
 
-function judge({ subject, lag, counts, chance }, testCount) {
+function occasionsOf(exposure, lag, outcomes) {
+  const had = (outcome) => hadIt(exposure, lag, outcome);
+  return { had, tested: outcomes.filter((outcome) => had(outcome) !== null && !continuesFlare(outcome)) };
+}
+
+function judge({ exposure, lag, counts, chance }, testCount, outcomes) {
+  const { subject } = exposure;
   const suspect = isSuspect(counts);
   const standsOut = suspect && beatsChance(chance, testCount);
   const missing = {
@@ -88,6 +82,7 @@ function judge({ subject, lag, counts, chance }, testCount) {
     standsOut,
     verdict: standsOut ? 'standsOut' : unproven,
     missing,
+    occasions: () => occasionsOf(exposure, lag, outcomes),
   };
 }
 
@@ -95,5 +90,5 @@ function judge({ subject, lag, counts, chance }, testCount) {
 export function compareExposures(exposures, outcomes) {
   const measured = measure(exposures, outcomes);
   const testCount = measured.filter(({ counts }) => counts.total >= MIN_OCCASIONS && counts.otherTotal > 0).length;
-  return measured.sort((a, b) => a.chance - b.chance).map((one) => judge(one, testCount));
+  return measured.sort((a, b) => a.chance - b.chance).map((one) => judge(one, testCount, outcomes));
 }

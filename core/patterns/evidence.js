@@ -8,6 +8,20 @@ const FALSE_ALARM_RATE = 0.05;
  * @typedef {{hits: number, total: number, otherHits: number, otherTotal: number}} Counts
  */
 
+export const noCounts = () => ({ hits: 0, total: 0, otherHits: 0, otherTotal: 0 });
+
+/** Adds a day to the first group if it had the thing. A bad day is a hit. */
+export function countDay(counts, had, { onset }) {
+  const bad = onset ? 1 : 0;
+  if (had) {
+    counts.total += 1;
+    counts.hits += bad;
+  } else {
+    counts.otherTotal += 1;
+    counts.otherHits += bad;
+  }
+}
+
 /** At least three occasions, at double the other group's rate or more. Whole numbers keep "exactly double" exact. */
 export const isSuspect = ({ hits, total, otherHits, otherTotal }) =>
   hits >= MIN_OCCASIONS && otherTotal > 0 && hits * otherTotal >= 2 * otherHits * total;

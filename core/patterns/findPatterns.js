@@ -1,4 +1,5 @@
 import { shiftDate } from '../dates.js';
+import { clearBystanders } from './bystanders.js';
 import { compareExposures } from './comparisons.js';
 import { LONGEST_COMPARED_CYCLE, exposuresOf } from './exposures.js';
 import { outcomesFrom } from './outcomes.js';
@@ -18,11 +19,12 @@ export function findPatterns(journal, { from, to }) {
   const days = journal.days.filter(({ date }) => date >= earliest && date <= to);
   const outcomes = outcomesFrom(from, days);
   const exposures = exposuresOf(journal, outcomes, days);
+  const [suspects, comparisons] = clearBystanders(suspectFoods(outcomes), compareExposures(exposures, outcomes));
   return {
     loggedDays: outcomes.length,
     badDays: outcomes.filter(({ onset }) => onset).length,
-    suspects: suspectFoods(outcomes),
-    comparisons: compareExposures(exposures, outcomes),
+    suspects,
+    comparisons,
   };
 }
 

@@ -22,15 +22,20 @@ const translatorFor = createTranslator({ en, ro, de });
 
 const ofDays = (t, key, part, count) => t(`of.${key}`, { part, count });
 const bar = (t, label, count, total) => ({ label, count, total, text: t('bar.count', { part: count, total }) });
-const withSentence = (t, text) => ({ ...text, sentence: t('sentence', text) });
+
+function withSentence(t, { bystander }, plain) {
+  const text = bystander ? { ...plain, counts: `${plain.counts} ${t('bystander')}`, meaning: t('bystander') } : plain;
+  return { ...text, sentence: t('sentence', text) };
+}
 
 /** @param {import('./suspects.js').Suspect} suspect @returns {FindingText} */
-export function describeSuspect({ items, beforeBad, badDays, beforeOther, otherDays, standsOut }, locale) {
+export function describeSuspect(suspect, locale) {
+  const { items, beforeBad, badDays, beforeOther, otherDays, standsOut } = suspect;
   const t = translatorFor(locale);
   const names = items.map((item) => itemName(item, locale));
   const [food, ...companions] = names;
   const verdict = standsOut ? 'standsOut' : 'couldBeChance';
-  return withSentence(t, {
+  return withSentence(t, suspect, {
     name: names.join(' + '),
     title: companions.length > 0 ? t('together', { food, others: companions.join(', ') }) : food,
     counts: t('foodCounts', {
@@ -58,7 +63,7 @@ export function describeComparison(comparison, locale) {
   const amount = atLeast ? numberText(atLeast, locale) : undefined;
   const subject = factor && isPainkiller(factor) ? 'painkiller' : kind;
   const sides = t(`sides.${atLeast ? 'amount' : subject}`, { returnObjects: true, amount });
-  return withSentence(t, {
+  return withSentence(t, comparison, {
     name,
     title: lag === 1 ? t('nextDay', { name }) : name,
     counts: t(lag === 1 ? 'nextDayCounts' : 'sameDayCounts', {

@@ -31,7 +31,7 @@ test('a food is told in counts, in each language', () => {
 
 test("the user's own words stay as typed, even when they look like a placeholder", () => {
   const items = [{ freeText: '{{others}} <b>' }, { freeText: '$t(nextDay) $&' }];
-  const title = '{{others}} <b> (nearly always with $t(nextDay) $&)';
+  const title = '{{others}} <b> (often with $t(nextDay) $&)';
   assert.equal(describeSuspect({ ...SUSPECT, items }, 'en').sentence.slice(0, title.length), title);
 });
 

@@ -1,6 +1,7 @@
 export default {
   sentence: '{{title}}: {{counts}} {{verdict}}.',
-  together: '{{food}} (fast immer mit {{others}})',
+  together: '{{food}} (oft mit {{others}})',
+  bystander: 'Das kam oft mit etwas anderem zusammen, das auffällt, und machte allein keinen klaren Unterschied.',
   nextDay: '{{name}}, am Tag danach',
   foodCounts: 'Gegessen vor {{bad}} und vor {{other}}.',
   sameDayCounts: 'Starke Symptome an {{first}} {{with}} und an {{second}} {{without}}.',

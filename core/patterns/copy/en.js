@@ -1,6 +1,7 @@
 export default {
   sentence: '{{title}}: {{counts}} {{verdict}}.',
-  together: '{{food}} (nearly always with {{others}})',
+  together: '{{food}} (often with {{others}})',
+  bystander: 'It often came with something else that stands out, and made no clear difference by itself.',
   nextDay: '{{name}}, the day after',
   foodCounts: 'Eaten before {{bad}} and {{other}}.',
   sameDayCounts: 'Strong symptoms on {{first}} {{with}}, and on {{second}} {{without}}.',

@@ -1,6 +1,7 @@
 export default {
   sentence: '{{title}}: {{counts}} {{verdict}}.',
-  together: '{{food}} (aproape mereu cu {{others}})',
+  together: '{{food}} (adesea cu {{others}})',
+  bystander: 'A apărut adesea împreună cu altceva care iese în evidență și, în sine, nu a făcut o diferență clară.',
   nextDay: '{{name}}, a doua zi',
   foodCounts: 'Apare înainte de {{bad}} și de {{other}}.',
   sameDayCounts: 'Simptome puternice în {{first}} {{with}} și în {{second}} {{without}}.',
