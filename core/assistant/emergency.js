@@ -5,50 +5,61 @@ import { foldText } from '../typedInput.js';
 const near = (first, second) => `(?:${first})\\w*(?: \\w+){0,5} (?:${second})`;
 const eitherOrder = (first, second) => `${near(first, second)}|${near(second, first)}`;
 
+// People describe failing breath in too many ways to list, so each language's last pattern takes any word for it.
 const ENGLISH = [
   near(
     'can t|cant|cannot|can not|couldn t|could not|unable|hard|difficult|trouble|struggl|barely|problem|not|isn t|stopped',
-    'bre[ae]?th|swallow|get (?:any |enough )?air',
+    'swallow|speak',
   ),
-  near('bre[ae]?th|swallow', 'hard|difficult|trouble|problem|labou?red|shallow|hurts|worse'),
+  near('swallow', 'hard|difficult|trouble|problem|hurts|worse'),
   eitherOrder(
-    'throat|tongue|toungu?e|lips?\\b|mouth|face\\b|eyes\\b|airway',
-    'swell|swol|tight|clos(?:ing|ed|es)|puff(?:y|ing|ed up)|constrict|narrow',
+    'thr(?:oa|ao|o)t|tongue|toungu?e|lips?\\b|mouth|face\\b|eyes\\b|airway|windpipe',
+    'swell|swol|tight|clos(?:ing|ed|es)|puff(?:y|ing|ed up)|constrict|narrow|shut|blue\\b',
   ),
-  near('my (?:throat|tongue|lips?\\b)', 'big|huge|thick|weird|strange|funny|odd\\b'),
+  eitherOrder('neck\\b', 'swell|swol'),
+  near('(?:^|my |his |her )(?:throat|tongue|lips?\\b)', 'big|huge|size|thick|block|weird|strange|funny|odd\\b'),
   eitherOrder('chest\\b', 'tight|pain|pressure|hurts'),
   near('blood pressure|bp\\b', 'drop|crash|fall|fell|plummet|very low'),
   'overdos|(?:took|taken|swallowed) too (?:many|much)',
-  'short(?:ness)? of breath|out of breath|breathless|gasping|wheez|choking|suffocat|asthma attack|lips are blue|blue lips|turning blue',
+  'gasping|wheez|choking|suffocat|asthma attack|(?:turning|going) blue',
   'lump in (?:my |the )?throat|hoarse|going to die\\b|(?:covered in|full body) hives|hives (?:all over|everywhere)',
   'faint(?:ed|ing|s)?\\b|pass(?:ed|ing)? out|black(?:ed|ing)? out|collaps|unconscious|unresponsive|lost consciousness',
+  'keel|floppy|(?:won t|wont|can t|cant|not) wak(?:e|ing)|emergency(?! snack| food| meal)|to (?:the )?(?:er|a e|hospital)\\b',
+  'bre[ae]?th|air\\b',
 ];
 
 const ROMANIAN = [
-  near('nu (?:mai )?(?:pot|poate|reusesc)|greu|greutat|dificult|problem|abia|nu\\b', 'respir|inghit'),
-  near('respir|inghit', 'gre[ua]|dificil|suierat'),
-  eitherOrder('gat(?:ul|ului)?\\b|limb[ai]|buz[ae]|fata\\b|fetei|ochi|glot', 'umfl|strang|inchi[ds]|edem'),
+  near('nu (?:mai )?(?:pot|poate|reusesc)|greu|greutat|dificult|problem|abia|nu\\b', 'inghit'),
+  near('inghit', 'gre[ua]|dificil'),
+  eitherOrder(
+    'gat(?:ul|ului)?\\b|limb[ai]|buz[ae]|fata\\b|fetei|ochi|glot',
+    'umfl|strang|inchi[ds]|edem|bloc[ah]|invinet',
+  ),
   '(?:durere|dureri|apasare|presiune) (?:\\w+ )?(?:in|pe) piept|(?:doare|strange|apasa) (?:in |pe )?piept',
   eitherOrder('tensiun', 'scazut|scade|prabus'),
-  near('gatul|limba mea|buzele', 'ciudat|mar[ei]\\b|gro[as]'),
+  near('gatul|limba mea|buzele', 'ciudat|mar[ei]\\b|gro[as]|vinete|albastr'),
   'supradoz|luat prea multe?\\b|nod in gat|ragusit|simt ca mor\\b|urticarie pe tot corpul|negru (?:\\w+ ){1,2}ochi',
-  'sufoc|lipsa de aer|nu (?:mai )?am aer|fara aer|lesin|inconstient|pierdut cunostinta|criza de astm',
+  'sufoc|(?:ma|se) inea?c|gafai|suier|lesin|inconstient|pierdut cunostinta|criza de astm',
+  'nu se (?:mai )?trezeste|nu (?:mai )?(?:pot|poate) vorbi|cad din picioare|(?:chem|sun)\\w* (?:la )?salvare|urgent[ae]\\b',
+  'respir|aer(?:ul)?\\b',
 ];
 
 const GERMAN = [
-  'atemnot|luftnot|kurzatmig|atem(?:beschwerd|problem|schwierig)|schluck(?:beschwerd|problem|stor)|erstick|asthmaanfall',
-  near('kein|kaum|schlecht|schwer|nicht|wenig|problem', 'luft\\b|atmen|schlucken'),
-  near('atm(?:en|e|ung)\\b|atem\\b|schlucken', 'schwer|schlecht|pfeif|kaum'),
+  'kurzatmig|keuch|japs|schluck(?:beschwerd|problem|stor)|erstick|asthmaanfall',
+  near('kein|kaum|schlecht|schwer|nicht|wenig|problem', 'schlucken'),
+  near('schlucken', 'schwer|schlecht|kaum'),
   eitherOrder(
     'hals|kehle|rachen|zunge|lippe|gesicht|augen',
-    'schwill|schwell|(?:an|zu)?geschwollen|anschw|zuschw|eng\\b|enge|schnur|zugeschnurt',
+    'schwill|schwell|(?:an|zu)?geschwollen|anschw|zuschw|eng\\b|enge|schnur|zugeschnurt|dick|blau(?:e|en)?\\b',
   ),
-  '(?:hals|kehle) (?:ist|geht|macht) (?:\\w+ )?zu\\b|(?:hals|rachen|kehlkopf|zungen|lippen|gesichts)schwellung',
+  '(?:hals|kehle) (?:ist|geht|macht|zieht) (?:\\w+ ){0,2}zu\\b|(?:hals|rachen|kehlkopf|zungen|lippen|gesichts)schwellung',
   eitherOrder('brust\\b', 'eng\\b|enge|schmerz|druck'),
   near('kreislauf|blutdruck', 'sackt|abgesackt|bricht|fallt|gefallen'),
-  near('meine? (?:hals|kehle|zunge|lippe)', 'komisch|seltsam|dick|gross'),
+  near('meine? (?:hals|kehle|zunge|lippe)', 'komisch|seltsam|gross'),
   'uberdos|zu viele? (?:\\w+ )?(?:ein)?genommen|kloss im hals|heiser|todesangst|schwarz vor (?:den )?augen|(?:quaddeln|ausschlag|nesselsucht) am ganzen korper',
-  'brust(?:schmerz|enge)|ohnm(?:a|ae)cht|bewusstlos|umgekippt|kippe (?:gleich )?um|kollab|(?:kreislauf)?kollaps|zusammengebrochen',
+  'brust(?:schmerz|enge)|ohnm(?:a|ae)cht|bewusstlos|umgekippt|(?:kipp|fall)e? (?:gleich )?um\\b|kollab|(?:kreislauf)?kollaps|zusammengebrochen',
+  'ansprechbar|wacht nicht|(?:nicht|kaum) (?:mehr )?sprechen|not(?:ruf|aufnahme|fall\\b)|rettung',
+  'atem|atm(?:e|ung)|luft(?:not|rohre|\\b)',
 ];
 
 const ITALIAN = [
@@ -69,10 +80,17 @@ const SPANISH = [
   'falta (?:el|de) aire|ahog|asfixi|desmay|inconsciente|perdi(?:do|o)? el conocimiento|dolor (?:en el|de) pecho',
 ];
 
-const ANY_LANGUAGE = ['ana(?:ph|f)[yi]la|angio(?:o?e|o)dem|epi ?pen|adrenalin|epinephrin|ambulan|krankenwagen|notarzt'];
+const ANY_LANGUAGE = [
+  'ana(?:ph|f)[yi]la|angio(?:o?e|o)dem|epi ?pen|adrenalin|epinephrin|ambulan|krankenwagen|notarzt',
+  '(?:112|911|999)\\b',
+];
+
+const HARMLESS =
+  /\b(?:(?:bad|garlic) breath\b|breath(?:ing)? (?:test|exercise)|air (?:fr[yi]|dried|con|travel|pressure)|fresh air|blue cheese|aer (?:cald|conditionat)|test\w* respirator|respirati\w+ urat|atem(?:test|ubung))/g;
 
 // Hives or vomiting together with a failing circulation is how anaphylaxis can show, with no word about breathing.
-const SKIN_OR_GUT = /\b(?:hives|welts|vomit|throwing up|threw up|urticari|varsatur|quaddel|nessel|erbrech|erbroch)/;
+const SKIN_OR_GUT =
+  /\b(?:hives|welts|rash|vomit|throwing up|threw up|urticari|erupti|varsatur|quaddel|ausschlag|nessel|erbrech|erbroch)/;
 const CIRCULATION =
   /\b(?:dizz|light ?headed|heart (?:\w+ )?(?:racing|pounding)|amet[ei]|bate inima|palpita|schwind|herzrasen|kreislauf)/;
 
@@ -82,6 +100,8 @@ const EMERGENCY = new RegExp(
 
 /** Whether a message speaks of breathing trouble, swelling or fainting, in any of the six menu languages. */
 export function soundsLikeEmergency(message) {
-  const text = foldText(message).replace(/[^a-z0-9]+/g, ' ');
+  const text = foldText(message)
+    .replace(/[^a-z0-9]+/g, ' ')
+    .replace(HARMLESS, ' ');
   return EMERGENCY.test(text) || (SKIN_OR_GUT.test(text) && CIRCULATION.test(text));
 }

@@ -69,15 +69,14 @@ export const INTENTS = {
     '(?:gati|face|manca|merge) cu',
     'was (?:\\w+ ){1,3}(?:mit|zu)\\b',
   ),
+  // Whether something may be eaten, so that the question's unknown words are probably a food.
+  aboutFood: anyOf(
+    '(?:can|may|should|could) i (?:\\w+ )?(?:eat|have|drink|try)|safe|ok\\b|okay|(?:what|how) about|histamine|tolerat|allowed',
+    'pot (?:sa )?(?:manc|manan|bea|consum)|am voie|sigur|in regula|histamin|permis|dar\\b',
+    '(?:kann|darf|soll) ich|vertrag|sicher|in ordnung|erlaubt|was ist mit|wie (?:ist|steht) es mit|geht\\b',
+  ),
   thanks: anyOf('thank|multum|mersi|danke'),
 };
-
-/** Asks whether something may be eaten, so that its unknown words are probably a food. */
-export const ASKS_ABOUT_FOOD = anyOf(
-  '(?:can|may|should|could) i (?:\\w+ )?(?:eat|have|drink|try)|safe|ok\\b|okay|(?:what|how) about|histamine|tolerat|allowed',
-  'pot (?:sa )?(?:manc|manan|bea|consum)|am voie|sigur|in regula|histamin|permis|dar\\b',
-  '(?:kann|darf|soll) ich|vertrag|sicher|in ordnung|erlaubt|was ist mit|wie (?:ist|steht) es mit|geht\\b',
-);
 
 export const MEAL_WORDS = {
   breakfast: anyOf('breakfast|morning|mic(?:ul)? dejun|dimineata|fruhstuck|morgens'),

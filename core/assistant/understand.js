@@ -4,7 +4,7 @@ import { detectLanguage, findMentions, foodsOf } from '../mentions/index.js';
 import { splitWords, wordSet } from '../mentions/words.js';
 import { CAUTIONS, DIETS, REFERRALS } from './concerns.js';
 import { EVERYDAY_WORDS } from './everydayWords.js';
-import { ASKS_ABOUT_FOOD, CATEGORY_WORDS, INTENTS, MEAL_WORDS, NONE_OF, TURNS_DOWN } from './intents.js';
+import { CATEGORY_WORDS, INTENTS, MEAL_WORDS, NONE_OF, TURNS_DOWN } from './intents.js';
 
 /**
  * @typedef {object} Question
@@ -74,7 +74,7 @@ export function understand(message, locale) {
   });
   const { words, mentions } = found;
 
-  const aboutFood = words.length <= BARE_NAME_WORDS || ASKS_ABOUT_FOOD.test(text) || asks('instead');
+  const aboutFood = words.length <= BARE_NAME_WORDS || asks('aboutFood') || asks('instead');
   const unrated = unknownPhrases(found)
     .filter((phrase) => (mentions.length > 0 ? standsAmongFoods(phrase, found, language) : aboutFood))
     .filter(({ start }) => !GRAMMAR[language].without.has(words[start - 1]?.key))
