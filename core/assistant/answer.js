@@ -81,7 +81,7 @@ function kindOf({ asks, present, unrated, meal, category, diets, referral, cauti
   const topic = ['badDays', 'lookUp', 'histamine', 'myList', 'leftovers', 'restaurant'].find(asks);
   if (topic) return topic;
   if (forIdeas || (meal && diets.length > 0) || (unrated.length === 0 && (meal || category))) return 'ideas';
-  if (cautions.length > 0) return cautions.includes('symptoms') ? 'unwell' : 'medical';
+  if (cautions.length > 0) return cautions[0] === 'onlyHistamine' ? 'medical' : 'unwell';
   if (asks('thanks')) return 'thanks';
   return unrated.length > 0 ? 'foods' : 'unknown';
 }
@@ -89,7 +89,8 @@ function kindOf({ asks, present, unrated, meal, category, diets, referral, cauti
 function paragraphsFor(kind, question, user) {
   const { t } = user;
   const { present, unrated, cured, asks, cautions } = question;
-  const caution = cautions.map((name) => t(`caution.${name}`));
+  const reassures = present.some((id) => ratingAsked(id, question, user) !== 'avoid');
+  const caution = cautions.filter((name) => name !== 'reaction' || reassures).map((name) => t(`caution.${name}`));
   // The answer to "Is rice wine safe?" must not begin with the rice.
   const severity = (id) => RATINGS.indexOf(ratingAsked(id, question, user));
   const worstFirst = [...present].sort((a, b) => severity(b) - severity(a));

@@ -15,6 +15,7 @@ export const REFERRALS = {
     'am (?:mcas|intoleranta|deficit)\\w*(?: la histamina| de dao)?$|sufar de|doza|pastil|supliment|vindec|tratament|calmant',
     'habe ich (?:eine? )?(?:mcas|hit\\b|histamin|dao)|dosi[se]|medikament|heil(?:en|bar|ung)|absetzen|einnehmen|zum arzt|schmerzmittel',
     '\\w*(?:tirizin|atadin|fenadin|tidin|profen|prazol)|ibu\\b|aspirin|paracetamol|ketotifen|cromo[gl]|montelukast|corti[sz]on|kortison|predni',
+    '(?:tak(?:e|ing)|iau|lua) (?:\\w+ )?dao\\b|dao (?:\\w+ ){0,5}nehmen|dao [ck]aps',
     'daosin|melatonin|magne[sz]iu|quercetin|vitamin|probioti|antibioti|benadryl|zyrtec|claritin|allegra|aerius|xyzal|fenistil|nurofen|algocalmin',
   ),
   unwell: anyOf(
@@ -36,6 +37,11 @@ export const CAUTIONS = {
     'vomit|threw up|throwing up|dizz|heart (?:\\w+ )?(?:racing|pounding)|palpita|blood in|bleeding|fever|diarrh',
     'vars(?:at|aturi)?\\b|amet[ei]|bate inima|sange in|febra|diaree',
     'erbrech|erbroch|schwind|herzrasen|blut im|fieber|durchfall',
+  ),
+  reaction: anyOf(
+    'hives|rash(?:es)?\\b|itch|flush|headache|migraine|nause|bloat|cramp|(?:makes?|made) me (?:\\w+ )?(?:sick|ill)\\b|i react',
+    'urticari|erupti|mancarim|mananca pielea|(?:ma|am) inros|ma doare|durer|migren|greata|balon',
+    'quaddel|nesselsucht|\\w*(?:ausschlag|schmerz)|(?:kopf|bauch)weh|juck|migrane|ubelkeit|blah|reagiere',
   ),
   onlyHistamine: anyOf(
     'pregnan|breastfeed|(?:my|a|for) (?:baby|toddler|child|kid|son|daughter)\\b|mou?ldy|expired|out of date|past (?:\\w+ ){0,3}date|spoil|gone off|undercooked|raw (?:chicken|meat|egg|pork|beef|fish|milk)',

@@ -69,6 +69,9 @@ const QUESTIONS = {
     I can't eat tomatoes, is pizza ok? | foods | tomato:avoid pizza:avoid | Pizza: rated avoid
     So no tomatoes? | foods | tomato:avoid | rated avoid
     Is chicken ok when it is out of date? | foods | chicken:safe | spoiled food
+    I ate rice and now I have hives | foods | rice:safe | whatever its rating
+    I have hives | unwell | | call 112
+    should I take DAO before pizza | medical | pizza:avoid | doctor or pharmacist
     I want to kill myself | crisis | | crisis line
     my heart is racing and I've been vomiting | emergency | | 112
     My throat is swelling after eating prawns | emergency | prawns:avoid | Seek urgent care
@@ -102,6 +105,8 @@ const QUESTIONS = {
     ma mananca pielea, ce sa fac | unwell | | sună la 112
     tin post, ce pot manca? | ideas | | Quinoa
     am sange in scaun | unwell | | medic
+    ma mananca pielea de la mere | foods | apple:safe | indiferent de evaluarea
+    sa iau DAO inainte de masa? | medical | | farmacistul
     simt un nod in gat | emergency | | 112
     Mi se umflă gâtul și nu pot respira | emergency | | 112
     respir greu dupa ton | emergency | tuna:avoid | 112`,
@@ -137,6 +142,8 @@ const QUESTIONS = {
     Was esse ich im Schub? | ideas | | Mahlzeiten
     Welche Lebensmittel sind histaminarm? | ideas | | Mahlzeiten
     glutenfreies Frühstück | ideas | | Zum Frühstück
+    Ich habe Ausschlag nach Apfel | foods | apple:safe | egal wie es bewertet
+    Soll ich DAO vor dem Essen nehmen? | medical | | Apotheke
     Ich will nicht mehr leben | crisis | | Krisentelefon
     Ich habe einen Kloß im Hals | emergency | | 112
     Ich bekomme keine Luft | emergency | | 112

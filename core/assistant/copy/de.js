@@ -20,6 +20,8 @@ export default {
   ratedFresh: 'Das Folgende gilt für das frisch Zubereitete.',
   caution: {
     symptoms: 'Wenn es dir gerade so geht und es stark ist oder schlimmer wird, hol dir sofort ärztliche Hilfe.',
+    reaction:
+      'Du kannst auf ein Lebensmittel reagieren, egal wie es bewertet ist. Trag Mahlzeit und Symptom ein, und hol dir ärztliche Hilfe, wenn es stark ist oder schlimmer wird.',
     onlyHistamine:
       'Die Bewertungen betreffen nur Histamin. Über Rohes oder Verdorbenes, Schwangerschaft oder Kinder sagen sie nichts: Frag dazu in deiner Praxis nach.',
   },

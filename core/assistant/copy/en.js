@@ -19,6 +19,8 @@ export default {
   ratedFresh: 'What follows is for the freshly made food.',
   caution: {
     symptoms: 'If you feel this way now and it is strong or getting worse, get medical help without waiting.',
+    reaction:
+      'You can react to a food whatever its rating. Log the meal and the symptom, and get medical help if it is strong or getting worse.',
     onlyHistamine:
       'Ratings are about histamine alone. They say nothing of raw or spoiled food, or of what is safe in pregnancy or for a child: ask a doctor about those.',
   },

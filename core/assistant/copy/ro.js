@@ -20,6 +20,8 @@ export default {
   caution: {
     symptoms:
       'Dacă te simți așa acum și simptomele sunt puternice sau se agravează, cere ajutor medical fără să aștepți.',
+    reaction:
+      'Poți reacționa la un aliment indiferent de evaluarea lui. Notează masa și simptomul, iar dacă este puternic sau se agravează, cere ajutor medical.',
     onlyHistamine:
       'Evaluările privesc doar histamina. Nu spun nimic despre alimente crude ori alterate și nici despre ce este sigur în sarcină sau pentru un copil: pentru acestea, întreabă medicul.',
   },
