@@ -30,6 +30,7 @@ const QUESTIONS = {
     Can I eat turkey twizzlers? | foods | turkey:safe | no rating for “turkey twizzlers”
     is asparagis safe | foods | | Did you mean: asparagus
     Is fermented carrot safe? | foods | carrot:safe | treat it as unrated
+    Is smoked lamb ok? | foods | smoked-meat:avoid lamb:safe | Smoked meat: rated avoid
     Can I eat leftover rice? | foods | rice:safe | reheating does not remove
     What can I have for breakfast? | ideas | | Porridge
     What can I have for dinner? | ideas | | For dinner

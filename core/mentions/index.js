@@ -6,6 +6,7 @@ import { onlyLooksLikeFood } from './homographs.js';
 import { misreadFood, nameAt } from './lexicon.js';
 import { excludedMentions } from './negation.js';
 import { onlyNamesShape } from './shapes.js';
+import { treatmentMentions } from './treatments.js';
 import { hasAccent, splitWords } from './words.js';
 
 /**
@@ -86,10 +87,11 @@ export function findMentions(text, language, { isOrdinary = () => false, takesAw
   const shapes = found.filter((mention, at) => onlyNamesShape(mention, [found[at - 1], found[at + 1]], words));
   // A steak is the plain food, but a tartare is raw and dressed with something.
   unknown.push(...shapes.filter(({ foodId }) => foodId !== 'steak').map(({ start }) => start));
-  const mentions = found
+  const named = found
     .filter((mention) => !shapes.includes(mention))
     .map((mention) => ({ ...mention, excluded: excluded.has(mention) }))
     .filter((mention, at, all) => ![all[at - 1], all[at + 1]].some((other) => onlyNamesKindOf(mention, other, words)));
+  const mentions = [...named, ...treatmentMentions(words, named)].sort((a, b) => a.start - b.start);
   return { words, mentions, unknown: unknown.sort((a, b) => a - b) };
 }
 

@@ -38,6 +38,17 @@ describe('a name inside another is no match', () =>
     ['en', 'mozzarella, cheese', 'mozzarella cheese'],
   ]));
 
+describe('a treatment that the list rates', () =>
+  check([
+    ['en', 'smoked lamb with pickled beetroot', 'smoked-meat lamb pickles beetroot'],
+    ['ro', 'carne de porc afumată', 'pork smoked-meat'],
+    ['de', 'eingelegte Paprika', 'pickles bell-pepper'],
+    ['fr', 'magret séché', 'duck dried-meat'],
+    ['en', 'chicken, smoked mozzarella', 'chicken mozzarella'],
+    ['en', 'chicken smoked mozzarella', 'chicken mozzarella'],
+    ['en', 'canned sweetcorn', 'sweetcorn'],
+  ]));
+
 describe('false friends', () =>
   check([
     ['it', 'peperoni', 'bell-pepper'],
