@@ -3,6 +3,7 @@ import { effectiveRating, foodById, verdictsByFood } from '../foods/index.js';
 import { allergensIn, allergensOf } from '../mentions/allergens.js';
 import { holds, leavingOut, ratingOf, troubleIn, worstOf } from '../mentions/judge.js';
 import { languageOf } from '../vocabulary.js';
+import { hidesStock } from './vocabulary.js';
 import { waiterRequest } from './waiterRequests.js';
 import { dishName, dishReason } from './wording.js';
 
@@ -16,14 +17,22 @@ import { dishName, dishReason } from './wording.js';
 
 const BEST_FIRST = ['safe', 'moderate', 'unknown', 'avoid'];
 const MOST_REQUESTED = 5;
+const FLAVOURS = ['fruit', 'nuts', 'seasonings', 'sweets'];
 
-function verdictOn({ present, unknownWords, sectionFoods, doubtful }, verdicts) {
+/** A line that says only "Coconut" gives the flavour of an ice cream, a tea or a spirit. */
+function isFlavour(foodId) {
+  const { category, ingredients } = foodById(foodId);
+  return FLAVOURS.includes(category) && ingredients.length === 0;
+}
+
+function verdictOn({ original, present, unknownWords, sectionFoods, doubtful }, verdicts) {
   if (present.length === 0) return 'unknown';
   const worst = worstOf(present, verdicts);
   if (worst === 'avoid') return worst;
   const withSection = worstOf([...present, ...sectionFoods], verdicts);
   if (worst === 'moderate') return withSection === 'avoid' || unknownWords.length > present.length ? 'unknown' : worst;
-  return withSection === 'safe' && unknownWords.length === 0 && !doubtful ? 'safe' : 'unknown';
+  const mayHoldMore = doubtful || unknownWords.length > 0 || present.every(isFlavour) || hidesStock(original);
+  return withSection === 'safe' && !mayHoldMore ? 'safe' : 'unknown';
 }
 
 /** A topping can be left out. What the dish is named for cannot, so the waiter is asked for another dish. */

@@ -62,6 +62,20 @@ it('does not call a battered, pickled, raw or distilled food safe for its plain 
   }
 });
 
+it('does not call a flavour, a soup, a spicy dish or a sherry safe for the food in its name', () => {
+  for (const [language, dish] of [
+    ['en', 'Coconut'],
+    ['en', 'Apple and cinnamon'],
+    ['en', 'Cream of broccoli'],
+    ['en', 'Hot chicken | with rice'],
+    ['fr', 'Cassis'],
+    ['es', 'Manzanilla'],
+  ]) {
+    assert.equal(verdictOf(language, dish), 'unknown', dish);
+  }
+  assert.equal(verdictOf('en', 'Rice pudding | with apple'), 'safe');
+});
+
 it('puts into the journal only foods that the dish holds', () => {
   for (const [language, dish, foodIds] of [
     ['en', 'Lamb steak', 'lamb'],

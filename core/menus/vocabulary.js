@@ -6,7 +6,7 @@ import { splitWords, wordSet } from '../mentions/words.js';
 // so "sauce", "stuffed" and "breaded" do not belong here.
 const PLAIN = {
   en: wordSet(`grilled roast roasted baked boiled steamed poached fried pan seared mashed sliced chopped fresh freshly
-    homemade organic local seasonal plain warm hot cold crispy tender young baby new green white small large half whole
+    homemade organic local seasonal plain warm cold crispy tender young baby new green white small large half whole
     portion side bowl plate glass cup slice piece fillet breast leg thigh wing served oven grill free range extra virgin
     pure squeezed still sparkling allergens`),
   ro: wordSet(`grătar cuptor abur tigaie fript friptă copt coaptă copți coapte fiert fiartă fierți fierte prăjit prăjită
@@ -35,11 +35,13 @@ const BATTERED = /^(?:crispy|gebacken|fritt[oaie]$)/;
 const SECTIONS =
   wordSet(`menu starters appetizers appetisers mains main courses dishes meals sides soups salads desserts
   drinks beverages specials breakfast lunch dinner pizzas burgers sandwiches warm hot cold our soup
-  meniu aperitive gustări calde reci ciorbe ciorbă supe salate garnituri feluri principale preparate deserturi băuturi
-  speisekarte vorspeisen suppen hauptgerichte hauptspeisen gerichte beilagen nachspeisen nachtisch getränke unsere
-  antipasti primi secondi piatti contorni insalate pizze dolci bevande bibite fritti dessert nostri
-  carte entrées plats salades accompagnements boissons fromages viandes poissons nos
-  carta entrantes primeros segundos platos tapas raciones ensaladas sopas carnes pescados postres bebidas frías calientes`);
+  curries ice creams sorbets wines
+  meniu aperitive gustări calde reci ciorbe ciorbă supe salate garnituri feluri principale preparate deserturi băuturi vinuri
+  speisekarte vorspeisen suppen hauptgerichte hauptspeisen gerichte beilagen nachspeisen nachtisch getränke weine unsere
+  antipasti primi secondi piatti contorni insalate pizze dolci bevande bibite fritti dessert gelati panini vini nostri
+  carte entrées plats salades accompagnements boissons fromages viandes poissons glaces vins nos
+  carta entrantes primeros segundos platos tapas raciones ensaladas sopas carnes pescados postres helados vinos
+  bebidas frías calientes`);
 
 // Under these headings a dish is named for its main food alone, without its stock or batter.
 const RECIPE_SECTIONS = wordSet(`soup soups supe ciorbe suppen zuppe minestre soupes potages sopas cremas
@@ -53,6 +55,9 @@ export const isPlainWord = (key, language) => dictionaryForms(key, language).som
 export const changesFood = (key, language) => GRAMMAR[language].cured.has(key) || BATTERED.test(key);
 
 export const hidesIngredients = (heading) => splitWords(heading).some(({ key }) => RECIPE_SECTIONS.has(key));
+
+/** "Cream of broccoli" is a soup. */
+export const hidesStock = (title) => /^cream of\b/i.test(title);
 
 /** An address, opening hours or a cover charge. */
 export const isSmallPrint = (text) => NOT_A_DISH.test(text);

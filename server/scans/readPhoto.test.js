@@ -67,6 +67,21 @@ describe('reading a photo', { concurrency: 2 }, () => {
     );
   });
 
+  it('does not list a heading that is also a food as a dish', async () => {
+    const rows = [
+      'Curries',
+      ['Lamb', 'with rice', '14.00'],
+      'Ice creams',
+      ['Pistachio', '', '4.00'],
+      ['Coconut', '', '4.00'],
+    ];
+    const { dishes } = await read(await drawMenu(rows), 'en');
+    assert.deepEqual(
+      dishes.map(({ original, sectionFoods }) => `${original}: ${sectionFoods}`),
+      ['Lamb: curry', 'Pistachio: ice-cream', 'Coconut: ice-cream'],
+    );
+  });
+
   it('keeps a capitalised description with its dish', () => assertReads('en', { font: 'sans-serif' }));
   it('reads a price that follows the description', () => assertReads('en', { layout: 'priceLast' }));
   it('reads light print on a dark page', () => assertReads('ro', { dark: true, layout: 'dotted' }));

@@ -15,7 +15,7 @@ matcha | Matcha | Matcha | Matcha
 white-tea | Tè bianco | Thé blanc | Té blanco
 mate | Mate | Maté | Mate
 herbal-tea | Tisana | Tisane, infusion | Infusión
-chamomile-tea | Camomilla | Camomille | Manzanilla
+chamomile-tea | Camomilla | Camomille | Infusión de manzanilla, té de manzanilla
 peppermint-tea | Tisana alla menta | Infusion de menthe | Infusión de menta, menta poleo
 rooibos | Rooibos | Rooibos | Rooibos
 lime-blossom-tea | Tisana di tiglio | Tilleul | Tila
