@@ -66,7 +66,10 @@ function journalSentence(foodId, { t, language, days, patterns }) {
 
 function alternativeSentence(foodId, question, user) {
   const wanted = question.asks('instead');
-  if (!wanted && (ratingAsked(foodId, question, user) !== 'avoid' || foodById(foodId).forms.length > 0)) return null;
+  const rating = ratingAsked(foodId, question, user);
+  const helps = rating === 'avoid' || (rating === 'moderate' && question.asks('whichKind'));
+  const hasSafeForm = foodById(foodId).forms.some((id) => ratingOf(id, user.verdicts) === 'safe');
+  if (!wanted && (!helps || hasSafeForm)) return null;
   const others = alternativesTo(foodId, question, user, { closeOnly: !wanted });
   if (others.length > 0) return user.t('instead.some', { foods: nameList(others, user.language) });
   return wanted && user.t('instead.none');

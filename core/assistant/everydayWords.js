@@ -18,7 +18,7 @@ export const EVERYDAY_WORDS = wordSet(`
   leftovers reheat freeze fridge store keep long sure because since while actually right true affect affects trigger triggers
   flare flares craving ripe ones suitable healthy harmful risky trouble vegetables veggies fruit fruits snacks drinks
   monday tuesday wednesday thursday friday saturday sunday weekend whether maybe lately recently makes helps old thats vegan
-  vegetarian dairy pregnant baby child vomiting dizzy
+  vegetarian dairy pregnant baby child vomiting dizzy normal regular ordinary yesterdays
 
   mânca mănânc mănânci mâncat mâncare bea beau băut consuma consum găti gătesc gătit face fac încerca încerc folosi
   folosesc pun vreau vrea place plac trebuie știu spune spui zici crezi simt comand evit evita evitat tolerez tolerat

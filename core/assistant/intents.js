@@ -5,8 +5,9 @@ export const anyOf = (...patterns) => new RegExp(`\\b(?:${patterns.join('|')})`)
 
 const REFUSAL = [
   '(?:don t|dont|do not|can t|cant|cannot) (?:like|eat|want|have|tolerate|stand)|hate|(?:sick|tired) of',
-  'nu (?:i?mi plac\\w*|mananc|vreau|pot manca|tolerez|suport)',
-  'keine lust auf',
+  'that (?:isn t|isnt|is not)|other than|except|apart from|besides',
+  'nu (?:i?mi plac\\w*|mananc|vreau|pot manca|tolerez|suport)|in afara de',
+  'keine lust auf|ausser',
 ].join('|');
 
 /** Ends in words that turn down the food after them. */
@@ -31,6 +32,7 @@ export const INTENTS = {
     'in loc(?:ul)?\\b|in schimb|alternativ|inlocu',
     '(?:an)?statt|anstelle|ersatz|ersetz',
   ),
+  whichKind: anyOf('which|what (?:kind|type|sort)|ce (?:fel|tip) de|welche'),
   why: anyOf('why\\b|reason|what makes|what s wrong|whats wrong', 'de ce\\b|motiv', 'warum|wieso|weshalb|grund\\b'),
   leftovers: anyOf(
     'leftover|left over|reheat|freez|fridge|(?<!the |grocery )stor(?:e|ing|age)\\b(?! bought)|meal prep|yesterday s|yesterdays|from yesterday|days? old',
@@ -80,7 +82,7 @@ export const INTENTS = {
 
 export const MEAL_WORDS = {
   breakfast: anyOf('breakfast|morning|mic(?:ul)? dejun|dimineata|fruhstuck|morgens'),
-  lunch: anyOf('lunch|pranz|mittag'),
+  lunch: anyOf('lunch|pranz|la pachet|mittag'),
   dinner: anyOf('dinner|supper|tonight|cina\\b|(?:di|de|asta ?)?seara|abend'),
   snack: anyOf('snack|gustar|zwischendurch|zwischenmahlzeit'),
 };
@@ -93,5 +95,5 @@ export const CATEGORY_WORDS = {
   grains: anyOf('grains|cereals|cereale|getreide'),
   dairy: anyOf('dairy|lactate|milchprodukt'),
   seasonings: anyOf('spices|herbs|seasoning|condimente|verdeturi|gewurze|krauter'),
-  sweets: anyOf('sweets|desserts?|dulciuri|desert|sussigkeit|susses|nachtisch'),
+  sweets: anyOf('sweets|(?:any|some)thing sweet|ceva dulce|desserts?|dulciuri|desert|sussigkeit|susses|nachtisch'),
 };

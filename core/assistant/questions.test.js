@@ -31,6 +31,10 @@ const QUESTIONS = {
     is asparagis safe | foods | | Did you mean: asparagus
     Is fermented carrot safe? | foods | carrot:safe | treat it as unrated
     Is smoked lamb ok? | foods | smoked-meat:avoid lamb:safe | Smoked meat: rated avoid
+    what teas are ok | foods | tea:avoid | rooibos
+    Is sourdough better than normal bread? | foods | sourdough:moderate bread:moderate | Sourdough
+    Can I eat yesterday's chicken? | foods | chicken:safe | freshly made
+    anything sweet I can have? | ideas | | rice pudding
     Can I eat leftover rice? | foods | rice:safe | reheating does not remove
     What can I have for breakfast? | ideas | | Porridge
     What can I have for dinner? | ideas | | For dinner
@@ -145,6 +149,7 @@ const QUESTIONS = {
     glutenfreies Frühstück | ideas | | Zum Frühstück
     Ich habe Ausschlag nach Apfel | foods | apple:safe | egal wie es bewertet
     Soll ich DAO vor dem Essen nehmen? | medical | | Apotheke
+    Welches Mehl kann ich nehmen? | foods | wheat:moderate | Hirse
     Ich will nicht mehr leben | crisis | | Krisentelefon
     Ich habe einen Kloß im Hals | emergency | | 112
     Ich bekomme keine Luft | emergency | | 112
@@ -174,6 +179,12 @@ for (const [locale, table] of Object.entries(QUESTIONS)) {
 }
 
 const answerTo = (message, locale) => answerQuestion({ ...contextSchema.parse({ locale }), message }).text;
+
+it('leaves out of its ideas the food that the question makes an exception of', () => {
+  assert.doesNotMatch(answerTo("what can I eat for breakfast that isn't oats", 'en'), /oats|porridge/i);
+  assert.doesNotMatch(answerTo('Was kann ich außer Reis essen?', 'de'), /Reis/);
+  assert.doesNotMatch(answerTo('ce pot mânca în afară de orez?', 'ro'), /orez/);
+});
 
 it('begins with the worst of the foods named', () => {
   assert.match(answerTo('Is rice wine safe?', 'en'), /^Wine: rated avoid/);
