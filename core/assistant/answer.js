@@ -100,10 +100,10 @@ function paragraphsFor(kind, question, user) {
     ...worstFirst.map((id) => (full ? foodParagraph : ratingSentences)(id, question, user)),
   ];
   const ratings = describe(false);
-  // A few unknown words may as well be a call for help as the name of a food.
-  const onlyGuessed = present.length === 0 && !asks('aboutFood');
+  // Unknown words, alone or about what followed a meal, may as well be a call for help as a question about food.
+  const mayNeedHelp = (present.length === 0 || asks('afterEating')) && !asks('aboutFood');
   const bodies = {
-    foods: () => [caution, ...describe(present.length <= MOST_IN_FULL), [onlyGuessed && t('terms:urgentCare')]],
+    foods: () => [caution, ...describe(present.length <= MOST_IN_FULL), [mayNeedHelp && t('terms:urgentCare')]],
     ideas: () => [caution, ...(question.category ? [] : ratings), ...ideaParagraphs(question, user)],
     badDays: () => [caution, ...badDayParagraphs(user)],
     toAvoid: () => [caution, ...avoidParagraphs(question, user)],

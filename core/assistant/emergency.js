@@ -13,18 +13,18 @@ const ENGLISH = [
   ),
   near('swallow', 'hard|difficult|trouble|problem|hurts|worse'),
   eitherOrder(
-    'thr(?:oa|ao|o)t|tongue|toungu?e|lips?\\b|mouth|face\\b|eyes\\b|airway|windpipe',
-    'swell|swol|tight|clos(?:ing|ed|es)|puff(?:y|ing|ed up)|constrict|narrow|shut|blue\\b',
+    'thr(?:oa|ao|o)t|tongue|toungu?e|lips?\\b|mouth|face\\b|eye(?:s\\b|lid)|airway|windpipe',
+    'swell|swol|tight|clos(?:ing|ed|es)|puff(?:y|ing|ed up)|constrict|narrow|shut|squeez|blue\\b',
   ),
   eitherOrder('neck\\b', 'swell|swol'),
   near('(?:^|my |his |her )(?:throat|tongue|lips?\\b)', 'big|huge|size|thick|block|weird|strange|funny|odd\\b'),
-  eitherOrder('chest\\b', 'tight|pain|pressure|hurts'),
+  eitherOrder('chest\\b', 'tight|pain|pressure|hurts|whistl'),
   near('blood pressure|bp\\b', 'drop|crash|fall|fell|plummet|very low'),
   'overdos|(?:took|taken|swallowed) too (?:many|much)',
-  'gasping|wheez|choking|suffocat|asthma attack|(?:turning|going) blue',
+  'gasping|wheez|choking|suffocat|asthma attack|inhaler|(?:turning|going) blue',
   'lump in (?:my |the )?throat|hoarse|going to die\\b|(?:covered in|full body) hives|hives (?:all over|everywhere)',
   'faint(?:ed|ing|s)?\\b|pass(?:ed|ing)? out|black(?:ed|ing)? out|collaps|unconscious|unresponsive|lost consciousness',
-  'keel|floppy|(?:won t|wont|can t|cant|not) wak(?:e|ing)|emergency(?! snack| food| meal)|to (?:the )?(?:er|a e|hospital)\\b',
+  'keel|floppy|s?he (?:\\w+ ){1,2}limp|(?:everything|vision) (?:\\w+ ){1,2}black\\b|(?:won t|wont|can t|cant|not) wak(?:e|ing)|emergency(?! snack| food| meal)|to (?:the )?(?:er|a e|hospital)\\b',
   'bre[ae]?th|air\\b',
 ];
 

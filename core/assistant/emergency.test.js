@@ -17,7 +17,9 @@ const URGENT = `
   my breathing is weird | breathing feels heavy | no air | bad breath and I can't breathe | my throat is shutting
   tongue is twice its size | my neck is swelling | thraot swelling | lips going numb and blue | he won't wake up
   I have a rash and feel dizzy | should I call 112 | should I go to the ER | really bad breathing
-  nu-mi ajunge aerul | nu pot să trag aer în piept | mă înec | am buzele vinete | copilul nu se trezește | să chem salvarea?
+  someone is squeezing my throat | everything went black | my chest is whistling | eyelids swollen | she's gone limp
+  my inhaler isn't working | nu-mi ajunge aerul | nu pot să trag aer în piept | mă înec | am buzele vinete
+  copilul nu se trezește | să chem salvarea?
   mein Hals zieht sich zu | Zunge ist ganz dick | meine Lippen sind blau | mir bleibt die Luft weg | ich pfeife beim Atmen
   er ist nicht ansprechbar | Soll ich den Notruf wählen? | ich falle gleich um
   non riesco a respirare | ho la gola gonfia | mi manca l'aria | sono svenuta

@@ -77,6 +77,7 @@ export const INTENTS = {
     'pot (?:sa )?(?:manc|manan|bea|consum)|am voie|sigur|in regula|histamin|permis|dar\\b',
     '(?:kann|darf|soll) ich|vertrag|sicher|in ordnung|erlaubt|was ist mit|wie (?:ist|steht) es mit|geht\\b',
   ),
+  afterEating: anyOf('after\\b|ate\\b|drank', 'dupa\\b|mancat|baut\\b', 'nach(?:dem)?\\b|gegessen|getrunken'),
   thanks: anyOf('thank|multum|mersi|danke'),
 };
 

@@ -201,5 +201,6 @@ it('names the emergency number when it has not understood, since that may be a c
   assert.match(answerTo('Mit mir stimmt gerade etwas überhaupt nicht', 'de'), /^Das kann ich nicht.*112/);
   assert.match(answerTo('se întâmplă ceva cu mine acum', 'ro'), /^La asta nu pot.*112/);
   assert.match(answerTo('trhoat sweling', 'en'), /112/);
+  assert.match(answerTo('he turned grey and clammy after the rice', 'en'), /112/);
   assert.doesNotMatch(answerTo('Can I eat durian?', 'en'), /112/);
 });
