@@ -52,12 +52,18 @@ export function mergeBatch(readings, storedRow, quotaProblem) {
   const changed = new Map();
   const current = (key) => changed.get(key) ?? storedRow(key);
 
-  function merge({ row, key, parentKey }) {
-    const orphaned = parentKey && current(parentKey)?.op === 'delete';
-    if (row.op === 'delete' && TABLES[row.table].keyed && !orphaned) return { code: 'keyed_delete' };
+  function isOrphan(row) {
+    const parentKey = parentKeyOf(row);
+    return parentKey !== null && current(parentKey)?.op === 'delete';
+  }
+
+  function merge({ row, key }) {
+    if (row.op === 'delete' && TABLES[row.table].keyed && !isOrphan(row)) return { code: 'keyed_delete' };
 
     const before = current(key);
-    const merged = mergeRows(before, orphaned ? deletedRow(row) : row);
+    // The parent that counts is the one that wins the merge, which need not be the op's.
+    const edited = mergeRows(before, row);
+    const merged = isOrphan(edited) ? mergeRows(before, deletedRow(row)) : edited;
     if (merged === before) return null;
     const problem =
       (merged.op === 'upsert' && wholeRowProblem(row.table, row.rowId, merged.payload)) || quotaProblem(before, merged);

@@ -24,7 +24,8 @@ async function deleteChildren(trx, userId, changed) {
     );
     for (const child of children) found.set(rowKey(table, child.rowId), child);
   }
-  for (const [key, child] of found) changed.set(key, deletedRow(child));
+  // A child that this push changed is settled already, and may have another parent now.
+  for (const [key, child] of found) if (!changed.has(key)) changed.set(key, deletedRow(child));
   return found;
 }
 

@@ -51,6 +51,17 @@ onEachDatabase('pushing', ({ start }) => {
     assert.doesNotMatch(await everythingIn(server.db), /sauerkraut/);
   });
 
+  test('an item that moved to another meal outlives its first one', async (t) => {
+    const { push, pull } = await newUser(t);
+    const itemIn = (mealId, time) => upsertOp('MealItem', 'item', { mealId }, stampAt(time));
+    await push([mealOp('first'), mealOp('second'), itemIn('first', 1)]);
+    const expected = ['delete first', 'upsert item', 'upsert second'];
+    await push([itemIn('second', 2), deleteOp('Meal', 'first')]);
+    assert.deepEqual(summaryOf(await pull()), expected);
+    await push([itemIn('first', 1)]);
+    assert.deepEqual(summaryOf(await pull()), expected);
+  });
+
   test('a check-in goes only with its reintroduction', async (t) => {
     const { push, pull } = await newUser(t);
     await push([upsertOp('ReintroCheck', 'r/0', { reintroductionId: 'r', dayIndex: 0, ate: true })]);
