@@ -6,6 +6,7 @@ import Fastify from 'fastify';
 import { createSessionCheck } from './auth/sessions.js';
 import { openDatabase } from './db/openDatabase.js';
 import { releaseConnectionsOnClose } from './http/connections.js';
+import { ignoreTypeOfEmptyBody } from './http/emptyBodies.js';
 import { replyWithError } from './http/errors.js';
 import { addSecurityHeaders } from './http/headers.js';
 import { loggerOptions } from './http/logging.js';
@@ -20,6 +21,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 /** Each `server/<resource>/routes.js` exports a Fastify plugin named `routes`. */
 async function addResources(api) {
   api.addHook('onRequest', createSessionCheck(api));
+  api.addHook('onRequest', ignoreTypeOfEmptyBody);
   for (const folder of readdirSync(new URL('.', import.meta.url))) {
     const file = new URL(`${folder}/routes.js`, import.meta.url);
     if (existsSync(file)) await api.register((await import(file)).routes);

@@ -146,6 +146,19 @@ test('every call but health, the operator and signing in needs a session', async
   ]);
 });
 
+test('a call without a body works under any content type that a client sends by default', async (t) => {
+  const server = await startServer();
+  t.after(server.stop);
+  for (const type of ['application/json', 'application/x-www-form-urlencoded']) {
+    const outcomes = [];
+    for (const call of ['POST /auth/key', 'POST /auth/signout', 'DELETE /account', 'POST /sync']) {
+      const { token } = await server.signUp();
+      outcomes.push(outcomeOf(await server.request(...call.split(' '), { token, headers: { 'content-type': type } })));
+    }
+    assert.deepEqual(outcomes, ['200', '204', '204', '400 bad_request'], type);
+  }
+});
+
 onEachDatabase('bad requests', ({ start }) => {
   for (const [name, route] of ROUTES) {
     test(`${name} gives no server error, and nothing of another user`, async (t) => {
