@@ -17,6 +17,9 @@ Usage: histamine-journal [--local]
 Settings, from the environment:
 ${describeSettings()}`;
 
+/** Where the server listens, for a script that runs it in its own process. */
+export let address;
+
 async function serve(settings) {
   // Health data and menu photos are for this system user's eyes only.
   process.umask(0o077);
@@ -33,7 +36,8 @@ async function serve(settings) {
     app.log.warn('The privacy notice names nobody. Set OPERATOR_NAME and OPERATOR_CONTACT before inviting users.');
   }
   const host = settings.host.includes(':') ? `[${settings.host}]` : settings.host;
-  console.log(`Histamine Intolerance Journal is running at http://${host}:${app.server.address().port}`);
+  address = `http://${host}:${app.server.address().port}`;
+  console.log(`Histamine Intolerance Journal is running at ${address}`);
 }
 
 try {
