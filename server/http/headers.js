@@ -1,8 +1,6 @@
-import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 
 const SELF = "'self'";
-const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 // No directive names another host, so the browser itself keeps the journal from reaching one.
 const CONTENT_POLICY = {
@@ -28,8 +26,6 @@ export async function addSecurityHeaders(app) {
     crossOriginEmbedderPolicy: true,
     strictTransportSecurity: { includeSubDomains: false },
   });
-  // Expo's development server serves the page from another port.
-  if (app.settings.local) await app.register(cors, { origin: LOOPBACK_ORIGIN, methods: ['GET', 'POST', 'DELETE'] });
 
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');

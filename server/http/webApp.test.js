@@ -14,7 +14,7 @@ const asBrowser = { headers: { accept: 'text/html,*/*' } };
 
 const webRoot = await mkdtemp(join(tmpdir(), 'journal-web-'));
 for (const [name, content] of Object.entries(FILES)) await writeFile(join(webRoot, name), content);
-const server = await startServer({ webRoot, local: false });
+const server = await startServer({ webRoot });
 after(() => server.stop().then(() => rm(webRoot, { recursive: true })));
 
 test("a screen's address gives the page, and a missing script does not", async () => {
