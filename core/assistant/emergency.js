@@ -86,7 +86,7 @@ const ANY_LANGUAGE = [
 ];
 
 const HARMLESS =
-  /\b(?:(?:bad|garlic) breath\b|breath(?:ing)? (?:test|exercise)|air (?:fr[yi]|dried|con|travel|pressure)|fresh air|blue cheese|aer (?:cald|conditionat)|test\w* respirator|respirati\w+ urat|atem(?:test|ubung))/g;
+  /\b(?:(?:bad|garlic) breath\b|breath(?:ing)? (?:test|exercise)|air (?:fr[yi]|dried|popped|con|travel|pressure)|(?:fresh|trapped) air|blue cheese|aer (?:cald|conditionat|in (?:burta|stomac))|luft im (?:bauch|darm|magen)|test\w* respirator|respirati\w+ urat|atem(?:test|ubung))/g;
 
 // Hives or vomiting together with a failing circulation is how anaphylaxis can show, with no word about breathing.
 const SKIN_OR_GUT =
