@@ -13,7 +13,7 @@ export async function ensureDemoAccount() {
   const keyFile = join(process.env.DATA_DIR, `key-${today}.txt`);
   if (existsSync(keyFile)) return readFileSync(keyFile, 'utf8');
 
-  const app = await buildServer(readSettings(process.env, { local: true }));
+  const app = await buildServer(readSettings({ DATA_DIR: process.env.DATA_DIR }, { local: true }));
   try {
     const account = await clientOf(await app.listen({ host: '127.0.0.1', port: 0 })).signUp({ onboarded: false });
     const refused = (await account.push(toSyncOps(demoJournal(today)))).find(({ ok }) => !ok);
