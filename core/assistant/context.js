@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { TABLES } from '../schema/tables.js';
-import { calendarDate, nameUpTo } from '../schema/values.js';
+import { calendarDate, listUpTo, nameUpTo } from '../schema/values.js';
 import { byField } from '../days.js';
 
 export const CONTEXT_DAYS = 14;
@@ -15,7 +15,7 @@ function fieldsOf(table, names) {
   );
 }
 
-const listOf = (schema, max = MAX_ENTRIES) => z.array(schema).max(max).default([]);
+const listOf = (schema, max = MAX_ENTRIES) => listUpTo(max, schema).default([]);
 
 const day = z.object({
   date: calendarDate,

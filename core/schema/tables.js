@@ -6,6 +6,7 @@ import {
   clockTime,
   identifier,
   instant,
+  listUpTo,
   nameUpTo,
   noteText,
   oneToFive,
@@ -35,7 +36,7 @@ export const TABLES = {
     required: [],
     fields: {
       locale: nameUpTo(35),
-      conditions: z.array(nameUpTo(30)).max(8),
+      conditions: listUpTo(8, nameUpTo(30)),
       tracksCycle: z.boolean(),
       timeZone: nameUpTo(64),
       consentedAt: instant,
@@ -169,7 +170,7 @@ export const TABLES = {
   Reminder: {
     required: ['time', 'days', 'enabled'],
     // Days are numbered as in Date#getDay: 0 is Sunday.
-    fields: { time: clockTime, days: z.array(wholeNumber(0, 6)).max(7), enabled: z.boolean() },
+    fields: { time: clockTime, days: listUpTo(7, wholeNumber(0, 6)), enabled: z.boolean() },
   },
   Appointment: {
     required: ['date'],

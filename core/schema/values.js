@@ -21,6 +21,17 @@ export const nameUpTo = (max) => textUpTo(max).refine((value) => value.trim() !=
 
 export const wholeNumber = (min, max) => z.int().min(min).max(max);
 
+/**
+ * A list of at most `max` items, checked only as far as its first fault. Zod would report every one, which for a
+ * megabyte of wrong values takes seconds and hundreds of megabytes.
+ */
+export const listUpTo = (max, item) =>
+  z.preprocess((list) => {
+    if (!Array.isArray(list)) return list;
+    const fault = list.findIndex((value, index) => index === max || !item.safeParse(value).success);
+    return fault < 0 ? list : list.slice(0, fault + 1);
+  }, z.array(item).max(max));
+
 export const noteText = textUpTo(MAX_NOTE_LENGTH);
 export const shortText = textUpTo(MAX_NAME_LENGTH);
 export const identifier = z.string().regex(/^[\w./:-]{1,128}$/);

@@ -3,7 +3,7 @@ import { answerQuestion, urgentAdvice } from '#core/assistant/answer.js';
 import { contextSchema, replyIdOf } from '#core/assistant/context.js';
 import { soundsLikeEmergency } from '#core/assistant/emergency.js';
 import { newRowId, putRow } from '#core/changes.js';
-import { MAX_NOTE_LENGTH, nameUpTo, noteText } from '#core/schema/values.js';
+import { MAX_NOTE_LENGTH, listUpTo, nameUpTo, noteText } from '#core/schema/values.js';
 import { hasPaidAccess, requirePaid } from '../billing/standing.js';
 import { HOUR_MS, instantAt } from '../instants.js';
 import { createModelClient } from '../model/client.js';
@@ -13,7 +13,7 @@ import { wordedByModel } from './modelAnswer.js';
 
 const body = contextSchema.extend({
   message: nameUpTo(MAX_NOTE_LENGTH),
-  previousMessages: z.array(noteText).max(3).default([]),
+  previousMessages: listUpTo(3, noteText).default([]),
   // The same id on a retry keeps the question from appearing twice in the thread.
   messageId: z.uuid().optional(),
 });

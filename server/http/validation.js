@@ -6,8 +6,7 @@ import { badRequest } from './errors.js';
  * @returns {{value: unknown} | {error: Error}}
  */
 export function validate(schema, input, nameOf) {
-  // Listing every fault of a megabyte of wrong values would take seconds and hundreds of megabytes.
-  const { data, error } = schema.safeParse(input, { abortEarly: true });
+  const { data, error } = schema.safeParse(input);
   if (!error) return { value: data };
   const [{ path, message }] = error.issues;
   return { error: badRequest(`${nameOf(path.join('.'))}: ${message}`) };
