@@ -26,11 +26,15 @@ export const wholeNumber = (min, max) => z.int().min(min).max(max);
  * megabyte of wrong values takes seconds and hundreds of megabytes.
  */
 export const listUpTo = (max, item) =>
-  z.preprocess((list) => {
+  z.preprocess((list, { issues }) => {
     if (!Array.isArray(list)) return list;
-    const fault = list.findIndex((value, index) => index === max || !item.safeParse(value).success);
+    if (list.length > max) {
+      issues.push({ code: 'too_big', origin: 'array', maximum: max, inclusive: true, input: list });
+      return z.NEVER;
+    }
+    const fault = list.findIndex((value) => !item.safeParse(value).success);
     return fault < 0 ? list : list.slice(0, fault + 1);
-  }, z.array(item).max(max));
+  }, z.array(item));
 
 export const noteText = textUpTo(MAX_NOTE_LENGTH);
 export const shortText = textUpTo(MAX_NAME_LENGTH);
