@@ -1,6 +1,6 @@
 import { upsertOp } from '../test/support/apiClient.js';
 import { expect, onServer, test, untilSynced } from './support/fixtures.js';
-import { addFoods, card, logMeal, openMealEditor, saveSheet, sheet } from './support/journal.js';
+import { addFoods, card, logMeal, openMealEditor, saveSheet, scaleStep, sheet } from './support/journal.js';
 
 const EVENING = { now: '2027-01-05T21:00:00+01:00', timezoneId: 'Europe/Berlin' };
 const stored = (account, table) => expect.poll(() => onServer(account, table));
@@ -189,4 +189,27 @@ test('a dinner entered after midnight goes on yesterday, and a snack stays on to
   await saveSheet(page);
   await expect(page.getByText('Added to yesterday: Dinner')).toBeVisible();
   await stored(account, 'Meal').toMatchObject([{ dayLogId: '2027-03-09', time: '19:00', approximate: true }]);
+});
+
+test('the second half of a double tap adds no food and clears no answer', async ({ account, openDevice }) => {
+  const page = await openDevice(account, EVENING);
+  const secondTapOn = (control) => control.dispatchEvent('click', { detail: 2 });
+  await logMeal(page, 'tomato');
+
+  const editor = await openMealEditor(page);
+  await secondTapOn(editor.getByRole('checkbox', { name: 'Tomato' }));
+  await addFoods(editor, 'rice');
+  await expect(editor.getByRole('listitem')).toHaveText([/^Rice/]);
+  await saveSheet(page);
+
+  await scaleStep(page, 'Stress', 3).click();
+  await expect(scaleStep(page, 'Stress', 3)).toBeChecked();
+  await secondTapOn(scaleStep(page, 'Stress', 3));
+  await scaleStep(page, 'Energy', 2).click();
+  await stored(account, 'DayLog').toMatchObject([{ stress: 3, energy: 2 }]);
+
+  await page.getByRole('button', { name: 'Previous day' }).click();
+  await page.getByRole('heading', { name: 'Yesterday' }).waitFor();
+  await secondTapOn(page.getByRole('button', { name: 'Previous day' }));
+  await expect(page.getByRole('button', { name: 'Sun 3 Jan. Open the calendar' })).toBeVisible();
 });

@@ -1,0 +1,2 @@
+// The browser counts the clicks or taps that follow each other in one place.
+export const isSecondTap = (event) => event.detail === 2;
