@@ -213,3 +213,19 @@ test('the second half of a double tap adds no food and clears no answer', async 
   await secondTapOn(page.getByRole('button', { name: 'Previous day' }));
   await expect(page.getByRole('button', { name: 'Sun 3 Jan. Open the calendar' })).toBeVisible();
 });
+
+test('an evening that is being filled in at midnight stays on its day', async ({ account, openDevice }) => {
+  const page = await openDevice(account, EVENING);
+  const setClock = (time) => page.context().clock.setSystemTime(`${time}:00+01:00`);
+  await setClock('2027-01-05T23:57');
+  await addFoods(await openMealEditor(page), 'rice');
+  await setClock('2027-01-06T00:00');
+  await saveSheet(page);
+  await page.getByRole('heading', { name: 'Yesterday' }).waitFor();
+  await expect(card(page, 'Meals')).toContainText('Rice');
+  await scaleStep(page, 'Energy', 2).click();
+  await stored(account, 'DayLog').toMatchObject([{ date: '2027-01-05', energy: 2 }]);
+
+  await setClock('2027-01-06T00:10');
+  await expect(page.getByRole('button', { name: 'Wed 6 Jan. Open the calendar' })).toBeVisible();
+});

@@ -1,4 +1,4 @@
-export { useTimeNowOn, useTimeZone, useToday } from './useClock';
+export { useClock, useTimeNowOn, useTimeZone, useToday } from './useClock';
 export { useDayName } from './useDayName';
 export { useFormats } from './useFormats';
 export { useGo } from './useGo';

@@ -16,10 +16,13 @@ function subscribe(check) {
   };
 }
 
+/** What `read()` gives, kept current as time passes. */
+export const useClock = (read) => useSyncExternalStore(subscribe, read);
+
 /** The device's date, kept current while the app stays open. */
-export const useToday = () => useSyncExternalStore(subscribe, () => localDate());
+export const useToday = () => useClock(() => localDate());
 
 /** The clock's `HH:mm` while `date` is today, and otherwise null. */
-export const useTimeNowOn = (date) => useSyncExternalStore(subscribe, () => timeNowOn(date));
+export const useTimeNowOn = (date) => useClock(() => timeNowOn(date));
 
-export const useTimeZone = () => useSyncExternalStore(subscribe, deviceTimeZone);
+export const useTimeZone = () => useClock(deviceTimeZone);

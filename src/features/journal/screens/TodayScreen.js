@@ -14,26 +14,28 @@ import { AddMealCard } from '../components/AddMealCard';
 import { DayCards } from '../components/DayCards';
 import { DayPager } from '../components/DayPager';
 import { UnfinishedEntries } from '../components/UnfinishedEntries';
+import { useDayInUse } from '../hooks/useDayInUse';
 import { useLastReachableDate } from '../hooks/useLastReachableDate';
 
 /** A day left open overnight must not take the next morning's entries. */
-function useReturnToNewDay(today) {
+function useReturnToNewDay(dayInUse) {
   const navigation = useNavigation();
-  const shownOn = useRef(today);
+  const shownOn = useRef(dayInUse);
   useEffect(() => {
-    if (shownOn.current !== today) navigation.setParams({ date: undefined });
-    shownOn.current = today;
-  }, [today, navigation]);
+    if (shownOn.current !== dayInUse) navigation.setParams({ date: undefined });
+    shownOn.current = dayInUse;
+  }, [dayInUse, navigation]);
 }
 
 export function TodayScreen({ navigation }) {
   const { t } = useTranslation('journal');
   const go = useGo();
   const dayName = useDayName();
-  const { today, date: asked } = useRouteDate();
+  const dayInUse = useDayInUse();
+  const { today, date: asked } = useRouteDate(dayInUse);
   const lastDate = useLastReachableDate(today);
   const date = asked > lastDate ? today : asked;
-  useReturnToNewDay(today);
+  useReturnToNewDay(dayInUse);
 
   // One read serves the strip, the day and the day before it, so paging within a week shows at once.
   const weekEnd = shiftDate(today, 7 * Math.ceil(daysBetween(today, date) / 7));
@@ -41,9 +43,9 @@ export function TodayScreen({ navigation }) {
   const show = useCallback(
     (next) => {
       withdrawOffer();
-      navigation.setParams({ date: next === today ? undefined : next });
+      navigation.setParams({ date: next === dayInUse ? undefined : next });
     },
-    [navigation, today],
+    [navigation, dayInUse],
   );
   const action =
     date === today ? (
