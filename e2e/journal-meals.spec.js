@@ -229,3 +229,41 @@ test('an evening that is being filled in at midnight stays on its day', async ({
   await setClock('2027-01-06T00:10');
   await expect(page.getByRole('button', { name: 'Wed 6 Jan. Open the calendar' })).toBeVisible();
 });
+
+test('a meal on the wrong day is moved, and an edit from another device follows it', async ({
+  account,
+  openDevice,
+}) => {
+  const dinner = (page) => card(page, 'Meals').getByRole('button', { name: /^Dinner/ });
+  const phone = await openDevice(account, EVENING);
+  await logMeal(phone, 'rice');
+  await stored(account, 'MealItem').toHaveLength(1);
+  const tablet = await openDevice(account, EVENING);
+  await dinner(tablet).click();
+  await addFoods(sheet(tablet), 'carrot');
+
+  await dinner(phone).click();
+  await expect(sheet(phone).getByRole('button', { name: 'Move a day later' })).toBeDisabled();
+  await sheet(phone).getByRole('button', { name: 'Move a day earlier' }).click();
+  await saveSheet(phone);
+  await expect(phone.getByText('Moved to Mon 4 Jan: Dinner')).toBeVisible();
+  await expect(dinner(phone)).toBeHidden();
+
+  await tablet.getByText('Nothing logged yet').waitFor({ timeout: 60_000 });
+  await saveSheet(tablet);
+  await tablet.getByRole('button', { name: 'Previous day' }).click();
+  await expect(dinner(tablet)).toContainText('Rice, Carrot');
+  await stored(account, 'MealItem').toHaveLength(2);
+  await stored(account, 'Meal').toMatchObject([{ dayLogId: '2027-01-04' }]);
+});
+
+test('last night’s dinner, begun on this morning, takes an evening time once moved', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openDevice(account, { now: '2027-03-10T08:00:00Z', timezoneId: 'UTC' });
+  const editor = await openMealEditor(page);
+  await editor.getByRole('radio', { name: 'Dinner' }).click();
+  await editor.getByRole('button', { name: 'Move a day earlier' }).click();
+  await expect(editor).toContainText('Yesterday · Dinner · Evening');
+});

@@ -130,3 +130,15 @@ test('a symptom left unsaved in the morning does not pass for "Now" in the eveni
   await expect(editor.getByLabel('Onset time')).toHaveValue(/^19:0/);
   await expect(now).toBeChecked();
 });
+
+test('a symptom begun on the wrong day is moved before it is saved', async ({ account, openDevice }) => {
+  const page = await openDevice(account, { now: '2027-03-10T08:00:00Z', timezoneId: 'UTC' });
+  const editor = await openSymptomEditor(page);
+  await editor.getByRole('checkbox', { name: 'Hives' }).click();
+  await scaleStep(editor, 'Hives', 4).click();
+  await editor.getByRole('button', { name: 'Move a day earlier' }).click();
+  await editor.getByRole('radio', { name: 'Late evening' }).click();
+  await saveSheet(page);
+  await expect(page.getByText('Added to Tue 9 Mar: Hives')).toBeVisible();
+  await expect.poll(() => onServer(account, 'Symptom')).toMatchObject([{ dayLogId: '2027-03-09', onset: '22:00' }]);
+});

@@ -26,13 +26,14 @@ const approximateFlag = (approximate, opened) =>
  */
 export function mealChanges(date, meal, opened, current = opened) {
   const fields = {
+    dayLogId: dateOfEntry(date, meal),
     type: meal.type,
     time: meal.time,
     approximate: approximateFlag(meal.approximate, opened),
     freshness: meal.freshness ?? null,
     note: blankToNull(meal.note),
   };
-  const created = opened ? [] : [putRow('Meal', { dayLogId: dateOfEntry(date, meal), source: 'manual', ...fields })];
+  const created = opened ? [] : [putRow('Meal', { source: 'manual', ...fields })];
   const mealId = opened?.id ?? created[0].rowId;
   const openedItems = opened?.items ?? [];
   const nextPosition = Math.max(-1, ...openedItems.map((item) => item.position ?? 0)) + 1;
@@ -58,13 +59,14 @@ export function symptomChanges(madeOn, entry, opened) {
   const date = dateOfEntry(madeOn, entry);
   const changes = picked.flatMap(({ type, label, intensity }) => {
     const fields = {
+      dayLogId: date,
       ...storedKindOf({ type, label }),
       intensity,
       onset: time,
       approximate: approximateFlag(approximate, opened),
       durationMinutes,
     };
-    return opened ? editOf('Symptom', fields, opened) : [putRow('Symptom', { dayLogId: date, ...fields })];
+    return opened ? editOf('Symptom', fields, opened) : [putRow('Symptom', fields)];
   });
-  return opened ? changes : [...changes, putRow('DayLog', { date, noSymptoms: null })];
+  return opened?.dayLogId === date ? changes : [...changes, putRow('DayLog', { date, noSymptoms: null })];
 }

@@ -12,7 +12,7 @@ import {
 } from './mealHabits.js';
 import { sleepChoices } from './sleep.js';
 import { symptomChoices } from './symptomChoices.js';
-import { whenAt, whenChoices } from './timeOfDay.js';
+import { whenAt, whenChoices, whenMovedTo } from './timeOfDay.js';
 import { itemsFromNames, mergeSpellings, splitTypedFoods, withItems } from './typedFoods.js';
 
 const date = '2027-01-05';
@@ -54,12 +54,11 @@ test('a meal eaten out is neither repeated nor offered as leftovers', () => {
 test('in the small hours, an evening time belongs to yesterday', () => {
   const dayOf = (when) =>
     symptomChanges(date, { picked: [{ type: 'hives', intensity: 2 }], ...when })[0].fields.dayLogId;
-  assert.equal(dayOf(whenChoices('02:00', true).lastNight), '2027-01-04');
-  assert.equal(dayOf(whenAt('23:30', '02:00', true)), '2027-01-04');
-  assert.equal(dayOf(whenAt('02:05', '02:00', true)), date);
-  assert.equal(dayOf(whenAt('23:30', '09:00', true)), date);
-  assert.equal(dayOf(whenAt('23:30', '02:00', false)), date);
-  assert.deepEqual(Object.keys(whenChoices('06:00', true)), ['now', 'night', 'morning']);
+  assert.equal(dayOf(whenChoices('02:00').lastNight), '2027-01-04');
+  assert.equal(dayOf(whenAt('23:30', '02:00')), '2027-01-04');
+  assert.equal(dayOf(whenAt('02:05', '02:00')), date);
+  assert.equal(dayOf(whenAt('23:30', '09:00')), date);
+  assert.deepEqual(Object.keys(whenChoices('06:00')), ['now', 'night', 'morning']);
 });
 
 test('a dinner entered after midnight is the one of the evening before', () => {
@@ -113,13 +112,35 @@ test('an edit writes only what the user changed', () => {
     { id: 'i1', foodId: 'rice', amount: null, position: 0 },
     { id: 'i2', foodId: 'apple', amount: null, position: 1 },
   ];
-  const opened = { id: 'm', type: 'lunch', time: '12:00', approximate: null, note: null, freshness: null, items };
+  const opened = {
+    id: 'm',
+    dayLogId: date,
+    type: 'lunch',
+    time: '12:00',
+    approximate: null,
+    note: null,
+    freshness: null,
+    items,
+  };
   assert.deepEqual(mealChanges(date, { ...opened, approximate: false, note: ' ' }, opened), []);
   assert.deepEqual(mealChanges(date, { ...opened, time: '12:30', items: [{ ...items[0], amount: '1 cup' }] }, opened), [
     { table: 'Meal', rowId: 'm', fields: { time: '12:30' } },
     { table: 'MealItem', rowId: 'i1', fields: { amount: '1 cup' } },
     { table: 'MealItem', rowId: 'i2', remove: true },
   ]);
+});
+
+test('an entry moved to another day changes only its day, and takes back that day’s "No symptoms"', () => {
+  const moved = whenMovedTo('2027-01-03');
+  const meal = { id: 'm', dayLogId: date, type: 'lunch', time: '12:00', items: [] };
+  assert.deepEqual(mealChanges(date, { ...meal, ...moved }, meal), [
+    { table: 'Meal', rowId: 'm', fields: { dayLogId: '2027-01-03' } },
+  ]);
+  const hives = { id: 's', dayLogId: date, type: 'hives', intensity: 2, onset: '10:00' };
+  assert.deepEqual(
+    symptomChanges(date, { picked: [hives], time: '10:00', ...moved }, hives).map(({ fields }) => fields),
+    [{ dayLogId: '2027-01-03' }, { date: '2027-01-03', noSymptoms: null }],
+  );
 });
 
 test('a meal deleted elsewhere while it was edited is saved whole under new ids', () => {

@@ -41,7 +41,7 @@ export function mealHabitsFrom(days) {
 export function guessMealTime(type, habits, timeNow) {
   const eatenNow = timeNow && (type === 'snack' || mealTypeAt(timeNow) === type);
   if (eatenNow) return { time: timeNow, approximate: false, isNow: true, lastNight: false };
-  const usual = whenAt(habits[type].time, timeNow, true);
+  const usual = whenAt(habits[type].time, timeNow);
   return { ...usual, ...approximateTime(usual.time, usual.lastNight ? null : timeNow) };
 }
 

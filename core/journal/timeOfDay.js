@@ -35,31 +35,30 @@ export const approximateTime = (time, timeNow) => ({
   approximate: true,
 });
 
-/** @typedef {{time: string, approximate?: boolean, isNow?: boolean, lastNight?: boolean}} When */
+/** @typedef {{time: string, approximate?: boolean, isNow?: boolean, lastNight?: boolean, movedTo?: string}} When */
 
 const EXACT = { approximate: false, isNow: false, lastNight: false };
 const isNight = (time) => Boolean(time) && dayPartAt(time) === 'night';
 
 /**
- * The one-tap times by name. Someone who is up at 02:00 has not left the evening behind, so `canMove` adds last night.
+ * The one-tap times by name. Someone who is up at 02:00 has not left the evening behind, so they have last night too.
  * @returns {Record<string, When>}
  */
-export function whenChoices(timeNow, canMove) {
+export function whenChoices(timeNow) {
   const begun = DAY_PARTS.filter(({ from }) => !timeNow || from <= timeNow);
   const lastNight = { ...EXACT, ...approximateTime(DAY_PARTS.at(-1).time), lastNight: true };
   return {
     ...(timeNow && { now: { ...EXACT, time: timeNow, isNow: true } }),
     ...Object.fromEntries(begun.map(({ name, time }) => [name, { ...EXACT, ...approximateTime(time, timeNow) }])),
-    ...(canMove && isNight(timeNow) && { lastNight }),
+    ...(isNight(timeNow) && { lastNight }),
   };
 }
 
 /** An exact time. One after noon that is entered in the small hours can only be yesterday's. @returns {When} */
-export const whenAt = (time, timeNow, canMove) => ({
-  ...EXACT,
-  time,
-  lastNight: Boolean(canMove) && isNight(timeNow) && time >= '12:00',
-});
+export const whenAt = (time, timeNow) => ({ ...EXACT, time, lastNight: isNight(timeNow) && time >= '12:00' });
 
 /** The day that an entry made on `date` belongs to. @param {When} when */
-export const dateOfEntry = (date, { lastNight }) => (lastNight ? shiftDate(date, -1) : date);
+export const dateOfEntry = (date, { movedTo = date, lastNight }) => (lastNight ? shiftDate(movedTo, -1) : movedTo);
+
+/** What changes in a When that keeps its time and goes to another day. */
+export const whenMovedTo = (date) => ({ movedTo: date, isNow: false, lastNight: false });

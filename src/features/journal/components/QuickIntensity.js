@@ -29,7 +29,7 @@ export function QuickIntensity({ date, choice, onDone }) {
 
   return (
     <Revealed style={styles.quick}>
-      <DayPartChips isNew label={t('symptom.began')} tone="symptoms" date={date} when={when} onChange={setWhen} />
+      <DayPartChips label={t('symptom.began')} tone="symptoms" date={date} when={when} onChange={setWhen} />
       <IntensitySlider label={name} value={intensity} onChange={record} />
       <AppText variant="small" tone="symptoms" centered>
         {t('symptom.tapToSave')}

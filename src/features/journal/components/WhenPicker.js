@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { minutesOf } from '#core/dates.js';
-import { dayPartAt, timeNowOn, whenAt, whenChoices } from '#core/journal/timeOfDay.js';
-import { ChoiceGroup, TimeField } from '@/shared/components';
+import { minutesOf, shiftDate } from '#core/dates.js';
+import { dateOfEntry, dayPartAt, timeNowOn, whenAt, whenChoices, whenMovedTo } from '#core/journal/timeOfDay.js';
+import { ChoiceGroup, Labelled, PagerPill, TimeField } from '@/shared/components';
+import { useDayName, useToday } from '@/shared/hooks';
 
 // A draft keeps the time at which it was begun, which must not pass for "Now" hours later.
 const STILL_NOW_MINUTES = 15;
@@ -13,22 +14,40 @@ function choiceOf({ time, approximate, isNow, lastNight }, timeNow) {
 }
 
 /**
- * "Now" and the parts of the day that have begun. A stored entry cannot change its day, so only a new one has "Last night".
- * @param {{when: import('#core/journal/timeOfDay.js').When, isNew?: boolean}} props
+ * "Now" and the parts of the day that have begun.
+ * @param {{when: import('#core/journal/timeOfDay.js').When}} props
  */
-export function DayPartChips({ date, when, isNew, onChange, ...group }) {
+export function DayPartChips({ date, when, onChange, ...group }) {
   const { t } = useTranslation('journal');
   const timeNow = timeNowOn(date);
-  const options = Object.keys(whenChoices(timeNow, isNew)).map((value) => ({ value, label: t(`dayPart.${value}`) }));
+  const options = Object.keys(whenChoices(timeNow)).map((value) => ({ value, label: t(`dayPart.${value}`) }));
   // The clock has moved on since these chips were drawn.
-  const choose = (name) => onChange({ ...whenChoices(timeNow, isNew), ...whenChoices(timeNowOn(date), isNew) }[name]);
+  const choose = (name) => onChange({ ...whenChoices(timeNow), ...whenChoices(timeNowOn(date)) }[name]);
   return <ChoiceGroup options={options} value={choiceOf(when, timeNow)} onChange={choose} {...group} />;
 }
 
-/** A part of the day, or an exact time. */
-export function WhenPicker({ timeLabel, ...chips }) {
+function DayStepper({ date, onChange }) {
   const { t } = useTranslation('journal');
-  const { date, when, isNew, onChange } = chips;
+  const dayName = useDayName();
+  const today = useToday();
+  return (
+    <Labelled label={t('move.day')}>
+      <PagerPill
+        label={dayName(date, 'weekdayDay')}
+        previousLabel={t('move.earlier')}
+        nextLabel={t('move.later')}
+        onPrevious={() => onChange(shiftDate(date, -1))}
+        onNext={date < today ? () => onChange(shiftDate(date, 1)) : undefined}
+      />
+    </Labelled>
+  );
+}
+
+/** The day, and a part of it or an exact time. */
+export function WhenPicker({ timeLabel, date: openedOn, ...chips }) {
+  const { t } = useTranslation('journal');
+  const { when, onChange } = chips;
+  const date = when.movedTo ?? openedOn;
   const timeNow = timeNowOn(date);
   const hints = [
     when.lastNight && t('timeLastNight'),
@@ -37,12 +56,13 @@ export function WhenPicker({ timeLabel, ...chips }) {
   ];
   return (
     <>
-      <DayPartChips {...chips} />
+      <DayStepper date={dateOfEntry(date, when)} onChange={(next) => onChange(whenMovedTo(next))} />
+      <DayPartChips date={date} {...chips} />
       <TimeField
         label={timeLabel}
         value={when.time}
         hint={hints.filter(Boolean).join(' ')}
-        onChange={(time) => onChange(whenAt(time, timeNow, isNew))}
+        onChange={(time) => onChange(whenAt(time, timeNow))}
       />
     </>
   );

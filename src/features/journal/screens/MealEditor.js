@@ -16,6 +16,8 @@ import { FamiliarFoods, FoodSearch } from '../components/FoodPicker';
 import { RepeatMealRow } from '../components/RepeatMealRow';
 import { WhenPicker } from '../components/WhenPicker';
 import { useFoodUse, useHabits } from '../hooks/useHabits';
+import { useOtherDayText } from '../hooks/useOtherDayText';
+import { useStoredEntry } from '../hooks/useStoredEntry';
 import { useTimeText } from '../hooks/useTimeText';
 
 const MEALS_TO_REPEAT = 3;
@@ -27,9 +29,10 @@ export function MealEditor({ route: { params: { mealId, food } = {} } }) {
   const dayBefore = useDay(shiftDate(date, -1));
   const habits = useHabits(today);
   const foodUse = useFoodUse();
-  if (!day || !dayBefore || !habits || !foodUse) return null;
+  const stored = useStoredEntry('Meal', mealId);
+  if (!day || !dayBefore || !habits || !foodUse || stored === undefined) return null;
   if (!mealId && date > today) return <ClosedEditor title={t('meal.add')} reason="dayAhead" />;
-  return <MealForm {...{ day, dayBefore, foodUse, mealId, food }} habits={habits.meals} />;
+  return <MealForm {...{ day, dayBefore, foodUse, mealId, stored, food }} habits={habits.meals} />;
 }
 
 function firstDraft({ day, habits, mealId, food }, locale) {
@@ -43,13 +46,14 @@ function firstDraft({ day, habits, mealId, food }, locale) {
 }
 
 function MealForm(props) {
-  const { day, dayBefore, habits, foodUse, mealId, food } = props;
+  const { day, dayBefore, habits, foodUse, mealId, stored, food } = props;
   const { t } = useTranslation('journal');
   const { locale } = useFormats();
   const dayName = useDayName();
   const timeText = useTimeText();
   const problemText = useProblemText();
   const { date } = day;
+  const otherDayText = useOtherDayText(date);
   const { draft, update, finish } = useEditor({ date, mealId, food }, () => firstDraft(props, locale));
   if (!draft) return null;
   if (mealId && !draft.opened) return <ClosedEditor title={t('meal.edit')} reason="entryGone" />;
@@ -58,7 +62,6 @@ function MealForm(props) {
   const typedError = problemText(typedNames.map((name) => fieldProblem('MealItem', 'freeText', name)).find(Boolean));
   const noteError = problemText(fieldProblem('Meal', 'note', draft.note ?? null));
   const isEmpty = draft.items.length + typedNames.length === 0;
-  const stored = day.meals.find((meal) => meal.id === mealId);
 
   const setItems = (change) => update((current) => ({ ...current, items: change(current.items) }));
   const add = (added) => update((current) => ({ ...current, items: withItems(current.items, added), typed: '' }));
@@ -77,13 +80,15 @@ function MealForm(props) {
     if (meal.leftovers) update({ freshness: 'leftover' });
   }
 
-  const chooseType = (type) =>
-    update(draft.timeChosen ? { type } : { type, ...guessMealTime(type, habits, timeNowOn(date)) });
+  const guessTime = (type, on) => !draft.timeChosen && guessMealTime(type, habits, timeNowOn(on));
+  const chooseType = (type) => update({ type, ...guessTime(type, draft.movedTo ?? date) });
+  const chooseWhen = (when) =>
+    update(when.movedTo ? { ...guessTime(draft.type, when.movedTo), ...when } : { ...when, timeChosen: true });
 
   function save() {
     // What is still in the search field counts too. A meal deleted elsewhere meanwhile is saved as a new one.
     const items = withItems(draft.items, itemsFromNames(typedNames, locale));
-    const undoable = draft.lastNight && t('addedToYesterday', { name: t(`terms:mealType.${draft.type}`) });
+    const undoable = otherDayText(t(`terms:mealType.${draft.type}`), draft);
     finish(mealChanges(date, { ...draft, items }, stored && draft.opened, stored), { undoable });
   }
 
@@ -138,13 +143,12 @@ function MealForm(props) {
         onChange={chooseType}
       />
       <WhenPicker
-        isNew={!mealId}
         label={t('meal.when')}
         timeLabel={t('meal.time')}
         tone="meals"
         date={date}
         when={draft}
-        onChange={(when) => update({ ...when, timeChosen: true })}
+        onChange={chooseWhen}
       />
       <Field
         multiline

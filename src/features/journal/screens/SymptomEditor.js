@@ -17,15 +17,18 @@ import { IntensitySlider } from '../components/scales';
 import { NEW_OTHER, SymptomPicker } from '../components/SymptomPicker';
 import { WhenPicker } from '../components/WhenPicker';
 import { useSymptomChoices } from '../hooks/useHabits';
+import { useOtherDayText } from '../hooks/useOtherDayText';
+import { useStoredEntry } from '../hooks/useStoredEntry';
 
 export function SymptomEditor({ route: { params: { symptomId, choice } = {} } }) {
   const { t } = useTranslation('journal');
   const { date, today } = useRouteDate();
   const day = useDay(date);
   const choices = useSymptomChoices(today);
-  if (!day || !choices) return null;
+  const stored = useStoredEntry('Symptom', symptomId);
+  if (!day || !choices || stored === undefined) return null;
   if (!symptomId && date > today) return <ClosedEditor title={t('symptom.add')} reason="dayAhead" />;
-  return <SymptomForm {...{ day, choices, symptomId, choice }} />;
+  return <SymptomForm {...{ day, choices, symptomId, stored, choice }} />;
 }
 
 function firstDraft({ day, choices, symptomId, choice }) {
@@ -47,15 +50,15 @@ function blockerOf({ picked, time }, t) {
 }
 
 function SymptomForm(props) {
-  const { day, choices, symptomId, choice } = props;
+  const { day, choices, symptomId, stored, choice } = props;
   const { t } = useTranslation('journal');
   const dayName = useDayName();
   const { date } = day;
+  const otherDayText = useOtherDayText(date);
   const { draft, update, finish } = useEditor({ date, symptomId, choice }, () => firstDraft(props));
   if (!draft) return null;
   if (symptomId && !draft.opened) return <ClosedEditor title={t('symptom.edit')} reason="entryGone" />;
 
-  const stored = day.symptoms.find((symptom) => symptom.id === symptomId);
   const change = (key, patch) =>
     update((current) => ({
       ...current,
@@ -69,7 +72,7 @@ function SymptomForm(props) {
         ...symptomChanges(date, draft, stored && draft.opened),
         ...rescueDoseChanges(draft.rescue, entryDate, draft.time),
       ],
-      { undoable: draft.lastNight && t('addedToYesterday', { name: names }) },
+      { undoable: otherDayText(names, draft) },
     );
   const erase = () =>
     finish([removeRow('Symptom', symptomId)], { undoable: t('deleted', { name: symptomName(stored, t) }) });
@@ -109,7 +112,6 @@ function SymptomForm(props) {
           </Fragment>
         ))}
         <WhenPicker
-          isNew={!symptomId}
           label={t('symptom.began')}
           timeLabel={t('symptom.onset')}
           tone="symptoms"

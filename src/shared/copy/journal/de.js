@@ -21,7 +21,14 @@ export default {
   minutes: '{{minutes}} min',
   timeApproximate: 'Gilt als ungefähr. Ändere die Zeit, wenn du sie weißt.',
   timeLastNight: 'Das kommt zu gestern.',
-  timeAhead: 'Diese Uhrzeit kommt erst noch. Öffne für gestern Abend den Vortag.',
+  timeAhead: 'Diese Uhrzeit kommt erst noch. Ändere für gestern Abend den Tag.',
+  move: {
+    day: 'Tag',
+    earlier: 'Einen Tag früher eintragen',
+    later: 'Einen Tag später eintragen',
+    added: 'Am {{date}} eingetragen: {{name}}',
+    done: 'Auf {{date}} verschoben: {{name}}',
+  },
   dayPart: {
     now: 'Jetzt',
     night: 'Nach Mitternacht',

@@ -21,7 +21,14 @@ export default {
   minutes: '{{minutes}} min',
   timeApproximate: 'Kept as approximate. Change it if you know the time.',
   timeLastNight: 'This goes on yesterday.',
-  timeAhead: 'This time is still ahead. For last night, open yesterday.',
+  timeAhead: 'This time is still ahead. For last night, change the day.',
+  move: {
+    day: 'Day',
+    earlier: 'Move a day earlier',
+    later: 'Move a day later',
+    added: 'Added to {{date}}: {{name}}',
+    done: 'Moved to {{date}}: {{name}}',
+  },
   dayPart: {
     now: 'Now',
     night: 'After midnight',

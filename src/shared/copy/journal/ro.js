@@ -21,7 +21,14 @@ export default {
   minutes: '{{minutes}} min',
   timeApproximate: 'Ora este notată ca aproximativă. Schimb-o dacă o știi.',
   timeLastNight: 'Se trece la ziua de ieri.',
-  timeAhead: 'Ora aceasta nu a venit încă. Pentru aseară, deschide ziua de ieri.',
+  timeAhead: 'Ora aceasta nu a venit încă. Pentru aseară, schimbă ziua.',
+  move: {
+    day: 'Ziua',
+    earlier: 'Mută cu o zi mai devreme',
+    later: 'Mută cu o zi mai târziu',
+    added: 'Adăugat pe {{date}}: {{name}}',
+    done: 'Mutat pe {{date}}: {{name}}',
+  },
   dayPart: {
     now: 'Acum',
     night: 'După miezul nopții',
