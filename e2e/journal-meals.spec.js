@@ -267,3 +267,21 @@ test('last night’s dinner, begun on this morning, takes an evening time once m
   await editor.getByRole('button', { name: 'Move a day earlier' }).click();
   await expect(editor).toContainText('Yesterday · Dinner · Evening');
 });
+
+test('an editor left empty in the morning does not make dinner a breakfast', async ({ account, openDevice }) => {
+  const page = await openDevice(account, { now: '2027-03-10T08:00:00Z', timezoneId: 'UTC' });
+  const editor = await openMealEditor(page);
+  const search = editor.getByRole('textbox', { name: 'Search foods' });
+  await expect(editor).toContainText('Today · Breakfast · 08:0');
+  await page.context().clock.setSystemTime('2027-03-10T12:00:00Z');
+  await expect(editor).toContainText('Today · Lunch · 12:0');
+  await search.fill('ri');
+  await editor.getByRole('button', { name: 'Close' }).click();
+  await page.getByText('Unsaved meal').waitFor();
+
+  await page.context().clock.setSystemTime('2027-03-10T19:00:00Z');
+  await openMealEditor(page);
+  await expect(editor).toContainText('Today · Lunch · 12:0');
+  await search.clear();
+  await expect(editor).toContainText('Today · Dinner · 19:0');
+});

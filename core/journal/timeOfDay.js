@@ -1,4 +1,4 @@
-import { localDate, localTime, shiftDate } from '../dates.js';
+import { localDate, localTime, minutesOf, shiftDate } from '../dates.js';
 
 /** What stands in for a time that is not remembered. It is stored as `time`, marked approximate. */
 const DAY_PARTS = [
@@ -56,6 +56,12 @@ export function whenChoices(timeNow) {
 
 /** An exact time. One after noon that is entered in the small hours can only be yesterday's. @returns {When} */
 export const whenAt = (time, timeNow) => ({ ...EXACT, time, lastNight: isNight(timeNow) && time >= '12:00' });
+
+const STILL_NOW_MINUTES = 15;
+
+/** A draft keeps the time at which it was begun, which must not pass for now hours later. @param {When} when */
+export const isFormerNow = ({ time, isNow }, timeNow) =>
+  Boolean(isNow && timeNow) && minutesOf(timeNow) - minutesOf(time) > STILL_NOW_MINUTES;
 
 /** The day that an entry made on `date` belongs to. @param {When} when */
 export const dateOfEntry = (date, { movedTo = date, lastNight }) => (lastNight ? shiftDate(movedTo, -1) : movedTo);

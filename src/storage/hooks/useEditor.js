@@ -28,15 +28,17 @@ export function useSaveAndClose() {
  * Today lists a draft that was left unsaved.
  * @param {{date: string}} params The route's params that say which entry is edited.
  * @param {() => object} makeInitial
+ * @param {(draft: object) => boolean} [isOutdated] Such a draft is dropped, and the editor starts afresh.
  */
-export function useEditor(params, makeInitial) {
+export function useEditor(params, makeInitial, isOutdated = () => false) {
   const saveAndClose = useSaveAndClose();
-  const [initial] = useState(makeInitial);
+  const [initial, setInitial] = useState(makeInitial);
+  if (isOutdated(initial)) setInitial(makeInitial());
   const { draft, changed, update, discard } = useDraft(draftKeyOf(useRoute().name, params), initial);
-  const changedBack = draft !== undefined && draft !== initial && !changed;
+  const isNeedless = draft !== undefined && draft !== initial && (!changed || isOutdated(draft));
   useEffect(() => {
-    if (changedBack) discard();
-  }, [changedBack, discard]);
+    if (isNeedless) discard();
+  }, [isNeedless, discard]);
 
   async function finish(changes, options) {
     if (await saveAndClose(changes, options)) discard();

@@ -1,16 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { minutesOf, shiftDate } from '#core/dates.js';
-import { dateOfEntry, dayPartAt, timeNowOn, whenAt, whenChoices, whenMovedTo } from '#core/journal/timeOfDay.js';
+import { shiftDate } from '#core/dates.js';
+import {
+  dateOfEntry,
+  dayPartAt,
+  isFormerNow,
+  timeNowOn,
+  whenAt,
+  whenChoices,
+  whenMovedTo,
+} from '#core/journal/timeOfDay.js';
 import { ChoiceGroup, Labelled, PagerPill, TimeField } from '@/shared/components';
 import { useDayName, useToday } from '@/shared/hooks';
 
-// A draft keeps the time at which it was begun, which must not pass for "Now" hours later.
-const STILL_NOW_MINUTES = 15;
-
-function choiceOf({ time, approximate, isNow, lastNight }, timeNow) {
-  if (lastNight) return 'lastNight';
-  if (approximate) return dayPartAt(time);
-  return isNow && timeNow && minutesOf(timeNow) - minutesOf(time) <= STILL_NOW_MINUTES ? 'now' : null;
+function choiceOf(when, timeNow) {
+  if (when.lastNight) return 'lastNight';
+  if (when.approximate) return dayPartAt(when.time);
+  return when.isNow && timeNow && !isFormerNow(when, timeNow) ? 'now' : null;
 }
 
 /**

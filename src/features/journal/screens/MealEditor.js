@@ -4,12 +4,12 @@ import { shiftDate } from '#core/dates.js';
 import { itemKey } from '#core/foods/index.js';
 import { mealChanges } from '#core/journal/entryChanges.js';
 import { guessMealTime, guessMealType, leftoversFor, mealsToRepeat } from '#core/journal/mealHabits.js';
-import { dateOfEntry, timeNowOn } from '#core/journal/timeOfDay.js';
+import { dateOfEntry, isFormerNow, timeNowOn } from '#core/journal/timeOfDay.js';
 import { itemsFromNames, splitTypedFoods, withItems } from '#core/journal/typedFoods.js';
 import { fieldProblem } from '#core/schema/validate.js';
 import { FRESHNESS, MEAL_TYPES } from '#core/vocabulary.js';
 import { ChoiceGroup, ClosedEditor, EditorFooter, Field, SheetPage } from '@/shared/components';
-import { useDayName, useFormats, useProblemText, useRouteDate } from '@/shared/hooks';
+import { useDayName, useFormats, useProblemText, useRouteDate, useTimeNowOn } from '@/shared/hooks';
 import { useDay, useEditor } from '@/storage';
 import { ChosenFoods } from '../components/ChosenFoods';
 import { FamiliarFoods, FoodSearch } from '../components/FoodPicker';
@@ -45,6 +45,8 @@ function firstDraft({ day, habits, mealId, food }, locale) {
   return { type, ...when, items, typed: '' };
 }
 
+const isBlank = ({ items, typed, note }) => items.length === 0 && !typed && !note;
+
 function MealForm(props) {
   const { day, dayBefore, habits, foodUse, mealId, stored, food } = props;
   const { t } = useTranslation('journal');
@@ -54,7 +56,12 @@ function MealForm(props) {
   const problemText = useProblemText();
   const { date } = day;
   const otherDayText = useOtherDayText(date);
-  const { draft, update, finish } = useEditor({ date, mealId, food }, () => firstDraft(props, locale));
+  const timeNow = useTimeNowOn(date);
+  const { draft, update, finish } = useEditor(
+    { date, mealId, food },
+    () => firstDraft(props, locale),
+    (meal) => isBlank(meal) && isFormerNow(meal, timeNow),
+  );
   if (!draft) return null;
   if (mealId && !draft.opened) return <ClosedEditor title={t('meal.edit')} reason="entryGone" />;
 
@@ -120,7 +127,7 @@ function MealForm(props) {
             key={meal.key}
             type={draft.type}
             meal={meal}
-            isToday={timeNowOn(date) !== null}
+            isToday={timeNow !== null}
             onPress={() => repeat(meal)}
           />
         ))}

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { removeRow } from '#core/changes.js';
 import { symptomChanges } from '#core/journal/entryChanges.js';
 import { symptomKey } from '#core/journal/symptomChoices.js';
-import { dateOfEntry, timeNowOn } from '#core/journal/timeOfDay.js';
+import { dateOfEntry, isFormerNow, timeNowOn } from '#core/journal/timeOfDay.js';
 import { MAX_NAME_LENGTH } from '#core/schema/values.js';
 import { symptomName } from '#core/translator.js';
 import { RescueDoseChips, rescueDoseChanges } from '@/features/factors';
 import { ClosedEditor, EditorFooter, Field, Revealed, SheetPage } from '@/shared/components';
-import { useDayName, useRouteDate } from '@/shared/hooks';
+import { useDayName, useRouteDate, useTimeNowOn } from '@/shared/hooks';
 import { space } from '@/shared/theme';
 import { useDay, useEditor } from '@/storage';
 import { DurationChoices } from '../components/DurationChoices';
@@ -42,6 +42,8 @@ function firstDraft({ day, choices, symptomId, choice }) {
   return { picked: choices.filter(({ key }) => key === choice), time, isNow: time !== null, rescue: [] };
 }
 
+const isBlank = ({ picked, rescue }) => picked.length + rescue.length === 0;
+
 function blockerOf({ picked, time }, t) {
   if (picked.length === 0) return t('symptom.needsType');
   const unrated = picked.find(({ intensity }) => !intensity);
@@ -55,7 +57,12 @@ function SymptomForm(props) {
   const dayName = useDayName();
   const { date } = day;
   const otherDayText = useOtherDayText(date);
-  const { draft, update, finish } = useEditor({ date, symptomId, choice }, () => firstDraft(props));
+  const timeNow = useTimeNowOn(date);
+  const { draft, update, finish } = useEditor(
+    { date, symptomId, choice },
+    () => firstDraft(props),
+    (entry) => isBlank(entry) && isFormerNow(entry, timeNow),
+  );
   if (!draft) return null;
   if (symptomId && !draft.opened) return <ClosedEditor title={t('symptom.edit')} reason="entryGone" />;
 
