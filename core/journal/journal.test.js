@@ -90,6 +90,12 @@ test('a last "and" is no part of a food, and a comma in brackets does not end on
   assert.deepEqual(splitTypedFoods('pizza (no tomato, olives), apple'), ['pizza (no tomato, olives)', 'apple']);
 });
 
+test('a pasted list splits at its bullets, and a dash inside a name does not', () => {
+  assert.deepEqual(splitTypedFoods('- 200 g salmon - 2 eggs - stir-fry'), ['200 g salmon', '2 eggs', 'stir-fry']);
+  assert.deepEqual(splitTypedFoods('\t•\tOats\n\t•\tMilk'), ['Oats', 'Milk']);
+  assert.deepEqual(splitTypedFoods('pizza - no cheese'), ['pizza - no cheese']);
+});
+
 test('only an exact name becomes a listed food, and spellings of typed text are one food', () => {
   assert.equal(itemsFromNames(['RICE'], 'en')[0].foodId, 'rice');
   assert.deepEqual(itemsFromNames(['ric'], 'en'), [{ foodId: null, freeText: 'ric' }]);

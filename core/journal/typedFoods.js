@@ -7,8 +7,12 @@ const RECENT_FOODS = 6;
 // A comma between digits is a decimal mark, as in "milk 1,5%", and one in brackets belongs to the dish before them.
 const SEPARATOR = /(?:[;\n]|,(?!\d)|(?<!\d),)(?<!\([^)]*)(?: *(?:and|und|[sșş]i) )?/i;
 
+// A one-line field turns the line breaks of a pasted list into spaces, which leaves only its bullets.
+const BULLET = /(?:^|\s)[-–•*]\s/g;
+const withoutBullets = (typed) => (typed.trimStart().search(BULLET) === 0 ? typed.replace(BULLET, '\n') : typed);
+
 export const splitTypedFoods = (typed) =>
-  typed
+  withoutBullets(typed)
     .split(SEPARATOR)
     .map((name) => name.replace(/\s+/g, ' ').trim())
     .filter(Boolean);
