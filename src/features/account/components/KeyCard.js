@@ -7,7 +7,7 @@ import { keyGroups } from '#core/signIn/credentials.js';
 import { ActionButton, AppText, Callout, CheckRow, Panel, RowGroup } from '@/shared/components';
 import { showNotice } from '@/shared/notices';
 import { copyToClipboard } from '@/shared/platform/clipboard';
-import { space, typeScale } from '@/shared/theme';
+import { space } from '@/shared/theme';
 
 /** A private key, ready to be copied. With `onSavedChange` it asks the user to confirm that they have kept it. */
 export function KeyCard({ privateKey, saved, onSavedChange }) {
@@ -44,4 +44,5 @@ export function KeyCard({ privateKey, saved, onSavedChange }) {
   );
 }
 
-const styles = StyleSheet.create({ key: { fontSize: typeScale.title.fontSize, paddingVertical: space.sm } });
+// Four groups fit one line from 320 points up.
+const styles = StyleSheet.create({ key: { fontSize: 21, paddingVertical: space.sm } });
