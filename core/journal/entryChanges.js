@@ -1,4 +1,5 @@
 import { putRow, removeRow } from '../changes.js';
+import { TABLES } from '../schema/tables.js';
 import { storedKindOf } from './symptomChoices.js';
 import { dateOfEntry } from './timeOfDay.js';
 
@@ -11,7 +12,11 @@ const blankToNull = (text) => text?.trim() || null;
  * what another device has changed in the meantime.
  */
 function editOf(table, fields, opened) {
-  const changed = Object.entries(fields).filter(([field, value]) => (opened[field] ?? null) !== value);
+  const { together = [] } = TABLES[table];
+  const differs = (field) => (opened[field] ?? null) !== fields[field];
+  const changed = Object.entries(fields).filter(([field]) =>
+    (together.includes(field) ? together : [field]).some(differs),
+  );
   return changed.length > 0 ? [putRow(table, Object.fromEntries(changed), opened.id)] : [];
 }
 

@@ -130,7 +130,7 @@ test('an edit writes only what the user changed', () => {
   };
   assert.deepEqual(mealChanges(date, { ...opened, approximate: false, note: ' ' }, opened), []);
   assert.deepEqual(mealChanges(date, { ...opened, time: '12:30', items: [{ ...items[0], amount: '1 cup' }] }, opened), [
-    { table: 'Meal', rowId: 'm', fields: { time: '12:30' } },
+    { table: 'Meal', rowId: 'm', fields: { time: '12:30', approximate: null } },
     { table: 'MealItem', rowId: 'i1', fields: { amount: '1 cup' } },
     { table: 'MealItem', rowId: 'i2', remove: true },
   ]);

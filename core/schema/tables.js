@@ -66,6 +66,7 @@ export const TABLES = {
   },
   Meal: {
     required: ['dayLogId', 'type', 'time', 'source'],
+    together: ['time', 'approximate'],
     fields: {
       dayLogId: calendarDate,
       type: z.enum(MEAL_TYPES),
@@ -83,6 +84,7 @@ export const TABLES = {
   },
   Symptom: {
     required: ['dayLogId', 'type', 'intensity', 'onset'],
+    together: ['onset', 'approximate'],
     fields: {
       dayLogId: calendarDate,
       type: z.enum(SYMPTOM_TYPES),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { putRow, removeRow } from '#core/changes.js';
+import { mealChanges } from '#core/journal/entryChanges.js';
 import { upsertOp } from '../support/apiClient.js';
 import { mealOn, mortal, openDevice, transportTo } from '../support/device.js';
 import { generateJournal, toSyncOps } from '../support/generateJournal.js';
@@ -24,6 +25,23 @@ test('offline, one device sets sleep and another stress: one day holds both', as
       [[7.5, 4]],
     );
   }
+});
+
+test('an exact time that beats "in the morning" from another device stays exact', async (t) => {
+  const { server, device } = await accountWithServer(t);
+  const { clock } = server;
+  clock.set(Date.now());
+  const [phone, tablet] = [await device({}, { now: clock.now }), await device({}, { now: clock.now })];
+  await phone.store.commit(mealOn(DATE));
+  await syncInTurn(phone, tablet);
+  const [opened] = (await tablet.store.days(DATE, DATE))[0].meals;
+
+  await phone.store.commit(mealChanges(DATE, { ...opened, time: '08:00', approximate: true }, opened));
+  clock.advance(1000);
+  await tablet.store.commit(mealChanges(DATE, { ...opened, time: '11:45' }, opened));
+  await syncInTurn(phone, tablet, phone);
+  const [{ time, approximate }] = await phone.store.records('Meal');
+  assert.deepEqual([time, approximate], ['11:45', null]);
 });
 
 test('a device whose clock is a year slow still wins with the later edit', async (t) => {
