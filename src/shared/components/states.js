@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ActivityIndicator, ProgressBar } from 'react-native-paper';
-import { space, themedStyles } from '../theme';
+import { ActivityIndicator, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { space, themedStyles, useColors } from '../theme';
 import { AppText } from './AppText';
 import { IconDisc } from './Glyph';
 
@@ -24,12 +24,14 @@ export function EmptyNote({ icon, title, level, text, children }) {
   );
 }
 
+/** The platform's own, since Paper's takes time from the very work that it waits for. */
 export function Spinner({ label }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { primary } = useColors();
   return (
     <View style={styles.waiting}>
-      <ActivityIndicator aria-label={label ?? t('loading')} />
+      <ActivityIndicator color={primary} aria-label={label ?? t('loading')} />
       {label ? (
         <AppText tone="muted" centered>
           {label}
