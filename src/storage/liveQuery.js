@@ -6,41 +6,44 @@ import { keepUnchanged } from './keepUnchanged.js';
  * their identity, and a result that did not change at all is not announced.
  * @param {import('./watchers.js').DateRange} [dates] The only days that `read` looks at.
  */
-export function createLiveQuery(store, read, tables, dates) {
+export function createLiveQuery(store, read, tables, dates, onUnused = () => {}) {
+  const listeners = new Set();
   let result = { value: undefined };
+  let running = false;
+  let stale = false;
+  let unwatch;
 
-  function subscribe(onChange) {
-    let subscribed = true;
-    let running = false;
-    let stale = false;
-
-    async function refresh() {
-      stale = true;
-      if (running) return;
-      running = true;
-      while (stale && subscribed) {
-        stale = false;
-        let next;
-        try {
-          const value = await read(store);
-          next = { value: keepUnchanged(result.value, value) };
-        } catch (error) {
-          // A store closes at sign-out, just before its screens go.
-          next = store.isClosed() ? result : { error };
-        }
-        if (!subscribed) break;
-        if (next.value === result.value && next.error === result.error) continue;
-        result = next;
-        onChange();
+  async function refresh() {
+    stale = true;
+    if (running) return;
+    running = true;
+    while (stale && listeners.size > 0) {
+      stale = false;
+      let next;
+      try {
+        const value = await read(store);
+        next = { value: keepUnchanged(result.value, value) };
+      } catch (error) {
+        // A store closes at sign-out, just before its screens go.
+        next = store.isClosed() ? result : { error };
       }
-      running = false;
+      if (next.value === result.value && next.error === result.error) continue;
+      result = next;
+      listeners.forEach((listener) => listener());
     }
+    running = false;
+  }
 
-    const unwatch = store.watch(tables, refresh, dates);
-    refresh();
+  function subscribe(listener) {
+    if (listeners.add(listener).size === 1) {
+      unwatch = store.watch(tables, refresh, dates);
+      refresh();
+    }
     return () => {
-      subscribed = false;
+      listeners.delete(listener);
+      if (listeners.size > 0) return;
       unwatch();
+      onUnused();
     };
   }
 
@@ -50,5 +53,24 @@ export function createLiveQuery(store, read, tables, dates) {
     return result.value;
   }
 
-  return { subscribe, getSnapshot };
+  const isOutdated = () => Boolean(result.error) || (running && result.value !== undefined);
+
+  return { subscribe, getSnapshot, isOutdated };
+}
+
+const queriesInUse = new WeakMap();
+
+const entryOf = (map, key, make) => map.get(key) ?? map.set(key, make()).get(key);
+
+/**
+ * The live query of `read(store, ...args)`. Those who pass the same function and arguments share one, so an editor
+ * has at once what the screen below it has read. Nobody joins one that is catching up with a write.
+ */
+export function sharedLiveQuery(store, read, tables, args = [], dates) {
+  const ofStore = entryOf(queriesInUse, store, () => new WeakMap());
+  const ofRead = entryOf(ofStore, read, () => new Map());
+  const key = JSON.stringify([tables, args, dates]);
+  const create = (onUnused) => createLiveQuery(store, () => read(store, ...args), tables, dates, onUnused);
+  const shared = entryOf(ofRead, key, () => create(() => ofRead.delete(key)));
+  return shared.isOutdated() ? create() : shared;
 }

@@ -5,7 +5,7 @@ import { putRow, removeRow } from '#core/changes.js';
 import { DAY_TABLES } from '#core/days.js';
 import { mealOn, openTestStore } from '../../test/support/device.js';
 import { createDraft, readDraftKeys } from './draft.js';
-import { createLiveQuery } from './liveQuery.js';
+import { createLiveQuery, sharedLiveQuery } from './liveQuery.js';
 
 test('a live query runs again for its own tables only, until it is dropped', async () => {
   const store = await openTestStore();
@@ -78,6 +78,34 @@ test('writes that land during a slow read cause one more run, which sees them al
   finish();
   await settled();
   assert.deepEqual(shown, [0, 5]);
+});
+
+test('readers of the same thing share one read, until the last of them leaves', async () => {
+  const store = await openTestStore();
+  let runs = 0;
+  const count = (_, table) => store.count(table).finally(() => (runs += 1));
+  const queryOf = (table) => sharedLiveQuery(store, count, [table], [table]);
+  const drops = [queryOf('Meal').subscribe(() => {})];
+  await settled();
+  drops.push(queryOf('Meal').subscribe(() => {}));
+  assert.deepEqual([queryOf('Meal').getSnapshot(), queryOf('Symptom').getSnapshot()], [0, undefined]);
+
+  drops.shift()();
+  await store.commit(mealOn('2026-03-01'));
+  await settled();
+  assert.deepEqual([queryOf('Meal').getSnapshot(), runs], [1, 2]);
+  drops.shift()();
+  assert.equal(queryOf('Meal').getSnapshot(), undefined);
+});
+
+test('a reader that comes right after a write, or from another journal, gets no earlier result', async () => {
+  const store = await openTestStore();
+  const count = (journal) => journal.count('Meal').finally(settled);
+  const shownIn = (journal) => sharedLiveQuery(journal, count, ['Meal']).getSnapshot();
+  await new Promise((read) => sharedLiveQuery(store, count, ['Meal']).subscribe(read));
+  assert.deepEqual([shownIn(store), shownIn(await openTestStore())], [0, undefined]);
+  await store.commit(mealOn('2026-03-01'));
+  assert.equal(shownIn(store), undefined);
 });
 
 test('a failed read throws, unless the store has been closed', async () => {

@@ -15,6 +15,8 @@ import { JOURNAL_TABLES } from '@/storage/records';
 
 const NOTHING_CHOSEN = {};
 
+const readJournal = async (store, from, to) => from && readJournalForRange(store, { from, to });
+
 function useAgenda() {
   const questions = useRecords('Question');
   const appointments = useRecords('Appointment');
@@ -52,10 +54,7 @@ export function usePreparation(include) {
   const agenda = useAgenda();
   const dates = useDates(agenda?.appointments, today);
   const { from, to } = dates?.problem ? { from: today, to: today } : (dates?.range ?? {});
-  const journal = useLive(async (store) => from && readJournalForRange(store, { from, to }), JOURNAL_TABLES, [
-    from,
-    to,
-  ]);
+  const journal = useLive(readJournal, JOURNAL_TABLES, [from, to]);
   const facts = useMemo(
     () => journal && gatherFacts(journal, { range: { from, to }, today, include }),
     [journal, from, to, today, include],

@@ -9,24 +9,21 @@ const HABIT_DAYS = 21;
 const FOOD_MEMORY_DAYS = 180;
 const SYMPTOM_MEMORY_DAYS = 365;
 
+async function readHabits(store, lastDate) {
+  const days = await readLastDays(store, HABIT_DAYS, lastDate);
+  return { days, meals: mealHabitsFrom(days) };
+}
+
+const readFoods = async (store) => mergeSpellings(await readFoodUse(store, FOOD_MEMORY_DAYS));
+
+const readChoices = async (store, today) => symptomChoices(await readSymptomUse(store, SYMPTOM_MEMORY_DAYS, today));
+
 /** `{days, meals}`: the last logged days before today, and the meal habits that they show. */
-export const useHabits = (today) =>
-  useLive(
-    async (store) => {
-      const days = await readLastDays(store, HABIT_DAYS, shiftDate(today, -1));
-      return { days, meals: mealHabitsFrom(days) };
-    },
-    ['DayLog', 'Meal', 'MealItem'],
-    [],
-    { to: shiftDate(today, -1) },
-  );
+export function useHabits(today) {
+  const yesterday = shiftDate(today, -1);
+  return useLive(readHabits, ['DayLog', 'Meal', 'MealItem'], [yesterday], { to: yesterday });
+}
 
-export const useFoodUse = () =>
-  useLive(async (store) => mergeSpellings(await readFoodUse(store, FOOD_MEMORY_DAYS)), ['Meal', 'MealItem']);
+export const useFoodUse = () => useLive(readFoods, ['Meal', 'MealItem']);
 
-export const useSymptomChoices = (today) =>
-  useLive(
-    async (store) => symptomChoices(await readSymptomUse(store, SYMPTOM_MEMORY_DAYS, today)),
-    ['Symptom'],
-    [today],
-  );
+export const useSymptomChoices = (today) => useLive(readChoices, ['Symptom'], [today]);

@@ -10,5 +10,4 @@ async function readEntry(store, table, id) {
 }
 
 /** A meal or symptom as it is stored now, or null. It is found by id, since another device may move it to another day. */
-export const useStoredEntry = (table, id) =>
-  useLive((store) => readEntry(store, table, id), ['Meal', 'MealItem', 'Symptom'], [table, id]);
+export const useStoredEntry = (table, id) => useLive(readEntry, ['Meal', 'MealItem', 'Symptom'], [table, id]);
