@@ -8,6 +8,7 @@ import { timeNowOn } from '#core/journal/timeOfDay.js';
 import { AppText, Cluster, ListRow, Panel, Tag } from '@/shared/components';
 import { useFormats, useGo, useTimeNowOn } from '@/shared/hooks';
 import { space } from '@/shared/theme';
+import { useFoodUse } from '../hooks/useHabits';
 import { useQuickAdd } from '../hooks/useQuickSave';
 import { useTimeText } from '../hooks/useTimeText';
 import { RepeatMealRow, foodList } from './RepeatMealRow';
@@ -51,6 +52,8 @@ export const MealsCard = memo(function MealsCard({ date, meals, mealsBefore, hab
   const go = useGo();
   const add = useQuickAdd();
   const timeNow = useTimeNowOn(date);
+  // Read ahead for the meal editor, which would otherwise wait for it.
+  useFoodUse();
   const offers = (canAdd ? mealTypesToOffer(meals, timeNow) : []).flatMap((type) =>
     mealsToRepeat(type, habits, mealsBefore, OFFERS_PER_TYPE).map((meal) => ({ type, meal })),
   );
