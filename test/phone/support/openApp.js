@@ -28,7 +28,11 @@ export const comeToFront = () => sendAppState('active');
 export const openLink = (path) => sendLink({ url: `histaminejournal://${path}` });
 
 export const find = (role, name, state) => screen.findByRole(role, { name, ...state });
-export const press = async (role, name) => fireEvent.press(await find(role, name, { disabled: false }));
+
+export async function press(role, name) {
+  const control = await find(role, name, { disabled: false });
+  await act(async () => fireEvent.press(control));
+}
 
 async function signUp() {
   const { key } = (await api.post('/auth/key')).data;
