@@ -22,15 +22,21 @@ export function mattersBeside(other, occasions) {
   return sides.some((side) => beatsChance(chanceAmong(side, occasions), sides.length));
 }
 
+function mostlyCameWith(other, { tested, had }) {
+  const days = tested.filter(had);
+  return 2 * days.filter(other.had).length >= days.length;
+}
+
 const isFood = (finding) => 'items' in finding;
 const subjectOf = ({ items, factorId, kind }) => items ?? factorId ?? kind;
 
 function explains(rival, finding) {
   if (subjectOf(rival) === subjectOf(finding)) return false;
   const [own, other] = [finding.occasions(rival.lag), rival.occasions(finding.lag)];
-  if (!beatsChance(chanceAlone(own), 1) || mattersBeside(other, own)) return false;
+  if (!mostlyCameWith(other, own) || !beatsChance(chanceAlone(own), 1) || mattersBeside(other, own)) return false;
   // People drop the foods that they are shown, so against a stronger factor a food gets the benefit of the doubt.
-  return mattersBeside(own, other) || (isFood(finding) && !isFood(rival) && chanceAlone(other) < chanceAlone(own));
+  const isWeakerFood = isFood(finding) && !isFood(rival) && chanceAlone({ ...own, had: other.had }) < chanceAlone(own);
+  return isWeakerFood || mattersBeside(own, other);
 }
 
 /**

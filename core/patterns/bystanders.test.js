@@ -51,6 +51,16 @@ test('a factor clears the food that came with it, and a food clears the factor',
   assert.equal(describeComparison(patterns.comparisons[0], 'en').verdict, 'Could be chance');
 });
 
+test('the period clears the chocolate that is craved around it, over all cycles', () => {
+  const cycle = Array.from({ length: 28 }, (_, index) => ({
+    ...day(...([1, 2, 3, 4, 15].includes(index) ? ['chocolate'] : [])),
+    menstruating: index === 3,
+    ...([1, 3, 5].includes(index) && { bad: '15:00' }),
+  }));
+  const patterns = patternsIn(repeated(6, ...cycle));
+  assert.deepEqual([standingOut(patterns), patterns.suspects[0].bystander], [['Around your period'], true]);
+});
+
 test('a drink and its factor both stand out when they are the same thing', () => {
   assert.deepEqual(standingOut(patternsIn(bad(8, 'alcohol', 'red-wine'), quiet(4))), ['Red wine', 'Alcohol']);
 });

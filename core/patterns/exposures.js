@@ -41,12 +41,13 @@ function leftovers({ meals }) {
   return meals.find((meal) => meal.freshness === 'leftover')?.time ?? false;
 }
 
-/** It must be asked about days in date order. */
+/** Days are mostly asked about in date order, so the search goes on from the last one's cycle. */
 function aroundPeriod(days) {
   const starts = periodStarts(days.map((day) => day.log)).map(dayNumber);
   let current = 0;
   return ({ date }) => {
     const number = dayNumber(date);
+    if (number < starts[current] - DAYS_BEFORE_PERIOD) current = 0;
     while (starts[current + 1] - DAYS_BEFORE_PERIOD <= number) current += 1;
     const offset = number - starts[current];
     return offset >= -DAYS_BEFORE_PERIOD && offset < LONGEST_COMPARED_CYCLE ? offset <= DAYS_AFTER_PERIOD_START : null;
