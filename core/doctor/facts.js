@@ -38,6 +38,11 @@ export function gatherFacts(whole, { range, today, include = {} }) {
   // Patterns and quick reactions come from the whole journal and are then dropped whole. With the wine taken out
   // first, the cheese that always came with it would stand out alone.
   const { suspects, comparisons } = findPatterns(whole, range);
+  const isShown = (finding) => finding.items?.every(privacy.allowsFood) ?? privacy.allowsComparison(finding);
+  // "It came with something else" would point at what is hidden.
+  const hidesOne = [...suspects, ...comparisons].some((finding) => finding.standsOut && !isShown(finding));
+  const shown = (findings) =>
+    findings.filter(isShown).map((one) => (hidesOne ? { ...one, bystander: undefined } : one));
   return {
     range,
     today,
@@ -51,7 +56,7 @@ export function gatherFacts(whole, { range, today, include = {} }) {
     verdicts: verdictsByFood(journal.tolerances),
     reactionFoodIds: journal.tolerances.filter(({ verdict }) => verdict === 'reaction').map(({ foodId }) => foodId),
     reintroductions: journal.reintroductions,
-    suspects: suspects.filter(({ items }) => items.every(privacy.allowsFood)),
-    comparisons: strongestComparisons(comparisons).filter((one) => one.suspect && privacy.allowsComparison(one)),
+    suspects: shown(suspects),
+    comparisons: shown(strongestComparisons(comparisons).filter(({ suspect }) => suspect)),
   };
 }

@@ -2,9 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { dayAt, firstDays, handwritten, offsets } from '../../test/support/doctor/handwritten.js';
 import { agendaOf, factsOf, summaryHtml, wordsIn } from '../../test/support/doctor/summaries.js';
+import { repeated, writtenJournal } from '../../test/support/writtenJournal.js';
+import { catalogueFactor } from '../factors/index.js';
 import { FOODS } from '../foods/index.js';
 import { LANGUAGES } from '../vocabulary.js';
-import { doctorCsv, planQuestions, summaryDocument } from './index.js';
+import { doctorCsv, gatherFacts, planQuestions, summaryDocument } from './index.js';
 import { namesSubject } from './privateWords.js';
 
 const range = firstDays(84);
@@ -109,6 +111,23 @@ test('with everything off, symptoms and allergies stay and the left-out question
   assert.equal(withheldQuestions, 7);
   assert.match(wordsIn(html), /Allergies: Latex .* 21 with symptoms/);
   assert.doesNotMatch(doctorCsv(facts, 'en'), /Snack/);
+});
+
+test('a food that a hidden factor has cleared stays cleared, with no hint of why', () => {
+  const day = (alcohol, food) => ({ meals: { '13:00': [food] }, factors: { alcohol }, bad: alcohol && '15:00' });
+  const quiet = day(false, 'rice');
+  const days = [
+    ...repeated(10, day(true, 'salami'), quiet),
+    ...repeated(4, day(true, 'rice'), quiet, day(false, 'salami'), quiet),
+  ];
+  const written = writtenJournal(days, { Factor: [catalogueFactor('alcohol')] });
+  const salamiIf = (alcohol) => {
+    const options = { range: written.range, today: written.range.to, include: { alcohol } };
+    const [{ key, standsOut, bystander }] = gatherFacts(written.journal, options).suspects;
+    return [key, standsOut, bystander];
+  };
+  assert.deepEqual(salamiIf(true), ['salami', false, true]);
+  assert.deepEqual(salamiIf(false), ['salami', false, undefined]);
 });
 
 test('private words are found in any case and compound, and not inside other words', () => {
