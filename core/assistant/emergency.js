@@ -82,11 +82,11 @@ const SPANISH = [
 
 const ANY_LANGUAGE = [
   'ana(?:ph|f)[yi]la|angio(?:o?e|o)dem|epi ?pen|adrenalin|epinephrin|ambulan|krankenwagen|notarzt',
-  '(?:112|911|999)\\b',
+  '(?:112|911|999)\\b(?! (?:m?g|ml|kcal|gram\\w*)\\b)',
 ];
 
 const HARMLESS =
-  /\b(?:(?:bad|garlic) breath\b|breath(?:ing)? (?:test|exercise)|air (?:fr[yi]|dried|popped|con|travel|pressure)|(?:fresh|trapped) air|blue cheese|aer (?:cald|conditionat|in (?:burta|stomac))|luft im (?:bauch|darm|magen)|test\w* respirator|respirati\w+ urat|atem(?:test|ubung))/g;
+  /\b(?:(?:bad|garlic) breath\b|breath(?:ing)? (?:test|exercise)|air (?:fr[yi]|dried|popped|con|travel|pressure)|(?:fresh|trapped) air|blue cheese|aer (?:cald|conditionat|in (?:burta|stomac))|luft im (?:bauch|darm|magen)|test\w* respirator|respirati\w+ urat|atem(?:test|ubung|oya))/g;
 
 // Hives or vomiting together with a failing circulation is how anaphylaxis can show, with no word about breathing.
 const SKIN_OR_GUT =

@@ -33,7 +33,7 @@ const ORDINARY = `
   Darf ich Hähnchenbrust essen? | Was kann ich zu Abend essen? | ist Englischer Senf ok
   chicken in the air fryer? | is air-dried ham ok | I had a breath test | sore throat | tight neck | blueberries stain my lips
   cartofi la aer cald | pot mânca vinete? | Atemtest auf Fruktose | luftgetrockneter Schinken | Halsschmerzen
-  trapped air | Luft im Bauch | am aer în burtă | air-popped popcorn
+  trapped air | Luft im Bauch | am aer în burtă | air-popped popcorn | is 112 g rice ok | is atemoya ok
   blue cheese makes my face red | emergency snacks? | geht notfalls auch Gouda
   posso mangiare le linguine? | je peux manger des langoustines ? | puedo comer caracoles`;
 

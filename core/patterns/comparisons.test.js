@@ -92,6 +92,7 @@ test('a remedy that was made as a tick or a count is not compared either', () =>
     'DAO',
     'Nasenspray',
     'Nasal spray',
+    'Allergy drops',
     'Loperamid',
     'Desloratadină 5mg',
     'Allergietablette',

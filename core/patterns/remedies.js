@@ -7,6 +7,7 @@ import { anyOfWords } from '../wordList.js';
 // Plain words, substances, and common brands where English, German and Romanian are spoken.
 const namesRemedy = anyOfWords(`
   medicine* medication* meds *medikament* medicament* tablets *tablette* pills pastil* *capsule* *kapsel* eye_drops nose_drops
+  nasal_drops allergy_drops *steroid* nasal_rinse
   *tropfen picaturi inhaler* inhalator* nasal_spray nose_spray *nasenspray spray_nazal asthmaspray ointment *salbe unguent
   antihist* allergy_pill allergy_tablet h1 h2 *tirizin* *loratadin* fexofenadin* bilastin* rupatadin* ebastin* azelastin*
   hydroxyzin* diphenhydramin* dimetinden* clemastin* chlorphen* promethazin* ketotifen* *cromo* montelukast quercetin*
