@@ -137,8 +137,26 @@ test('a symptom begun on the wrong day is moved before it is saved', async ({ ac
   await editor.getByRole('checkbox', { name: 'Hives' }).click();
   await scaleStep(editor, 'Hives', 4).click();
   await editor.getByRole('button', { name: 'Move a day earlier' }).click();
+  await expect(editor.getByRole('button', { name: 'Save' })).toBeDisabled();
   await editor.getByRole('radio', { name: 'Late evening' }).click();
   await saveSheet(page);
   await expect(page.getByText('Added to Tue 9 Mar: Hives')).toBeVisible();
   await expect.poll(() => onServer(account, 'Symptom')).toMatchObject([{ dayLogId: '2027-03-09', onset: '22:00' }]);
+});
+
+test('a symptom just after midnight is one of now, though the evening is still on screen', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openDevice(account, { now: '2027-03-09T20:00:00Z', timezoneId: 'UTC' });
+  await page.context().clock.setSystemTime('2027-03-09T23:57:00Z');
+  await scaleStep(page, 'Energy', 2).click();
+  await expect(scaleStep(page, 'Energy', 2)).toBeChecked();
+  await page.context().clock.setSystemTime('2027-03-10T00:00:00Z');
+  await page.getByRole('heading', { name: 'Yesterday' }).waitFor();
+
+  await card(page, 'Symptoms').getByRole('button', { name: 'Hives' }).click();
+  await scaleStep(page, 'Hives', 4).click();
+  await expect.poll(() => onServer(account, 'Symptom')).toMatchObject([{ dayLogId: '2027-03-10', onset: '00:00' }]);
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
 });

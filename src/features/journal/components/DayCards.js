@@ -12,7 +12,7 @@ import { SymptomsCard } from './SymptomsCard';
 import { TodayLinks } from './TodayLinks';
 
 /** The cards of one day. Each takes only its own part of the day, so a tap redraws one card. */
-export function DayCards({ date, today, days }) {
+export function DayCards({ date, newEntryDate, today, days }) {
   const { t } = useTranslation('terms');
   const habits = useHabits(today);
   const choices = useSymptomChoices(today);
@@ -27,6 +27,7 @@ export function DayCards({ date, today, days }) {
     <>
       <MealsCard
         date={date}
+        newEntryDate={newEntryDate}
         meals={day.meals}
         mealsBefore={dayOn(shiftDate(date, -1)).meals}
         habits={habits.meals}
@@ -36,10 +37,11 @@ export function DayCards({ date, today, days }) {
       <SymptomsCard
         key={date}
         date={date}
+        newEntryDate={newEntryDate}
         symptoms={day.symptoms}
         noSymptoms={day.log.noSymptoms === true}
         choices={choices}
-        isToday={date === today}
+        isToday={newEntryDate === today}
         canAdd={canAdd}
       />
       <MeasureCards day={day} recentDays={habits.days} />

@@ -47,7 +47,7 @@ function MealRow({ meal }) {
   );
 }
 
-export const MealsCard = memo(function MealsCard({ date, meals, mealsBefore, habits, isLogged, canAdd }) {
+export const MealsCard = memo(function MealsCard({ date, newEntryDate, meals, mealsBefore, habits, isLogged, canAdd }) {
   const { t } = useTranslation('journal');
   const go = useGo();
   const add = useQuickAdd();
@@ -69,7 +69,7 @@ export const MealsCard = memo(function MealsCard({ date, meals, mealsBefore, hab
       summary={meals.length > 0 ? undefined : t(isLogged ? 'meal.none' : 'nothingLogged')}
       icon={Utensils}
       tone="meals"
-      onPress={canAdd ? () => go('MealEditor', { date }) : undefined}
+      onPress={canAdd ? () => go('MealEditor', { date: newEntryDate }) : undefined}
     >
       {meals.length > 0 && (
         <View style={styles.meals}>

@@ -42,13 +42,14 @@ function SymptomRow({ symptom }) {
   );
 }
 
-export const SymptomsCard = memo(function SymptomsCard({ date, symptoms, noSymptoms, choices, isToday, canAdd }) {
+export const SymptomsCard = memo(function SymptomsCard(props) {
+  const { date, newEntryDate, symptoms, noSymptoms, choices, isToday, canAdd } = props;
   const { t } = useTranslation('journal');
   const styles = useStyles();
   const go = useGo();
   const answer = useDayAnswer(date);
   const [quick, setQuick] = useState(null);
-  const openEditor = (params) => go('SymptomEditor', { date, ...params });
+  const openEditor = (params) => go('SymptomEditor', { date: newEntryDate, ...params });
   // A past day has no "now", and a wrong onset would blame the wrong meal, so its editor asks.
   const pick = (choice) =>
     isToday ? setQuick(quick?.key === choice.key ? null : choice) : openEditor({ choice: choice.key });
@@ -89,7 +90,7 @@ export const SymptomsCard = memo(function SymptomsCard({ date, symptoms, noSympt
       {quick && (
         <QuickIntensity
           key={quick.key}
-          date={date}
+          date={newEntryDate}
           choice={quick}
           onDone={() => setQuick((shown) => (shown === quick ? null : shown))}
         />

@@ -124,7 +124,8 @@ function SymptomForm(props) {
           tone="symptoms"
           date={date}
           when={draft}
-          onChange={update}
+          // This minute on another day would be a guess, and a wrong onset blames the wrong meal.
+          onChange={(when) => update(when.movedTo && draft.isNow ? { ...when, time: null } : when)}
         />
       </Answers>
       <DurationChoices value={draft.durationMinutes} onChange={(durationMinutes) => update({ durationMinutes })} />

@@ -35,6 +35,8 @@ export function TodayScreen({ navigation }) {
   const { today, date: asked } = useRouteDate(dayInUse);
   const lastDate = useLastReachableDate(today);
   const date = asked > lastDate ? today : asked;
+  // While the evening is held past midnight, a new meal or symptom is still one of now.
+  const newEntryDate = date === dayInUse ? today : date;
   useReturnToNewDay(dayInUse);
 
   // One read serves the strip, the day and the day before it, so paging within a week shows at once.
@@ -63,8 +65,8 @@ export function TodayScreen({ navigation }) {
       <DayPager {...{ date, today, lastDate, weekEnd, days }} onChange={show} />
       <UnfinishedEntries />
       {date === today && <ReintroductionPrompt />}
-      {date <= today ? <AddMealCard date={date} /> : <Callout text={t('common:dayAhead')} />}
-      <DayCards {...{ date, today, days }} />
+      {date <= today ? <AddMealCard date={newEntryDate} /> : <Callout text={t('common:dayAhead')} />}
+      <DayCards {...{ date, newEntryDate, today, days }} />
     </Page>
   );
 }
