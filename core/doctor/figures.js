@@ -44,7 +44,7 @@ export const emergencySigns = (days) =>
     .map(({ key, worstByDate }) => ({ type: key, dates: [...worstByDate.keys()].reverse() }));
 
 /** A tick for a factor with a medicine's name, such as "Cetirizine", is a dose of which nothing more is known. */
-function dosesTaken({ days, factors }) {
+export function dosesTaken({ days, factors }) {
   const medicineIds = factors.filter((factor) => isRemedy(factor) || isPainkiller(factor)).map(({ id }) => id);
   return days.flatMap(({ doses, factorValues }) => {
     const ticks = factorValues
@@ -58,9 +58,9 @@ function dosesTaken({ days, factors }) {
  * Doses by medicine, the most taken first. `amount` is the latest one typed, and `varied` says that others differ.
  * @param {{rescue: boolean | null}} kind Null is for the doses of which the user did not say.
  */
-export function medicineFigures(facts, { rescue }) {
+export function medicineFigures(taken, { rescue }) {
   const medicines = new Map();
-  for (const { dayLogId, factorId, amount, helped, ...dose } of dosesTaken(facts)) {
+  for (const { dayLogId, factorId, amount, helped, ...dose } of taken) {
     if ((dose.rescue ?? null) !== rescue) continue;
     if (!medicines.has(factorId)) medicines.set(factorId, { factorId, days: 0, doses: 0, rated: 0, helped: 0 });
     const medicine = medicines.get(factorId);

@@ -1,6 +1,6 @@
 import { daysBetween } from '../../dates.js';
 import { tallyOf } from '../../reintroductions/index.js';
-import { emergencySigns, hasRescueDose, medicineFigures, systemFigures } from '../figures.js';
+import { dosesTaken, emergencySigns, hasRescueDose, medicineFigures, systemFigures } from '../figures.js';
 import { findingsWhere } from '../questions/patternTopics.js';
 import { TOP_QUESTIONS } from '../questions/suggestions.js';
 import { calendarFigure } from './calendar.js';
@@ -81,8 +81,9 @@ function medicines(facts, { t, date, factor }) {
     ];
     return `${medicineWithAmount(factor(factorId), !varied && amount)} (${list(counts)})`;
   };
+  const taken = dosesTaken(facts);
   const [regular, rescue, unsaid] = [false, true, null].map((kind) =>
-    medicineFigures(facts, { rescue: kind }).map((figures) => describe(figures, kind === false)),
+    medicineFigures(taken, { rescue: kind }).map((figures) => describe(figures, kind === false)),
   );
   const rescueDays = days.filter(hasRescueDose).length;
   const paragraphs = [
