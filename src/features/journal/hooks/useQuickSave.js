@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { putRow } from '#core/changes.js';
 import { useSave } from '@/storage';
 
-// An added entry moves what is under the finger, so a bounce or a double tap would add another.
+// `Tap` lets one button count twice, and an offer stays under the finger until its entry is saved.
 const DOUBLE_TAP_MS = 350;
 
 /** `add(changes, name)` for a one-tap entry, with Undo. */
