@@ -19,7 +19,9 @@ export function App() {
   useEffect(() => {
     // If the language cannot be loaded, English is better than a blank screen.
     const show = () => setWorded(true);
-    setLanguage(deviceLanguage()).then(show, show);
+    setLanguage(deviceLanguage())
+      .catch(() => setLanguage('en'))
+      .then(show, show);
   }, []);
 
   return (

@@ -26,3 +26,10 @@ test('a journal that cannot be opened says so, and is whole at the next try', as
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(card(page, 'Meals')).toContainText('Rice');
 });
+
+test('a language that cannot be fetched leaves the app in English', async ({ openDevice }) => {
+  const page = await openDevice(null, { locale: 'de', serviceWorkers: 'block' });
+  await page.route(/\/de-\w+\.js$/, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Continue with a private key' })).toBeVisible();
+});

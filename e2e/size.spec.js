@@ -1,8 +1,12 @@
+import { LANGUAGES } from '#core/vocabulary.js';
 import { expect, test } from './support/fixtures.js';
 import { kilobytesBeforeToday } from './support/scripts.js';
 
-test('at most 597 KB of JavaScript load before Today', async ({ account, openDevice }) => {
-  const kilobytes = await kilobytesBeforeToday(await openDevice(account, { serviceWorkers: 'block' }));
-  expect(kilobytes).toBeGreaterThan(0);
-  expect(kilobytes).toBeLessThanOrEqual(597);
-});
+for (const locale of LANGUAGES) {
+  test(`at most 597 KB of JavaScript load before Today in ${locale}`, async ({ server, openDevice }) => {
+    const account = await server.signUp({ profile: { locale } });
+    const kilobytes = await kilobytesBeforeToday(await openDevice(account, { locale, serviceWorkers: 'block' }));
+    expect(kilobytes).toBeGreaterThan(0);
+    expect(kilobytes).toBeLessThanOrEqual(597);
+  });
+}

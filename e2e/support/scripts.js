@@ -6,6 +6,6 @@ export async function kilobytesBeforeToday(page) {
   const scripts = new Set();
   page.on('request', (request) => request.url().endsWith('.js') && scripts.add(new URL(request.url()).pathname));
   await page.reload();
-  await page.getByRole('group', { name: 'Stress' }).waitFor();
+  await page.getByRole('group', { name: /^Stress?$/ }).waitFor();
   return [...scripts].reduce((sum, path) => sum + gzipSync(readFileSync(`dist${path}`)).length, 0) / 1000;
 }

@@ -4,13 +4,13 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { LANGUAGES, languageOf } from '#core/vocabulary.js';
 import { declarePageLanguage } from '../platform/pageLanguage';
-import english from './en.js';
 
-const OTHER_LANGUAGES = { ro: () => import('./ro.js'), de: () => import('./de.js') };
+// Each is fetched by itself, so that nobody waits for a language that they do not read.
+const LOADERS = { en: () => import('./en.js'), ro: () => import('./ro.js'), de: () => import('./de.js') };
 
 const wording = createInstance();
 wording.use(initReactI18next).init({
-  resources: { en: english },
+  resources: {},
   lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',
@@ -25,7 +25,7 @@ export async function setLanguage(locale) {
   const language = languageOf(locale);
   latestRequest = language;
   if (!wording.hasResourceBundle(language, 'common')) {
-    const { default: namespaces } = await OTHER_LANGUAGES[language]();
+    const { default: namespaces } = await LOADERS[language]();
     for (const [name, words] of Object.entries(namespaces)) wording.addResourceBundle(language, name, words);
   }
   // Another language may have been asked for while this one was loading.
