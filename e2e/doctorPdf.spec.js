@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { getDocumentProxy } from 'unpdf';
-import { shiftDate } from '#core/dates.js';
-import { LANGUAGES } from '#core/vocabulary.js';
+import { shiftDate } from '#core/basics/dates.js';
+import { LANGUAGES } from '#core/schema/choices.js';
 import { crowdedJournal } from '../test/support/doctor/crowdedJournal.js';
 import { firstDays, handwritten } from '../test/support/doctor/handwritten.js';
 import { printToPdf, summaryHtml } from '../test/support/doctor/summaries.js';

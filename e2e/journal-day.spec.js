@@ -1,4 +1,4 @@
-import { datesBetween } from '#core/dates.js';
+import { datesBetween } from '#core/basics/dates.js';
 import { generateJournal } from '../test/support/generateJournal.js';
 import { upsertOp } from '../test/support/apiClient.js';
 import { expect, onServer, seed, test } from './support/fixtures.js';

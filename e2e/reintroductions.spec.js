@@ -1,4 +1,4 @@
-import { shiftDate } from '../core/dates.js';
+import { shiftDate } from '../core/basics/dates.js';
 import {
   expect,
   expectAccessible,

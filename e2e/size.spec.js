@@ -1,4 +1,4 @@
-import { LANGUAGES } from '#core/vocabulary.js';
+import { LANGUAGES } from '#core/schema/choices.js';
 import { expect, test } from './support/fixtures.js';
 import { kilobytesBeforeToday } from './support/scripts.js';
 

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { cpSync, existsSync, mkdtempSync, readFileSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { LANGUAGES } from '#core/vocabulary.js';
+import { LANGUAGES } from '#core/schema/choices.js';
 import { EXPO_ENV, ROOT, run, say } from './lib/run.js';
 
 const SOURCES = ['app.json', 'package.json', 'package-lock.json', 'index.js', 'assets', 'plugins'];

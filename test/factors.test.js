@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
-import { putRow } from '#core/changes.js';
-import { emptyDay } from '#core/days.js';
+import { putRow } from '#core/sync/changes.js';
+import { emptyDay } from '#core/journal/days.js';
 import {
   changesForChoices,
   changesForNoneOfTheOthers,

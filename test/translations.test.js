@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
-import { LANGUAGES } from '#core/vocabulary.js';
+import { LANGUAGES } from '#core/schema/choices.js';
 
 const ROOT = new URL('..', import.meta.url);
 const PLURAL_SUFFIX = /_(one|few|other)$/;

@@ -1,6 +1,6 @@
-import { isBadDay } from '../days.js';
+import { isBadDay } from '../journal/days.js';
 import { FOODS, RATING_OF_VERDICT, foodById } from '../foods/index.js';
-import { dateText } from '../format.js';
+import { dateText } from '../wording/format.js';
 import { ratingOf } from '../mentions/judge.js';
 import { nameList } from '../mentions/naming.js';
 import { describeComparison, describeSuspect, strongestComparisons } from '../patterns/index.js';

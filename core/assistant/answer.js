@@ -1,8 +1,8 @@
 import { foodById, foodName, verdictsByFood } from '../foods/index.js';
 import { allergensOf } from '../mentions/allergens.js';
 import { findPatterns } from '../patterns/index.js';
-import { createTranslator } from '../translator.js';
-import { RATINGS, languageOf } from '../vocabulary.js';
+import { createTranslator } from '../wording/translator.js';
+import { RATINGS, languageOf } from '../schema/choices.js';
 import { foodParagraph, ratingAsked, ratingSentences, unratedParagraph } from './aboutFoods.js';
 import { avoidParagraphs, badDayParagraphs, ideaParagraphs, toleranceParagraphs } from './aboutUser.js';
 import { REFERRALS } from './concerns.js';

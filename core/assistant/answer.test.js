@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { shiftDate } from '../dates.js';
+import { shiftDate } from '../basics/dates.js';
 import { foodById } from '../foods/index.js';
 import { answerQuestion } from './answer.js';
 import { contextSchema } from './context.js';

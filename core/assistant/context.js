@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { TABLES } from '../schema/tables.js';
 import { calendarDate, listUpTo, nameUpTo } from '../schema/values.js';
-import { byField } from '../days.js';
+import { byField } from '../journal/days.js';
 
 export const CONTEXT_DAYS = 14;
 const MAX_ENTRIES = 200;

@@ -1,4 +1,4 @@
-import { foldText } from '../typedInput.js';
+import { foldText } from '../language/typedInput.js';
 
 // Patterns are matched against folded text, from the start of a word. A negation ("no trouble
 // breathing") still counts: advice that was not needed costs little, and advice that was missed does not.

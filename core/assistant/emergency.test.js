@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { foldText } from '../typedInput.js';
+import { foldText } from '../language/typedInput.js';
 import { soundsLikeEmergency } from './emergency.js';
 
 // Model-labelled.

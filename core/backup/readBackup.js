@@ -40,7 +40,7 @@ function checkEnvelope(journal) {
 /**
  * Checks a whole export and gives the rows that a device may write. It stores nothing.
  * @param {Uint8Array} bytes
- * @returns {Promise<{exportedAt: string, rows: import('../merge.js').Row[]}>}
+ * @returns {Promise<{exportedAt: string, rows: import('../sync/merge.js').Row[]}>}
  * @throws {BackupRefusal}
  */
 export async function readBackup(bytes, { limitBytes = UNPACK_LIMIT_BYTES, onProgress = () => {} } = {}) {

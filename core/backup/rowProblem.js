@@ -1,4 +1,4 @@
-import { STAMP_PATTERN } from '../merge.js';
+import { STAMP_PATTERN } from '../sync/merge.js';
 import { addressProblem, payloadProblem, wholeRowProblem } from '../schema/validate.js';
 
 const isObject = (value) => typeof value === 'object' && value !== null;
@@ -13,7 +13,7 @@ function stampProblem({ payload, updatedAt }) {
 
 /**
  * Why a whole row, with the stamps it was exported with, cannot be restored.
- * @param {import('../merge.js').Row} row
+ * @param {import('../sync/merge.js').Row} row
  * @returns {import('../schema/validate.js').Problem | null}
  */
 export function rowProblem(row) {

@@ -1,5 +1,5 @@
-import { BYTE_ORDER_MARK } from '../csv.js';
-import { createTranslator } from '../translator.js';
+import { BYTE_ORDER_MARK } from '../basics/csv.js';
+import { createTranslator } from '../wording/translator.js';
 import de from './copy/de.js';
 import en from './copy/en.js';
 import ro from './copy/ro.js';

@@ -1,7 +1,7 @@
 import JSZip from 'jszip';
-import { sum } from '../arithmetic.js';
-import { csvDocument, csvLines } from '../csv.js';
-import { localDate } from '../dates.js';
+import { sum } from '../basics/arithmetic.js';
+import { csvDocument, csvLines } from '../basics/csv.js';
+import { localDate } from '../basics/dates.js';
 import { TABLES, TABLE_NAMES } from '../schema/tables.js';
 import { ACCOUNT_TABLE, FORMAT_NAME, FORMAT_VERSION, JOURNAL_FILE } from './format.js';
 import { createPacer, drainStream } from './pacing.js';

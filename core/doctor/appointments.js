@@ -1,4 +1,4 @@
-import { byField } from '../days.js';
+import { byField } from '../journal/days.js';
 
 const inDateOrder = (appointments) => [...appointments].sort(byField('date'));
 

@@ -1,4 +1,4 @@
-import { shiftDate } from '../dates.js';
+import { shiftDate } from '../basics/dates.js';
 import { factorKind } from '../factors/index.js';
 import { isInRange } from './range.js';
 

@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY, shiftDate, wallMinutes } from '../dates.js';
+import { MINUTES_PER_DAY, shiftDate, wallMinutes } from '../basics/dates.js';
 import { isPainkiller } from '../factors/index.js';
 import { isEmergencySign, symptomKey } from '../journal/symptomChoices.js';
 import { NIGHT_ENDS, earliestOnset } from '../patterns/index.js';
@@ -25,7 +25,7 @@ function treatedFrom([{ dayLogId, onset, approximate }], symptomsBefore) {
   return symptomsBefore ? Math.max(earliest, symptomsBefore.at(-1).at + SAME_EPISODE_MINUTES + 1) : earliest;
 }
 
-/** @param {import('../days.js').Day[]} days @returns {Episode[]} In time order. */
+/** @param {import('../journal/days.js').Day[]} days @returns {Episode[]} In time order. */
 export function findEpisodes(days) {
   const groups = [];
   for (const { date, symptoms } of days) {

@@ -1,4 +1,4 @@
-import { isLoggedDay } from '../days.js';
+import { isLoggedDay } from '../journal/days.js';
 import { verdictsByFood } from '../foods/index.js';
 import { findPatterns, strongestComparisons } from '../patterns/index.js';
 import { findEpisodes } from './episodes.js';
@@ -12,8 +12,8 @@ import { isInRange } from './range.js';
  * @property {import('./range.js').Range} range
  * @property {string} today
  * @property {object} profile
- * @property {import('../days.js').Day[]} days The range's logged days.
- * @property {Map<string, import('../days.js').Day>} daysByDate Also the days before it, for the meal before an episode.
+ * @property {import('../journal/days.js').Day[]} days The range's logged days.
+ * @property {Map<string, import('../journal/days.js').Day>} daysByDate Also the days before it, for the meal before an episode.
  * @property {import('./episodes.js').Episode[]} episodes
  * @property {ReturnType<typeof findQuickReactions>} quickReactions
  * @property {object[]} factors
@@ -26,7 +26,7 @@ import { isInRange } from './range.js';
  */
 
 /**
- * @param {import('../days.js').Journal} whole
+ * @param {import('../journal/days.js').Journal} whole
  * @param {{range: import('./range.js').Range, today: string, include?: import('./privacy.js').Include}} options
  * @returns {Facts}
  */

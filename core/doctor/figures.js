@@ -1,5 +1,5 @@
-import { median } from '../arithmetic.js';
-import { isBadDay, worstIntensity } from '../days.js';
+import { median } from '../basics/arithmetic.js';
+import { isBadDay, worstIntensity } from '../journal/days.js';
 import { factorEntry, isMedicine, isPainkiller } from '../factors/index.js';
 import { isEmergencySign, symptomKey } from '../journal/symptomChoices.js';
 import { isRemedy } from '../patterns/index.js';

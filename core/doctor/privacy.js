@@ -44,7 +44,7 @@ export function privacyFilter({ name = true, cycle = true, alcohol = true, notes
     allowsFood,
     allowsComparison: (comparison) => (comparison.kind === 'period' ? cycle : allowsFactor(comparison)),
 
-    /** Allergies are never held back, whatever they name. @param {import('../days.js').Journal} journal */
+    /** Allergies are never held back, whatever they name. @param {import('../journal/days.js').Journal} journal */
     journal: ({ profile, days, tolerances, reintroductions }) => ({
       profile: name ? profile : { ...profile, name: null, birthDate: null },
       days: days.map(day),

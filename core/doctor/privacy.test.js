@@ -5,7 +5,7 @@ import { agendaOf, factsOf, summaryHtml, wordsIn } from '../../test/support/doct
 import { repeated, writtenJournal } from '../../test/support/writtenJournal.js';
 import { catalogueFactor } from '../factors/index.js';
 import { FOODS } from '../foods/index.js';
-import { LANGUAGES } from '../vocabulary.js';
+import { LANGUAGES } from '../schema/choices.js';
 import { doctorCsv, gatherFacts, planQuestions, summaryDocument } from './index.js';
 import { namesSubject } from './privateWords.js';
 

@@ -1,4 +1,4 @@
-import { anyOfWords } from '../wordList.js';
+import { anyOfWords } from '../language/wordList.js';
 
 // In English, German and Romanian.
 const WORDS = {

@@ -1,4 +1,4 @@
-import { daysBetween, shiftDate } from '../dates.js';
+import { daysBetween, shiftDate } from '../basics/dates.js';
 
 export const RANGE_WEEKS = [2, 4, 12];
 export const MAX_RANGE_YEARS = 10;

@@ -1,4 +1,4 @@
-import { csvDocument } from '../csv.js';
+import { csvDocument } from '../basics/csv.js';
 import { journalEntries } from './entries.js';
 import { wordsFor } from './words.js';
 

@@ -1,9 +1,9 @@
 import { factorName } from '../factors/index.js';
 import { foodName, itemName } from '../foods/index.js';
-import { dateText, numberText } from '../format.js';
+import { dateText, numberText } from '../wording/format.js';
 import { describeComparison, describeSuspect } from '../patterns/index.js';
-import { createTranslator, symptomName } from '../translator.js';
-import { languageOf } from '../vocabulary.js';
+import { createTranslator, symptomName } from '../wording/translator.js';
+import { languageOf } from '../schema/choices.js';
 import de from './copy/de.js';
 import en from './copy/en.js';
 import ro from './copy/ro.js';

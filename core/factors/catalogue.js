@@ -1,4 +1,4 @@
-import en from '../copy/en.js';
+import en from '../wording/copy/en.js';
 
 /** The built-in factors and their kinds, in the order they are offered. A built-in's row id is its key. */
 export const FACTOR_CATALOGUE = {

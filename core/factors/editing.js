@@ -1,4 +1,4 @@
-import { putRow, removeRow } from '../changes.js';
+import { putRow, removeRow } from '../sync/changes.js';
 import { factorKind } from './catalogue.js';
 import { factorEntry, saidNo } from './entries.js';
 import { changesToAnswer, changesToSetAmount, putValue, readCount } from './recording.js';
@@ -44,7 +44,7 @@ function medicineChanges(factorId, day, edits) {
   return answered ? [...changes, ...changesToAnswer(day.date, factorId, wasNo ? null : false)] : changes;
 }
 
-/** @param {EntryEdits} edits @returns {{changes: import('../changes.js').Change[]} | {problem: object}} */
+/** @param {EntryEdits} edits @returns {{changes: import('../sync/changes.js').Change[]} | {problem: object}} */
 export function planEntryEdits(factor, day, edits) {
   const entry = factorEntry(day, factor.id);
   const fields = 'note' in edits && textOrNull(edits.note) !== entry.note ? { note: textOrNull(edits.note) } : {};

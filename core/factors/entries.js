@@ -1,4 +1,4 @@
-import { byField } from '../days.js';
+import { byField } from '../journal/days.js';
 
 /**
  * What one day says about one factor.
@@ -10,7 +10,7 @@ import { byField } from '../days.js';
  * @property {object[]} doses
  */
 
-/** @param {import('../days.js').Day} day @returns {FactorEntry} */
+/** @param {import('../journal/days.js').Day} day @returns {FactorEntry} */
 export function factorEntry(day, factorId) {
   const value = day.factorValues.find((record) => record.factorId === factorId);
   const doses = day.doses.filter((dose) => dose.factorId === factorId);

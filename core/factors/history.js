@@ -1,11 +1,11 @@
-import { mean, toTenths } from '../arithmetic.js';
-import { daysBetween } from '../dates.js';
+import { mean, toTenths } from '../basics/arithmetic.js';
+import { daysBetween } from '../basics/dates.js';
 import { factorEntry } from './entries.js';
 
 /**
  * How often a factor was there in a period. Counting starts at `since`, the factor's first entry in it,
  * because the days before say nothing about how well it is being recorded.
- * @param {import('../days.js').Day[]} days In date order, none after `to`.
+ * @param {import('../journal/days.js').Day[]} days In date order, none after `to`.
  */
 export function factorTally(days, factorId, to) {
   const recorded = days

@@ -1,9 +1,9 @@
-import { putRow } from '../changes.js';
-import { byField } from '../days.js';
+import { putRow } from '../sync/changes.js';
+import { byField } from '../journal/days.js';
 import { catalogueFactor, isCatalogueKey } from './catalogue.js';
 import { factorNamed, idForOwnFactor, isCatalogueNameOf, nameProblem, tidyName, unpickedFactors } from './names.js';
 
-/** @typedef {import('../changes.js').Change} Change */
+/** @typedef {import('../sync/changes.js').Change} Change */
 
 export const trackedFactors = (factors) => factors.filter((factor) => !factor.archived).sort(byField('position'));
 export const archivedFactors = (factors) => factors.filter((factor) => factor.archived).sort(byField('position'));

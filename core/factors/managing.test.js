@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { payloadProblem } from '../schema/validate.js';
-import { createTranslator } from '../translator.js';
+import { createTranslator } from '../wording/translator.js';
 import { FACTOR_CATALOGUE } from './catalogue.js';
 import {
   catalogueFactor,

@@ -1,7 +1,7 @@
 import { v5 as uuidFromName } from 'uuid';
 import { fieldProblem } from '../schema/validate.js';
-import { isNameOf } from '../termNames.js';
-import { foldText } from '../typedInput.js';
+import { isNameOf } from '../language/termNames.js';
+import { foldText } from '../language/typedInput.js';
 import { FACTOR_CATALOGUE, catalogueFactor, hasCatalogueName } from './catalogue.js';
 
 // Every device must derive the same id from the same name, so this never changes.

@@ -1,4 +1,4 @@
-import { anyOfWords } from '../wordList.js';
+import { anyOfWords } from '../language/wordList.js';
 
 // Plain words, substances, and common brands where English, German and Romanian are spoken.
 const namesPainkiller = anyOfWords(`

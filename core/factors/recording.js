@@ -1,12 +1,12 @@
-import { putRow, yielding } from '../changes.js';
-import { minutesOf } from '../dates.js';
+import { putRow, yielding } from '../sync/changes.js';
+import { minutesOf } from '../basics/dates.js';
 import { fieldProblem } from '../schema/validate.js';
-import { parseDecimal } from '../typedInput.js';
+import { parseDecimal } from '../language/typedInput.js';
 import { factorKind } from './catalogue.js';
 import { factorEntry, saidNo, unansweredFactors } from './entries.js';
 import { isPainkiller } from './painkillers.js';
 
-/** @typedef {import('../changes.js').Change} Change */
+/** @typedef {import('../sync/changes.js').Change} Change */
 
 const SOON_AFTER_MINUTES = 120;
 

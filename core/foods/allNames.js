@@ -1,5 +1,5 @@
 // For the server only: importing this from the app would add three languages' names to its bundle.
-import { LANGUAGES } from '../vocabulary.js';
+import { LANGUAGES } from '../schema/choices.js';
 import { foodById } from './catalogue.js';
 import { MENU_NAME_TABLES } from './menuNames/index.js';
 import { readNames, readTable } from './table.js';

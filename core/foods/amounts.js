@@ -1,4 +1,4 @@
-import { foldText } from '../typedInput.js';
+import { foldText } from '../language/typedInput.js';
 
 // Folded words in English, German and Romanian. A tin is no unit here, since it changes a food's rating.
 const ARTICLE = 'an?|some|eine?n?|etwas|un|o|niste';

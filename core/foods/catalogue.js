@@ -1,5 +1,5 @@
-import { foldText } from '../typedInput.js';
-import { RATINGS, languageOf } from '../vocabulary.js';
+import { foldText } from '../language/typedInput.js';
+import { RATINGS, languageOf } from '../schema/choices.js';
 import { TABLES_BY_CATEGORY } from './list/index.js';
 import { readNames, readTable } from './table.js';
 

@@ -1,4 +1,4 @@
-import { foldText } from '../typedInput.js';
+import { foldText } from '../language/typedInput.js';
 import { foodName } from './catalogue.js';
 
 export const itemName = ({ foodId, freeText }, locale) => (foodId ? foodName(foodId, locale) : (freeText ?? ''));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { identifier } from '../schema/values.js';
-import { LANGUAGES, RATINGS } from '../vocabulary.js';
+import { LANGUAGES, RATINGS } from '../schema/choices.js';
 import { FOOD_LANGUAGES, namesOf } from './allNames.js';
 import wording from './copy/en.js';
 import { FOODS, FOOD_CATEGORIES, exactFood, foodById, partsOf } from './index.js';

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '../schema/values.js';
-import { LANGUAGES, languageOf } from '../vocabulary.js';
+import { LANGUAGES, languageOf } from '../schema/choices.js';
 import { nameIndex, searchForm } from './nameIndex.js';
 import { typoTest } from './typos.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { LANGUAGES } from '../vocabulary.js';
+import { LANGUAGES } from '../schema/choices.js';
 import { FOODS, exactFood, foodById, foodName, itemKey, itemName, matchedAlias, searchFoods } from './index.js';
 
 const found = (query, locale = 'en', options) => searchFoods(query, { locale, ...options }).map(({ id }) => id);

@@ -1,4 +1,4 @@
-import { putRow } from '../changes.js';
+import { putRow } from '../sync/changes.js';
 
 /** A null verdict clears the tolerance. @param {'manual' | 'reintroduction'} source */
 export const toleranceChange = (foodId, verdict, source) =>

@@ -1,4 +1,4 @@
-import { createTranslator } from '../translator.js';
+import { createTranslator } from '../wording/translator.js';
 import de from './copy/de.js';
 import en from './copy/en.js';
 import ro from './copy/ro.js';

@@ -1,4 +1,4 @@
-import { localDate } from '../dates.js';
+import { localDate } from '../basics/dates.js';
 
 const LONGEST_PAUSE_MS = 5 * 60_000;
 

@@ -1,4 +1,4 @@
-import { putRow, removeRow } from '../changes.js';
+import { putRow, removeRow } from '../sync/changes.js';
 import { TABLES } from '../schema/tables.js';
 import { storedKindOf } from './symptomChoices.js';
 import { dateOfEntry } from './timeOfDay.js';

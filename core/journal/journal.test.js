@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { emptyDay } from '../days.js';
+import { emptyDay } from './days.js';
 import { mealChanges, symptomChanges } from './entryChanges.js';
 import {
   guessMealTime,

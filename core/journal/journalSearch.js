@@ -1,7 +1,7 @@
 import { searchFoods } from '../foods/index.js';
-import { symptomName } from '../translator.js';
-import { foldText } from '../typedInput.js';
-import { SYMPTOM_TYPES, languageOf } from '../vocabulary.js';
+import { symptomName } from '../wording/translator.js';
+import { foldText } from '../language/typedInput.js';
+import { SYMPTOM_TYPES, languageOf } from '../schema/choices.js';
 import { freeTextsLike } from './typedFoods.js';
 
 /**

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createTranslator } from '../translator.js';
+import { createTranslator } from '../wording/translator.js';
 import { wantedFor } from './journalSearch.js';
 
 const translatorFor = createTranslator({ en: {}, ro: {}, de: {} });

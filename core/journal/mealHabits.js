@@ -11,7 +11,7 @@ const foodsKey = (items) => [...new Set(items.map(itemKey))].sort().join('|');
 
 /**
  * For each meal type, when it is usually eaten and which sets of foods come back, the most frequent first.
- * @param {import('../days.js').Day[]} days In date order.
+ * @param {import('./days.js').Day[]} days In date order.
  * @returns {Record<string, {time: string, usual: {key: string, items: object[]}[]}>}
  */
 export function mealHabitsFrom(days) {

@@ -1,4 +1,4 @@
-import { median } from '../arithmetic.js';
+import { median } from '../basics/arithmetic.js';
 
 const WITHOUT_HISTORY = [5, 6, 7, 8, 9];
 const AROUND_USUAL = [-1, -0.5, 0, 0.5, 1];

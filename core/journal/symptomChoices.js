@@ -1,7 +1,7 @@
 import { soundsLikeEmergency } from '../assistant/emergency.js';
-import { isNameOf } from '../termNames.js';
-import { foldText } from '../typedInput.js';
-import { EMERGENCY_SIGNS, SYMPTOM_TYPES } from '../vocabulary.js';
+import { isNameOf } from '../language/termNames.js';
+import { foldText } from '../language/typedInput.js';
+import { EMERGENCY_SIGNS, SYMPTOM_TYPES } from '../schema/choices.js';
 
 export const isEmergencySign = ({ type }) => EMERGENCY_SIGNS.includes(type);
 

@@ -1,4 +1,4 @@
-import { localDate, localTime, minutesOf, shiftDate } from '../dates.js';
+import { localDate, localTime, minutesOf, shiftDate } from '../basics/dates.js';
 
 /** What stands in for a time that is not remembered. It is stored as `time`, marked approximate. */
 const DAY_PARTS = [

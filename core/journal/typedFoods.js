@@ -1,5 +1,5 @@
 import { itemKey, listedItems, searchFoods } from '../foods/index.js';
-import { foldText } from '../typedInput.js';
+import { foldText } from '../language/typedInput.js';
 
 const SEARCH_RESULTS = 8;
 const RECENT_FOODS = 6;

@@ -1,5 +1,5 @@
 import { FOODS, foodById } from '../foods/index.js';
-import { foldText } from '../typedInput.js';
+import { foldText } from '../language/typedInput.js';
 import { findMentions, foodsOf } from './index.js';
 import { holds } from './judge.js';
 

@@ -1,5 +1,5 @@
 import { effectiveRating, foodById, worstRating } from '../foods/index.js';
-import { RATINGS } from '../vocabulary.js';
+import { RATINGS } from '../schema/choices.js';
 
 /** Whether `food` is, or is usually made with, `part`. */
 export const holds = (food, part) => food === part || foodById(food).ingredients.some((id) => holds(id, part));

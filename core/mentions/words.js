@@ -1,4 +1,4 @@
-import { foldText } from '../typedInput.js';
+import { foldText } from '../language/typedInput.js';
 
 /**
  * @typedef {object} Word

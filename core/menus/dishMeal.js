@@ -1,5 +1,5 @@
-import { putRow } from '../changes.js';
-import { localDate, localTime } from '../dates.js';
+import { putRow } from '../sync/changes.js';
+import { localDate, localTime } from '../basics/dates.js';
 import { mealTypeAt } from '../journal/timeOfDay.js';
 import { MAX_NAME_LENGTH } from '../schema/values.js';
 

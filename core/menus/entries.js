@@ -1,4 +1,4 @@
-import { median } from '../arithmetic.js';
+import { median } from '../basics/arithmetic.js';
 
 /**
  * A title with the lines printed under it.

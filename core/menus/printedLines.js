@@ -1,4 +1,4 @@
-import { mean, median } from '../arithmetic.js';
+import { mean, median } from '../basics/arithmetic.js';
 
 /**
  * A word as OCR found it, in pixels. `confidence` runs from 0 to 100.

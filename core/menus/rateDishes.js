@@ -2,7 +2,7 @@ import { FOOD_LANGUAGES } from '../foods/allNames.js';
 import { effectiveRating, foodById, verdictsByFood } from '../foods/index.js';
 import { allergensIn, allergensOf } from '../mentions/allergens.js';
 import { holds, leavingOut, ratingOf, troubleIn, worstOf } from '../mentions/judge.js';
-import { languageOf } from '../vocabulary.js';
+import { languageOf } from '../schema/choices.js';
 import { hidesStock } from './vocabulary.js';
 import { waiterRequest } from './waiterRequests.js';
 import { dishName, dishReason } from './wording.js';

@@ -1,7 +1,7 @@
 import { foodById, foodName } from '../foods/index.js';
 import { ratingOf, troubleIn } from '../mentions/judge.js';
 import { joinWords, nameInSentence, nameList } from '../mentions/naming.js';
-import { createTranslator } from '../translator.js';
+import { createTranslator } from '../wording/translator.js';
 import de from './copy/de.js';
 import en from './copy/en.js';
 import ro from './copy/ro.js';

@@ -1,4 +1,4 @@
-import { minutesOf } from '../dates.js';
+import { minutesOf } from '../basics/dates.js';
 import { dayPartBegin } from '../journal/timeOfDay.js';
 
 /** A remedy and the symptom that it was for are often logged together, and in that order. */

@@ -1,5 +1,5 @@
-import { periodStarts } from '../cycle.js';
-import { dayNumber } from '../dates.js';
+import { periodStarts } from '../journal/cycle.js';
+import { dayNumber } from '../basics/dates.js';
 import { factorEntry, factorKind, isPainkiller } from '../factors/index.js';
 import { cameBeforeSymptoms } from './beforeSymptoms.js';
 import { isRemedy } from './remedies.js';
@@ -9,7 +9,7 @@ import { isRemedy } from './remedies.js';
  * @typedef {object} Exposure
  * @property {object} subject The fields that name it in a comparison.
  * @property {(0 | 1)[]} lags Whether it is held against the same day, the next day or both.
- * @property {(day: import('../days.js').Day) => boolean | string | null} on True, false, the time at which it
+ * @property {(day: import('../journal/days.js').Day) => boolean | string | null} on True, false, the time at which it
  *   happened, or null when the day does not say.
  * @property {boolean} [followsNight] It is rated after the night, so a flare in that night may have caused it.
  */

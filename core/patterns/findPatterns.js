@@ -1,4 +1,4 @@
-import { shiftDate } from '../dates.js';
+import { shiftDate } from '../basics/dates.js';
 import { clearBystanders } from './bystanders.js';
 import { compareExposures } from './comparisons.js';
 import { LONGEST_COMPARED_CYCLE, exposuresOf } from './exposures.js';
@@ -10,7 +10,7 @@ export const PATTERN_LOOKBACK_DAYS = LONGEST_COMPARED_CYCLE + 7;
 
 /**
  * What went with bad days from `from` to `to`, both included.
- * @param {import('../days.js').Journal} journal
+ * @param {import('../journal/days.js').Journal} journal
  * @returns {{loggedDays: number, badDays: number, suspects: import('./suspects.js').Suspect[],
  *   comparisons: import('./comparisons.js').Comparison[]}}
  */

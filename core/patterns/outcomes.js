@@ -1,12 +1,12 @@
-import { dayNumber } from '../dates.js';
-import { BAD_DAY_INTENSITY, isLoggedDay } from '../days.js';
+import { dayNumber } from '../basics/dates.js';
+import { BAD_DAY_INTENSITY, isLoggedDay } from '../journal/days.js';
 
 /**
  * How one logged day of the period went.
  * @typedef {object} Outcome
- * @property {import('../days.js').Day} day
+ * @property {import('../journal/days.js').Day} day
  * @property {string | undefined} onset When its first symptom of 4 or more began. Only a bad day has one.
- * @property {import('../days.js').Day | undefined} dayBefore It may lie before the period.
+ * @property {import('../journal/days.js').Day | undefined} dayBefore It may lie before the period.
  * @property {Outcome | undefined} previous The day before's outcome, if that has one.
  */
 

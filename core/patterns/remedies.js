@@ -1,6 +1,6 @@
 import { isMedicine, isPainkiller } from '../factors/index.js';
 import { foodById } from '../foods/index.js';
-import { anyOfWords } from '../wordList.js';
+import { anyOfWords } from '../language/wordList.js';
 
 // What people take or eat because of symptoms. It goes with bad days without being a trigger.
 

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { generateJournal } from '../../test/support/generateJournal.js';
 import { repeated, writtenJournal, writtenRecords } from '../../test/support/writtenJournal.js';
-import { shiftDate } from '../dates.js';
-import { assembleJournal } from '../days.js';
+import { shiftDate } from '../basics/dates.js';
+import { assembleJournal } from '../journal/days.js';
 import { findPatterns } from './index.js';
 
 const lunch = (...foods) => ({ meals: { '13:00': ['rice', ...foods] } });

@@ -1,5 +1,5 @@
-import { median } from '../arithmetic.js';
-import { minutesOf, timeFromMinutes } from '../dates.js';
+import { median } from '../basics/arithmetic.js';
+import { minutesOf, timeFromMinutes } from '../basics/dates.js';
 import { itemKey } from '../foods/index.js';
 import { cameBeforeSymptoms } from './beforeSymptoms.js';
 import { continuesFlare } from './outcomes.js';

@@ -1,7 +1,7 @@
 import { factorName, isPainkiller } from '../factors/index.js';
 import { itemName } from '../foods/index.js';
-import { numberText } from '../format.js';
-import { createTranslator } from '../translator.js';
+import { numberText } from '../wording/format.js';
+import { createTranslator } from '../wording/translator.js';
 import de from './copy/de.js';
 import en from './copy/en.js';
 import ro from './copy/ro.js';

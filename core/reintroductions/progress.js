@@ -1,5 +1,5 @@
-import { shiftDate } from '../dates.js';
-import { byField } from '../days.js';
+import { shiftDate } from '../basics/dates.js';
+import { byField } from '../journal/days.js';
 
 /**
  * A trial is a Reintroduction record with its `checks`.

@@ -1,5 +1,5 @@
 // Each step gives the changes to save, or throws if the rules do not allow it.
-import { putRow } from '../changes.js';
+import { putRow } from '../sync/changes.js';
 import { toleranceChange } from '../foods/index.js';
 import { arrangeTrials, statusOf, trialDays } from './progress.js';
 

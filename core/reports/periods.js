@@ -1,4 +1,4 @@
-import { firstOfMonth, lastOfMonth, mondayOf, shiftDate } from '../dates.js';
+import { firstOfMonth, lastOfMonth, mondayOf, shiftDate } from '../basics/dates.js';
 
 /** @typedef {{kind: 'weekly' | 'monthly', periodStart: string, periodEnd: string}} Period */
 

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { generateJournal } from '../../test/support/generateJournal.js';
 import { repeated, writtenJournal } from '../../test/support/writtenJournal.js';
-import { assembleJournal } from '../days.js';
-import { LANGUAGES } from '../vocabulary.js';
+import { assembleJournal } from '../journal/days.js';
+import { LANGUAGES } from '../schema/choices.js';
 import { periodAfter, periodBefore, periodOf, reportFor } from './index.js';
 
 const WEEK = periodOf('weekly', '2026-03-02');

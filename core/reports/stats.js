@@ -1,8 +1,8 @@
-import { mean, toTenths } from '../arithmetic.js';
-import { datesBetween } from '../dates.js';
-import { emptyDay, worstIntensity } from '../days.js';
+import { mean, toTenths } from '../basics/arithmetic.js';
+import { datesBetween } from '../basics/dates.js';
+import { emptyDay, worstIntensity } from '../journal/days.js';
 import { describeSuspect, findPatterns, strongestComparisons } from '../patterns/index.js';
-import { foldText } from '../typedInput.js';
+import { foldText } from '../language/typedInput.js';
 
 export const MIN_LOGGED_DAYS = 4;
 const COMMON_SYMPTOM_COUNT = 3;
@@ -55,7 +55,7 @@ const canBeCompared = ({ daysWith, daysWithout, badWith, badWithout }) =>
   daysWith > 0 && daysWithout > 0 && badWith + badWithout > 0;
 
 /**
- * @param {import('../days.js').Journal} journal From `PATTERN_LOOKBACK_DAYS` before the range.
+ * @param {import('../journal/days.js').Journal} journal From `PATTERN_LOOKBACK_DAYS` before the range.
  * @param {{from: string, to: string}} range
  * @returns {ReportStats}
  */

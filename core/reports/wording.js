@@ -1,6 +1,6 @@
-import { numberText } from '../format.js';
+import { numberText } from '../wording/format.js';
 import { describeComparison, describeSuspect } from '../patterns/index.js';
-import { createTranslator, symptomName } from '../translator.js';
+import { createTranslator, symptomName } from '../wording/translator.js';
 import de from './copy/de.js';
 import en from './copy/en.js';
 import ro from './copy/ro.js';

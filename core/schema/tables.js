@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { FACTOR_KINDS, FRESHNESS, MEAL_SOURCES, MEAL_TYPES, SYMPTOM_TYPES, TRANSIT, VERDICTS } from '../vocabulary.js';
+import { FACTOR_KINDS, FRESHNESS, MEAL_SOURCES, MEAL_TYPES, SYMPTOM_TYPES, TRANSIT, VERDICTS } from './choices.js';
 import {
   MAX_FACTOR_NAME_LENGTH,
   calendarDate,

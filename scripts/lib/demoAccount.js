@@ -1,6 +1,6 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { localDate } from '#core/dates.js';
+import { localDate } from '#core/basics/dates.js';
 import { buildServer } from '../../server/buildServer.js';
 import { readSettings } from '../../server/settings.js';
 import { clientOf } from '../../test/support/apiClient.js';

@@ -4,7 +4,7 @@ import { readFile, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
-import { putRow } from '#core/changes.js';
+import { putRow } from '#core/sync/changes.js';
 import { mealOp, outcomeOf, sessionAt } from '../../test/support/apiClient.js';
 import { backUp } from '../../test/support/backups.js';
 import { everythingIn, onEachDatabase } from '../../test/support/databases.js';

@@ -3,8 +3,8 @@ import { verdictsByFood } from '#core/foods/index.js';
 import { detectLanguage, findMentions, foodsOf } from '#core/mentions/index.js';
 import { ratingOf } from '#core/mentions/judge.js';
 import { textUpTo } from '#core/schema/values.js';
-import { foldText } from '#core/typedInput.js';
-import { languageOf } from '#core/vocabulary.js';
+import { foldText } from '#core/language/typedInput.js';
+import { languageOf } from '#core/schema/choices.js';
 import { briefing, languageName } from '../model/briefing.js';
 
 // The app gives up after 30 seconds, and the built-in answer has to reach it before that.

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { answerQuestion, urgentAdvice } from '#core/assistant/answer.js';
 import { contextSchema, replyIdOf } from '#core/assistant/context.js';
 import { soundsLikeEmergency } from '#core/assistant/emergency.js';
-import { newRowId, putRow } from '#core/changes.js';
+import { newRowId, putRow } from '#core/sync/changes.js';
 import { MAX_NOTE_LENGTH, listUpTo, nameUpTo, noteText } from '#core/schema/values.js';
 import { hasPaidAccess, requirePaid } from '../billing/standing.js';
 import { HOUR_MS, instantAt } from '../instants.js';

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { createTranslator } from '#core/translator.js';
+import { createTranslator } from '#core/wording/translator.js';
 import { ApiError } from '../http/errors.js';
 import de from './copy/de.js';
 import en from './copy/en.js';

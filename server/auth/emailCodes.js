@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { EMAIL_CODE_LENGTH } from '#core/signIn/credentials.js';
+import { EMAIL_CODE_LENGTH } from '#core/account/credentials.js';
 import { MINUTE_MS, instantAt } from '../instants.js';
 
 export const CODE_MINUTES = 10;

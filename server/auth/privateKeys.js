@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
-import { foldKey, keyGroups } from '#core/signIn/credentials.js';
+import { foldKey, keyGroups } from '#core/account/credentials.js';
 
 // Crockford's base 32, which leaves out the letters that are misread for digits.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';

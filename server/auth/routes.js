@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { textUpTo } from '#core/schema/values.js';
-import { emailAddress } from '#core/signIn/credentials.js';
+import { emailAddress } from '#core/account/credentials.js';
 import { findOrCreateUser, wasDeleted } from '../account/users.js';
 import { accountStanding } from '../billing/standing.js';
 import { hashOf } from '../hashing.js';

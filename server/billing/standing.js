@@ -1,4 +1,4 @@
-import { entitlementOf } from '#core/entitlement.js';
+import { entitlementOf } from '#core/account/entitlement.js';
 import { ApiError } from '../http/errors.js';
 
 /** What the app needs in order to show the trial, the paywall and the ways to pay. */

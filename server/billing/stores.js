@@ -1,4 +1,4 @@
-import { trialEndFrom } from '#core/entitlement.js';
+import { trialEndFrom } from '#core/account/entitlement.js';
 import { instantAt } from '../instants.js';
 
 /**

@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { localDate } from '#core/dates.js';
+import { localDate } from '#core/basics/dates.js';
 import { REPORT_KINDS, periodAfter, periodOf } from '#core/reports/index.js';
 
 /**

@@ -1,4 +1,4 @@
-import { DAY_TABLES } from '#core/days.js';
+import { DAY_TABLES } from '#core/journal/days.js';
 import { readRows, rowKey, rowsByKey, rowsOf } from '../sync/rows.js';
 
 const SOURCE_TABLES = [...DAY_TABLES, 'Profile', 'Factor'];

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { dayNumber } from '#core/dates.js';
-import { DAY_TABLES } from '#core/days.js';
+import { dayNumber } from '#core/basics/dates.js';
+import { DAY_TABLES } from '#core/journal/days.js';
 import { PATTERN_LOOKBACK_DAYS } from '#core/patterns/index.js';
 import { hashOf } from '../hashing.js';
 import { readRows, rowsOf } from '../sync/rows.js';

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { putRow } from '#core/changes.js';
-import { shiftDate } from '#core/dates.js';
+import { putRow } from '#core/sync/changes.js';
+import { shiftDate } from '#core/basics/dates.js';
 import { PATTERN_LOOKBACK_DAYS } from '#core/patterns/index.js';
 import { reportFor, reportIdOf } from '#core/reports/index.js';
 import { lockUser } from '../account/users.js';

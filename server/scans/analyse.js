@@ -1,7 +1,7 @@
 import { FOOD_LANGUAGES } from '#core/foods/allNames.js';
 import { rateDishes } from '#core/menus/rateDishes.js';
 import { failureText } from '#core/menus/wording.js';
-import { languageOf } from '#core/vocabulary.js';
+import { languageOf } from '#core/schema/choices.js';
 import { within } from '../model/within.js';
 import { readPhoto } from './readPhoto.js';
 import { readWithModel, translateRequests } from './readWithModel.js';

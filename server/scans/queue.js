@@ -1,4 +1,4 @@
-import { newRowId, putRow } from '#core/changes.js';
+import { newRowId, putRow } from '#core/sync/changes.js';
 import { dropOldPages } from '../db/dialects.js';
 import { ApiError } from '../http/errors.js';
 import { instantAt } from '../instants.js';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { FOOD_LANGUAGES } from '#core/foods/allNames.js';
 import { readDishText } from '#core/menus/readMenu.js';
 import { textUpTo } from '#core/schema/values.js';
-import { languageOf } from '#core/vocabulary.js';
+import { languageOf } from '#core/schema/choices.js';
 import { briefing, languageName } from '../model/briefing.js';
 
 const READING_MS = 90_000;

@@ -1,9 +1,9 @@
-import { STAMP_PATTERN, deletedRow, mergeRows } from '#core/merge.js';
+import { STAMP_PATTERN, deletedRow, mergeRows } from '#core/sync/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 import { addressProblem, payloadProblem, wholeRowProblem } from '#core/schema/validate.js';
 import { rowKey } from './rows.js';
 
-/** @typedef {import('#core/merge.js').Row} Row @typedef {import('#core/schema/validate.js').Problem} Problem */
+/** @typedef {import('#core/sync/merge.js').Row} Row @typedef {import('#core/schema/validate.js').Problem} Problem */
 
 const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 const badValue = (field) => ({ problem: { code: 'bad_value', field } });

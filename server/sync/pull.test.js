@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { putRow, removeRow } from '#core/changes.js';
-import { assembleJournal } from '#core/days.js';
+import { putRow, removeRow } from '#core/sync/changes.js';
+import { assembleJournal } from '#core/journal/days.js';
 import { mealOp, outcomeOf, sessionAt } from '../../test/support/apiClient.js';
 import { backUp } from '../../test/support/backups.js';
 import { onEachDatabase } from '../../test/support/databases.js';

@@ -1,5 +1,5 @@
-import { trialEndFrom } from '#core/entitlement.js';
-import { deletedRow } from '#core/merge.js';
+import { trialEndFrom } from '#core/account/entitlement.js';
+import { deletedRow } from '#core/sync/merge.js';
 import { PROFILE_ID, TABLES, TABLE_NAMES } from '#core/schema/tables.js';
 import { accountDeleted, lockUsers } from '../account/users.js';
 import { inBatches } from '../db/batching.js';

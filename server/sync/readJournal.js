@@ -1,5 +1,5 @@
-import { DAY_TABLES, UNDATED_TABLES, assembleJournal } from '#core/days.js';
-import { isLive } from '#core/merge.js';
+import { DAY_TABLES, UNDATED_TABLES, assembleJournal } from '#core/journal/days.js';
+import { isLive } from '#core/sync/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 import { inChunks, readRows, rowKey, rowsByKey, rowsOf } from './rows.js';
 
@@ -18,7 +18,7 @@ export async function readRecord(db, userId, table, rowId) {
   return row && isLive(row) ? recordOf(row) : null;
 }
 
-/** The days from `from` to `to`, with all that has no date. @returns {Promise<import('#core/days.js').Journal>} */
+/** The days from `from` to `to`, with all that has no date. @returns {Promise<import('#core/journal/days.js').Journal>} */
 export async function readJournal(db, userId, { from, to }) {
   const inTables = (tables) => rowsOf(db, userId).where('tableName', 'in', tables);
   const dated = await readRows(inTables(DATED_TABLES).where('anchor', '>=', from).where('anchor', '<=', to));

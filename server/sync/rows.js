@@ -3,7 +3,7 @@ import { isAmong, withValues } from '../db/dialects.js';
 import { logHeads, newHeadToken, trimLog } from './cursor.js';
 import { bytesFor, bytesOfRow } from './quota.js';
 
-/** @typedef {import('#core/merge.js').Row} Row */
+/** @typedef {import('#core/sync/merge.js').Row} Row */
 
 // A row is stored as the JSON that is sent, so a pull parses nothing. Its `anchor` is the date or the parent
 // that it belongs to, by which a range of days or a parent's children are found.

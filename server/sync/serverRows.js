@@ -1,4 +1,4 @@
-import { deletedRow, mergeRows, nextStamp } from '#core/merge.js';
+import { deletedRow, mergeRows, nextStamp } from '#core/sync/merge.js';
 import { payloadProblem } from '#core/schema/validate.js';
 import { lockUser } from '../account/users.js';
 import { rowKey, rowsByKey, storeRows } from './rows.js';
@@ -19,7 +19,7 @@ function rowFor({ table, rowId, fields, remove }, stored, now) {
  * Writes rows of the server's own tables so that devices pull them. Fields that are already so are left alone.
  * Throws `account_deleted` if the user is gone.
  * @param db The database, or a transaction to join.
- * @param {import('#core/changes.js').Change[]} changes
+ * @param {import('#core/sync/changes.js').Change[]} changes
  */
 export async function writeServerRows(db, userId, changes, now) {
   if (!db.isTransaction) return db.transaction().execute((trx) => writeServerRows(trx, userId, changes, now));

@@ -1,5 +1,5 @@
-import { putRow, yielding } from '#core/changes.js';
-import { deletedRow, isLive, nextStamp } from '#core/merge.js';
+import { putRow, yielding } from '#core/sync/changes.js';
+import { deletedRow, isLive, nextStamp } from '#core/sync/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 import { addressProblem, payloadProblem, wholeRowProblem } from '#core/schema/validate.js';
 import { enqueue, entryOf } from './outbox.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as settled } from 'node:timers/promises';
-import { putRow, removeRow } from '#core/changes.js';
-import { DAY_TABLES } from '#core/days.js';
+import { putRow, removeRow } from '#core/sync/changes.js';
+import { DAY_TABLES } from '#core/journal/days.js';
 import { mealOn, openTestStore } from '../../test/support/device.js';
 import { createDraft, readDraftKeys } from './draft.js';
 import { createLiveQuery, sharedLiveQuery } from './liveQuery.js';

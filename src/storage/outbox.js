@@ -1,6 +1,6 @@
 // The queue of changes for the server. An op only points at its row, which is read whole when it is sent,
 // so the queue holds no second copy of anything that the user later deletes.
-import { isLive } from '#core/merge.js';
+import { isLive } from '#core/sync/merge.js';
 import { DEVICE_TABLES, TABLES } from '#core/schema/tables.js';
 import { IN_LIST, batchesByTable, idList, keyOf, loadRows, parentOf } from './rows.js';
 
@@ -121,7 +121,7 @@ export async function countWaiting(sql) {
 /**
  * @typedef {object} FailedEntry
  * @property {string} entry Its name, for `retryEntries`.
- * @property {import('#core/merge.js').Row} row The entry's main row: the meal, when one of its items was refused.
+ * @property {import('#core/sync/merge.js').Row} row The entry's main row: the meal, when one of its items was refused.
  * @property {object} problem The first reason given, with the `table` that it was about.
  */
 

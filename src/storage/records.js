@@ -1,4 +1,4 @@
-import { DAY_TABLES, UNDATED_TABLES, assembleDays, assembleJournal } from '#core/days.js';
+import { DAY_TABLES, UNDATED_TABLES, assembleDays, assembleJournal } from '#core/journal/days.js';
 import { TABLES } from '#core/schema/tables.js';
 import { IN_LIST, shownRows } from './rows.js';
 

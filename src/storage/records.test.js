@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { putRow } from '#core/changes.js';
-import { assembleJournal, byField } from '#core/days.js';
+import { putRow } from '#core/sync/changes.js';
+import { assembleJournal, byField } from '#core/journal/days.js';
 import { mealOn, openTestStore } from '../../test/support/device.js';
 import { generateJournal, toSyncOps } from '../../test/support/generateJournal.js';
 import { createSqlite } from '../../test/support/sqliteAdapter.js';

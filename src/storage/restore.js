@@ -1,5 +1,5 @@
 import { rowProblem } from '#core/backup/rowProblem.js';
-import { isLive } from '#core/merge.js';
+import { isLive } from '#core/sync/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 import { enqueue } from './outbox.js';
 import { refuseIf } from './problems.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { putRow, removeRow } from '#core/changes.js';
+import { putRow, removeRow } from '#core/sync/changes.js';
 import { DEVICE_TABLES } from '#core/schema/tables.js';
 import { mealOn, openTestStore } from '../../test/support/device.js';
 import { generateJournal, toSyncOps } from '../../test/support/generateJournal.js';

@@ -1,5 +1,5 @@
 // Wire rows in and out of SQLite. A call costs far more than a row does, so each statement takes a JSON list.
-import { deletedRow, isLive } from '#core/merge.js';
+import { deletedRow, isLive } from '#core/sync/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 
 const ROWS_PER_STATEMENT = 2000;

@@ -63,8 +63,8 @@ export async function openStore(connection, { userId, now = Date.now, migrations
 
     /**
      * Saves one user action, all or nothing. Bad input rejects with an error that has a `problem`.
-     * @param {import('#core/changes.js').Change[]} changes
-     * @returns {Promise<{undo: import('#core/changes.js').Change[]}>}
+     * @param {import('#core/sync/changes.js').Change[]} changes
+     * @returns {Promise<{undo: import('#core/sync/changes.js').Change[]}>}
      */
     commit: (changes) => write((sql) => commitChanges(sql, changes, serverNow())),
 

@@ -1,5 +1,5 @@
 // The store's side of sync. Each function is one transaction.
-import { isLive } from '#core/merge.js';
+import { isLive } from '#core/sync/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 import { readLocal, writeLocal } from './localValues.js';
 import { dequeue, enqueueEverything, settleOps, waitingOps } from './outbox.js';

@@ -1,5 +1,5 @@
-import { newRowId, putRow, removeRow } from '#core/changes.js';
-import { isLive } from '#core/merge.js';
+import { newRowId, putRow, removeRow } from '#core/sync/changes.js';
+import { isLive } from '#core/sync/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 import { keyOf, parentOf } from './rows.js';
 
@@ -17,8 +17,8 @@ function earlierFields(before, after) {
 
 /**
  * The changes that reverse one action. A delete is final, so a deleted row returns under a new id.
- * @param {{before?: import('#core/merge.js').Row, after: import('#core/merge.js').Row}[]} edits
- * @returns {import('#core/changes.js').Change[]}
+ * @param {{before?: import('#core/sync/merge.js').Row, after: import('#core/sync/merge.js').Row}[]} edits
+ * @returns {import('#core/sync/changes.js').Change[]}
  */
 export function changesToUndo(edits) {
   const newIds = new Map(edits.filter(({ after }) => !isLive(after)).map(({ after }) => [after.rowId, newRowId()]));

@@ -3,7 +3,7 @@ import { mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'n
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { removeRow } from '#core/changes.js';
+import { removeRow } from '#core/sync/changes.js';
 import { mealOn } from '../../test/support/device.js';
 import { createSqlite } from '../../test/support/sqliteAdapter.js';
 import { createUserStores } from './userStores.js';

@@ -1,4 +1,4 @@
-import { deletedRow, isLive, mergeRows } from '#core/merge.js';
+import { deletedRow, isLive, mergeRows } from '#core/sync/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 import { IN_LIST, idList, keyOf, loadRows, parentOf, selectRows, storeRows } from './rows.js';
 

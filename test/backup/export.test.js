@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { countRows } from '#core/backup/index.js';
-import { putRow, removeRow } from '#core/changes.js';
+import { putRow, removeRow } from '#core/sync/changes.js';
 import { changesForChoices, changesToAnswer, changesToSetAmount } from '#core/factors/index.js';
 import { TABLE_NAMES } from '#core/schema/tables.js';
 import { mealOn, openTestStore } from '../support/device.js';

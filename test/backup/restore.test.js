@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { readBackup } from '#core/backup/index.js';
-import { putRow, removeRow } from '#core/changes.js';
+import { putRow, removeRow } from '#core/sync/changes.js';
 import { DEVICE_TABLES } from '#core/schema/tables.js';
 import { mealOn, openDevice, openTestStore, transportTo } from '../support/device.js';
 import { generateJournal } from '../support/generateJournal.js';

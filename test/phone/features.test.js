@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { localDate, shiftDate } from '#core/dates.js';
+import { localDate, shiftDate } from '#core/basics/dates.js';
 import { catalogueFactor } from '#core/factors/index.js';
 import { generateJournal } from '../support/generateJournal.js';
 import { find, openApp, openLink, press } from './support/openApp';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { localDate } from '#core/dates.js';
+import { localDate } from '#core/basics/dates.js';
 import { STACK_ROUTES, TAB_ROUTES } from '../../app/routes';
 import { generateJournal } from '../support/generateJournal.js';
 import { openApp, openLink, press } from './support/openApp';

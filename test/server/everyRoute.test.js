@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { contextSchema } from '#core/assistant/context.js';
-import { putRow } from '#core/changes.js';
+import { putRow } from '#core/sync/changes.js';
 import { TABLES, TABLE_NAMES } from '#core/schema/tables.js';
 import { newPrivateKey } from '../../server/auth/privateKeys.js';
 import { HOUR_MS } from '../../server/instants.js';

@@ -1,5 +1,5 @@
 import { create } from 'axios';
-import { putRow } from '#core/changes.js';
+import { putRow } from '#core/sync/changes.js';
 import { openStore } from '../../src/storage/store.js';
 import { createSyncEngine } from '../../src/sync/engine.js';
 import { createTransport } from '../../src/sync/transport.js';

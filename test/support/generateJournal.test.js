@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assembleJournal, isLoggedDay } from '#core/days.js';
+import { assembleJournal, isLoggedDay } from '#core/journal/days.js';
 import { foodById } from '#core/foods/index.js';
 import { addressProblem, payloadProblem, wholeRowProblem } from '#core/schema/validate.js';
 import { generateJournal, toSyncOps } from './generateJournal.js';

@@ -1,5 +1,5 @@
-import { shiftDate } from '#core/dates.js';
-import { assembleJournal } from '#core/days.js';
+import { shiftDate } from '#core/basics/dates.js';
+import { assembleJournal } from '#core/journal/days.js';
 
 /**
  * Records from a short description of each day from `from` on, for tests of exact counts. A null day is not logged.

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { putRow, removeRow } from '#core/changes.js';
+import { putRow, removeRow } from '#core/sync/changes.js';
 import { mealChanges } from '#core/journal/entryChanges.js';
 import { upsertOp } from '../support/apiClient.js';
 import { mealOn, mortal, openDevice, transportTo } from '../support/device.js';

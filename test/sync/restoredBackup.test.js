@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { cp } from 'node:fs/promises';
 import { test } from 'node:test';
-import { removeRow } from '#core/changes.js';
+import { removeRow } from '#core/sync/changes.js';
 import { createUserStores } from '../../src/storage/userStores.js';
 import { mealOn, openDevice, transportTo } from '../support/device.js';
 import { createDatabase } from '../support/postgres.js';

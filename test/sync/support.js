@@ -1,4 +1,4 @@
-import { putRow } from '#core/changes.js';
+import { putRow } from '#core/sync/changes.js';
 import { openDevice, transportTo } from '../support/device.js';
 import { startServer } from '../support/server.js';
 

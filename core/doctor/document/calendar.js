@@ -1,4 +1,4 @@
-import { BAD_DAY_INTENSITY, worstIntensity } from '../../days.js';
+import { BAD_DAY_INTENSITY, worstIntensity } from '../../journal/days.js';
 import { countDays } from '../figures.js';
 import { markup } from './html.js';
 import { barsSvg, columnValues, dateAxis, timelineOf } from './timeline.js';

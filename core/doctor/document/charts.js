@@ -1,5 +1,5 @@
-import { mean, toTenths } from '../../arithmetic.js';
-import { minutesOf, timeFromMinutes } from '../../dates.js';
+import { mean, toTenths } from '../../basics/arithmetic.js';
+import { minutesOf, timeFromMinutes } from '../../basics/dates.js';
 import { symptomKey } from '../../journal/symptomChoices.js';
 import { symptomsBy } from '../symptoms.js';
 import { intensityTone } from './calendar.js';

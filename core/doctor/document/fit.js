@@ -1,4 +1,4 @@
-import { sum } from '../../arithmetic.js';
+import { sum } from '../../basics/arithmetic.js';
 import { lineStarts } from './measure.js';
 import { LINE_HEIGHT, PAGE } from './paper.js';
 

@@ -1,4 +1,4 @@
-import { daysBetween } from '../../dates.js';
+import { daysBetween } from '../../basics/dates.js';
 import { tallyOf } from '../../reintroductions/index.js';
 import { dosesTaken, emergencySigns, hasRescueDose, medicineFigures, systemFigures } from '../figures.js';
 import { findingsWhere } from '../questions/patternTopics.js';

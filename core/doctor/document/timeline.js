@@ -1,4 +1,4 @@
-import { datesBetween, mondayOf, weekdayOf } from '../../dates.js';
+import { datesBetween, mondayOf, weekdayOf } from '../../basics/dates.js';
 import { rangeLength } from '../range.js';
 import { markup } from './html.js';
 

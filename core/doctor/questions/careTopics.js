@@ -1,4 +1,4 @@
-import { daysBetween } from '../../dates.js';
+import { daysBetween } from '../../basics/dates.js';
 
 const LONGEST_UNGUIDED_DIET_DAYS = 14;
 const MANY_REACTION_FOODS = 10;

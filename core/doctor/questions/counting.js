@@ -1,4 +1,4 @@
-import { daysBetween } from '../../dates.js';
+import { daysBetween } from '../../basics/dates.js';
 
 export const FOUR_WEEKS = 28;
 export const MONTH = 30;

@@ -1,4 +1,4 @@
-import { datesBetween } from '../../dates.js';
+import { datesBetween } from '../../basics/dates.js';
 import { factorEntry, isPainkiller } from '../../factors/index.js';
 import { hasRescueDose } from '../figures.js';
 import { FOUR_WEEKS, MONTH, datesWhere, hasSymptom, mostWithin } from './counting.js';

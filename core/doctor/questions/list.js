@@ -1,6 +1,6 @@
 import { v5 as uuidFromName } from 'uuid';
-import { putRow, removeRow } from '../../changes.js';
-import { byField } from '../../days.js';
+import { putRow, removeRow } from '../../sync/changes.js';
+import { byField } from '../../journal/days.js';
 
 // Every device must derive the same id for the same topic, so this never changes.
 const ID_NAMESPACE = 'b1f0a7de-5c34-4e0b-8a6f-2d9c41e7735a';

@@ -1,4 +1,4 @@
-import { BAD_DAY_INTENSITY } from '../../days.js';
+import { BAD_DAY_INTENSITY } from '../../journal/days.js';
 import { emergencySigns } from '../figures.js';
 import { BODY_SYSTEMS } from '../symptoms.js';
 import { FOUR_WEEKS, datesWhere, hasSymptom, longestSpell } from './counting.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { dayAt, firstDays, handwritten, offsets } from '../../../test/support/doctor/handwritten.js';
 import { agendaOf, factsOf } from '../../../test/support/doctor/summaries.js';
-import { LANGUAGES } from '../../vocabulary.js';
+import { LANGUAGES } from '../../schema/choices.js';
 import en from '../copy/en.js';
 import { planQuestions } from './suggestions.js';
 

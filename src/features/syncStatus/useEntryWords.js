@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { factorName } from '#core/factors/index.js';
 import { foodName } from '#core/foods/index.js';
-import { symptomName } from '#core/translator.js';
+import { symptomName } from '#core/wording/translator.js';
 import { useFormats } from '@/shared/hooks';
 import { useRecords } from '@/storage';
 

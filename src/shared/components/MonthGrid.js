@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { datesBetween, firstOfMonth, lastOfMonth, mondayOf, shiftDate } from '#core/dates.js';
+import { datesBetween, firstOfMonth, lastOfMonth, mondayOf, shiftDate } from '#core/basics/dates.js';
 import { useFormats } from '../hooks';
 import { space } from '../theme';
 import { AppText } from './AppText';

@@ -1,4 +1,4 @@
-import terms from '#core/copy/de.js';
+import terms from '#core/wording/copy/de.js';
 import account from './account/de.js';
 import assistant from './assistant/de.js';
 import backup from './backup/de.js';

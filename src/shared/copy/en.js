@@ -1,4 +1,4 @@
-import terms from '#core/copy/en.js';
+import terms from '#core/wording/copy/en.js';
 import account from './account/en.js';
 import assistant from './assistant/en.js';
 import backup from './backup/en.js';

@@ -2,7 +2,7 @@ import '../platform/pluralRules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { LANGUAGES, languageOf } from '#core/vocabulary.js';
+import { LANGUAGES, languageOf } from '#core/schema/choices.js';
 import { declarePageLanguage } from '../platform/pageLanguage';
 
 // Each is fetched by itself, so that nobody waits for a language that they do not read.

@@ -1,4 +1,4 @@
-import terms from '#core/copy/ro.js';
+import terms from '#core/wording/copy/ro.js';
 import account from './account/ro.js';
 import assistant from './assistant/ro.js';
 import backup from './backup/ro.js';

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { localDate } from '#core/dates.js';
+import { localDate } from '#core/basics/dates.js';
 import { timeNowOn } from '#core/journal/timeOfDay.js';
 import { deviceTimeZone } from '../platform/timeZone';
 

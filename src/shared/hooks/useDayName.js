@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { shiftDate } from '#core/dates.js';
+import { shiftDate } from '#core/basics/dates.js';
 import { useToday } from './useClock';
 import { useFormats } from './useFormats';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { dateText, numberText } from '#core/format.js';
+import { dateText, numberText } from '#core/wording/format.js';
 
 /** `{locale, date(date, style?), number(value)}` in the app's language. */
 export function useFormats() {

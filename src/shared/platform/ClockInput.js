@@ -2,8 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
-import { localDate, localTime } from '#core/dates.js';
-import { dateText } from '#core/format.js';
+import { localDate, localTime } from '#core/basics/dates.js';
+import { dateText } from '#core/wording/format.js';
 import { AppText } from '../components/AppText';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { Tap } from '../components/Tap';

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { minutesOf } from '#core/dates.js';
+import { minutesOf } from '#core/basics/dates.js';
 
 const { DAILY, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
 const CHANNEL = 'reminders';

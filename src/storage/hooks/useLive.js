@@ -1,5 +1,5 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import { DAY_TABLES, emptyDay } from '#core/days.js';
+import { DAY_TABLES, emptyDay } from '#core/journal/days.js';
 import { TABLES } from '#core/schema/tables.js';
 import { sharedLiveQuery } from '../liveQuery';
 import { localTopic } from '../localValues';

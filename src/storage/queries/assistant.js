@@ -1,6 +1,6 @@
 import { CONTEXT_DAYS, contextSchema } from '#core/assistant/context.js';
-import { localDate, shiftDate } from '#core/dates.js';
-import { byField } from '#core/days.js';
+import { localDate, shiftDate } from '#core/basics/dates.js';
+import { byField } from '#core/journal/days.js';
 
 /** What a question or a menu scan carries. The schema drops every field that the server has no use for. */
 export async function readContext(store, locale) {

@@ -1,11 +1,11 @@
-import { shiftDate } from '#core/dates.js';
-import { assembleDays } from '#core/days.js';
+import { shiftDate } from '#core/basics/dates.js';
+import { assembleDays } from '#core/journal/days.js';
 import { PATTERN_LOOKBACK_DAYS } from '#core/patterns/index.js';
 
 /**
  * The journal for one range. Meals count from the evening before it. Further back only period starts matter,
  * so the length of the journal has almost no effect on the time this takes.
- * @returns {Promise<import('#core/days.js').Journal>}
+ * @returns {Promise<import('#core/journal/days.js').Journal>}
  */
 export async function readJournalForRange(store, { from, to }) {
   const earlier = { from: shiftDate(from, -PATTERN_LOOKBACK_DAYS), to: shiftDate(from, -2) };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
-import { putRow } from '#core/changes.js';
+import { putRow } from '#core/sync/changes.js';
 import { api } from '@/shared/api';
 import { writeSecret } from '@/shared/platform/secrets';
 import { openUserStore } from '@/storage';

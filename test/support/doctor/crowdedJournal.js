@@ -1,6 +1,6 @@
 import { FOODS } from '#core/foods/index.js';
 import { MAX_FACTOR_NAME_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '#core/schema/values.js';
-import { SYMPTOM_TYPES } from '#core/vocabulary.js';
+import { SYMPTOM_TYPES } from '#core/schema/choices.js';
 import { generateJournal } from '../generateJournal.js';
 
 const CROWDED_DAYS = 120;

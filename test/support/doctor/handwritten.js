@@ -1,4 +1,4 @@
-import { shiftDate } from '#core/dates.js';
+import { shiftDate } from '#core/basics/dates.js';
 import { catalogueFactor } from '#core/factors/index.js';
 import { DEVICE_TABLES, TABLES } from '#core/schema/tables.js';
 

@@ -1,4 +1,4 @@
-import { assembleJournal } from '#core/days.js';
+import { assembleJournal } from '#core/journal/days.js';
 import { gatherFacts, summaryDocument } from '#core/doctor/index.js';
 
 export const agendaOf = ({ Question = [], Appointment = [] }) => ({ questions: Question, appointments: Appointment });

@@ -1,4 +1,4 @@
-import { weekdayOf } from '#core/dates.js';
+import { weekdayOf } from '#core/basics/dates.js';
 import { addMeals } from './meals.js';
 
 const BAD_DAY_CHANCE = { usual: 0.1, sensitive: 0.4, afterTrigger: 0.75 };

@@ -1,6 +1,6 @@
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { mersenne } from 'pure-rand/generator/mersenne';
-import { minutesOf, timeFromMinutes } from '#core/dates.js';
+import { minutesOf, timeFromMinutes } from '#core/basics/dates.js';
 
 const LAST_MINUTE = 1439;
 const FIRST_ID_TIME = 0x01000000;

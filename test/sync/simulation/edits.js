@@ -1,4 +1,4 @@
-import { putRow, removeRow } from '#core/changes.js';
+import { putRow, removeRow } from '#core/sync/changes.js';
 
 // Few keys, so that devices often write the same row.
 const DATES = ['2026-03-01', '2026-03-02'];

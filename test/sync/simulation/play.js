@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { putRow } from '#core/changes.js';
+import { putRow } from '#core/sync/changes.js';
 import { TABLES } from '#core/schema/tables.js';
 import { upsertOp } from '../../support/apiClient.js';
 import { simulatedDevice } from './device.js';

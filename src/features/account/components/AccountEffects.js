@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { putRow } from '#core/changes.js';
+import { putRow } from '#core/sync/changes.js';
 import { useGo, useTimeZone } from '@/shared/hooks';
 import { showNotice } from '@/shared/notices';
 import { Reminders } from '@/shared/platform/reminders';

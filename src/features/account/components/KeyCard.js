@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { keyGroups } from '#core/signIn/credentials.js';
+import { keyGroups } from '#core/account/credentials.js';
 import { ActionButton, AppText, Callout, CheckRow, Panel, RowGroup } from '@/shared/components';
 import { showNotice } from '@/shared/notices';
 import { copyToClipboard } from '@/shared/platform/clipboard';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { LANGUAGES } from '#core/vocabulary.js';
+import { LANGUAGES } from '#core/schema/choices.js';
 import { ChoiceGroup } from '@/shared/components';
 
 /** Each language is named in itself, so that it can be found from any other. `short` shows its two letters. */

@@ -1,4 +1,4 @@
-import { entitlementOf } from '#core/entitlement.js';
+import { entitlementOf } from '#core/account/entitlement.js';
 import { useToday } from '@/shared/hooks';
 import { useSession } from './useSession';
 

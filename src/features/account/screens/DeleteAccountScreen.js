@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { foldText } from '#core/typedInput.js';
+import { foldText } from '#core/language/typedInput.js';
 import { errorCodeOf } from '@/shared/api';
 import { ActionButton, Callout, Field, ListRow, Page, RowGroup } from '@/shared/components';
 import { useGo } from '@/shared/hooks';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EMAIL_CODE_LENGTH, emailAddress } from '#core/signIn/credentials.js';
+import { EMAIL_CODE_LENGTH, emailAddress } from '#core/account/credentials.js';
 import { api } from '@/shared/api';
 import { ActionButton, Field, Page } from '@/shared/components';
 import { showNotice } from '@/shared/notices';

@@ -2,7 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { keyGroups } from '#core/signIn/credentials.js';
+import { keyGroups } from '#core/account/credentials.js';
 import { api } from '@/shared/api';
 import { ActionButton, Callout, Field, Page, Panel } from '@/shared/components';
 import { ContinueFooter } from '../components/ContinueFooter';

@@ -1,4 +1,4 @@
-import { putRow } from '#core/changes.js';
+import { putRow } from '#core/sync/changes.js';
 import { changesForChoices } from '@/features/factors';
 import { EVERY_DAY } from './reminderSchedule';
 

@@ -1,4 +1,4 @@
-import { foldKey } from '#core/signIn/credentials.js';
+import { foldKey } from '#core/account/credentials.js';
 import { api, configureApi } from '@/shared/api';
 import { removeLeftoverFiles } from '@/shared/platform/localFiles';
 import { eraseSecret, readSecret, writeSecret } from '@/shared/platform/secrets';

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { replyIdOf } from '#core/assistant/context.js';
-import { newRowId } from '#core/changes.js';
+import { newRowId } from '#core/sync/changes.js';
 import { api, errorCodeOf } from '@/shared/api';
 import { useFormats } from '@/shared/hooks';
 import { useDraft, useLive, useStore } from '@/storage';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { localDate } from '#core/dates.js';
+import { localDate } from '#core/basics/dates.js';
 import { ActionButton, AppText, Callout, Progress } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { CountList } from './CountList';

@@ -2,7 +2,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { byField } from '#core/days.js';
+import { byField } from '#core/journal/days.js';
 import { pastAppointments, questionsAnsweredAt } from '#core/doctor/index.js';
 import { ActionButton, ListRow, RowGroup, Section } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';

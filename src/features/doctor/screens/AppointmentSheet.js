@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { putRow } from '#core/changes.js';
+import { putRow } from '#core/sync/changes.js';
 import { changesToRecordAnswers, changesToRemoveAppointment, questionsAt } from '#core/doctor/index.js';
 import { fieldProblem } from '#core/schema/validate.js';
 import { ActionButton, AppText, ConfirmDialog, DateField, Field, Panel, Section } from '@/shared/components';

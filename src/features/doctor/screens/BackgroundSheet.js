@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { putRow } from '#core/changes.js';
+import { putRow } from '#core/sync/changes.js';
 import { AppText, DateField, Field } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { useProfile } from '@/storage';

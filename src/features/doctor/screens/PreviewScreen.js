@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, useWindowDimensions } from 'react-native';
 import { summaryDocument } from '#core/doctor/index.js';
-import { languageOf } from '#core/vocabulary.js';
+import { languageOf } from '#core/schema/choices.js';
 import { ActionButton, Callout, Page, Spinner } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { PrintingPreview } from '@/shared/platform/printingPreview';

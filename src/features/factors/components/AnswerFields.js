@@ -1,5 +1,5 @@
 import { factorKind } from '#core/factors/index.js';
-import { parseDecimal } from '#core/typedInput.js';
+import { parseDecimal } from '#core/language/typedInput.js';
 import { ChoiceGroup, ScaleSlider, SteppedField, TimeField } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { useFactorText } from '../hooks/useFactorText';

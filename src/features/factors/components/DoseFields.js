@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
-import { newRowId } from '#core/changes.js';
+import { newRowId } from '#core/sync/changes.js';
 import { editedDoses, usualDoseOf } from '#core/factors/index.js';
 import { timeNowOn } from '#core/journal/timeOfDay.js';
 import { MAX_NAME_LENGTH } from '#core/schema/values.js';

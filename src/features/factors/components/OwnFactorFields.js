@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '#core/schema/values.js';
-import { FACTOR_KINDS } from '#core/vocabulary.js';
+import { FACTOR_KINDS } from '#core/schema/choices.js';
 import { ChoiceGroup, Field } from '@/shared/components';
 import { useFactorText } from '../hooks/useFactorText';
 import { KIND_ICONS } from '../icons';

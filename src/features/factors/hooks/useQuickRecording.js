@@ -1,5 +1,5 @@
-import { putRow } from '#core/changes.js';
-import { emptyDay } from '#core/days.js';
+import { putRow } from '#core/sync/changes.js';
+import { emptyDay } from '#core/journal/days.js';
 import {
   changesForNoneOfTheOthers,
   changesForTap,

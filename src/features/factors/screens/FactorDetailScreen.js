@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
-import { shiftDate } from '#core/dates.js';
+import { shiftDate } from '#core/basics/dates.js';
 import { changesToArchive, changesToRestore, factorTally, isMedicine } from '#core/factors/index.js';
 import { PATTERN_LOOKBACK_DAYS, isRemedy } from '#core/patterns/index.js';
 import { ActionButton, Callout, ChoiceGroup, Page, Spinner } from '@/shared/components';

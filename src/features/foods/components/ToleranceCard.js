@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { RATING_OF_VERDICT, toleranceChange } from '#core/foods/index.js';
-import { VERDICTS } from '#core/vocabulary.js';
+import { VERDICTS } from '#core/schema/choices.js';
 import { ActionButton, ChoiceGroup, Panel } from '@/shared/components';
 import { useSave } from '@/storage';
 import { useSourceText } from '../hooks/useSourceText';

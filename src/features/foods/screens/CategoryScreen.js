@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { FOODS, FOOD_CATEGORIES, effectiveRating, sortedByName } from '#core/foods/index.js';
 import { categoryName } from '#core/foods/wording.js';
-import { RATINGS } from '#core/vocabulary.js';
+import { RATINGS } from '#core/schema/choices.js';
 import { Page } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { themedStyles } from '@/shared/theme';

@@ -4,7 +4,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { RATING_OF_VERDICT, foodName, sortedByName } from '#core/foods/index.js';
-import { VERDICTS } from '#core/vocabulary.js';
+import { VERDICTS } from '#core/schema/choices.js';
 import { ActionButton, EmptyNote, ListRow, Page, RowGroup, Section, Spinner } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';
 import { useSourceText } from '../hooks/useSourceText';

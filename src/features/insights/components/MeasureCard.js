@@ -3,7 +3,7 @@ import Brain from 'lucide-react-native/icons/brain';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
-import { BAD_DAY_INTENSITY } from '#core/days.js';
+import { BAD_DAY_INTENSITY } from '#core/journal/days.js';
 import { HIGH_STRESS, SHORT_SLEEP_HOURS } from '#core/patterns/index.js';
 import { DayColumns } from '@/shared/charts';
 import { Panel } from '@/shared/components';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { shiftDate } from '#core/dates.js';
+import { shiftDate } from '#core/basics/dates.js';
 import { PATTERN_LOOKBACK_DAYS } from '#core/patterns/index.js';
 import { describeReport, reportStats } from '#core/reports/index.js';
 import { useFormats } from '@/shared/hooks';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { shiftDate } from '#core/dates.js';
+import { shiftDate } from '#core/basics/dates.js';
 import { periodAfter, periodBefore, periodOf } from '#core/reports/index.js';
 import { useToday } from '@/shared/hooks';
 import { useLive } from '@/storage';

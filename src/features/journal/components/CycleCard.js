@@ -1,8 +1,8 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LONGEST_COUNTED_CYCLE, cycleDayOn, periodStarts } from '#core/cycle.js';
-import { shiftDate } from '#core/dates.js';
+import { LONGEST_COUNTED_CYCLE, cycleDayOn, periodStarts } from '#core/journal/cycle.js';
+import { shiftDate } from '#core/basics/dates.js';
 import { ChoiceChip, Cluster, Panel } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { useLive } from '@/storage';

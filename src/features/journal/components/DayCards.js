@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { shiftDate } from '#core/dates.js';
-import { emptyDay, isLoggedDay } from '#core/days.js';
+import { shiftDate } from '#core/basics/dates.js';
+import { emptyDay, isLoggedDay } from '#core/journal/days.js';
 import { FactorsCard } from '@/features/factors';
 import { AppText, Spinner } from '@/shared/components';
 import { useProfile } from '@/storage';

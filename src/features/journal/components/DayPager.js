@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { datesBetween, shiftDate } from '#core/dates.js';
+import { datesBetween, shiftDate } from '#core/basics/dates.js';
 import { PagerPill, RoundButton } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';
 import { TOUCH_TARGET, space } from '@/shared/theme';

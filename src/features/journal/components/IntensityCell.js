@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isLoggedDay, worstIntensity } from '#core/days.js';
+import { isLoggedDay, worstIntensity } from '#core/journal/days.js';
 import { AppText, DayCell, Glyph } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { themedStyles, useColors } from '@/shared/theme';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { symptomChanges } from '#core/journal/entryChanges.js';
 import { timeNowOn } from '#core/journal/timeOfDay.js';
-import { symptomName } from '#core/translator.js';
+import { symptomName } from '#core/wording/translator.js';
 import { AppText, Revealed } from '@/shared/components';
 import { space, themedStyles } from '@/shared/theme';
 import { useSave } from '@/storage';

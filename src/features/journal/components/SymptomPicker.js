@@ -2,8 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { needsUrgentCare } from '#core/journal/symptomChoices.js';
-import { symptomName } from '#core/translator.js';
-import { EMERGENCY_SIGNS } from '#core/vocabulary.js';
+import { symptomName } from '#core/wording/translator.js';
+import { EMERGENCY_SIGNS } from '#core/schema/choices.js';
 import { ChoiceChip, Cluster, Revealed, UrgentCare } from '@/shared/components';
 
 /** An "other" that is being named in this editor. */

@@ -5,7 +5,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { needsUrgentCare } from '#core/journal/symptomChoices.js';
-import { symptomName } from '#core/translator.js';
+import { symptomName } from '#core/wording/translator.js';
 import { AppText, ChoiceChip, Cluster, ListRow, Panel, UrgentCare } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { space, themedStyles, tintOf } from '@/shared/theme';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { TRANSIT } from '#core/vocabulary.js';
+import { TRANSIT } from '#core/schema/choices.js';
 import { ChoiceGroup, ScaleSlider } from '@/shared/components';
 
 const TONES = { sleepQuality: 'sleep', stress: 'stress', energy: 'energy' };

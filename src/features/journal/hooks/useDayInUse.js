@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { shiftDate } from '#core/dates.js';
-import { DAY_TABLES } from '#core/days.js';
+import { shiftDate } from '#core/basics/dates.js';
+import { DAY_TABLES } from '#core/journal/days.js';
 import { trackDayInUse } from '#core/journal/dayInUse.js';
 import { useClock } from '@/shared/hooks';
 import { useStore } from '@/storage';

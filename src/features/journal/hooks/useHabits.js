@@ -1,4 +1,4 @@
-import { shiftDate } from '#core/dates.js';
+import { shiftDate } from '#core/basics/dates.js';
 import { mealHabitsFrom } from '#core/journal/mealHabits.js';
 import { symptomChoices } from '#core/journal/symptomChoices.js';
 import { mergeSpellings } from '#core/journal/typedFoods.js';

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { putRow } from '#core/changes.js';
+import { putRow } from '#core/sync/changes.js';
 import { useSave } from '@/storage';
 
 // `Tap` lets one button count twice, and an offer stays under the finger until its entry is saved.

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { firstOfMonth, lastOfMonth } from '#core/dates.js';
+import { firstOfMonth, lastOfMonth } from '#core/basics/dates.js';
 import { AppText, MonthGrid, SheetPage } from '@/shared/components';
 import { useGo, useRouteDate } from '@/shared/hooks';
 import { useDays } from '@/storage';

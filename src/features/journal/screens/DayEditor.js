@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { putRow } from '#core/changes.js';
+import { putRow } from '#core/sync/changes.js';
 import { fieldProblem } from '#core/schema/validate.js';
-import { parseDecimal, parseHours } from '#core/typedInput.js';
+import { parseDecimal, parseHours } from '#core/language/typedInput.js';
 import { ClosedEditor, EditorFooter, SheetPage, SteppedField, SwitchRow } from '@/shared/components';
 import { useDayName, useFormats, useProblemText, useRouteDate } from '@/shared/hooks';
 import { useDay, useEditor } from '@/storage';

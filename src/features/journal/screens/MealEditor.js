@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { removeRow } from '#core/changes.js';
-import { shiftDate } from '#core/dates.js';
+import { removeRow } from '#core/sync/changes.js';
+import { shiftDate } from '#core/basics/dates.js';
 import { itemKey } from '#core/foods/index.js';
 import { mealChanges } from '#core/journal/entryChanges.js';
 import { guessMealTime, guessMealType, leftoversFor, mealsToRepeat } from '#core/journal/mealHabits.js';
 import { dateOfEntry, isFormerNow, timeNowOn } from '#core/journal/timeOfDay.js';
 import { itemsFromNames, splitTypedFoods, withItems } from '#core/journal/typedFoods.js';
 import { fieldProblem } from '#core/schema/validate.js';
-import { FRESHNESS, MEAL_TYPES } from '#core/vocabulary.js';
+import { FRESHNESS, MEAL_TYPES } from '#core/schema/choices.js';
 import { ChoiceGroup, ClosedEditor, EditorFooter, Field, SheetPage } from '@/shared/components';
 import { useDayName, useFormats, useProblemText, useRouteDate, useTimeNowOn } from '@/shared/hooks';
 import { useDay, useEditor } from '@/storage';

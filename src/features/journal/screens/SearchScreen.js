@@ -3,7 +3,7 @@ import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemName } from '#core/foods/index.js';
 import { wantedFor } from '#core/journal/journalSearch.js';
-import { symptomName } from '#core/translator.js';
+import { symptomName } from '#core/wording/translator.js';
 import { ActionButton, EmptyNote, Field, ListRow, Page, RowGroup, Spinner } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';
 import { useLive } from '@/storage';

@@ -1,12 +1,12 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { removeRow } from '#core/changes.js';
+import { removeRow } from '#core/sync/changes.js';
 import { symptomChanges } from '#core/journal/entryChanges.js';
 import { symptomKey } from '#core/journal/symptomChoices.js';
 import { dateOfEntry, isFormerNow, timeNowOn } from '#core/journal/timeOfDay.js';
 import { MAX_NAME_LENGTH } from '#core/schema/values.js';
-import { symptomName } from '#core/translator.js';
+import { symptomName } from '#core/wording/translator.js';
 import { RescueDoseChips, rescueDoseChanges } from '@/features/factors';
 import { ClosedEditor, EditorFooter, Field, Revealed, SheetPage } from '@/shared/components';
 import { useDayName, useRouteDate, useTimeNowOn } from '@/shared/hooks';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { daysBetween, shiftDate } from '#core/dates.js';
+import { daysBetween, shiftDate } from '#core/basics/dates.js';
 import { TrialBanner } from '@/features/account';
 import { ReintroductionPrompt } from '@/features/reintroductions';
 import { SyncBadge } from '@/features/syncStatus';

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { removeRow } from '#core/changes.js';
+import { removeRow } from '#core/sync/changes.js';
 import { dishMealChanges } from '#core/menus/dishMeal.js';
 import { Callout, Section } from '@/shared/components';
 import { useLive, useSave } from '@/storage';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { tallyOf, verdictChanges } from '#core/reintroductions/index.js';
-import { VERDICTS } from '#core/vocabulary.js';
+import { VERDICTS } from '#core/schema/choices.js';
 import { ActionButton, Callout, CheckRow, Panel } from '@/shared/components';
 import { useSave } from '@/storage';
 import { useTrialText } from '../hooks/useTrialText';

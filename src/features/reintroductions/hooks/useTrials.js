@@ -1,4 +1,4 @@
-import { assembleJournal } from '#core/days.js';
+import { assembleJournal } from '#core/journal/days.js';
 import { useLive } from '@/storage';
 
 async function readTrials(store) {

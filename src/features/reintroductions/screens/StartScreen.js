@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { newRowId } from '#core/changes.js';
-import { shiftDate } from '#core/dates.js';
+import { newRowId } from '#core/sync/changes.js';
+import { shiftDate } from '#core/basics/dates.js';
 import { foodById, foodName } from '#core/foods/index.js';
 import { TRIAL_LENGTHS, arrangeTrials, startChanges } from '#core/reintroductions/index.js';
 import { PaidGate } from '@/features/account';

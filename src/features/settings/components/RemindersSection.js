@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { minutesOf } from '#core/dates.js';
+import { minutesOf } from '#core/basics/dates.js';
 import { EVERY_DAY, askToRemind, useReminderPermission } from '@/features/account';
 import { ActionButton, AppText, Callout, ListRow, RowGroup, Section } from '@/shared/components';
 import { useGo } from '@/shared/hooks';

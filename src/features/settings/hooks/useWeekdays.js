@@ -1,4 +1,4 @@
-import { datesBetween, mondayOf, shiftDate, weekdayOf } from '#core/dates.js';
+import { datesBetween, mondayOf, shiftDate, weekdayOf } from '#core/basics/dates.js';
 import { useFormats, useToday } from '@/shared/hooks';
 
 /** The days of the week from Monday, as options for a ChoiceGroup. */

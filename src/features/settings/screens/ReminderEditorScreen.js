@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { putRow, removeRow } from '#core/changes.js';
+import { putRow, removeRow } from '#core/sync/changes.js';
 import { EVERY_DAY, askToRemind } from '@/features/account';
 import { ChoiceGroup, ClosedEditor, EditorFooter, SheetPage, SwitchRow, TimeField } from '@/shared/components';
 import { corners, space } from '@/shared/theme';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { removeRow } from '#core/changes.js';
+import { removeRow } from '#core/sync/changes.js';
 import { TABLES } from '#core/schema/tables.js';
 import { ActionButton, AppText, Cluster, Panel } from '@/shared/components';
 import { useGo } from '@/shared/hooks';

@@ -1,4 +1,4 @@
-import { languageOf } from './vocabulary.js';
+import { languageOf } from '../schema/choices.js';
 
 // Day before month and a 24-hour clock, as the app's European users expect in English too.
 const REGIONAL = { en: 'en-GB', ro: 'ro-RO', de: 'de-DE' };

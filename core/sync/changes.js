@@ -1,5 +1,5 @@
 import { v7 as timeOrderedUuid } from 'uuid';
-import { TABLES } from './schema/tables.js';
+import { TABLES } from '../schema/tables.js';
 
 /**
  * One part of a user's action. `fields` holds only what is being set, and null clears a field.

@@ -2,7 +2,7 @@ import { createInstance } from 'i18next';
 import de from './copy/de.js';
 import en from './copy/en.js';
 import ro from './copy/ro.js';
-import { LANGUAGES, languageOf } from './vocabulary.js';
+import { LANGUAGES, languageOf } from '../schema/choices.js';
 
 const TERMS = { en, ro, de };
 

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { languageOf } from './vocabulary.js';
+import { languageOf } from '../schema/choices.js';
 
 /** Without it Excel reads the file in the system's old encoding. */
 export const BYTE_ORDER_MARK = '\ufeff';

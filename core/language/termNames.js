@@ -1,6 +1,6 @@
-import de from './copy/de.js';
-import en from './copy/en.js';
-import ro from './copy/ro.js';
+import de from '../wording/copy/de.js';
+import en from '../wording/copy/en.js';
+import ro from '../wording/copy/ro.js';
 import { foldText } from './typedInput.js';
 
 /** Whether the text is a built-in's name in any of the app's languages. @param {'factor' | 'symptom'} kind */

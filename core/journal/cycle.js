@@ -1,4 +1,4 @@
-import { daysBetween, shiftDate } from './dates.js';
+import { daysBetween, shiftDate } from '../basics/dates.js';
 
 // People miss a day or two of a period. A mark this soon after the last one continues that period.
 const LONGEST_GAP_IN_A_PERIOD = 7;
