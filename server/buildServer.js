@@ -1,12 +1,9 @@
-import { existsSync, readdirSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
-import { createSessionCheck } from './auth/sessions.js';
 import { openDatabase } from './db/openDatabase.js';
 import { releaseConnectionsOnClose } from './http/connections.js';
-import { ignoreTypeOfEmptyBody } from './http/emptyBodies.js';
 import { replyWithError } from './http/errors.js';
 import { addSecurityHeaders } from './http/headers.js';
 import { loggerOptions } from './http/logging.js';
@@ -14,19 +11,10 @@ import { addRateLimits } from './http/rateLimits.js';
 import { validatorCompiler } from './http/validation.js';
 import { serveWebApp } from './http/webApp.js';
 import { createScheduler } from './jobs/scheduler.js';
+import { addResources } from './resources.js';
 
 const BUILT_WEB_APP = fileURLToPath(new URL('../dist', import.meta.url));
 const REQUEST_TIMEOUT_MS = 120_000;
-
-/** Each `server/<resource>/routes.js` exports a Fastify plugin named `routes`. */
-async function addResources(api) {
-  api.addHook('onRequest', createSessionCheck(api));
-  api.addHook('onRequest', ignoreTypeOfEmptyBody);
-  for (const folder of readdirSync(new URL('.', import.meta.url))) {
-    const file = new URL(`${folder}/routes.js`, import.meta.url);
-    if (existsSync(file)) await api.register((await import(file)).routes);
-  }
-}
 
 /**
  * The whole backend, not yet listening. Resources find `db`, `clock`, `settings` and `jobs` on the instance,
