@@ -30,10 +30,11 @@ export const Reminders = {
    * @returns {Promise<string>} the id to cancel it by
    */
   async schedule(time, days, { title, body, channel }) {
+    // Android's Expo Go refuses this call. A notification whose channel is missing rings on Expo's fallback channel.
     await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: channel,
       importance: Notifications.AndroidImportance.DEFAULT,
-    });
+    }).catch(() => {});
     for (const trigger of triggersFor(time, days)) {
       const identifier = `${time}/${trigger.weekday ?? DAILY}`;
       await Notifications.scheduleNotificationAsync({ identifier, content: { title, body, sound: true }, trigger });

@@ -1,0 +1,11 @@
+import { Reminders } from '@/shared/platform/reminders';
+
+jest.mock('expo-notifications', () => ({
+  ...require('./support/notificationCentre'),
+  setNotificationChannelAsync: () => Promise.reject(new Error('null cannot be cast to NotificationsChannelsProvider')),
+}));
+
+test('a reminder is scheduled where its channel is refused, as in Android’s Expo Go', async () => {
+  await Reminders.schedule('20:00', [1, 3], { title: 'Journal', body: 'How was today?', channel: 'Reminders' });
+  expect(await Reminders.scheduled()).toEqual(['20:00']);
+});
