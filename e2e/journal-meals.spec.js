@@ -281,6 +281,10 @@ test('an editor left empty in the morning does not make dinner a breakfast', asy
 
   await page.context().clock.setSystemTime('2027-03-10T19:00:00Z');
   await openMealEditor(page);
+  await expect(editor).toContainText('Today · Dinner · 19:0');
+  await expect(search).toBeEmpty();
+  await editor.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
   await expect(editor).toContainText('Today · Lunch · 12:0');
   await search.clear();
   await expect(editor).toContainText('Today · Dinner · 19:0');

@@ -123,7 +123,7 @@ test('a symptom left unsaved in the morning does not pass for "Now" in the eveni
   await page.getByText('Unsaved symptom').waitFor();
 
   await page.context().clock.setSystemTime('2027-03-10T19:00:00Z');
-  await openSymptomEditor(page);
+  await page.getByRole('button', { name: 'Continue' }).click();
   await expect(editor.getByLabel('Onset time')).toHaveValue(/^08:0/);
   await expect(now).not.toBeChecked();
   await now.click();

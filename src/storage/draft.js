@@ -7,17 +7,20 @@ export async function readDraftKeys(store, start) {
 }
 
 /**
- * An editor's unsaved input. It changes in memory at once, so typing never waits, and the disk follows.
+ * Unsaved input. It changes in memory at once, so typing never waits, and the disk follows.
  * The snapshot is undefined until read, and null when there is no draft.
  */
 export function createDraft(store, key) {
   const localKey = PREFIX + key;
   const listeners = new Set();
   let value;
-  let writing = null;
+  let resumed = false;
+  let writing = false;
+  let saving = false;
 
   function show(next) {
     value = next;
+    resumed &&= next !== null;
     listeners.forEach((listener) => listener());
   }
 
@@ -25,21 +28,28 @@ export function createDraft(store, key) {
   const write = (next) => store.local.set(localKey, next).catch(() => {});
 
   async function writeLatest() {
+    if (writing) return;
+    writing = true;
     let written;
-    while (written !== value) {
+    // A write queued behind the save would bring the draft back.
+    while (written !== value && !saving) {
       written = value;
       await write(written);
     }
-    writing = null;
+    writing = false;
   }
 
   async function load() {
     const saved = await store.local.get(localKey).catch(() => null);
-    if (value === undefined) show(saved);
+    if (value !== undefined) return;
+    resumed = true;
+    show(saved);
   }
 
   return {
     getSnapshot: () => value,
+    /** Whether it was left by an earlier visit, so that the user could take it for saved data. */
+    isResumed: () => resumed,
     subscribe(listener) {
       listeners.add(listener);
       if (value === undefined) load();
@@ -47,12 +57,23 @@ export function createDraft(store, key) {
     },
     set(next) {
       show(next);
-      writing ??= writeLatest();
+      writeLatest();
     },
     /** Queued at once, so that an editor opened next cannot read the old draft. */
     clear() {
       show(null);
       return write(null);
+    },
+    /**
+     * Ends the draft in the transaction that saves it.
+     * @param {(localKey: string) => Promise<boolean>} save Passes the key on to `store.commit` as `ends`.
+     */
+    async endWith(save) {
+      saving = true;
+      const saved = await save(localKey).finally(() => (saving = false));
+      if (saved) show(null);
+      else writeLatest();
+      return saved;
     },
   };
 }

@@ -5,7 +5,7 @@ export const { openUserStore, eraseUserStore, releaseUserStore, previousUserIdOf
   createUserStores(sqlite);
 
 export { useDraft } from './hooks/useDraft';
-export { EDITOR_DRAFTS, routeOfDraft, useEditor, useSaveAndClose } from './hooks/useEditor';
+export { EDITOR_DRAFTS, routeOfDraft, useEditor } from './hooks/useEditor';
 export { useDay, useDays, useJournal, useLive, useLocal, useProfile, useRecords } from './hooks/useLive';
 export { useSave } from './hooks/useSave';
 export { SingleTabGate } from './SingleTabGate';

@@ -64,9 +64,14 @@ export async function openStore(connection, { userId, now = Date.now, migrations
     /**
      * Saves one user action, all or nothing. Bad input rejects with an error that has a `problem`.
      * @param {import('#core/sync/changes.js').Change[]} changes
+     * @param {{ends?: string}} [options] The key of a local value, such as a draft, that goes in the same transaction.
      * @returns {Promise<{undo: import('#core/sync/changes.js').Change[]}>}
      */
-    commit: (changes) => write((sql) => commitChanges(sql, changes, serverNow())),
+    commit: (changes, { ends } = {}) =>
+      write(async (sql) => {
+        if (ends) await writeLocal(sql, ends, null);
+        return commitChanges(sql, changes, serverNow());
+      }),
 
     /** In no set order. @param {import('./records.js').Where} [where] */
     records: (table, where) => read((sql) => readRecords(sql, table, where)),

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
 import { ActionButton, RoundButton } from './ActionButton';
 import { AppText } from './AppText';
+import { UnsavedNote } from './UnsavedNote';
 
 /** Save, which stays disabled while there is a `blocker` to explain why. */
-export function EditorFooter({ blocker, onSave, onDelete }) {
+export function EditorFooter({ blocker, onSave, onDelete, onDiscard }) {
   const { t } = useTranslation();
   return (
     <>
+      <UnsavedNote onDiscard={onDiscard} />
       {blocker ? (
         <AppText variant="small" tone="muted" centered aria-live="polite">
           {blocker}

@@ -24,3 +24,4 @@ export { EmptyNote, Progress, Spinner } from './states';
 export { SteppedField } from './SteppedField';
 export { Tag } from './Tag';
 export { Tap } from './Tap';
+export { UnsavedNote } from './UnsavedNote';

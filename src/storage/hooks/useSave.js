@@ -14,15 +14,15 @@ export function useSave() {
   const problemText = useProblemText();
 
   return useCallback(
-    async (changes, { undoable } = {}) => {
+    async (changes, { undoable, ends } = {}) => {
       const failureText = ({ problem }) => {
         if (!problem) return t('save.failed');
         return problem.code === 'deleted' ? t('save.deleted') : problemText(problem);
       };
-      const attempt = (list) =>
-        store.commit(list).catch((error) => void showNotice({ message: failureText(error), tone: 'error' }));
+      const attempt = (list, options) =>
+        store.commit(list, options).catch((error) => void showNotice({ message: failureText(error), tone: 'error' }));
 
-      const saved = await attempt(changes);
+      const saved = await attempt(changes, { ends });
       if (undoable && saved?.undo.length > 0) {
         showNotice({ message: undoable, action: { label: t('common:undo'), onPress: () => attempt(saved.undo) } });
       }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, Progress } from '@/shared/components';
 import { useGo, useTimeZone } from '@/shared/hooks';
-import { useDraft, useSave } from '@/storage';
+import { useDraft } from '@/storage';
 import { ContinueFooter } from '../components/ContinueFooter';
 import { ConditionStep, RemindersStep, TrackingStep } from '../components/onboardingSteps';
 import { askToRemind } from '../hooks/useReminderPermission';
@@ -20,17 +20,15 @@ const Steps = createNativeStackNavigator();
 
 export function OnboardingScreen() {
   const { i18n } = useTranslation();
-  const { draft: answers, update, discard } = useDraft('onboarding', FIRST_ANSWERS);
+  const { draft: answers, update, save } = useDraft('onboarding', FIRST_ANSWERS);
   const timeZone = useTimeZone();
-  const save = useSave();
   const [finishing, setFinishing] = useState(false);
   if (!answers) return null;
 
   async function finish() {
     setFinishing(true);
     if (answers.reminders.some((reminder) => reminder.enabled)) await askToRemind();
-    if (await save(onboardingChanges(answers, { locale: i18n.language, timeZone }))) discard();
-    else setFinishing(false);
+    setFinishing(await save(onboardingChanges(answers, { locale: i18n.language, timeZone })));
   }
 
   return (

@@ -12,7 +12,9 @@ export function EditorSheet({ form, loaded, hasError, missing, changes, children
   const { t } = useTranslation('doctor');
   const ready = form.draft && loaded;
   const blocker = form.hasError || hasError ? t('fixFirst') : missing;
-  const footer = ready && <EditorFooter blocker={blocker} onSave={() => form.finish(changes())} />;
+  const footer = ready && (
+    <EditorFooter onDiscard={form.onDiscard} blocker={blocker} onSave={() => form.finish(changes())} />
+  );
   return (
     <SheetPage footer={footer} {...sheet}>
       {ready ? children : <Spinner />}

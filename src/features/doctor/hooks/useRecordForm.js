@@ -1,37 +1,40 @@
 import { fieldProblem } from '#core/schema/validate.js';
 import { useProblemText } from '@/shared/hooks';
-import { useDraft, useSaveAndClose } from '@/storage';
+import { useEditor } from '@/storage';
 
-const NOTHING_TYPED = {};
+const nothingTyped = () => ({ fields: {} });
 
 const storable = (typed) => typed?.trim() || null;
 
 /**
- * A sheet's fields for one record. Only those that were touched are kept and saved, so another device's edits survive.
- * @param {string} key
+ * A sheet's fields for one record. Only those that were changed are kept and saved, so another device's edits survive.
  * @param {string} table
  * @param {object} [stored] The values to start from.
+ * @param {Record<string, string | undefined>} [params] The route's param that holds the record's id, unset for a new one.
  */
-export function useRecordForm(key, table, stored) {
-  const saveAndClose = useSaveAndClose();
+export function useRecordForm(table, stored, params = {}) {
   const problemText = useProblemText();
-  const { draft, update, discard } = useDraft(`doctor.${key}`, NOTHING_TYPED);
+  const editor = useEditor(params, nothingTyped, { isNew: Object.values(params).includes(undefined) });
+  const { draft, update } = editor;
 
   const fields = Object.fromEntries(
     Object.entries(draft?.fields ?? {}).map(([name, typed]) => [name, storable(typed)]),
   );
   const values = { ...stored, ...draft?.fields };
   const errorOf = (name) => (name in fields ? problemText(fieldProblem(table, name, fields[name])) : undefined);
-  const setter = (name) => (value) => update((last) => ({ ...last, fields: { ...last.fields, [name]: value } }));
+  const setter = (name) => (value) =>
+    update((last) => {
+      const { [name]: _replaced, ...others } = last.fields ?? {};
+      const isAsStored = (value || null) === (stored?.[name] ?? null);
+      return { ...last, fields: isAsStored ? others : { ...others, [name]: value } };
+    });
 
   return {
-    draft,
-    update,
+    ...editor,
     fields,
     values,
     hasError: Object.keys(fields).some(errorOf),
     text: (name) => ({ value: values[name], error: errorOf(name), onChangeText: setter(name) }),
     date: (name) => ({ value: values[name], error: errorOf(name), onChange: setter(name) }),
-    finish: async (changes, options) => (await saveAndClose(changes, options)) && discard(),
   };
 }

@@ -45,7 +45,7 @@ export function AppointmentSheet({ route }) {
   const { today, agenda, facts } = usePreparation();
   const [confirming, setConfirming] = useState(false);
   const appointment = agenda?.appointments.find(({ id }) => id === appointmentId);
-  const form = useRecordForm(`appointment.${appointmentId ?? 'new'}`, 'Appointment', appointment ?? { date: today });
+  const form = useRecordForm('Appointment', appointment ?? { date: today }, { appointmentId });
   const { date } = form.values;
   const answers = form.draft?.answers ?? {};
   const questions = useMemo(

@@ -12,7 +12,7 @@ export function BackgroundSheet() {
   const { t } = useTranslation('doctor');
   const today = useToday();
   const profile = useProfile();
-  const form = useRecordForm('background', 'Profile', profile);
+  const form = useRecordForm('Profile', profile);
   const isAhead = (name) => form.fields[name] > today;
   const dateField = (name) => (
     <DateField

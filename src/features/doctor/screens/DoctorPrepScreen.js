@@ -3,6 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { planQuestions } from '#core/doctor/index.js';
+import { UnsavedEdits } from '@/features/drafts';
 import { ActionButton, ListRow, Page, RowGroup, Spinner } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';
 import { Appointments } from '../components/Appointments';
@@ -28,6 +29,7 @@ export function DoctorPrepScreen() {
 
   return (
     <Page back title={t('title')} subtitle={t('subtitle')} footer={previewButton}>
+      <UnsavedEdits of="Doctor" />
       {dates && <DatesPicker {...{ dates, facts, today }} />}
       {plan ? (
         <>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View, useWindowDimensions } from 'react-native';
 import { summaryDocument } from '#core/doctor/index.js';
 import { languageOf } from '#core/schema/choices.js';
+import { UnsavedEdits } from '@/features/drafts';
 import { ActionButton, Callout, Page, Spinner } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { PrintingPreview } from '@/shared/platform/printingPreview';
@@ -56,6 +57,7 @@ export function PreviewScreen() {
       action={<ActionButton variant="link" {...button('csv')} />}
       footer={<ActionButton icon={Share} {...button('pdf')} />}
     >
+      <UnsavedEdits of="Doctor" />
       {!synced && <Callout tone="warning" text={t('preview.notSynced')} />}
       {choices && <DocumentChoices choices={choices} locale={locale} onChange={update} />}
       {summary && !(choices.name && choices.cycle && choices.alcohol) && <Callout text={ownWordsWarning(choices, t)} />}

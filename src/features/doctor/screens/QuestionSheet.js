@@ -17,7 +17,7 @@ export function QuestionSheet({ route }) {
     () => facts && planQuestions(facts, agenda, locale).chosen.find(({ id }) => id === questionId),
     [facts, agenda, locale, questionId],
   );
-  const form = useRecordForm(`question.${questionId ?? 'new'}`, 'Question', question);
+  const form = useRecordForm('Question', question, { questionId });
   const text = form.values.text?.trim();
 
   return (

@@ -1,6 +1,6 @@
 import { factorEntry, isMedicine, planEntryEdits } from '#core/factors/index.js';
 import { fieldProblem } from '#core/schema/validate.js';
-import { ActionButton, ClosedEditor, EditorFooter, Field, SheetPage } from '@/shared/components';
+import { ClosedEditor, EditorFooter, Field, SheetPage } from '@/shared/components';
 import { useDayName, useProblemText, useRouteDate } from '@/shared/hooks';
 import { useDay, useEditor } from '@/storage';
 import { AnswerFields } from '../components/AnswerFields';
@@ -19,7 +19,7 @@ export function FactorEntrySheet({ route }) {
   const problemText = useProblemText();
   const day = useDay(date);
   const { factor, factors } = useFactor(factorId);
-  const { draft: edits, update, finish } = useEditor({ date, factorId }, noEdits);
+  const { draft: edits, update, finish, onDiscard } = useEditor({ date, factorId }, noEdits);
 
   if (!factor || !day || !edits) {
     return (
@@ -37,6 +37,7 @@ export function FactorEntrySheet({ route }) {
   const amountError = problem?.code === 'bad_value' ? t('entry.notANumber') : problemText(problem);
   const footer = (
     <EditorFooter
+      onDiscard={onDiscard}
       blocker={amountError || noteError ? t('entry.fixFirst') : null}
       onSave={() => finish(changes, { undoable: t('entry.saved', { name: name(factor) }) })}
     />
@@ -56,9 +57,6 @@ export function FactorEntrySheet({ route }) {
         value={edits.note ?? entry.note}
         onChangeText={(note) => update({ note })}
       />
-      {Object.keys(edits).length > 0 && (
-        <ActionButton variant="quiet" label={t('entry.discard')} onPress={() => update(noEdits)} />
-      )}
     </SheetPage>
   );
 }

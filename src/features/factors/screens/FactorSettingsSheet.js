@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { changesToSetUsualDose, isMedicine, planRename } from '#core/factors/index.js';
-import { ActionButton, Field, SheetPage } from '@/shared/components';
-import { useDraft, useSaveAndClose } from '@/storage';
+import { EditorFooter, Field, SheetPage } from '@/shared/components';
+import { useEditor } from '@/storage';
 import { MissingFactor } from '../components/MissingFactor';
 import { UsualDoseField } from '../components/OwnFactorFields';
 import { useFactor } from '../hooks/useFactor';
@@ -10,9 +10,8 @@ import { useFactorText } from '../hooks/useFactorText';
 export function FactorSettingsSheet({ route }) {
   const { factorId } = route.params;
   const { t, name, nameError } = useFactorText();
-  const save = useSaveAndClose();
   const { factor, factors } = useFactor(factorId);
-  const { draft: edits, update, discard } = useDraft(`factor/${factorId}`, {});
+  const { draft: edits, update, finish, onDiscard } = useEditor({ factorId }, () => ({}));
   const [problem, setProblem] = useState(null);
 
   if (!factor || !edits) {
@@ -23,12 +22,12 @@ export function FactorSettingsSheet({ route }) {
     );
   }
 
-  async function submit() {
+  function submit() {
     const rename = 'name' in edits ? planRename(factor, edits.name, factors) : { changes: [] };
     setProblem(rename.problem);
     if (rename.problem) return;
     const dose = 'usualDose' in edits ? changesToSetUsualDose(factor, edits.usualDose) : [];
-    if (await save([...rename.changes, ...dose])) discard();
+    finish([...rename.changes, ...dose]);
   }
 
   function editName(typed) {
@@ -37,7 +36,7 @@ export function FactorSettingsSheet({ route }) {
   }
 
   return (
-    <SheetPage title={t('settings.title')} footer={<ActionButton label={t('common:save')} onPress={submit} />}>
+    <SheetPage title={t('settings.title')} footer={<EditorFooter onSave={submit} onDiscard={onDiscard} />}>
       <Field
         label={t('settings.name')}
         hint={t('settings.nameHint')}

@@ -5,6 +5,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { archivedFactors, changesToMove, trackedFactors } from '#core/factors/index.js';
+import { UnsavedEdits } from '@/features/drafts';
 import {
   ActionButton,
   AppText,
@@ -81,6 +82,7 @@ export function FactorsScreen() {
       action={orderToggle}
       footer={<ActionButton icon={Plus} label={t('addFactor')} onPress={() => go('NewFactor')} />}
     >
+      <UnsavedEdits of="Factor" />
       {!factors && <Spinner />}
       {factors && tracked.length === 0 && (
         <EmptyNote icon={Tags} title={t('manage.empty')} text={t('card.invitation')} />

@@ -1,33 +1,29 @@
 import { useState } from 'react';
 import { isMedicine, planNewFactor, unpickedFactors } from '#core/factors/index.js';
-import { ActionButton, ChoiceChip, Cluster, Section, SheetPage, Spinner } from '@/shared/components';
+import { ChoiceChip, Cluster, EditorFooter, Section, SheetPage, Spinner } from '@/shared/components';
 import { showNotice } from '@/shared/notices';
-import { useDraft, useRecords, useSaveAndClose } from '@/storage';
+import { useEditor, useRecords } from '@/storage';
 import { BLANK_FACTOR, OwnFactorFields } from '../components/OwnFactorFields';
 import { useFactorText } from '../hooks/useFactorText';
 import { iconOf } from '../icons';
 
 export function NewFactorSheet({ route }) {
   const { t, name, nameError } = useFactorText();
-  const save = useSaveAndClose();
   const factors = useRecords('Factor');
-  const onlyMedicines = route.params?.kind === 'medicine';
-  const { draft, update, discard } = useDraft(
-    'newFactor',
-    onlyMedicines ? { ...BLANK_FACTOR, kind: 'medicine' } : BLANK_FACTOR,
-  );
+  const { kind } = route.params ?? {};
+  const onlyMedicines = kind === 'medicine';
+  const blank = () => (onlyMedicines ? { ...BLANK_FACTOR, kind } : BLANK_FACTOR);
+  const { draft, update, finish, onDiscard } = useEditor({ kind }, blank, { isNew: true });
   const [problem, setProblem] = useState(null);
 
   async function track(plan) {
-    if (!(await save(plan.changes))) return false;
-    showNotice({ message: t(`outcome.${plan.outcome}`, { name: name(plan.factor) }) });
-    return true;
+    if (await finish(plan.changes)) showNotice({ message: t(`outcome.${plan.outcome}`, { name: name(plan.factor) }) });
   }
 
-  async function addOwn() {
+  function addOwn() {
     const plan = planNewFactor(draft, factors);
     setProblem(plan.problem);
-    if (!plan.problem && (await track(plan))) discard();
+    if (!plan.problem) track(plan);
   }
 
   function edit(patch) {
@@ -50,7 +46,7 @@ export function NewFactorSheet({ route }) {
     .filter((plan) => plan.outcome === 'added');
 
   return (
-    <SheetPage title={t('addFactor')} footer={<ActionButton label={t('common:save')} onPress={addOwn} />}>
+    <SheetPage title={t('addFactor')} footer={<EditorFooter onSave={addOwn} onDiscard={onDiscard} />}>
       {offered.length > 0 && (
         <Section title={t('suggestions')}>
           <Cluster>

@@ -46,7 +46,7 @@ function DayForm({ day: { date, log }, part }) {
   const formats = useFormats();
   const dayName = useDayName();
   const problemText = useProblemText();
-  const { draft, update, finish } = useEditor({ date, part }, () => ({}));
+  const { draft, update, finish, onDiscard } = useEditor({ date, part }, () => ({}));
   if (!draft) return null;
 
   const fields = PARTS[part];
@@ -104,7 +104,12 @@ function DayForm({ day: { date, log }, part }) {
       title={title}
       subtitle={dayName(date)}
       footer={
-        <EditorFooter blocker={blocker} onSave={save} onDelete={fields.some((field) => log[field] != null) && clear} />
+        <EditorFooter
+          onDiscard={onDiscard}
+          blocker={blocker}
+          onSave={save}
+          onDelete={fields.some((field) => log[field] != null) && clear}
+        />
       }
     >
       {fields.map(controlFor)}

@@ -57,11 +57,10 @@ function MealForm(props) {
   const { date } = day;
   const otherDayText = useOtherDayText(date);
   const timeNow = useTimeNowOn(date);
-  const { draft, update, finish } = useEditor(
-    { date, mealId, food },
-    () => firstDraft(props, locale),
-    (meal) => isBlank(meal) && isFormerNow(meal, timeNow),
-  );
+  const { draft, update, finish, onDiscard } = useEditor({ date, mealId, food }, () => firstDraft(props, locale), {
+    isNew: !mealId,
+    isOutdated: (meal) => isBlank(meal) && isFormerNow(meal, timeNow),
+  });
   if (!draft) return null;
   if (mealId && !draft.opened) return <ClosedEditor title={t('meal.edit')} reason="entryGone" />;
 
@@ -109,7 +108,7 @@ function MealForm(props) {
       tall
       title={t(mealId ? 'meal.edit' : 'meal.add')}
       subtitle={`${dayName(dateOfEntry(date, draft))} · ${t(`terms:mealType.${draft.type}`)} · ${timeText(draft.time, draft.approximate)}`}
-      footer={<EditorFooter blocker={blocker} onSave={save} onDelete={stored && erase} />}
+      footer={<EditorFooter onDiscard={onDiscard} blocker={blocker} onSave={save} onDelete={stored && erase} />}
     >
       <FoodSearch
         typed={draft.typed}

@@ -58,11 +58,10 @@ function SymptomForm(props) {
   const { date } = day;
   const otherDayText = useOtherDayText(date);
   const timeNow = useTimeNowOn(date);
-  const { draft, update, finish } = useEditor(
-    { date, symptomId, choice },
-    () => firstDraft(props),
-    (entry) => isBlank(entry) && isFormerNow(entry, timeNow),
-  );
+  const { draft, update, finish, onDiscard } = useEditor({ date, symptomId, choice }, () => firstDraft(props), {
+    isNew: !symptomId,
+    isOutdated: (entry) => isBlank(entry) && isFormerNow(entry, timeNow),
+  });
   if (!draft) return null;
   if (symptomId && !draft.opened) return <ClosedEditor title={t('symptom.edit')} reason="entryGone" />;
 
@@ -92,7 +91,9 @@ function SymptomForm(props) {
       tall
       title={t(symptomId ? 'symptom.edit' : 'symptom.add')}
       subtitle={dayName(entryDate)}
-      footer={<EditorFooter blocker={blockerOf(draft, t)} onSave={save} onDelete={stored && erase} />}
+      footer={
+        <EditorFooter onDiscard={onDiscard} blocker={blockerOf(draft, t)} onSave={save} onDelete={stored && erase} />
+      }
     >
       <SymptomPicker
         choices={choices}

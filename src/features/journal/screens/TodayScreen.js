@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { daysBetween, shiftDate } from '#core/basics/dates.js';
 import { TrialBanner } from '@/features/account';
+import { UnsavedEdits } from '@/features/drafts';
 import { ReintroductionPrompt } from '@/features/reintroductions';
 import { SyncBadge } from '@/features/syncStatus';
 import { ActionButton, Callout, Page } from '@/shared/components';
@@ -13,7 +14,6 @@ import { useDays } from '@/storage';
 import { AddMealCard } from '../components/AddMealCard';
 import { DayCards } from '../components/DayCards';
 import { DayPager } from '../components/DayPager';
-import { UnfinishedEntries } from '../components/UnfinishedEntries';
 import { useDayInUse } from '../hooks/useDayInUse';
 import { useLastReachableDate } from '../hooks/useLastReachableDate';
 
@@ -63,7 +63,7 @@ export function TodayScreen({ navigation }) {
       </View>
       <TrialBanner />
       <DayPager {...{ date, today, lastDate, weekEnd, days }} onChange={show} />
-      <UnfinishedEntries />
+      <UnsavedEdits />
       {date === today && <ReintroductionPrompt />}
       {date <= today ? <AddMealCard date={newEntryDate} /> : <Callout text={t('common:dayAhead')} />}
       <DayCards {...{ date, newEntryDate, today, days }} />

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { checkInChanges } from '#core/reintroductions/index.js';
 import { fieldProblem } from '#core/schema/validate.js';
-import { ActionButton, AppText, ChoiceGroup, Field, Panel, ScaleSlider } from '@/shared/components';
+import { ActionButton, AppText, ChoiceGroup, Field, Panel, ScaleSlider, UnsavedNote } from '@/shared/components';
 import { useFormats, useProblemText } from '@/shared/hooks';
-import { useDraft, useSave } from '@/storage';
+import { useDraft } from '@/storage';
 import { useTrialText } from '../hooks/useTrialText';
 
 /** One day's answers, or the form for them. */
@@ -12,16 +12,14 @@ export function CheckInCard({ trial, day, today }) {
   const { t } = useTranslation('reintroductions');
   const formats = useFormats();
   const text = useTrialText();
-  const save = useSave();
   const { check } = day;
   const stored = { ate: check?.ate ?? null, reaction: check?.reaction ?? null, note: check?.note ?? '' };
-  const { draft, changed, update, discard } = useDraft(`checkIn/${trial.id}/${day.index}`, stored);
+  const { draft, changed, update, save, onDiscard } = useDraft(`checkIn/${trial.id}/${day.index}`, stored);
   const [correcting, setCorrecting] = useState(false);
   if (!draft) return null;
 
   async function submit() {
     if (!(await save(checkInChanges(trial, day.index, draft, today), { undoable: t('checkIn.saved') }))) return;
-    discard();
     setCorrecting(false);
   }
 
@@ -42,6 +40,7 @@ export function CheckInCard({ trial, day, today }) {
         )
       }
     >
+      {editing && <UnsavedNote onDiscard={onDiscard} />}
       {editing && <CheckInForm answers={draft} onChange={update} onSubmit={submit} />}
       {!editing && check && <AppText>{text.answers(check)}</AppText>}
       {!editing && check?.note ? <AppText tone="muted">{check.note}</AppText> : null}

@@ -5,7 +5,7 @@ import { putRow, removeRow } from '#core/sync/changes.js';
 import { EVERY_DAY, askToRemind } from '@/features/account';
 import { ChoiceGroup, ClosedEditor, EditorFooter, SheetPage, SwitchRow, TimeField } from '@/shared/components';
 import { corners, space } from '@/shared/theme';
-import { useRecords, useSaveAndClose } from '@/storage';
+import { useEditor, useRecords } from '@/storage';
 import { useWeekdays } from '../hooks/useWeekdays';
 
 const USUAL_TIMES = ['20:00', '08:00', '13:00', '17:00'];
@@ -23,27 +23,26 @@ export function ReminderEditorScreen({ route }) {
 function ReminderForm({ id, reminders }) {
   const { t } = useTranslation('settings');
   const weekdays = useWeekdays();
-  const saveAndClose = useSaveAndClose();
   const [initial] = useState(() => (id ? reminders.find((each) => each.id === id) : newReminderBeside(reminders)));
-  const [edits, setEdits] = useState({});
+  const { draft: edits, update: edit, finish, onDiscard } = useEditor({ reminderId: id }, () => ({}), { isNew: !id });
   if (!initial) return <ClosedEditor title={t('reminders.editor')} reason="entryGone" />;
+  if (!edits) return null;
 
   const reminder = { ...initial, ...edits };
-  const edit = (patch) => setEdits({ ...edits, ...patch });
 
   async function save() {
     // Only what was changed here is written, so that another device's edit of the rest stands.
     const change = putRow('Reminder', id ? edits : reminder, id);
-    if ((await saveAndClose([change])) && reminder.enabled) askToRemind();
+    if ((await finish([change])) && reminder.enabled) askToRemind();
   }
 
-  const remove = () => saveAndClose([removeRow('Reminder', id)], { undoable: t('reminders.removed') });
+  const remove = () => finish([removeRow('Reminder', id)], { undoable: t('reminders.removed') });
   const blocker = reminder.days.length === 0 && t('reminders.noDays');
 
   return (
     <SheetPage
       title={t('reminders.editor')}
-      footer={<EditorFooter blocker={blocker} onSave={save} onDelete={id && remove} />}
+      footer={<EditorFooter blocker={blocker} onSave={save} onDelete={id && remove} onDiscard={onDiscard} />}
     >
       <TimeField label={t('reminders.time')} value={reminder.time} onChange={(time) => edit({ time })} />
       <ChoiceGroup

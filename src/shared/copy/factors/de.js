@@ -70,7 +70,6 @@ export default {
     time: 'Uhrzeit (optional)',
     timeHint: 'Was erst nach Beginn deiner Symptome kam, wird nicht als davor gezählt.',
     note: 'Notiz',
-    discard: 'Änderungen verwerfen',
     saved: '{{name}} gespeichert',
   },
   dose: {

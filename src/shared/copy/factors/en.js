@@ -60,7 +60,6 @@ export default {
     time: 'Time (optional)',
     timeHint: 'If it came after your symptoms began, it is not counted as before them.',
     note: 'Note',
-    discard: 'Discard changes',
     saved: '{{name}} saved',
   },
   dose: {

@@ -68,7 +68,6 @@ export default {
     time: 'Ora (opțional)',
     timeHint: 'Ce a venit după începutul simptomelor nu este socotit înaintea lor.',
     note: 'Notă',
-    discard: 'Renunță la modificări',
     saved: 'Salvat: {{name}}',
   },
   dose: {

@@ -46,12 +46,6 @@ export default {
     legend:
       'Die Zahl ist die höchste Stärke des Tages, ein Haken heißt keine Symptome. Ein Punkt ist ein Tag mit Einträgen, aber ohne Angabe zu Symptomen. Gestrichelte Tage sind leer.',
   },
-  unfinished: {
-    MealEditor: 'Ungespeicherte Mahlzeit',
-    SymptomEditor: 'Ungespeichertes Symptom',
-    DayEditor: 'Ungespeicherte Angabe',
-    discard: 'Verwerfen',
-  },
   meal: {
     card: 'Mahlzeiten',
     none: 'Noch keine Mahlzeit',

@@ -46,12 +46,6 @@ export default {
     legend:
       'A number is the day’s worst intensity, and a tick means no symptoms. A dot is a logged day with symptoms not answered. A dashed square was not logged.',
   },
-  unfinished: {
-    MealEditor: 'Unsaved meal',
-    SymptomEditor: 'Unsaved symptom',
-    DayEditor: 'Unsaved answer',
-    discard: 'Discard',
-  },
   meal: {
     card: 'Meals',
     none: 'No meals yet',

@@ -46,12 +46,6 @@ export default {
     legend:
       'Numărul este intensitatea maximă a zilei, iar bifa înseamnă fără simptome. Punctul este o zi notată, fără răspuns despre simptome. În zilele cu contur întrerupt nu ai notat nimic.',
   },
-  unfinished: {
-    MealEditor: 'Masă nesalvată',
-    SymptomEditor: 'Simptom nesalvat',
-    DayEditor: 'Răspuns nesalvat',
-    discard: 'Renunță',
-  },
   meal: {
     card: 'Mese',
     none: 'Nicio masă încă',

@@ -1,0 +1,1 @@
+export { UnsavedEdits } from './components/UnsavedEdits';
