@@ -156,7 +156,7 @@ test('a week in Romanian, from Welcome to the doctor', async ({ backend, openDev
   await test.step('after the trial: the paywall, and a summary for a doctor who reads German', async () => {
     await openAt('2026-02-18T18:00');
     await tap(page, 'button', journal.scanMenu);
-    await expectScreen(page, account.paywall.locked.menuScan);
+    await expectScreen(page, ro.subscription.paywall.locked.menuScan);
     await press(page, common.back);
     await tap(page, 'button', journal.doctorPrep);
     await expectScreen(page, doctor.questions.title);

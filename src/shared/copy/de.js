@@ -11,6 +11,7 @@ import journal from './journal/de.js';
 import menus from './menus/de.js';
 import reintroductions from './reintroductions/de.js';
 import settings from './settings/de.js';
+import subscription from './subscription/de.js';
 import syncStatus from './syncStatus/de.js';
 
 export default {
@@ -26,6 +27,7 @@ export default {
   menus,
   reintroductions,
   settings,
+  subscription,
   syncStatus,
   terms,
 };

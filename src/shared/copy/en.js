@@ -11,6 +11,7 @@ import journal from './journal/en.js';
 import menus from './menus/en.js';
 import reintroductions from './reintroductions/en.js';
 import settings from './settings/en.js';
+import subscription from './subscription/en.js';
 import syncStatus from './syncStatus/en.js';
 
 export default {
@@ -26,6 +27,7 @@ export default {
   menus,
   reintroductions,
   settings,
+  subscription,
   syncStatus,
   terms,
 };

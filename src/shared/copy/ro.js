@@ -11,6 +11,7 @@ import journal from './journal/ro.js';
 import menus from './menus/ro.js';
 import reintroductions from './reintroductions/ro.js';
 import settings from './settings/ro.js';
+import subscription from './subscription/ro.js';
 import syncStatus from './syncStatus/ro.js';
 
 export default {
@@ -26,6 +27,7 @@ export default {
   menus,
   reintroductions,
   settings,
+  subscription,
   syncStatus,
   terms,
 };

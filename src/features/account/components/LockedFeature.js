@@ -4,7 +4,7 @@ import { Callout, EmptyNote } from '@/shared/components';
 import { PlanOffer } from './PlanOffer';
 
 export function LockedFeature({ feature, note }) {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('subscription');
   return (
     <>
       <EmptyNote

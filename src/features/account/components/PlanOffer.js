@@ -9,7 +9,7 @@ import { useCall } from '../hooks/useCall';
 import { PLANS } from '../services/localBilling';
 
 export function PlanOffer() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('subscription');
   const billing = useBilling();
   const [plan, setPlan] = useState(PLANS[0]);
   const { run, busy, error } = useCall();

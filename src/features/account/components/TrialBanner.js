@@ -7,7 +7,7 @@ import { TOUCH_TARGET, corners, space, themedStyles, tintOf } from '@/shared/the
 import { useEntitlement } from '../hooks/useEntitlement';
 
 export function TrialBanner() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('subscription');
   const styles = useStyles();
   const go = useGo();
   const { status, daysLeft } = useEntitlement();

@@ -11,8 +11,8 @@ import { FactorChoices } from '@/features/factors';
 import { ActionButton, AppText, Callout, CheckRow, RowGroup, Section, SwitchRow, TimeField } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { space } from '@/shared/theme';
-import { useEntitlement } from '../hooks/useEntitlement';
 import { useReminderPermission } from '../hooks/useReminderPermission';
+import { useSession } from '../hooks/useSession';
 
 const PARTS_OF_DAY = {
   morning: { icon: Sunrise, tone: 'meals' },
@@ -83,7 +83,7 @@ export function TrackingStep({ answers, onChange }) {
 export function RemindersStep({ answers: { reminders }, onChange }) {
   const { t } = useTranslation('account');
   const permission = useReminderPermission();
-  const { status } = useEntitlement();
+  const { account } = useSession();
   const change = (part, patch) =>
     onChange({ reminders: reminders.map((each) => (each.part === part ? { ...each, ...patch } : each)) });
   return (
@@ -111,7 +111,7 @@ export function RemindersStep({ answers: { reminders }, onChange }) {
         ))}
       </RowGroup>
       <Callout text={t(permission === 'unavailable' ? 'remindersOnWeb' : 'onboarding.permission')} />
-      {status !== 'free' && (
+      {account.paywall && (
         <Callout tone="primary" icon={Hourglass} text={t('onboarding.trial', { days: TRIAL_DAYS })} />
       )}
     </>

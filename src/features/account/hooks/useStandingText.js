@@ -5,7 +5,7 @@ import { useEntitlement } from './useEntitlement';
 
 /** The subscription in one line, with the trial's last day while it runs. */
 export function useStandingText() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('subscription');
   const formats = useFormats();
   const { status, trialEndsAt } = useEntitlement();
   return t(`standing.${status}`, { date: trialEndsAt && formats.date(localDate(new Date(trialEndsAt))) });

@@ -6,7 +6,6 @@ import { errorCodeOf } from '@/shared/api';
 import { ActionButton, Callout, Field, ListRow, Page, RowGroup } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { useCall } from '../hooks/useCall';
-import { useEntitlement } from '../hooks/useEntitlement';
 import { useSession } from '../hooks/useSession';
 
 // A keyboard without umlauts writes LÖSCHEN as LOESCHEN.
@@ -15,8 +14,7 @@ const spelling = (text) => foldText(text).replace('oe', 'o');
 export function DeleteAccountScreen() {
   const { t } = useTranslation('account');
   const go = useGo();
-  const { deleteAccount } = useSession();
-  const { status } = useEntitlement();
+  const { account, deleteAccount } = useSession();
   const { run, busy, failure, error } = useCall();
   const [typed, setTyped] = useState('');
   const word = t('deletion.word');
@@ -42,7 +40,7 @@ export function DeleteAccountScreen() {
         />
       </RowGroup>
       <Callout tone="warning" title={t('deletion.final')} text={t('deletion.reach')} />
-      {status === 'active' && <Callout text={t('deletion.subscription')} />}
+      {account.subscription === 'active' && <Callout text={t('deletion.subscription')} />}
       <Field
         label={t('deletion.label', { word })}
         value={typed}

@@ -20,7 +20,7 @@ const INCLUDED = [
 ];
 
 export function PaywallScreen() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('subscription');
   const { status } = useEntitlement();
   const settled = status === 'active' || status === 'free';
   return (
@@ -49,7 +49,7 @@ export function PaywallScreen() {
 }
 
 function LocalStates() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('subscription');
   const billing = useBilling();
   const { run, error } = useCall();
   if (!billing?.flipTo) return null;

@@ -93,7 +93,7 @@ function AccountSection() {
       <RowGroup>
         <ListRow
           icon={Sparkles}
-          title={t('account:paywall.title')}
+          title={t('subscription:paywall.title')}
           subtitle={useStandingText()}
           onPress={() => go('Paywall')}
         />

@@ -1,0 +1,46 @@
+export default {
+  banner: {
+    trial_one: 'Testphase: noch {{count}} Tag',
+    trial_other: 'Testphase: noch {{count}} Tage',
+    expired: 'Testphase oder Abo abgelaufen. Dein Tagebuch bleibt kostenlos',
+  },
+  standing: {
+    none: 'Kein Abo',
+    trial: 'Kostenlos testen bis {{date}}',
+    active: 'Dein Abo ist aktiv',
+    expired: 'Deine Testphase oder dein Abo ist abgelaufen',
+    free: 'Auf diesem Server ist alles kostenlos',
+  },
+  paywall: {
+    title: 'Abo',
+    unlocks: 'Ein Abo umfasst Assistent, Speisekarten-Scans, Einblicke und Wieder\u00adeinführungen.',
+    alwaysFree: 'Tagebuch, Lebensmittel\u00adsuche, Arzt\u00advorbereitung und alle Exporte bleiben kostenlos.',
+    locked: {
+      assistant: 'Für den Assistenten brauchst du ein Abo',
+      menuScan: 'Für Speisekarten-Scans brauchst du ein Abo',
+      reports: 'Für Einblicke brauchst du ein Abo',
+      reintroductions: 'Für Wiedereinführungen brauchst du ein Abo',
+    },
+    included: 'Enthalten',
+    features: {
+      assistant: { title: 'Assistent', text: 'Antworten, die deine Verträglichkeiten kennen' },
+      menuScan: { title: 'Speisekarten-Scans', text: 'Was du bestellen und wonach du fragen kannst' },
+      reports: { title: 'Einblicke', text: 'Muster pro Woche und Monat' },
+      reintroductions: { title: 'Wiedereinführungen', text: 'Ein Lebensmittel über einige Tage testen' },
+    },
+    choosePlan: 'Abo wählen',
+    plan: { monthly: 'Monatlich', yearly: 'Jährlich' },
+    renewal: { monthly: 'Eine Zahlung im Monat', yearly: 'Eine Zahlung im Jahr' },
+    subscribe: 'Abonnieren',
+    restore: 'Kauf wiederherstellen',
+    noCharge: 'Dieser Server nutzt eine Testabrechnung. Es wird nichts berechnet.',
+    bought: 'Danke. Alles ist freigeschaltet.',
+    restored: 'Dein Kauf wurde wiederhergestellt.',
+    nothingToRestore: 'Auf diesem Gerät wurde kein früherer Kauf gefunden.',
+    noStore: {
+      title: 'Hier lassen sich noch keine Abos kaufen',
+      text: 'Mit diesem Server ist kein App-Store verbunden. Frag den Betreiber nach einem Zugang.',
+    },
+    local: { title: 'Testabrechnung', expired: 'Jetzt ablaufen lassen', trial: 'Testphase neu starten' },
+  },
+};

@@ -1,0 +1,46 @@
+export default {
+  banner: {
+    trial_one: 'Free trial: {{count}} day left',
+    trial_other: 'Free trial: {{count}} days left',
+    expired: 'Trial or subscription ended. Your journal stays free',
+  },
+  standing: {
+    none: 'No subscription',
+    trial: 'Free trial until {{date}}',
+    active: 'Your subscription is active',
+    expired: 'Your trial or subscription has ended',
+    free: 'Everything is free on this server',
+  },
+  paywall: {
+    title: 'Subscription',
+    unlocks: 'One plan covers the assistant, menu scans, Insights and reintroductions.',
+    alwaysFree: 'Your journal, food search, doctor preparation and every export stay free.',
+    locked: {
+      assistant: 'The assistant needs a subscription',
+      menuScan: 'Menu scans need a subscription',
+      reports: 'Insights need a subscription',
+      reintroductions: 'Reintroductions need a subscription',
+    },
+    included: 'Included',
+    features: {
+      assistant: { title: 'Assistant', text: 'Answers that know your tolerances' },
+      menuScan: { title: 'Menu scans', text: 'What to order, and what to ask the waiter' },
+      reports: { title: 'Insights', text: 'Weekly and monthly patterns' },
+      reintroductions: { title: 'Reintroductions', text: 'Test one food over a few days' },
+    },
+    choosePlan: 'Choose a plan',
+    plan: { monthly: 'Monthly', yearly: 'Yearly' },
+    renewal: { monthly: 'One payment a month', yearly: 'One payment a year' },
+    subscribe: 'Subscribe',
+    restore: 'Restore purchase',
+    noCharge: 'This server uses test billing. Nothing is charged.',
+    bought: 'Thank you. Everything is unlocked.',
+    restored: 'Your purchase has been restored.',
+    nothingToRestore: 'No earlier purchase was found on this device.',
+    noStore: {
+      title: 'Subscriptions cannot be bought here yet',
+      text: 'No app store is connected to this server. Ask whoever runs it for access.',
+    },
+    local: { title: 'Test billing', expired: 'Expire now', trial: 'Restart the trial' },
+  },
+};

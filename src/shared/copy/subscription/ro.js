@@ -1,0 +1,47 @@
+export default {
+  banner: {
+    trial_one: 'Probă gratuită: încă {{count}} zi',
+    trial_few: 'Probă gratuită: încă {{count}} zile',
+    trial_other: 'Probă gratuită: încă {{count}} de zile',
+    expired: 'Proba sau abonamentul a expirat. Jurnalul rămâne gratuit',
+  },
+  standing: {
+    none: 'Fără abonament',
+    trial: 'Probă gratuită până pe {{date}}',
+    active: 'Abonamentul tău este activ',
+    expired: 'Perioada de probă sau abonamentul a expirat',
+    free: 'Pe acest server totul este gratuit',
+  },
+  paywall: {
+    title: 'Abonament',
+    unlocks: 'Un abonament include asistentul, scanarea meniurilor, tiparele și reintroducerile.',
+    alwaysFree: 'Jurnalul, căutarea alimentelor, pregătirea pentru medic și toate exporturile rămân gratuite.',
+    locked: {
+      assistant: 'Asistentul necesită un abonament',
+      menuScan: 'Scanarea meniurilor necesită un abonament',
+      reports: 'Tiparele și rapoartele necesită un abonament',
+      reintroductions: 'Reintroducerile necesită un abonament',
+    },
+    included: 'Ce include',
+    features: {
+      assistant: { title: 'Asistent', text: 'Răspunsuri care țin cont de toleranțele tale' },
+      menuScan: { title: 'Scanarea meniurilor', text: 'Ce să comanzi și ce să-i ceri ospătarului' },
+      reports: { title: 'Tipare', text: 'Rapoarte săptămânale și lunare' },
+      reintroductions: { title: 'Reintroduceri', text: 'Testezi un aliment timp de câteva zile' },
+    },
+    choosePlan: 'Alege un abonament',
+    plan: { monthly: 'Lunar', yearly: 'Anual' },
+    renewal: { monthly: 'O plată pe lună', yearly: 'O plată pe an' },
+    subscribe: 'Abonează-te',
+    restore: 'Restaurează achiziția',
+    noCharge: 'Acest server folosește plăți de test. Nu plătești nimic.',
+    bought: 'Mulțumim. Totul este deblocat.',
+    restored: 'Achiziția ta a fost restaurată.',
+    nothingToRestore: 'Nu am găsit nicio achiziție anterioară pe acest dispozitiv.',
+    noStore: {
+      title: 'Aici nu se pot cumpăra încă abonamente',
+      text: 'Acest server nu este conectat la un magazin de aplicații. Cere acces celui care îl administrează.',
+    },
+    local: { title: 'Plăți de test', expired: 'Încheie acum', trial: 'Reia perioada de probă' },
+  },
+};
