@@ -11,6 +11,10 @@ const dateFromDayNumber = (days) => new Date(days * DAY_MS).toISOString().slice(
 export const shiftDate = (date, days) => dateFromDayNumber(dayNumber(date) + days);
 export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
 
+/** Whether it is a day of the calendar, written as `YYYY-MM-DD`. */
+export const isCalendarDate = (value) =>
+  /^\d{4}-/.test(value) && !Number.isNaN(dayNumber(value)) && shiftDate(value, 0) === value;
+
 /** Both ends included; empty when the range is reversed. */
 export function datesBetween(from, to) {
   const first = dayNumber(from);

@@ -1,9 +1,18 @@
 import { foodById } from '../foods/index.js';
+import { mapJournal } from '../journal/mapJournal.js';
+import { mapRecordWords } from '../journal/ownWords.js';
+import { TABLES, TABLE_NAMES } from '../schema/tables.js';
 import { namesSubject } from './privateWords.js';
 
 export const PRIVACY_SWITCHES = ['name', 'cycle', 'alcohol', 'notes'];
 
 /** @typedef {Record<'name' | 'cycle' | 'alcohol' | 'notes', boolean>} Include A switch that is not given is on. */
+
+/** For each table, its `[field, kind]` pairs whose kind passes the test. */
+const fieldsWhere = (test) =>
+  new Map(TABLE_NAMES.map((table) => [table, Object.entries(TABLES[table].fields).filter(([, kind]) => test(kind))]));
+
+const REFERENCES = fieldsWhere((kind) => kind.refersTo);
 
 /**
  * What the switches let through. Everything that is exported is made from the results of these functions,
@@ -11,49 +20,51 @@ export const PRIVACY_SWITCHES = ['name', 'cycle', 'alcohol', 'notes'];
  * @param {Include} include
  * @param {object[]} factors
  */
-export function privacyFilter({ name = true, cycle = true, alcohol = true, notes = true }, factors) {
-  const subjects = [!cycle && 'cycle', !alcohol && 'alcohol'].filter(Boolean);
+export function privacyFilter(include, factors) {
+  const isOff = (name) => include[name] === false;
+  const subjects = ['cycle', 'alcohol'].filter(isOff);
   const allowsText = (text) => !namesSubject(text, subjects);
   const text = (words) => (allowsText(words) ? words : null);
-  const note = (words) => (notes ? text(words) : null);
+  const emptied = fieldsWhere((kind) => isOff(kind.hiddenBy));
 
-  const hiddenFactors = new Set(factors.filter((factor) => !allowsText(factor.name)).map(({ id }) => id));
-  if (!alcohol) hiddenFactors.add('alcohol');
-  const allowsFactor = ({ factorId }) => !hiddenFactors.has(factorId);
-  const allowsFood = ({ foodId, freeText }) =>
-    foodId ? alcohol || foodById(foodId)?.category !== 'alcohol' : allowsText(freeText);
+  const isAlcohol = (table, id) =>
+    table === 'Food' ? foodById(id)?.category === 'alcohol' : table === 'Factor' && id === 'alcohol';
 
-  const meal = (record) => {
-    const items = record.items.filter(allowsFood).map((item) => ({ ...item, amount: text(item.amount) }));
-    const allHidden = items.length === 0 && record.items.length > 0;
-    return allHidden ? [] : [{ ...record, items, note: note(record.note) }];
-  };
+  /** A record that refers to a hidden one is hidden too, so both questions are about one journal. */
+  function within(journal) {
+    const answers = new Map();
+    function allowsId(table, id) {
+      if (subjects.length === 0) return true;
+      if (isOff('alcohol') && isAlcohol(table, id)) return false;
+      const listed = journal[TABLES[table]?.list];
+      if (!listed) return true;
+      const key = `${table}/${id}`;
+      if (!answers.has(key)) {
+        // Set first, in case records refer to each other.
+        answers.set(key, true);
+        const record = listed.find((each) => each.id === id);
+        answers.set(key, !record || shared(table, record) !== null);
+      }
+      return answers.get(key);
+    }
 
-  const day = ({ date, log, meals, symptoms, factorValues, doses }) => ({
-    date,
-    log: cycle ? log : { ...log, menstruating: null, cycleDay: null },
-    meals: meals.flatMap(meal),
-    symptoms: symptoms.map((symptom) => ({ ...symptom, label: text(symptom.label) })),
-    factorValues: factorValues.filter(allowsFactor).map((value) => ({ ...value, note: note(value.note) })),
-    doses: doses.filter(allowsFactor).map((dose) => ({ ...dose, amount: text(dose.amount) })),
-  });
+    function shared(table, record) {
+      const refersToHidden = ([field, { refersTo }]) => record[field] && !allowsId(refersTo, record[field]);
+      if ((isOff('alcohol') && isAlcohol(table, record.id)) || REFERENCES.get(table).some(refersToHidden)) return null;
+      const kept = emptied.get(table).reduce((rest, [field]) => ({ ...rest, [field]: null }), record);
+      return subjects.length > 0 ? mapRecordWords(table, kept, text) : kept;
+    }
+    return { allowsId, shared };
+  }
 
+  const { allowsId } = within({ factors });
   return {
     text,
     allowsText,
-    allowsFood,
-    allowsComparison: (comparison) => (comparison.kind === 'period' ? cycle : allowsFactor(comparison)),
+    allowsFood: ({ foodId, freeText }) => (foodId ? allowsId('Food', foodId) : allowsText(freeText)),
+    allowsComparison: ({ kind, factorId }) => (kind === 'period' ? !isOff('cycle') : allowsId('Factor', factorId)),
 
-    /** Allergies are never held back, whatever they name. @param {import('../journal/days.js').Journal} journal */
-    journal: ({ profile, days, tolerances, reintroductions }) => ({
-      profile: name ? profile : { ...profile, name: null, birthDate: null },
-      days: days.map(day),
-      factors: factors.filter(({ id }) => !hiddenFactors.has(id)),
-      tolerances: tolerances.filter(allowsFood),
-      reintroductions: reintroductions.filter(allowsFood).map((test) => ({
-        ...test,
-        checks: test.checks.map((check) => ({ ...check, note: note(check.note) })),
-      })),
-    }),
+    /** @param {import('../journal/days.js').Journal} journal */
+    journal: (journal) => mapJournal(journal, within(journal).shared),
   };
 }

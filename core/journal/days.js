@@ -1,5 +1,8 @@
+import { TABLES, TABLE_NAMES, childTablesOf } from '../schema/tables.js';
+
 /**
  * Everything recorded for one date. Each record is its table's fields plus `id`.
+ * Every table that is declared as `dated` has its part here.
  * @typedef {object} Day
  * @property {string} date
  * @property {object} log The DayLog's fields; only `date` when there is no such row.
@@ -19,11 +22,16 @@
  * @property {object[]} reintroductions Each with its `checks`.
  */
 
-export const DAY_TABLES = ['DayLog', 'Meal', 'MealItem', 'Symptom', 'FactorValue', 'Dose'];
-export const UNDATED_TABLES = ['Profile', 'Factor', 'Tolerance', 'Reintroduction', 'ReintroCheck'];
-export const BAD_DAY_INTENSITY = 4;
+const isInJournal = (table) => !TABLES[table].parent && (TABLES[table].list ?? TABLES[table].single);
+const withChildren = (tables) => tables.flatMap((table) => [table, ...childTablesOf(table)]);
 
-const MEASURES = ['sleepHours', 'sleepQuality', 'stress', 'energy', 'transit', 'cycleDay', 'menstruating'];
+/** The tables whose records stand directly in a Day, and directly in the Journal. */
+export const DAY_PARTS = TABLE_NAMES.filter((table) => TABLES[table].dated);
+export const JOURNAL_PARTS = TABLE_NAMES.filter((table) => isInJournal(table) && !TABLES[table].dated);
+
+export const DAY_TABLES = withChildren(DAY_PARTS);
+export const UNDATED_TABLES = withChildren(JOURNAL_PARTS);
+export const BAD_DAY_INTENSITY = 4;
 
 /** Orders records by a field, then by id, so that every device shows ties alike. */
 export const byField = (field) => (a, b) => {
@@ -32,61 +40,65 @@ export const byField = (field) => (a, b) => {
   return a.id < b.id ? -1 : 1;
 };
 
-/** @returns {Day} */
-export const emptyDay = (date) => ({ date, log: { date }, meals: [], symptoms: [], factorValues: [], doses: [] });
+const DAY_LISTS = DAY_PARTS.map((table) => TABLES[table].list).filter(Boolean);
 
-/** Copies of `parents`, each holding its children under `as`. Children without a parent are left out. */
-function nest(parents, children, { as, parentField, orderBy }) {
-  const byId = new Map(parents.map((parent) => [parent.id, { ...parent, [as]: [] }]));
-  for (const child of children) byId.get(child[parentField])?.[as].push(child);
-  for (const parent of byId.values()) parent[as].sort(byField(orderBy));
-  return [...byId.values()];
+/** @returns {Day} */
+export function emptyDay(date) {
+  const day = { date, log: { date } };
+  for (const list of DAY_LISTS) day[list] = [];
+  return day;
+}
+
+/** Puts a table's records, in order, into what `holderOf` gives for each. One that has no holder is left out. */
+function fileRecords(table, records, holderOf) {
+  const { list, single, orderBy, listedIf } = TABLES[table];
+  const toSort = [];
+  for (const record of withTheirChildren(table, records)) {
+    const holder = holderOf(record);
+    if (!holder || listedIf?.(record) === false) continue;
+    if (single) holder[single] = record;
+    else if (holder[list].push(record) === 2 && orderBy) toSort.push(holder[list]);
+  }
+  for (const filed of toSort) filed.sort(byField(orderBy));
+}
+
+function withTheirChildren(table, records) {
+  const children = childTablesOf(table);
+  if (children.length === 0) return records[table] ?? [];
+  const parents = new Map(records[table]?.map((parent) => [parent.id, { ...parent }]));
+  for (const child of children) {
+    const { list, parent } = TABLES[child];
+    for (const entry of parents.values()) entry[list] = [];
+    fileRecords(child, records, (record) => parents.get(record[parent.field]));
+  }
+  return parents.values();
 }
 
 /** @param {Record<string, object[]>} records Live records by table name. @returns {Day[]} */
-export function assembleDays({ DayLog = [], Meal = [], MealItem = [], Symptom = [], FactorValue = [], Dose = [] }) {
+export function assembleDays(records) {
   const days = new Map();
   const dayOn = (date) => days.get(date) ?? days.set(date, emptyDay(date)).get(date);
-  const file = (records, list) => records.forEach((record) => dayOn(record.dayLogId)[list].push(record));
-
-  for (const log of DayLog) dayOn(log.date).log = log;
-  file(nest(Meal, MealItem, { as: 'items', parentField: 'mealId', orderBy: 'position' }), 'meals');
-  file(Symptom, 'symptoms');
-  file(FactorValue, 'factorValues');
-  file(Dose, 'doses');
-  for (const day of days.values()) {
-    day.meals.sort(byField('time'));
-    day.symptoms.sort(byField('onset'));
-    day.doses.sort(byField('time'));
-  }
+  for (const table of DAY_PARTS) fileRecords(table, records, (record) => dayOn(record[TABLES[table].dated]));
   return [...days.values()].sort(byField('date'));
 }
 
 /** @param {Record<string, object[]>} records Live records by table name. @returns {Journal} */
 export function assembleJournal(records) {
-  const { Profile = [], Factor = [], Tolerance = [], Reintroduction = [], ReintroCheck = [] } = records;
-  return {
-    profile: Profile[0] ?? {},
-    days: assembleDays(records),
-    factors: [...Factor].sort(byField('position')),
-    tolerances: Tolerance.filter((tolerance) => tolerance.verdict),
-    reintroductions: nest(Reintroduction, ReintroCheck, {
-      as: 'checks',
-      parentField: 'reintroductionId',
-      orderBy: 'dayIndex',
-    }).sort(byField('startDate')),
-  };
+  const journal = { days: assembleDays(records) };
+  for (const table of JOURNAL_PARTS) {
+    const { list, single } = TABLES[table];
+    journal[list ?? single] = list ? [] : {};
+    fileRecords(table, records, () => journal);
+  }
+  return journal;
 }
 
 /** A day whose values were all cleared again still has rows, but is not logged. */
-export function isLoggedDay({ log, meals, symptoms, factorValues, doses }) {
-  return (
-    meals.length + symptoms.length + doses.length > 0 ||
-    log.noSymptoms === true ||
-    MEASURES.some((field) => log[field] != null) ||
-    factorValues.some((value) => value.present != null)
-  );
-}
+export const isLoggedDay = (day) =>
+  DAY_PARTS.some((table) => {
+    const { list, single, logsDay = Boolean } = TABLES[table];
+    return list ? day[list]?.some(logsDay) : day[single] && logsDay(day[single]);
+  });
 
 /** 1 to 5 with symptoms, 0 when "No symptoms" was confirmed, null when the day does not say. */
 export function worstIntensity({ log, symptoms }) {

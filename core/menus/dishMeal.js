@@ -1,7 +1,7 @@
 import { putRow } from '../sync/changes.js';
 import { localDate, localTime } from '../basics/dates.js';
 import { mealTypeAt } from '../journal/timeOfDay.js';
-import { MAX_NAME_LENGTH } from '../schema/values.js';
+import { MAX_NAME_LENGTH } from '../schema/limits.js';
 
 /** One meal for now, holding the foods found in a dish, or its name if there were none. The Meal comes first. */
 export function dishMealChanges({ name, original, foodIds }, now = new Date()) {

@@ -1,5 +1,5 @@
 import { TABLES } from './tables.js';
-import { identifier } from './values.js';
+import { identifier, schemaOf } from './values.js';
 
 /**
  * Why a value cannot be stored. The app translates `code`; `limit` is the bound that was passed.
@@ -18,7 +18,7 @@ export function fieldProblem(table, field, value) {
   const { fields, required } = TABLES[table];
   if (!Object.hasOwn(fields, field)) return { code: 'unknown_field', field };
   if (value === null) return required.includes(field) ? { code: 'required', field } : null;
-  const result = fields[field].safeParse(value);
+  const result = schemaOf(fields[field]).safeParse(value);
   return result.success ? null : problemFrom(result.error.issues[0], field);
 }
 
@@ -44,4 +44,10 @@ export function wholeRowProblem(table, rowId, payload) {
   const missing = required.find((field) => payload[field] == null);
   if (missing) return { code: 'required', field: missing };
   return idFrom && idFrom(payload) !== rowId ? { code: 'bad_value', field: 'rowId' } : null;
+}
+
+/** Checks what a merge did to a stored row. @returns {Problem | null} */
+export function fixedFieldProblem(table, before, after) {
+  const field = TABLES[table].fixed?.find((name) => before?.[name] != null && after[name] !== before[name]);
+  return field ? { code: 'fixed_field', field } : null;
 }

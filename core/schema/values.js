@@ -1,8 +1,7 @@
 import { z } from 'zod';
+import { MAX_NOTE_LENGTH } from './limits.js';
 
-export const MAX_NOTE_LENGTH = 2000;
-export const MAX_NAME_LENGTH = 120;
-export const MAX_FACTOR_NAME_LENGTH = 30;
+export * from './limits.js';
 
 // PostgreSQL stores neither NUL nor half a surrogate pair. With the u flag a whole pair is one character.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
@@ -18,8 +17,6 @@ export const textUpTo = (max) =>
     .refine((value) => !UNSTORABLE.test(value), { error: 'bad_text' });
 
 export const nameUpTo = (max) => textUpTo(max).refine((value) => value.trim() !== '', { error: 'empty' });
-
-export const wholeNumber = (min, max) => z.int().min(min).max(max);
 
 /**
  * A list of at most `max` items, checked only as far as its first fault. Zod would report every one, which for a
@@ -37,9 +34,33 @@ export const listUpTo = (max, item) =>
   }, z.array(item));
 
 export const noteText = textUpTo(MAX_NOTE_LENGTH);
-export const shortText = textUpTo(MAX_NAME_LENGTH);
 export const identifier = z.string().regex(/^[\w./:-]{1,128}$/);
 export const calendarDate = z.iso.date();
-export const clockTime = z.iso.time({ precision: -1 });
-export const instant = z.iso.datetime();
-export const oneToFive = wholeNumber(1, 5);
+
+const between = (number, { min = -Infinity, max = Infinity }) => number.min(min).max(max);
+
+/** The schema of an object with the named `fields`, which may be null or absent unless `required`. */
+export function schemaOfFields({ fields, required }, names = Object.keys(fields)) {
+  const schemaFor = (name) => (required.includes(name) ? schemaOf(fields[name]) : schemaOf(fields[name]).nullish());
+  return z.object(Object.fromEntries(names.map((name) => [name, schemaFor(name)])));
+}
+
+const BUILDERS = {
+  text: ({ max, filled }) => (filled ? nameUpTo(max) : textUpTo(max)),
+  choice: ({ options }) => z.enum(options),
+  boolean: () => z.boolean(),
+  decimal: (kind) => between(z.number(), kind),
+  integer: (kind) => between(z.int(), kind),
+  date: () => calendarDate,
+  time: () => z.iso.time({ precision: -1 }),
+  instant: () => z.iso.datetime(),
+  id: () => identifier,
+  list: ({ max, item }) => listUpTo(max, schemaOf(item)),
+  group: (kind) => schemaOfFields(kind).strict(),
+  object: () => z.looseObject({}),
+};
+
+const built = new Map();
+
+/** @param {import('./kinds.js').Kind} kind @returns {z.ZodType} */
+export const schemaOf = (kind) => built.get(kind) ?? built.set(kind, BUILDERS[kind.type](kind)).get(kind);

@@ -21,7 +21,7 @@ export function inChunks(list) {
 
 function anchorOf({ table, payload }) {
   if (!payload) return null;
-  return payload[TABLES[table].parent?.field ?? (table === 'DayLog' ? 'date' : 'dayLogId')] ?? null;
+  return payload[TABLES[table].parent?.field ?? TABLES[table].dated] ?? null;
 }
 
 export const rowsOf = (db, userId) => db.selectFrom('syncRows').where('userId', '=', userId);

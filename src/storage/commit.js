@@ -58,8 +58,9 @@ export async function commitChanges(sql, changes, now) {
   if (edited.length === 0) return { undo: [] };
 
   const dayLogs = edited
-    .filter((row) => row.payload?.dayLogId)
-    .map((row) => putRow('DayLog', { date: row.payload.dayLogId }));
+    .map((row) => row.payload?.[TABLES[row.table].dated])
+    .filter(Boolean)
+    .map((date) => putRow('DayLog', { date }));
   await working.load([...dayLogs, ...edited.map(parentOf)]);
   for (const row of edited) refuseIf(parentOf(row) && working.isDeleted(parentOf(row)) && DELETED, row);
   for (const dayLog of dayLogs) applyChange(working, dayLog, now);

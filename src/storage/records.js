@@ -1,4 +1,5 @@
 import { DAY_TABLES, UNDATED_TABLES, assembleDays, assembleJournal } from '#core/journal/days.js';
+import { recordOf } from '#core/schema/records.js';
 import { TABLES } from '#core/schema/tables.js';
 import { IN_LIST, shownRows } from './rows.js';
 
@@ -42,18 +43,18 @@ async function readSelections(sql, selections) {
     selections.flatMap(({ params }) => params),
   );
   return Object.fromEntries(
-    selections.map(({ table }) => {
-      const unset = Object.fromEntries(Object.keys(TABLES[table].fields).map((field) => [field, null]));
-      return [table, JSON.parse(found[table]).map(([id, payload]) => ({ id, ...unset, ...payload }))];
-    }),
+    selections.map(({ table }) => [
+      table,
+      JSON.parse(found[table]).map(([id, payload]) => recordOf(table, id, payload)),
+    ]),
   );
 }
 
 function daySelections(range) {
   return DAY_TABLES.map((table) => {
-    const { parent } = TABLES[table];
-    if (!parent) return selection(table, { [table === 'DayLog' ? 'date' : 'dayLogId']: range });
-    const { clause, params } = condition('dayLogId', range);
+    const { parent, dated } = TABLES[table];
+    if (!parent) return selection(table, { [dated]: range });
+    const { clause, params } = condition(TABLES[parent.table].dated, range);
     return { table, clause: `${parent.field} IN (SELECT id FROM ${parent.table} WHERE ${clause})`, params };
   });
 }

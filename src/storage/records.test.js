@@ -70,6 +70,7 @@ test('reading and saving a day never walks a whole table', async () => {
   const store = await openTestStore({
     connection: { ...connection, getAllAsync: explained('getAllAsync'), runAsync: explained('runAsync') },
   });
+  steps.length = 0;
   const { undo } = await store.commit(mealOn('2026-03-01'));
   await store.days('2026-03-01', '2026-03-01');
   await store.commit(undo);

@@ -52,7 +52,7 @@ export function createWorkingSet(sql) {
   function dateOf(row) {
     const parent = parentOf(row);
     const dated = parent ? (before(parent) ?? current(parent)) : row;
-    return dated?.table === 'DayLog' ? dated.rowId : dated?.payload?.dayLogId;
+    return dated?.payload?.[TABLES[dated.table].dated];
   }
 
   async function save() {

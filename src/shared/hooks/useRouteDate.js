@@ -1,10 +1,10 @@
 import { useRoute } from '@react-navigation/native';
-import { calendarDate } from '#core/schema/values.js';
+import { isCalendarDate } from '#core/basics/dates.js';
 import { useToday } from './useClock';
 
 /** The date that the route names, or else `fallback` or today. A link can hold anything, even a day after today. */
 export function useRouteDate(fallback) {
   const today = useToday();
   const asked = useRoute().params?.date;
-  return { today, date: calendarDate.safeParse(asked).success ? asked : (fallback ?? today) };
+  return { today, date: isCalendarDate(asked) ? asked : (fallback ?? today) };
 }

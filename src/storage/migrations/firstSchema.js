@@ -1,4 +1,4 @@
-// Released files were made by this text, so it never changes. A new field or table is a new migration.
+// Released files were made by this text, so it never changes. Later fields and tables come from core/schema.
 
 const FIELDS = {
   Profile:
@@ -34,8 +34,6 @@ const INDEXES = [
   ['ChatMessage', 'createdAt'],
 ];
 
-// A row is kept as the JSON that it travels as, so no value changes on its way through SQLite.
-// Each field is also a generated column, for queries and indexes.
 function syncedTable([table, fields]) {
   const columns = fields.split(' ').map((field) => `"${field}" AS (payload ->> '$.${field}')`);
   return `CREATE TABLE ${table} (id TEXT PRIMARY KEY NOT NULL, payload TEXT NOT NULL, stamps TEXT NOT NULL, ${columns});`;

@@ -1,4 +1,9 @@
+import { schemaVersion } from '#core/schema/version.js';
+import { readLocal, writeLocal } from '../localValues.js';
+import { addDeclaredTables } from './declaredTables.js';
 import { FIRST_SCHEMA } from './firstSchema.js';
+
+const DECLARED = 'schema.version';
 
 /** SQL scripts, oldest first. A file's `user_version` is how many of them it has had. Only ever append. */
 export const MIGRATIONS = [FIRST_SCHEMA];
@@ -7,8 +12,11 @@ export const MIGRATIONS = [FIRST_SCHEMA];
 export async function migrate(sql, migrations) {
   const [{ user_version: version }] = await sql.all('PRAGMA user_version');
   if (version > migrations.length) throw new Error('This journal was saved by a newer version of the app');
-  if (version === migrations.length) return false;
   for (const script of migrations.slice(version)) await sql.exec(script);
-  await sql.exec(`PRAGMA user_version = ${migrations.length}`);
-  return version > 0;
+  if (version < migrations.length) await sql.exec(`PRAGMA user_version = ${migrations.length}`);
+  if ((await readLocal(sql, DECLARED)) !== schemaVersion()) {
+    await addDeclaredTables(sql);
+    await writeLocal(sql, DECLARED, schemaVersion());
+  }
+  return version > 0 && version < migrations.length;
 }

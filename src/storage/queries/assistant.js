@@ -1,12 +1,11 @@
-import { CONTEXT_DAYS, contextSchema } from '#core/assistant/context.js';
+import { CONTEXT_DAYS, contextOf } from '#core/assistant/sharedFields.js';
 import { localDate, shiftDate } from '#core/basics/dates.js';
 import { byField } from '#core/journal/days.js';
 
-/** What a question or a menu scan carries. The schema drops every field that the server has no use for. */
+/** What a question or a menu scan carries. */
 export async function readContext(store, locale) {
   const today = localDate();
-  const { profile, tolerances, days } = await store.journal({ from: shiftDate(today, 1 - CONTEXT_DAYS), to: today });
-  return contextSchema.parse({ locale, profile, tolerances, logs: days });
+  return contextOf(await store.journal({ from: shiftDate(today, 1 - CONTEXT_DAYS), to: today }), locale);
 }
 
 /** The latest `limit` messages, oldest first. */

@@ -1,5 +1,5 @@
 import { FOODS } from '#core/foods/index.js';
-import { MAX_FACTOR_NAME_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '#core/schema/values.js';
+import { MAX_FACTOR_NAME_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '#core/schema/limits.js';
 import { SYMPTOM_TYPES } from '#core/schema/choices.js';
 import { generateJournal } from '../generateJournal.js';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { newRowId } from '#core/sync/changes.js';
 import { editedDoses, usualDoseOf } from '#core/factors/index.js';
 import { timeNowOn } from '#core/journal/timeOfDay.js';
-import { MAX_NAME_LENGTH } from '#core/schema/values.js';
+import { MAX_NAME_LENGTH } from '#core/schema/limits.js';
 import { ActionButton, ChoiceGroup, Cluster, Field, Panel, RoundButton, TimeField } from '@/shared/components';
 import { useFactorText } from '../hooks/useFactorText';
 import { AnswerChoice } from './AnswerFields';

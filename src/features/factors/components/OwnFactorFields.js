@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '#core/schema/values.js';
+import { MAX_NAME_LENGTH } from '#core/schema/limits.js';
 import { FACTOR_KINDS } from '#core/schema/choices.js';
 import { ChoiceGroup, Field } from '@/shared/components';
 import { useFactorText } from '../hooks/useFactorText';

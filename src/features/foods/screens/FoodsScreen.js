@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { MAX_NAME_LENGTH } from '#core/schema/values.js';
+import { MAX_NAME_LENGTH } from '#core/schema/limits.js';
 import { AppText, Field, Page, RoundButton } from '@/shared/components';
 import { CategoryList } from '../components/CategoryList';
 import { PersonalLinks } from '../components/PersonalLinks';

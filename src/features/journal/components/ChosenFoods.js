@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { itemKey, itemName } from '#core/foods/index.js';
-import { MAX_NAME_LENGTH } from '#core/schema/values.js';
+import { MAX_NAME_LENGTH } from '#core/schema/limits.js';
 import { RatingBadge, useVerdicts } from '@/features/foods';
 import { AppText, Cluster, Field, Labelled, RoundButton } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';

@@ -4,7 +4,6 @@ import { TABLES } from '#core/schema/tables.js';
 import { ActionButton, AppText, Cluster, Panel } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { useSave } from '@/storage';
-import { editorRoute } from '../editorRoute';
 
 /** @param {{failure: import('@/storage/outbox').FailedEntry, title: string, details: string, reason?: string, onRetry: () => void}} props */
 export function FailedEntry({ failure: { row, problem }, title, details, reason, onRetry }) {
@@ -12,7 +11,7 @@ export function FailedEntry({ failure: { row, problem }, title, details, reason,
   const go = useGo();
   const save = useSave();
 
-  const route = editorRoute(row);
+  const route = row.payload && TABLES[row.table].editor?.({ id: row.rowId, ...row.payload });
   const canDelete = row.payload && !TABLES[problem.table].keyed;
 
   const action = (name, variant, onPress) => (
