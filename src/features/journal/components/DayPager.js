@@ -7,7 +7,7 @@ import { useFormats, useGo } from '@/shared/hooks';
 import { TOUCH_TARGET, space } from '@/shared/theme';
 import { IntensityCell } from './IntensityCell';
 
-function WeekStrip({ date, lastDate, weekEnd, days, onChange }) {
+function SevenDays({ date, lastDate, weekEnd, days, onChange }) {
   const { t } = useTranslation('journal');
   const formats = useFormats();
   return (
@@ -49,7 +49,7 @@ export function DayPager({ date, today, lastDate, weekEnd, days, onChange }) {
         />
         <RoundButton icon={Search} label={t('search.title')} onPress={() => go('JournalSearch')} />
       </View>
-      <WeekStrip {...{ date, lastDate, weekEnd, days, onChange }} />
+      <SevenDays {...{ date, lastDate, weekEnd, days, onChange }} />
     </View>
   );
 }
