@@ -16,7 +16,7 @@ export function PagerPill({ label, previousLabel, nextLabel, onPrevious, onNext,
   );
   return (
     <View style={[styles.pill, style]}>
-      <RoundButton plain icon={ChevronLeft} label={previousLabel} disabled={!onPrevious} onPress={onPrevious} />
+      <RoundButton plain repeats icon={ChevronLeft} label={previousLabel} disabled={!onPrevious} onPress={onPrevious} />
       {onPress ? (
         <Tap label={pressLabel} style={styles.middle} onPress={onPress}>
           {words}
@@ -24,7 +24,7 @@ export function PagerPill({ label, previousLabel, nextLabel, onPrevious, onNext,
       ) : (
         <View style={styles.middle}>{words}</View>
       )}
-      <RoundButton plain icon={ChevronRight} label={nextLabel} disabled={!onNext} onPress={onNext} />
+      <RoundButton plain repeats icon={ChevronRight} label={nextLabel} disabled={!onNext} onPress={onNext} />
     </View>
   );
 }

@@ -9,8 +9,8 @@ export function SteppedField({ onStep, ...field }) {
   const { t } = useTranslation();
   const steppers = (
     <>
-      <RoundButton icon={Minus} label={t('less', { name: field.label })} onPress={() => onStep(-1)} />
-      <RoundButton icon={Plus} label={t('more', { name: field.label })} onPress={() => onStep(1)} />
+      <RoundButton repeats icon={Minus} label={t('less', { name: field.label })} onPress={() => onStep(-1)} />
+      <RoundButton repeats icon={Plus} label={t('more', { name: field.label })} onPress={() => onStep(1)} />
     </>
   );
   return <Field selectTextOnFocus after={steppers} {...field} />;

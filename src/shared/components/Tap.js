@@ -1,25 +1,20 @@
-import { useId } from 'react';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { tick } from '../platform/haptics';
-import { isSecondTap } from './secondTap';
+import { createTapGuard } from './tapGuard';
 
-let lastTapped;
-
-/** The base of everything tappable: a role, pressed feedback and a haptic tick. */
-export function Tap({ role = 'button', label, onPress, disabled, children, ...rest }) {
-  const id = useId();
+/**
+ * The base of everything tappable: a role, pressed feedback and a haptic tick. A double tap counts once.
+ * @param {object} props
+ * @param {boolean} [props.repeats] Every tap counts, however quick, as on a stepper.
+ */
+export function Tap({ role = 'button', label, onPress, disabled, repeats, style, children, ...rest }) {
+  const [counts] = useState(createTapGuard);
 
   function press() {
     tick();
     onPress();
-  }
-
-  // A double tap would take a choice back, or answer on whatever its first half brought under the finger.
-  // Only the same button, such as a stepper, counts twice.
-  function tap(event) {
-    if (isSecondTap(event) && (role !== 'button' || lastTapped !== id)) return;
-    lastTapped = id;
-    press();
   }
 
   // Browsers press a button on Space, but not a checkbox, radio or switch that is drawn by hand.
@@ -35,7 +30,8 @@ export function Tap({ role = 'button', label, onPress, disabled, children, ...re
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={tap}
+      style={[styles.base, style]}
+      onPress={(event) => counts(event, repeats) && press()}
       onKeyDown={pressOnSpace}
       {...rest}
     >
@@ -43,3 +39,6 @@ export function Tap({ role = 'button', label, onPress, disabled, children, ...re
     </TouchableRipple>
   );
 }
+
+// Android stops drawing the children of a rounded, clipping view whose border width is removed rather than set to 0.
+const styles = StyleSheet.create({ base: { borderWidth: 0 } });

@@ -1,12 +1,13 @@
-const DOUBLE_TAP_MS = 350;
-const SAME_PLACE = 24;
+// From one lift of the finger to the next.
+const DOUBLE_TAP_MS = 400;
+const SAME_PLACE = 48;
 
-let first = { at: -Infinity };
+let previous = { at: -Infinity };
 
-/** Whether this press is the second half of a double tap. It has to be asked about every press. */
+/** Whether this press comes soon after the one before, and near it. It has to be asked about every press. */
 export function isSecondTap(event) {
-  const { pageX, pageY, timestamp } = event?.nativeEvent ?? {};
-  const isSecond = timestamp - first.at < DOUBLE_TAP_MS && Math.hypot(pageX - first.x, pageY - first.y) < SAME_PLACE;
-  if (!isSecond) first = { at: timestamp, x: pageX, y: pageY };
+  const { pageX: x, pageY: y, timestamp: at } = event?.nativeEvent ?? {};
+  const isSecond = at - previous.at < DOUBLE_TAP_MS && Math.hypot(x - previous.x, y - previous.y) < SAME_PLACE;
+  previous = { at, x, y };
   return isSecond;
 }

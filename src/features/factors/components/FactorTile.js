@@ -27,6 +27,7 @@ export function FactorTile({ factor, entry, onPress, onLongPress }) {
     <Tap
       label={state}
       accessibilityHint={t(`tapHint.${kind}`)}
+      repeats={kind === 'count'}
       onPress={onPress}
       onLongPress={onLongPress}
       style={[styles.tile, present === true && styles.yes, present === false && styles.no]}
