@@ -3,9 +3,11 @@ import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { followHabits } from '#core/wording/format.js';
 import { SessionProvider } from '@/features/account';
 import { deviceLanguage, setLanguage } from '@/shared/copy';
 import { NativeRoots } from '@/shared/platform/NativeRoots';
+import { deviceHabits } from '@/shared/platform/regionalHabits';
 import { LookContext, useDeviceLook } from '@/shared/theme';
 import { SingleTabGate } from '@/storage';
 import { paperThemeFor } from './libraryThemes';
@@ -17,6 +19,7 @@ export function App() {
   const [worded, setWorded] = useState(false);
 
   useEffect(() => {
+    followHabits(deviceHabits());
     // If the language cannot be loaded, English is better than a blank screen.
     const show = () => setWorded(true);
     setLanguage(deviceLanguage())

@@ -1,6 +1,6 @@
 import { factorName } from '../factors/index.js';
 import { foodName, itemName } from '../foods/index.js';
-import { dateText, numberText } from '../wording/format.js';
+import { clockText, dateText, numberText } from '../wording/format.js';
 import { describeComparison, describeSuspect } from '../patterns/index.js';
 import { createTranslator, symptomName } from '../wording/translator.js';
 import { languageOf } from '../schema/choices.js';
@@ -31,6 +31,7 @@ export function wordsFor(locale, factors) {
     item,
     inSentence,
     date: (date, style) => dateText(date, language, style),
+    time: (time) => clockText(time, language),
     number: (number) => numberText(number, language),
     food: (foodId) => foodName(foodId, language),
     itemWithAmount: (mealItem) => (mealItem.amount ? `${item(mealItem)} (${mealItem.amount})` : item(mealItem)),

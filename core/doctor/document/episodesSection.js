@@ -11,7 +11,8 @@ const MEAL_ORDER = ['avoid', 'unrated', 'moderate', 'safe'];
 const unbroken = (text) => text && text.replaceAll(' ', '\u00a0');
 
 function onsetCell({ date, onset, symptoms }, words) {
-  const time = symptoms[0].approximate ? words.t('episodes.about', { value: onset }) : onset;
+  const clock = words.time(onset);
+  const time = symptoms[0].approximate ? words.t('episodes.about', { value: clock }) : clock;
   return [{ lead: words.date(date) }, { text: time }];
 }
 

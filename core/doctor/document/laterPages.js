@@ -49,7 +49,7 @@ function dayHtml(date, entries, words) {
   const inline = (entry, index) =>
     markup`${index > 0 && ' · '}${[entry.name, entryText(entry, words)].filter(Boolean).join(': ')}${noteHtml(entry)}`;
   const row = (entry) =>
-    markup`<tr class="${entry.kind}"><td></td><td>${entry.time}</td><td>${entry.name}</td><td>${entryText(entry, words)}${noteHtml(entry)}</td></tr>`;
+    markup`<tr class="${entry.kind}"><td></td><td>${words.time(entry.time)}</td><td>${entry.name}</td><td>${entryText(entry, words)}${noteHtml(entry)}</td></tr>`;
   const heading = `${words.date(date, 'weekday')} ${words.date(date)}`;
   return markup`<tbody><tr><th scope="rowgroup">${heading}</th><td colspan="3" class="quiet">${untimed.map(inline)}</td></tr>${entries.filter(({ time }) => time).map(row)}</tbody>`;
 }

@@ -55,7 +55,7 @@ thead th { padding-top: 0; font-size: 7.5pt; font-weight: normal; color: ${QUIET
 .journal { font-size: 8pt; }
 .journal thead th { padding: 2mm 0 1mm; color: #000; font-weight: bold; border-bottom: 0.25mm solid #000; }
 .journal .date { width: 17%; }
-.journal .time { width: 7%; }
+.journal .time { width: 9%; }
 .journal .name { width: 20%; }
 .journal td, .journal th { padding-top: 0.25mm; padding-bottom: 0.25mm; }
 .journal tbody { page-break-inside: avoid; }
@@ -128,7 +128,7 @@ const SCREEN = `
   .axis span:nth-child(even) { display: none; }
   .journal, .journal tbody, .journal tr:first-child, .journal th, .journal td { display: block; font-size: 0.8125rem; }
   .journal thead, .journal td:empty:first-child { display: none; }
-  .journal tr { display: grid; grid-template-columns: 48px 2fr 3fr; }
+  .journal tr { display: grid; grid-template-columns: 68px 2fr 3fr; }
 }`;
 
 /** Where an engine has margin boxes, the later pages carry `runningTitle` and their number. */

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { datesBetween, firstOfMonth, lastOfMonth, mondayOf, shiftDate } from '#core/basics/dates.js';
+import { datesBetween, firstOfMonth, lastOfMonth, shiftDate } from '#core/basics/dates.js';
+import { weekStartOf } from '#core/wording/format.js';
 import { useFormats } from '../hooks';
 import { space } from '../theme';
 import { AppText } from './AppText';
 import { PagerPill } from './PagerPill';
 
 /**
- * A month in weeks from Monday, with its pager.
+ * A month in the device's weeks, with its pager.
  * @param {object} props
  * @param {string} props.month The month's first date.
  * @param {string} props.lastDate The pager stops at this date's month.
@@ -17,7 +18,7 @@ export function MonthGrid({ month, lastDate, onMonthChange, renderDay }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const nextMonth = shiftDate(lastOfMonth(month), 1);
-  const dates = datesBetween(mondayOf(month), lastOfMonth(month));
+  const dates = datesBetween(weekStartOf(month), lastOfMonth(month));
   return (
     <View style={styles.month}>
       <PagerPill

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { dateText, numberText } from '#core/wording/format.js';
+import { clockText, dateText, numberText } from '#core/wording/format.js';
 
-/** `{locale, date(date, style?), number(value)}` in the app's language. */
+/** Dates, `HH:mm` times and numbers for showing, in the app's language and by the device's habits. */
 export function useFormats() {
   const locale = useTranslation().i18n.language;
-  return { locale, date: (date, style) => dateText(date, locale, style), number: (value) => numberText(value, locale) };
+  return {
+    locale,
+    date: (date, style) => dateText(date, locale, style),
+    time: (time) => clockText(time, locale),
+    number: (value) => numberText(value, locale),
+  };
 }

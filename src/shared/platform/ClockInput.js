@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { localDate, localTime } from '#core/basics/dates.js';
-import { dateText } from '#core/wording/format.js';
+import { clockText, dateText, regionalTag, usesTwelveHours } from '#core/wording/format.js';
 import { AppText } from '../components/AppText';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { Tap } from '../components/Tap';
@@ -18,6 +18,7 @@ const MODES = {
   date: {
     now: localDate,
     show: dateText,
+    wheelLocale: regionalTag,
     toMoment: noonOn,
     fromMoment: localDate,
     settings: (min, max) => ({ minimumDate: noonOn(min ?? EARLIEST_DATE), maximumDate: max ? noonOn(max) : undefined }),
@@ -25,7 +26,9 @@ const MODES = {
   // In UTC, since Hermes and the system disagree about the past offsets of some zones.
   time: {
     now: localTime,
-    show: (time) => time,
+    show: clockText,
+    // The iOS wheel has no setting for its hours, and takes them from its locale.
+    wheelLocale: () => (usesTwelveHours() ? 'en-US' : 'en-GB'),
     toMoment: (time) => new Date(`2000-01-01T${time}Z`),
     fromMoment: (moment) => moment.toISOString().slice(11, 16),
     settings: () => ({ timeZoneName: 'UTC' }),
@@ -36,7 +39,7 @@ const MODES = {
 export function ClockInput({ mode, label, value, min, max, onChange, boxStyle, textStyle }) {
   const { t, i18n } = useTranslation();
   const [onWheel, setOnWheel] = useState(null);
-  const { now, show, toMoment, fromMoment, settings } = MODES[mode];
+  const { now, show, wheelLocale, toMoment, fromMoment, settings } = MODES[mode];
   const shown = value ? show(value, i18n.language) : t('choose');
   const picker = (current, choose) => ({
     mode,
@@ -48,7 +51,8 @@ export function ClockInput({ mode, label, value, min, max, onChange, boxStyle, t
   function open() {
     Keyboard.dismiss();
     // Android's dialog is opened by a call: as a component, every render would reset a half-made choice.
-    if (Platform.OS === 'android') DateTimePickerAndroid.open({ ...picker(value || now(), onChange), is24Hour: true });
+    if (Platform.OS === 'android')
+      DateTimePickerAndroid.open({ ...picker(value || now(), onChange), is24Hour: !usesTwelveHours() });
     else setOnWheel(value || now());
   }
 
@@ -74,8 +78,7 @@ export function ClockInput({ mode, label, value, min, max, onChange, boxStyle, t
           <DateTimePicker
             {...picker(onWheel, setOnWheel)}
             display="spinner"
-            // The region gives the app's 24-hour clock and day-first dates in English too.
-            locale={`${i18n.language}_GB`}
+            locale={wheelLocale(i18n.language)}
             style={styles.wheel}
           />
         </ConfirmDialog>

@@ -14,8 +14,8 @@ jest.mock('react-native-webview', () => ({ WebView: require('react-native').View
 jest.mock('@react-native-community/netinfo', () => require('./phone').network);
 jest.mock('expo-file-system', () => require('./phone').fileSystem);
 jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageCode: 'en' }],
-  getCalendars: () => [{ ...require('./phone').region }],
+  getLocales: () => [{ languageCode: 'en', regionCode: require('./phone').region.regionCode }],
+  getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2, ...require('./phone').region }],
 }));
 
 // An offline phone has no address to call. An online one is given its backend's port by `goOnline`.

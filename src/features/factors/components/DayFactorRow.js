@@ -6,10 +6,10 @@ import { useFactorText } from '../hooks/useFactorText';
 
 /** One factor on one day: its details open the editor, and Yes and No save at once. */
 export function DayFactorRow({ factor, entry, onAnswer, onOpen }) {
-  const { t, name, answer } = useFactorText();
+  const { t, name, answer, clock } = useFactorText();
   const doseLine = ({ time, amount, rescue, helped }) =>
     [
-      time,
+      clock(time),
       amount,
       rescue != null && t(rescue ? 'dose.rescue' : 'dose.regular'),
       helped != null && t(helped ? 'dose.didHelp' : 'dose.didNotHelp'),
@@ -21,7 +21,7 @@ export function DayFactorRow({ factor, entry, onAnswer, onOpen }) {
     <Cluster style={styles.row}>
       <ListRow
         title={name(factor)}
-        subtitle={[answer(factor, entry), entry.time].filter(Boolean).join(' · ')}
+        subtitle={[answer(factor, entry), clock(entry.time)].filter(Boolean).join(' · ')}
         leading={<Glyph icon={Pencil} size={16} />}
         trailing={null}
         style={styles.details}

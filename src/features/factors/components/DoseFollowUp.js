@@ -6,10 +6,10 @@ import { useFactorText } from '../hooks/useFactorText';
 
 /** Asks what a doctor will ask about a dose, while the user still remembers. `onAnswer` gets (point, yes). */
 export function DoseFollowUp({ factor, dose, onAnswer }) {
-  const { t, name } = useFactorText();
+  const { t, name, clock } = useFactorText();
   const styles = useStyles();
   const point = openPointOf(dose);
-  const subject = [name(factor), dose.time].filter(Boolean).join(' · ');
+  const subject = [name(factor), clock(dose.time)].filter(Boolean).join(' · ');
   const question = t(point === 'rescue' ? 'dose.forSymptom' : 'dose.helped');
   return (
     <Cluster role="group" aria-label={`${subject}: ${question}`} style={styles.row}>

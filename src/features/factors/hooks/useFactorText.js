@@ -20,6 +20,7 @@ export function useFactorText() {
     t,
     name: (factor) => factorName(factor, t),
     answer,
+    clock: formats.time,
     kind: (factor) => [t(`kind.${factorKind(factor)}`), factor.usualDose].filter(Boolean).join(' · '),
     nameError: (problem) => problem && t(`nameProblem.${problem.code}`, { defaultValue: problemText(problem) }),
   };

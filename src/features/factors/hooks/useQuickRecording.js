@@ -21,7 +21,7 @@ const inTurn = createSerial();
 export function useQuickRecording(date) {
   const store = useStore();
   const save = useSave();
-  const { t, name, answer } = useFactorText();
+  const { t, name, answer, clock } = useFactorText();
 
   const record = (changesFor, describe) =>
     inTurn(async () => {
@@ -33,7 +33,7 @@ export function useQuickRecording(date) {
     (factor) =>
     ([{ table, fields }]) => {
       if (table !== 'Dose') return t('state', { name: name(factor), answer: answer(factor, { ...fields, doses: [] }) });
-      const dose = [fields.amount, fields.time].filter(Boolean).join(', ');
+      const dose = [fields.amount, clock(fields.time)].filter(Boolean).join(', ');
       return t(dose ? 'doseLoggedWith' : 'doseLogged', { name: name(factor), dose });
     };
 

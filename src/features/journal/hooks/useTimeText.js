@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { dayPartAt } from '#core/journal/timeOfDay.js';
+import { useFormats } from '@/shared/hooks';
 
-/** An exact time as it is, and an approximate one as its part of the day. */
+/** An exact time as the device's clock shows it, and an approximate one as its part of the day. */
 export function useTimeText() {
   const { t } = useTranslation('journal');
-  return (time, approximate) => (approximate ? t(`dayPart.${dayPartAt(time)}`) : time);
+  const formats = useFormats();
+  return (time, approximate) => (approximate ? t(`dayPart.${dayPartAt(time)}`) : formats.time(time));
 }

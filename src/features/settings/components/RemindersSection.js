@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { minutesOf } from '#core/basics/dates.js';
 import { EVERY_DAY, askToRemind, useReminderPermission } from '@/features/account';
 import { ActionButton, AppText, Callout, ListRow, RowGroup, Section } from '@/shared/components';
-import { useGo } from '@/shared/hooks';
+import { useFormats, useGo } from '@/shared/hooks';
 import { openSystemSettings } from '@/shared/platform/systemSettings';
 import { useWeekdays } from '../hooks/useWeekdays';
 
@@ -46,6 +46,7 @@ export function RemindersSection({ reminders }) {
 function ReminderRow({ reminder: { id, time, days, enabled } }) {
   const { t } = useTranslation('settings');
   const go = useGo();
+  const formats = useFormats();
   const chosen = useWeekdays().filter(({ value }) => days.includes(value));
   const when =
     chosen.length === EVERY_DAY.length ? t('reminders.everyDay') : chosen.map(({ label }) => label).join(', ');
@@ -53,7 +54,7 @@ function ReminderRow({ reminder: { id, time, days, enabled } }) {
     <ListRow
       icon={enabled ? Bell : BellOff}
       tone={enabled ? 'primary' : 'muted'}
-      title={time}
+      title={formats.time(time)}
       subtitle={enabled ? when : t('reminders.off')}
       onPress={() => go('ReminderEditor', { reminderId: id })}
     />

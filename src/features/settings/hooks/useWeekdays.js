@@ -1,11 +1,12 @@
-import { datesBetween, mondayOf, shiftDate, weekdayOf } from '#core/basics/dates.js';
+import { datesBetween, shiftDate, weekdayOf } from '#core/basics/dates.js';
+import { weekStartOf } from '#core/wording/format.js';
 import { useFormats, useToday } from '@/shared/hooks';
 
-/** The days of the week from Monday, as options for a ChoiceGroup. */
+/** The days of the week in the device's order, as options for a ChoiceGroup. */
 export function useWeekdays() {
   const formats = useFormats();
-  const monday = mondayOf(useToday());
-  return datesBetween(monday, shiftDate(monday, 6)).map((date) => ({
+  const first = weekStartOf(useToday());
+  return datesBetween(first, shiftDate(first, 6)).map((date) => ({
     value: weekdayOf(date),
     label: formats.date(date, 'weekday'),
     spoken: formats.date(date, 'weekdayLong'),
