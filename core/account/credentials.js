@@ -4,12 +4,10 @@ import { z } from 'zod';
 
 export const EMAIL_CODE_LENGTH = 6;
 
-export const emailAddress = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254)
-  .regex(z.regexes.html5Email, 'Not an email address');
+// The domain may be in any script, and needs its ending: "ana@gmail" is a slip, and its code would never come.
+const ADDRESS = /^[\w.!#$%&'*+/=?^`{|}~-]+@(?:[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*\.)+\p{L}[\p{L}\p{M}\p{N}-]+$/u;
+
+export const emailAddress = z.string().trim().toLowerCase().normalize().max(254).regex(ADDRESS, 'Not an email address');
 
 /** A private key without its spaces and dashes, and with letters that were misread for digits put right. */
 export const foldKey = (typed) =>

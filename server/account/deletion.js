@@ -33,7 +33,7 @@ async function erase(db, userIds) {
       .columns(['tokenHash', 'userId'])
       .expression(trx.selectFrom('sessions').select(['tokenHash', 'userId']).where('userId', 'in', userIds))
       .execute();
-    const credentials = trx.selectFrom('users').select('credentialHash').where('id', 'in', userIds);
+    const credentials = trx.selectFrom('credentials').select('credentialHash').where('userId', 'in', userIds);
     await trx.deleteFrom('emailCodes').where('credentialHash', 'in', credentials).execute();
     await trx.deleteFrom('users').where('id', 'in', userIds).execute();
   });

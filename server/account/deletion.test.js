@@ -32,9 +32,9 @@ onEachDatabase('deleting an account', ({ start, newStorage }) => {
     await writeServerRows(server.db, ana.user.id, [message], Date.now());
     await server.app.jobs.runDue();
     const { credentialHash } = await server.db
-      .selectFrom('users')
+      .selectFrom('credentials')
       .selectAll()
-      .where('id', '=', ana.user.id)
+      .where('userId', '=', ana.user.id)
       .executeTakeFirst();
     const traces = [PRIVATE, 'red-wine', credentialHash, `${ana.user.id}/`];
     const before = await everythingIn(server.db);

@@ -1,8 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { lockingRows } from '../db/dialects.js';
 import { ApiError } from '../http/errors.js';
-import { instantAt } from '../instants.js';
-import { logHeads, newHeadToken } from '../sync/cursor.js';
 
 /**
  * `head` is the sequence number of the account's latest change, and `headToken` was logged with it.
@@ -22,28 +19,6 @@ export const USER_COLUMNS = [
 ];
 
 export const accountDeleted = () => new ApiError(410, 'account_deleted', 'This account was deleted.');
-
-/** @returns {Promise<User>} */
-export function findOrCreateUser(db, { authProvider, credentialHash }, now) {
-  const fresh = {
-    id: randomUUID(),
-    createdAt: instantAt(now),
-    subscription: 'none',
-    head: 0,
-    headToken: newHeadToken(),
-  };
-  return db.transaction().execute(async (trx) => {
-    // The update changes nothing. It makes the statement return the account that won a race.
-    const user = await trx
-      .insertInto('users')
-      .values({ ...fresh, authProvider, credentialHash })
-      .onConflict((conflict) => conflict.column('credentialHash').doUpdateSet({ authProvider }))
-      .returning(USER_COLUMNS)
-      .executeTakeFirstOrThrow();
-    if (user.id === fresh.id) await logHeads(trx, [user], now);
-    return user;
-  });
-}
 
 /**
  * Makes all other writers of these accounts wait until the transaction ends. The fixed order rules out deadlocks.

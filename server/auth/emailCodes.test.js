@@ -18,13 +18,16 @@ const another = (code) => (code === '000000' ? '000001' : '000000');
 
 onEachDatabase('signing in by email', ({ start }) => {
   async function setUp(t) {
-    const { url, mails: inbox, lastCodeFor, stop } = await startMailbox(STRICT_SMTP);
+    const smtp = { down: false };
+    const onMailFrom = (_address, _session, done) => done(smtp.down ? new Error('Not now') : null);
+    const { url, mails: inbox, lastCodeFor, stop } = await startMailbox({ ...STRICT_SMTP, onMailFrom });
     t.after(stop);
     const env = { SMTP_URL: url.replace('//', '//journal:p%40ss@'), MAIL_FROM: 'journal@example.org' };
     const server = await start(t, { env, local: false });
     const ask = (email, locale = 'en') => server.request('POST', '/auth/email-code', { body: { email, locale } });
     return {
       server,
+      smtp,
       inbox,
       ask,
       async codeFor(email, locale) {
@@ -81,12 +84,53 @@ onEachDatabase('signing in by email', ({ start }) => {
     assert.equal((await ask(ANA)).status, 204);
   });
 
-  test('an address cannot carry a second recipient or a header', async (t) => {
+  test('an address must be whole, and cannot carry a second recipient or a header', async (t) => {
     const { inbox, ask } = await setUp(t);
-    for (const email of [`${ANA}, ben@example.org`, `${ANA}\r\nBcc: ben@example.org`, 'ana', `Ana <${ANA}>`]) {
+    for (const email of [
+      `${ANA}, ben@example.org`,
+      `${ANA}\r\nBcc: ben@example.org`,
+      'ana',
+      'ana@gmail',
+      'ana@gmail,com',
+      'ana@gmail..com',
+      `Ana <${ANA}>`,
+    ]) {
       assert.match((await ask(email)).body.error.message, /^email: /);
     }
     assert.deepEqual(inbox, []);
+  });
+
+  test('a domain with accents is one account in each of its spellings', async (t) => {
+    const { codeFor, signIn } = await setUp(t);
+    const ids = new Set();
+    for (const typed of ['ana@bücher.example', 'Ana@BU\u0308CHER.example', 'ana@xn--bcher-kva.example']) {
+      ids.add((await signIn(typed, await codeFor('ana@bücher.example'))).body.user.id);
+    }
+    assert.equal(ids.size, 1);
+  });
+
+  test('a failed send uses up none of the five, and leaves the last code and its tries as they were', async (t) => {
+    const { smtp, ask, codeFor, signIn } = await setUp(t);
+    const code = await codeFor(ANA);
+    await signIn(ANA, another(code));
+    smtp.down = true;
+    for (let sends = 0; sends < 6; sends += 1) assert.equal(outcomeOf(await ask(ANA)), '503 email_failed');
+    assert.equal((await signIn(ANA, another(code))).headers.get('tries-left'), '3');
+    assert.equal((await signIn(ANA, code)).status, 200);
+
+    smtp.down = false;
+    for (let sends = 0; sends < 4; sends += 1) await codeFor(ANA);
+    assert.ok((await ask(ANA)).headers.get('retry-after') > 3000);
+  });
+
+  test('the tries count down alike whether or not the address was sent a code', async (t) => {
+    const { codeFor, signIn } = await setUp(t);
+    const wrong = another(await codeFor(ANA));
+    for (const email of [ANA, 'ben@example.org']) {
+      const left = [];
+      while (left.length < 6) left.push((await signIn(email, wrong)).headers.get('tries-left'));
+      assert.equal(left.join(''), '432100');
+    }
   });
 
   test('a mail that is refused is reported, and logged without the address', async (t) => {

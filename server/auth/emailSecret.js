@@ -44,7 +44,7 @@ async function insistOnFirstSecret(db, fingerprint) {
 }
 
 const anyEmailUser = (db) =>
-  db.selectFrom('users').select('id').where('authProvider', '=', 'email').limit(1).executeTakeFirst();
+  db.selectFrom('credentials').select('userId').where('provider', '=', 'email').limit(1).executeTakeFirst();
 
 /** @returns {Promise<(text: string) => string>} Gives what is stored in place of a text that holds an address. */
 export async function openEmailHasher({ db, settings }) {

@@ -1,69 +1,53 @@
 import { z } from 'zod';
 import { textUpTo } from '#core/schema/values.js';
-import { emailAddress } from '#core/account/credentials.js';
-import { findOrCreateUser, wasDeleted } from '../account/users.js';
+import { wasDeleted } from '../account/users.js';
 import { accountStanding } from '../billing/standing.js';
-import { hashOf } from '../hashing.js';
 import { ApiError } from '../http/errors.js';
-import { HOUR_MS, MINUTE_MS, instantAt } from '../instants.js';
+import { MINUTE_MS, instantAt } from '../instants.js';
 import { createCodeSender } from './codeMail.js';
-import { createEmailCodes } from './emailCodes.js';
+import { createEmailCodes, mailAddress } from './emailCodes.js';
 import { openEmailHasher } from './emailSecret.js';
-import { newPrivateKey, readPrivateKey } from './privateKeys.js';
-import { endSession, forgetExpiredSessions, startSession } from './sessions.js';
+import { keyCredentialOf, newPrivateKey } from './privateKeys.js';
+import { endSession, forgetExpiredSessions } from './sessions.js';
+import { signIn } from './signIn.js';
+import { addWaysIn } from './waysIn.js';
 
-const config = { public: true, rateLimit: { max: 30, timeWindow: MINUTE_MS } };
-const MAILS_PER_HOUR = 5;
-const bodyLimit = 4096;
+const limits = { bodyLimit: 4096, config: { rateLimit: { max: 30, timeWindow: MINUTE_MS } } };
+const forAnyone = { ...limits, config: { ...limits.config, public: true } };
 
 const attempt = { token: textUpTo(200), previousUserId: textUpTo(128).nullish() };
 
-const codeRequest = z.object({ email: emailAddress, locale: textUpTo(35).default('en') });
+const codeRequest = z.object({ email: mailAddress, locale: textUpTo(35).default('en') });
 const signInRequest = z.discriminatedUnion('provider', [
   z.object({ provider: z.literal('key'), ...attempt }),
-  z.object({ provider: z.literal('email'), email: emailAddress, ...attempt }),
+  z.object({ provider: z.literal('email'), email: mailAddress, ...attempt }),
 ]);
 
-async function provenCredential(codes, { provider, token, email }, now) {
-  if (provider === 'email') {
-    if (await codes.redeem(email, token, now)) return codes.credentialOf(email);
-    throw new ApiError(401, 'bad_code', 'The code is wrong, used up or too old.');
-  }
-  const key = readPrivateKey(token);
-  if (key) return hashOf(`key:${key}`);
-  throw new ApiError(401, 'bad_key', 'The key is mistyped.');
+async function provenCredential(codes, { provider, token, email }, reply) {
+  const credentialHash = provider === 'email' ? await codes.redeem(email, token, reply) : keyCredentialOf(token);
+  if (!credentialHash) throw new ApiError(401, 'bad_key', 'The key is mistyped.');
+  return { provider, credentialHash };
 }
 
 export async function routes(app) {
   const { db, clock, settings } = app;
-  const codes = createEmailCodes(db, await openEmailHasher(app));
+  const codes = createEmailCodes(app, await openEmailHasher(app));
   const sendCode = createCodeSender(settings, app.log);
-  const countMail = app.createRateLimit({
-    max: MAILS_PER_HOUR,
-    timeWindow: HOUR_MS,
-    keyGenerator: (request) => codes.credentialOf(request.body.email),
-  });
 
-  app.post('/auth/key', { config, bodyLimit }, async () => ({ key: newPrivateKey() }));
+  app.post('/auth/key', forAnyone, async () => ({ key: newPrivateKey() }));
 
-  app.post('/auth/email-code', { config, bodyLimit, schema: { body: codeRequest } }, async (request, reply) => {
+  app.post('/auth/email-code', { ...forAnyone, schema: { body: codeRequest } }, async ({ body }, reply) => {
     if (!sendCode) throw new ApiError(503, 'email_unavailable', 'This server sends no mail. Use a private key.');
-    const { isExceeded, ttlInSeconds } = await countMail(request);
-    if (isExceeded) {
-      reply.header('retry-after', ttlInSeconds);
-      throw new ApiError(429, 'rate_limited', `An address gets at most ${MAILS_PER_HOUR} codes an hour.`);
-    }
-    await sendCode({ ...request.body, code: await codes.issue(request.body.email, clock.now()) });
+    await codes.send(body.email, (code) => sendCode({ ...body, code }), reply);
     return reply.code(204).send();
   });
 
-  app.post('/auth/signin', { config, bodyLimit, schema: { body: signInRequest } }, async ({ body }) => {
+  app.post('/auth/signin', { ...forAnyone, schema: { body: signInRequest } }, async ({ body }, reply) => {
     const now = clock.now();
-    const credentialHash = await provenCredential(codes, body, now);
-    const user = await findOrCreateUser(db, { authProvider: body.provider, credentialHash }, now);
+    const { token, user } = await signIn(db, await provenCredential(codes, body, reply), now);
     const { id, authProvider, createdAt, onboardedAt } = user;
     return {
-      token: await startSession(db, id, now),
+      token,
       user: { id, authProvider, createdAt, onboardedAt, ...accountStanding(user, settings, now) },
       serverTime: instantAt(now),
       previousDeleted: body.previousUserId ? await wasDeleted(db, body.previousUserId) : false,
@@ -75,8 +59,10 @@ export async function routes(app) {
     return reply.code(204).send();
   });
 
+  addWaysIn(app, codes, limits);
+
   app.jobs.schedule('forget-sign-ins', '5 * * * *', async (now) => {
-    await codes.forgetExpired(now);
+    await codes.forgetExpired();
     await forgetExpiredSessions(db, now);
   });
 }

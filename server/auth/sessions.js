@@ -22,6 +22,20 @@ export async function startSession(db, userId, now) {
 export const endSession = (db, request) =>
   db.deleteFrom('sessions').where('tokenHash', '=', tokenHashOf(request)).execute();
 
+/** Call it with the account locked: another device may have ended this session since the request was let in. */
+export async function insistOnSession(trx, request) {
+  const tokenHash = tokenHashOf(request);
+  const [session] = await findSessions(trx, [tokenHash]);
+  if (!session) throw await refusalOf(trx, tokenHash);
+}
+
+export const endOtherSessions = (db, request) =>
+  db
+    .deleteFrom('sessions')
+    .where('userId', '=', request.user.id)
+    .where('tokenHash', '!=', tokenHashOf(request))
+    .execute();
+
 export const forgetExpiredSessions = (db, now) =>
   db
     .deleteFrom('sessions')

@@ -3,7 +3,7 @@ import { hashOf } from '../hashing.js';
 import { instantAt } from '../instants.js';
 
 /** One statement, so that processes which share a database also share the count. */
-async function countHit(db, key, now, windowMs) {
+export async function countHit(db, key, now, windowMs) {
   const fresh = { hits: 1, resetsAt: instantAt(now + windowMs) };
   const unlessOver = (eb, column, value) =>
     eb
@@ -25,6 +25,15 @@ async function countHit(db, key, now, windowMs) {
     .executeTakeFirstOrThrow();
   return { current: hits, ttl: Date.parse(resetsAt) - now };
 }
+
+/** For a hit that came to nothing. */
+export const takeBackHit = (db, key) =>
+  db
+    .updateTable('rateLimits')
+    .set((eb) => ({ hits: eb('hits', '-', 1) }))
+    .where('keyHash', '=', hashOf(key))
+    .where('hits', '>', 0)
+    .execute();
 
 /** A route opts in with `config: {rateLimit: {max, timeWindow, keyGenerator?}}`, and has a count of its own. */
 export async function addRateLimits(app) {

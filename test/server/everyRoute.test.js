@@ -103,6 +103,7 @@ function requestsTo(name, { url, schema }) {
   const bodies = [generated(schema?.body)];
   if (name === 'POST /sync') bodies.push(fc.record({ ops: fc.array(syncOp, { minLength: 5 }) }));
   if (name === 'POST /auth/signin') bodies.push(bodies[0].map((body) => ({ ...body, token: KEY })));
+  if (name === 'POST /account/key') bodies.push(bodies[0].map((body) => ({ ...body, key: newPrivateKey() })));
   return fc
     .tuple(nearlyValid(z.string()), generated(schema?.querystring), fc.oneof(...bodies))
     .map(([param, query, body]) => ({
@@ -195,10 +196,9 @@ onEachDatabase('bad requests', ({ start }) => {
         if (status === 204 && !route.config?.public) ({ token } = await server.signUp());
       }
       if (requests && route.method === 'POST') {
-        assert.ok(
-          Math.min(...statuses) < 300 && statuses.has(400),
-          `Requests must both pass and fail: ${[...statuses]}`,
-        );
+        // No made-up code is right, so there the check of the code is as far as a request gets.
+        const passed = name === 'POST /account/email' ? statuses.has(403) : Math.min(...statuses) < 300;
+        assert.ok(passed && statuses.has(400), `Requests must both pass and fail: ${[...statuses]}`);
       }
       await server.app.jobs.runDue();
       const afterwards = (await (await server.signUp({ key: other.key })).pull()).rows;
