@@ -9,6 +9,7 @@ import { routes as journal } from '@/features/journal/routes';
 import { routes as menus } from '@/features/menus/routes';
 import { routes as reintroductions } from '@/features/reintroductions/routes';
 import { routes as settings } from '@/features/settings/routes';
+import { routes as subscription } from '@/features/subscription/routes';
 import { routes as syncStatus } from '@/features/syncStatus/routes';
 import { loadOnDemand } from '@/shared/components';
 
@@ -40,6 +41,7 @@ const signedIn = [
   settings,
   backup,
   account,
+  subscription,
   syncStatus,
 ]
   .flat()

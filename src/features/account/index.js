@@ -1,10 +1,7 @@
 export { AccountEffects } from './components/AccountEffects';
 export { LanguageChoice } from './components/LanguageChoice';
-export { PaidGate } from './components/PaidGate';
 export { SessionProvider } from './components/SessionProvider';
-export { TrialBanner } from './components/TrialBanner';
-export { useEntitlement } from './hooks/useEntitlement';
+export { useCall } from './hooks/useCall';
 export { askToRemind, useReminderPermission } from './hooks/useReminderPermission';
 export { useSession } from './hooks/useSession';
-export { useStandingText } from './hooks/useStandingText';
 export { EVERY_DAY } from './services/reminderSchedule';

@@ -17,7 +17,6 @@ export const onboardingRoutes = [
 ];
 
 export const routes = [
-  page('Paywall', 'subscription', () => import('./screens/PaywallScreen').then((m) => m.PaywallScreen)),
   page('MyKey', 'my-key', () => import('./screens/MyKeyScreen').then((m) => m.MyKeyScreen)),
   page('DeleteAccount', 'delete-account', () =>
     import('./screens/DeleteAccountScreen').then((m) => m.DeleteAccountScreen),

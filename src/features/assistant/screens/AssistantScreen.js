@@ -2,7 +2,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PaidGate, useEntitlement } from '@/features/account';
+import { PaidGate, useEntitlement } from '@/features/subscription';
 import { AppText, Callout, ListRow, Page, RowGroup, Spinner } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { useSyncStatus } from '@/sync';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { PaidGate } from '@/features/account';
+import { PaidGate } from '@/features/subscription';
 import { Page } from '@/shared/components';
 import { DoctorPrepLink } from '../components/DoctorPrepLink';
 import { PeriodPicker } from '../components/PeriodPicker';

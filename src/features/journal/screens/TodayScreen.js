@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { daysBetween, shiftDate } from '#core/basics/dates.js';
-import { TrialBanner } from '@/features/account';
+import { TrialBanner } from '@/features/subscription';
 import { UnsavedEdits } from '@/features/drafts';
 import { ReintroductionPrompt } from '@/features/reintroductions';
 import { SyncBadge } from '@/features/syncStatus';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { PaidGate } from '@/features/account';
+import { PaidGate } from '@/features/subscription';
 import { ActionButton, Page, Panel, Progress, Spinner } from '@/shared/components';
 import { useSyncStatus } from '@/sync';
 import { PhotoChoice } from '../components/PhotoChoice';

@@ -2,7 +2,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useTranslation } from 'react-i18next';
 import { foodName } from '#core/foods/index.js';
 import { arrangeTrials, stepDue } from '#core/reintroductions/index.js';
-import { useEntitlement } from '@/features/account';
+import { useEntitlement } from '@/features/subscription';
 import { ListRow, RowGroup } from '@/shared/components';
 import { useFormats, useGo, useToday } from '@/shared/hooks';
 import { useTrials } from '../hooks/useTrials';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { arrangeTrials } from '#core/reintroductions/index.js';
-import { PaidGate } from '@/features/account';
+import { PaidGate } from '@/features/subscription';
 import { Page, Spinner } from '@/shared/components';
 import { ChooseFood } from '../components/ChooseFood';
 import { CurrentTrial } from '../components/CurrentTrial';

@@ -5,7 +5,7 @@ import { newRowId } from '#core/sync/changes.js';
 import { shiftDate } from '#core/basics/dates.js';
 import { foodById, foodName } from '#core/foods/index.js';
 import { TRIAL_LENGTHS, arrangeTrials, startChanges } from '#core/reintroductions/index.js';
-import { PaidGate } from '@/features/account';
+import { PaidGate } from '@/features/subscription';
 import { ActionButton, AppText, Callout, ChoiceGroup, Page, Spinner } from '@/shared/components';
 import { useFormats, useToday } from '@/shared/hooks';
 import { useSave } from '@/storage';

@@ -1,6 +1,6 @@
 import { entitlementOf } from '#core/account/entitlement.js';
+import { useSession } from '@/features/account';
 import { useToday } from '@/shared/hooks';
-import { useSession } from './useSession';
 
 /** `entitlementOf` for this user. Its status is `free` on a server that sells nothing. */
 export function useEntitlement() {

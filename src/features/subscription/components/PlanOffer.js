@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useCall } from '@/features/account';
 import { ActionButton, AppText, Callout, CheckRow, RowGroup, Section } from '@/shared/components';
 import { showNotice } from '@/shared/notices';
 import { space } from '@/shared/theme';
 import { useBilling } from '../hooks/useBilling';
-import { useCall } from '../hooks/useCall';
 import { PLANS } from '../services/localBilling';
 
 export function PlanOffer() {

@@ -5,10 +5,10 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useTranslation } from 'react-i18next';
+import { useCall } from '@/features/account';
 import { ActionButton, Callout, Cluster, ListRow, Page, Panel, RowGroup, Section } from '@/shared/components';
 import { PlanOffer } from '../components/PlanOffer';
 import { useBilling } from '../hooks/useBilling';
-import { useCall } from '../hooks/useCall';
 import { useEntitlement } from '../hooks/useEntitlement';
 import { useStandingText } from '../hooks/useStandingText';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
+import { useSession } from '@/features/account';
 import { useStore } from '@/storage';
 import { createLocalBilling } from '../services/localBilling';
-import { useSession } from './useSession';
 
 /** The store that can take a payment here, or null if none can. */
 export function useBilling() {

@@ -1,0 +1,4 @@
+export { PaidGate } from './components/PaidGate';
+export { TrialBanner } from './components/TrialBanner';
+export { useEntitlement } from './hooks/useEntitlement';
+export { useStandingText } from './hooks/useStandingText';
