@@ -16,12 +16,14 @@ const ANDROID_PERMISSIONS = [
   'RECEIVE_BOOT_COMPLETED',
   'WRITE_EXTERNAL_STORAGE',
 ].map((name) => `android.permission.${name}`);
+const PLAY_BILLING = 'com.android.vending.BILLING';
 
 const read = (...path) => readFileSync(join(...path), 'utf8');
+const iosAppIn = (project) => join(project, 'ios', 'HistamineJournal');
 const captured = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
 
 function checkIos(project) {
-  const app = join(project, 'ios', 'HistamineJournal');
+  const app = iosAppIn(project);
   assert.deepEqual(captured(read(app, 'Info.plist'), /<key>(\w+UsageDescription)</g).sort(), IOS_PERMISSIONS);
   assert.doesNotMatch(read(app, 'Info.plist'), /UIBackgroundModes|UIFileSharingEnabled/);
   assert.doesNotMatch(read(app, 'HistamineJournal.entitlements'), /<key>/, 'iOS needs no entitlement');
@@ -41,6 +43,22 @@ function checkIos(project) {
   assert.match(read(app, 'AppDelegate.swift'), /"SQLite"[^]*isExcludedFromBackup = true[^]*setResourceValues/);
 }
 
+// iOS 27 stops an app at launch if it was built with Xcode 27 and has no scene delegate.
+function checkSceneLifeCycle(project) {
+  const app = iosAppIn(project);
+  const [delegate] = captured(read(app, 'Info.plist'), /UISceneDelegateClassName<\/key>\s*<string>(\w+)</g);
+  assert.ok(delegate, 'Info.plist names no scene delegate');
+  assert.ok(read(ROOT, 'node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift').includes(`@objc(${delegate})`));
+  assert.match(read(app, 'AppDelegate.swift'), /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(read(app, 'AppDelegate.swift'), /startReactNative/, 'The scene delegate starts the app');
+}
+
+// expo-iap's plugin only warns when it fails, so prebuild would succeed without it.
+function checkStoreBilling(project) {
+  assert.ok(read(project, 'android/app/src/main/AndroidManifest.xml').includes(PLAY_BILLING));
+  assert.match(read(project, 'ios/Podfile'), /^source /m);
+}
+
 // Gradle merges the manifests of the native modules into the app's.
 function moduleManifests() {
   const modules = join(ROOT, 'node_modules');
@@ -56,7 +74,8 @@ function checkAndroid(project) {
   const manifest = read(project, 'android/app/src/main/AndroidManifest.xml');
   const asked = captured([manifest, ...moduleManifests()].join(), /<uses-permission\s+android:name="([^"]+)"/g);
   const removed = captured(manifest, /<uses-permission android:name="([^"]+)"[^>]*tools:node="remove"/g);
-  assert.deepEqual([...new Set(asked)].filter((name) => !removed.includes(name)).sort(), ANDROID_PERMISSIONS);
+  const kept = [...new Set(asked)].filter((name) => !removed.includes(name));
+  assert.deepEqual(kept.sort(), [...ANDROID_PERMISSIONS, PLAY_BILLING]);
   assert.match(manifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
 
   assert.match(manifest, /android:allowBackup="false"/);
@@ -87,9 +106,11 @@ try {
   symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'), 'junction');
   await run('npx', ['expo', 'prebuild', '--no-install'], { cwd: project, env: { ...EXPO_ENV, CI: '1' } });
   checkIos(project);
+  checkSceneLifeCycle(project);
   checkAndroid(project);
+  checkStoreBilling(project);
   checkTimeZoneReceiver(project);
-  say('The phone projects ask only for what the app uses, in every language, and keep the journal out of backups.');
+  say('The phone projects have the settings that the app needs, ask for nothing more, and keep it out of backups.');
 } finally {
   rmSync(project, { recursive: true, force: true });
 }
