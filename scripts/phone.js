@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import { ensureInstalled } from './lib/install.js';
 import { EXPO_ENV, run, runBackend, say } from './lib/run.js';
@@ -25,8 +26,11 @@ const env = {
   EXPO_PUBLIC_API_URL: address,
 };
 
+const [sdk] = createRequire(import.meta.url)('expo/package.json').version.split('.');
 say(`Scan the QR code with a phone on the same network. The app will use ${address}.
-  An iPhone needs an Expo account; see docs/phone.md.`);
+  It needs Expo Go for SDK ${sdk}, which may not be the one in the app stores.
+  Android: install it from https://expo.dev/go
+  iPhone: install it from https://sign.expo.dev, and sign in to Expo as docs/phone.md describes.`);
 try {
   await run('npx', ['expo', 'start', '--lan'], { env });
 } finally {

@@ -14,7 +14,7 @@ fetch(EXPO_PUBLIC_API_URL + '/health').then(({ status }) =>
   console.log(JSON.stringify({ status, EXPO_OFFLINE, EXPO_NO_METRO_LAZY })),
 );`;
 
-async function seenByExpo(t, settings) {
+async function outputOfCommand(t, settings) {
   const folder = await mkdtemp(join(tmpdir(), 'journal-phone-command-'));
   t.after(() => rm(folder, { recursive: true }));
   await writeFile(join(folder, 'npx'), NPX, { mode: 0o755 });
@@ -23,8 +23,14 @@ async function seenByExpo(t, settings) {
     cwd: ROOT,
     env: { ...env, ...settings },
   });
-  return JSON.parse(stdout.trim().split('\n').at(-1));
+  return stdout;
 }
+
+const seenByExpo = async (t, settings) => JSON.parse((await outputOfCommand(t, settings)).trim().split('\n').at(-1));
+
+test('npm run phone says which Expo Go opens the app, and where to get it', async (t) => {
+  assert.match(await outputOfCommand(t), /Expo Go for SDK \d+,[^]*expo\.dev\/go[^]*sign\.expo\.dev/);
+});
 
 test('npm run phone asks for one whole bundle, pointed at a backend that ends with Expo', async (t) => {
   assert.deepEqual(await seenByExpo(t), { status: 200, EXPO_OFFLINE: '1', EXPO_NO_METRO_LAZY: '1' });
