@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { reloadAppAsync } from 'expo';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, EmptyNote, Page } from '@/shared/components';
+import { restartApp } from '@/shared/platform/restart';
+import { useStore } from '@/storage';
 
 function BrokenScreen() {
   const { t } = useTranslation();
+  const store = useStore();
   return (
     <Page title={t('broken.title')} back={useNavigation().canGoBack()}>
       <EmptyNote title={t('broken.reassurance')} text={t('broken.body')}>
-        <ActionButton label={t('retry')} onPress={() => reloadAppAsync()} />
+        <ActionButton label={t('retry')} onPress={() => restartApp(store)} />
       </EmptyNote>
     </Page>
   );

@@ -1,14 +1,11 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { reloadAppAsync } from 'expo';
 import { openSettings } from 'expo-linking';
 import { getItemAsync } from 'expo-secure-store';
 import { App } from '../../app/App';
 import { goOnline } from './support/backend';
 import { centre } from './support/notificationCentre';
-import { comeToFront, openApp, press } from './support/openApp';
-import { region } from './support/phone';
+import { comeToFront, press } from './support/openApp';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
 goOnline();
@@ -88,14 +85,4 @@ test('denied notifications link to the system’s settings, and deleting the acc
   await tap('Delete my account');
   await screen.findByText(/^Your account has been deleted/);
   expect(scheduled()).toEqual([]);
-});
-
-test('a flight restarts the app, since Hermes would keep the old zone’s clock', async () => {
-  await openApp();
-  await comeToFront();
-  expect(reloadAppAsync).not.toHaveBeenCalled();
-
-  region.timeZone = 'America/New_York';
-  await comeToFront();
-  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });

@@ -49,7 +49,8 @@ function useReportedZone(timeZone) {
 /** Keeps the clock, the phone's reminders and the profile's time zone in step. Draws nothing. */
 export function AccountEffects() {
   const timeZone = useTimeZone();
-  useEffect(() => setClockTo(timeZone), [timeZone]);
+  const store = useStore();
+  useEffect(() => setClockTo(timeZone, store), [timeZone, store]);
   useScheduledReminders();
   useReportedZone(timeZone);
   useTodayOnTap();
