@@ -12,6 +12,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a sideways drag anywhere goes back, also one that starts on a slider. This keeps it to the screen's edge.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function Navigation() {
   const { status } = useSession();
   return status === 'loading' ? null : <RootStack key={status} status={status} />;
@@ -25,7 +28,7 @@ function RootStack({ status }) {
   const sheetOptions = { contentStyle: { backgroundColor: look.colors.card }, ...SHEET_OPTIONS };
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('terms:appName') }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guardScreen}>
         {status === 'ready' && <Stack.Screen name="Tabs" component={TabNavigator} />}
         {STACK_ROUTES[status].map(({ name, kind, component }) => (
           <Stack.Screen

@@ -10,7 +10,8 @@ const WEB_UNIT = /\d(px|r?em|v[hw])\b|calc\(/;
 
 const pathOf = ({ path }) => path.replace(/:(\w+)/g, (_, name) => PARAMS[name]);
 const isFront = (node) => node.props.screenId && node.props['aria-hidden'] === false;
-const frontScreens = () => screen.UNSAFE_root.findAll(isFront).map(({ props }) => props.screenId);
+const frontScreen = (name) =>
+  screen.UNSAFE_root.findAll(isFront).find(({ props }) => props.screenId.startsWith(`${name}-`));
 
 /** What a browser draws and a phone refuses: text outside a Text, and CSS units. */
 function webOnlyPartsOf({ type, props, children }) {
@@ -27,11 +28,12 @@ async function expectDrawn(name) {
   expect({ name, failure, webOnly }).toEqual({ name, failure: null, webOnly: [] });
 }
 
-test('every screen of a full journal opens from its link', async () => {
+test('every screen of a full journal opens from its link, and swipes back only from its edge', async () => {
   await openApp(generateJournal({ days: 10 }));
   for (const route of STACK_ROUTES.ready) {
     await openLink(pathOf(route));
-    expect(frontScreens()).toContainEqual(expect.stringMatching(`^${route.name}-`));
+    // Otherwise iOS 26 takes a drag on a slider for a swipe back.
+    expect([route.name, frontScreen(route.name)?.props.fullScreenSwipeEnabled]).toEqual([route.name, false]);
     await expectDrawn(route.name);
     await press('button', route.kind === 'sheet' ? 'Close' : 'Back');
   }
