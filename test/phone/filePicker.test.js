@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 import { pickFile } from '@/shared/platform/filePicker';
-import { disk } from './support/phone';
+import { UNSCOPED_CACHE, disk } from './support/phone';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -17,7 +17,7 @@ test('a chosen file is read, and only the user’s own copy of it remains', asyn
   disk.set(ORIGINAL, 'a journal');
   getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => {
     const picked = Platform.OS === 'ios' ? copyTo('file:///tmp/Inbox/journal.zip', ORIGINAL) : ORIGINAL;
-    const uri = copyToCacheDirectory ? copyTo('file:///cache/DocumentPicker/1.zip', picked) : picked;
+    const uri = copyToCacheDirectory ? copyTo(`${UNSCOPED_CACHE}/DocumentPicker/1.zip`, picked) : picked;
     return { assets: [{ name: 'journal.zip', uri }] };
   });
 

@@ -7,7 +7,7 @@ import { removeLeftoverFiles } from '@/shared/platform/localFiles';
 import { sharePdf } from '@/shared/platform/printing';
 import { PrintingPreview } from '@/shared/platform/printingPreview';
 import { shareFile } from '@/shared/platform/sharing';
-import { disk } from './support/phone';
+import { UNSCOPED_CACHE, disk } from './support/phone';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -20,23 +20,33 @@ beforeEach(() => {
   disk.clear();
 });
 
-test('a page is printed on A4, shared under its name and then removed', async () => {
-  printToFileAsync.mockImplementation(async ({ html }) => {
-    disk.set('file:///cache/Print/1.pdf', `PDF of ${html}`);
-    return { uri: 'file:///cache/Print/1.pdf' };
+/** Resolves to the name, type and content of the file that the share sheet got. */
+async function sharePdfPrintedIn(cache) {
+  printToFileAsync.mockImplementation(async ({ html, base64 }) => {
+    const uri = `${cache}/Print/1.pdf`;
+    disk.set(uri, `PDF of ${html}`);
+    return { uri, base64: base64 ? btoa(disk.get(uri)) : null };
   });
   let shared;
   shareAsync.mockImplementation(
     async (uri, { mimeType }) => (shared = [uri.split('/').pop(), mimeType, disk.get(uri)]),
   );
-
   await sharePdf({ name: 'summary', html: '<p>', paper: PAPER });
+  return shared;
+}
+
+test('a page is printed on A4, shared under its name and then removed', async () => {
+  const shared = await sharePdfPrintedIn('file:///cache');
 
   expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842, textZoom: 100 }));
   expect(shared).toEqual(['summary.pdf', 'application/pdf', 'PDF of <p>']);
   expect(disk.size).toBe(Platform.OS === 'android' ? 1 : 0);
   jest.runAllTimers();
   expect(disk.size).toBe(0);
+});
+
+test('a PDF is shared in Android’s Expo Go, where the printed file is out of reach', async () => {
+  expect(await sharePdfPrintedIn(UNSCOPED_CACHE)).toEqual(['summary.pdf', 'application/pdf', 'PDF of <p>']);
 });
 
 test('a failed share is reported and leaves no file', async () => {

@@ -7,13 +7,14 @@ import { Platform } from 'react-native';
  * @returns {Promise<{name: string, bytes: Uint8Array | null} | null>} Null if cancelled; no bytes past `maxBytes`.
  */
 export async function pickFile({ maxBytes }) {
-  // iOS hands over a copy by itself, which would stay behind if Expo made a second one.
-  const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'ios' });
+  // Android's Expo Go would put the copy where the app may not read it, and iOS makes a copy by itself.
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
   if (!assets) return null;
-  const copy = new File(assets[0].uri);
+  const file = new File(assets[0].uri);
   try {
-    return { name: assets[0].name, bytes: copy.size > maxBytes ? null : await copy.bytes() };
+    return { name: assets[0].name, bytes: file.size > maxBytes ? null : await file.bytes() };
   } finally {
-    copy.delete();
+    // On Android this is the user's original.
+    if (Platform.OS === 'ios') file.delete();
   }
 }

@@ -1,5 +1,5 @@
-import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
+import { discardFile } from './localFiles';
 import { shareFile } from './sharing';
 
 const toPoints = (millimetres) => Math.round((millimetres * 72) / 25.4);
@@ -11,7 +11,7 @@ const toPoints = (millimetres) => Math.round((millimetres * 72) / 25.4);
  */
 export async function sharePdf({ name, html, paper }) {
   const margin = toPoints(paper.margin);
-  const { uri } = await printToFileAsync({
+  const { uri, base64 } = await printToFileAsync({
     html,
     width: toPoints(paper.width),
     height: toPoints(paper.height),
@@ -19,8 +19,9 @@ export async function sharePdf({ name, html, paper }) {
     margins: { top: margin, right: margin, bottom: margin, left: margin },
     // Android would otherwise enlarge the text by the phone's font size setting.
     textZoom: 100,
+    // Android's Expo Go prints into a folder that the app may not read.
+    base64: true,
   });
-  const printed = new File(uri);
-  const bytes = await printed.bytes().finally(() => printed.delete());
-  await shareFile({ name: `${name}.pdf`, bytes, mimeType: 'application/pdf' });
+  discardFile(uri);
+  await shareFile({ name: `${name}.pdf`, bytes: base64, encoding: 'base64', mimeType: 'application/pdf' });
 }

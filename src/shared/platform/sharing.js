@@ -9,14 +9,15 @@ const ANDROID_READING_TIME_MS = 5 * 60_000;
 
 /**
  * Opens the share sheet with a temporary file, and removes the file afterwards.
- * @param {{name: string, bytes: Uint8Array | string, mimeType: string}} file A string is written as UTF-8.
+ * @param {{name: string, bytes: Uint8Array | string, encoding?: 'utf8' | 'base64', mimeType: string}} file
+ *   `encoding` says how a string is to be read.
  */
-export async function shareFile({ name, bytes, mimeType }) {
+export async function shareFile({ name, bytes, encoding = 'utf8', mimeType }) {
   const folder = new Directory(Paths.cache, OUTBOX, randomUuid());
   folder.create({ intermediates: true });
   try {
     const file = new File(folder, name);
-    file.write(bytes);
+    file.write(bytes, { encoding });
     await shareAsync(file.uri, { mimeType });
   } finally {
     if (Platform.OS === 'android') setTimeout(() => removeEntry(folder), ANDROID_READING_TIME_MS);
