@@ -15,25 +15,38 @@ export function createModelClient(settings, log) {
   const { baseUrl, model, apiKey } = settings;
   const address = `${baseUrl.replace(/(\/v1)?\/*$/, '')}/v1/chat/completions`;
 
-  async function complete({ name, instructions, content, schema, maxTokens }, signal) {
-    const response = await fetch(address, {
+  const post = (body, signal) =>
+    fetch(address, {
       method: 'POST',
       headers: { 'content-type': 'application/json', ...(apiKey && { authorization: `Bearer ${apiKey}` }) },
       // A redirect would carry health data to a host that the operator never named.
       redirect: 'error',
       signal,
-      body: JSON.stringify({
-        model,
-        temperature: 0,
-        max_tokens: maxTokens,
-        messages: [
-          { role: 'system', content: instructions },
-          { role: 'user', content },
-        ],
-        // llama.cpp silently ignores a schema that is not nested like this.
-        response_format: { type: 'json_schema', json_schema: { name, strict: true, schema: z.toJSONSchema(schema) } },
-      }),
+      body: JSON.stringify(body),
     });
+
+  // A model that thinks first, as many do by default, uses up its tokens before it answers.
+  async function postWithoutThinking(body, signal) {
+    const response = await post({ ...body, reasoning_effort: 'none' }, signal);
+    if (response.status !== 400) return response;
+    // Older vLLM knows only low, medium and high, and refuses the call.
+    await response.body?.cancel();
+    return post(body, signal);
+  }
+
+  async function complete({ name, instructions, content, schema, maxTokens }, signal) {
+    const body = {
+      model,
+      temperature: 0,
+      max_tokens: maxTokens,
+      messages: [
+        { role: 'system', content: instructions },
+        { role: 'user', content },
+      ],
+      // llama.cpp silently ignores a schema that is not nested like this.
+      response_format: { type: 'json_schema', json_schema: { name, strict: true, schema: z.toJSONSchema(schema) } },
+    };
+    const response = await postWithoutThinking(body, signal);
     if (!response.ok) {
       await response.body?.cancel();
       throw Object.assign(new Error('The model server refused'), { code: `HTTP ${response.status}` });

@@ -29,6 +29,16 @@ it('calls /v1/chat/completions with a nested schema, however the address ends', 
   }
 });
 
+it('asks the model not to think, and asks again without that where a server refuses it', async () => {
+  const refusal = { status: 400, body: { message: "Input should be 'low', 'medium' or 'high'" } };
+  model.willReply(refusal, completion({ answer: 'Hi' }));
+  assert.deepEqual(await clientAt(model.url).ask(request), { answer: 'Hi' });
+  assert.deepEqual(
+    model.calls.map(({ body }) => body.reasoning_effort),
+    ['none', undefined],
+  );
+});
+
 const FAILURES = {
   'a model that is loading': { status: 503, body: { error: { message: 'Loading model' } } },
   'an image sent to a text model': { status: 500, body: { error: { message: 'image input is not supported' } } },
