@@ -19,7 +19,7 @@ function moveTo(next) {
   listeners.forEach((listener) => listener());
 }
 
-if (state === 'asking') {
+function askForLock() {
   const timer = setTimeout(() => moveTo('elsewhere'), PATIENCE_MS);
   navigator.locks.request(LOCK, () => {
     clearTimeout(timer);
@@ -28,6 +28,13 @@ if (state === 'asking') {
     return new Promise(() => {});
   });
 }
+
+// A private window of Firefox or Safari has locks and no files. Say so before the person has made an account.
+async function findFiles() {
+  await navigator.storage.getDirectory();
+}
+
+if (state === 'asking') findFiles().then(askForLock, () => moveTo('noStorage'));
 
 function subscribe(listener) {
   listeners.add(listener);

@@ -57,10 +57,25 @@ export default {
       'Das konnte auf deinem Gerät nicht gespeichert werden. Prüfe den freien Speicherplatz und versuche es erneut.',
     deleted: 'Dieser Eintrag wurde gelöscht, vielleicht auf einem anderen Gerät. Lege ihn neu an, um ihn zu behalten.',
   },
+  newRelease: {
+    title: 'Eine neue Version ist bereit',
+    text: 'Das Aktualisieren dauert nur einen Moment. Deine Einträge bleiben erhalten.',
+    install: 'Jetzt aktualisieren',
+  },
+  homeScreen: {
+    title: 'Leg das Tagebuch auf deinen Home-Bildschirm',
+    text: 'Nach 7 Tagen ohne Besuch kann dieser Browser dich abmelden und Einträge löschen, die noch nicht synchronisiert sind. Wähle deshalb „Teilen“, dann „Zum Home-Bildschirm“ (am Mac „Zum Dock hinzufügen“), und melde dich dort an.',
+    showKey: 'Meinen Schlüssel zeigen',
+    dismiss: 'Verstanden',
+  },
   gate: {
     elsewhere: {
       title: 'Dein Tagebuch ist in einem anderen Tab geöffnet',
       text: 'Mach dort weiter oder schließe den anderen Tab. Dann öffnet sich das Tagebuch hier von selbst.',
+    },
+    noStorage: {
+      title: 'Dieses Fenster kann dein Tagebuch nicht speichern',
+      text: 'In privaten Fenstern darf die App nichts speichern. Öffne diese Adresse in einem normalen Fenster. Ist es schon eines, erlaube dieser Seite, Daten zu speichern, oder aktualisiere deinen Browser.',
     },
     insecure: {
       title: 'Diese Adresse ist nicht sicher',

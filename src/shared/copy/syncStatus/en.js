@@ -54,10 +54,25 @@ export default {
     failed: 'This could not be saved on your device. Check that it has free space, then try again.',
     deleted: 'This entry has been deleted, perhaps on another device. Add it as a new entry to keep it.',
   },
+  newRelease: {
+    title: 'A new version is ready',
+    text: 'Updating takes a moment. Your entries are kept.',
+    install: 'Update now',
+  },
+  homeScreen: {
+    title: 'Add the journal to your Home Screen',
+    text: 'After 7 days without a visit, this browser may sign you out and erase entries that have not synced. To prevent that, choose Share, then “Add to Home Screen” (on a Mac, “Add to Dock”), and sign in there.',
+    showKey: 'Show my key',
+    dismiss: 'Got it',
+  },
   gate: {
     elsewhere: {
       title: 'Your journal is open in another tab',
       text: 'Carry on there, or close that tab and the journal will open here by itself.',
+    },
+    noStorage: {
+      title: 'This window cannot keep your journal',
+      text: 'Private windows do not let the app store anything. Open this address in a normal window. If this is one, allow this site to store data, or update your browser.',
     },
     insecure: {
       title: 'This address is not secure',

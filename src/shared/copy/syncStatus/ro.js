@@ -55,10 +55,25 @@ export default {
     failed: 'Nu s-a putut salva pe dispozitiv. Verifică spațiul liber, apoi încearcă din nou.',
     deleted: 'Această însemnare a fost ștearsă, poate de pe alt dispozitiv. Adaug-o din nou ca să o păstrezi.',
   },
+  newRelease: {
+    title: 'O versiune nouă este gata',
+    text: 'Actualizarea durează o clipă. Înregistrările tale se păstrează.',
+    install: 'Actualizează acum',
+  },
+  homeScreen: {
+    title: 'Adaugă jurnalul pe ecranul principal',
+    text: 'După 7 zile fără nicio vizită, acest browser te poate deconecta și poate șterge înregistrările nesincronizate. Ca să eviți asta, alege „Partajați”, apoi „Adăugați la ecranul principal” (pe Mac, „Adaugă în Dock”) și conectează-te acolo.',
+    showKey: 'Arată-mi cheia',
+    dismiss: 'Am înțeles',
+  },
   gate: {
     elsewhere: {
       title: 'Jurnalul tău este deschis în altă filă',
       text: 'Continuă acolo sau închide acea filă, iar jurnalul se va deschide singur aici.',
+    },
+    noStorage: {
+      title: 'Această fereastră nu îți poate păstra jurnalul',
+      text: 'Ferestrele private nu lasă aplicația să salveze nimic. Deschide adresa într-o fereastră obișnuită. Dacă ești deja într-una, permite acestui site să stocheze date sau actualizează browserul.',
     },
     insecure: {
       title: 'Această adresă nu este sigură',
