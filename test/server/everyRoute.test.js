@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { contextSchema } from '#core/assistant/context.js';
 import { putRow } from '#core/sync/changes.js';
 import { TABLES, TABLE_NAMES } from '#core/schema/tables.js';
+import { schemaOfFields } from '#core/schema/values.js';
 import { newPrivateKey } from '../../server/auth/privateKeys.js';
 import { HOUR_MS } from '../../server/instants.js';
 import { writeServerRows } from '../../server/sync/serverRows.js';
@@ -46,13 +47,8 @@ const ROUTES = await allRoutes();
 // The route's own schema leaves an op's content open, so ops are made from the tables' schemas.
 const syncOp = fc.oneof(
   ...TABLE_NAMES.map((table) => {
-    const { fields, required, idFrom } = TABLES[table];
-    const payloads = nearlyValid(
-      z
-        .object(fields)
-        .partial()
-        .required(Object.fromEntries(required.map((name) => [name, true]))),
-    );
+    const { idFrom } = TABLES[table];
+    const payloads = nearlyValid(schemaOfFields(TABLES[table]));
     const spoilt = nearlyValid(
       z
         .object({ table: z.enum(TABLE_NAMES), rowId: z.string(), op: z.enum(['delete']), updatedAt: z.object({}) })
