@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { openDatabase } from './db/openDatabase.js';
+import { keepLogEmpty } from './db/writeAheadLog.js';
 import { releaseConnectionsOnClose } from './http/connections.js';
 import { replyWithError } from './http/errors.js';
 import { addSecurityHeaders } from './http/headers.js';
@@ -43,6 +44,7 @@ export async function buildServer(settings, { clock = Date, logStream, inMemory,
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(replyWithError);
 
+  await keepLogEmpty(app);
   await addSecurityHeaders(app);
   await addRateLimits(app);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });

@@ -1,24 +1,19 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { readFile, readdir, rm, writeFile } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { putRow } from '#core/sync/changes.js';
 import { mealOp, outcomeOf, sessionAt } from '../../test/support/apiClient.js';
 import { backUp } from '../../test/support/backups.js';
-import { everythingIn, onEachDatabase } from '../../test/support/databases.js';
+import { everythingIn, onEachDatabase, untilErased } from '../../test/support/databases.js';
 import { generateJournal, toSyncOps } from '../../test/support/generateJournal.js';
 import { MINUTE_MS } from '../instants.js';
 import { writeServerRows } from '../sync/serverRows.js';
 import { deleteAccount, replayLedger } from './deletion.js';
 
 const PRIVATE = 'a very private note';
-
-async function filesIn({ env }) {
-  const names = await readdir(env.DATA_DIR);
-  return (await Promise.all(names.map((name) => readFile(join(env.DATA_DIR, name), 'latin1')))).join();
-}
 
 onEachDatabase('deleting an account', ({ start, newStorage }) => {
   test('leaves nothing but its id, in any table or file, and spares other users', async (t) => {
@@ -41,9 +36,10 @@ onEachDatabase('deleting an account', ({ start, newStorage }) => {
     assert.ok(traces.every((trace) => before.includes(trace)));
 
     assert.equal((await ana.request('DELETE', '/account')).status, 204);
-    const [tables, files] = [await everythingIn(server.db), await filesIn(storage)];
+    const tables = await everythingIn(server.db);
+    await untilErased(storage, traces);
     assert.deepEqual(
-      traces.filter((trace) => tables.includes(trace) || files.includes(trace)),
+      traces.filter((trace) => tables.includes(trace)),
       [],
     );
     const holdingId = Object.entries(JSON.parse(tables)).filter(([, rows]) =>
@@ -97,7 +93,7 @@ onEachDatabase('deleting an account', ({ start, newStorage }) => {
     await writeFile(ledger, randomUUID().slice(0, -8));
     const server = await start(t, { storage });
     const { user } = await server.signUp();
-    await deleteAccount({ db: server.db, settings: { dataDir: elsewhere.env.DATA_DIR } }, user.id);
+    await deleteAccount({ db: server.db, clock: Date, settings: { dataDir: elsewhere.env.DATA_DIR } }, user.id);
 
     t.mock.timers.tick(10 * MINUTE_MS);
     while (!(await readFile(ledger, 'utf8')).includes(user.id)) await pause(10);
@@ -124,6 +120,7 @@ onEachDatabase('deleting an account', ({ start, newStorage }) => {
     server = await start(t, { storage });
     assert.equal(outcomeOf(await server.request('GET', '/sync', { token: ana.token })), '410 account_deleted');
     assert.equal((await server.request('GET', '/sync', { token: ben.token })).status, 200);
-    assert.ok(!((await everythingIn(server.db)) + (await filesIn(storage))).includes(PRIVATE));
+    assert.ok(!(await everythingIn(server.db)).includes(PRIVATE));
+    await untilErased(storage, [PRIVATE]);
   });
 });

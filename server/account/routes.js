@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../instants.js';
 import { deleteAccount, replayLedger } from './deletion.js';
+import { eraseClosedAccounts } from './erasure.js';
 
 const REPLAY_EVERY_MS = 10 * MINUTE_MS;
 
@@ -15,4 +16,6 @@ export async function routes(app) {
     await deleteAccount(app, request.user.id);
     return reply.code(204).send();
   });
+
+  app.jobs.schedule('erase-closed-accounts', '*/10 * * * *', (_now, stopping) => eraseClosedAccounts(app.db, stopping));
 }

@@ -22,10 +22,18 @@ export const accountDeleted = () => new ApiError(410, 'account_deleted', 'This a
 
 /**
  * Makes all other writers of these accounts wait until the transaction ends. The fixed order rules out deadlocks.
- * @returns {Promise<User[]>} Those that still exist.
+ * @returns {Promise<User[]>} Those that are not deleted.
  */
 export const lockUsers = (trx, userIds) =>
-  lockingRows(trx, trx.selectFrom('users').select(USER_COLUMNS).where('id', 'in', userIds).orderBy('id')).execute();
+  lockingRows(
+    trx,
+    trx
+      .selectFrom('users')
+      .select(USER_COLUMNS)
+      .where('id', 'in', userIds)
+      .where('deletedAt', 'is', null)
+      .orderBy('id'),
+  ).execute();
 
 export async function lockUser(trx, userId) {
   const [user] = await lockUsers(trx, [userId]);

@@ -25,7 +25,6 @@ export const isAmong = (db, column, keys) =>
     ? sql`${sql.ref(column)} = any(${keys})`
     : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(keys)}))`;
 
-/** SQLite's write-ahead log holds old copies of pages, deleted content included, until it is emptied. */
-export async function dropOldPages(db) {
-  if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
-}
+/** The database's path. It is empty for PostgreSQL, and for SQLite in memory. */
+export const sqliteFileOf = async (db) =>
+  isPostgres(db) ? '' : (await sql`pragma database_list`.execute(db)).rows[0].file;

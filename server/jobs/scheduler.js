@@ -10,6 +10,7 @@ const CLAIM_MS = 10 * MINUTE_MS;
  */
 export function createScheduler({ db, clock, log }) {
   const jobs = new Map();
+  const stopping = new AbortController();
   let ticker = null;
   let running = Promise.resolve();
 
@@ -28,8 +29,9 @@ export function createScheduler({ db, clock, log }) {
   async function runIfDue(name, { times, run }) {
     const now = clock.now();
     if (!(await claim(name, now))) return;
-    await run(now);
-    const dueAt = times.nextRun(new Date(now)).toISOString();
+    await run(now, stopping.signal);
+    // A run that was cut short is due again at once, for another process or the next start.
+    const dueAt = instantAt(stopping.signal.aborted ? now : times.nextRun(new Date(now)));
     await db.updateTable('jobs').set({ dueAt }).where('name', '=', name).execute();
   }
 
@@ -43,7 +45,10 @@ export function createScheduler({ db, clock, log }) {
   }
 
   return {
-    /** @param {string} pattern A cron pattern, in UTC. @param {(now: number) => Promise<unknown>} run */
+    /**
+     * @param {string} pattern A cron pattern, in UTC.
+     * @param {(now: number, stopping: AbortSignal) => Promise<unknown>} run A long one returns early when the server stops.
+     */
     schedule(name, pattern, run) {
       jobs.set(name, { times: new Cron(pattern, { timezone: 'UTC' }), run });
     },
@@ -54,6 +59,7 @@ export function createScheduler({ db, clock, log }) {
     },
     async stop() {
       ticker?.stop();
+      stopping.abort();
       await running;
     },
   };

@@ -5,10 +5,11 @@ import { calendarDate } from '#core/schema/values.js';
 import { requirePaid } from '../billing/standing.js';
 import { ApiError, badRequest } from '../http/errors.js';
 import { MINUTE_MS } from '../instants.js';
+import { threadFor } from '../jobs/thread.js';
 import { readRecord } from '../sync/readJournal.js';
+import { EARLIEST_REPORT_DATE } from './duePeriods.js';
 import { calendarOf } from './localTime.js';
 import { makeDueReports } from './schedule.js';
-import { EARLIEST_REPORT_DATE, UNKNOWN_SOURCES } from './sources.js';
 import { writeReports } from './writeReports.js';
 
 const body = z.object({
@@ -30,7 +31,9 @@ function finishedPeriod({ kind, periodStart }, today) {
 }
 
 export async function routes(app) {
-  const { db, clock } = app;
+  const { db, clock, settings, log } = app;
+  const thread = threadFor(new URL('reportThread.js', import.meta.url), 'workOutReports');
+  app.addHook('onClose', () => thread.destroy());
 
   app.post(
     '/reports/generate',
@@ -39,10 +42,12 @@ export async function routes(app) {
       const [userId, now] = [request.user.id, clock.now()];
       const profile = await readRecord(db, userId, 'Profile', PROFILE_ID);
       const period = finishedPeriod(request.body, calendarOf(profile, now).today);
-      await writeReports(db, userId, [period], UNKNOWN_SOURCES, now);
-      return readRecord(db, userId, 'Report', reportIdOf(period));
+      const { reports } = await writeReports({ db, thread }, userId, [period], now);
+      return { id: reportIdOf(period), ...reports[0] };
     },
   );
 
-  app.jobs.schedule('make-reports', '* * * * *', (now) => makeDueReports(app, now));
+  app.jobs.schedule('make-reports', '* * * * *', (now, stopping) =>
+    makeDueReports({ db, settings, log, thread }, now, stopping),
+  );
 }

@@ -2,55 +2,56 @@ import { isDeepStrictEqual } from 'node:util';
 import { putRow } from '#core/sync/changes.js';
 import { shiftDate } from '#core/basics/dates.js';
 import { PATTERN_LOOKBACK_DAYS } from '#core/patterns/index.js';
-import { reportFor, reportIdOf } from '#core/reports/index.js';
+import { reportIdOf } from '#core/reports/index.js';
 import { lockUser } from '../account/users.js';
 import { instantAt } from '../instants.js';
 import { readJournal } from '../sync/readJournal.js';
 import { rowKey, rowsByKey } from '../sync/rows.js';
 import { writeServerRows } from '../sync/serverRows.js';
 
-function journalFor(trx, userId, periods) {
+const TRIES = 3;
+
+const headOf = async (db, userId) =>
+  (await db.selectFrom('users').select('head').where('id', '=', userId).executeTakeFirst())?.head;
+
+function journalFor(db, userId, periods) {
   const dates = periods.flatMap(({ periodStart, periodEnd }) => [periodStart, periodEnd]).sort();
-  return readJournal(trx, userId, { from: shiftDate(dates[0], -PATTERN_LOOKBACK_DAYS), to: dates.at(-1) });
+  return readJournal(db, userId, { from: shiftDate(dates[0], -PATTERN_LOOKBACK_DAYS), to: dates.at(-1) });
 }
 
-const noteSources = (trx, userId, periods, { fingerprintOf }) =>
-  trx
-    .insertInto('reportSources')
-    .values(
-      periods.map((period) => ({
-        userId,
-        kind: period.kind,
-        periodStart: period.periodStart,
-        fingerprint: fingerprintOf(period),
-      })),
-    )
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'kind', 'periodStart'])
-        .doUpdateSet(({ ref }) => ({ fingerprint: ref('excluded.fingerprint') })),
-    )
-    .execute();
+/** A report that comes out as it was keeps its `createdAt`, and needs no change. */
+async function compareWithStored(db, userId, made, now) {
+  const keyOf = (report) => rowKey('Report', reportIdOf(report));
+  const stored = await rowsByKey(db, userId, made.map(keyOf));
+  const changes = [];
+  const reports = made.map((report) => {
+    const { createdAt, ...before } = stored.get(keyOf(report))?.payload ?? {};
+    if (isDeepStrictEqual(before, report)) return { ...report, createdAt };
+    const fields = { ...report, createdAt: instantAt(now) };
+    changes.push(putRow('Report', fields, reportIdOf(report)));
+    return fields;
+  });
+  return { reports, changes };
+}
+
+const storeIfStillAt = (db, { userId, head }, changes, now) =>
+  db.transaction().execute(async (trx) => {
+    const unchanged = (await lockUser(trx, userId)).head === head;
+    if (unchanged) await writeServerRows(trx, userId, changes, now);
+    return unchanged;
+  });
 
 /**
- * Makes the periods' reports, and leaves alone those that come out as they were. The journal is read under the user's
- * lock, so that a slower process cannot replace a report with an older one.
- * @param sources From `readSources`. If rows arrived since, the next check makes these reports once more.
+ * Makes and stores the reports of periods that lie close together. No lock is held while `thread` works them out, so
+ * they are stored only if the account has not changed meanwhile. Otherwise an older report could replace a newer one.
+ * @returns {Promise<{reports: object[], stored: boolean}>} `stored` is false if the account kept changing.
  */
-export function writeReports(db, userId, periods, sources, now) {
-  return db.transaction().execute(async (trx) => {
-    await lockUser(trx, userId);
-    const journal = await journalFor(trx, userId, periods);
-    const keyOf = (period) => rowKey('Report', reportIdOf(period));
-    const stored = await rowsByKey(trx, userId, periods.map(keyOf));
-
-    const changes = periods.flatMap((period) => {
-      const report = reportFor(journal, period);
-      const { createdAt, ...before } = stored.get(keyOf(period))?.payload ?? {};
-      if (isDeepStrictEqual(before, report)) return [];
-      return [putRow('Report', { ...report, createdAt: instantAt(now) }, reportIdOf(period))];
-    });
-    if (changes.length > 0) await writeServerRows(trx, userId, changes, now);
-    await noteSources(trx, userId, periods, sources);
-  });
+export async function writeReports({ db, thread }, userId, periods, now) {
+  for (let tries = 1; ; tries += 1) {
+    const head = await headOf(db, userId);
+    const made = await thread.run({ journal: await journalFor(db, userId, periods), periods });
+    const { reports, changes } = await compareWithStored(db, userId, made, now);
+    const stored = changes.length === 0 || (await storeIfStillAt(db, { userId, head }, changes, now));
+    if (stored || tries === TRIES) return { reports, stored };
+  }
 }

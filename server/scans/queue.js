@@ -1,5 +1,4 @@
 import { newRowId, putRow } from '#core/sync/changes.js';
-import { dropOldPages } from '../db/dialects.js';
 import { ApiError } from '../http/errors.js';
 import { instantAt } from '../instants.js';
 import { writeServerRows } from '../sync/serverRows.js';
@@ -7,15 +6,20 @@ import { writeServerRows } from '../sync/serverRows.js';
 export const CLAIM_MS = 15_000;
 const MAX_WAITING_PER_USER = 3;
 
+export const countWaiting = async (db, userId) =>
+  (await db.selectFrom('scanQueue').select('id').where('userId', '=', userId).execute()).length;
+
+export function refuseLongQueue(waiting) {
+  if (waiting < MAX_WAITING_PER_USER) return;
+  throw new ApiError(429, 'rate_limited', `${MAX_WAITING_PER_USER} of your scans are still waiting to be read.`);
+}
+
 export function enqueueScan(db, userId, { photo, context }, now) {
   const [id, createdAt] = [newRowId(), instantAt(now)];
   return db.transaction().execute(async (trx) => {
     // This also locks the user, so that uploads made at once are counted one after the other.
     await writeServerRows(trx, userId, [putRow('MenuScan', { status: 'analysing', createdAt }, id)], now);
-    const waiting = await trx.selectFrom('scanQueue').select('id').where('userId', '=', userId).execute();
-    if (waiting.length >= MAX_WAITING_PER_USER) {
-      throw new ApiError(429, 'rate_limited', `${MAX_WAITING_PER_USER} of your scans are still waiting to be read.`);
-    }
+    refuseLongQueue(await countWaiting(trx, userId));
     const queued = { id, userId, createdAt, claimedUntil: createdAt, tries: 0, context: JSON.stringify(context) };
     await trx.insertInto('scanQueue').values(queued).execute();
     await trx.insertInto('scanPhotos').values({ id, photo }).execute();
@@ -71,5 +75,4 @@ export async function finishScan(db, { id, userId }, outcome, now) {
     await writeServerRows(trx, userId, [putRow('MenuScan', outcome, id)], now);
     await trx.deleteFrom('scanQueue').where('id', '=', id).execute();
   });
-  await dropOldPages(db);
 }

@@ -1,5 +1,6 @@
 import { TABLES } from '#core/schema/tables.js';
 import { isAmong, withValues } from '../db/dialects.js';
+import { replacedRowsOf } from '../reports/replacedRows.js';
 import { logHeads, newHeadToken, trimLog } from './cursor.js';
 import { bytesFor, bytesOfRow } from './quota.js';
 
@@ -19,8 +20,8 @@ export function inChunks(list) {
   return Array.from({ length: count }, (_, n) => list.slice(n * ROWS_PER_STATEMENT, (n + 1) * ROWS_PER_STATEMENT));
 }
 
-function anchorOf({ table, payload }) {
-  if (!payload) return null;
+export function anchorOf({ table, payload, withParent }) {
+  if (!payload) return withParent ?? null;
   return payload[TABLES[table].parent?.field ?? TABLES[table].dated] ?? null;
 }
 
@@ -88,6 +89,9 @@ export async function storeRows(trx, writes, now) {
   }
   if (moved.length === 0) return;
   for (const chunk of inChunks(tuples)) await withValues(trx, upsertRows, chunk);
+  for (const chunk of inChunks(replacedRowsOf(writes, anchorOf))) {
+    await trx.insertInto('replacedRows').values(chunk).execute();
+  }
   await logHeads(trx, moved, now);
   const heads = moved.map(({ id, head, headToken, storedBytes }) => [id, head, headToken, storedBytes]);
   await withValues(trx, updateUsers, heads);

@@ -125,6 +125,7 @@ test('one process runs the report job, and a run that overlaps writes no report 
     await startProcess();
     await untilRunsWait(2);
   });
+  while ((await db.selectFrom('reportChecks').selectAll().execute()).length === 0) await pause(20);
   assert.deepEqual(await Promise.all(processes.map((server) => server.stop())), [0, 0, 0]);
 
   const rowIds = (await account.pull()).rows.map(({ rowId }) => rowId);

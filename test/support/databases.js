@@ -1,4 +1,8 @@
+import assert from 'node:assert/strict';
+import { readFile, readdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import { describe } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 import { DATABASES, createStorage, startServer } from './server.js';
 
 /**
@@ -30,4 +34,19 @@ export async function everythingIn(db) {
   const tables = await db.introspection.getTables();
   const contents = await Promise.all(tables.map(({ name }) => db.selectFrom(name).selectAll().execute()));
   return JSON.stringify(Object.fromEntries(tables.map(({ name }, index) => [name, contents[index]])));
+}
+
+/** Every file in a storage's data folder, as one text to search. */
+export async function filesIn({ env }) {
+  const names = await readdir(env.DATA_DIR);
+  return (await Promise.all(names.map((name) => readFile(join(env.DATA_DIR, name), 'latin1')))).join();
+}
+
+/** Waits until no file holds any of these texts. SQLite's log is emptied a moment after a write. */
+export async function untilErased(storage, traces, triesLeft = 200) {
+  const files = await filesIn(storage);
+  const left = traces.filter((trace) => files.includes(trace));
+  if (left.length === 0 || triesLeft === 0) return assert.deepEqual(left, []);
+  await pause(100);
+  return untilErased(storage, traces, triesLeft - 1);
 }
