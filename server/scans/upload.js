@@ -11,7 +11,7 @@ const FORM_OVERHEAD_BYTES = 4096;
 const MAX_SIDE_PIXELS = 20_000;
 const FORMATS = ['jpeg', 'png', 'webp'];
 
-export const UPLOAD_LIMITS = { fileSize: MAX_PHOTO_BYTES, fieldSize: MAX_CONTEXT_BYTES + 1, parts: 4 };
+export const UPLOAD_LIMITS = { fileSize: MAX_PHOTO_BYTES, fieldSize: MAX_CONTEXT_BYTES + 1, files: 2, parts: 4 };
 
 const tooLarge = (part, limit) => new ApiError(413, 'too_large', `${part}: The limit is ${limit}.`);
 const photoTooHeavy = () => tooLarge('image', `${MAX_PHOTO_MEGABYTES} MB`);
