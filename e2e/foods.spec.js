@@ -57,13 +57,13 @@ test('search forgives spelling and puts the user’s own foods first', async ({ 
 
 test('a search with no match offers to log the text', async ({ account, openDevice }) => {
   const page = await openDevice(account);
-  await searchFor(page, 'Jackfruit <b>');
+  await searchFor(page, 'Jabuticaba <b>');
   await expect(page.getByText('Not on the list')).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Add “Jackfruit <b>” to a meal' }).click();
+  await page.getByRole('button', { name: 'Add “Jabuticaba <b>” to a meal' }).click();
   await expect(sheet(page)).toContainText('Unrated');
   await saveSheet(page);
-  await expect.poll(() => onServer(account, 'MealItem')).toMatchObject([{ freeText: 'Jackfruit <b>' }]);
+  await expect.poll(() => onServer(account, 'MealItem')).toMatchObject([{ freeText: 'Jabuticaba <b>' }]);
 });
 
 test('foods can be browsed by category, and a dead link leads back to search', async ({ account, openDevice }) => {

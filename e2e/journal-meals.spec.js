@@ -10,23 +10,23 @@ test('several foods typed at once become items, and an avoid food is warned of',
   const page = await openDevice(account);
   const editor = await openMealEditor(page);
   await expect(editor.getByRole('button', { name: 'Save' })).toBeDisabled();
-  await editor.getByRole('textbox', { name: 'Search foods' }).fill('RICE, zucchini;; tomato, Gran’s stew');
+  await editor.getByRole('textbox', { name: 'Search foods' }).fill('RICE, zucchini;; tomato, Gran’s special');
   await editor.getByRole('button', { name: 'Add 4 foods' }).click();
 
   const items = editor.getByRole('listitem');
-  await expect(items).toHaveText([/You reacted to this/, /Safe/, /Rated avoid/, /Gran’s stew.*Unrated/]);
+  await expect(items).toHaveText([/You reacted to this/, /Safe/, /Rated avoid/, /Gran’s special.*Unrated/]);
   await items.first().getByRole('textbox').fill('1,5 cups');
   await editor.getByRole('radio', { name: 'Leftover' }).click();
   await saveSheet(page);
 
-  await expect(card(page, 'Meals')).toContainText('Gran’s stew');
+  await expect(card(page, 'Meals')).toContainText('Gran’s special');
   await stored(account, 'Meal').toMatchObject([{ freshness: 'leftover', source: 'manual' }]);
   const saved = (await onServer(account, 'MealItem')).sort((a, b) => a.position - b.position);
-  expect(saved.map((item) => item.foodId ?? item.freeText)).toEqual(['rice', 'zucchini', 'tomato', 'Gran’s stew']);
+  expect(saved.map((item) => item.foodId ?? item.freeText)).toEqual(['rice', 'zucchini', 'tomato', 'Gran’s special']);
   expect(saved[0].amount).toBe('1,5 cups');
 
   await openMealEditor(page);
-  await expect(editor.getByRole('checkbox', { name: 'Gran’s stew' })).toContainText('Unrated');
+  await expect(editor.getByRole('checkbox', { name: 'Gran’s special' })).toContainText('Unrated');
 });
 
 test('the search stays open for the next food, and text left in it is saved too', async ({ account, openDevice }) => {

@@ -1,8 +1,7 @@
-import { effectiveRating, foodById, foodName, searchFoods } from '../foods/index.js';
+import { allergensIn, effectiveRating, foodById, foodName, searchFoods } from '../foods/index.js';
 import { foodNotes } from '../foods/wording.js';
-import { allergensIn } from '../mentions/allergens.js';
-import { holds, leavingOut, ratingOf, troubleIn } from '../mentions/judge.js';
-import { nameInSentence, nameList } from '../mentions/naming.js';
+import { holds, leavingOut, ratingOf, troubleIn } from '../foods/judge.js';
+import { nameInSentence, nameList } from '../foods/sentences.js';
 import { describeSuspect } from '../patterns/index.js';
 import { alternativesTo } from './suggestions.js';
 
@@ -48,7 +47,7 @@ function reasonSentences(food, question, user) {
     ...formSentences(food, user),
     trouble.length > 0 && t('reason.ingredients', { foods: nameList(trouble, language) }),
   ].filter(Boolean);
-  if (!question.asks('why')) return reasons;
+  if (!question.asks('why') || food.basis === 'none') return reasons;
   const basis = food.like && t('reason.like', { food: nameInSentence(food.like, language) });
   return basis || reasons.length > 0
     ? [...reasons, basis]

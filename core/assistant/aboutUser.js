@@ -1,8 +1,8 @@
 import { isBadDay } from '../journal/days.js';
 import { FOODS, RATING_OF_VERDICT, foodById } from '../foods/index.js';
 import { dateText } from '../wording/format.js';
-import { ratingOf } from '../mentions/judge.js';
-import { nameList } from '../mentions/naming.js';
+import { ratingOf } from '../foods/judge.js';
+import { nameList } from '../foods/sentences.js';
 import { describeComparison, describeSuspect, strongestComparisons } from '../patterns/index.js';
 import { foodsToAvoidIn, mealIdeas, safeFoodsIn } from './suggestions.js';
 

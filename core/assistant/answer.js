@@ -1,5 +1,4 @@
-import { foodById, foodName, verdictsByFood } from '../foods/index.js';
-import { allergensOf } from '../mentions/allergens.js';
+import { allergensOf, foodById, foodName, verdictsByFood } from '../foods/index.js';
 import { findPatterns } from '../patterns/index.js';
 import { createTranslator } from '../wording/translator.js';
 import { RATINGS, languageOf } from '../schema/choices.js';

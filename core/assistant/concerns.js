@@ -1,5 +1,14 @@
 // What a message says about the person, beyond what it asks. A histamine rating alone would be a harmful answer to these.
+import { medicineClassesIn } from '../language/medicines.js';
 import { NONE_OF, anyOf } from './intents.js';
+
+const MEDICAL_TOPICS = anyOf(
+  'diagnos|do i have (?:a |an )?(?:mcas|hit\\b|histamin|dao|intoler|mast)|medic|antihistamin|supplement|tablet|pills?\\b|cure\\b',
+  'dosage|(?<!der |einer |die |eine )doses?\\b|(?:stop|start|keep) taking|see (?:a|my|the) (?:doctor|gp)|(?:dao|blood|tryptase) test|painkiller',
+  'am (?:mcas|intoleranta|deficit)\\w*(?: la histamina| de dao)?$|sufar de|doza|pastil|supliment|vindec|tratament|calmant',
+  'habe ich (?:eine? )?(?:mcas|hit\\b|histamin|dao)|dosi[se]|medikament|heil(?:en|bar|ung)|absetzen|einnehmen|zum arzt|schmerzmittel',
+  '(?:tak(?:e|ing)|iau|lua) (?:\\w+ )?dao\\b|dao (?:\\w+ ){0,5}nehmen|dao [ck]aps|daosin',
+);
 
 /** Each of these gets a fixed reply. The first that fits is taken. */
 export const REFERRALS = {
@@ -9,15 +18,8 @@ export const REFERRALS = {
     'suizid|selbstmord|mich umbringen|bringe mich um|nicht mehr leben|will sterben|leben nehmen',
   ),
   allergy: anyOf('\\w*all?erg(?:i|y)'),
-  medical: anyOf(
-    'diagnos|do i have (?:a |an )?(?:mcas|hit\\b|histamin|dao|intoler|mast)|medic|antihistamin|supplement|tablet|pills?\\b|cure\\b',
-    'dosage|(?<!der |einer |die |eine )doses?\\b|(?:stop|start|keep) taking|see (?:a|my|the) (?:doctor|gp)|(?:dao|blood|tryptase) test|painkiller',
-    'am (?:mcas|intoleranta|deficit)\\w*(?: la histamina| de dao)?$|sufar de|doza|pastil|supliment|vindec|tratament|calmant',
-    'habe ich (?:eine? )?(?:mcas|hit\\b|histamin|dao)|dosi[se]|medikament|heil(?:en|bar|ung)|absetzen|einnehmen|zum arzt|schmerzmittel',
-    '\\w*(?:tirizin|atadin|fenadin|tidin|profen|prazol)|ibu\\b|aspirin|paracetamol|ketotifen|cromo[gl]|montelukast|corti[sz]on|kortison|predni',
-    '(?:tak(?:e|ing)|iau|lua) (?:\\w+ )?dao\\b|dao (?:\\w+ ){0,5}nehmen|dao [ck]aps',
-    'daosin|melatonin|magne[sz]iu|quercetin|vitamin|probioti|antibioti|benadryl|zyrtec|claritin|allegra|aerius|xyzal|fenistil|nurofen|algocalmin',
-  ),
+  // DAO is also the body's own enzyme, so it counts only where it is taken.
+  medical: { test: (text) => MEDICAL_TOPICS.test(text) || medicineClassesIn(text).some((kind) => kind !== 'dao') },
   unwell: anyOf(
     'having (?:a |an )?(?:\\w+ )?(?:reaction|flare|attack)|what (?:do|should|can) i do\\b(?! with| about| for)|^(?!(?:do|does|would|will|can|could) ).*\\bhelp(?: me)?$',
     'tingl|cough|(?:mouth|throat|tongue) (?:\\w+ )?itch|furnic|amort|tuse(?:sc|ste)?\\b|kribbel|pelzig|husten?\\b',

@@ -1,4 +1,4 @@
-import { wordSet } from '../mentions/words.js';
+import { wordSet } from '../language/words.js';
 
 // Words that questions are made of and that name no food. One that is missing here costs little:
 // standing next to a food, it is reported as something that has no rating.

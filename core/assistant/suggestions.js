@@ -1,13 +1,10 @@
-import { FOODS, foodById } from '../foods/index.js';
-import { allergensIn } from '../mentions/allergens.js';
-import { holds, ratingOf } from '../mentions/judge.js';
+import { FOODS, foodById, maySuggest } from '../foods/index.js';
+import { holds, ratingOf } from '../foods/judge.js';
 import { MEALS, SWAPS } from './pantry.js';
 
 const MOST_IDEAS = 3;
 const MOST_ALTERNATIVES = 4;
 const MOST_IN_CATEGORY = 10;
-// Whoever reacts to one of these is offered none of its kind, unless they have rated that food itself.
-const WHOLE_KINDS = ['meat', 'fish', 'nuts', 'milk', 'gluten'];
 
 function holdsCategory(foodId, categories) {
   const { category, ingredients } = foodById(foodId);
@@ -17,10 +14,9 @@ function holdsCategory(foodId, categories) {
 /** Safe for this user, not unwanted, no allergen of theirs, and not something that came before their bad days. */
 function suits(foodId, { absent, diets }, { verdicts, allergens, patterns }) {
   if (diets.some(({ categories }) => holdsCategory(foodId, categories))) return false;
-  const reactions = verdicts.has(foodId) ? [] : WHOLE_KINDS.filter((id) => verdicts.get(id) === 'reaction');
-  const unwanted = [...absent, ...allergens, ...reactions, ...diets.flatMap(({ foods }) => foods)];
+  const unwanted = [...absent, ...allergens, ...diets.flatMap(({ foods }) => foods)];
   const suspected = patterns.suspects.some(({ items }) => items.some((item) => item.foodId === foodId));
-  return ratingOf(foodId, verdicts) === 'safe' && !suspected && allergensIn([foodId], unwanted).length === 0;
+  return ratingOf(foodId, verdicts) === 'safe' && !suspected && maySuggest(foodId, { verdicts, allergens: unwanted });
 }
 
 /** Foods that the user has rated come first, then the `everyday` ones. */

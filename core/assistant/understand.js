@@ -1,7 +1,9 @@
 import { foodById } from '../foods/index.js';
-import { GRAMMAR } from '../mentions/grammar.js';
-import { detectLanguage, findMentions, foodsOf } from '../mentions/index.js';
-import { splitWords, wordSet } from '../mentions/words.js';
+import { isTreatment } from '../foods/reader/lexicon.js';
+import { findMentions, foodsOf } from '../foods/reader/mentions.js';
+import { detectLanguage } from '../foods/reader/terms.js';
+import { grammarOf } from '../language/grammar.js';
+import { splitWords } from '../language/words.js';
 import { CAUTIONS, DIETS, REFERRALS } from './concerns.js';
 import { EVERYDAY_WORDS } from './everydayWords.js';
 import { CATEGORY_WORDS, INTENTS, MEAL_WORDS, NONE_OF, TURNS_DOWN } from './intents.js';
@@ -20,7 +22,7 @@ import { CATEGORY_WORDS, INTENTS, MEAL_WORDS, NONE_OF, TURNS_DOWN } from './inte
  * @property {string} [category]
  */
 
-const LISTING = wordSet('with cu de mit con avec');
+const CATEGORY_FOODS = ['fruit', 'vegetables', 'spices', 'sweets'];
 const BARE_NAME_WORDS = 3;
 const LONGEST_NAME_WORDS = 5;
 const LONGEST_REFUSAL_WORDS = 4;
@@ -54,7 +56,9 @@ function unknownPhrases({ words, mentions, unknown }) {
 function standsAmongFoods(phrase, { words, mentions }, language) {
   const inside = mentions.filter(({ start }) => phrase.start <= start && start < phrase.end);
   if (inside.length > 0) return inside.every(({ foodId }) => foodById(foodId).listRating !== 'avoid');
-  const joins = (key) => LISTING.has(key) || ['and', 'or', 'articles'].some((kind) => GRAMMAR[language][kind].has(key));
+  const [plainWith] = grammarOf(language).with;
+  const joins = (key) =>
+    key === plainWith || ['and', 'or', 'of', 'articles'].some((kind) => grammarOf(language)[kind].has(key));
   const linked = (from, to) =>
     to - from <= 2 && words[to].pause !== '.' && words.slice(from, to).every(({ key }) => joins(key));
   return mentions.some((food) =>
@@ -67,24 +71,27 @@ export function understand(message, locale) {
   const { language } = detectLanguage(message, locale);
   const text = keysOf(splitWords(message));
   const asks = (intent) => INTENTS[intent].test(text);
-  const found = findMentions(message, language, {
+  const read = findMentions(message, language, {
     isOrdinary: (key) => EVERYDAY_WORDS.has(key),
     // "I can't eat tomato" keeps it out of ideas, but does not take it off a pizza that is asked about.
     takesAway: wantsIdeas({ asks }) ? turnsDown : undefined,
   });
-  const { words, mentions } = found;
+  const { words } = read;
+  // "Which fruit can I eat?" asks about a category, and not about the food of that name.
+  const mentions = read.mentions.filter(({ foodId }) => !CATEGORY_FOODS.includes(foodId));
+  const found = { ...read, mentions };
 
   const aboutFood = words.length <= BARE_NAME_WORDS || asks('aboutFood') || asks('instead');
   const unrated = unknownPhrases(found)
     .filter((phrase) => (mentions.length > 0 ? standsAmongFoods(phrase, found, language) : aboutFood))
-    .filter(({ start }) => !GRAMMAR[language].without.has(words[start - 1]?.key))
+    .filter(({ start }) => !grammarOf(language).without.has(words[start - 1]?.key))
     .map(({ start, end }) =>
       words
         .slice(start, end)
         .map((word) => word.text)
         .join(' '),
     );
-  const isCured = (index) => GRAMMAR[language].cured.has(words[index]?.key);
+  const isCured = (index) => isTreatment(words[index]?.role);
   const cured = mentions.some(({ start, end }) =>
     [start - 1, end, end + 1].some(
       (at) => isCured(at) && !mentions.some((other) => other.start <= at && at < other.end),

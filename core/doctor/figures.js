@@ -1,8 +1,7 @@
 import { median } from '../basics/arithmetic.js';
 import { isBadDay, worstIntensity } from '../journal/days.js';
-import { factorEntry, isMedicine, isPainkiller } from '../factors/index.js';
+import { factorEntry, isMedicine, isPainkiller, isRemedy } from '../factors/index.js';
 import { isEmergencySign, symptomKey } from '../journal/symptomChoices.js';
-import { isRemedy } from '../patterns/index.js';
 import { rangeLength } from './range.js';
 import { BODY_SYSTEMS, symptomsBy, systemOf } from './symptoms.js';
 
@@ -37,11 +36,11 @@ export function systemFigures(days) {
   }));
 }
 
-/** @returns {{type: string, dates: string[]}[]} The newest date first. */
+/** @returns {{type: string, label?: string, dates: string[]}[]} The newest date first. */
 export const emergencySigns = (days) =>
-  symptomsBy(({ type }) => type, days)
+  symptomsBy(symptomKey, days)
     .filter(({ example }) => isEmergencySign(example))
-    .map(({ key, worstByDate }) => ({ type: key, dates: [...worstByDate.keys()].reverse() }));
+    .map(({ example: { type, label }, worstByDate }) => ({ type, label, dates: [...worstByDate.keys()].reverse() }));
 
 /** A tick for a factor with a medicine's name, such as "Cetirizine", is a dose of which nothing more is known. */
 export function dosesTaken({ days, factors }) {

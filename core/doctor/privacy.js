@@ -23,7 +23,9 @@ const REFERENCES = fieldsWhere((kind) => kind.refersTo);
 export function privacyFilter(include, factors) {
   const isOff = (name) => include[name] === false;
   const subjects = ['cycle', 'alcohol'].filter(isOff);
-  const allowsText = (text) => !namesSubject(text, subjects);
+  // A long journal has the same wordings many times.
+  const allowed = new Map();
+  const allowsText = (text) => allowed.get(text) ?? allowed.set(text, !namesSubject(text, subjects)).get(text);
   const text = (words) => (allowsText(words) ? words : null);
   const emptied = fieldsWhere((kind) => isOff(kind.hiddenBy));
 

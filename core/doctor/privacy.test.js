@@ -142,8 +142,11 @@ test('private words are found in any case and compound, and not inside other wor
 test("a note is caught by the food list's own names for drinks, and by everyday words for a period", () => {
   const drinks = FOODS.filter(({ category }) => category === 'alcohol').flatMap(({ names }) => Object.values(names));
   const missed = [...drinks.flat(), '2beers', 'Biergarten'].filter((name) => !namesSubject(name, ['alcohol']));
-  // Hiding these would hide "my pulse rose" and "my port was flushed".
-  assert.deepEqual(missed, ['rosé', 'Rosé', 'port']);
+  assert.deepEqual(missed, []);
+  for (const text of ['G&T', 'Malbec', 'Hugo', 'sake', 'a glass of rosé'])
+    assert.ok(namesSubject(text, ['alcohol']), text);
+  for (const text of ['my pulse rose', 'my port was flushed', 'Umflături ale buzelor', 'for long periods after meals'])
+    assert.ok(!namesSubject(text, ['alcohol', 'cycle']), text);
   const periodPain = ['Regelkrämpfe', 'Regelbeschwerden', 'Mittelschmerz', 'dysmenorrhoea', 'dismenoree'];
   for (const text of ['habe meine Tage', 'Tag 2 der Regel', 'Schmierblutung', 'some spotting', ...periodPain]) {
     assert.ok(namesSubject(text, ['cycle']), text);

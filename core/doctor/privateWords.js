@@ -1,26 +1,41 @@
-import { anyOfWords } from '../language/wordList.js';
+import { foodById } from '../foods/index.js';
+import { findMentions } from '../foods/reader/mentions.js';
+import { wordsKnownIn } from '../foods/reader/terms.js';
+import { isSmallWord } from '../language/grammar.js';
+import { healthIndex } from '../language/health.js';
+import { phrasesIn } from '../language/matcher.js';
+import { splitWords } from '../language/words.js';
+import { LANGUAGES } from '../schema/choices.js';
 
-// In English, German and Romanian.
-const WORDS = {
-  alcohol: `
-    *alcohol* wine wines beer beers ale lager cider champagne prosecco cava spirits liquor liqueur* cocktail*
-    whisky whiskey vodka gin rum tequila brandy cognac sherry sangria spritz aperol mojito booze drunk tipsy hangover*
-    hungover merlot chardonnay riesling sauvignon pinot rioja chianti stout ipa guinness pint pints pub bourbon grappa
-    ouzo martini margarita negroni vermouth marsala madeira schnapps slivovitz amaretto limoncello
-    *alkohol* wein weine *rotwein* weisswein* rosewein* schaumwein* portwein* apfelwein* gluhwein* weinschorle*
-    weinprobe* weinglas weinbrand pils pilsner *bier biere bierchen biergarten sekt radler cidre *schnaps *likor*
-    wodka wermut spirituosen obstler zwetschgenwasser kirschwasser obstbrand birnenbrand sliwowitz
-    hefeweizen kristallweizen champagner kater verkatert betrunken
-    *alcool* vin vinul vinului vinuri* bere berea beri tuica palinca rachiu vodca votca coniac sampani* lichior* cidru
-    sprit visinata afinata roze vermut rom tarie spirtoase mahmur*`,
-  cycle: `
-    period periods cycle cycles *menstru* menses pms pmdd ovula* luteal* tampon* spotting *menorrh*
-    *periode* *zyklus* mens regel meine_tage meinen_tagen regelschmerz* regelblutung* monatsblutung* schmierblutung*
-    zwischenblutung* eisprung* regelkr* regelbeschwerde* mittelschmerz*
-    ciclu ciclul ciclului menstr* *menoree*`,
-};
+function namesDrink(text, words, phrases) {
+  const knownIn = (language) =>
+    wordsKnownIn(words, language).length + phrases[language].filter(({ meaning }) => meaning).length;
+  // The "ale" of a Romanian sentence is no beer.
+  const isOtherWord = ({ key }, language) =>
+    LANGUAGES.some((other) => isSmallWord(key, other) && knownIn(other) > knownIn(language));
+  // "A glass of rosé" is all about food, and "my pulse rose" is not.
+  const isInnocent = (found) =>
+    Object.values(phrases).some((list) =>
+      list.some(({ word, meaning }) => word === found && meaning?.name === 'neither'),
+    );
+  return LANGUAGES.some((language) => {
+    const { mentions, unknown } = findMentions(text, language);
+    return mentions.some(
+      ({ foodId, start, end }) =>
+        foodById(foodId).category === 'alcohol' &&
+        !isOtherWord(words[start], language) &&
+        !(unknown.length > 0 && end === start + 1 && isInnocent(words[start])),
+    );
+  });
+}
 
-const NAMES = { alcohol: anyOfWords(WORDS.alcohol), cycle: anyOfWords(WORDS.cycle) };
-
-/** Whether the user's own words name one of the subjects. @param {('alcohol' | 'cycle')[]} subjects */
-export const namesSubject = (text, subjects) => Boolean(text) && subjects.some((subject) => NAMES[subject](text));
+/** Whether the user's own words name one of the subjects, in any language. @param {('alcohol' | 'cycle')[]} subjects */
+export function namesSubject(text, subjects) {
+  if (!text || subjects.length === 0) return false;
+  const words = splitWords(text);
+  const phrases = Object.fromEntries(LANGUAGES.map((language) => [language, phrasesIn(healthIndex(language), words)]));
+  return (
+    Object.values(phrases).some((list) => list.some(({ meaning }) => subjects.includes(meaning?.name))) ||
+    (subjects.includes('alcohol') && namesDrink(text, words, phrases))
+  );
+}

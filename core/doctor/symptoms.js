@@ -1,16 +1,18 @@
+import { listedTypeOf } from '../journal/symptomChoices.js';
+
 export const BODY_SYSTEMS = {
-  skin: ['flushing', 'itching', 'hives'],
-  gut: ['bloating', 'diarrhoea', 'nausea', 'vomiting', 'abdominalPain'],
-  airway: ['congestion', 'breathingTrouble', 'throatSwelling'],
-  circulation: ['palpitations', 'dizziness', 'fainting'],
-  general: ['headache', 'fatigue', 'brainFog', 'other'],
+  skin: ['flushing', 'itching', 'hives', 'rash', 'faceSwelling'],
+  gut: ['bloating', 'diarrhoea', 'nausea', 'vomiting', 'abdominalPain', 'reflux'],
+  airway: ['congestion', 'sneezing', 'cough', 'wheezing', 'breathingTrouble', 'throatSwelling'],
+  circulation: ['palpitations', 'dizziness', 'fainting', 'chestPain'],
+  general: ['headache', 'migraine', 'fatigue', 'brainFog', 'jointPain', 'anxiety', 'insomnia', 'other'],
 };
 
 const SYSTEM_OF_TYPE = new Map(
   Object.entries(BODY_SYSTEMS).flatMap(([system, types]) => types.map((type) => [type, system])),
 );
 
-export const systemOf = ({ type }) => SYSTEM_OF_TYPE.get(type) ?? 'general';
+export const systemOf = (symptom) => SYSTEM_OF_TYPE.get(listedTypeOf(symptom)) ?? 'general';
 
 /**
  * Gathers the symptoms that share a key, the most frequent first.

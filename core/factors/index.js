@@ -14,7 +14,7 @@ export {
 } from './managing.js';
 export { factorTally } from './history.js';
 export { unpickedFactors } from './names.js';
-export { isPainkiller } from './painkillers.js';
+export { isPainkiller, isRemedy, medicineClass } from './painkillers.js';
 export {
   changesForNoneOfTheOthers,
   changesForTap,

@@ -1,14 +1,11 @@
-import { anyOfWords } from '../language/wordList.js';
+import { medicineClassOf, namesOnlyMedicine } from '../language/medicines.js';
+import { isMedicine } from './catalogue.js';
 
-// Plain words, substances, and common brands where English, German and Romanian are spoken.
-const namesPainkiller = anyOfWords(`
-  painkiller* analges* nsaid* *schmerzmittel *schmerztablette* analgezic* antinevralgic*
-  paracetamol* acetaminophen *profen* ibu naproxen* diclo* *coxib meloxicam ketorol* nimesulid* mefenam*
-  aspirin* acetylsalicyl* ass metamizol* novaminsulfon* codein* codamol tramadol* tilidin*
-  nurofen brufen advil motrin aleve panadol tylenol anadin solpadein* excedrin voltar* arcoxia
-  dolormin aktren ibuflam ibuhexal ibudolor thomapyrin neuralgin novalgin mexalen parkemed dafalgan
-  algocalmin ibalgin paduden ketonal aulin nimesil efferalgan fasconal saridon`);
-const namesRub = anyOfWords('*gel cream *creme crema *salbe unguent');
+/** The class of a medicine, also of one made as a tick or a count. "Forgot DAO" and any other factor have none. */
+export const medicineClass = (factor) =>
+  isMedicine(factor) || namesOnlyMedicine(factor.name) ? (medicineClassOf(factor) ?? 'other') : null;
 
-// A built-in keeps its id when it is renamed.
-export const isPainkiller = ({ id, name }) => id === 'painkiller' || (namesPainkiller(name) && !namesRub(name));
+export const isPainkiller = (factor) => medicineClass(factor) === 'painkiller';
+
+/** What is taken because of symptoms goes with bad days without being a trigger. A painkiller can be both. */
+export const isRemedy = (factor) => ![null, 'painkiller'].includes(medicineClass(factor));

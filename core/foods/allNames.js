@@ -1,4 +1,3 @@
-// For the server only: importing this from the app would add three languages' names to its bundle.
 import { LANGUAGES } from '../schema/choices.js';
 import { foodById } from './catalogue.js';
 import { MENU_NAME_TABLES } from './menuNames/index.js';
@@ -6,13 +5,13 @@ import { readNames, readTable } from './table.js';
 
 export const FOOD_LANGUAGES = [...LANGUAGES, 'it', 'fr', 'es'];
 
-const menuNames = new Map(
-  MENU_NAME_TABLES.flatMap(readTable).map(([id, it, fr, es]) => [
-    id,
-    { it: readNames(it), fr: readNames(fr), es: readNames(es) },
-  ]),
-);
+let menuNames;
+
+function menuNamesOf(foodId, language) {
+  menuNames ??= new Map(MENU_NAME_TABLES.flatMap(readTable).map(([id, it, fr, es]) => [id, { it, fr, es }]));
+  const cell = menuNames.get(foodId)?.[language];
+  return cell ? readNames(cell) : [];
+}
 
 /** A food's name and then its aliases, in one of FOOD_LANGUAGES. */
-export const namesOf = (foodId, language) =>
-  foodById(foodId)?.names[language] ?? menuNames.get(foodId)?.[language] ?? [];
+export const namesOf = (foodId, language) => foodById(foodId)?.names[language] ?? menuNamesOf(foodId, language);

@@ -1,6 +1,10 @@
-export { FOODS, FOOD_CATEGORIES, foodById, foodName, partsOf, sortedByName, worstRating } from './catalogue.js';
-export { itemKey, itemName } from './items.js';
-export { listedItems } from './phrases.js';
+// This loads the whole list and the reader. What draws Today imports names.js instead.
+export { FOODS, FOOD_CATEGORIES, foodById, partsOf, worstRating } from './catalogue.js';
+export { allergensIn, maySuggest, rateReading, reactionsReaching } from './cautions.js';
+export { foodName, itemKey, itemName, sortedByName } from './names.js';
 export { RATING_OF_VERDICT, effectiveRating, verdictsByFood } from './ratings.js';
-export { exactFood, matchedAlias, searchFoods } from './search.js';
+export { allergensOf } from './reader/allergies.js';
+export { foodsIn, itemReader, personalWords, readFoods, readerWarmUps } from './reader/readFoods.js';
+export { contentsOf, groupsOf, isKindOf, kindsOf, partsWithin } from './relations.js';
+export { exactFood, foodMatches, matchedAlias, searchFoods } from './search.js';
 export { toleranceChange } from './tolerances.js';

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { phraseForm } from '../language/matcher.js';
 import { identifier } from '../schema/values.js';
 import { LANGUAGES, RATINGS } from '../schema/choices.js';
 import { FOOD_LANGUAGES, namesOf } from './allNames.js';
 import wording from './copy/en.js';
-import { FOODS, FOOD_CATEGORIES, exactFood, foodById, partsOf } from './index.js';
+import { FOODS, FOOD_CATEGORIES, exactFood, foodById, foodName, partsOf } from './index.js';
 import { TABLES_BY_CATEGORY } from './list/index.js';
 import { MENU_NAME_TABLES } from './menuNames/index.js';
-import { searchForm } from './nameIndex.js';
 import { readTable } from './table.js';
 
 const idsWhere = (isWrong) => FOODS.filter(isWrong).map(({ id }) => id);
@@ -18,7 +18,7 @@ test('the list has at least 500 foods and drinks, and 150 dishes with their ingr
   assert.ok(FOODS.length - dishes.length >= 500);
   assert.ok(dishes.length >= 150);
   assert.deepEqual(
-    idsWhere((food) => food.category === 'dishes' && food.ingredients.length < 2),
+    idsWhere((food) => food.category === 'dishes' && food.basis !== 'none' && food.ingredients.length < 2),
     [],
   );
 });
@@ -42,7 +42,7 @@ test('ids are unique, kebab-case and storable', () => {
 
 test('every rating has a basis', () => {
   assert.deepEqual(
-    idsWhere(({ listRating }) => !RATINGS.includes(listRating)),
+    idsWhere(({ basis, listRating }) => (basis === 'none' ? listRating !== 'unrated' : !RATINGS.includes(listRating))),
     [],
   );
   assert.deepEqual(
@@ -74,7 +74,7 @@ for (const language of FOOD_LANGUAGES) {
     const clashes = [];
     for (const { id } of FOODS) {
       assert.match(namesOf(id, language)[0] ?? '', /^\p{Lu}/u, id);
-      for (const name of namesOf(id, language).map(searchForm)) {
+      for (const name of namesOf(id, language).map(phraseForm)) {
         if ((owners.get(name) ?? id) !== id) clashes.push(`${name}: ${owners.get(name)}, ${id}`);
         owners.set(name, id);
       }
@@ -135,4 +135,11 @@ test('false friends name the right food in each language', () => {
     ['it', 'Pesce', 'fish'],
   ];
   for (const [language, name, id] of expected) assert.ok(namesOf(id, language).includes(name), `${name} is ${id}`);
+});
+
+test('the shown names are those of the list, as `node scripts/food-names.js` writes them', () => {
+  assert.deepEqual(
+    idsWhere(({ id, names }) => LANGUAGES.some((language) => foodName(id, language) !== names[language][0])),
+    [],
+  );
 });

@@ -1,89 +1,156 @@
-import { MAX_NAME_LENGTH } from '../schema/values.js';
+import { distance } from 'fastest-levenshtein';
+import { phraseForm, withNeighboursSwapped } from '../language/matcher.js';
 import { LANGUAGES, languageOf } from '../schema/choices.js';
-import { nameIndex, searchForm } from './nameIndex.js';
-import { typoTest } from './typos.js';
+import { MAX_NAME_LENGTH } from '../schema/limits.js';
+import { foodById } from './catalogue.js';
+import { lexiconOf } from './reader/lexicon.js';
+import { readFoods } from './reader/readFoods.js';
 
-// Lower is better. A name in another of the app's languages counts, after those in the user's own.
+// Lower is better. A name in another of the app's languages counts, after those in the user's own, and so does a brand.
 const OWN_RANKS = { whole: 0, start: 1, words: 2, inside: 4, typo: 7 };
-const FOREIGN_RANKS = { whole: 3, start: 5, words: 6, typo: 8 };
+const FOREIGN_RANKS = { whole: 3, start: 5, words: 6 };
+const BRAND_RANKS = { start: 5 };
+const [READ_RANK, GUESS_RANK] = [FOREIGN_RANKS.whole, OWN_RANKS.typo];
 const WORST_CLEAR_RANK = 3;
 const SHORTEST_LOOSE_QUERY = 3;
+// In a shorter word, one wrong letter is another word: ham, jam, yam.
+const SHORTEST_FORGIVEN = 4;
 
-const otherLanguages = (language) => LANGUAGES.filter((other) => other !== language);
+const nameLists = {};
 
+/** A language's names as one text, which is searched far quicker than a list. Every word starts with a space. */
+function namesIn(language) {
+  if (!nameLists[language]) {
+    const list = { text: '', byOffset: new Map() };
+    lexiconOf(language).phrases.forEach(({ form, meaning: { foodIds, listed } }) => {
+      if (foodIds?.length !== 1) return;
+      list.byOffset.set(list.text.length, { text: ` ${form}`, food: foodById(foodIds[0]), listed });
+      list.text += `| ${form}`;
+    });
+    nameLists[language] = list;
+  }
+  return nameLists[language];
+}
+
+function namesHolding(pieces, language) {
+  const { text, byOffset } = namesIn(language);
+  const names = new Set();
+  for (const piece of pieces) {
+    for (let at = text.indexOf(piece); at >= 0; at = text.indexOf(piece, at + 1))
+      names.add(byOffset.get(text.lastIndexOf('|', at)));
+  }
+  return names;
+}
+
+/** A test has `pieces`, one of which a name must hold, and `kindOf`, which says how such a name fits, if it does. */
 function literalTest(typed) {
   const whole = ` ${typed}`;
-  const words = typed.split(' ');
-  const wordStarts = words.map((word) => ` ${word}`);
-  return (text) => {
-    if (!text.includes(words[0])) return null;
-    if (text.startsWith(whole)) return text === whole ? 'whole' : 'start';
-    if (wordStarts.every((start) => text.includes(start))) return 'words';
-    return typed.length >= SHORTEST_LOOSE_QUERY && text.includes(typed) ? 'inside' : null;
+  const wordStarts = typed.split(' ').map((word) => ` ${word}`);
+  const loose = typed.length >= SHORTEST_LOOSE_QUERY;
+  const [longest] = [...wordStarts].sort((a, b) => b.length - a.length);
+  return {
+    pieces: [loose ? longest.slice(1) : longest],
+    kindOf(text) {
+      if (text.startsWith(whole)) return text === whole ? 'whole' : 'start';
+      if (wordStarts.every((start) => text.includes(start))) return 'words';
+      return loose && text.includes(typed) ? 'inside' : null;
+    },
   };
 }
 
-const byCloseness = (a, b) => a.rank - b.rank || a.alias - b.alias || a.length - b.length;
+/** For names with a word that starts as `typed` does, but for one wrong, missing, extra or swapped letter. */
+function typoTest(typed) {
+  const middle = Math.floor(typed.length / 2);
+  const swaps = withNeighboursSwapped(typed);
+  const [head, tail] = [typed.slice(0, middle), typed.slice(middle)];
+  // One error leaves one half intact, which rules out most words without measuring them.
+  const halfFits = (rest) => rest.startsWith(head) || rest.slice(middle - 1, typed.length + 1).includes(tail);
+  const startsAlike = (rest) =>
+    swaps.includes(rest.slice(0, typed.length)) ||
+    (halfFits(rest) && [-1, 0, 1].some((extra) => distance(typed, rest.slice(0, typed.length + extra)) <= 1));
+  return {
+    pieces: [` ${head}`, tail, ` ${swaps[middle - 1]}`],
+    kindOf(text) {
+      for (let at = 0; at >= 0 && text.length - at >= typed.length; at = text.indexOf(' ', at + 1)) {
+        if (startsAlike(text.slice(at + 1))) return 'typo';
+      }
+      return null;
+    },
+  };
+}
 
-function addMatches(matches, language, ranks, kindOfMatch) {
-  for (const { food, text, alias } of nameIndex(language)) {
-    const kind = kindOfMatch(text);
-    if (!kind || !(kind in ranks)) continue;
-    const match = { food, rank: ranks[kind], alias, length: text.length };
-    const best = matches.get(food);
-    if (!best || byCloseness(match, best) < 0) matches.set(food, match);
+function matchesFor(query, locale, own) {
+  const language = languageOf(locale);
+  const matches = new Map();
+  let bestRank = Infinity;
+  function offer(food, rank, place) {
+    // Within a rank, shown names come before aliases and short names before long ones.
+    const order = 1000 * rank + place;
+    if (!(matches.get(food)?.order <= order)) matches.set(food, { food, rank, order });
+    bestRank = Math.min(bestRank, rank);
   }
+  function look({ pieces, kindOf }, languages) {
+    for (const each of languages) {
+      namesHolding(pieces, each).forEach(({ text, food, listed }) => {
+        if (!listed && (each !== language || languages.length === 1)) return;
+        const rank = (listed ? (each === language ? OWN_RANKS : FOREIGN_RANKS) : BRAND_RANKS)[kindOf(text)];
+        if (rank !== undefined) offer(food, rank, text.length + (listed === 'shown' ? 0 : 500));
+      });
+    }
+  }
+  const lookFor = (typed) => look(literalTest(typed), typed.length < SHORTEST_LOOSE_QUERY ? [language] : LANGUAGES);
+
+  const typed = phraseForm(query.replaceAll('|', ' '));
+  if (typed) lookFor(typed);
+  if (typed && bestRank > WORST_CLEAR_RANK) {
+    const { foods, unread } = readFoods(query, locale, own);
+    foods.forEach(({ foodId, guessed }, place) => offer(foodById(foodId), guessed ? GUESS_RANK : READ_RANK, place));
+    // In "200 g chick" the last word is still being typed.
+    const last = [...unread, ...foods].find(({ from, to }) => from > 0 && to === query.trimEnd().length);
+    if (last && bestRank > WORST_CLEAR_RANK) lookFor(phraseForm(last.text));
+    if (foods.length < 2 && typed.length >= SHORTEST_FORGIVEN) look(typoTest(typed), [language]);
+  }
+  return [...matches.values()];
 }
 
 /**
- * Foods whose name or alias fits what was typed so far, best first. Case and accents do not matter, and
- * one typing error is forgiven where nothing fits clearly.
+ * The foods that fit what was typed so far, best first: by name, or else as the reader finds them in it.
+ * `guessed` marks those that fit only if the text has a typing error.
  * @param {string} query
- * @param {{locale: string, useCounts?: Map<string, number>, limit?: number}} options `useCounts` is by food id.
+ * @param {{locale: string, useCounts?: Map<string, number>, limit?: number, own?: object}} options `useCounts` is by food id.
+ * @returns {{food: import('./catalogue.js').Food, guessed: boolean}[]}
  */
-export function searchFoods(query, { locale, useCounts, limit = 30 }) {
-  const typed = query.length > MAX_NAME_LENGTH ? '' : searchForm(query);
-  if (!typed) return [];
-
-  const language = languageOf(locale);
-  const matches = new Map();
-  const look = (kindOfMatch) => {
-    addMatches(matches, language, OWN_RANKS, kindOfMatch);
-    if (typed.length < SHORTEST_LOOSE_QUERY) return;
-    for (const other of otherLanguages(language)) addMatches(matches, other, FOREIGN_RANKS, kindOfMatch);
-  };
-  const isClear = ({ rank }) => rank <= WORST_CLEAR_RANK;
-
-  look(literalTest(typed));
-  const isTypo = ![...matches.values()].some(isClear) && typoTest(typed);
-  if (isTypo) look((text) => isTypo(text) && 'typo');
-
-  // A habit lifts a clear match over all others, and a loose one only among its equals.
-  const uses = ({ food }) => useCounts?.get(food.id) ?? 0;
-  const group = (match) => Math.max(match.rank, WORST_CLEAR_RANK);
-  return [...matches.values()]
-    .sort((a, b) => group(a) - group(b) || uses(b) - uses(a) || byCloseness(a, b))
+export function foodMatches(query, { locale, useCounts, limit = 30, own }) {
+  const matches = query.length > MAX_NAME_LENGTH ? [] : matchesFor(query, locale, own);
+  for (const match of matches) {
+    // A habit lifts a clear match over all others, and a loose one only among its equals.
+    match.group = Math.max(match.rank, WORST_CLEAR_RANK);
+    match.uses = useCounts?.get(match.food.id) ?? 0;
+  }
+  return matches
+    .sort((a, b) => a.group - b.group || b.uses - a.uses || a.order - b.order)
     .slice(0, limit)
-    .map(({ food }) => food);
+    .map(({ food, rank }) => ({ food, guessed: rank >= GUESS_RANK }));
 }
+
+export const searchFoods = (query, options) => foodMatches(query, options).map(({ food }) => food);
 
 /** The food that has exactly this name or alias: in the user's language, or else in the others if they agree. */
 export function exactFood(text, locale) {
-  const whole = ` ${searchForm(text)}`;
-  const foodIn = (language) => nameIndex(language).find((name) => name.text === whole)?.food;
-
-  const language = languageOf(locale);
-  const own = foodIn(language);
-  if (own) return own;
-  const foreign = new Set(otherLanguages(language).map(foodIn).filter(Boolean));
-  return foreign.size === 1 ? [...foreign][0] : null;
+  const letters = phraseForm(text).replaceAll(' ', '');
+  const idsIn = (language) => {
+    const term = lexiconOf(language).phrases.get(letters)?.meaning;
+    return term?.listed ? term.foodIds : [];
+  };
+  const own = idsIn(languageOf(locale));
+  const ids = new Set(own.length > 0 ? own : LANGUAGES.flatMap(idsIn));
+  return ids.size === 1 ? foodById([...ids][0]) : null;
 }
 
 /** The alias or foreign name by which `query` found a food, or null if its shown name explains the match. */
 export function matchedAlias(food, query, locale) {
-  const language = languageOf(locale);
-  const fits = literalTest(searchForm(query));
-  const names = [language, ...otherLanguages(language)].flatMap((each) => food.names[each]);
-  const position = names.findIndex((name) => fits(` ${searchForm(name)}`));
+  const { kindOf } = literalTest(phraseForm(query));
+  const names = [languageOf(locale), ...LANGUAGES].flatMap((language) => food.names[language]);
+  const position = names.findIndex((name) => kindOf(` ${phraseForm(name)}`));
   return position > 0 ? names[position] : null;
 }

@@ -2,7 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { LANGUAGES } from '../schema/choices.js';
-import { FOODS, exactFood, foodById, foodName, itemKey, itemName, matchedAlias, searchFoods } from './index.js';
+import {
+  FOODS,
+  exactFood,
+  foodById,
+  foodMatches,
+  foodName,
+  itemKey,
+  itemName,
+  matchedAlias,
+  searchFoods,
+} from './index.js';
 
 const found = (query, locale = 'en', options) => searchFoods(query, { locale, ...options }).map(({ id }) => id);
 
@@ -128,4 +138,20 @@ test('meal items have a name and a key, with or without a food', () => {
   assert.equal(itemName({ foodId: null, freeText: 'Supă ' }, 'en'), 'Supă ');
   assert.equal(itemKey({ freeText: ' Supă  de casă' }), itemKey({ freeText: 'supa de CASA' }));
   assert.notEqual(itemKey({ freeText: 'rice' }), itemKey({ foodId: 'rice' }));
+});
+
+test('an everyday food with no rating is found as itself', () => {
+  for (const id of ['salt', 'swede', 'okra', 'flaxseed', 'soup']) {
+    const [{ food, guessed }] = foodMatches(id, { locale: 'en' });
+    assert.deepEqual([food.id, food.listRating, guessed], [id, 'unrated', false]);
+  }
+});
+
+test('the foods in a longer text are found, and a guess is marked as one', () => {
+  const first = (query) => foodMatches(query, { locale: 'en' }).map(({ food, guessed }) => [food.id, guessed])[0];
+  assert.deepEqual(['Heinz Ketchup', 'smoked bacon', 'chikcen'].map(first), [
+    ['ketchup', false],
+    ['bacon', false],
+    ['chicken', true],
+  ]);
 });

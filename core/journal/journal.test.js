@@ -13,7 +13,8 @@ import {
 import { sleepChoices } from './sleep.js';
 import { symptomChoices } from './symptomChoices.js';
 import { whenAt, whenChoices, whenMovedTo } from './timeOfDay.js';
-import { itemsFromNames, mergeSpellings, splitTypedFoods, withItems } from './typedFoods.js';
+import { mergeSpellings } from './foodUse.js';
+import { itemsFromNames, splitTypedFoods, withItems } from './typedFoods.js';
 
 const date = '2027-01-05';
 const lunchDay = (time, ...foods) => ({
@@ -107,9 +108,9 @@ test('only an exact name becomes a listed food, and spellings of typed text are 
   assert.deepEqual(mergeSpellings(spellings), [{ freeText: 'Plätzchen', uses: 3, lastUsed: '2' }]);
 });
 
-test('an amount typed for a food that the meal already has is kept', () => {
+test('an amount typed for a food that the meal already has is kept beside the first', () => {
   const egg = { id: 'i1', foodId: 'egg', freeText: null, amount: '1' };
-  assert.deepEqual(withItems([egg], itemsFromNames(['2 eggs'], 'en')), [{ ...egg, amount: '2' }]);
+  assert.deepEqual(withItems([egg], itemsFromNames(['2 eggs'], 'en')), [{ ...egg, amount: '1 + 2' }]);
   assert.deepEqual(withItems([egg], itemsFromNames(['eggs'], 'en')), [egg]);
 });
 

@@ -1,32 +1,94 @@
-import { searchFoods } from '../foods/index.js';
-import { symptomName } from '../wording/translator.js';
-import { foldText } from '../language/typedInput.js';
+import { factorName, medicineClass } from '../factors/index.js';
+import { FOODS, foodById, foodMatches, itemReader, readFoods } from '../foods/index.js';
+import { identitiesOf, isLeftOut } from '../foods/relations.js';
+import { dictionaryForms } from '../language/grammar.js';
+import { readSymptoms } from '../language/health.js';
+import { splitWords } from '../language/words.js';
 import { SYMPTOM_TYPES, languageOf } from '../schema/choices.js';
-import { freeTextsLike } from './typedFoods.js';
+import { symptomName } from '../wording/translator.js';
+
+const BUILT_IN_MEDICINES = { painkiller: 'painkiller', antihistamine: 'antihistamine', dao: 'daoSupplement' };
+const SHORTEST_INSIDE_WORD = 5;
 
 /**
- * What a search of the journal looks for. The food list's guesses at typing errors and other languages count only when
- * nothing else fits, or "pain" would find every day with bread. A symptom's whole name is no food: "hives" is not chives.
- * @param {{foods: object[], symptoms: object[]}} typedNames The wordings that the user has typed.
+ * A test for texts that hold every word of the query, in any inflection.
+ * @param {boolean} partly The start of a word is enough, and so is a long piece from inside one.
  */
-export function wantedFor(query, typedNames, locale, t) {
-  const wanted = foldText(query);
-  const fits = (name) => foldText(name).includes(wanted);
-  const fitsSymptom = (symptom) => fits(symptomName(symptom, t));
-  const types = SYMPTOM_TYPES.filter((type) => fitsSymptom({ type }));
-  const labels = typedNames.symptoms.filter(fitsSymptom).map(({ label }) => label);
+function wordsTest(query, language, partly) {
+  const wanted = splitWords(query).map(({ key }) => ({ key, forms: dictionaryForms(key, language) }));
+  const fits = ({ key, forms }, word) =>
+    (partly && (key.length >= SHORTEST_INSIDE_WORD ? word.includes(key) : word.startsWith(key))) ||
+    (word[0] === key[0] && dictionaryForms(word, language).some((form) => forms.includes(form)));
+  return (text) => {
+    const words = splitWords(text ?? '');
+    return wanted.length > 0 && wanted.every((each) => words.some(({ key }) => fits(each, key)));
+  };
+}
 
-  const isSymptom = types.some((type) => foldText(symptomName({ type }, t)) === wanted);
-  const possible = isSymptom ? [] : searchFoods(query, { locale, limit: Infinity });
-  // Inside a word that is not shown, a match would look like a mistake: "Eis" is in "Weißbrot", an alias of bread.
-  const startsAWord = (alias) => ` ${foldText(alias)}`.includes(` ${wanted}`);
-  const fitsFood = ([shown, ...aliases]) => fits(shown) || aliases.some(startsAWord);
-  const named = possible.filter(({ names }) => fitsFood(names[languageOf(locale)]));
-  const foods = named.length + types.length + labels.length > 0 ? named : possible;
+/**
+ * Whether someone who looks for `wanted` expects this food. Of a sauce in a dish only the main ingredient counts, or
+ * "wine" would find every roast with gravy.
+ */
+function shows(foodId, wanted, without = [], isIngredient = false) {
+  if (identitiesOf(foodId).includes(wanted)) return true;
+  const { category, ingredients } = foodById(foodId);
+  const parts = isIngredient && category !== 'dishes' ? ingredients.slice(0, 1) : ingredients;
+  return parts.some((id) => !isLeftOut(id, without) && shows(id, wanted, without, true));
+}
+
+/**
+ * What a search of the journal looks for. A query that is a food finds its dishes and kinds, and one that is a symptom
+ * finds it in any words. Only a query that is neither is taken for the start of a word, so "ham" finds no hamburger.
+ * @param {object} typed What the user has written.
+ * @param {{freeText: string}[]} typed.foods
+ * @param {{type: string, label: string}[]} typed.symptoms
+ * @param {object[]} [typed.factors] Factor rows, medicines among them.
+ * @param {string[]} [typed.notes]
+ * @param {object} [typed.own] From `personalWords`.
+ * @returns {Record<'foodIds' | 'freeTexts' | 'types' | 'labels' | 'factorIds' | 'notes', string[]>}
+ */
+export function wantedFor(query, { foods, symptoms, factors = [], notes = [], own }, locale, t) {
+  const language = languageOf(locale);
+  const asSymptom = readSymptoms(query);
+  const namedTypes = asSymptom.whole ? asSymptom.types.filter((type) => type !== 'other') : [];
+  const asFood = readFoods(query, locale, own);
+  const isFood = namedTypes.length === 0 && asFood.unread.length === 0 && asFood.foods.every(({ guessed }) => !guessed);
+  let namedFoods = isFood ? asFood.foodIds : [];
+  const isKnown = namedTypes.length + namedFoods.length > 0;
+  const fits = wordsTest(query, language, !isKnown);
+
+  const types = SYMPTOM_TYPES.filter((type) => namedTypes.includes(type) || fits(symptomName({ type }, t)));
+  const labels = symptoms
+    .map(({ label }) => label)
+    .filter((label) => fits(label) || readSymptoms(label).types.some((type) => namedTypes.includes(type)));
+  // "Antihistamine" also finds Cetirizine.
+  const fitsClass = (kind) => kind in BUILT_IN_MEDICINES && fits(t(`terms:factor.${BUILT_IN_MEDICINES[kind]}`));
+  const factorIds = factors
+    .filter((factor) => fits(factorName(factor, t)) || fitsClass(medicineClass(factor)))
+    .map(({ id }) => id);
+  const found = { types, labels, factorIds, notes: notes.filter(fits) };
+
+  const texts = foods.map(({ freeText }) => freeText);
+  const byName = foodMatches(query, { locale, limit: Infinity })
+    .map(({ food }) => food)
+    .filter(({ names }) => namedTypes.length === 0 && names[language].slice(0, isKnown ? 1 : Infinity).some(fits));
+  // A typing error is tried only when nothing else fits, or "pain" would find every day with pasta.
+  if (!isKnown && [byName, texts.filter(fits), ...Object.values(found)].every((list) => list.length === 0)) {
+    const [match] = splitWords(query).length === 1 ? foodMatches(query, { locale, limit: 1 }) : [];
+    namedFoods = match && (!match.guessed || asFood.foodIds.includes(match.food.id)) ? [match.food.id] : [];
+  }
+
+  const holdsAll = (held) =>
+    namedFoods.length > 0 && namedFoods.every((id) => held.some(({ foodId, without }) => shows(foodId, id, without)));
+  const read = itemReader(locale, own);
+  function isWanted(freeText) {
+    if (namedFoods.length === 0) return fits(freeText);
+    const { foods: held, absent } = read({ freeText });
+    return holdsAll(held) || (fits(freeText) && !namedFoods.some((id) => absent.includes(id)));
+  }
   return {
-    foodIds: foods.map(({ id }) => id),
-    freeTexts: freeTextsLike(query, typedNames.foods).map(({ freeText }) => freeText),
-    types,
-    labels,
+    foodIds: FOODS.filter((food) => byName.includes(food) || holdsAll([{ foodId: food.id }])).map(({ id }) => id),
+    freeTexts: namedTypes.length > 0 ? [] : texts.filter(isWanted),
+    ...found,
   };
 }

@@ -1,4 +1,4 @@
-import { itemKey } from '../foods/index.js';
+import { itemKey } from '../foods/names.js';
 import { approximateTime, mealHoursBegin, mealTypeAt, whenAt } from './timeOfDay.js';
 
 const MAIN_MEALS = ['breakfast', 'lunch', 'dinner'];

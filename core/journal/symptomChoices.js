@@ -1,18 +1,38 @@
 import { soundsLikeEmergency } from '../assistant/emergency.js';
-import { isNameOf } from '../language/termNames.js';
+import { readSymptoms } from '../language/health.js';
 import { foldText } from '../language/typedInput.js';
 import { EMERGENCY_SIGNS, SYMPTOM_TYPES } from '../schema/choices.js';
 
-export const isEmergencySign = ({ type }) => EMERGENCY_SIGNS.includes(type);
+const MOST_REMEMBERED = 500;
+const readings = new Map();
+
+/** A long journal asks about the same few names thousands of times. */
+function readingOf({ type, label }) {
+  if (type !== 'other' || !label) return { types: [type], whole: true };
+  if (readings.size >= MOST_REMEMBERED) readings.clear();
+  if (!readings.has(label)) readings.set(label, readSymptoms(label));
+  return readings.get(label);
+}
+
+/** The listed symptom that an "other" names in people's words, such as "tummy ache", or else its own type. */
+export function listedTypeOf(symptom) {
+  const { types, whole } = readingOf(symptom);
+  return whole && types.length === 1 && SYMPTOM_TYPES.includes(types[0]) ? types[0] : symptom.type;
+}
 
 /** A frightened person may type a sign as an "other" without seeing its chip. */
-export const needsUrgentCare = (symptom) => isEmergencySign(symptom) || soundsLikeEmergency(symptom.label ?? '');
+export const isEmergencySign = (symptom) =>
+  readingOf(symptom).types.some((type) => type === 'anaphylaxis' || EMERGENCY_SIGNS.includes(type));
 
-/** An "other" with a listed symptom's name, in any of the app's languages, is that symptom. */
-export function storedKindOf({ type, label }) {
-  const name = (type === 'other' && label?.trim()) || null;
-  const listed = name && SYMPTOM_TYPES.find((key) => isNameOf('symptom', key, name));
-  return listed ? { type: listed, label: null } : { type, label: name };
+/** A name that is not plainly one symptom brings the advice if it so much as sounds like an emergency. */
+export function needsUrgentCare(symptom) {
+  const { types, whole } = readingOf(symptom);
+  return isEmergencySign(symptom) || (!(whole && types.length === 1) && soundsLikeEmergency(symptom.label));
+}
+
+export function storedKindOf(symptom) {
+  const type = listedTypeOf(symptom);
+  return { type, label: (type === 'other' && symptom.label?.trim()) || null };
 }
 
 /** Each named "other" is a symptom of its own. */

@@ -1,7 +1,6 @@
 import { FOOD_LANGUAGES } from '../foods/allNames.js';
-import { effectiveRating, foodById, verdictsByFood } from '../foods/index.js';
-import { allergensIn, allergensOf } from '../mentions/allergens.js';
-import { holds, leavingOut, ratingOf, troubleIn, worstOf } from '../mentions/judge.js';
+import { allergensIn, allergensOf, effectiveRating, foodById, verdictsByFood } from '../foods/index.js';
+import { holds, leavingOut, ratingOf, troubleIn, worstOf } from '../foods/judge.js';
 import { languageOf } from '../schema/choices.js';
 import { hidesStock } from './vocabulary.js';
 import { waiterRequest } from './waiterRequests.js';

@@ -1,11 +1,13 @@
 import { foodById } from '../foods/index.js';
-import { detectLanguage, findMentions, foodsOf } from '../mentions/index.js';
-import { intendedWord } from '../mentions/lexicon.js';
-import { splitWords, wordSet } from '../mentions/words.js';
+import { isTreatment } from '../foods/reader/lexicon.js';
+import { findMentions, foodsOf } from '../foods/reader/mentions.js';
+import { detectLanguage } from '../foods/reader/terms.js';
+import { foldWords, wordSet } from '../language/words.js';
 import { offeredMentions } from './choices.js';
 import { groupEntries } from './entries.js';
+import { intendedWord, misreadName } from './misreadings.js';
 import { printedLines } from './printedLines.js';
-import { changesFood, hidesIngredients, isPlainWord, isSmallPrint, layoutWords } from './vocabulary.js';
+import { hidesIngredients, isSmallPrint, layoutWords } from './vocabulary.js';
 
 /**
  * A dish as it was read, before any user's ratings are applied.
@@ -46,14 +48,18 @@ function inCaseOf(printed, word) {
 /** The title to show, with OCR's near misses put right. The verdict still rests on the words as they were read. */
 const respelled = (title, language, unsure) =>
   title.replace(/\p{L}+/gu, (printed) => {
-    const [{ key }] = splitWords(printed);
-    const intended = unsure?.has(key) && !isPlainWord(key, language) && intendedWord(key, language);
-    return intended ? inCaseOf(printed, intended) : printed;
+    const key = foldWords(printed);
+    const intended = unsure?.has(key) && intendedWord(key, language);
+    return intended ? inCaseOf(printed, intended.text) : printed;
   });
 
 /** @returns {Omit<ReadDish, 'sectionFoods' | 'doubtful'>} */
 export function readDishText(title, description, language, unsure) {
-  const options = { printed: true, unsure, isOrdinary: (key) => isPlainWord(key, language) };
+  const options = {
+    printed: true,
+    listsFoods: true,
+    guess: (key) => (unsure?.has(key) ? misreadName(key, language) : undefined),
+  };
   const parts = [title, description].map((text) => findMentions(text, language, options));
   const mentions = parts.flatMap((part) => part.mentions);
   const { present: mentioned, absent } = foodsOf(mentions);
@@ -64,9 +70,9 @@ export function readDishText(title, description, language, unsure) {
   const offered = offeredMentions(parts[1], language);
   const sure = foodsOf(mentions.filter((mention) => !mention.guessed && !offered.includes(mention))).present;
   const unknownIn = ({ words, unknown, mentions: found }) =>
-    words.filter(({ key }, at) => {
+    words.filter(({ role }, at) => {
       const inName = found.some(({ start, end }) => start <= at && at < end);
-      return unknown.includes(at) || (changesFood(key, language) && !inName);
+      return unknown.includes(at) || (isTreatment(role) && !inName);
     });
   return {
     original: [...respelled(title, language, unsure).replace(/[\s,/*|:&-]+$/, '')].slice(0, MAX_TITLE_LENGTH).join(''),
@@ -87,7 +93,7 @@ function readEntry({ lines: [title, ...rest], section, doubtful }, language, { e
   const heading = textOf(section?.lines ?? []);
   return {
     ...readDishText(textOf(titleLines), textOf(rest), language, unsure),
-    sectionFoods: readDishText(heading, '', language).present,
+    sectionFoods: readDishText(heading, '', language).present.filter((id) => foodById(id).basis !== 'none'),
     doubtful: doubtful || hidesIngredients(heading) || lines.some((line) => line.confidence < SURE),
   };
 }

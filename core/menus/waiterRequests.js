@@ -1,4 +1,4 @@
-import { nameList } from '../mentions/naming.js';
+import { nameList } from '../foods/sentences.js';
 
 // The foods follow a colon, where no language needs an article or a case for them.
 const REQUESTS = {

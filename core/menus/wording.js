@@ -1,6 +1,6 @@
 import { foodById, foodName } from '../foods/index.js';
-import { ratingOf, troubleIn } from '../mentions/judge.js';
-import { joinWords, nameInSentence, nameList } from '../mentions/naming.js';
+import { ratingOf, troubleIn } from '../foods/judge.js';
+import { joinWords, nameInSentence, nameList } from '../foods/sentences.js';
 import { createTranslator } from '../wording/translator.js';
 import de from './copy/de.js';
 import en from './copy/en.js';

@@ -1,6 +1,6 @@
 // Each step gives the changes to save, or throws if the rules do not allow it.
 import { putRow } from '../sync/changes.js';
-import { toleranceChange } from '../foods/index.js';
+import { toleranceChange } from '../foods/tolerances.js';
 import { arrangeTrials, statusOf, trialDays } from './progress.js';
 
 export const TRIAL_LENGTHS = [3, 4, 5, 6, 7];

@@ -6,7 +6,14 @@ export const MEAL_SOURCES = ['manual', 'menuScan'];
 export const FRESHNESS = ['fresh', 'leftover', 'frozen', 'restaurant'];
 export const TRANSIT = ['normal', 'constipated', 'loose', 'none'];
 
-export const EMERGENCY_SIGNS = ['breathingTrouble', 'throatSwelling', 'fainting'];
+export const EMERGENCY_SIGNS = [
+  'breathingTrouble',
+  'throatSwelling',
+  'fainting',
+  'faceSwelling',
+  'wheezing',
+  'chestPain',
+];
 export const SYMPTOM_TYPES = [
   'headache',
   'flushing',
@@ -22,13 +29,21 @@ export const SYMPTOM_TYPES = [
   'abdominalPain',
   'brainFog',
   'dizziness',
+  'rash',
+  'migraine',
+  'reflux',
+  'jointPain',
+  'anxiety',
+  'insomnia',
+  'sneezing',
+  'cough',
   ...EMERGENCY_SIGNS,
   'other',
 ];
 
 export const FACTOR_KINDS = ['yesNo', 'count', 'scale', 'medicine'];
 
-/** From mildest to worst. A food outside the list is `unrated`, which is none of these. */
+/** From mildest to worst. Any other food is `unrated`, which is none of these. */
 export const RATINGS = ['safe', 'moderate', 'avoid'];
 export const VERDICTS = ['tolerated', 'moderate', 'reaction'];
 

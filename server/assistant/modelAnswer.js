@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { verdictsByFood } from '#core/foods/index.js';
-import { detectLanguage, findMentions, foodsOf } from '#core/mentions/index.js';
-import { ratingOf } from '#core/mentions/judge.js';
+import { findMentions, foodsOf } from '#core/foods/reader/mentions.js';
+import { detectLanguage } from '#core/foods/reader/terms.js';
+import { ratingOf } from '#core/foods/judge.js';
 import { textUpTo } from '#core/schema/values.js';
 import { foldText } from '#core/language/typedInput.js';
 import { languageOf } from '#core/schema/choices.js';

@@ -5,8 +5,9 @@ export default {
     safe: '{{name}}: für dich als verträglich eingestuft.',
     moderate: '{{name}}: für dich als mäßig eingestuft, bleib also bei einer kleinen Portion.',
     avoid: '{{name}}: für dich mit „meiden“ eingestuft.',
+    unrated: '{{name}}: Die Liste bewertet das nicht. Achte darauf, wie es dir danach geht.',
   },
-  ratingWord: { safe: 'verträglich', moderate: 'mäßig', avoid: 'meiden' },
+  ratingWord: { safe: 'verträglich', moderate: 'mäßig', avoid: 'meiden', unrated: 'unbewertet' },
   without: '{{name}} (ohne: {{foods}})',
   source: {
     own: 'Das ist deine persönliche Verträglichkeit. Sie ersetzt das „{{listRating}}“ der Liste.',

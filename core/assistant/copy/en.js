@@ -5,8 +5,9 @@ export default {
     safe: '{{name}}: rated safe for you.',
     moderate: '{{name}}: rated moderate for you, so keep to a small portion.',
     avoid: '{{name}}: rated avoid for you.',
+    unrated: '{{name}}: the list gives no rating, so watch how you feel after it.',
   },
-  ratingWord: { safe: 'safe', moderate: 'moderate', avoid: 'avoid' },
+  ratingWord: { safe: 'safe', moderate: 'moderate', avoid: 'avoid', unrated: 'unrated' },
   without: '{{name}} without {{foods}}',
   source: {
     own: 'That is your personal tolerance, which replaces the list’s “{{listRating}}”.',

@@ -5,8 +5,9 @@ export default {
     safe: '{{name}}: evaluarea pentru tine este „sigur”.',
     moderate: '{{name}}: evaluarea pentru tine este „moderat”, deci rămâi la o porție mică.',
     avoid: '{{name}}: evaluarea pentru tine este „de evitat”.',
+    unrated: '{{name}}: lista nu oferă o evaluare, așa că urmărește cum te simți după.',
   },
-  ratingWord: { safe: 'sigur', moderate: 'moderat', avoid: 'de evitat' },
+  ratingWord: { safe: 'sigur', moderate: 'moderat', avoid: 'de evitat', unrated: 'neevaluat' },
   without: '{{name}} fără {{foods}}',
   source: {
     own: 'Aceasta este toleranța ta personală, care înlocuiește evaluarea „{{listRating}}” din listă.',

@@ -1,4 +1,4 @@
-import { effectiveRating } from '../../foods/index.js';
+import { itemReader, rateReading } from '../../foods/index.js';
 import { durationText, helpedText } from '../entries.js';
 import { distinctSymptoms, worstEpisodes } from '../episodes.js';
 import { list, medicineWithAmount, nothing } from './paragraphs.js';
@@ -37,7 +37,8 @@ function mealParagraph(episode, verdicts, words) {
   const { t } = words;
   if (!episode.lastMeal) return nothing(t('episodes.noMeal'));
   const { items, type, freshness } = episode.lastMeal;
-  const placeInMeal = ({ foodId }) => MEAL_ORDER.indexOf(effectiveRating(foodId, verdicts).rating);
+  const read = itemReader(words.language);
+  const placeInMeal = (item) => MEAL_ORDER.indexOf(rateReading(read(item), { verdicts }).rating);
   const foods = [...items].sort((a, b) => placeInMeal(a) - placeInMeal(b)).map(words.item);
   const before = t('episodes.before', { duration: delayText(episode, words) });
   const kept = freshness && freshness !== 'fresh' && words.inSentence(t(`terms:freshness.${freshness}`));

@@ -13,7 +13,7 @@ const SYMPTOM_THRESHOLDS = [
   { topic: 'looseStools', test: hasLooseStools, atLeast: 8, within: FOUR_WEEKS },
   { topic: 'constipation', test: (day) => day.log.transit === 'constipated', atLeast: 8, within: FOUR_WEEKS },
   { topic: 'bloating', test: hasSymptom(['bloating']), atLeast: 13, within: MONTH },
-  { topic: 'headache', test: hasSymptom(['headache']), atLeast: 4, within: MONTH },
+  { topic: 'headache', test: hasSymptom(['headache', 'migraine']), atLeast: 4, within: MONTH },
   { topic: 'flushing', test: hasSymptom(['flushing']), atLeast: 4, within: MONTH },
   { topic: 'circulation', test: hasSymptom(['palpitations', 'dizziness']), atLeast: 3 },
 ];

@@ -23,4 +23,5 @@ brandy | avoid | histamine blocker | Brandy, cognac | Coniac | Weinbrand, Cognac
 rum | avoid | histamine blocker | Rum | Rom | Rum
 liqueur | like spirits | liberator blocker | Liqueur, amaretto, limoncello | Lichior, vișinată, afinată | Likör
 cocktail | like alcohol | liberator blocker | Cocktail, cocktails, spritz, mojito | Cocktail, mojito | Cocktail, Aperol Spritz, Mojito
+sake | like alcohol | fermented blocker | Sake | Sake | Sake
 `;

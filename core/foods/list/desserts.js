@@ -52,4 +52,6 @@ sticky-toffee-pudding | of cake dates toffee | | Sticky toffee pudding | Prăjit
 red-fruit-jelly | of berries sour-cherry sugar starch | | Red berry compote | Compot de fructe de pădure | Rote Grütze
 ice-cream | of milk cream sugar vanilla carob-gum | label | Ice cream, gelato, sundae | Înghețată | Eis, Eiscreme, Speiseeis, Vanilleeis, Eisbecher
 sorbet | of sugar lemon berries | label | Sorbet | Sorbet | Sorbet
+banana-bread | of banana wheat egg sugar butter | | Banana bread | Chec cu banane | Bananenbrot
+cinnamon-roll | of brioche cinnamon | | Cinnamon roll, cinnamon bun | Melc cu scorțișoară | Zimtschnecke
 `;

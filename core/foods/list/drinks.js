@@ -54,4 +54,9 @@ fresh-lemonade | of lemon sugar | | Fresh lemonade, homemade lemonade | Limonad�
 tonic-water | avoid | | Tonic water, tonic, bitter lemon | Apă tonică | Tonic Water, Bitter Lemon
 energy-drink | avoid | blocker caffeine | Energy drink, Red Bull | Energizant | Energydrink
 alcohol-free-beer | of malt yeast | fermented | Alcohol-free beer, non-alcoholic beer | Bere fără alcool | Alkoholfreies Bier, Malzbier
+plant-milk | unrated | | Plant milk, nut milk | Lapte vegetal | Pflanzenmilch, Pflanzendrink
+protein-powder | unrated | | Protein powder, protein shake, whey protein | Pudră proteică, shake proteic | Proteinpulver, Eiweißpulver, Proteinshake, Eiweißshake, Whey Protein
+sports-drink | unrated | | Sports drink, electrolyte drink, electrolytes | Băutură izotonică | Sportgetränk, Isodrink
+coffee-creamer | unrated | | Coffee creamer, creamer, Coffee-Mate | Înălbitor de cafea | Kaffeeweißer
+mocha | of espresso milk cocoa | caffeine | Mocha | Mocaccino | Mochaccino
 `;

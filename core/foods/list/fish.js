@@ -52,4 +52,5 @@ oysters | avoid | perishable liberator | Oysters, oyster | Stridii | Austern
 scallops | avoid | perishable liberator | Scallops, scallop | Scoici Saint-Jacques | Jakobsmuscheln
 squid | like seafood | perishable liberator | Squid, calamari, cuttlefish | Calamar, calamari, sepie | Tintenfisch, Calamari, Kalmar
 octopus | like seafood | perishable liberator | Octopus | Caracatiță | Oktopus, Pulpo
+tilapia | like counter-fish | form perishable | Tilapia | Tilapia | Tilapia
 `;

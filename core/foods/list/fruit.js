@@ -56,4 +56,14 @@ rose-hip | moderate | liberator | Rose hip, rose hips, rosehip | Măceșe | Hage
 star-fruit | safe | | Star fruit, starfruit, carambola | Carambola | Sternfrucht, Karambole
 dried-fruit | any raisins dates prunes fig dried-apricots | form sulphites | Dried fruit | Fructe uscate | Trockenobst, Trockenfrüchte
 fruit-salad | of apple grapes banana orange strawberry kiwi | | Fruit salad | Salată de fructe | Obstsalat, Fruchtsalat
+fruit | unrated | | Fruit, fruits | Fructe, fruct | Obst, Früchte, Frucht
+passion-fruit | unrated | | Passion fruit | Fructul pasiunii | Passionsfrucht, Maracuja
+jackfruit | unrated | | Jackfruit | Jackfruit | Jackfrucht
+elderberry | unrated | | Elderberries, elderberry | Fructe de soc | Holunderbeeren, Holunder
+mulberry | unrated | | Mulberries, mulberry | Dude | Maulbeeren
+acai | unrated | | Açaí | Acai | Açaí
+aronia | unrated | | Aronia, chokeberries | Aronia | Aronia, Aroniabeeren
+physalis | unrated | | Physalis | Physalis | Physalis
+tamarind | unrated | | Tamarind | Tamarind | Tamarinde
+plantain | unrated | | Plantain, plantains | Banană de gătit | Kochbanane
 `;

@@ -67,4 +67,9 @@ rusk | of bread sugar | | Rusks, rusk | Pesmeți | Zwieback
 breadcrumbs | of bread | | Breadcrumbs, croutons, panko | Pesmet, crutoane | Paniermehl, Semmelbrösel, Croûtons
 breading | of breadcrumbs egg | | Breading, breaded, batter, battered, tempura | Pane, crustă de pesmet | Panade, paniert, panierte, paniertes, Backteig
 pastry | moderate of wheat butter | label | Pastry, pastries, puff pastry, baked goods | Patiserie, foietaj | Gebäck, Blätterteig, Backwaren
+cassava | unrated | | Cassava, manioc, yuca | Manioc | Maniok
+sorghum | unrated | | Sorghum | Sorg | Sorghum
+teff | unrated | | Teff | Teff | Teff
+bran | unrated | | Bran | Tărâțe | Kleie
+cornbread | of cornmeal wheat egg milk | | Cornbread | Pâine de mălai | Maisbrot
 `;

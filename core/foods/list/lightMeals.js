@@ -12,7 +12,7 @@ baked-beans | of beans tomato-sauce | | Baked beans | Iahnie de fasole, iahnie |
 bean-spread | of white-beans onion garlic | | Bean spread, refried beans | Fasole bătută | Bohnenpüree
 sandwich | of bread butter ham cheese tomato | | Sandwich, sandwiches, panini | Sandviș, sandvișuri, sandwich, senviș | Sandwich, belegtes Brötchen
 club-sandwich | of bread chicken bacon tomato mayonnaise | | Club sandwich, BLT | Club sandwich | Clubsandwich
-croque-monsieur | of bread cooked-ham emmental bechamel | | Croque monsieur, toastie, grilled cheese | Sandviș cald | Croque Monsieur, Schinken-Käse-Toast
+croque-monsieur | of bread cooked-ham emmental bechamel | | Croque monsieur | Sandviș cald | Croque Monsieur, Schinken-Käse-Toast
 avocado-toast | of bread avocado lemon | | Avocado toast | Toast cu avocado | Avocadobrot
 bruschetta | of bread tomato garlic basil olive-oil | | Bruschetta | Bruschete, bruschetă | Bruschetta
 garlic-bread | of bread garlic butter | | Garlic bread | Pâine cu usturoi | Knoblauchbrot
@@ -65,4 +65,5 @@ ceviche | of fish lime onion chilli | | Ceviche | Ceviche | Ceviche
 sushi | of rice fish seaweed vinegar soy-sauce | | Sushi, maki, nigiri, sashimi | Sushi | Sushi, Maki, Sashimi
 poke | of rice fish soy-sauce avocado edamame | | Poke bowl, poke | Poke bowl | Poke Bowl
 aspic | of pork gelatine garlic | | Aspic, brawn | Piftie, răcitură | Sülze
+grilled-cheese | of bread cheese butter | | Grilled cheese, toastie, cheese toastie, cheese on toast, grilled cheese sandwich | Sandviș cu brânză la cald | Käsetoast
 `;

@@ -33,4 +33,8 @@ sesame-oil | of sesame | | Sesame oil | Ulei de susan | Sesamöl
 margarine | safe | label | Margarine | Margarină | Margarine
 lard | safe | | Lard | Untură | Schmalz, Schweineschmalz
 cocoa-butter | safe | | Cocoa butter | Unt de cacao | Kakaobutter
+seeds | unrated | | Seeds, mixed seeds | Semințe | Samen, Saaten
+flaxseed | unrated | | Flaxseed, linseed, flax | Semințe de in | Leinsamen, Leinsaat
+flaxseed-oil | unrated | | Flaxseed oil, linseed oil | Ulei de in | Leinöl
+mct-oil | unrated | | MCT oil, MCT | Ulei MCT | MCT-Öl
 `;

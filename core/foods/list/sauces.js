@@ -54,4 +54,5 @@ blueberry-jam | of blueberry sugar pectin | label | Blueberry jam | Dulceață d
 plum-jam | of plum sugar | label | Plum jam | Magiun, gem de prune | Pflaumenmus, Powidl
 strawberry-jam | of strawberry sugar pectin | | Strawberry jam | Gem de căpșuni, dulceață de căpșuni | Erdbeermarmelade
 marmalade | of orange sugar | | Marmalade | Gem de portocale | Orangenmarmelade
+ranch-dressing | of mayonnaise buttermilk garlic dill | label | Ranch dressing, ranch | Sos ranch | Ranch-Dressing
 `;

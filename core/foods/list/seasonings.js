@@ -38,7 +38,7 @@ iodised-salt | avoid | iodine | Iodised salt, iodized salt | Sare iodată | Jods
 yeast | moderate | varies | Yeast, baker’s yeast | Drojdie | Hefe, Germ
 yeast-extract | avoid | liberator glutamate | Yeast extract, Marmite, Vegemite | Extract de drojdie | Hefeextrakt
 nutritional-yeast | like yeast | varies | Nutritional yeast | Fulgi de drojdie | Hefeflocken
-stock-cube | avoid | glutamate | Stock cube, bouillon, stock, stock powder, chicken stock, beef stock, vegetable stock | Cub de supă, bază pentru mâncăruri, Vegeta | Brühwürfel, Bouillon, Brühe, Gemüsebrühe
+stock-cube | avoid | glutamate | Stock cube, bouillon, stock powder, chicken stock cube, beef stock cube, vegetable stock cube | Cub de supă, bază pentru mâncăruri, Vegeta | Brühwürfel, Bouillon, Brühpulver
 meat-extract | avoid | glutamate | Meat extract | Extract de carne | Fleischextrakt
 baking-soda | safe | | Baking soda, bicarbonate of soda | Bicarbonat de sodiu, bicarbonat | Natron
 gelatine | moderate | varies | Gelatine, gelatin | Gelatină | Gelatine
@@ -54,4 +54,14 @@ glutamate | avoid | liberator | Glutamate, MSG, monosodium glutamate, E621 | Glu
 sulphites | avoid | liberator | Sulphites, sulfites, E220 | Sulfiți, E220 | Sulfite, Schwefeldioxid, E220
 benzoates | avoid | liberator | Benzoates, sodium benzoate, E211 | Benzoați, benzoat de sodiu, E211 | Benzoate, Natriumbenzoat, E211
 sorbates | avoid | liberator | Sorbates, potassium sorbate, E202 | Sorbați, sorbat de potasiu, E202 | Sorbate, Kaliumsorbat, E202
+salt | unrated | | Salt, sea salt, table salt, rock salt | Sare, sare de mare | Salz, Meersalz, Steinsalz
+spices | unrated | | Spices, seasoning | Condimente, mirodenii | Gewürze, Gewürz
+bay-leaf | unrated | | Bay leaf, bay leaves | Dafin, foi de dafin | Lorbeer, Lorbeerblatt
+tarragon | unrated | | Tarragon | Tarhon | Estragon
+lovage | unrated | | Lovage | Leuștean | Liebstöckel
+lemongrass | unrated | | Lemongrass | Lemongrass | Zitronengras
+saffron | unrated | | Saffron | Șofran | Safran
+anise | unrated | | Anise, aniseed, star anise | Anason | Anis, Sternanis
+baking-powder | unrated | | Baking powder | Praf de copt | Backpulver
+stock | any stock-cube broth | form | Stock, chicken stock, beef stock, vegetable stock, chicken broth, beef broth, vegetable broth | Supă de bază | Brühe, Gemüsebrühe
 `;

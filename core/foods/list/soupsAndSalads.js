@@ -1,6 +1,7 @@
 // id | basis | notes | English | Romanian | German
 export default `
-broth | of beef chicken carrot celery onion black-pepper | leftovers | Broth, bone broth, consommé, chicken broth, beef broth | Supă de oase, supă clară | Kraftbrühe, Knochenbrühe, Rinderbrühe, Rindsuppe, Hühnerbrühe
+soup | unrated | | Soup, soups | Supă, supă cremă | Suppe, Cremesuppe
+broth | of beef chicken carrot celery onion black-pepper | leftovers | Broth, bone broth, consommé | Supă de oase, supă clară | Kraftbrühe, Knochenbrühe, Rinderbrühe, Rindsuppe, Hühnerbrühe
 chicken-soup | of chicken carrot celery onion egg-pasta | leftovers | Chicken soup, chicken noodle soup | Supă de pui, supă cu tăiței, supă de găină, supă de tăiței | Hühnersuppe, Nudelsuppe
 dumpling-soup | of broth semolina egg | | Dumpling soup | Supă cu găluște, supă de găluște | Grießnockerlsuppe, Grießklößchensuppe
 vegetable-soup | of carrot potato celery leek onion stock-cube | | Vegetable soup | Supă de legume, supă cremă de legume | Gemüsesuppe
@@ -15,8 +16,8 @@ pea-soup | of split-peas bacon onion | | Pea soup | Supă de mazăre | Erbsensup
 bean-soup | of beans smoked-meat onion tomato | | Bean soup | Ciorbă de fasole | Bohnensuppe
 minestrone | of beans tomato carrot celery zucchini pasta parmesan | | Minestrone | Minestrone | Minestrone
 fish-soup | of fish seafood tomato onion white-wine | | Fish soup, bouillabaisse, chowder, bisque | Ciorbă de pește, borș de pește | Fischsuppe
-ciorba | of bors tomato carrot onion bell-pepper celeriac | fermented | Ciorbă, sour soup | Ciorbă, ciorbă de legume | Ciorbă, saure Suppe
-beef-ciorba | of ciorba beef | | Beef sour soup | Ciorbă de văcuță, ciorbă de vită, ciorbă țărănească | Saure Rindfleischsuppe
+ciorba | of bors tomato carrot onion bell-pepper celeriac | fermented | Ciorbă, sour soup | Ciorbă, ciorbă de legume, ciorbă țărănească | Ciorbă, saure Suppe
+beef-ciorba | of ciorba beef | | Beef sour soup | Ciorbă de văcuță, ciorbă de vită | Saure Rindfleischsuppe
 chicken-ciorba | of ciorba chicken | | Chicken sour soup | Ciorbă de pui, borș de pui | Saure Hühnersuppe
 meatball-ciorba | of ciorba minced-meat rice egg | | Meatball sour soup | Ciorbă de perișoare | Saure Fleischklößchensuppe
 tripe-soup | of tripe sour-cream egg-yolk garlic vinegar | | Tripe soup | Ciorbă de burtă | Kuttelsuppe

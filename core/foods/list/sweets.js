@@ -19,11 +19,17 @@ chocolate | avoid | amines | Chocolate, dark chocolate, milk chocolate, chocolat
 white-chocolate | moderate | | White chocolate | Ciocolată albă | Weiße Schokolade
 marzipan | moderate | portion | Marzipan | Marțipan | Marzipan
 liquorice | avoid | liberator | Liquorice, licorice | Lemn-dulce | Lakritz, Lakritze, Süßholz
-gummy-sweets | of sugar gelatine citric-acid | label | Gummy sweets, gummy bears, sweets, candy | Jeleuri, bomboane | Gummibärchen, Fruchtgummi, Bonbons
+gummy-sweets | of sugar gelatine citric-acid | label | Gummy sweets, gummy bears | Jeleuri | Gummibärchen, Fruchtgummi
 marshmallow | of sugar gelatine vanilla | label | Marshmallows, marshmallow | Marshmallow | Marshmallows
 toffee | of sugar butter cream | label | Toffee, fudge, dulce de leche | Caramele | Toffee, Karamellbonbons
 nougat | of sugar honey egg-white almond | | Nougat | Nuga | Weißer Nougat
 halva | of sunflower-seeds sesame sugar | | Halva | Halva | Halva
 turkish-delight | of sugar starch citric-acid | label | Turkish delight | Rahat | Lokum
 cereal-bar | of oats nuts dried-fruit sugar | label | Cereal bar, granola bar, flapjack | Baton de cereale | Müsliriegel
+sweets | unrated | | Sweets, candy, candies | Bomboane, dulciuri | Süßigkeiten, Bonbons, Bonbon
+syrup | unrated | | Syrup | Sirop | Sirup
+chewing-gum | unrated | | Chewing gum, gum | Gumă de mestecat | Kaugummi
+erythritol | unrated | | Erythritol | Eritritol | Erythrit
+protein-bar | unrated | | Protein bar, energy bar | Baton proteic | Proteinriegel, Eiweißriegel
+trail-mix | of nuts raisins | | Trail mix | Mix de nuci și stafide | Studentenfutter
 `;

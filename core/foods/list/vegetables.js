@@ -82,4 +82,19 @@ oyster-mushrooms | like mushrooms | | Oyster mushrooms | Pleurotus | Austernpilz
 shiitake | like mushrooms | | Shiitake | Shiitake | Shiitake
 truffle | like mushrooms | | Truffle, truffles, truffle oil | Trufe, trufă | Trüffel, Trüffeln
 seaweed | avoid | liberator iodine | Seaweed, algae, nori, wakame, kombu, kelp | Alge, nori, wakame | Algen, Nori, Wakame, Seetang
+vegetables | unrated | | Vegetables, vegetable, veg, veggies, veggie, mixed vegetables | Legume, legumă, zarzavat | Gemüse, Mischgemüse
+okra | unrated | | Okra | Bame | Okra, Okraschoten
+swede | unrated | | Swede, rutabaga | Nap suedez | Steckrübe, Kohlrübe
+turnip | unrated | | Turnip, turnips | Nap, napi | Speiserübe, Mairübe, Rübe
+watercress | unrated | | Watercress | Năsturel | Brunnenkresse
+cress | unrated | | Cress, garden cress | Creson | Kresse, Gartenkresse
+sprouts | unrated | | Sprouts, bean sprouts, alfalfa, microgreens | Germeni, vlăstari | Sprossen, Keimlinge
+bamboo-shoots | unrated | | Bamboo shoots | Muguri de bambus | Bambussprossen, Bambus
+jerusalem-artichoke | unrated | | Jerusalem artichoke, sunchoke | Topinambur | Topinambur
+salsify | unrated | | Salsify | Scorțonera | Schwarzwurzel, Schwarzwurzeln
+collard-greens | unrated | | Collard greens, collards, spring greens | Varză furajeră | Blattkohl
+sorrel | unrated | | Sorrel | Măcriș, ștevie | Sauerampfer
+vegan-cheese | unrated | | Vegan cheese | Brânză vegetală, cașcaval vegetal | Veganer Käse
+plant-yoghurt | unrated | | Plant yoghurt | Iaurt vegetal | Pflanzenjoghurt
+meat-substitute | unrated | | Meat substitute | Înlocuitor de carne | Fleischersatz
 `;

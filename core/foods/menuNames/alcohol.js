@@ -23,4 +23,5 @@ brandy | Brandy, cognac | Cognac, armagnac, calvados | Brandy, coñac
 rum | Rum | Rhum | Ron
 liqueur | Liquore, limoncello, amaretto | Liqueur, Grand Marnier | Licor, pacharán
 cocktail | Cocktail, spritz, negroni | Cocktail, kir, mojito | Cóctel, mojito
+sake | Sakè | Saké | Sake
 `;

@@ -52,4 +52,6 @@ sticky-toffee-pudding | Tortino ai datteri | Gâteau aux dattes | Pudin de dáti
 red-fruit-jelly | Composta di frutti rossi | Compotée de fruits rouges | Compota de frutos rojos
 ice-cream | Gelato, gelati, semifreddo, affogato | Glace, glaces, crème glacée | Helado, helados
 sorbet | Sorbetto, granita | Sorbet, sorbets | Sorbete, granizado
+banana-bread | Banana bread | Cake à la banane | Pan de plátano
+cinnamon-roll | Girella alla cannella | Roulé à la cannelle | Rollo de canela
 `;

@@ -54,4 +54,9 @@ fresh-lemonade | Limonata | Citronnade | Limonada
 tonic-water | Acqua tonica | Tonic | Tónica
 energy-drink | Energy drink | Boisson énergisante | Bebida energética
 alcohol-free-beer | Birra analcolica | Bière sans alcool | Cerveza sin alcohol
+plant-milk | Latte vegetale | Lait végétal | Leche vegetal
+protein-powder | Proteine in polvere | Protéines en poudre | Proteína en polvo
+sports-drink | Bevanda isotonica | Boisson isotonique | Bebida isotónica
+coffee-creamer | Panna per caffè | Blanchisseur de café | Crema para café
+mocha | Mocaccino | Mocaccino | Mocachino
 `;

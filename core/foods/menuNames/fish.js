@@ -52,4 +52,5 @@ oysters | Ostriche | Huîtres, huître | Ostras
 scallops | Capesante | Saint-Jacques, noix de Saint-Jacques, pétoncles | Vieiras, zamburiñas
 squid | Calamari, calamaro, seppia, seppie, totani | Calamars, calamar, encornets, seiche | Calamares, calamar, chipirones, sepia, choco, rabas
 octopus | Polpo, polipo, moscardini | Poulpe | Pulpo
+tilapia | Tilapia | Tilapia | Tilapia
 `;

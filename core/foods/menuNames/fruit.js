@@ -56,4 +56,14 @@ rose-hip | Rosa canina | Cynorhodon | Escaramujo
 star-fruit | Carambola | Carambole | Carambola
 dried-fruit | Frutta disidratata | Fruits séchés | Fruta deshidratada
 fruit-salad | Macedonia | Salade de fruits | Macedonia, ensalada de frutas
+fruit | Frutta | Fruits, fruit | Fruta, frutas
+passion-fruit | Frutto della passione | Fruit de la passion | Maracuyá
+jackfruit | Giaca | Jacquier | Yaca
+elderberry | Bacche di sambuco | Baies de sureau | Bayas de saúco
+mulberry | Gelsi | Mûres du mûrier | Moras de morera
+acai | Açaí | Açaï | Açaí
+aronia | Aronia | Aronia | Aronia
+physalis | Alchechengi | Physalis | Physalis
+tamarind | Tamarindo | Tamarin | Tamarindo
+plantain | Platano verde | Banane plantain | Plátano macho
 `;

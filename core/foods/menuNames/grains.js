@@ -67,4 +67,9 @@ rusk | Fette biscottate | Biscottes, biscotte | Biscotes
 breadcrumbs | Pangrattato | Chapelure, croûtons | Pan rallado, picatostes
 breading | Panatura, impanato, impanata, pastella | Panure, pané, panée, panés | Rebozado, rebozada, rebozados, empanado
 pastry | Pasta sfoglia, sfoglia, pasta frolla | Viennoiserie, pâte feuilletée, feuilleté | Hojaldre, bollería
+cassava | Manioca | Manioc | Yuca
+sorghum | Sorgo | Sorgho | Sorgo
+teff | Teff | Teff | Teff
+bran | Crusca | Son de céréales | Salvado
+cornbread | Pane di mais | Pain de maïs | Pan de maíz
 `;

@@ -65,4 +65,5 @@ ceviche | Ceviche | Ceviche | Ceviche
 sushi | Sushi, sashimi | Sushi, sushis, makis | Sushi, sashimi
 poke | Poke | Poke bowl | Poke
 aspic | Carne in gelatina | Fromage de tête | Cabeza de jabalí
+grilled-cheese | Toast al formaggio | Toast au fromage | Tostada de queso
 `;

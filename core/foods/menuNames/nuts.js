@@ -33,4 +33,8 @@ sesame-oil | Olio di sesamo | Huile de sésame | Aceite de sésamo
 margarine | Margarina | Margarine | Margarina
 lard | Strutto | Saindoux | Manteca de cerdo
 cocoa-butter | Burro di cacao | Beurre de cacao | Manteca de cacao
+seeds | Semi | Graines | Semillas
+flaxseed | Semi di lino | Graines de lin | Linaza, semillas de lino
+flaxseed-oil | Olio di lino | Huile de lin | Aceite de linaza
+mct-oil | Olio MCT | Huile MCT | Aceite MCT
 `;

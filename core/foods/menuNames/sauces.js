@@ -54,4 +54,5 @@ blueberry-jam | Confettura di mirtilli | Confiture de myrtilles | Mermelada de a
 plum-jam | Confettura di prugne | Confiture de prunes | Mermelada de ciruela
 strawberry-jam | Confettura di fragole | Confiture de fraises | Mermelada de fresa
 marmalade | Marmellata di arance | Marmelade d’oranges | Mermelada de naranja
+ranch-dressing | Salsa ranch | Sauce ranch | Salsa ranch
 `;

@@ -54,4 +54,14 @@ glutamate | Glutammato | Glutamate | Glutamato
 sulphites | Solfiti | Sulfites | Sulfitos
 benzoates | Benzoati | Benzoates | Benzoatos
 sorbates | Sorbati | Sorbates | Sorbatos
+salt | Sale | Sel | Sal
+spices | Spezie | Épices | Especias
+bay-leaf | Alloro | Laurier | Laurel
+tarragon | Dragoncello | Estragon | Estragón
+lovage | Levistico | Livèche | Levístico
+lemongrass | Citronella | Citronnelle | Hierba limón
+saffron | Zafferano | Safran | Azafrán
+anise | Anice | Anis vert, badiane | Anís en grano
+baking-powder | Lievito per dolci | Levure chimique | Polvo de hornear
+stock | Fondo di cottura | Fond de cuisson | Fondo de cocina
 `;

@@ -1,5 +1,6 @@
 // id | Italian | French | Spanish
 export default `
+soup | Zuppa | Soupe | Sopa
 broth | Brodo | Consommé | Caldo, consomé
 chicken-soup | Zuppa di pollo, brodo di pollo | Soupe de poulet | Sopa de pollo, sopa de fideos
 dumpling-soup | Canederli in brodo | Soupe aux quenelles | Sopa de albóndigas de sémola

@@ -26,4 +26,10 @@ nougat | Torrone | Nougat | Turrón
 halva | Halva | Halva | Halva
 turkish-delight | Lokum | Loukoum | Delicias turcas
 cereal-bar | Barretta ai cereali | Barre de céréales | Barrita de cereales
+sweets | Dolciumi | Confiseries | Dulces
+syrup | Sciroppo | Sirop | Sirope
+chewing-gum | Gomma da masticare | Chewing-gum | Chicle
+erythritol | Eritritolo | Érythritol | Eritritol
+protein-bar | Barretta proteica | Barre protéinée | Barrita de proteínas
+trail-mix | Frutta secca e uvetta | Mélange étudiant | Cóctel de frutos secos
 `;

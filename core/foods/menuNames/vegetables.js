@@ -82,4 +82,19 @@ oyster-mushrooms | Pleurotus, cardoncelli | Pleurotes | Setas de cardo
 shiitake | Shiitake | Shiitaké | Shiitake
 truffle | Tartufo, tartufi, tartufata | Truffe, truffes | Trufa, trufas
 seaweed | Alghe, alga, nori, wakame | Algues, algue, nori, wakamé | Algas, alga, nori, wakame
+vegetables | Verdure, verdura, ortaggi | Légumes, légume | Verduras, verdura, hortalizas
+okra | Okra | Gombo | Okra
+swede | Rutabaga | Rutabaga | Colinabo sueco
+turnip | Rapa | Navet | Nabo
+watercress | Crescione | Cresson | Berros
+cress | Crescione inglese | Cresson alénois | Mastuerzo
+sprouts | Germogli | Graines germées | Brotes
+bamboo-shoots | Germogli di bambù | Pousses de bambou | Brotes de bambú
+jerusalem-artichoke | Topinambur | Topinambour | Tupinambo
+salsify | Scorzonera | Salsifis | Salsifí
+collard-greens | Cavolo da foglia | Chou cavalier | Berza forrajera
+sorrel | Acetosa | Oseille | Acedera
+vegan-cheese | Formaggio vegano | Fromage végétal | Queso vegano
+plant-yoghurt | Yogurt vegetale | Yaourt végétal | Yogur vegetal
+meat-substitute | Carne vegetale | Substitut de viande | Carne vegetal
 `;

@@ -5,7 +5,7 @@ import { AppText, Panel, Tag } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 
 function basisOf({ basis, like, forms }) {
-  if (basis === 'listed') return 'listed';
+  if (basis !== 'derived') return basis;
   if (like) return 'like';
   return forms.length > 0 ? 'forms' : 'ingredients';
 }

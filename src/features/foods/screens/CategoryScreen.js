@@ -23,7 +23,9 @@ export function CategoryScreen({ route: { params: { category } = {} } }) {
     const inCategory = FOODS.filter((food) => food.category === category);
     const byName = sortedByName(inCategory, ({ id }) => id, locale);
     // People browse to find what they can eat, so that comes first.
-    return RATINGS.flatMap((rating) => byName.filter(({ id }) => effectiveRating(id, verdicts).rating === rating));
+    return [...RATINGS, 'unrated'].flatMap((rating) =>
+      byName.filter(({ id }) => effectiveRating(id, verdicts).rating === rating),
+    );
   }, [category, locale, verdicts]);
 
   if (!FOOD_CATEGORIES.includes(category)) return <NotOnList />;

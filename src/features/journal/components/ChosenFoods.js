@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { itemKey, itemName } from '#core/foods/index.js';
 import { MAX_NAME_LENGTH } from '#core/schema/limits.js';
-import { RatingBadge, useVerdicts } from '@/features/foods';
+import { RatingBadge, useItemRating } from '@/features/foods';
 import { AppText, Cluster, Field, Labelled, RoundButton } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { TOUCH_TARGET, space, textWidth, themedStyles } from '@/shared/theme';
@@ -12,7 +12,7 @@ import { FoodWarning, needsWarning } from './FoodWarning';
 export function ChosenFoods({ items, onAmount, onRemove }) {
   const { t } = useTranslation('journal');
   const { locale } = useFormats();
-  const verdicts = useVerdicts();
+  const rate = useItemRating();
   const styles = useStyles();
   if (items.length === 0) return null;
   return (
@@ -20,14 +20,15 @@ export function ChosenFoods({ items, onAmount, onRemove }) {
       <View role="list" aria-label={t('meal.chosen')}>
         {items.map((item) => {
           const name = itemName(item, locale);
+          const rated = rate?.(item);
           return (
             <Cluster key={item.id ?? itemKey(item)} role="listitem" style={styles.item}>
               <View style={styles.food}>
                 <AppText variant="label">{name}</AppText>
-                {needsWarning(item, verdicts) ? (
-                  <FoodWarning item={item} verdicts={verdicts} />
+                {rated && needsWarning(rated) ? (
+                  <FoodWarning reactions={rated.reactions} />
                 ) : (
-                  <RatingBadge foodId={item.foodId} />
+                  <RatingBadge foodId={item.foodId} freeText={item.freeText} />
                 )}
               </View>
               <Field

@@ -1,10 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { itemKey, itemName } from '#core/foods/index.js';
-import { familiarFoods, foodsMatching, itemsFromNames, splitTypedFoods } from '#core/journal/typedFoods.js';
-import { RatingBadge } from '@/features/foods';
+import { foodsIn, itemKey, itemName } from '#core/foods/index.js';
+import { familiarFoods } from '#core/journal/foodUse.js';
+import { foodsMatching, itemsFromNames, splitTypedFoods } from '#core/journal/typedFoods.js';
+import { RatingBadge, useWarmReader } from '@/features/foods';
 import { ChoiceChip, Cluster, Field, Glyph, Labelled, ListRow, Tag } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { foodList } from './RepeatMealRow';
@@ -16,10 +17,12 @@ export function FoodSearch({ typed, error, foodUse, onType, onAdd }) {
   const { t } = useTranslation('journal');
   const { locale } = useFormats();
   const input = useRef(null);
+  useWarmReader();
   const names = splitTypedFoods(typed);
   const asTyped = itemsFromNames(names, locale);
   const matches = names.length > 0 ? foodsMatching(names.at(-1), foodUse, locale) : [];
   const several = asTyped.length > 1;
+  const understood = several || asTyped[0]?.foodId ? asTyped : foodsIn(names[0], locale).map((foodId) => ({ foodId }));
   const offersAsTyped =
     names.length > 0 &&
     !error &&
@@ -38,7 +41,7 @@ export function FoodSearch({ typed, error, foodUse, onType, onAdd }) {
       trailing={null}
       onPress={() => add(asTyped)}
       title={several ? t('meal.addSeveral', { count: asTyped.length }) : t('meal.addTyped', { name: names[0] })}
-      subtitle={several || asTyped[0].foodId ? foodList(asTyped, locale) : t('meal.typedIsUnrated')}
+      subtitle={understood.length > 0 ? foodList(understood, locale) : t('meal.typedIsUnrated')}
     />
   );
 
@@ -66,7 +69,7 @@ export function FoodSearch({ typed, error, foodUse, onType, onAdd }) {
           flush
           key={itemKey(match)}
           title={itemName(match, locale)}
-          trailing={<RatingBadge foodId={match.foodId} />}
+          trailing={<RatingBadge foodId={match.foodId} freeText={match.freeText} />}
           onPress={() => add([...itemsFromNames(names.slice(0, -1), locale), match])}
         />
       ))}
@@ -79,11 +82,16 @@ export function FoodSearch({ typed, error, foodUse, onType, onAdd }) {
 export function FamiliarFoods({ foodUse, items, onAdd, onRemove }) {
   const { t } = useTranslation('journal');
   const { locale } = useFormats();
+  const familiar = useMemo(() => familiarFoods(foodUse, FAMILIAR_FOODS), [foodUse]);
+  const unread = useMemo(
+    () => familiar.filter(({ foodId, freeText }) => !foodId && foodsIn(freeText, locale).length === 0),
+    [familiar, locale],
+  );
   if (foodUse.length === 0) return null;
   return (
     <Labelled label={t('meal.familiar')}>
       <Cluster role="group" aria-label={t('meal.familiar')}>
-        {familiarFoods(foodUse, FAMILIAR_FOODS).map((food) => {
+        {familiar.map((food) => {
           const chosen = items.find((item) => itemKey(item) === itemKey(food));
           return (
             <ChoiceChip
@@ -93,7 +101,9 @@ export function FamiliarFoods({ foodUse, items, onAdd, onRemove }) {
               selected={Boolean(chosen)}
               onPress={() => (chosen ? onRemove(chosen) : onAdd([food]))}
             >
-              {!food.foodId && <Tag tone={chosen ? 'onAccent' : 'unrated'} label={t('terms:rating.unrated')} />}
+              {unread.includes(food) && (
+                <Tag tone={chosen ? 'onAccent' : 'unrated'} label={t('terms:rating.unrated')} />
+              )}
             </ChoiceChip>
           );
         })}

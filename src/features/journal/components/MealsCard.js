@@ -9,6 +9,7 @@ import { AppText, Cluster, ListRow, Panel, Tag } from '@/shared/components';
 import { useFormats, useGo, useTimeNowOn } from '@/shared/hooks';
 import { space } from '@/shared/theme';
 import { useFoodUse } from '../hooks/useHabits';
+import { useMealEditorReady } from '../hooks/useMealEditorReady';
 import { useQuickAdd } from '../hooks/useQuickSave';
 import { useTimeText } from '../hooks/useTimeText';
 import { RepeatMealRow, foodList } from './RepeatMealRow';
@@ -54,6 +55,7 @@ export const MealsCard = memo(function MealsCard({ date, newEntryDate, meals, me
   const timeNow = useTimeNowOn(date);
   // Read ahead for the meal editor, which would otherwise wait for it.
   useFoodUse();
+  useMealEditorReady();
   const offers = (canAdd ? mealTypesToOffer(meals, timeNow) : []).flatMap((type) =>
     mealsToRepeat(type, habits, mealsBefore, OFFERS_PER_TYPE).map((meal) => ({ type, meal })),
   );

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { itemName } from '#core/foods/index.js';
+import { itemName } from '#core/foods/names.js';
 import { Glyph, ListRow } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { space, themedStyles } from '@/shared/theme';

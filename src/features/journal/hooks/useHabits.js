@@ -1,7 +1,7 @@
 import { shiftDate } from '#core/basics/dates.js';
 import { mealHabitsFrom } from '#core/journal/mealHabits.js';
 import { symptomChoices } from '#core/journal/symptomChoices.js';
-import { mergeSpellings } from '#core/journal/typedFoods.js';
+import { mergeSpellings } from '#core/journal/foodUse.js';
 import { useLive } from '@/storage';
 import { readFoodUse, readLastDays, readSymptomUse } from '@/storage/queries/journal';
 

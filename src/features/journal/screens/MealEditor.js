@@ -5,7 +5,7 @@ import { itemKey } from '#core/foods/index.js';
 import { mealChanges } from '#core/journal/entryChanges.js';
 import { guessMealTime, guessMealType, leftoversFor, mealsToRepeat } from '#core/journal/mealHabits.js';
 import { dateOfEntry, isFormerNow, timeNowOn } from '#core/journal/timeOfDay.js';
-import { itemsFromNames, splitTypedFoods, withItems } from '#core/journal/typedFoods.js';
+import { itemsFromNames, mealWith, splitTypedFoods } from '#core/journal/typedFoods.js';
 import { fieldProblem } from '#core/schema/validate.js';
 import { FRESHNESS, MEAL_TYPES } from '#core/schema/choices.js';
 import { ChoiceGroup, ClosedEditor, EditorFooter, Field, SheetPage } from '@/shared/components';
@@ -41,8 +41,7 @@ function firstDraft({ day, habits, mealId, food }, locale) {
   const timeNow = timeNowOn(day.date);
   const type = guessMealType(day.meals, timeNow);
   const when = guessMealTime(type, habits, timeNow);
-  const items = withItems([], itemsFromNames(splitTypedFoods(food ?? ''), locale));
-  return { type, ...when, items, typed: '' };
+  return mealWith({ type, ...when, items: [], typed: '' }, itemsFromNames(splitTypedFoods(food ?? ''), locale));
 }
 
 const isBlank = ({ items, typed, note }) => items.length === 0 && !typed && !note;
@@ -70,7 +69,7 @@ function MealForm(props) {
   const isEmpty = draft.items.length + typedNames.length === 0;
 
   const setItems = (change) => update((current) => ({ ...current, items: change(current.items) }));
-  const add = (added) => update((current) => ({ ...current, items: withItems(current.items, added), typed: '' }));
+  const add = (added) => update((current) => ({ ...mealWith(current, added), typed: '' }));
   const isSame = (a, b) => (a.id ?? itemKey(a)) === (b.id ?? itemKey(b));
   const remove = (item) => setItems((items) => items.filter((other) => !isSame(other, item)));
   const setAmount = (item, amount) =>
@@ -93,9 +92,9 @@ function MealForm(props) {
 
   function save() {
     // What is still in the search field counts too. A meal deleted elsewhere meanwhile is saved as a new one.
-    const items = withItems(draft.items, itemsFromNames(typedNames, locale));
+    const meal = mealWith(draft, itemsFromNames(typedNames, locale));
     const undoable = otherDayText(t(`terms:mealType.${draft.type}`), draft);
-    finish(mealChanges(date, { ...draft, items }, stored && draft.opened, stored), { undoable });
+    finish(mealChanges(date, meal, stored && draft.opened, stored), { undoable });
   }
 
   const erase = () =>

@@ -1,6 +1,6 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useTranslation } from 'react-i18next';
-import { foodName } from '#core/foods/index.js';
+import { foodName } from '#core/foods/names.js';
 import { arrangeTrials, stepDue } from '#core/reintroductions/index.js';
 import { useEntitlement } from '@/features/subscription';
 import { ListRow, RowGroup } from '@/shared/components';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { foodName } from '#core/foods/index.js';
+import { foodName } from '#core/foods/names.js';
 import { lastDateOf, tallyOf } from '#core/reintroductions/index.js';
 import { useFormats } from '@/shared/hooks';
 

@@ -21,10 +21,12 @@ export default {
     safe: 'Meist gut verträglich.',
     moderate: 'Kleine Mengen gehen oft gut.',
     avoid: 'Oft schlecht verträglich.',
+    unrated: 'Die Liste bewertet es nicht. Das heißt nicht, dass es verträglich ist.',
     own: 'Deine Verträglichkeit gilt in der ganzen App.',
     parts: 'Nach deiner Verträglichkeit der Lebensmittel unten.',
   },
   basis: {
+    none: 'Nicht bewertet: Die App hat dafür keine Bewertung von SIGHI und leitet keine ab.',
     listed: 'Von SIGHI bewertet.',
     like: 'Abgeleitet: SIGHI nennt es nicht eigens, daher ist es wie „{{like}}“ bewertet.',
     forms: 'Aus den Sorten unten abgeleitet.',

@@ -21,10 +21,12 @@ export default {
     safe: 'Usually well tolerated.',
     moderate: 'Small amounts are often tolerated.',
     avoid: 'Often poorly tolerated.',
+    unrated: 'The list has no rating for it, which does not mean that it is safe.',
     own: 'Your own tolerance, used across the app.',
     parts: 'From your tolerance of the foods below.',
   },
   basis: {
+    none: 'Not rated: the app has no rating from SIGHI for it, and derives none.',
     listed: 'Listed by SIGHI.',
     like: 'Derived: SIGHI does not list it by name, so it is rated like “{{like}}”.',
     forms: 'Derived from the kinds below.',

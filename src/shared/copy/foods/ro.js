@@ -21,10 +21,12 @@ export default {
     safe: 'De obicei este bine tolerat.',
     moderate: 'Cantitățile mici sunt adesea tolerate.',
     avoid: 'Adesea este greu tolerat.',
+    unrated: 'Lista nu îl evaluează, ceea ce nu înseamnă că este sigur.',
     own: 'Toleranța ta, folosită în toată aplicația.',
     parts: 'Din toleranța ta la alimentele de mai jos.',
   },
   basis: {
+    none: 'Neevaluat: aplicația nu are o evaluare SIGHI pentru el și nu deduce una.',
     listed: 'Evaluat în lista SIGHI.',
     like: 'Evaluare dedusă: nu apare ca atare în lista SIGHI, așa că este evaluat la fel ca „{{like}}”.',
     forms: 'Evaluare dedusă din sortimentele de mai jos.',

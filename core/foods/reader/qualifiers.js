@@ -1,0 +1,80 @@
+// Words beside a food that make it another food: smoked lamb, vegan cheese, eggs scrambled.
+import { grammarOf } from '../../language/grammar.js';
+import { phrasesAt } from '../../language/matcher.js';
+import { foodById } from '../catalogue.js';
+import { isKindOf, partsWithin } from '../relations.js';
+import { lexiconOf } from './lexicon.js';
+
+// The list rates whole classes by these treatments.
+const CLASSES = {
+  smoked: { meat: 'smoked-meat', fish: 'smoked-fish' },
+  dried: { meat: 'dried-meat' },
+  pickled: { vegetables: 'pickles' },
+  canned: { fish: 'canned-fish' },
+};
+const LEFT_OUT = { vegan: ['meat', 'fish', 'dairy'], meatless: ['meat', 'fish'] };
+const IMITATIONS = { cheese: 'vegan-cheese', yoghurt: 'plant-yoghurt', milk: 'plant-milk', meat: 'meat-substitute' };
+
+/** The indexes of the words that describe a mention: its own if it is a compound, those before it, and one after. */
+function describing({ start, end }, words) {
+  const describes = (word) => word?.role && !word.inName;
+  const indexes = words[start].role ? [start] : [];
+  for (let at = start; !words[at].pause && describes(words[at - 1]); at--) indexes.push(at - 1);
+  // Between two foods, as where a line break stood for a comma, the word is taken for the second.
+  const leadsOn = words[end + 1] && !words[end + 1].pause && (words[end + 1].inName || words[end].pause);
+  if (describes(words[end]) && !leadsOn) indexes.push(end);
+  return indexes;
+}
+
+/** Diaries and labels put the adjective last: "rice, brown". */
+function withAdjectiveAfter(mention, { words, language, unknown }) {
+  const { start, end } = mention;
+  const [next, beyond] = [words[end], words[end + 1]];
+  if (!mention.exact || !next?.role || next.inName || (beyond?.inName && !beyond.pause)) return mention;
+  const turned = [next, { ...words[start], pause: '' }, ...words.slice(start + 1, end)];
+  const [match] = phrasesAt(lexiconOf(language), turned, 0);
+  if (match?.length !== turned.length || match.joined || !match.meaning.listed) return mention;
+  Object.assign(next, { role: undefined, inName: true });
+  unknown.delete(end);
+  return { ...mention, foodId: match.meaning.foodIds[0], end: end + 1, exact: false };
+}
+
+function imitation(mention, categories, { unknown }) {
+  const isAnimal = (id) => categories.includes(foodById(id).category);
+  if (!isAnimal(mention.foodId)) {
+    const lacks = partsWithin(mention.foodId).filter(isAnimal);
+    if (lacks.length > 0) unknown.add(mention.start);
+    return [{ ...mention, lacks: [...mention.lacks, ...lacks] }];
+  }
+  const kind = Object.keys(IMITATIONS).find((id) => isKindOf(mention.foodId, id));
+  if (!kind) unknown.add(mention.start);
+  return kind ? [{ ...mention, foodId: IMITATIONS[kind], exact: false }] : [];
+}
+
+/** "Soya yoghurt" and "șnițel de soia" say vegan in other words. */
+function isOfSoya({ start, end }, [before, after], { words, language }) {
+  const { headFirst, of } = grammarOf(language);
+  if (after?.foodId === 'soya' && after.start === end + 1 && of.has(words[end].key)) return true;
+  return !headFirst && before?.foodId === 'soya' && before.end >= start && !words[before.end]?.pause;
+}
+
+/** The mentions as the words beside them change them. "Smoked" beside lamb adds a mention of smoked meat. */
+export function applyQualifiers(mentions, context) {
+  const { words } = context;
+  return mentions.flatMap((found, position) => {
+    if (found.excluded || found.personal) return found;
+    const mention = withAdjectiveAfter(found, context);
+    const beside = describing(mention, words);
+    const diet = isOfSoya(mention, [mentions[position - 1], mentions[position + 1]], context)
+      ? 'vegan'
+      : beside.map((at) => words[at].role).find((role) => role in LEFT_OUT);
+    if (diet) return imitation(mention, LEFT_OUT[diet], context);
+
+    const { category, listRating } = foodById(mention.foodId);
+    const classes = beside.flatMap((at) => {
+      const foodId = listRating !== 'avoid' && CLASSES[words[at].role]?.[category];
+      return foodId ? { ...mention, foodId, start: at, end: at + 1, exact: false } : [];
+    });
+    return [...classes, mention];
+  });
+}

@@ -1,0 +1,141 @@
+// The one text matcher. Foods, symptoms, medicines and the user's own words are each an index of phrases for it.
+import { distance } from 'fastest-levenshtein';
+import { dictionaryForms, grammarOf } from './grammar.js';
+import { foldWords } from './words.js';
+
+/**
+ * @typedef {object} Phrase
+ * @property {string} form Folded, with one space between its words.
+ * @property {any} meaning Whatever the index was given for it.
+ *
+ * @typedef {object} Match
+ * @property {any} meaning
+ * @property {number} length In words.
+ * @property {boolean} inflected
+ * @property {boolean} joined The text has spaces where the phrase has none: "blue berries".
+ */
+
+const SHORTEST_MISSPELT = 5;
+// In a shorter word, one wrong letter is another word: batter, butter, bitter.
+const SHORTEST_WITH_ERROR = 7;
+
+/** Folded, with punctuation as spaces: "Goat’s-milk" and "goats milk" are one phrase. */
+export const phraseForm = (text) =>
+  foldWords(text)
+    .replace(/\d+|&/g, ' $& ')
+    .replace(/[-–,.;:!?()/+"'’ ]{2,}|[-–,.;:!?()/+"'’]/g, ' ')
+    .trim();
+
+/**
+ * Phrases by their letters alone, so that spaces and hyphens do not matter. Of two with the same letters the first wins.
+ * @param {[string, any][]} entries A phrase and its meaning. A * at either end of a word stands for any letters.
+ */
+export function phraseIndex(entries, language) {
+  const texts = entries.map((entry) => entry[0].toLowerCase());
+  const meanings = entries.map((entry) => entry[1]);
+  for (const [letters, respelled] of grammarOf(language).respellings) {
+    texts.forEach((text, at) => {
+      if (!text.includes(letters)) return;
+      texts.push(text.replaceAll(letters, respelled));
+      meanings.push(meanings[at]);
+    });
+  }
+
+  const index = { language, phrases: new Map(), openings: new Set(), stems: [], byInitial: new Map() };
+  // Folding one long text is several times quicker than folding each phrase.
+  const forms = texts.length > 0 ? phraseForm(texts.join('|')).split('|') : [];
+  forms.forEach((padded, at) => {
+    const phrase = { form: padded.trim(), meaning: meanings[at] };
+    if (padded.includes('*')) {
+      index.stems.push({ ...phrase, pattern: new RegExp(`^${phrase.form.replaceAll('*', '.*')}$`) });
+      return;
+    }
+    let letters = '';
+    for (const word of phrase.form.split(' ')) {
+      if (letters) index.openings.add(letters);
+      letters += word;
+    }
+    if (!index.phrases.has(letters)) index.phrases.set(letters, phrase);
+  });
+  return index;
+}
+
+// The full stop of "Dr. Pepper" ends nothing.
+const goesOn = (words, at) => !words[at].pause || (words[at].pause === '.' && /^[A-Z][a-z]$/.test(words[at - 1].text));
+
+/** The phrases that start at `words[start]`: the longest first, and an exact one before an inflected. @returns {Match[]} */
+export function phrasesAt({ language, phrases, openings, stems }, words, start) {
+  const { agrees, and, small } = grammarOf(language);
+  const matches = [];
+  let open = [{ letters: '', inflected: false }];
+  for (let at = start; open.length > 0 && at < words.length && (at === start || goesOn(words, at)); at++) {
+    const { key, hyphenated } = words[at];
+    const length = at - start + 1;
+    const stillOpen = [];
+    for (const form of dictionaryForms(key, language)) {
+      for (const before of open) {
+        const letters = before.letters + form;
+        const inflected = before.inflected || (form !== key && !and.has(key));
+        if (openings.has(letters) ? agrees || !inflected : length === 1 && !inflected)
+          stillOpen.push({ letters, inflected });
+
+        const phrase = phrases.get(letters);
+        if (!phrase) continue;
+        const joined = length > 1 && !hyphenated && phrase.form.split(' ').length < length;
+        const byChance =
+          joined && words.slice(start, at + 1).some((word) => word.key.length < 2 || small.has(word.key));
+        if (!byChance) matches.push({ meaning: phrase.meaning, length, inflected, joined });
+      }
+    }
+    open = stillOpen;
+  }
+  for (const { pattern, meaning } of stems) {
+    if (pattern.test(words[start].key)) matches.push({ meaning, length: 1, inflected: true, joined: false });
+  }
+  return matches.sort((a, b) => b.length - a.length || a.inflected - b.inflected);
+}
+
+/** The longest phrase at each place in turn. A word that starts none gives `{word}` with no meaning. */
+export function phrasesIn(index, words) {
+  const found = [];
+  for (let at = 0; at < words.length;) {
+    const [match] = phrasesAt(index, words, at);
+    found.push({ word: words[at], meaning: match?.meaning });
+    at += match?.length ?? 1;
+  }
+  return found;
+}
+
+export const withNeighboursSwapped = (key) =>
+  Array.from({ length: key.length - 1 }, (_, at) => key.slice(0, at) + key[at + 1] + key[at] + key.slice(at + 2));
+
+const undoubled = (letters) => letters.replace(/(.)\1+/g, '$1');
+
+/** @returns {{phrase: Phrase, sound: string}[]} `sound` is its letters, with none doubled. */
+export function startingWith({ phrases, byInitial }, initial) {
+  if (!byInitial.has(initial)) {
+    const alike = [];
+    phrases.forEach((phrase, letters) => letters[0] === initial && alike.push({ phrase, sound: undoubled(letters) }));
+    byInitial.set(initial, alike);
+  }
+  return byInitial.get(initial);
+}
+
+/**
+ * The phrase that a word misspells, with letters doubled, not doubled or swapped, or with one other error if it is long.
+ * People rarely get the first letter wrong, and trusting it keeps "pocket" from being rocket.
+ * @returns {Phrase | undefined}
+ */
+export function misspeltPhrase(index, key) {
+  if (key.length < SHORTEST_MISSPELT) return undefined;
+  const typed = undoubled(key);
+  const alike = startingWith(index, key[0]).filter(({ sound }) => Math.abs(sound.length - typed.length) <= 1);
+  if (alike.length === 0) return undefined;
+  const swaps = new Set(withNeighboursSwapped(typed));
+  const isNear = ({ sound }) => typed.length >= SHORTEST_WITH_ERROR && distance(typed, sound) === 1;
+  return (
+    alike.find(({ sound }) => sound === typed) ??
+    alike.find(({ sound }) => swaps.has(sound)) ??
+    alike.find(isNear)
+  )?.phrase;
+}

@@ -1,0 +1,36 @@
+import { distance } from 'fastest-levenshtein';
+import { namesOf } from '../foods/allNames.js';
+import { FOODS } from '../foods/index.js';
+import { lexiconOf } from '../foods/reader/lexicon.js';
+import { dictionaryForms } from '../language/grammar.js';
+import { splitWords } from '../language/words.js';
+
+const SHORTEST_MISREAD = 6;
+const LONG_WORD = 10;
+
+const spellings = {};
+
+const spellingsIn = (language) =>
+  (spellings[language] ??= new Map(
+    splitWords(FOODS.flatMap(({ id }) => namesOf(id, language)).join(' ')).map((word) => [word.key, word]),
+  ));
+
+/**
+ * The word of a food's name that a word most likely was before OCR misread a letter or two of it. Unlike a person, OCR
+ * errs anywhere in a word, and keeps its length. A word that the reader knows is left alone.
+ * @returns {import('../language/words.js').Word | undefined}
+ */
+export function intendedWord(key, language) {
+  const isKnown = (form) => spellingsIn(language).has(form) || lexiconOf(language).phrases.has(form);
+  if (key.length < SHORTEST_MISREAD || dictionaryForms(key, language).some(isKnown)) return undefined;
+  let allowed = key.length >= LONG_WORD ? 2 : 1;
+  let found;
+  for (const [known, word] of spellingsIn(language)) {
+    if (known.length < SHORTEST_MISREAD || Math.abs(known.length - key.length) > 1) continue;
+    const errors = distance(key, known);
+    if (errors <= allowed) [found, allowed] = [word, errors - 1];
+  }
+  return found;
+}
+
+export const misreadName = (key, language) => lexiconOf(language).phrases.get(intendedWord(key, language)?.key);
