@@ -6,6 +6,7 @@ export const paperThemeFor = ({ dark, colors }) => ({
   colors: {
     primary: colors.primary,
     onSurface: colors.text,
+    backdrop: colors.scrim,
     surfaceVariant: colors.raised,
     outlineVariant: colors.hairline,
   },

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { changesForChoices } from '#core/factors/index.js';
-import { expect, onServer, seed, test, untilSynced } from './support/fixtures.js';
+import { expect, expectAccessible, onServer, seed, test, untilSynced } from './support/fixtures.js';
 import { card, scaleStep } from './support/journal.js';
 
 const NOON = { now: '2026-05-27T12:00Z', timezoneId: 'UTC' };
 const button = (scope, name) => scope.getByRole('button', { name });
+const testingTomato = (account, startDate) =>
+  seed(account, { Reintroduction: [{ id: randomUUID(), foodId: 'tomato', startDate, days: 3, status: 'active' }] });
 
 test('condition chips all count when each is tapped before the last is saved', async ({ server, openDevice }) => {
   const account = await server.signUp({ profile: { conditions: [] } });
@@ -43,12 +45,32 @@ test('a double tap on a medicine or a yes-or-no tile records it once', async ({ 
 });
 
 test('Undo takes back a verdict that was saved with a double tap', async ({ account, openDevice }) => {
-  const trial = { id: randomUUID(), foodId: 'tomato', startDate: '2026-05-20', days: 3, status: 'active' };
-  await seed(account, { Reintroduction: [trial] });
+  await testingTomato(account, '2026-05-20');
   const page = await openDevice(account, { ...NOON, path: '/reintroductions' });
   await page.getByRole('radio', { name: 'Moderate' }).click();
   await button(page, 'Save verdict').dblclick();
   await expect(card(page, 'Past tests')).toContainText('Tomato');
   await button(page, 'Undo').click();
   await expect(button(page, 'Save verdict')).toBeVisible();
+});
+
+test('a question outlasts the double tap that asks it, and Escape or a tap beside it cancels', async ({
+  account,
+  openDevice,
+}) => {
+  await testingTomato(account, '2026-05-27');
+  const page = await openDevice(account, { ...NOON, path: '/reintroductions' });
+  const question = page.getByRole('dialog');
+  const stop = button(page, 'Abandon this test');
+  await stop.dblclick({ delay: 40 });
+  await expect(button(question, /^Keep/)).toBeVisible();
+  await expectAccessible(page);
+  await page.mouse.click(5, 5);
+  await expect(question).toBeHidden();
+
+  await stop.press('Enter');
+  await expect(button(question, /^Keep/)).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(question).toBeHidden();
+  await expect(stop).toBeFocused();
 });

@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
-import { corners, space, textWidth, themedStyles } from '../theme';
+import { Divider, Switch } from 'react-native-paper';
+import { corners, space, textWidth, themedStyles, useColors } from '../theme';
 import { AppText } from './AppText';
 import { Glyph, IconDisc } from './Glyph';
 import { Subtitle } from './Subtitle';
@@ -61,12 +61,15 @@ export function ListRow({
   );
 }
 
-// The whole row is the switch, since a platform's own is smaller than a thumb and cannot sit inside another control.
+// A switch is smaller than a thumb, so the whole row is the control and the switch only shows its state.
 export function SwitchRow({ value, onChange, ...row }) {
   const styles = useStyles();
+  const { outline } = useColors();
+  // The default track is too faint on a white card.
+  const offTrack = !value && { trackColor: { false: outline }, ios_backgroundColor: outline };
   const track = (
-    <View style={[styles.track, value && styles.trackOn]}>
-      <View style={[styles.thumb, value && styles.thumbOn]} />
+    <View aria-hidden inert style={styles.shownOnly}>
+      <Switch value={Boolean(value)} {...offTrack} />
     </View>
   );
   return (
@@ -108,10 +111,7 @@ const useStyles = themedStyles(({ colors, boxes }) => ({
   },
   flush: { paddingHorizontal: space.sm, marginHorizontal: -space.sm, borderRadius: corners.md },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(108), gap: 2 },
-  track: { width: 50, padding: 3, borderRadius: corners.pill, borderWidth: 2, borderColor: colors.outline },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary, borderColor: colors.primary },
-  thumb: { width: 20, height: 20, borderRadius: corners.pill, backgroundColor: colors.outline },
-  thumbOn: { backgroundColor: colors.onAccent },
+  shownOnly: { pointerEvents: 'none' },
   box: {
     width: 26,
     height: 26,
