@@ -7,14 +7,16 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { chromium, expect } from '@playwright/test';
+import semver from 'semver';
 import { phoneOptions, untilSynced } from '../e2e/support/device.js';
 import { logMeal } from '../e2e/support/journal.js';
 import { ITALIAN_MENU, drawMenu, scanMenu } from '../test/support/drawMenu.js';
 import { spawnServer } from '../test/support/serverProcess.js';
 import { ensureChromium, launchOptions } from './lib/browser.js';
+import { packagesRefusing } from './lib/nodeVersion.js';
 import { ROOT, run, say } from './lib/run.js';
 
-const { name, version } = JSON.parse(await readFile(join(ROOT, 'package.json')));
+const { name, version, engines } = JSON.parse(await readFile(join(ROOT, 'package.json')));
 const scratch = await mkdtemp(join(tmpdir(), 'journal-install-'));
 
 // Where no built SQLite can be fetched it is compiled, and optimising it would take most of this check's time.
@@ -69,6 +71,8 @@ async function check(source) {
 
   const appPackages = (await readdir(join(folder, 'node_modules'))).filter((entry) => /^@?(react|expo)\b/.test(entry));
   assert.deepEqual(appPackages, []);
+  // An install ignores this project's lock file, and takes the newest versions that the ranges allow.
+  assert.deepEqual(packagesRefusing(semver.minVersion(engines.node), folder), []);
   const command = join(folder, 'node_modules', '.bin', name);
   assert.equal(execFileSync(command, ['--version'], { encoding: 'utf8' }).trim(), version);
   assert.match(execFileSync(command, ['--help'], { encoding: 'utf8' }), /Usage:/);

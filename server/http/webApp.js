@@ -15,6 +15,7 @@ export async function serveWebApp(app, root) {
   if (built) {
     await app.register(staticFiles, {
       root,
+      dotfiles: 'ignore',
       cacheControl: false,
       setHeaders(reply, file) {
         const unchanging = HASHED_NAME.test(basename(file));

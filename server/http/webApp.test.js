@@ -9,7 +9,13 @@ import { startServer } from '../../test/support/server.js';
 const HASH = '0123456789abcdef0123456789abcdef';
 const PAGE = '<!doctype html><title>Journal</title>';
 const SCRIPT = 'console.log("journal");\n'.repeat(500);
-const FILES = { 'index.html': PAGE, 'sw.js': SCRIPT, [`index-${HASH}.js`]: SCRIPT, [`sqlite.${HASH}.wasm`]: SCRIPT };
+const FILES = {
+  '.built-from': HASH,
+  'index.html': PAGE,
+  'sw.js': SCRIPT,
+  [`index-${HASH}.js`]: SCRIPT,
+  [`sqlite.${HASH}.wasm`]: SCRIPT,
+};
 const asBrowser = { headers: { accept: 'text/html,*/*' } };
 
 const webRoot = await mkdtemp(join(tmpdir(), 'journal-web-'));
@@ -22,7 +28,7 @@ test("a screen's address gives the page, and a missing script does not", async (
     const { status, body, headers } = await server.request('GET', path, asBrowser);
     assert.deepEqual([status, body, headers.get('cache-control')], [200, PAGE, 'no-cache']);
   }
-  for (const path of ['/gone.js', '/%2e%2e%2fpackage.json'])
+  for (const path of ['/gone.js', '/.built-from', '/%2e%2e%2fpackage.json'])
     assert.match(outcomeOf(await server.request('GET', path)), /^40[34] /);
 });
 
