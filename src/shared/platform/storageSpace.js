@@ -1,2 +1,4 @@
 /** A phone never clears an app's documents by itself. */
 export function reserveStorage() {}
+
+export const erasesUnvisitedSites = async () => false;

@@ -16,3 +16,9 @@ async function addSpareFiles() {
 export function reserveStorage() {
   Promise.allSettled([navigator.storage.persist(), addSpareFiles()]);
 }
+
+/**
+ * Whether this is a tab of Safari's engine, which erases a site after 7 days without a visit unless it has agreed to
+ * keep it. Only that engine has `standalone`, which is true once the app is opened from the Home Screen.
+ */
+export const erasesUnvisitedSites = async () => navigator.standalone === false && !(await navigator.storage.persist());

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { daysBetween, shiftDate } from '#core/basics/dates.js';
 import { TrialBanner } from '@/features/subscription';
 import { UnsavedEdits } from '@/features/drafts';
+import { BrowserAdvice } from '@/features/browser';
 import { ReintroductionPrompt } from '@/features/reintroductions';
 import { SyncBadge } from '@/features/syncStatus';
 import { ActionButton, Callout, Page } from '@/shared/components';
@@ -62,6 +63,7 @@ export function TodayScreen({ navigation }) {
         <SyncBadge />
       </View>
       <TrialBanner />
+      <BrowserAdvice />
       <DayPager {...{ date, today, lastDate, weekEnd, days }} onChange={show} />
       <UnsavedEdits />
       {date === today && <ReintroductionPrompt />}

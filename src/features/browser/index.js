@@ -1,0 +1,1 @@
+export { BrowserAdvice } from './components/BrowserAdvice';
