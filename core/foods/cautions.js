@@ -3,7 +3,7 @@ import { worstRating } from './catalogue.js';
 import { leavingOut } from './judge.js';
 import { effectiveRating } from './ratings.js';
 import { ALLERGY_FAMILIES } from './relationTables.js';
-import { following, isLeftOut, linkedTo, partsWithin } from './relations.js';
+import { following, isLeftOut, linkedTo, originsOf, partsWithin } from './relations.js';
 
 /**
  * The foods marked as a reaction that this one is, is a kind of, is made from or holds. The nearest verdict on each way
@@ -21,7 +21,6 @@ export function reactionsReaching(foodId, verdicts, without = []) {
   return verdicts?.size > 0 ? [...new Set(reaching(foodId, ['ingredients']))] : [];
 }
 
-const originsOf = following('kind', 'prepared', 'product');
 // A bare word may be any of its forms, so "berries" warns of strawberries.
 const possiblePartsOf = following('ingredients', 'forms');
 

@@ -4,7 +4,7 @@ export { allergensIn, maySuggest, rateReading, reactionsReaching } from './cauti
 export { foodName, itemKey, itemName, sortedByName } from './names.js';
 export { RATING_OF_VERDICT, effectiveRating, verdictsByFood } from './ratings.js';
 export { allergensOf } from './reader/allergies.js';
-export { foodsIn, itemReader, personalWords, readFoods, readerWarmUps } from './reader/readFoods.js';
+export { foodsIn, itemReader, personalWords, readFoods } from './reader/readFoods.js';
 export { contentsOf, groupsOf, isKindOf, kindsOf, partsWithin } from './relations.js';
-export { exactFood, foodMatches, matchedAlias, searchFoods } from './search.js';
+export { exactFood, foodMatches, matchedAlias, readerWarmUps, searchFoods } from './search.js';
 export { toleranceChange } from './tolerances.js';

@@ -60,8 +60,11 @@ export const partsWithin = following('ingredients', 'prepared');
 /** A food and what it is, apart from its ingredients: smoked salmon is salmon, smoked fish and fish. */
 export const identitiesOf = following('kind', 'prepared');
 
+/** That, and what it is made from: mozzarella is cheese, and comes from milk. */
+export const originsOf = following('kind', 'prepared', 'product');
+
 /** Whether "without" one of these takes the food away: "no cheese" takes the mozzarella off a pizza. */
-export const isLeftOut = (foodId, without) => without.some((id) => identitiesOf(foodId).includes(id));
+export const isLeftOut = (foodId, without) => without.some((id) => originsOf(foodId).includes(id));
 
 function partsWithout(foodId, without) {
   if (without.length === 0) return partsWithin(foodId);

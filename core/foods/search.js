@@ -2,6 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { phraseForm, withNeighboursSwapped } from '../language/matcher.js';
 import { LANGUAGES, languageOf } from '../schema/choices.js';
 import { MAX_NAME_LENGTH } from '../schema/limits.js';
+import { FOOD_LANGUAGES } from './allNames.js';
 import { foodById } from './catalogue.js';
 import { lexiconOf } from './reader/lexicon.js';
 import { readFoods } from './reader/readFoods.js';
@@ -154,3 +155,9 @@ export function matchedAlias(food, query, locale) {
   const position = names.findIndex((name) => kindOf(` ${phraseForm(name)}`));
   return position > 0 ? names[position] : null;
 }
+
+/** Small jobs that build the indexes, the user's language first. Run them when an editor opens, so that no key waits. */
+export const readerWarmUps = (locale) =>
+  [...new Set([languageOf(locale), ...FOOD_LANGUAGES])].map((language) => () => {
+    (LANGUAGES.includes(language) ? namesIn : lexiconOf)(language);
+  });

@@ -36,6 +36,7 @@ function readGrammar(pack) {
     ...Object.fromEntries(sets),
     small: new Set(sets.flatMap(([, set]) => [...set])),
     endings: rules(pack.endings),
+    endingsByLastLetter: new Map(),
     respellings: rules(pack.respellings),
     shortWords: spacedList(pack.shortWords),
     joints: spacedList(pack.joints),
@@ -57,10 +58,16 @@ export const isLink = (key, language) => ['and', 'or', 'with', 'of'].some((kind)
 
 /** The word itself, then the listed forms that it may be a plural, a case or a diminutive of. */
 export function dictionaryForms(key, language) {
-  const { and, endings, shortWords } = grammarOf(language);
+  const { and, endings, endingsByLastLetter, shortWords } = grammarOf(language);
   if (and.has(key)) return [key, [...and][0]];
   const forms = [key];
-  for (const rule of endings) {
+  const last = key.at(-1);
+  if (!endingsByLastLetter.has(last))
+    endingsByLastLetter.set(
+      last,
+      endings.filter(([ending]) => !ending || ending.endsWith(last)),
+    );
+  for (const rule of endingsByLastLetter.get(last)) {
     const stem = key.length - rule[0].length;
     if (stem < SHORTEST_STEM || !key.endsWith(rule[0])) continue;
     const form = key.slice(0, stem) + rule[1];

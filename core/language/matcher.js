@@ -55,7 +55,10 @@ export function phraseIndex(entries, language) {
       if (letters) index.openings.add(letters);
       letters += word;
     }
-    if (!index.phrases.has(letters)) index.phrases.set(letters, phrase);
+    if (index.phrases.has(letters)) return;
+    index.phrases.set(letters, phrase);
+    if (!index.byInitial.has(letters[0])) index.byInitial.set(letters[0], []);
+    index.byInitial.get(letters[0]).push(letters);
   });
   return index;
 }
@@ -111,31 +114,26 @@ export const withNeighboursSwapped = (key) =>
 
 const undoubled = (letters) => letters.replace(/(.)\1+/g, '$1');
 
-/** @returns {{phrase: Phrase, sound: string}[]} `sound` is its letters, with none doubled. */
-export function startingWith({ phrases, byInitial }, initial) {
-  if (!byInitial.has(initial)) {
-    const alike = [];
-    phrases.forEach((phrase, letters) => letters[0] === initial && alike.push({ phrase, sound: undoubled(letters) }));
-    byInitial.set(initial, alike);
-  }
-  return byInitial.get(initial);
-}
-
 /**
  * The phrase that a word misspells, with letters doubled, not doubled or swapped, or with one other error if it is long.
  * People rarely get the first letter wrong, and trusting it keeps "pocket" from being rocket.
  * @returns {Phrase | undefined}
  */
-export function misspeltPhrase(index, key) {
+export function misspeltPhrase({ phrases, byInitial }, key) {
   if (key.length < SHORTEST_MISSPELT) return undefined;
+  const near = (byInitial.get(key[0]) ?? []).filter(
+    (letters) =>
+      Math.abs(letters.length - key.length) <= 2 &&
+      // So few errors leave the start or the end intact, which rules out most phrases without measuring them.
+      (letters[2] === key[2] || letters.at(-1) === key.at(-1)) &&
+      distance(key, letters) <= 2,
+  );
+  if (near.length === 0) return undefined;
   const typed = undoubled(key);
-  const alike = startingWith(index, key[0]).filter(({ sound }) => Math.abs(sound.length - typed.length) <= 1);
-  if (alike.length === 0) return undefined;
-  const swaps = new Set(withNeighboursSwapped(typed));
-  const isNear = ({ sound }) => typed.length >= SHORTEST_WITH_ERROR && distance(typed, sound) === 1;
-  return (
-    alike.find(({ sound }) => sound === typed) ??
-    alike.find(({ sound }) => swaps.has(sound)) ??
-    alike.find(isNear)
-  )?.phrase;
+  const having = (isAlike) => near.find((letters) => isAlike(undoubled(letters)));
+  return phrases.get(
+    having((letters) => letters === typed) ??
+      having((letters) => withNeighboursSwapped(typed).includes(letters)) ??
+      having((letters) => typed.length >= SHORTEST_WITH_ERROR && distance(typed, letters) === 1),
+  );
 }

@@ -21,7 +21,7 @@ import { FOODS } from '../catalogue.js';
  *
  * `plain` words add nothing to a food, while `vague` ones may add anything, so they keep a text from being safe.
  * @typedef {'number' | 'unit' | 'plain' | 'vague' | 'idiom' | 'smoked' | 'dried' | 'pickled' | 'canned' | 'treated'
- *   | 'leftover' | 'vegan' | 'meatless' | 'free' | 'instead'} Role
+ *   | 'leftover' | 'vegan' | 'meatless' | 'glutenFree' | 'free' | 'instead'} Role
  */
 
 export const MEAL_PACKS = { en, ro, de, it, fr, es };

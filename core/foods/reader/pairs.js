@@ -1,71 +1,17 @@
 // Two names side by side are often one food. Reading both would blame something that was not eaten.
 import { grammarOf } from '../../language/grammar.js';
 import { foodById } from '../catalogue.js';
-import { identitiesOf, isKindOf } from '../relations.js';
-
-const ANIMALS = 'poultry pork veal lamb game fish seafood';
-const PLANTS = 'fruit vegetables nuts seeds';
-
-// These only name a shape after one of the foods beside them: a tuna steak is no beef, and oat flour no wheat.
-const SHAPES = {
-  steak: `${ANIMALS} ham cauliflower soya`,
-  'steak-tartare': ANIMALS,
-  schnitzel: 'poultry veal soya celery kohlrabi',
-  'minced-meat': 'soya',
-  'chicken-wings': 'turkey duck cauliflower',
-  'spare-ribs': 'lamb veal',
-  juice: PLANTS,
-  jam: PLANTS,
-  oil: `${PLANTS} fish`,
-  wheat: `${PLANTS} rice oats millet quinoa buckwheat rye barley chestnut potato tapioca cassava teff sorghum`,
-  milk: 'nuts seeds coconut peas spelt tiger-nuts',
-  butter: 'nuts seeds coconut apple',
-  chips: 'fruit sweet-potato kale beetroot parsnip lentils',
-  crisps: 'fruit sweet-potato kale beetroot parsnip lentils',
-  'mashed-potato': 'sweet-potato cauliflower swede celeriac squash',
-};
-
-// Beside these, such a food is only a flavour: cherry cola, Milka Alpenmilch.
-const FLAVOURED = {
-  'soft-drink': 'fruit',
-  'sports-drink': 'fruit',
-  'energy-drink': 'fruit',
-  cola: 'fruit vanilla',
-  sweets: 'fruit',
-  'gummy-sweets': 'fruit cola',
-  'chewing-gum': 'fruit mint',
-  chocolate: 'milk',
-};
-
-// Dishes that can be made of anything, with what is left of the usual recipe once the text says what that is.
-const OPEN_DISHES = {
-  sandwich: 'bread',
-  smoothie: '',
-  'mixed-salad': '',
-  stew: '',
-  skewers: '',
-  carpaccio: '',
-  sorbet: 'sugar',
-  crumble: 'wheat butter sugar',
-  tacos: 'cornmeal salsa',
-  burrito: 'tortilla-wrap rice beans salsa',
-  kebab: 'flatbread tomato onion yoghurt cumin',
-  gyros: 'flatbread tzatziki tomato onion',
-  fajitas: 'tortilla-wrap bell-pepper onion cumin chilli',
-  goulash: 'onion paprika tomato',
-  paella: 'rice tomato bell-pepper paprika',
-  'chicken-fricassee': 'cream-sauce',
-  geschnetzeltes: 'cream-sauce',
-  'potato-gratin': 'cream cheese',
-  croquettes: 'breading',
-  empanada: 'pastry',
-  quiche: 'pastry egg cream cheese',
-  ravioli: 'egg-pasta',
-  tortellini: 'egg-pasta',
-  sushi: 'rice seaweed vinegar soy-sauce',
-};
-// A salad with chicken is still a salad, but a sandwich with jam is a jam sandwich.
-const FILLED_BY_LIST = ['sandwich', 'smoothie'];
+import { identitiesOf, isKindOf, partsWithin } from '../relations.js';
+import {
+  COOKED_IN_MILK,
+  FILLED_BY_LIST,
+  FLAVOURED,
+  OPEN_DISHES,
+  SHAPES,
+  STAND_INS,
+  STAND_INS_AFTER_WITH,
+  STAND_INS_FOR_DRINKS,
+} from './pairTables.js';
 
 const isAmong = (foodId, kinds) => Boolean(kinds) && kinds.split(' ').some((kind) => isKindOf(foodId, kind));
 
@@ -97,6 +43,11 @@ function open(dish, { unknown }) {
   unknown.add(dish.start);
 }
 
+function replaceIn(dish, { foodId }, standIns) {
+  const isReplaced = (usual) => standIns[usual]?.split(' ').includes(foodId);
+  dish.lacks.push(...partsWithin(dish.foodId).slice(1).filter(isReplaced));
+}
+
 /** The mentions without those that only name the kind, shape or flavour of their neighbour. */
 export function settlePairs(mentions, context) {
   const { words, language, unknown, printed } = context;
@@ -108,10 +59,12 @@ export function settlePairs(mentions, context) {
     if (!pair) {
       const goesOn = grammarOf(language).with.has(words[first.end].key) || words[first.end].pause === '.';
       if (goesOn && !printed && FILLED_BY_LIST.includes(first.foodId)) open(first, context);
+      if (goesOn && COOKED_IN_MILK.includes(first.foodId)) replaceIn(first, second, STAND_INS_AFTER_WITH);
       continue;
     }
 
     const { head, kind, listed } = pair;
+    if (!listed) replaceIn(head, kind, foodById(head.foodId).category === 'drinks' ? STAND_INS_FOR_DRINKS : STAND_INS);
     // Carrots with "vegetables" may well be more than carrots.
     if (foodById(head.foodId).basis === 'none' && isBareWordFor(head, kind)) unknown.add(head.start);
     if (isBareWordFor(head, kind)) dropped.add(head);

@@ -65,6 +65,7 @@ export function applyQualifiers(mentions, context) {
     if (found.excluded || found.personal) return found;
     const mention = withAdjectiveAfter(found, context);
     const beside = describing(mention, words);
+    if (beside.some((at) => words[at].role === 'glutenFree')) mention.lacks.push('gluten');
     const diet = isOfSoya(mention, [mentions[position - 1], mentions[position + 1]], context)
       ? 'vegan'
       : beside.map((at) => words[at].role).find((role) => role in LEFT_OUT);

@@ -1,5 +1,5 @@
 import { grammarOf } from '../../language/grammar.js';
-import { phraseForm, phraseIndex, startingWith } from '../../language/matcher.js';
+import { phraseForm, phraseIndex } from '../../language/matcher.js';
 import { foldWords } from '../../language/words.js';
 import { FOOD_LANGUAGES } from '../allNames.js';
 import { foodById } from '../catalogue.js';
@@ -36,9 +36,11 @@ const SHORTEST_UNFINISHED = 4;
 function unfinishedName(key, language) {
   if (key.length < SHORTEST_UNFINISHED) return undefined;
   const longest = key.length + (key.length > SHORTEST_UNFINISHED ? 2 : 1);
-  const names = startingWith(lexiconOf(language), key[0])
-    .map(({ phrase }) => phrase)
-    .filter(({ form, meaning }) => form.length <= longest && meaning.listed && form.startsWith(key));
+  const { phrases, byInitial } = lexiconOf(language);
+  const names = (byInitial.get(key[0]) ?? [])
+    .filter((letters) => letters.length <= longest && letters.startsWith(key))
+    .map((letters) => phrases.get(letters))
+    .filter(({ meaning }) => meaning.listed);
   return new Set(names.map(({ meaning }) => meaning.foodIds[0])).size === 1 ? names[0] : undefined;
 }
 
@@ -184,7 +186,3 @@ export function itemReader(locale, own) {
     return known.get(key);
   };
 }
-
-/** Small jobs that build the indexes, the user's language first. Run them when an editor opens, so that no key waits. */
-export const readerWarmUps = (locale) =>
-  [...new Set([foodLanguageOf(locale), ...FOOD_LANGUAGES])].map((language) => () => void lexiconOf(language));

@@ -98,6 +98,15 @@ it('opens a reading into ingredients and base foods, less what the text leaves o
   assert.deepEqual(contents('penne with tomato paste'), ['pasta', 'wheat', 'tomato-paste', 'tomato']);
   assert.deepEqual(contents('pizza, no cheese'), ['pizza', 'wheat', 'yeast', 'tomato']);
   assert.deepEqual(contents('honey sandwich'), ['honey', 'sandwich', 'bread', 'wheat', 'yeast']);
+  for (const [text, replaced] of [
+    ['spelt pancakes', 'wheat'],
+    ['gluten-free pizza', 'wheat'],
+    ['GF crackers', 'wheat'],
+    ['oat latte', 'milk'],
+    ['porridge with water', 'milk'],
+    ['lentil lasagne', 'minced-meat'],
+  ])
+    assert.ok(!contents(text).includes(replaced), text);
   assert.deepEqual(contentsOf(itemReader('en')({ foodId: 'newer-food' })), ['newer-food']);
 });
 

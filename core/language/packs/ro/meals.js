@@ -12,7 +12,7 @@ export default {
       negre roșu galben galbenă brun brună blondă mic mică mare mari mediu medie mini baby întreg întreagă dublu slab slabă
       gras grasă degresat degresată integral integrală sec demisec demidulce lung scurt light zero fresh extra virgin
       extravirgin plată nesărat nesărată neîndulcit asortat asortată mixt mixtă file piept pulpă pulpe ciocănele cotlet
-      cotlete mușchi mușchiuleț spată fulgi boabe frunze rondele fâșii bucățele piure garnitură servit servită sezon mult
+      cotlete mușchi mușchiuleț spată fulgi boabe frunze rondele fâșii bucățele garnitură servit servită sezon mult
       multă doar apoi cam azi dejun prânz cină gustare dimineața seara mâncat băut alergeni`,
     vague: `sos cremă pastă pudră praf mix amestec umplut umplută gratinat gratinată picant picantă iute dulce acru acră
       sărat sărată aromă gust baton desert meniu platou mâncare mâncărică preparat specialitate băutură compot topping
@@ -52,13 +52,14 @@ export default {
     chicken: 'cocoșel',
     pork: 'purcel, fleică, jumări, șorici',
     'chicken bread-roll': 'burger de pui',
+    vegetables: 'foi de viță, crudități',
     lamb: 'berbec',
     meatballs: 'perișoare, chiftea',
     sausage: 'cabanos, virșli, pleșcoi',
     egg: 'ochi de ou, ou de găină, ouă de găină, ou ochi',
     cheese: 'brânză de oaie',
     'curd-cheese': 'brânză de vacă, brânzică',
-    'mashed-potato': 'cartofi piure',
+    'mashed-potato': 'piure, cartofi piure',
     chips: 'scrijele',
     'tomato-paste': 'pastă de roșii',
     'sunflower-seeds': 'semințe de floare',
