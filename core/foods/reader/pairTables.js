@@ -5,9 +5,8 @@ const PLANTS = 'fruit vegetables nuts seeds';
 
 // These only name a shape after one of the foods beside them: a tuna steak is no beef, and oat flour no wheat.
 export const SHAPES = {
-  steak: `${ANIMALS} ham cauliflower soya`,
+  steak: `${ANIMALS} ham minced-meat cauliflower soya`,
   'steak-tartare': ANIMALS,
-  schnitzel: 'poultry veal soya celery kohlrabi',
   'minced-meat': 'soya',
   'chicken-wings': 'turkey duck cauliflower',
   'spare-ribs': 'lamb veal',
@@ -18,7 +17,7 @@ export const SHAPES = {
   wheat: `${PLANTS} rice oats millet quinoa buckwheat rye barley chestnut potato tapioca cassava teff sorghum`,
   milk: 'nuts seeds coconut peas spelt tiger-nuts',
   butter: 'nuts seeds coconut apple',
-  chips: 'fruit sweet-potato kale beetroot parsnip lentils',
+  chips: 'flatbread bagel fruit sweet-potato kale beetroot parsnip lentils',
   crisps: 'fruit sweet-potato kale beetroot parsnip lentils',
   'mashed-potato': 'sweet-potato cauliflower swede celeriac pumpkin carrot parsnip broccoli spinach chestnut fruit',
 };
@@ -51,6 +50,7 @@ export const OPEN_DISHES = {
   gyros: 'flatbread tzatziki tomato onion',
   fajitas: 'tortilla-wrap bell-pepper onion cumin chilli',
   goulash: 'onion paprika tomato',
+  'four-cheese-pizza': 'mozzarella gorgonzola parmesan fontina',
   paella: 'rice tomato bell-pepper paprika',
   'chicken-fricassee': 'cream-sauce',
   geschnetzeltes: 'cream-sauce',
@@ -73,6 +73,7 @@ export const STAND_INS = {
   wheat: `${GRAINS} rye oats sweetcorn cornmeal lentils chickpeas`,
   oats: `${GRAINS} semolina`,
   milk: PLANT_MILKS,
+  pork: 'poultry chicken turkey veal soya vegetables celery kohlrabi',
   'minced-meat': 'vegetables spinach beans black-beans lentils chickpeas soya tofu halloumi fish salmon tuna',
 };
 // In these, the milk is also replaced after "with": porridge with water.

@@ -1,5 +1,6 @@
 // Two names side by side are often one food. Reading both would blame something that was not eaten.
-import { grammarOf } from '../../language/grammar.js';
+import { grammarOf, isLink } from '../../language/grammar.js';
+import { isNumeral } from '../../language/words.js';
 import { foodById } from '../catalogue.js';
 import { identitiesOf, isKindOf, partsWithin } from '../relations.js';
 import {
@@ -57,6 +58,11 @@ export function settlePairs(mentions, context) {
     if (first.personal || second.personal || first.excluded !== second.excluded) continue;
     const pair = pairOf([mentions[at - 2], first, second, mentions[at + 1]], context);
     if (!pair) {
+      const between = words.slice(first.end, second.start + 1);
+      const isOneProduct =
+        mentions.length === 2 && !between.some(({ key, pause }) => pause === ',' || isLink(key, language));
+      if (isOneProduct && isAmong(second.foodId, FLAVOURED[first.foodId]) && !between.some(isNumeral))
+        dropped.add(second);
       const goesOn = grammarOf(language).with.has(words[first.end].key) || words[first.end].pause === '.';
       if (goesOn && !printed && FILLED_BY_LIST.includes(first.foodId)) open(first, context);
       if (goesOn && COOKED_IN_MILK.includes(first.foodId)) replaceIn(first, second, STAND_INS_AFTER_WITH);
@@ -65,8 +71,8 @@ export function settlePairs(mentions, context) {
 
     const { head, kind, listed } = pair;
     if (!listed) replaceIn(head, kind, foodById(head.foodId).category === 'drinks' ? STAND_INS_FOR_DRINKS : STAND_INS);
-    // Carrots with "vegetables" may well be more than carrots.
-    if (foodById(head.foodId).basis === 'none' && isBareWordFor(head, kind)) unknown.add(head.start);
+    // Vegetables beside tofu are more than the tofu.
+    if (head.foodId === 'vegetables') continue;
     if (isBareWordFor(head, kind)) dropped.add(head);
     else if (isBareWordFor(kind, head) && !listed) dropped.add(kind);
     else if (head.foodId in OPEN_DISHES && !printed) open(head, context);

@@ -12,6 +12,12 @@ const CLASSES = {
   pickled: { vegetables: 'pickles' },
   canned: { fish: 'canned-fish' },
 };
+// Without one thing, these are another food of the list.
+const FREE_OF = {
+  alcohol: { beer: 'alcohol-free-beer' },
+  lactose: { milk: 'lactose-free-milk' },
+  gluten: { bread: 'gluten-free-bread', 'bread-roll': 'gluten-free-bread', pasta: 'gluten-free-pasta' },
+};
 const LEFT_OUT = { vegan: ['meat', 'fish', 'dairy'], meatless: ['meat', 'fish'] };
 const IMITATIONS = { cheese: 'vegan-cheese', yoghurt: 'plant-yoghurt', milk: 'plant-milk', meat: 'meat-substitute' };
 
@@ -63,10 +69,13 @@ export function applyQualifiers(mentions, context) {
   const { words } = context;
   return mentions.flatMap((found, position) => {
     if (found.excluded || found.personal) return found;
+    const neighbours = [mentions[position - 1], mentions[position + 1]];
+    const freeForm = neighbours.map((other) => other?.excluded && FREE_OF[other.foodId]?.[found.foodId]).find(Boolean);
+    if (freeForm) return { ...found, foodId: freeForm, exact: false };
     const mention = withAdjectiveAfter(found, context);
     const beside = describing(mention, words);
     if (beside.some((at) => words[at].role === 'glutenFree')) mention.lacks.push('gluten');
-    const diet = isOfSoya(mention, [mentions[position - 1], mentions[position + 1]], context)
+    const diet = isOfSoya(mention, neighbours, context)
       ? 'vegan'
       : beside.map((at) => words[at].role).find((role) => role in LEFT_OUT);
     if (diet) return imitation(mention, LEFT_OUT[diet], context);

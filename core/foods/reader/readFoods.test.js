@@ -44,6 +44,9 @@ const CASES = {
     en | 2 cloves of garlic | garlic | moderate
     en | cherry coke | cola | moderate
     en | rice instead of pasta | rice | safe
+    en | Gray Goose | vodka | avoid
+    en | (Gatorade) Fierce Grape | sports-drink | unrated
+    ro | Ursus (fara alcool) | alcohol-free-beer | avoid
     en | Burger King | | unrated
     en | pez mantequilla | fish | avoid
     es | pez mantequilla | fish | avoid

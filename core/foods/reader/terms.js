@@ -57,12 +57,20 @@ function loanwordAt(words, start, { language, printed }) {
   return new Set(rivals.map(({ meaning }) => meaning.foodIds[0])).size === 1 ? matches[0] : null;
 }
 
+/** The spellings of two words that together nearly are a name: "Gray Goose", "pizza Hawai". */
+function pairMeant(words, first, { language, guess }) {
+  const pair = [words[first], words[first + 1]];
+  if (!pair.every((word) => word?.key.length > 2) || pair[1].pause) return undefined;
+  const keys = guess(pair[0].key + pair[1].key, language)?.form.split(' ');
+  return keys?.length === 2 ? { [first]: keys[0], [first + 1]: keys[1] } : undefined;
+}
+
 const found = ({ meaning, length }) => ({ terms: [meaning], length });
 
 /**
  * What the words from `start` on stand for. Several terms are the parts of a compound, and none an ordinary word.
- * @returns {{terms: import('./lexicon.js').Term[], length: number, unsure?: boolean, meant?: string}}
- *   An unknown word is `unsure`, and `meant` is the word that it was taken for.
+ * @returns {{terms: import('./lexicon.js').Term[], length: number, unsure?: boolean, meant?: Record<number, string>}}
+ *   An unknown word is `unsure`, and `meant` has the spellings that it was taken for, by index.
  */
 export function termsAt(words, start, reading) {
   const { language, isOrdinary, own, guess } = reading;
@@ -82,19 +90,17 @@ export function termsAt(words, start, reading) {
   if (compound.whole) return { terms: compound.meanings, length: 1 };
   const loanword = loanwordAt(words, start, reading);
   if (loanword) return found(loanword);
+  const meant = guess && (pairMeant(words, start, reading) ?? pairMeant(words, start - 1, reading));
+  if (meant) return { terms: [], length: 1, unsure: true, meant };
   const likely = guess?.(key, language);
-  return {
-    terms: likely ? [likely.meaning] : compound.meanings,
-    length: 1,
-    unsure: true,
-    meant: likely?.form.replaceAll(' ', ''),
-  };
+  if (!likely) return { terms: compound.meanings, length: 1, unsure: true };
+  return { terms: [likely.meaning], length: 1, unsure: true, meant: { [start]: likely.form.replaceAll(' ', '') } };
 }
 
-/** The `guess` for what a person typed. Brands are not guessed at, or "special" would be Special K. */
+/** The `guess` for what a person typed. A brand of one word is not guessed at, or "special" would be Special K. */
 export function typedByMistake(key, language) {
   const phrase = misspeltPhrase(lexiconOf(language), key);
-  return phrase?.meaning.listed || phrase?.meaning.role ? phrase : undefined;
+  return phrase?.meaning.listed || phrase?.meaning.role || phrase?.form.includes(' ') ? phrase : undefined;
 }
 
 /** The words that a language knows. */

@@ -26,7 +26,7 @@ export default {
       mediterran orientalisch thailändisch mexikanisch französisch türkisch ungarisch bayrisch bayerisch schwäbisch
       thüringer nürnberger wiener schweizer bauern jäger gärtner hirten schlemmer kinder oma mama mensa kantine restaurant
       bäcker bäckerei molkerei käserei metzger metzgerei fleischerei fischerei rinde reise kreis rosen mente weinen
-      hamburger_art berliner_art frankfurter_art kloß_im_hals zitronenmelisse`,
+      eichen eigenen_saft hamburger_art berliner_art frankfurter_art kloß_im_hals zitronenmelisse`,
     smoked: 'geräuchert räucher rauch',
     dried: 'getrocknet gepökelt luftgetrocknet trocken dörr',
     pickled: 'eingelegt',
@@ -51,6 +51,7 @@ export default {
     'sunflower-seeds': 'Sonnenblumen',
     'alcohol-free-beer': 'alkoholfreies Weizen, Weizen alkoholfrei, Bier alkoholfrei',
     'fruit-salad': 'Fruchtcocktail',
+    wheat: 'Ebly',
     goose: 'Gänse',
     pork: 'Schweinelachs, Spanferkel, Schweins',
     'minced-meat': 'Hacksteak, gemischtes Hack',

@@ -27,7 +27,7 @@ export default {
       bbq barbecue italian french greek mexican indian chinese thai asian american spanish turkish swiss mediterranean
       pulse spirit digestive kidney rind germ crap mere hack pain better bitter butcher butterfly mother father grandma gran friend kitchen market
       cooking shallow picked packed muscle current starter
-      out_of_date to_date date_night digestive_enzyme lemon_balm`,
+      loaf own_juice in_juice out_of_date to_date date_night digestive_enzyme lemon_balm`,
     smoked: 'smoked',
     dried: 'dried cured dehydrated',
     pickled: 'pickled',
@@ -89,13 +89,13 @@ export default {
     'herbal-tea': 'hibiscus tea, lemon balm tea, tulsi tea',
     water: 'hot water',
     'hot-chocolate': 'hot cocoa',
-    cocktail: 'margarita, mimosa, hard seltzer',
+    cocktail: 'mixed drink, margarita, mimosa, hard seltzer',
     pizza: 'margarita pizza, pizza margarita',
     'fruit-salad': 'fruit cocktail, fruit cup',
     whisky: 'scotch',
     'egg sausage breading': 'Scotch egg',
     beer: 'pale ale, porter, shandy',
-    bread: 'loaf, English muffin, crumpet, whole wheat toast, wheat bread',
+    bread: 'English muffin, crumpet, whole wheat toast, wheat bread',
     'bread-roll': 'hamburger bun, burger bun, hot dog bun, bap',
     'gluten-free-bread': 'GF bread, GF toast, gluten-free toast',
     'gluten-free-pasta': 'GF pasta, gluten-free spaghetti',

@@ -17,7 +17,7 @@ export default {
     vague: `sos cremă pastă pudră praf mix amestec umplut umplută gratinat gratinată picant picantă iute dulce acru acră
       sărat sărată aromă gust baton desert meniu platou mâncare mâncărică preparat specialitate băutură compot topping
       crustă blat friptură ruladă țărănesc țărănească țărănești românesc românească grecesc italian mexican bunica mama
-      restaurant merită vine vina masă roma durere_de_burtă dureri_de_burtă`,
+      restaurant merită vine vina masă roma suc_propriu durere_de_burtă dureri_de_burtă`,
     smoked: 'afumat afumată',
     dried: 'uscat uscată deshidratat deshidratată',
     pickled: 'murat murată',
@@ -53,6 +53,8 @@ export default {
     pork: 'purcel, fleică, jumări, șorici',
     'chicken bread-roll': 'burger de pui',
     vegetables: 'foi de viță, crudități',
+    juice: 'nectar',
+    vodka: 'Stalinskaya',
     lamb: 'berbec',
     meatballs: 'perișoare, chiftea',
     sausage: 'cabanos, virșli, pleșcoi',
