@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { APPLE_VARIABLES, BILLING_VARIABLES, billingSettings } from './billing/settings.js';
 
 export const MIN_SECRET_LENGTH = 32;
 
@@ -39,10 +40,7 @@ const environment = z
       )
       .default('false')
       .describe('Addresses of the proxies whose X-Forwarded-For is believed, or true for any (false)'),
-    PAYWALL: z
-      .stringbool({ error: 'must be on or off' })
-      .default(true)
-      .describe('off gives every feature to everyone (on)'),
+    ...BILLING_VARIABLES,
     ACCOUNT_QUOTA_MB: z
       .string()
       .regex(/^[1-9]\d*$/, 'must be a whole number of megabytes')
@@ -60,6 +58,7 @@ const environment = z
     needs('OPERATOR_CONTACT', 'OPERATOR_NAME'),
     needs('AI_BASE_URL', 'AI_MODEL'),
     needs('AI_MODEL', 'AI_BASE_URL'),
+    ...APPLE_VARIABLES.flatMap((given) => APPLE_VARIABLES.map((other) => needs(given, other))),
   );
 
 export const describeSettings = () =>
@@ -82,7 +81,7 @@ export function readSettings(variables, { local = false } = {}) {
     mail: env.SMTP_URL ? { url: env.SMTP_URL, from: env.MAIL_FROM } : null,
     emailSecret: env.EMAIL_SECRET ?? null,
     trustProxy: { true: true, false: false }[env.TRUST_PROXY.toLowerCase()] ?? listOf(env.TRUST_PROXY),
-    paywall: env.PAYWALL,
+    ...billingSettings(env, local),
     accountQuotaMb: Number(env.ACCOUNT_QUOTA_MB),
     operator: { name: env.OPERATOR_NAME ?? null, contact: env.OPERATOR_CONTACT ?? null },
     ai: env.AI_BASE_URL ? { baseUrl: env.AI_BASE_URL, model: env.AI_MODEL, apiKey: env.AI_API_KEY ?? null } : null,

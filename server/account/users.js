@@ -4,7 +4,7 @@ import { ApiError } from '../http/errors.js';
 /**
  * `head` is the sequence number of the account's latest change, and `headToken` was logged with it.
  * @typedef {{id: string, authProvider: string, createdAt: string, onboardedAt: string | null, subscription: string,
- *   trialEndsAt: string | null, head: number, headToken: string, storedBytes: number}} User
+ *   trialEndsAt: string | null, cannotBuyYet: 0 | 1, head: number, headToken: string, storedBytes: number}} User
  */
 export const USER_COLUMNS = [
   'id',
@@ -13,6 +13,7 @@ export const USER_COLUMNS = [
   'onboardedAt',
   'subscription',
   'trialEndsAt',
+  'cannotBuyYet',
   'head',
   'headToken',
   'storedBytes',

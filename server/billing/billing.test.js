@@ -62,6 +62,18 @@ onEachDatabase('billing', ({ start }) => {
     assert.equal((await standingOf(user)).subscription, 'trial');
   });
 
+  test('a deployed server with no store locks nobody out, unless the operator asks for it', async (t) => {
+    for (const [env, expected] of [
+      [{}, [false, '200']],
+      [{ PAYWALL: 'on' }, [true, '402 payment_required']],
+    ]) {
+      const server = await startAt(t, { local: false, env });
+      const user = await server.signUp();
+      server.clock.advance(30 * DAY_MS);
+      assert.deepEqual([(await standingOf(user)).paywall, await paidCall(user)], expected);
+    }
+  });
+
   test('with the paywall off everything outlasts the trial', async (t) => {
     const server = await startAt(t, { env: { PAYWALL: 'off' } });
     const user = await server.signUp();

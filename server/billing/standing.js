@@ -1,15 +1,22 @@
 import { entitlementOf } from '#core/account/entitlement.js';
 import { ApiError } from '../http/errors.js';
 
-/** What the app needs in order to show the trial, the paywall and the ways to pay. */
-export const accountStanding = (user, settings, now) => ({
-  subscription: entitlementOf(user, now).status,
-  trialEndsAt: user.trialEndsAt,
-  paywall: settings.paywall,
-  localBilling: settings.local,
-});
+/** An account from 1.0 is spared until it has been opened in an app that can buy, unless the operator insists. */
+const meetsPaywall = (user, settings) => settings.paywall && (settings.paywallForAll || !user.cannotBuyYet);
 
-export const hasPaidAccess = (user, settings, now) => !settings.paywall || entitlementOf(user, now).paid;
+/** What the app needs in order to show the trial, the paywall and the ways to pay. */
+export function accountStanding(user, settings, now) {
+  const stores = Object.keys(settings.stores);
+  return {
+    subscription: entitlementOf(user, now).status,
+    trialEndsAt: user.trialEndsAt,
+    paywall: meetsPaywall(user, settings),
+    localBilling: settings.local,
+    ...(settings.paywall && stores.length > 0 && { stores }),
+  };
+}
+
+export const hasPaidAccess = (user, settings, now) => !meetsPaywall(user, settings) || entitlementOf(user, now).paid;
 
 /** A route's `onRequest` hook, so that the refusal comes before an upload is read. */
 export async function requirePaid({ user, server }) {

@@ -1,20 +1,25 @@
-import { trialEndFrom } from '#core/account/entitlement.js';
-import { instantAt } from '../instants.js';
-
 /**
- * Checks a receipt with the store that issued it, and gives the user's new fields, or null if it is not genuine.
- * @typedef {(receipt: string, user: import('../account/users.js').User, now: number) =>
- *   Promise<{subscription: string, trialEndsAt?: string} | null>} ReceiptCheck
+ * A subscription as its store describes it now.
+ * @typedef {object} Purchase
+ * @property {string} reference What the store is asked with. It stays the same through renewals.
+ * @property {string | null} ownerId The user whose id the app gave to the store at the purchase.
+ * @property {boolean} paid Also during a grace period; not after a refund.
+ * @property {number} endsAt The end of the paid time or of the grace period, past or future.
+ * @property {boolean} renews
  */
 
-/** @type {ReceiptCheck} */
-async function checkLocalReceipt(receipt, user, now) {
-  if (receipt === 'monthly' || receipt === 'yearly') return { subscription: 'active' };
-  if (receipt === 'trial') return { subscription: 'trial', trialEndsAt: trialEndFrom(now) };
-  if (receipt !== 'expired') return null;
-  const alreadyOver = user.trialEndsAt && Date.parse(user.trialEndsAt) < now;
-  return { subscription: 'expired', trialEndsAt: alreadyOver ? user.trialEndsAt : instantAt(now) };
-}
+/**
+ * Both calls give null for what is not this app's subscription. `lookUp` throws if the store gives no clear answer.
+ * @typedef {object} Store
+ * @property {(receipt: string) => Promise<string | null>} referenceIn
+ * @property {(reference: string, signal: AbortSignal) => Promise<Purchase | null>} lookUp
+ * @property {(purchase: Purchase, signal: AbortSignal) => Promise<void>} [acknowledge]
+ */
 
-/** Anyone can write a local receipt, so only `--local` takes them. @returns {Map<string, ReceiptCheck>} */
-export const receiptChecksFor = (settings) => new Map(settings.local ? [['local', checkLocalReceipt]] : []);
+/** A server that sells nothing loads none of this code. @returns {Promise<Map<string, Store>>} */
+export async function openStores({ apple, google }, clock) {
+  const stores = new Map();
+  if (apple) stores.set('apple', (await import('./apple.js')).openAppStore(apple, clock));
+  if (google) stores.set('google', (await import('./google.js')).openGooglePlay(google, clock));
+  return stores;
+}

@@ -55,7 +55,7 @@ test('a wrong setting is named, and its value is not shown', () => {
 
 test('the defaults are closed, and settings are read as people type them', () => {
   const { host, local, trustProxy, paywall, databaseUrl } = readSettings({ DATABASE_URL: '' });
-  assert.deepEqual([host, local, trustProxy, paywall, databaseUrl], ['127.0.0.1', false, false, true, null]);
+  assert.deepEqual([host, local, trustProxy, paywall, databaseUrl], ['127.0.0.1', false, false, false, null]);
   const typed = readSettings({ PAYWALL: ' OFF ', TRUST_PROXY: '127.0.0.1, 10.0.0.0/8' });
   assert.deepEqual([typed.paywall, typed.trustProxy], [false, ['127.0.0.1', '10.0.0.0/8']]);
 });
