@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { followHabits } from '#core/wording/format.js';
 import { SessionProvider } from '@/features/account';
+import { PurchaseWatcher } from '@/features/subscription';
 import { deviceLanguage, setLanguage } from '@/shared/copy';
 import { NativeRoots } from '@/shared/platform/NativeRoots';
 import { deviceHabits } from '@/shared/platform/regionalHabits';
@@ -38,6 +39,7 @@ export function App() {
                 <SingleTabGate>
                   <SessionProvider>
                     <Navigation />
+                    <PurchaseWatcher />
                   </SessionProvider>
                 </SingleTabGate>
               )}

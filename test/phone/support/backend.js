@@ -24,6 +24,11 @@ function sendOverHttp(request) {
   return nodeAxios.getAdapter('http')({ ...request, data, proxy: false, onUploadProgress: undefined });
 }
 
+export function connectTo(url) {
+  Object.assign(api.defaults, { baseURL: url, adapter: sendOverHttp });
+  network.isConnected = true;
+}
+
 /** Puts the phone online for this file's tests, with the real backend to talk to. */
 export function goOnline() {
   const dataDir = mkdtempSync(join(tmpdir(), 'journal-phone-'));
@@ -32,11 +37,10 @@ export function goOnline() {
   beforeAll(async () => {
     const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir };
     server = spawn(process.execPath, ['server/cli.js', '--local'], { env });
-    api.defaults.baseURL = await new Promise((resolve) =>
+    const url = await new Promise((resolve) =>
       server.stdout.on('data', (line) => String(line).replace(/http:\/\/[\d.]+:\d+/, resolve)),
     );
-    api.defaults.adapter = sendOverHttp;
-    network.isConnected = true;
+    connectTo(url);
   });
 
   afterAll(async () => {

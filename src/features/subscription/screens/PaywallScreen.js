@@ -7,6 +7,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import { useTranslation } from 'react-i18next';
 import { useCall } from '@/features/account';
 import { ActionButton, Callout, Cluster, ListRow, Page, Panel, RowGroup, Section } from '@/shared/components';
+import { ManageLinks } from '../components/ManageLinks';
 import { PlanOffer } from '../components/PlanOffer';
 import { useBilling } from '../hooks/useBilling';
 import { useEntitlement } from '../hooks/useEntitlement';
@@ -43,6 +44,7 @@ export function PaywallScreen() {
         </RowGroup>
       </Section>
       {!settled && <PlanOffer />}
+      {status !== 'trial' && <ManageLinks />}
       {status !== 'free' && <LocalStates />}
     </Page>
   );

@@ -37,10 +37,37 @@ export default {
     bought: 'Danke. Alles ist freigeschaltet.',
     restored: 'Dein Kauf wurde wiederhergestellt.',
     nothingToRestore: 'Auf diesem Gerät wurde kein früherer Kauf gefunden.',
+    price: { monthly: '{{price}} im Monat', yearly: '{{price}} im Jahr' },
+    renews:
+      'Du zahlst über dein Store-Konto ({{store}}). Das Abo verlängert sich automatisch, wenn du es dort nicht spätestens 24 Stunden vor Ablauf kündigst.',
+    terms: 'Nutzungsbedingungen',
+    noPrices: 'Die Preise ließen sich nicht laden. Prüfe deine Verbindung und ob dieses Handy im Store angemeldet ist.',
+    loadPrices: 'Preise neu laden',
+    pending: 'Der Store wartet auf deine Zahlung oder eine Freigabe. Danach wird alles freigeschaltet.',
+    unconfirmed:
+      'Dein Kauf ist erfolgt, wir konnten ihn aber noch nicht bestätigen. Du zahlst nicht doppelt. Tippe gleich auf „Kauf wiederherstellen“ oder öffne die App später noch einmal.',
+    lapsed:
+      'Der Store hat ein früheres Abo gefunden, das nicht aktiv ist. Versuche es noch einmal oder sieh im Store nach.',
+    elsewhere: {
+      either: 'Abonniere in der Handy-App',
+      apple: 'Abonniere in der iPhone-App',
+      google: 'Abonniere in der Android-App',
+      text: 'Melde dich dort mit diesem Konto an. Dein Abo gilt dann auch hier.',
+    },
     noStore: {
       title: 'Hier lassen sich noch keine Abos kaufen',
       text: 'Mit diesem Server ist kein App-Store verbunden. Frag den Betreiber nach einem Zugang.',
     },
     local: { title: 'Testabrechnung', expired: 'Jetzt ablaufen lassen', trial: 'Testphase neu starten' },
+  },
+  stores: { apple: 'App Store', google: 'Google Play' },
+  manage: 'Abo ändern oder kündigen',
+  failure: {
+    receipt_in_use:
+      'Das Abo auf diesem Handy gehört zu einem anderen Tagebuch-Konto. Melde dich mit diesem Konto an, um es zu nutzen.',
+    store_silent: 'Der Store antwortet nicht. Versuche es in ein paar Minuten noch einmal.',
+    bad_receipt:
+      'Der Store hat diesen Kauf nicht bestätigt. Falls etwas abgebucht wurde, bitte den Store um eine Erstattung.',
+    unknown: 'Der Store konnte das nicht abschließen. Prüfe Verbindung und Zahlungsart und versuche es noch einmal.',
   },
 };

@@ -37,10 +37,36 @@ export default {
     bought: 'Thank you. Everything is unlocked.',
     restored: 'Your purchase has been restored.',
     nothingToRestore: 'No earlier purchase was found on this device.',
+    price: { monthly: '{{price}} a month', yearly: '{{price}} a year' },
+    renews:
+      'You pay through your {{store}} account. The plan renews by itself unless you cancel there at least 24 hours before it ends.',
+    terms: 'Terms of use',
+    noPrices:
+      'The store’s prices could not be loaded. Check your connection, and that this phone is signed in to its store.',
+    loadPrices: 'Load prices again',
+    pending: 'The store is waiting for your payment or an approval. Everything unlocks once that is done.',
+    unconfirmed:
+      'Your purchase went through, but we could not confirm it yet. You will not pay twice. Tap Restore purchase in a moment, or open the app again later.',
+    lapsed: 'The store found an earlier subscription that is not running. Try again, or check it in the store.',
+    elsewhere: {
+      either: 'Subscribe in the phone app',
+      apple: 'Subscribe in the iPhone app',
+      google: 'Subscribe in the Android app',
+      text: 'Sign in there with this account. Your subscription then works here too.',
+    },
     noStore: {
       title: 'Subscriptions cannot be bought here yet',
       text: 'No app store is connected to this server. Ask whoever runs it for access.',
     },
     local: { title: 'Test billing', expired: 'Expire now', trial: 'Restart the trial' },
+  },
+  stores: { apple: 'App Store', google: 'Google Play' },
+  manage: 'Change or cancel a subscription',
+  failure: {
+    receipt_in_use:
+      'The subscription on this phone belongs to another journal account. Sign in with that account to use it.',
+    store_silent: 'The store is not answering. Try again in a few minutes.',
+    bad_receipt: 'The store did not confirm this purchase. If you were charged, ask the store for a refund.',
+    unknown: 'The store could not complete this. Check your connection and payment method, then try again.',
   },
 };
