@@ -3,7 +3,7 @@ import { appendFile, cp, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { startServer } from '../test/support/server.js';
 import { press } from './support/account.js';
-import { expect, expectAccessible, test, untilSynced } from './support/fixtures.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
 import { card, logMeal, openMealEditor } from './support/journal.js';
 
 async function reloadWith(page, trait, argument) {
@@ -33,7 +33,7 @@ test('only a Safari tab that may be erased suggests the Home Screen, until dismi
       navigator.storage.persist = async () => persists;
     };
     await reloadWith(page, trait, browser);
-    await untilSynced(page);
+    await card(page, 'Meals').waitFor();
   }
 
   for (const safe of [
@@ -54,7 +54,7 @@ test('only a Safari tab that may be erased suggests the Home Screen, until dismi
   await press(page, 'Got it');
   await expect(advice).toBeHidden();
   await page.reload();
-  await untilSynced(page);
+  await card(page, 'Meals').waitFor();
   await expect(advice).toBeHidden();
 });
 
