@@ -27,6 +27,21 @@ test('a journal that cannot be opened says so, and is whole at the next try', as
   await expect(card(page, 'Meals')).toContainText('Rice');
 });
 
+test('files that were busy at the start open at the next try', async ({ account, openDevice }) => {
+  const page = await openDevice(account, uncached);
+  await logMeal(page, 'rice');
+  const busy = 'FileSystemFileHandle.prototype.createSyncAccessHandle = () => Promise.reject(new Error("Busy"));';
+  const withBusyFiles = async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: busy + (await response.text()) });
+  };
+  await page.context().route('**/worker-*.js', withBusyFiles, { times: 1 });
+  await page.goto('/');
+  await expect(page.getByText('Your journal could not be opened')).toBeVisible();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(card(page, 'Meals')).toContainText('Rice');
+});
+
 test('a language that cannot be fetched leaves the app in English', async ({ openDevice }) => {
   const page = await openDevice(null, { locale: 'de', serviceWorkers: 'block' });
   await page.route(/\/de-\w+\.js$/, (route) => route.abort());

@@ -123,7 +123,7 @@ test('a key works in any spelling, and a mistyped one is refused', async ({ open
   await press(page, 'Sign in');
   await untilSynced(page);
   await openSettings(page);
-  await press(page, 'Show my key');
+  await press(page, /^Show my key/);
   await expect(page.getByText(account.key.replaceAll('-', ' '))).toBeVisible();
 });
 

@@ -11,15 +11,16 @@ export async function enterKey(page, key) {
   await press(page, 'Sign in');
 }
 
-export async function finishOnboarding(page) {
+export async function answerOnboarding(page) {
   await page.getByRole('checkbox', { name: 'Histamine intolerance' }).click();
   await page.getByRole('checkbox', { name: /^I agree/ }).click();
   await press(page, 'Continue');
   await page.getByText('Step 2 of 3').waitFor();
   await press(page, 'Continue');
   await press(page, 'Start my journal');
-  await untilSynced(page);
 }
+
+export const finishOnboarding = (page) => answerOnboarding(page).then(() => untilSynced(page));
 
 /** Whether any of the origin's files, or its localStorage, holds this text. */
 export const deviceHolds = (page, text) =>

@@ -1,8 +1,15 @@
 import * as sqlite from 'expo-sqlite';
 import { createUserStores } from './userStores';
 
-export const { openUserStore, eraseUserStore, releaseUserStore, previousUserIdOf, adoptStoreOf } =
-  createUserStores(sqlite);
+export const {
+  openUserStore,
+  eraseUserStore,
+  releaseUserStore,
+  previousUserIdOf,
+  adoptStoreOf,
+  noteCredentialOf,
+  listUserStores,
+} = createUserStores(sqlite);
 
 export { useDraft } from './hooks/useDraft';
 export { EDITOR_DRAFTS, routeOfDraft, useEditor } from './hooks/useEditor';

@@ -3,11 +3,13 @@ import { createSerial } from './serial.js';
 import { openStore } from './store.js';
 
 // A browser cannot list or rename SQLite's files, so a small database says whose each one is.
-// A file's random name is also the salt of its credential's hash.
+// A file's random name is also the salt of its credentials' hashes, which `credentialHash` lists with spaces.
 const DIRECTORY_FILE = 'journals.db';
 const DIRECTORY_SCHEMA = `
   PRAGMA secure_delete = ON;
   CREATE TABLE IF NOT EXISTS journal (file TEXT PRIMARY KEY, userId TEXT NOT NULL UNIQUE, credentialHash TEXT)`;
+
+const opensWith = (credential, { file, credentialHash }) => credentialHash?.includes(saltedHash(credential, file));
 
 /**
  * One database file for each user of this device.
@@ -32,8 +34,7 @@ export function createUserStores(sqlite, { now } = {}) {
 
   const findJournal = async (matches) => (await directory.getAllAsync('SELECT * FROM journal', [])).find(matches);
   const journalOf = (userId) => findJournal((journal) => journal.userId === userId);
-  const journalFor = (credential) =>
-    findJournal(({ file, credentialHash }) => credentialHash === saltedHash(credential, file));
+  const journalFor = (credential) => findJournal((journal) => opensWith(credential, journal));
 
   async function addJournal(userId) {
     const file = randomUuid();
@@ -67,31 +68,49 @@ export function createUserStores(sqlite, { now } = {}) {
     await directory.runAsync('DELETE FROM journal WHERE file = ?', [journal.file]);
   }
 
+  async function countWaiting(userId) {
+    try {
+      const { pending, failed } = await (await open(userId)).outbox.count();
+      return pending + failed;
+    } finally {
+      await closeStoreOf(userId);
+    }
+  }
+
   async function release(userId) {
-    const { pending, failed } = await (await open(userId)).outbox.count();
-    const kept = pending + failed > 0;
-    await (kept ? closeStoreOf(userId) : erase(userId));
+    const kept = (await countWaiting(userId)) > 0;
+    if (!kept) await erase(userId);
     return { kept };
   }
 
-  async function adopt({ credential, userId, previousDeleted = false }) {
+  async function list() {
+    const journals = await directory.getAllAsync('SELECT userId FROM journal', []);
+    // A damaged file is listed too, so that it can be erased.
+    for (const journal of journals) journal.waiting = await countWaiting(journal.userId).catch(() => undefined);
+    return journals;
+  }
+
+  async function noteCredential(userId, credential) {
+    const journal = (await journalOf(userId)) ?? (await addJournal(userId));
+    if (opensWith(credential, journal)) return;
+    const hashes = [journal.credentialHash, saltedHash(credential, journal.file)].join(' ');
+    await directory.runAsync('UPDATE journal SET credentialHash = ? WHERE file = ?', [hashes.trim(), journal.file]);
+  }
+
+  async function adopt({ credential, userId }) {
     const earlier = await journalFor(credential);
-    const changedId = earlier !== undefined && earlier.userId !== userId;
-    if (changedId) await (previousDeleted ? erase(earlier.userId) : closeStoreOf(earlier.userId));
-    const inherited = changedId && !previousDeleted ? earlier : undefined;
-    const { file } = (await journalOf(userId)) ?? inherited ?? (await addJournal(userId));
-    await directory.runAsync('UPDATE journal SET userId = ?, credentialHash = ? WHERE file = ?', [
-      userId,
-      saltedHash(credential, file),
-      file,
-    ]);
+    if (earlier && !(await journalOf(userId))) {
+      await closeStoreOf(earlier.userId);
+      await directory.runAsync('UPDATE journal SET userId = ? WHERE file = ?', [userId, earlier.file]);
+    }
+    await noteCredential(userId, credential);
   }
 
   return {
     /** The user's store, made if there is none. While it is open, every call gives the same one. */
     openUserStore: withDirectory(open),
 
-    /** Closes the store and removes its file, whatever is waiting. For a deleted account only. */
+    /** Closes the store and removes its file, whatever is waiting. */
     eraseUserStore: withDirectory(erase),
 
     /**
@@ -108,11 +127,19 @@ export function createUserStores(sqlite, { now } = {}) {
     previousUserIdOf: withDirectory(async (credential) => (await journalFor(credential))?.userId),
 
     /**
-     * After every sign-in, before `openUserStore`. If the credential had another user id here, that journal is
-     * erased when the reply said `previousDeleted`. Otherwise the server has lost the account, so the journal
-     * passes to the new id and is uploaded again.
-     * @type {(signIn: {credential: string, userId: string, previousDeleted?: boolean}) => Promise<void>}
+     * After every sign-in, before `openUserStore`. If the credential had another user id here, the server has lost
+     * that account, so the journal passes to the new id and is uploaded again. Erase a deleted account's first.
+     * @type {(signIn: {credential: string, userId: string}) => Promise<void>}
      */
     adoptStoreOf: withDirectory(adopt),
+
+    /** For a way in that was added while signed in. @type {(userId: string, credential: string) => Promise<void>} */
+    noteCredentialOf: withDirectory(noteCredential),
+
+    /**
+     * Every journal on this device, with its count of unsynced entries. It closes them, so nobody may be signed in.
+     * @type {() => Promise<{userId: string, waiting?: number}[]>}
+     */
+    listUserStores: withDirectory(list),
   };
 }

@@ -4,4 +4,5 @@ export { SessionProvider } from './components/SessionProvider';
 export { useCall } from './hooks/useCall';
 export { askToRemind, useReminderPermission } from './hooks/useReminderPermission';
 export { useSession } from './hooks/useSession';
-export { EVERY_DAY } from './services/reminderSchedule';
+export { useWaysIn } from './hooks/useWaysIn';
+export { EVERY_DAY } from '#core/account/reminders.js';

@@ -18,6 +18,8 @@ export const onboardingRoutes = [
 
 export const routes = [
   page('MyKey', 'my-key', () => import('./screens/MyKeyScreen').then((m) => m.MyKeyScreen)),
+  page('NewKey', 'new-key', () => import('./screens/NewKeyScreen').then((m) => m.NewKeyScreen)),
+  page('AddEmail', 'add-email', () => import('./screens/AddEmailScreen').then((m) => m.AddEmailScreen)),
   page('DeleteAccount', 'delete-account', () =>
     import('./screens/DeleteAccountScreen').then((m) => m.DeleteAccountScreen),
   ),

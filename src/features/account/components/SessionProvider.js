@@ -1,12 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
 import { api, configureApi } from '@/shared/api';
 import { dismissNotice } from '@/shared/notices';
+import { retryOpening } from '@/shared/platform/retryOpening';
 import { JournalProvider, useLocal, useProfile } from '@/storage';
 import { SyncProvider } from '@/sync';
 import { useAccountLanguage } from '../hooks/useAccountLanguage';
 import { SessionContext } from '../hooks/useSession';
-import { beginSession, endSession, resumeSession } from '../services/session';
+import { amendSession, endSession, resumeSession } from '../services/session';
 import { JournalUnavailable } from './JournalUnavailable';
+import { OnboardingArrival } from './OnboardingArrival';
 
 /**
  * Each change of session is a `task`. It runs after the screens and the sync engine have been unmounted,
@@ -21,11 +23,15 @@ function useSessionState() {
     dismissNotice();
 
     function arrive(next) {
-      const end = (reason) =>
-        setState((current) => (current.session === next.session ? { task: () => endSession(next, reason) } : current));
+      const whileItLasts = (change) => setState((current) => (current.end === end ? change(current) : current));
+      const end = (reason) => whileItLasts(() => ({ task: () => endSession(next, reason) }));
+      async function amend(patch) {
+        await amendSession(next.session, patch);
+        whileItLasts((current) => ({ ...current, session: { ...current.session, ...patch } }));
+      }
       const handlers = { onRefused: () => end('refused'), onDeleted: () => end('deleted') };
       configureApi(next.session ? { token: next.session.token, ...handlers } : null);
-      setState({ ...next, end });
+      setState({ ...next, end, amend });
     }
 
     task().then(arrive, () => setState({ task, failed: true }));
@@ -35,23 +41,20 @@ function useSessionState() {
 }
 
 export function SessionProvider({ children }) {
-  const [{ task, failed, session, store, end, lapsed, farewell }, setState] = useSessionState();
+  const [{ task, failed, session, store, end, amend, kept, farewell }, setState] = useSessionState();
 
-  if (failed) return <JournalUnavailable onRetry={() => setState({ task })} />;
+  if (failed) return <JournalUnavailable onRetry={() => retryOpening(() => setState({ task }))} />;
   if (task) return null;
 
   if (!session) {
-    const signIn = async (proof) => {
-      await beginSession(proof);
-      setState({ task: resumeSession });
-    };
-    return <SessionContext value={{ status: 'signedOut', lapsed, farewell, signIn }}>{children}</SessionContext>;
+    const reopen = () => setState({ task: resumeSession });
+    return <SessionContext value={{ status: 'signedOut', kept, farewell, reopen }}>{children}</SessionContext>;
   }
 
   return (
     <JournalProvider store={store}>
       <SyncProvider>
-        <SignedIn session={session} end={end}>
+        <SignedIn session={session} end={end} amend={amend}>
           {children}
         </SignedIn>
       </SyncProvider>
@@ -59,7 +62,7 @@ export function SessionProvider({ children }) {
   );
 }
 
-function SignedIn({ session: { user, provider, credential }, end, children }) {
+function SignedIn({ session: { user, key, email, waysIn }, end, amend, children }) {
   const profile = useProfile();
   const pulledAccount = useLocal('account');
   const loaded = useAccountLanguage(profile) && pulledAccount !== undefined;
@@ -71,13 +74,20 @@ function SignedIn({ session: { user, provider, credential }, end, children }) {
     return {
       status: onboardedAt ? 'ready' : 'onboarding',
       user,
-      provider,
-      credential,
+      key,
+      email,
+      waysIn: waysIn ?? { key: Boolean(key), email: Boolean(email) },
+      amend,
       account: { ...(pulledAccount ?? user), onboardedAt },
       signOut: () => end('signedOut'),
       deleteAccount: () => api.delete('/account').then(() => end('deleted')),
     };
-  }, [loaded, onboardedAt, user, provider, credential, pulledAccount, end]);
+  }, [loaded, onboardedAt, user, key, email, waysIn, pulledAccount, end, amend]);
 
-  return <SessionContext value={value}>{children}</SessionContext>;
+  return (
+    <SessionContext value={value}>
+      {children}
+      {value.status === 'ready' && !user.onboardedAt && <OnboardingArrival />}
+    </SessionContext>
+  );
 }

@@ -2,26 +2,26 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { keyGroups } from '#core/account/credentials.js';
 import { api } from '@/shared/api';
-import { ActionButton, Callout, Field, Page, Panel } from '@/shared/components';
-import { ContinueFooter } from '../components/ContinueFooter';
-import { KeyCard } from '../components/KeyCard';
+import { ActionButton, Callout, ConfirmDialog, Field, Page, Panel } from '@/shared/components';
+import { SaveKeyStep } from '../components/SaveKeyStep';
 import { useCall } from '../hooks/useCall';
+import { useKeySignIn } from '../hooks/useKeySignIn';
 import { useSession } from '../hooks/useSession';
+import { beginSession } from '../services/signIn';
 
 export function KeySignInScreen() {
   const { t } = useTranslation('account');
-  const { lapsed } = useSession();
+  const { reopen } = useSession();
   const [newKey, setNewKey] = useState(null);
-  const knownKey = lapsed?.provider === 'key' ? keyGroups(lapsed.credential).join('-') : '';
+  const start = () => beginSession({ provider: 'key', token: newKey }).then(reopen);
 
-  if (newKey) return <NewKeyStep privateKey={newKey} onBack={() => setNewKey(null)} />;
+  if (newKey) return <SaveKeyStep privateKey={newKey} onSaved={start} onBack={() => setNewKey(null)} />;
 
-  const choices = [<CreateKey key="new" onCreated={setNewKey} />, <EnterKey key="known" initial={knownKey} />];
   return (
     <Page back title={t('key.title')} subtitle={t('key.intro')}>
-      {knownKey ? choices.reverse() : choices}
+      <CreateKey onCreated={setNewKey} />
+      <EnterKey />
     </Page>
   );
 }
@@ -38,13 +38,12 @@ function CreateKey({ onCreated }) {
   );
 }
 
-function EnterKey({ initial }) {
+function EnterKey() {
   const { t } = useTranslation('account');
-  const { signIn } = useSession();
-  const { run, forget, busy, error } = useCall();
-  const [typed, setTyped] = useState(initial);
+  const { enter, question, forget, busy, error } = useKeySignIn();
+  const [typed, setTyped] = useState('');
   const token = typed.trim();
-  const submit = () => token && run(() => signIn({ provider: 'key', token }));
+  const submit = () => token && enter(token);
   return (
     <Panel icon={KeyRound} tone="meals" title={t('key.returning')}>
       <Field
@@ -63,28 +62,7 @@ function EnterKey({ initial }) {
         onSubmitEditing={submit}
       />
       <ActionButton variant="secondary" label={t('signIn')} busy={busy} disabled={!token} onPress={submit} />
+      <ConfirmDialog {...question} />
     </Panel>
-  );
-}
-
-function NewKeyStep({ privateKey, onBack }) {
-  const { t } = useTranslation('account');
-  const { signIn } = useSession();
-  const { run, busy, error } = useCall();
-  const [saved, setSaved] = useState(false);
-  const submit = () => run(() => signIn({ provider: 'key', token: privateKey }));
-  const footer = (
-    <ContinueFooter
-      label={t('common:continue')}
-      busy={busy}
-      blocker={!saved && t('key.confirmFirst')}
-      onPress={submit}
-    />
-  );
-  return (
-    <Page back={onBack} title={t('key.saveTitle')} subtitle={t('key.saveIntro')} footer={footer}>
-      <KeyCard privateKey={privateKey} saved={saved} onSavedChange={setSaved} />
-      {error ? <Callout tone="danger" text={error} /> : null}
-    </Page>
   );
 }

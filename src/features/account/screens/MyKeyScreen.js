@@ -5,10 +5,10 @@ import { useSession } from '../hooks/useSession';
 
 export function MyKeyScreen() {
   const { t } = useTranslation('account');
-  const { provider, credential } = useSession();
+  const { key } = useSession();
   return (
-    <Page back title={t('key.label')} subtitle={t(provider === 'key' ? 'key.saveIntro' : 'key.none')}>
-      {provider === 'key' && <KeyCard privateKey={credential} />}
+    <Page back title={t('key.label')} subtitle={t(key ? 'key.saveIntro' : 'key.none')}>
+      {key ? <KeyCard privateKey={key} /> : null}
     </Page>
   );
 }

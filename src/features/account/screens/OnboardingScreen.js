@@ -1,13 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FIRST_ANSWERS, missingAnswer, onboardingChanges } from '#core/account/onboarding.js';
 import { Page, Progress } from '@/shared/components';
+import { deviceLanguage } from '@/shared/copy';
 import { useGo, useTimeZone } from '@/shared/hooks';
-import { useDraft } from '@/storage';
+import { useDraft, useRecords } from '@/storage';
 import { ContinueFooter } from '../components/ContinueFooter';
 import { ConditionStep, RemindersStep, TrackingStep } from '../components/onboardingSteps';
 import { askToRemind } from '../hooks/useReminderPermission';
-import { FIRST_ANSWERS, missingAnswer, onboardingChanges } from '../services/onboarding';
 
 const STEPS = [
   { name: 'condition', Questions: ConditionStep },
@@ -22,13 +23,15 @@ export function OnboardingScreen() {
   const { i18n } = useTranslation();
   const { draft: answers, update, save } = useDraft('onboarding', FIRST_ANSWERS);
   const timeZone = useTimeZone();
+  const held = { Profile: useRecords('Profile'), Factor: useRecords('Factor'), Reminder: useRecords('Reminder') };
   const [finishing, setFinishing] = useState(false);
   if (!answers) return null;
 
   async function finish() {
     setFinishing(true);
     if (answers.reminders.some((reminder) => reminder.enabled)) await askToRemind();
-    setFinishing(await save(onboardingChanges(answers, { locale: i18n.language, timeZone })));
+    const device = { locale: deviceLanguage(), timeZone };
+    setFinishing(await save(onboardingChanges({ ...answers, locale: i18n.language }, device, held)));
   }
 
   return (

@@ -8,11 +8,11 @@ import { useSession } from '../hooks/useSession';
 
 export function SignOutScreen() {
   const { t } = useTranslation('account');
-  const { provider, credential, signOut } = useSession();
+  const { key, waysIn, signOut } = useSession();
   const { pending, failed } = useSyncStatus();
   const [keySaved, setKeySaved] = useState(false);
   const waiting = pending + failed;
-  const hasKey = provider === 'key';
+  const needsKey = Boolean(key) && !waysIn.email;
   return (
     <Page
       back
@@ -21,7 +21,7 @@ export function SignOutScreen() {
         <ContinueFooter
           variant="danger"
           label={t('signOut.action')}
-          blocker={hasKey && !keySaved && t('key.confirmFirst')}
+          blocker={needsKey && !keySaved && t('key.confirmFirst')}
           onPress={signOut}
         />
       }
@@ -31,10 +31,10 @@ export function SignOutScreen() {
       ) : (
         <AppText tone="muted">{t('signOut.removes')}</AppText>
       )}
-      {hasKey && (
+      {needsKey && (
         <>
           <AppText>{t('signOut.needsKey')}</AppText>
-          <KeyCard privateKey={credential} saved={keySaved} onSavedChange={setKeySaved} />
+          <KeyCard privateKey={key} saved={keySaved} onSavedChange={setKeySaved} />
         </>
       )}
     </Page>

@@ -7,15 +7,20 @@ import { setLanguage } from '@/shared/copy';
 import { useGo } from '@/shared/hooks';
 import { showNotice } from '@/shared/notices';
 import { space } from '@/shared/theme';
+import { KeptJournal } from '../components/KeptJournal';
 import { LanguageChoice } from '../components/LanguageChoice';
 import { WelcomeDrawing } from '../components/WelcomeDrawing';
 import { useSession } from '../hooks/useSession';
+import { chosenLanguage } from '../services/keychain';
 
 export function WelcomeScreen() {
   const { t } = useTranslation('account');
   const go = useGo();
+  const { kept, farewell } = useSession();
   const chooseLanguage = (language) =>
-    setLanguage(language).catch(() => showNotice({ message: t('apiError.offline'), tone: 'error' }));
+    setLanguage(language)
+      .then(() => chosenLanguage.write(language))
+      .catch(() => showNotice({ message: t('apiError.offline'), tone: 'error' }));
 
   return (
     <Page>
@@ -23,7 +28,10 @@ export function WelcomeScreen() {
         <ActionButton variant="quiet" label={t('privacy.title')} onPress={() => go('Privacy')} />
         <LanguageChoice short onChange={chooseLanguage} />
       </Cluster>
-      <WhySignedOut />
+      {farewell ? <Callout text={t(`welcome.farewell.${farewell}`)} /> : null}
+      {kept.map((journal) => (
+        <KeptJournal key={journal.userId} journal={journal} />
+      ))}
       <WelcomeDrawing />
       <View style={styles.stack}>
         <AppText variant="eyebrow" tone="primary">
@@ -42,24 +50,6 @@ export function WelcomeScreen() {
         {t('terms:disclaimer')}
       </AppText>
     </Page>
-  );
-}
-
-function WhySignedOut() {
-  const { t } = useTranslation('account');
-  const go = useGo();
-  const { lapsed, farewell } = useSession();
-  if (farewell) return <Callout text={t(`welcome.farewell.${farewell}`)} />;
-  if (!lapsed) return null;
-  return (
-    <Callout tone="warning" title={t('welcome.lapsed.title')} text={t('welcome.lapsed.text')}>
-      <ActionButton
-        compact
-        variant="secondary"
-        label={t('welcome.lapsed.action')}
-        onPress={() => go(lapsed.provider === 'key' ? 'KeySignIn' : 'EmailSignIn')}
-      />
-    </Callout>
   );
 }
 

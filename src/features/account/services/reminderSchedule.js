@@ -1,8 +1,6 @@
 import { Reminders } from '@/shared/platform/reminders';
 import { createSerial } from '@/storage/serial';
 
-export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
-
 const inTurn = createSerial();
 
 // Reminders at the same time, as two devices may have made, ring once.

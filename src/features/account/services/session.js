@@ -1,51 +1,64 @@
-import { foldKey } from '#core/account/credentials.js';
 import { api, configureApi } from '@/shared/api';
+import { setLanguage } from '@/shared/copy';
 import { removeLeftoverFiles } from '@/shared/platform/localFiles';
-import { eraseSecret, readSecret, writeSecret } from '@/shared/platform/secrets';
-import { adoptStoreOf, eraseUserStore, openUserStore, previousUserIdOf, releaseUserStore } from '@/storage';
+import { eraseUserStore, listUserStores, openUserStore, releaseUserStore } from '@/storage';
+import { chosenLanguage, forgetLapsed, lapsedSessions, storedSession } from './keychain';
 import { applyReminders } from './reminderSchedule';
 
 /**
- * What the keychain holds.
- * @typedef {object} Session
- * @property {string | null} token Null once the server has refused it.
- * @property {{id: string, onboardedAt: string | null}} user As it was at sign-in.
- * @property {'key' | 'email'} provider
- * @property {string} credential The private key or the email address.
- * @property {'signedOut' | 'deleted'} [ending] Set while the device is cleared, so that a restart finishes the job.
+ * A journal on this device whose owner is not signed in.
+ * @typedef {import('./keychain').Lapsed & {waiting?: number}} KeptJournal
  */
-
-const SECRET = 'session';
-
-const keep = (session) => writeSecret(SECRET, JSON.stringify(session));
 
 async function clearDevice({ user, ending }) {
   const released = await (ending === 'deleted' ? eraseUserStore(user.id) : releaseUserStore(user.id));
   // A phone that cannot reach its notifications must still let the user out.
   await applyReminders([]).catch(() => {});
-  await eraseSecret(SECRET);
-  return { farewell: released?.kept ? 'kept' : ending };
+  await storedSession.write(null);
+  return released?.kept ? 'kept' : ending;
+}
+
+/** The key stays on the device, since this may be its only copy. */
+async function setAside({ user, key, email }) {
+  await lapsedSessions.update((list) => [
+    { userId: user.id, key, email },
+    ...list.filter(({ userId }) => userId !== user.id),
+  ]);
+  await storedSession.write(null);
+}
+
+/** An iPhone's keychain outlives a reinstall, so a lapsed session may have no file. @returns {Promise<KeptJournal[]>} */
+async function keptJournals() {
+  const byUser = new Map();
+  for (const part of [...(await lapsedSessions.read()), ...(await listUserStores())]) {
+    byUser.set(part.userId, { ...byUser.get(part.userId), ...part });
+  }
+  return [...byUser.values()];
+}
+
+async function speakChosenLanguage() {
+  const language = await chosenLanguage.read();
+  if (language) await setLanguage(language).catch(() => {});
 }
 
 /**
  * Needs no network.
- * @returns {Promise<{session?: Session, store?: object, lapsed?: Session, farewell?: 'signedOut' | 'kept' | 'deleted'}>}
+ * @returns {Promise<{session: import('./keychain').Session, store: object}
+ *   | {kept: KeptJournal[], farewell?: 'signedOut' | 'kept' | 'deleted'}>}
  */
 export async function resumeSession() {
   removeLeftoverFiles();
-  const session = JSON.parse(await readSecret(SECRET));
-  if (!session) return {};
-  if (session.ending) return clearDevice(session);
-  return session.token ? { session, store: await openUserStore(session.user.id) } : { lapsed: session };
+  const session = await storedSession.read();
+  if (!session?.user.onboardedAt) await speakChosenLanguage();
+  if (session?.token) return { session, store: await openUserStore(session.user.id) };
+
+  const farewell = session && (await (session.ending ? clearDevice(session) : setAside(session)));
+  return { farewell, kept: await keptJournals() };
 }
 
-/** @param {{provider: 'key', token: string} | {provider: 'email', email: string, token: string}} proof */
-export async function beginSession(proof) {
-  const credential = proof.email ?? foldKey(proof.token);
-  const { data } = await api.post('/auth/signin', { ...proof, previousUserId: await previousUserIdOf(credential) });
-  await adoptStoreOf({ credential, userId: data.user.id, previousDeleted: data.previousDeleted });
-  await keep({ token: data.token, user: data.user, provider: proof.provider, credential });
-}
+/** A late change to a session that has ended since is dropped. */
+export const amendSession = ({ token }, patch) =>
+  storedSession.update((stored) => (stored?.token === token ? { ...stored, ...patch } : stored));
 
 /** @param {'signedOut' | 'deleted' | 'refused'} reason */
 export async function endSession({ session, store }, reason) {
@@ -53,11 +66,17 @@ export async function endSession({ session, store }, reason) {
   if (reason === 'signedOut') api.post('/auth/signout').catch(() => {});
   configureApi(null);
   if (reason === 'refused') {
-    // The credential stays, since this may be the only copy of a private key.
-    await keep({ ...session, token: null });
+    await amendSession(session, { token: null });
     await store.close();
   } else {
-    await keep({ user: { id: session.user.id }, ending: reason });
+    await storedSession.write({ user: { id: session.user.id }, ending: reason });
   }
   return resumeSession();
+}
+
+export async function eraseKeptJournal(userId) {
+  await eraseUserStore(userId);
+  // They go on ringing while a session is lapsed.
+  await applyReminders([]).catch(() => {});
+  await forgetLapsed(userId);
 }

@@ -1,21 +1,20 @@
 import Download from 'lucide-react-native/icons/download';
 import Droplet from 'lucide-react-native/icons/droplet';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Mail from 'lucide-react-native/icons/mail';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { putRow } from '#core/sync/changes.js';
 import { CONDITIONS } from '#core/schema/choices.js';
-import { LanguageChoice, useSession } from '@/features/account';
+import { LanguageChoice } from '@/features/account';
 import { useStandingText } from '@/features/subscription';
 import { AppText, ChoiceGroup, ListRow, Page, RowGroup, Section, Spinner, SwitchRow } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { useProfile, useRecords, useSave } from '@/storage';
 import { RemindersSection } from '../components/RemindersSection';
+import { WaysInSection } from '../components/WaysInSection';
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
@@ -33,6 +32,7 @@ export function SettingsScreen() {
     <Page back title={t('title')}>
       <RemindersSection reminders={reminders} />
       <ProfileSections profile={profile} />
+      <WaysInSection />
       <AccountSection />
       <DataSection />
       <AppText variant="small" tone="muted" centered>
@@ -88,7 +88,6 @@ function ProfileSections({ profile }) {
 function AccountSection() {
   const { t } = useTranslation('settings');
   const go = useGo();
-  const { provider, credential } = useSession();
   return (
     <Section title={t('account')}>
       <RowGroup>
@@ -98,11 +97,6 @@ function AccountSection() {
           subtitle={useStandingText()}
           onPress={() => go('Paywall')}
         />
-        {provider === 'key' ? (
-          <ListRow icon={KeyRound} tone="meals" title={t('showKey')} onPress={() => go('MyKey')} />
-        ) : (
-          <ListRow icon={Mail} tone="meals" title={t('signedInAs')} subtitle={credential} />
-        )}
         <ListRow icon={LogOut} tone="muted" title={t('account:signOut.action')} onPress={() => go('SignOut')} />
       </RowGroup>
     </Section>

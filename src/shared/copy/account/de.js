@@ -12,9 +12,22 @@ export default {
       text: 'Nichts ist verloren. Dein Tagebuch ist noch auf diesem Gerät.',
       action: 'Erneut anmelden',
     },
+    kept: {
+      title: 'Auf diesem Gerät liegt ein Tagebuch',
+      text: 'Es bleibt hier, bis sich die Person, der es gehört, wieder anmeldet und es synchronisiert ist.',
+    },
+    waiting_one: '{{count}} Eintrag ist nur auf diesem Gerät gespeichert.',
+    waiting_other: '{{count}} Einträge sind nur auf diesem Gerät gespeichert.',
+    erase: {
+      action: 'Von diesem Gerät löschen',
+      title: 'Dieses Tagebuch hier löschen?',
+      text: 'Was synchronisiert ist, bleibt im Konto. Alles andere geht endgültig verloren.',
+      key: 'Das Gerät vergisst auch den Schlüssel. Ohne eine Kopie davon oder eine E-Mail-Adresse im Konto kann niemand das Tagebuch wieder öffnen.',
+      confirm: 'Löschen',
+    },
     farewell: {
       signedOut: 'Du bist abgemeldet, und dein Tagebuch wurde von diesem Gerät entfernt.',
-      kept: 'Du bist abgemeldet. Dein Tagebuch bleibt auf diesem Gerät, bis du dich wieder anmeldest und es synchronisiert ist.',
+      kept: 'Du bist abgemeldet.',
       deleted: 'Dein Konto wurde gelöscht und dein Tagebuch von diesem Gerät entfernt.',
     },
   },
@@ -23,7 +36,8 @@ export default {
     intro: 'Wir schicken dir einen Code, du brauchst also kein Passwort. Wenn du neu bist, entsteht so dein Konto.',
     label: 'E-Mail-Adresse',
     hint: 'Sie wird nur für Anmeldecodes verwendet.',
-    invalid: 'Gib eine Adresse wie name@example.com ein, ohne Leerzeichen und Umlaute.',
+    invalid: 'Gib eine vollständige Adresse wie name@example.com ein, ohne Leerzeichen und ohne Umlaute vor dem @.',
+    hasCode: 'Ich habe schon einen Code',
     send: 'Code senden',
     codeTitle: 'Schau in dein Postfach',
     codeIntro: 'Wir haben sechs Ziffern an {{email}} geschickt.',
@@ -52,7 +66,45 @@ export default {
     },
     saved: 'Ich habe meinen Schlüssel gesichert',
     confirmFirst: 'Bestätige zuerst, dass du ihn gesichert hast.',
-    none: 'Du meldest dich per E-Mail an, deshalb hat dieses Konto keinen Schlüssel.',
+    none: 'Auf diesem Gerät liegt kein Schlüssel für dein Konto. In den Einstellungen kannst du einen erstellen.',
+    unused: {
+      title: 'Zu diesem Schlüssel gibt es kein Tagebuch',
+      text: 'Das Konto wurde gelöscht, oder das Tagebuch wurde nie begonnen oder noch nicht synchronisiert. Du kannst mit dem Schlüssel ein leeres Tagebuch beginnen.',
+      action: 'Neues Tagebuch beginnen',
+    },
+    confirm: {
+      title: 'Per E-Mail bestätigen',
+      intro:
+        'Der neue Schlüssel gilt, sobald du einen Code eingibst. Wir schicken ihn an die E-Mail-Adresse dieses Kontos.',
+    },
+  },
+  waysIn: { title: 'Anmeldewege', elsewhere: 'Eingerichtet, aber nicht auf diesem Gerät gespeichert' },
+  showKey: { title: 'Meinen Schlüssel zeigen', text: 'Für die Anmeldung auf einem anderen Gerät' },
+  addEmail: {
+    title: 'E-Mail-Adresse hinzufügen',
+    text: 'Falls du deinen Schlüssel verlierst',
+    intro: 'Du kannst dich dann mit deinem Schlüssel anmelden oder mit einem Code, den wir an diese Adresse schicken.',
+    action: 'Adresse hinzufügen',
+    done: 'Du kannst dich jetzt auch per E-Mail anmelden.',
+  },
+  addKey: {
+    title: 'Privaten Schlüssel hinzufügen',
+    text: 'Für die Anmeldung ohne dein Postfach',
+    intro:
+      'Ein Schlüssel besteht aus 32 Buchstaben und Ziffern und öffnet dein Tagebuch auf jedem Gerät. Die Anmeldung per E-Mail bleibt möglich.',
+    action: 'Schlüssel hinzufügen',
+    done: 'Du kannst dich jetzt auch mit deinem Schlüssel anmelden.',
+  },
+  replaceKey: {
+    title: 'Schlüssel ersetzen',
+    text: 'Wenn er verloren ist oder jemand ihn gesehen hat',
+    intro:
+      'Du bekommst einen neuen Schlüssel, und dein Tagebuch bleibt, wie es ist. Bis du den neuen gesichert hast, ändert sich nichts.',
+    warning:
+      'Der alte Schlüssel gilt dann nicht mehr, und deine anderen Geräte werden abgemeldet. Sie behalten ihre Einträge und synchronisieren sie, wenn du dich dort wieder anmeldest.',
+    unanswered: 'Der Server hat die Änderung nicht bestätigt. Behalte bis dahin beide Schlüssel.',
+    action: 'Neuen Schlüssel verwenden',
+    done: 'Dein Schlüssel ist ersetzt, und deine anderen Geräte sind abgemeldet.',
   },
   onboarding: {
     step: 'Schritt {{step}} von {{steps}}',
@@ -141,7 +193,7 @@ export default {
     },
     where: {
       title: 'Wo',
-      text: 'Auf deinen Geräten und auf dem Server der App ({{server}}). Dessen Betreiber ist nach der DSGVO dafür verantwortlich, auch für das Hosting in der EU. Die App spricht mit niemandem sonst. Die Daten sind nicht Ende-zu-Ende-verschlüsselt, weil der Server sie für deine Berichte liest.',
+      text: 'Auf deinen Geräten und auf dem Server der App ({{server}}). Dessen Betreiber ist nach der DSGVO dafür verantwortlich, auch für das Hosting in der EU. Die App spricht mit niemandem sonst, außer für ein Abo mit dem App-Store deines Handys. Die Daten sind nicht Ende-zu-Ende-verschlüsselt, weil der Server sie für deine Berichte liest.',
     },
     signIn: {
       title: 'Anmeldung',
@@ -173,6 +225,16 @@ export default {
     email_unavailable: 'Dieser Server versendet keine E-Mails. Geh zurück und nutze einen privaten Schlüssel.',
     email_failed: 'Die E-Mail ließ sich nicht senden. Prüfe die Adresse oder versuch es gleich noch einmal.',
     rate_limited: 'Zu viele Versuche. Warte eine Weile und versuch es dann erneut.',
+    wait_one: 'Zu viele Versuche. Versuch es in {{count}} Minute erneut.',
+    wait_other: 'Zu viele Versuche. Versuch es in {{count}} Minuten erneut.',
+    triesUsedUp: 'Nach zu vielen falschen Eingaben gilt dieser Code nicht mehr. Fordere einen neuen an.',
+    key_replaced:
+      'Dieser Schlüssel wurde ersetzt. Melde dich mit dem neuen an oder per E-Mail, falls das Konto eine Adresse hat.',
+    email_taken:
+      'Zu dieser Adresse gehört schon ein eigenes Konto. Beide Tagebücher sind unverändert. Geh zurück und nimm eine andere Adresse.',
+    has_email: 'Dieses Konto hat schon eine andere E-Mail-Adresse.',
+    code_required:
+      'Dafür brauchst du einen Code für die E-Mail-Adresse dieses Kontos. Geh zurück und gib diese Adresse ein.',
     too_large: 'Das ist zu groß zum Senden.',
     account_full: 'Der Speicher deines Kontos ist voll. Bitte den Betreiber des Servers um mehr Platz.',
     payment_required: 'Dafür brauchst du ein Abo.',

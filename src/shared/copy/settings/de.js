@@ -6,8 +6,6 @@ export default {
   data: 'Deine Daten',
   factors: { title: 'Faktoren und Medikamente', text: 'Wähle, was du täglich erfasst' },
   backup: { title: 'Alle Daten exportieren', text: 'ZIP-Datei sichern oder einlesen' },
-  showKey: 'Meinen Schlüssel zeigen',
-  signedInAs: 'Angemeldet als',
   reminders: {
     title: 'Erinnerungen',
     add: 'Erinnerung hinzufügen',

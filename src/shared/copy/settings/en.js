@@ -6,8 +6,6 @@ export default {
   data: 'Your data',
   factors: { title: 'Factors and medicines', text: 'Choose what you track each day' },
   backup: { title: 'Export all data', text: 'Save a ZIP file, or restore from one' },
-  showKey: 'Show my key',
-  signedInAs: 'Signed in as',
   reminders: {
     title: 'Reminders',
     add: 'Add a reminder',

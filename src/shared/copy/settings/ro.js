@@ -6,8 +6,6 @@ export default {
   data: 'Datele tale',
   factors: { title: 'Factori și medicamente', text: 'Alege ce urmărești în fiecare zi' },
   backup: { title: 'Exportă toate datele', text: 'Salvează sau restaurează un fișier ZIP' },
-  showKey: 'Arată-mi cheia',
-  signedInAs: 'Contul conectat',
   reminders: {
     title: 'Mementouri',
     add: 'Adaugă un memento',
