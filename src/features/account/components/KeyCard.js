@@ -15,7 +15,7 @@ export function KeyCard({ privateKey, saved, onSavedChange }) {
   const [copied, setCopied] = useState(false);
   const groups = keyGroups(privateKey);
 
-  async function copy() {
+  async function copyKey() {
     if (await copyToClipboard(groups.join('-'))) setCopied(true);
     else showNotice({ message: t('key.copyFailed'), tone: 'error' });
   }
@@ -31,7 +31,7 @@ export function KeyCard({ privateKey, saved, onSavedChange }) {
           variant="secondary"
           icon={copied ? Check : Copy}
           label={t(copied ? 'key.copied' : 'key.copy')}
-          onPress={copy}
+          onPress={copyKey}
         />
       </Panel>
       <Callout tone="warning" title={t('key.warning.title')} text={t('key.warning.text')} />
