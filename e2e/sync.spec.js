@@ -57,7 +57,7 @@ test('a refused meal stays on screen, and can be edited, deleted or retried', as
   await expect(card(page, 'Meals')).toContainText('Gran’s stew');
 
   await badge(page).click();
-  await expect(page.getByText('The server does not know this kind of entry yet')).toBeVisible();
+  await expect(page.getByText('The server refused the changes below')).toBeVisible();
   const deleteButtons = page.getByRole('button', { name: /^Delete: / });
   await expect(deleteButtons).toHaveCount(2);
   await expectAccessible(page);

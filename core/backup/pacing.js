@@ -39,3 +39,14 @@ export function drainStream(stream, onChunk) {
     stream.on('data', handleChunk).on('error', reject).on('end', resolve).resume();
   });
 }
+
+/** @param {Uint8Array[]} chunks */
+export function joinChunks(chunks) {
+  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { TABLES } from '../schema/tables.js';
+import { declarationOf } from '../schema/tables.js';
+import { schemaVersion } from '../schema/version.js';
 import { BackupRefusal, FORMAT_NAME, FORMAT_VERSION, UNPACK_LIMIT_BYTES } from './format.js';
 import { createPacer } from './pacing.js';
 import { rowProblem } from './rowProblem.js';
@@ -16,12 +17,11 @@ const envelope = z.object({
   tables: z.record(z.string(), z.custom(Array.isArray)),
 });
 
-function rowFrom(table, entry, index) {
+function rowFrom(table, entry, index, isOtherSchema) {
   const row = { table, rowId: entry?.id, op: 'upsert', payload: entry?.fields, updatedAt: entry?.stamps };
+  if (isOtherSchema || entry?.widerLimits === true) row.widerLimits = true;
   const problem = rowProblem(row);
-  // Leaving out a field that a later release added would lose it without a word.
-  if (problem?.code === 'unknown_field') throw new BackupRefusal('newer');
-  if (problem) throw new BackupRefusal('badEntry', { table, entry: index + 1, field: problem.field });
+  if (problem) throw new BackupRefusal('badEntry', { table, entry: index + 1, field: problem.field ?? 'table' });
 
   for (const field of table === 'Profile' ? KEPT_BY_ACCOUNT : []) {
     delete row.payload[field];
@@ -34,7 +34,6 @@ function checkEnvelope(journal) {
   if (journal?.format !== FORMAT_NAME) throw new BackupRefusal('foreign');
   if (journal.version > FORMAT_VERSION) throw new BackupRefusal('newer');
   if (!envelope.safeParse(journal).success) throw new BackupRefusal('damaged');
-  if (Object.keys(journal.tables).some((table) => !Object.hasOwn(TABLES, table))) throw new BackupRefusal('newer');
 }
 
 /**
@@ -47,13 +46,14 @@ export async function readBackup(bytes, { limitBytes = UNPACK_LIMIT_BYTES, onPro
   const journal = await unpackJournal(bytes, { limitBytes, onProgress: (done) => onProgress(UNPACKING_SHARE * done) });
   checkEnvelope(journal);
 
-  const writable = Object.entries(journal.tables).filter(([table]) => !TABLES[table].serverOwned);
+  const writable = Object.entries(journal.tables).filter(([table]) => !declarationOf(table).serverOwned);
+  const isOtherSchema = typeof journal.schema === 'string' && journal.schema !== schemaVersion();
   const total = writable.reduce((sum, [, entries]) => sum + entries.length, 0);
   const pace = createPacer();
   const rows = [];
   for (const [table, entries] of writable) {
     for (const [index, entry] of entries.entries()) {
-      const row = rowFrom(table, entry, index);
+      const row = rowFrom(table, entry, index, isOtherSchema);
       if (Object.keys(row.payload).length > 0) rows.push(row);
       const rest = pace();
       if (!rest) continue;

@@ -1,53 +1,93 @@
 import CRC32 from 'crc-32';
+import { unzipSync } from 'fflate';
 import JSZip from 'jszip';
-import { BackupRefusal, JOURNAL_FILE } from './format.js';
-import { drainStream } from './pacing.js';
+import { sum } from '../basics/arithmetic.js';
+import { BackupRefusal, FORMAT_NAME, JOURNAL_FILE } from './format.js';
+import { drainStream, joinChunks } from './pacing.js';
 
-// JSZip's own checksum option inflates every file with no limit and no pause, so its parsed header is read here.
-const headerOf = (entry) => entry._data;
-
-async function openZip(bytes) {
-  try {
-    return await JSZip.loadAsync(bytes);
-  } catch (error) {
-    if (/encrypted|compression .* unknown/is.test(error.message)) throw new BackupRefusal('unsupported');
-    const startsLikeZip = String.fromCharCode(bytes[0], bytes[1]) === 'PK';
-    throw new BackupRefusal(startsLikeZip ? 'damaged' : 'foreign');
-  }
-}
+const COMPRESSIONS = { 0: 'STORE', 8: 'DEFLATE' };
+const MAX_FILES = 65_535;
+const MAX_ZIPS_DEEP = 3;
+// Where the ZIP format puts the checksum of an archive's first file.
+const CHECKSUM_OFFSET = 14;
 
 /** Zipping again puts the files in a folder, and some Windows tools write its path with backslashes. */
-const isJournal = (entry) => entry.name.split(/[/\\]/).pop().toLowerCase() === JOURNAL_FILE;
+const baseName = ({ name }) => name.split(/[/\\]/).pop().toLowerCase();
+const isJournal = (file) => baseName(file) === JOURNAL_FILE;
+// macOS adds a `._` twin of each file.
+const isZip = (file) => /^(?!\._).*\.zip$/.test(baseName(file));
+const isNamedAsExport = (file) => isZip(file) && baseName(file).includes(FORMAT_NAME);
 
-async function inflateText(entry, limitBytes, onProgress) {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
+/** Each file's name, declared size and compression, which JSZip does not tell. Nothing is unpacked. */
+function listFiles(bytes) {
+  const files = [];
+  const note = (file) => {
+    if (files.push(file) > MAX_FILES) throw new RangeError('Too many files');
+    return false;
+  };
+  try {
+    unzipSync(bytes, { filter: note });
+  } catch {
+    throw new BackupRefusal(String.fromCharCode(bytes[0], bytes[1]) === 'PK' ? 'damaged' : 'foreign');
+  }
+  return files;
+}
+
+/** The one file that is the journal or holds it, as a JSZip entry, with the checksum that the archive gives for it. */
+async function findEntry(bytes, limitBytes) {
+  const files = listFiles(bytes);
+  // The sizes that a ZIP declares allow a quick refusal. They can be false, so inflating counts again.
+  if (sum(files.map(({ originalSize }) => originalSize)) > limitBytes) throw new BackupRefusal('tooLarge');
+
+  const isWanted = [isJournal, isNamedAsExport].find((test) => files.some(test)) ?? isZip;
+  const [file, another] = files.filter(isWanted);
+  if (!file || another) throw new BackupRefusal(isWanted === isZip ? 'foreign' : 'several');
+
+  // Its list of files is whole, so what stops JSZip is a password or a compression that it lacks.
+  const zip = await JSZip.loadAsync(bytes).catch(() => null);
+  const compression = COMPRESSIONS[file.compression];
+  if (!zip || !compression) throw new BackupRefusal('unsupported');
+
+  // JSZip's own check inflates every file with no limit and no pause. Writing the entry out alone, in the
+  // compression that it has, copies its checksum to a known place without inflating it.
+  const entry = Object.values(zip.files).find(isWanted);
+  const alone = Object.assign(new JSZip(), { files: { [JOURNAL_FILE]: entry } });
+  const copy = await alone.generateAsync({ type: 'uint8array', compression });
+  return { entry, checksum: new DataView(copy.buffer, copy.byteOffset).getInt32(CHECKSUM_OFFSET, true) };
+}
+
+async function inflate({ entry, checksum }, { limitBytes, onProgress }, convert) {
   const parts = [];
   let size = 0;
-  let checksum = 0;
+  let found = 0;
   await drainStream(entry.internalStream('uint8array'), (chunk, done) => {
     size += chunk.length;
     if (size > limitBytes) throw new BackupRefusal('tooLarge');
-    checksum = CRC32.buf(chunk, checksum);
-    parts.push(decoder.decode(chunk, { stream: true }));
-    onProgress(done);
+    found = CRC32.buf(chunk, found);
+    parts.push(convert(chunk));
+    onProgress?.(done);
   });
-  if (checksum !== headerOf(entry).crc32) throw new BackupRefusal('damaged');
-  return parts.join('');
+  if (found !== checksum) throw new BackupRefusal('damaged');
+  return parts;
 }
 
-/** The parsed journal.json of a ZIP. No other file in it is unpacked. @throws {BackupRefusal} */
-export async function unpackJournal(bytes, { limitBytes, onProgress }) {
-  const entries = Object.values((await openZip(bytes)).files).filter((entry) => !entry.dir);
-
-  // The sizes that a ZIP declares allow a quick refusal. They can be false, so inflating counts again.
-  const declared = entries.reduce((sum, entry) => sum + ((headerOf(entry).uncompressedSize ?? 0) >>> 0), 0);
-  if (declared > limitBytes) throw new BackupRefusal('tooLarge');
-
-  const journals = entries.filter(isJournal);
-  if (journals.length !== 1) throw new BackupRefusal(journals.length === 0 ? 'foreign' : 'several');
-  try {
-    return JSON.parse(await inflateText(journals[0], limitBytes, onProgress));
-  } catch (error) {
-    throw error instanceof BackupRefusal ? error : new BackupRefusal('damaged');
+async function unpack(bytes, options, depth) {
+  const found = await findEntry(bytes, options.limitBytes);
+  if (isJournal(found.entry)) {
+    const decoder = new TextDecoder('utf-8', { fatal: true });
+    return JSON.parse((await inflate(found, options, (chunk) => decoder.decode(chunk, { stream: true }))).join(''));
   }
+  if (depth === MAX_ZIPS_DEEP) throw new BackupRefusal('foreign');
+  const inner = await inflate(found, { limitBytes: options.limitBytes }, (chunk) => chunk);
+  return unpack(joinChunks(inner), options, depth + 1);
 }
+
+/**
+ * The parsed journal.json of a ZIP, or of the ZIP inside it. No other file is unpacked.
+ * @param {{limitBytes: number, onProgress: (done: number) => void}} options
+ * @throws {BackupRefusal}
+ */
+export const unpackJournal = (bytes, options) =>
+  unpack(bytes, options, 1).catch((error) => {
+    throw error instanceof BackupRefusal ? error : new BackupRefusal('damaged');
+  });

@@ -7,7 +7,7 @@ import ro from './copy/ro.js';
 const translatorFor = createTranslator({ en, ro, de });
 
 /** What a table holds, in the user's words. */
-export const tableTitle = (table, locale) => translatorFor(locale)(`table.${table}`);
+export const tableTitle = (table, locale) => translatorFor(locale)([`table.${table}`, 'newerTable'], { table });
 
 /** With a byte order mark and Windows line ends, which every text editor reads. */
 export function readmeText(counts, locale, date) {

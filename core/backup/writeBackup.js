@@ -2,9 +2,11 @@ import JSZip from 'jszip';
 import { sum } from '../basics/arithmetic.js';
 import { csvDocument, csvLines } from '../basics/csv.js';
 import { localDate } from '../basics/dates.js';
-import { TABLES, TABLE_NAMES } from '../schema/tables.js';
+import { isBeyondLimits } from '../schema/newerData.js';
+import { TABLE_NAMES, declarationOf } from '../schema/tables.js';
+import { schemaVersion } from '../schema/version.js';
 import { ACCOUNT_TABLE, FORMAT_NAME, FORMAT_VERSION, JOURNAL_FILE } from './format.js';
-import { createPacer, drainStream } from './pacing.js';
+import { createPacer, drainStream, joinChunks } from './pacing.js';
 import { readmeText } from './wording.js';
 
 const PAGE_ROWS = 500;
@@ -20,7 +22,7 @@ const asCell = (value) => (value && typeof value === 'object' ? JSON.stringify(v
 /** The number of rows in each CSV file of an export made now. */
 export async function countRows(store) {
   const counts = await Promise.all(TABLE_NAMES.map(async (table) => [table, await store.count(table)]));
-  return { [ACCOUNT_TABLE]: 1, ...Object.fromEntries(counts) };
+  return { [ACCOUNT_TABLE]: 1, ...Object.fromEntries(counts), ...(await store.countUnknown()) };
 }
 
 async function* pagesOf(store, table) {
@@ -33,15 +35,23 @@ async function* pagesOf(store, table) {
   }
 }
 
+function entryOf({ table, rowId, payload, updatedAt }) {
+  const widerLimits = Object.keys(payload).some((field) => isBeyondLimits(table, field, payload[field]));
+  return JSON.stringify({ id: rowId, fields: payload, stamps: updatedAt, widerLimits: widerLimits || undefined });
+}
+
 /** One pass gives the table's CSV and its part of journal.json, so the two always agree. */
-async function readTable(store, table, locale, onPage) {
-  const fields = Object.keys(TABLES[table].fields);
+async function readTable(store, table, locale, onPage, fields = Object.keys(declarationOf(table).fields)) {
   const csv = [csvDocument([['id', ...fields]], locale)];
   const entries = [];
   for await (const rows of pagesOf(store, table)) {
+    const found = new Set(fields);
+    for (const { payload } of rows) for (const field in payload) found.add(field);
+    // A field from a newer app needs its column from the first line on.
+    if (found.size > fields.length) return readTable(store, table, locale, onPage, [...found]);
     const cells = rows.map(({ rowId, payload }) => [rowId, ...fields.map((field) => asCell(payload[field]))]);
     csv.push(csvLines(cells, locale));
-    for (const row of rows) entries.push(JSON.stringify({ id: row.rowId, fields: row.payload, stamps: row.updatedAt }));
+    for (const row of rows) entries.push(entryOf(row));
     await onPage(rows.length);
   }
   return { csv: csv.join(''), json: `"${table}":[\n${entries.join(',\n')}\n]`, count: entries.length };
@@ -53,18 +63,12 @@ async function zipBytes(zip, onProgress) {
     chunks.push(chunk);
     onProgress(done);
   });
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
+  return joinChunks(chunks);
 }
 
 /**
  * The ZIP of "Export all data".
- * @param {{count: Function, exportRows: Function}} store
+ * @param {{count: Function, countUnknown: Function, exportRows: Function}} store
  * @param {{user: object, locale: string, now?: Date, onProgress?: (done: number) => void}} options `done` runs from 0 to 1.
  * @returns {Promise<{name: string, bytes: Uint8Array}>}
  */
@@ -84,14 +88,20 @@ export async function writeBackup(store, { user, locale, now = new Date(), onPro
   const addFile = (name, text) => zip.file(name, utf8(text), { date: now });
   addFile(`${ACCOUNT_TABLE}.csv`, csvDocument([ACCOUNT_FIELDS, Object.values(account)], locale));
   const tables = [];
-  for (const table of TABLE_NAMES) {
+  for (const table of Object.keys(counts).filter((name) => name !== ACCOUNT_TABLE)) {
     const { csv, json, count } = await readTable(store, table, locale, onPage);
     addFile(`${table}.csv`, csv);
     tables.push(json);
     counts[table] = count;
   }
 
-  const head = JSON.stringify({ format: FORMAT_NAME, version: FORMAT_VERSION, exportedAt: now, account });
+  const head = JSON.stringify({
+    format: FORMAT_NAME,
+    version: FORMAT_VERSION,
+    schema: schemaVersion(),
+    exportedAt: now,
+    account,
+  });
   addFile(JOURNAL_FILE, `${head.slice(0, -1)},\n"tables":{\n${tables.join(',\n')}\n}}\n`);
   addFile('README.txt', readmeText(counts, locale, localDate(now)));
 

@@ -1,4 +1,5 @@
-import { putRow, removeRow } from '../sync/changes.js';
+import { foldText } from '../language/typedInput.js';
+import { putOnce, putRow, removeRow } from '../sync/changes.js';
 import { TABLES } from '../schema/tables.js';
 import { storedKindOf } from './symptomChoices.js';
 import { dateOfEntry } from './timeOfDay.js';
@@ -6,6 +7,8 @@ import { dateOfEntry } from './timeOfDay.js';
 /** @typedef {import('./timeOfDay.js').When} When */
 
 const blankToNull = (text) => text?.trim() || null;
+
+const foodKey = ({ foodId, freeText }) => foodId ?? JSON.stringify(foldText(freeText ?? '') || freeText);
 
 /**
  * Only what the user changed since the editor opened. Saving the rest as well would undo
@@ -47,9 +50,10 @@ export function mealChanges(date, meal, opened, current = opened) {
   const itemChanges = meal.items.flatMap(({ id, foodId, freeText, amount }, index) => {
     const before = openedItems.find((item) => item.id === id);
     if (before) return isIn(current.items, before) ? editOf('MealItem', { amount: blankToNull(amount) }, before) : [];
-    return [
-      putRow('MealItem', { mealId, foodId, freeText, amount: blankToNull(amount), position: nextPosition + index }),
-    ];
+    const item = { mealId, foodId, freeText, amount: blankToNull(amount), position: nextPosition + index };
+    // Two devices that add the same food to one meal add it once. A second helping on one device is its own row.
+    const isFirst = ![...openedItems, ...meal.items.slice(0, index)].some((other) => foodKey(other) === foodKey(item));
+    return opened && isFirst ? putOnce('MealItem', item, `${mealId}/${foodKey(item)}`) : putRow('MealItem', item);
   });
   const removals = openedItems.filter((item) => !isIn(meal.items, item)).map(({ id }) => removeRow('MealItem', id));
   return [...(opened ? editOf('Meal', fields, opened) : created), ...itemChanges, ...removals];

@@ -19,6 +19,7 @@ export const PROFILE_TABLES = {
     idFrom: () => PROFILE_ID,
     single: 'profile',
     required: [],
+    united: ['conditions'],
     assistant: ['conditions', 'tracksCycle', 'allergies'],
     editor: () => ['Settings'],
     fields: {

@@ -14,6 +14,7 @@ export { PROFILE_ID } from './profile.js';
  * @property {Record<string, import('./kinds.js').Kind>} fields Any field outside `required` may be null or absent.
  * @property {string[]} required
  * @property {string[]} [together] Fields that always get a new stamp together.
+ * @property {string[]} [united] Lists in which two yielding writes, such as two onboardings, both count.
  * @property {string[]} [fixed] Fields that cannot change once they are set.
  * @property {boolean} [keyed] It exists once per key, so it is cleared and never deleted.
  * @property {(fields: object) => string} [idFrom] The row id, where the fields decide it.

@@ -22,11 +22,14 @@ export function fieldProblem(table, field, value) {
   return result.success ? null : problemFrom(result.error.issues[0], field);
 }
 
+export const rowIdProblem = (rowId) =>
+  identifier.safeParse(rowId).success ? null : { code: 'bad_value', field: 'rowId' };
+
 /** Whether a device may write this table and row id at all. @returns {Problem | null} */
 export function addressProblem(table, rowId) {
   if (!Object.hasOwn(TABLES, table)) return { code: 'unknown_table' };
   if (TABLES[table].serverOwned) return { code: 'server_owned' };
-  return identifier.safeParse(rowId).success ? null : { code: 'bad_value', field: 'rowId' };
+  return rowIdProblem(rowId);
 }
 
 /** Checks each given field on its own, never one against another. @returns {Problem | null} */

@@ -1,10 +1,18 @@
-import { v7 as timeOrderedUuid } from 'uuid';
+import { v5 as uuidFromName, v7 as timeOrderedUuid } from 'uuid';
 import { TABLES } from '../schema/tables.js';
 
 /**
  * One part of a user's action. `fields` holds only what is being set, and null clears a field.
  * One that `yields` only fills a gap: it loses to any edit of the row that this device has not seen yet.
- * @typedef {{table: string, rowId: string, fields: object, yields?: true} | {table: string, rowId: string, remove: true}} Change
+ * @typedef {object} Change
+ * @property {string} table
+ * @property {string} rowId
+ * @property {object} [fields]
+ * @property {true} [remove]
+ * @property {true} [yields]
+ * @property {true} [once] From `putOnce`.
+ * @property {true} [reverts] From Undo: `fields` were stored before, so they are not checked again.
+ * @property {import('./merge.js').Row[]} [returns] From Undo: the deleted row, and then its children.
  */
 
 // Rows made together then sit together in every index, which keeps a long journal's sync linear.
@@ -14,6 +22,12 @@ export const newRowId = () => timeOrderedUuid();
 export function putRow(table, fields, rowId = TABLES[table].idFrom?.(fields) ?? newRowId()) {
   return { table, rowId, fields };
 }
+
+/** The same on every device for the same name. */
+export const derivedRowId = (name) => uuidFromName(name, uuidFromName.URL);
+
+/** A new row, of which there is only one if several devices add it under the same `name`. @returns {Change} */
+export const putOnce = (table, fields, name) => ({ ...putRow(table, fields, derivedRowId(name)), once: true });
 
 /** @param {Change[]} changes @returns {Change[]} */
 export const yielding = (changes) => changes.map((change) => ({ ...change, yields: true }));

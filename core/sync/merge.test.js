@@ -28,7 +28,23 @@ test('merge is idempotent, and says so by returning the stored row itself', () =
     for (const again of [a, b, merged]) assert.equal(mergeRows(merged, structuredClone(again)), merged);
   }));
 
-test('a delete wins and keeps no content', () =>
+test('in any order, a row is live if its last edit is later than its last stamped delete', () => {
+  const marked = fc.oneof(
+    fc.tuple(liveRows, stamps).map(([row, editedAt]) => ({ ...row, editedAt })),
+    stamps.map((deletedAt) => ({ ...deletedRow(ADDRESS), deletedAt })),
+  );
+  const property = fc.property(fc.array(marked, { minLength: 1 }), (list) => {
+    const last = (mark) =>
+      list
+        .map((row) => row[mark] ?? '')
+        .sort()
+        .at(-1);
+    assert.equal(list.reduce(mergeRows).op, last('editedAt') > last('deletedAt') ? 'upsert' : 'delete');
+  });
+  fc.assert(property, RUNS);
+});
+
+test('a delete without a stamp wins and keeps no content', () =>
   forAllRows((a) => assert.deepEqual(mergeRows(a, { ...a, op: 'delete' }), deletedRow(ADDRESS))));
 
 test('a new stamp beats all of its row, however wrong the clock', () => {

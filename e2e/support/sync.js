@@ -12,11 +12,11 @@ export async function interceptSync(page, method, handle) {
   return async () => void (active = false);
 }
 
-/** Makes the real server refuse every meal, as an older one would a field that it does not know. */
-export const refuseMeals = (page) =>
+/** Makes the real server refuse every meal, by adding `fields` to it on the way. */
+export const refuseMeals = (page, fields = { time: 'noon' }) =>
   interceptSync(page, 'POST', (route) => {
     const body = route.request().postDataJSON();
-    for (const op of body.ops) if (op.table === 'Meal' && op.payload) op.payload.unknownHere = true;
+    for (const op of body.ops) if (op.table === 'Meal' && op.payload) Object.assign(op.payload, fields);
     return route.continue({ postData: JSON.stringify(body) });
   });
 

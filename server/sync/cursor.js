@@ -4,12 +4,20 @@ import { DAY_MS, instantAt } from '../instants.js';
 
 // `since` is "position.head.token": how far the device has read, and the latest state of the account that it knows of.
 // Every state is logged with a random token, so a database restored from before that state cannot vouch for it.
-const SINCE = /^(\d{1,9})\.(\d{1,9})\.([0-9a-f]{12})$/;
+// It may end in ".after-upTo": changes ahead of the position that the device made itself, and need not pull.
+const SINCE = /^(\d{1,9})\.(\d{1,9})\.([0-9a-f]{12})(?:\.(\d{1,9})-(\d{1,9}))?$/;
 const LOG_KEPT_MS = 366 * DAY_MS;
 const CHANGES_LOGGED = 100_000;
 
 export const newHeadToken = () => randomUUID().slice(-12);
-export const sinceAt = (position, { head, headToken }) => `${position}.${head}.${headToken}`;
+export const sinceAt = (position, { head, headToken }, own) =>
+  `${position}.${head}.${headToken}${own?.upTo > position ? `.${own.after}-${own.upTo}` : ''}`;
+
+/** @returns {{after: number, upTo: number} | undefined} */
+export function ownChangesIn(since) {
+  const [after, upTo] = SINCE.exec(since)?.slice(4) ?? [];
+  return upTo && { after: Number(after), upTo: Number(upTo) };
+}
 
 export const logHeads = (trx, users, now) =>
   trx

@@ -1,33 +1,15 @@
 import { trialEndFrom } from '#core/account/entitlement.js';
-import { deletedRow } from '#core/sync/merge.js';
-import { PROFILE_ID, TABLES, TABLE_NAMES } from '#core/schema/tables.js';
+import { PROFILE_ID } from '#core/schema/tables.js';
 import { accountDeleted, lockUsers } from '../account/users.js';
 import { inBatches } from '../db/batching.js';
 import { mergeBatch, readOp } from './applyOps.js';
-import { positionIn, sinceAt, unknownSince } from './cursor.js';
+import { settleChildren } from './children.js';
+import { ownChangesIn, positionIn, sinceAt, unknownSince } from './cursor.js';
 import { quotaCheck } from './quota.js';
-import { loadRows, readRows, rowKey, rowsOf, storeRows } from './rows.js';
+import { loadRows, rowKey, storeRows } from './rows.js';
 
 export const MAX_OPS = 1000;
 const MAX_PUSHES_TOGETHER = 100;
-const CHILD_TABLES = TABLE_NAMES.filter((table) => TABLES[table].parent);
-
-/** Adds the stored children of newly deleted parents to `changed`, as deletes, and gives them as they were. */
-async function deleteChildren(trx, userId, changed) {
-  const found = new Map();
-  const deleted = [...changed.values()].filter((row) => row.op === 'delete');
-  for (const table of CHILD_TABLES) {
-    const parentIds = deleted.filter((row) => row.table === TABLES[table].parent.table).map((row) => row.rowId);
-    if (parentIds.length === 0) continue;
-    const children = await readRows(
-      rowsOf(trx, userId).where('tableName', '=', table).where('anchor', 'in', parentIds),
-    );
-    for (const child of children) found.set(rowKey(table, child.rowId), child);
-  }
-  // A child that this push changed is settled already, and may have another parent now.
-  for (const [key, child] of found) if (!changed.has(key)) changed.set(key, deletedRow(child));
-  return found;
-}
 
 /** The trial starts once, by the server's clock, when the first Profile with `onboardedAt` arrives. */
 async function startTrial(trx, user, changed, now) {
@@ -38,29 +20,38 @@ async function startTrial(trx, user, changed, now) {
   await trx.updateTable('users').set({ onboardedAt, trialEndsAt, subscription }).where('id', '=', user.id).execute();
 }
 
-function readPush(userId, { since, ops }) {
+function readPush(userId, { since, ops, skipOwn }) {
   const readings = ops.map(readOp);
   const valid = readings.filter(({ problem }) => !problem);
   const keys = new Set();
   for (const { key, parentKey } of valid) keys.add(key).add(parentKey ?? key);
-  return { userId, since, ops, readings, valid, keys: [...keys] };
+  return { userId, since, ops, skipOwn, readings, valid, keys: [...keys] };
 }
 
+/** A row that is new to the server is stored just as it was sent, so its sender gains nothing by pulling it. */
+const isAsSent = (row, replaced) => !replaced && row.op === 'upsert' && !row.deletedAt;
+
+const extended = (own, head, count) => ({ after: own?.upTo === head ? own.after : head, upTo: head + count });
+
 /** Works out what one push changes. A push that is refused as a whole gives its error, so that the others go on. */
-async function planPush(trx, { since, ops, readings, valid }, { user, storedRow, now, quotaMb }) {
+async function planPush(trx, { since, ops, skipOwn, readings, valid }, { user, storedRow, now, quotaMb }) {
   if (!user) return accountDeleted();
   const position = await positionIn(trx, user, since);
   if (position === null) return unknownSince();
 
-  const changed = mergeBatch(valid, (key) => storedRow(user.id, key), quotaCheck(user, quotaMb));
-  const children = await deleteChildren(trx, user.id, changed);
+  const stored = (key) => storedRow(user.id, key);
+  const changed = mergeBatch(valid, stored, quotaCheck(user, quotaMb));
+  const children = await settleChildren(trx, user.id, changed, stored);
   await startTrial(trx, user, changed, now);
-  const replaced = [...changed.keys()].map((key) => children.get(key) ?? storedRow(user.id, key));
+  const replaced = [...changed.keys()].map((key) => children.get(key) ?? stored(key));
   const results = ops.map(({ id }, index) => {
     const error = readings[index].problem;
     return error ? { id, ok: false, error } : { id, ok: true };
   });
-  return { user, rows: [...changed.values()], replaced, results, position };
+  const rows = [...changed.values()];
+  const skips = skipOwn && rows.length > 0 && rows.every((row, index) => isAsSent(row, replaced[index]));
+  const own = skips ? extended(ownChangesIn(since), user.head, rows.length) : ownChangesIn(since);
+  return { user, rows, replaced, results, position, own };
 }
 
 async function applyPushes(trx, pushes, now, quotaMb) {
@@ -80,7 +71,7 @@ async function applyPushes(trx, pushes, now, quotaMb) {
     now,
   );
   return plans.map((plan) =>
-    plan instanceof Error ? plan : { results: plan.results, since: sinceAt(plan.position, plan.user) },
+    plan instanceof Error ? plan : { results: plan.results, since: sinceAt(plan.position, plan.user, plan.own) },
   );
 }
 
@@ -92,7 +83,8 @@ const canShareTransaction = (pushes, next) =>
 /**
  * A push is applied whole, under its user's lock, and answered after the commit. Small pushes of different users that
  * arrive together share one transaction, since round trips and the flush to disk are nearly all that they cost.
- * @returns {(userId: string, body: {since?: string, ops: object[]}) => Promise<{results: object[], since: string}>}
+ * @returns {(userId: string, body: {since?: string, ops: object[], skipOwn?: boolean}) =>
+ *   Promise<{results: object[], since: string}>}
  */
 export function createPusher({ db, clock, settings }) {
   const push = inBatches(

@@ -40,7 +40,7 @@ onEachDatabase('pushing', ({ start }) => {
     assert.deepEqual((await pull(since)).rows, []);
   });
 
-  test('a delete is final, takes the children whenever they come, and keeps no content', async (t) => {
+  test('a delete without a stamp is final, takes the children whenever they come, and keeps no content', async (t) => {
     const { server, push, pull } = await newUser(t);
     await push([itemOp('early', 'm'), mealOp('m', { note: 'sauerkraut' }), itemOp('with', 'm')]);
     await push([itemOp('before', 'm'), deleteOp('Meal', 'm'), itemOp('after', 'm')]);
@@ -70,6 +70,17 @@ onEachDatabase('pushing', ({ start }) => {
     assert.deepEqual(summaryOf(await pull()), ['delete r', 'delete r/0']);
   });
 
+  test("a factor's kind cannot change", async (t) => {
+    const { push, pull } = await newUser(t);
+    const factorOp = (kind, time) => upsertOp('Factor', 'f', { name: 'Sauna', kind }, stampAt(time));
+    const results = await push([factorOp('yesNo', 1), factorOp('medicine', 2), factorOp('yesNo', 3)]);
+    assert.deepEqual(
+      results.map(({ error }) => error),
+      [undefined, { code: 'fixed_field', field: 'kind' }, undefined],
+    );
+    assert.equal((await pull()).rows[0].payload.kind, 'yesNo');
+  });
+
   test('a bad op is refused by name while the others are stored', async (t) => {
     const { push, pull } = await newUser(t);
     const refusals = [
@@ -81,6 +92,19 @@ onEachDatabase('pushing', ({ start }) => {
       [upsertOp('Report', 'r', { text: 'x' }), { code: 'server_owned' }],
       [deleteOp('ChatMessage', 'c'), { code: 'server_owned' }],
       [upsertOp('constructor', 'x', {}), { code: 'unknown_table' }],
+      [dayOp(JSON.parse('{"__proto__":{"stress":1}}'), 1), { code: 'unknown_field', field: '__proto__' }],
+      [
+        { ...deleteOp('Meal', 'm'), deletedAt: 'now' },
+        { code: 'bad_value', field: 'deletedAt' },
+      ],
+      [
+        { ...deleteOp('Meal', 'm'), deletedAt: stampAt(1), seen: ['my note'] },
+        { code: 'bad_value', field: 'seen' },
+      ],
+      [
+        { ...mealOp('m'), deletedAt: stampAt(2), editedAt: stampAt(1) },
+        { code: 'bad_value', field: 'editedAt' },
+      ],
       [deleteOp('DayLog', DAY), { code: 'keyed_delete' }],
       [mealOp('nul', { note: 'a\0b' }), { code: 'bad_text', field: 'note' }],
       [mealOp('half', { note: 'a\ud83d' }), { code: 'bad_text', field: 'note' }],

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { schemaVersion } from '#core/schema/version.js';
 import { accountStanding } from '../billing/standing.js';
 import { ApiError } from '../http/errors.js';
 import { instantAt } from '../instants.js';
@@ -18,6 +19,9 @@ const op = z.object({
   op: unchecked,
   payload: unchecked,
   updatedAt: unchecked,
+  editedAt: unchecked,
+  deletedAt: unchecked,
+  seen: unchecked,
 });
 
 async function refuseTooManyOps({ body }) {
@@ -30,6 +34,9 @@ export async function routes(app) {
   const { db, clock, settings } = app;
   const push = createPusher(app);
 
+  // Fastify would refuse the whole push for one `__proto__`. Here each op's field names are checked against its table.
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, app.getDefaultJsonParser('ignore', 'ignore'));
+
   app.post(
     '/sync',
     {
@@ -37,18 +44,24 @@ export async function routes(app) {
       compress: false,
       bodyLimit: MAX_BYTES,
       preValidation: refuseTooManyOps,
-      schema: { body: z.object({ since, ops: z.array(op) }) },
+      schema: { body: z.object({ since, ops: z.array(op), skipOwn: z.boolean().optional() }) },
     },
     async ({ user, body }) => ({
       ...(await push(user.id, body)),
       serverTime: instantAt(clock.now()),
+      schema: schemaVersion(),
     }),
   );
 
   app.get('/sync', { schema: { querystring: z.object({ since }) } }, async ({ user, query }, reply) => {
     const { bodies, ...page } = await pullPage(db, user, query.since);
     const now = clock.now();
-    const rest = { ...page, serverTime: instantAt(now), account: accountStanding(user, settings, now) };
+    const rest = {
+      ...page,
+      serverTime: instantAt(now),
+      schema: schemaVersion(),
+      account: accountStanding(user, settings, now),
+    };
     reply.type('application/json; charset=utf-8');
     return `{"rows":[${bodies.join(',')}],${JSON.stringify(rest).slice(1)}`;
   });

@@ -102,7 +102,7 @@ test('actions started at once do not share a transaction', async () => {
   assert.equal(await store.count('Meal'), 2);
 });
 
-test('undo brings a deleted meal back with its items, under new ids', async () => {
+test('undo brings a deleted meal back with its items, under new ids until a server has said that it can keep them', async () => {
   const store = await openTestStore();
   const changes = mealOn(DATE, ['rice', 'Käse 🧀'], { note: 'late' });
   await store.commit(changes);

@@ -2,10 +2,11 @@ import { commitChanges } from './commit.js';
 import { queueDatabase } from './database.js';
 import { readLocal, writeLocal } from './localValues.js';
 import { MIGRATIONS, migrate } from './migrations/index.js';
-import { countWaiting, failedEntries, retryEntries } from './outbox.js';
+import { retryEntries } from './outbox.js';
 import { countRecords, readDays, readRecords, readWholeJournal } from './records.js';
-import { exportRows, mergeIn, previewMerge } from './restore.js';
+import { countUnknown, exportRows, mergeIn, previewMerge } from './restore.js';
 import { nextOps, readSince, savePulled, savePushed, startOver } from './syncState.js';
+import { countWaiting, failedEntries, pendingEntries, rowsOfEntries } from './unsentEntries.js';
 
 const OWNER = 'sync.owner';
 const CLOCK_OFFSET = 'sync.clockOffset';
@@ -14,9 +15,9 @@ const OFFSET_WORTH_SAVING_MS = 2000;
 
 /** Resolves to the saved clock offset. */
 async function prepareFile(sql, { userId, migrations, now }) {
-  const upgraded = await migrate(sql, migrations);
+  await migrate(sql, migrations);
   const owner = await readLocal(sql, OWNER);
-  if (upgraded || (owner !== null && owner !== userId)) await startOver(sql, now());
+  if (owner !== null && owner !== userId) await startOver(sql, now());
   await writeLocal(sql, OWNER, userId);
   return (await readLocal(sql, CLOCK_OFFSET)) ?? 0;
 }
@@ -86,6 +87,8 @@ export async function openStore(connection, { userId, now = Date.now, migrations
       set: (key, value) => write((sql) => writeLocal(sql, key, value)),
     },
 
+    /** Row counts of the tables that only a newer app declares. */
+    countUnknown: () => read(countUnknown),
     exportRows: (table, page) => read((sql) => exportRows(sql, table, page)),
     /** Both skip server-owned rows, and reject with a `problem` if any other row is not valid. */
     previewMerge: (rows, onProgress) => previewMerge(read, rows, onProgress),
@@ -93,6 +96,8 @@ export async function openStore(connection, { userId, now = Date.now, migrations
 
     outbox: {
       count: () => read(countWaiting),
+      pending: (limit) => read((sql) => pendingEntries(sql, limit)),
+      rowsOf: (entries) => read((sql) => rowsOfEntries(sql, entries)),
       failed: (limit) => read((sql) => failedEntries(sql, limit)),
       retry: (entry) => write((sql) => retryEntries(sql, entry)),
     },

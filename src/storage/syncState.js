@@ -1,15 +1,23 @@
 // The store's side of sync. Each function is one transaction.
-import { isLive } from '#core/sync/merge.js';
-import { TABLES } from '#core/schema/tables.js';
+import { isTableName } from '#core/schema/newerData.js';
 import { readLocal, writeLocal } from './localValues.js';
-import { dequeue, enqueueEverything, settleOps, waitingOps } from './outbox.js';
-import { planMerge } from './workingSet.js';
+import { QUEUED, enqueueEverything, retryEntries, settleOps, waitingOps } from './outbox.js';
+import { mergePulled } from './pulledRows.js';
+import { forgetExpired } from './setAside.js';
 
 const SINCE = 'sync.since';
+const PULL_AGAIN = 'sync.pullAgain';
+const SERVER_SCHEMA = 'sync.serverSchema';
+// A server of release 1.0 names no schema version.
+const FIRST_RELEASE = '1.0';
 /** A local key that is true while the last pull reached its end. */
 export const CAUGHT_UP = 'sync.caughtUp';
 
 export const readSince = (sql) => readLocal(sql, SINCE);
+
+/** A server of release 1.0 takes every delete for final, and one that has not answered yet may be such a server. */
+export const mayDeleteForGood = async (sql) =>
+  ((await readLocal(sql, SERVER_SCHEMA)) ?? FIRST_RELEASE) === FIRST_RELEASE;
 
 /** Nothing is offered until the user has agreed to their health data being stored. */
 export async function nextOps(sql, limit, afterId) {
@@ -17,36 +25,48 @@ export async function nextOps(sql, limit, afterId) {
   return consent.length > 0 ? waitingOps(sql, limit, afterId) : [];
 }
 
-export async function savePushed(sql, { answers, since }) {
-  await settleOps(sql, answers);
+export async function savePushed(sql, { answers, since, schema = FIRST_RELEASE }) {
+  await settleOps(sql, answers, schema);
   await writeLocal(sql, SINCE, since);
 }
 
-/** Drops what a newer app wrote and this one does not know. The pull after an upgrade brings it again. */
-function knownPart({ table, rowId, op, payload, updatedAt }) {
-  if (!Object.hasOwn(TABLES, table)) return [];
-  const row = { table, rowId, op, payload, updatedAt };
-  const isKnown = (field) => Object.hasOwn(TABLES[table].fields, field);
-  if (!isLive(row) || Object.keys(payload).every(isKnown)) return row;
-  const known = (values) => Object.fromEntries(Object.entries(values).filter(([field]) => isKnown(field)));
-  return { ...row, payload: known(payload), updatedAt: known(updatedAt) };
-}
+// One statement, since this is most of what an idle poll costs.
+const STANDING = `SELECT
+  EXISTS (SELECT 1 FROM setAside) AS hasSetAside,
+  EXISTS (SELECT 1 FROM outbox WHERE problem IS NOT NULL AND refusedBy IS NOT ?) AS serverChanged,
+  EXISTS (SELECT 1 FROM local WHERE key = '${PULL_AGAIN}') AS pullAgain,
+  (SELECT value ->> '$' FROM local WHERE key = '${SERVER_SCHEMA}') AS knownSchema`;
 
-export async function savePulled(sql, { rows, since, more, account }) {
-  const { working, changed } = await planMerge(sql, rows.flatMap(knownPart));
-  await working.save();
-  await dequeue(
-    sql,
-    changed.filter((row) => !isLive(row)),
-  );
+export async function savePulled(sql, { rows, since, more, account, serverTime: now, schema = FIRST_RELEASE }) {
+  const [{ hasSetAside, serverChanged, pullAgain, knownSchema }] = await sql.all(STANDING, [schema]);
+  const storable = rows.filter(({ table }) => isTableName(table));
+  await mergePulled(sql, storable, {
+    now,
+    hasSetAside: hasSetAside && rows.length > 0,
+    keepsMarks: schema !== FIRST_RELEASE,
+  });
   await writeLocal(sql, SINCE, since);
   await writeLocal(sql, CAUGHT_UP, !more);
   if (account) await writeLocal(sql, 'account', account);
+  if (serverChanged) await retryEntries(sql);
+  if (more) return;
+
+  // Only now has the device heard of every delete that an older server made final, and of every entry that returned.
+  if (schema !== knownSchema) await writeLocal(sql, SERVER_SCHEMA, schema);
+  if (hasSetAside) await forgetExpired(sql, now);
+  // The old cursor was used first, because only that shows whether the server was restored from a backup.
+  if (pullAgain) await rewind(sql);
+}
+
+async function rewind(sql) {
+  await writeLocal(sql, SINCE, null);
+  await writeLocal(sql, PULL_AGAIN, null);
+  sql.touch(QUEUED);
 }
 
 /** Offers the whole journal again and pulls from the start. Merging makes both harmless where nothing was lost. */
 export async function startOver(sql, now) {
   await enqueueEverything(sql, now);
-  await writeLocal(sql, SINCE, null);
+  await rewind(sql);
   await writeLocal(sql, CAUGHT_UP, false);
 }

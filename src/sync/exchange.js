@@ -1,11 +1,14 @@
 // The two requests of the protocol, each from reading the store to saving the reply.
+import { answersTo, withoutClearedField } from './answers.js';
 
 const MAX_OPS = 1000;
 const MAX_BYTES = 5_000_000;
 
+const textOf = (value) => (typeof value === 'object' ? JSON.stringify(value) : String(value));
+
 /** No less than an op takes as JSON, where one character can take six bytes. Measuring it would cost as much as sending it. */
-const mostBytesOf = ({ payload = {} }) =>
-  Object.values(payload).reduce((sum, value) => sum + 100 + 6 * String(value).length, 300);
+const mostBytesOf = ({ payload = {}, seen = [] }) =>
+  Object.values(payload).reduce((sum, value) => sum + 100 + 6 * textOf(value).length, 400 + 30 * seen.length);
 
 function withinSizeLimit(ops) {
   let bytes = 0;
@@ -19,15 +22,6 @@ function checked(reply, list) {
     throw Object.assign(new Error('The reply did not come from the sync server'), { unreachable: true });
   }
   return { ...reply, serverTime };
-}
-
-function answersTo(ops, results) {
-  const byId = new Map(results.map((result) => [result.id, result]));
-  return ops.map((op) => {
-    if (!byId.has(op.id)) throw new Error('The reply leaves an op unanswered');
-    const { ok, error } = byId.get(op.id);
-    return { op, problem: ok ? null : { code: 'bad_value', ...error } };
-  });
 }
 
 /** Does `work` while `request` is under way. It waits for both even if one fails, so requests never overlap. */
@@ -64,8 +58,15 @@ export function createExchange(store, transport, signal) {
 
   async function push(since, ops) {
     try {
-      const { results, ...reply } = await request(() => transport.push({ since, ops }, signal), 'results');
-      return { ...reply, answers: answersTo(ops, results) };
+      const { results, ...reply } = await request(
+        () => transport.push({ since, ops, skipOwn: true }, signal),
+        'results',
+      );
+      const answers = answersTo(ops, results, reply.schema);
+      const simpler = answers.map(withoutClearedField);
+      if (!simpler.some(Boolean)) return { ...reply, answers };
+      const again = await push(reply.since, simpler.filter(Boolean));
+      return { ...again, answers: [...answers.filter((_, index) => !simpler[index]), ...again.answers] };
     } catch (error) {
       // A proxy with a smaller limit, or a line too slow for this much, would stop the same batch for ever.
       if (error.status === 413 || error.code === 'ETIMEDOUT') batchSize = Math.ceil(ops.length / 2);

@@ -2,7 +2,7 @@ const TIMEOUT_MS = 30_000;
 
 /**
  * @typedef {object} Transport A call rejects with an error whose `status` is the reply's, if there was a reply.
- * @property {(body: {since?: string, ops: object[]}, signal: AbortSignal) => Promise<object>} push
+ * @property {(body: {since?: string, ops: object[], skipOwn: true}, signal: AbortSignal) => Promise<object>} push
  * @property {(since: string | undefined, signal: AbortSignal) => Promise<object>} pull
  */
 

@@ -53,7 +53,7 @@ test('the preview changes nothing and counts what the restore then does; a secon
   assert.equal((await target.mergeIn(rows)).added, preview.added);
 
   const { tables, ...again } = await target.previewMerge(rows);
-  assert.deepEqual(again, { added: 0, updated: 0, unchanged: preview.added, deleted: 0 });
+  assert.deepEqual(again, { added: 0, updated: 0, unchanged: preview.added, outdated: 0, deleted: 0 });
 });
 
 test('a newer value is kept, and an entry deleted since stays deleted and is counted', async () => {
@@ -85,7 +85,7 @@ test('restored into another account, the journal syncs and that account keeps it
   assert.ok((await readBackup(bytes)).rows.every(({ payload }) => !('consentedAt' in payload)));
 });
 
-test('a ZIP that was unpacked and zipped again restores the same', async () => {
+test('a ZIP that was zipped again, unpacked or as it is, restores the same', async () => {
   const bytes = await exported(await storeHolding(generateJournal({ days: 3, endDate: DATE })));
   const files = await unzipped(bytes);
   const under = (folder) => Object.fromEntries(Object.entries(files).map(([name, text]) => [folder + name, text]));
@@ -95,6 +95,8 @@ test('a ZIP that was unpacked and zipped again restores the same', async () => {
     await zipped(under('Gesundheit ä/2026/export (1)/'), 'STORE'),
     await zipped(under('export\\')),
     await zipped({ 'journal.json': resaved }),
+    await zipped({ 'Export.ZIP': bytes, '__MACOSX/._Export.ZIP': 'x' }),
+    await zipped({ 'mail.zip': await zipped({ 'histamine-journal-2026-05-27.zip': bytes, 'labs.zip': 'x' }, 'STORE') }),
   ]) {
     assert.deepEqual(await readBackup(again), await readBackup(bytes));
   }

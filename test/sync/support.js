@@ -5,6 +5,11 @@ import { startServer } from '../support/server.js';
 export const DATE = '2026-03-01';
 export const setDay = (fields) => [putRow('DayLog', { date: DATE, ...fields })];
 export const consent = () => [putRow('Profile', { consentedAt: new Date().toISOString() })];
+export const NOTHING_WAITING = { pending: 0, failed: 0 };
+
+export async function syncInTurn(...devices) {
+  for (const device of devices) await device.sync();
+}
 
 /**
  * A real server with one onboarded account, until the test ends.

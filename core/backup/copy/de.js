@@ -14,6 +14,7 @@ Ein Apostroph vor Text wie '- juckt verhindert, dass er als Formel oder Datum ge
 journal.json enthält dieselben Daten unverändert. Um dein Tagebuch in ein beliebiges Konto zurückzuholen, wähle diese
 ZIP-Datei unter Einstellungen, Alle Daten exportieren, Wiederherstellen. Änderungen an den CSV-Dateien werden nicht übernommen.
 `,
+  newerTable: 'Aus einer neueren App ({{table}})',
   table: {
     User: 'Konto',
     Profile: 'Profil',

@@ -14,6 +14,7 @@ An apostrophe before text such as '- itchy keeps a spreadsheet from reading it a
 journal.json holds the same data exactly. To bring your journal back, in any account, choose this ZIP
 under Settings, Export all data, Restore. Changes made to the CSV files are not restored.
 `,
+  newerTable: 'From a newer app ({{table}})',
   table: {
     User: 'Account',
     Profile: 'Profile',

@@ -14,6 +14,7 @@ Apostroful dinaintea unui text precum '- mâncărime îl împiedică să fie cit
 journal.json conține exact aceleași date. Ca să îți readuci jurnalul, în orice cont, alege această arhivă ZIP
 din Setări, Exportă toate datele, Restaurează. Modificările făcute în fișierele CSV nu sunt restaurate.
 `,
+  newerTable: 'Dintr-o aplicație mai nouă ({{table}})',
   table: {
     User: 'Cont',
     Profile: 'Profil',

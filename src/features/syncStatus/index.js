@@ -1,1 +1,5 @@
+import { loadOnDemand } from '@/shared/components';
+
 export { SyncBadge } from './components/SyncBadge';
+
+export const UnsentEntries = loadOnDemand(() => import('./screens').then((m) => m.UnsentEntries));

@@ -3,6 +3,6 @@ export const routes = [
     name: 'FailedChanges',
     path: 'sync-status',
     kind: 'page',
-    load: () => import('./screens/FailedChangesScreen').then((m) => m.FailedChangesScreen),
+    load: () => import('./screens').then((m) => m.FailedChangesScreen),
   },
 ];

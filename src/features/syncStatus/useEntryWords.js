@@ -1,30 +1,38 @@
 import { useTranslation } from 'react-i18next';
 import { factorName } from '#core/factors/index.js';
-import { foodName } from '#core/foods/index.js';
-import { symptomName } from '#core/wording/translator.js';
+import { foodName } from '#core/foods/names.js';
+import { recordOf } from '#core/schema/records.js';
+import { TABLES, isKnownTable } from '#core/schema/tables.js';
 import { useFormats } from '@/shared/hooks';
 import { useRecords } from '@/storage';
 
-/** Gives the function from a row to the `title` and `details` by which the user knows its entry. */
+/** Gives the function from a row to the `title` and `details` by which the user knows its entry, and its editor's `route`. */
 export function useEntryWords() {
   const { t } = useTranslation('syncStatus');
   const formats = useFormats();
   const factors = useRecords('Factor');
 
-  function nameOf({ table, rowId, payload }) {
-    if (table === 'Meal') return t(`terms:mealType.${payload.type}`);
-    if (table === 'Symptom') return symptomName(payload, t);
-    if (payload.foodId) return foodName(payload.foodId, formats.locale);
-    const factor = factors?.find(({ id }) => id === (table === 'Factor' ? rowId : payload.factorId));
+  function wordsFor({ refersTo, terms }, value) {
+    if (terms) return t(`terms:${terms}.${value}`);
+    if (refersTo === 'Food') return foodName(value, formats.locale);
+    if (!refersTo) return value;
+    const factor = factors?.find(({ id }) => id === value);
     return factor && factorName(factor, t);
   }
 
-  return (row) => {
-    const kind = t(`table.${row.table}`);
-    if (!row.payload) return { title: kind, details: t('failed.deletion') };
-    const { dayLogId, startDate, date = dayLogId ?? startDate, onset, time = onset } = row.payload;
-    const name = nameOf(row);
-    const details = [name && kind, date && formats.date(date), time].filter(Boolean).join(' · ');
-    return { title: name ?? kind, details };
+  return ({ table, rowId, op, payload }) => {
+    const kind = t([`table.${table}`, 'newerEntry']);
+    if (op === 'delete') return { title: kind, details: t('failed.deletion') };
+    if (!payload || !isKnownTable(table)) return { title: kind };
+
+    const { fields, namedBy, editor, single, dated } = TABLES[table];
+    const record = recordOf(table, rowId, payload);
+    const namingField = namedBy?.find((field) => record[field]);
+    const name = namingField && wordsFor(fields[namingField] ?? { refersTo: table }, record[namingField]);
+    const first = (type) => record[Object.keys(fields).find((field) => fields[field].type === type)];
+    // The profile's dates do not say when it was written.
+    const date = single && !dated ? null : first('date');
+    const details = [name && kind, date && formats.date(date), formats.time(first('time'))];
+    return { title: name ?? kind, details: details.filter(Boolean).join(' · '), route: editor?.(record) };
   };
 }

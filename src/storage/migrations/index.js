@@ -2,13 +2,14 @@ import { schemaVersion } from '#core/schema/version.js';
 import { readLocal, writeLocal } from '../localValues.js';
 import { addDeclaredTables } from './declaredTables.js';
 import { FIRST_SCHEMA } from './firstSchema.js';
+import { SECOND_SCHEMA } from './secondSchema.js';
 
 const DECLARED = 'schema.version';
 
 /** SQL scripts, oldest first. A file's `user_version` is how many of them it has had. Only ever append. */
-export const MIGRATIONS = [FIRST_SCHEMA];
+export const MIGRATIONS = [FIRST_SCHEMA, SECOND_SCHEMA];
 
-/** Runs inside the caller's transaction. Resolves true when an existing file was upgraded. */
+/** Runs inside the caller's transaction. */
 export async function migrate(sql, migrations) {
   const [{ user_version: version }] = await sql.all('PRAGMA user_version');
   if (version > migrations.length) throw new Error('This journal was saved by a newer version of the app');
@@ -18,5 +19,4 @@ export async function migrate(sql, migrations) {
     await addDeclaredTables(sql);
     await writeLocal(sql, DECLARED, schemaVersion());
   }
-  return version > 0 && version < migrations.length;
 }

@@ -1,4 +1,4 @@
-import { putRow, removeRow } from '#core/sync/changes.js';
+import { newRowId, putRow, removeRow } from '#core/sync/changes.js';
 
 // Few keys, so that devices often write the same row.
 const DATES = ['2026-03-01', '2026-03-02'];
@@ -6,7 +6,7 @@ const VERDICTS = ['tolerated', 'moderate', 'reaction'];
 
 /**
  * What a user may do, as changes to what their device shows. Every `serial()` is new, so a value names its write.
- * @type {Record<string, (context: {choose: Function, shown: Function, serial: () => number}) => object[]>}
+ * @type {Record<string, (context: {choose: Function, shown: Function, serial: () => number, undo: object[]}) => object[]>}
  */
 export const EDITS = {
   setSleep: ({ choose, serial }) => [putRow('DayLog', { date: choose(DATES), sleepHours: serial() / 77 })],
@@ -25,6 +25,7 @@ export const EDITS = {
   },
   editMeal: ({ shown, serial }) => shown('Meal').map((id) => putRow('Meal', { note: `note ${serial()}` }, id)),
   removeMeal: ({ shown }) => shown('Meal').map((id) => removeRow('Meal', id)),
+  undoRemoval: ({ undo }) => undo,
 
   addItem: ({ shown, serial }) =>
     shown('Meal').map((mealId) => putRow('MealItem', { mealId, freeText: `food ${serial()}` })),
@@ -48,4 +49,14 @@ export const EDITS = {
       putRow('ReintroCheck', { reintroductionId, dayIndex: 0, note: `check ${serial()}` }),
     ),
   removeTest: ({ shown }) => shown('Reintroduction').map((id) => removeRow('Reintroduction', id)),
+};
+
+/** What only the newer app can do. */
+export const NEWER_EDITS = {
+  setPlace: ({ shown, serial }) => shown('Meal').map((id) => putRow('Meal', { place: `place ${serial()}` }, id)),
+  clearPlace: ({ shown }) => shown('Meal').map((id) => putRow('Meal', { place: null }, id)),
+  reheat: ({ shown }) => shown('Meal').map((id) => putRow('Meal', { freshness: 'reheated' }, id)),
+  addPhoto: ({ shown, serial }) =>
+    shown('Meal').map((mealId) => putRow('MealPhoto', { mealId, caption: `photo ${serial()}` }, newRowId())),
+  removePhoto: ({ shown }) => shown('MealPhoto').map((id) => removeRow('MealPhoto', id)),
 };

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
+import { upgradedSync } from './releases.js';
 
 const SYNC_TABLES = ['syncRows', 'syncLog'];
+
+const isOfNewerApp = ({ table, payload = {} }) =>
+  table === 'MealPhoto' || 'place' in payload || payload.freshness === 'reheated';
 
 /** The real server's sync routes for one account, without a socket in between. */
 export function accountOn(server, { token, user }) {
@@ -14,12 +18,20 @@ export function accountOn(server, { token, user }) {
     throw Object.assign(new Error(reply.body), { status: reply.statusCode });
   }
 
+  const older = {
+    push: (body) => call({ method: 'POST', body }),
+    pull: (since) => call({ method: 'GET', query: since ? { since } : {} }),
+  };
+  let release = older;
+
   return {
     id: user.id,
     userRow,
     backUp,
-    push: (body) => call({ method: 'POST', body }),
-    pull: (since) => call({ method: 'GET', query: since ? { since } : {} }),
+    push: (body) => release.push(body),
+    pull: (since) => release.pull(since),
+    upgradeServer: () => void (release = upgradedSync(server, user.id, userRow)),
+    isOnOlderServer: () => release === older,
     rows: async () => (await stored('syncRows')).map(({ body }) => JSON.parse(body)),
     async restore(backup) {
       await server.db.updateTable('users').set(backup.user).where('id', '=', user.id).execute();
@@ -60,15 +72,13 @@ export function faultyTransport(account, world, { onMeanwhile, onConfirmed }) {
 
   return {
     async push(body) {
+      world.pushes += 1;
       const reply = await carry(() => account.push(body));
-      world.checkLater(() =>
-        assert.deepEqual(
-          reply.results.filter(({ ok }) => !ok),
-          [],
-          'a valid op was refused',
-        ),
-      );
-      onConfirmed(body.ops);
+      const refused = body.ops.filter((_, index) => !reply.results[index].ok);
+      const valid = refused.filter((op) => !(account.isOnOlderServer() && isOfNewerApp(op)));
+      world.checkLater(() => assert.deepEqual(valid, [], 'a valid op was refused'));
+      world.count('waited', refused.length);
+      onConfirmed(body.ops.filter((op) => !refused.includes(op)));
       return reply;
     },
     async pull(since) {

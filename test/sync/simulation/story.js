@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { EDITS } from './edits.js';
+import { EDITS, NEWER_EDITS } from './edits.js';
 
 const HOUR_MS = 3_600_000;
 const weighted = (...choices) => fc.oneof(...choices.map(([weight, arbitrary]) => ({ weight, arbitrary })));
@@ -7,7 +7,12 @@ const step = (kind, fields = {}) => fc.record({ kind: fc.constant(kind), ...fiel
 
 /** The first three devices belong to one user. The last is someone else's, and writes the same keyed ids. */
 const device = fc.constantFrom(0, 0, 0, 1, 1, 1, 2, 2, 3);
-const edit = fc.record({ name: fc.constantFrom(...Object.keys(EDITS)), pick: fc.nat(11) });
+// More often than the rest, so that deletes meet edits in most stories.
+const AROUND_DELETES = ['removeMeal', 'undoRemoval', 'undoRemoval', 'editMeal', 'addItem'];
+const edit = fc.record({
+  name: fc.constantFrom(...Object.keys({ ...EDITS, ...NEWER_EDITS }), ...AROUND_DELETES),
+  pick: fc.nat(11),
+});
 /** How many SQL statements the device survives. */
 const crashAfter = (most) => weighted([5, fc.constant(null)], [1, fc.noBias(fc.nat(most))]);
 
@@ -23,6 +28,9 @@ const steps = weighted(
   [1, step('deliverLate')],
   [1, step('backUp')],
   [1, step('restore')],
+  [2, step('deleteAndUndo', { device, pick: fc.nat(11), syncing: fc.array(device, { maxLength: 2 }) })],
+  [1, step('upgradeServer')],
+  [1, step('upgradeDevice', { device })],
   [1, step('forge', { device })],
   [1, step('setClock', { device, error: fc.integer({ min: -72 * HOUR_MS, max: 72 * HOUR_MS }) })],
 );

@@ -8,7 +8,7 @@ const addedByTable = ({ tables }) =>
   Object.fromEntries(Object.entries(tables).flatMap(([table, { added }]) => (added > 0 ? [[table, added]] : [])));
 
 /** @param {{restore: ReturnType<import('../hooks/useRestore').useRestore>}} props */
-export function RestorePreview({ restore: { step, name, exportedAt, preview, fraction, failed, confirm, cancel } }) {
+export function RestorePreview({ restore: { step, name, exportedAt, preview, fraction, failed, restoreNow, cancel } }) {
   const { t } = useTranslation('backup');
   const formats = useFormats();
   const hasNews = preview.added + preview.updated > 0;
@@ -27,13 +27,17 @@ export function RestorePreview({ restore: { step, name, exportedAt, preview, fra
       {preview.added > 0 && <CountList label={t('preview.list')} counts={addedByTable(preview)} />}
       {outcome('updated')}
       {outcome('unchanged')}
+      {outcome('outdated')}
       {outcome('deleted')}
+      <AppText variant="small" tone="muted">
+        {t('preview.neverRestored')}
+      </AppText>
       {failed && <Callout tone="danger" text={t('restore.failed')} />}
       {step === 'restoring' ? (
         <Progress label={t('restore.working')} fraction={fraction} />
       ) : (
         <>
-          {hasNews && <ActionButton label={t('restore.confirm')} onPress={confirm} />}
+          {hasNews && <ActionButton label={t('restore.confirm')} onPress={restoreNow} />}
           <ActionButton variant="secondary" label={t(hasNews ? 'common:cancel' : 'common:close')} onPress={cancel} />
         </>
       )}

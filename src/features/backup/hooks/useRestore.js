@@ -9,7 +9,7 @@ import { useProgress } from './useProgress';
 const READING_SHARE = 0.6;
 const IDLE = { step: 'idle' };
 
-/** The steps are idle, reading, refused, preview and restoring. Only `confirm` writes anything. */
+/** The steps are idle, reading, refused, preview and restoring. Only `restoreNow` writes anything. */
 export function useRestore() {
   const { t } = useTranslation('backup');
   const store = useStore();
@@ -36,7 +36,7 @@ export function useRestore() {
     }
   }
 
-  async function confirm() {
+  async function restoreNow() {
     setFraction(0);
     setState({ ...state, step: 'restoring', failed: false });
     try {
@@ -48,5 +48,5 @@ export function useRestore() {
     }
   }
 
-  return { ...state, fraction, choose, confirm, cancel: () => setState(IDLE) };
+  return { ...state, fraction, choose, restoreNow, cancel: () => setState(IDLE) };
 }

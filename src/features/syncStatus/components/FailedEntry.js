@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { removeRow } from '#core/sync/changes.js';
-import { TABLES } from '#core/schema/tables.js';
+import { declarationOf } from '#core/schema/tables.js';
 import { ActionButton, AppText, Cluster, Panel } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { useSave } from '@/storage';
 
-/** @param {{failure: import('@/storage/outbox').FailedEntry, title: string, details: string, reason?: string, onRetry: () => void}} props */
-export function FailedEntry({ failure: { row, problem }, title, details, reason, onRetry }) {
+/**
+ * @param {{failure: import('@/storage/unsentEntries').UnsentEntry, title: string, details?: string, route?: Array,
+ *   reason?: string, onRetry: () => void}} props
+ */
+export function FailedEntry({ failure: { row, problem }, title, details, route, reason, onRetry }) {
   const { t } = useTranslation('syncStatus');
   const go = useGo();
   const save = useSave();
 
-  const route = row.payload && TABLES[row.table].editor?.({ id: row.rowId, ...row.payload });
-  const canDelete = row.payload && !TABLES[problem.table].keyed;
+  const canDelete = row.payload && !declarationOf(problem.table).keyed;
 
   const action = (name, variant, onPress) => (
     <ActionButton

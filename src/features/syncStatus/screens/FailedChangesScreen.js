@@ -7,19 +7,20 @@ import { useLive, useStore } from '@/storage';
 import { OUTBOX } from '@/storage/outbox';
 import { useSyncNow, useSyncStatus } from '@/sync';
 import { FailedEntry } from '../components/FailedEntry';
+import { KeptEntries } from '../components/KeptEntries';
+import { MOST_SHOWN, ShownOfTotal } from '../components/ShownOfTotal';
+import { UnsentEntries } from '../components/UnsentEntries';
 import { useEntryWords } from '../useEntryWords';
 import { useStanding } from '../useStanding';
-
-const MOST_SHOWN = 50;
-// Refusals for which the entry itself is not at fault.
-const SERVER_REASONS = { unknown_field: 'olderServer', unknown_table: 'olderServer', account_full: 'accountFull' };
 
 export function FailedChangesScreen() {
   const { t } = useTranslation('syncStatus');
   return (
     <Page back title={t('title')}>
       <Standing />
+      <KeptEntries />
       <Failures />
+      <UnsentEntries />
     </Page>
   );
 }
@@ -60,9 +61,7 @@ function Failures() {
   if (!failures?.length) return null;
 
   const reasons = failures.map(({ problem }) =>
-    SERVER_REASONS[problem.code]
-      ? t(`failed.${SERVER_REASONS[problem.code]}`, { limit: problem.limit })
-      : problemText(problem),
+    problem.code === 'account_full' ? t('failed.accountFull', { limit: problem.limit }) : problemText(problem),
   );
   const sharedReason = failures.length > 1 && new Set(reasons).size === 1 ? reasons[0] : undefined;
   const retry = (entry) => outbox.retry(entry).catch(() => showNotice({ message: t('save.failed'), tone: 'error' }));
@@ -82,11 +81,7 @@ function Failures() {
           onRetry={() => retry(failure.entry)}
         />
       ))}
-      {failed > MOST_SHOWN && (
-        <AppText variant="small" tone="muted">
-          {t('failed.partial', { shown: MOST_SHOWN, total: failed })}
-        </AppText>
-      )}
+      <ShownOfTotal shown={failures.length} total={failed} />
     </Section>
   );
 }

@@ -33,9 +33,20 @@ export default {
     partial: 'Du siehst die neuesten {{shown}} von {{total}}.',
     accountFull:
       'Dein Konto hat seine Grenze von {{limit}} MB erreicht. Lösche Einträge oder bitte den Betreiber deines Servers um mehr Platz und versuch es dann erneut.',
-    olderServer:
-      'Der Server kennt diese Art von Eintrag noch nicht. Sende ihn erneut, sobald der Server aktualisiert wurde.',
   },
+  waiting: {
+    heading: 'Noch nicht gesendet',
+    refused: 'Der Server hat den Eintrag abgelehnt.',
+    olderServer: 'Der Server braucht dafür ein Update. Danach wird der Eintrag von selbst gesendet.',
+  },
+  kept: {
+    heading: 'Trotz Löschen behalten',
+    notice: 'Ein Eintrag wurde auf einem Gerät gelöscht, aber später auf einem anderen geändert. Er bleibt erhalten.',
+    text: 'Diese Einträge wurden auf einem Gerät gelöscht und später auf einem anderen geändert. Was nicht bleiben soll, lässt sich öffnen und erneut löschen.',
+    show: 'Anzeigen',
+    dismiss: 'Verstanden',
+  },
+  newerEntry: 'Eintrag aus einer neueren App',
   table: {
     Profile: 'Profil',
     DayLog: 'Tageswerte',
@@ -45,6 +56,8 @@ export default {
     Factor: 'Faktor',
     FactorValue: 'Eintrag zu einem Faktor',
     Dose: 'Einnahme',
+    MedicinePlan: 'Einnahmeplan',
+    DoseMark: 'Geplante Einnahme',
     Tolerance: 'Persönliche Verträglichkeit',
     Reintroduction: 'Wiedereinführung',
     ReintroCheck: 'Tageseintrag im Test',

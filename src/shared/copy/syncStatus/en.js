@@ -32,8 +32,20 @@ export default {
     partial: 'Showing the latest {{shown}} of {{total}}.',
     accountFull:
       'Your account has reached its limit of {{limit}} MB. Delete entries or ask whoever runs your server for more space, then retry.',
-    olderServer: 'The server does not know this kind of entry yet. Retry once it has been updated.',
   },
+  waiting: {
+    heading: 'Waiting to be sent',
+    refused: 'The server refused it.',
+    olderServer: 'The server needs an update for this. It is then sent by itself.',
+  },
+  kept: {
+    heading: 'Kept after a delete',
+    notice: 'An entry deleted on one device was changed later on another, so it was kept.',
+    text: 'These were deleted on one device and changed later on another. If you do not want one, open it and delete it again.',
+    show: 'Show',
+    dismiss: 'Got it',
+  },
+  newerEntry: 'Entry from a newer app',
   table: {
     Profile: 'Profile',
     DayLog: 'Values for the day',
@@ -43,6 +55,8 @@ export default {
     Factor: 'Factor',
     FactorValue: 'Factor entry',
     Dose: 'Dose',
+    MedicinePlan: 'Medicine plan',
+    DoseMark: 'Planned dose',
     Tolerance: 'Personal tolerance',
     Reintroduction: 'Reintroduction',
     ReintroCheck: 'Check-in',

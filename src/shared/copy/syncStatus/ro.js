@@ -33,8 +33,20 @@ export default {
     partial: 'Vezi ultimele {{shown}} din {{total}}.',
     accountFull:
       'Contul tău a atins limita de {{limit}} MB. Șterge însemnări sau cere mai mult spațiu administratorului serverului, apoi retrimite.',
-    olderServer: 'Serverul nu cunoaște încă acest tip de însemnare. Retrimite după ce este actualizat.',
   },
+  waiting: {
+    heading: 'Încă netrimise',
+    refused: 'Serverul a refuzat înregistrarea.',
+    olderServer: 'Serverul are nevoie de o actualizare. Apoi înregistrarea se trimite singură.',
+  },
+  kept: {
+    heading: 'Păstrate după ștergere',
+    notice: 'O înregistrare ștearsă pe un dispozitiv a fost modificată mai târziu pe altul, așa că a fost păstrată.',
+    text: 'Acestea au fost șterse pe un dispozitiv și modificate mai târziu pe altul. Dacă nu vrei una dintre ele, deschide-o și șterge-o din nou.',
+    show: 'Arată',
+    dismiss: 'Am înțeles',
+  },
+  newerEntry: 'Înregistrare dintr-o aplicație mai nouă',
   table: {
     Profile: 'Profil',
     DayLog: 'Valorile zilei',
@@ -44,6 +56,8 @@ export default {
     Factor: 'Factor',
     FactorValue: 'Însemnare pentru un factor',
     Dose: 'Doză',
+    MedicinePlan: 'Plan de administrare',
+    DoseMark: 'Doză planificată',
     Tolerance: 'Toleranță personală',
     Reintroduction: 'Reintroducere',
     ReintroCheck: 'Însemnare zilnică din test',
