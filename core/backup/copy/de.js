@@ -25,6 +25,8 @@ ZIP-Datei unter Einstellungen, Alle Daten exportieren, Wiederherstellen. Änderu
     Factor: 'Faktoren und Medikamente',
     FactorValue: 'Einträge zu Faktoren',
     Dose: 'Einnahmen',
+    DoseMark: 'Ausgelassene Einnahmen',
+    MedicinePlan: 'Einnahmepläne',
     Tolerance: 'Eigene Verträglichkeiten',
     Reintroduction: 'Wiedereinführungen',
     ReintroCheck: 'Check-ins',

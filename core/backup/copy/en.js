@@ -25,6 +25,8 @@ under Settings, Export all data, Restore. Changes made to the CSV files are not 
     Factor: 'Factors and medicines',
     FactorValue: 'Factor entries',
     Dose: 'Doses',
+    DoseMark: 'Skipped doses',
+    MedicinePlan: 'Medicine plans',
     Tolerance: 'Personal tolerances',
     Reintroduction: 'Reintroductions',
     ReintroCheck: 'Check-ins',

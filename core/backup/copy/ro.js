@@ -25,6 +25,8 @@ din Setări, Exportă toate datele, Restaurează. Modificările făcute în fiș
     Factor: 'Factori și medicamente',
     FactorValue: 'Înregistrări de factori',
     Dose: 'Doze',
+    DoseMark: 'Doze omise',
+    MedicinePlan: 'Planuri de administrare',
     Tolerance: 'Toleranțe personale',
     Reintroduction: 'Reintroduceri',
     ReintroCheck: 'Verificări zilnice',

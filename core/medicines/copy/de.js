@@ -1,0 +1,26 @@
+export default {
+  asNeeded: 'bei Bedarf',
+  onceADay: '1× täglich',
+  timesADay: '{{times}}× täglich',
+  aDay: 'täglich',
+  oneDose: '1 Dosis',
+  someDays: 'an manchen Tagen',
+  everyDays_one: 'jeden Tag',
+  everyDays_other: 'alle {{count}} Tage',
+  onWeekdays: 'am {{days}}',
+  before: {
+    meals: 'vor den Mahlzeiten',
+    breakfast: 'vor dem Frühstück',
+    lunch: 'vor dem Mittagessen',
+    dinner: 'vor dem Abendessen',
+    snack: 'vor einem Snack',
+  },
+  part: {
+    night: 'nachts',
+    morning: 'morgens',
+    midday: 'mittags',
+    afternoon: 'nachmittags',
+    evening: 'abends',
+    lateEvening: 'spätabends',
+  },
+};

@@ -1,0 +1,26 @@
+export default {
+  asNeeded: 'as needed',
+  onceADay: 'once a day',
+  timesADay: '{{times}}× a day',
+  aDay: 'a day',
+  oneDose: '1 dose',
+  someDays: 'on some days',
+  everyDays_one: 'every day',
+  everyDays_other: 'every {{count}} days',
+  onWeekdays: 'on {{days}}',
+  before: {
+    meals: 'before meals',
+    breakfast: 'before breakfast',
+    lunch: 'before lunch',
+    dinner: 'before dinner',
+    snack: 'before a snack',
+  },
+  part: {
+    night: 'at night',
+    morning: 'in the morning',
+    midday: 'at midday',
+    afternoon: 'in the afternoon',
+    evening: 'in the evening',
+    lateEvening: 'in the late evening',
+  },
+};

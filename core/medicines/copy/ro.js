@@ -1,0 +1,27 @@
+export default {
+  asNeeded: 'la nevoie',
+  onceADay: 'o dată pe zi',
+  timesADay: '{{times}}× pe zi',
+  aDay: 'pe zi',
+  oneDose: '1 doză',
+  someDays: 'în unele zile',
+  everyDays_one: 'în fiecare zi',
+  everyDays_few: 'la fiecare {{count}} zile',
+  everyDays_other: 'la fiecare {{count}} de zile',
+  onWeekdays: 'în fiecare {{days}}',
+  before: {
+    meals: 'înainte de mese',
+    breakfast: 'înainte de micul dejun',
+    lunch: 'înainte de prânz',
+    dinner: 'înainte de cină',
+    snack: 'înainte de o gustare',
+  },
+  part: {
+    night: 'noaptea',
+    morning: 'dimineața',
+    midday: 'la prânz',
+    afternoon: 'după-amiaza',
+    evening: 'seara',
+    lateEvening: 'seara târziu',
+  },
+};
