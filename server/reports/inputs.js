@@ -7,6 +7,7 @@
 export const UNDATED_INPUTS = {
   Profile: { fields: ['locale', 'tracksCycle', 'dietSince'] },
   Factor: { fields: ['name', 'kind'], usedThrough: 'factorId' },
+  MedicinePlan: { fields: [] },
   Tolerance: { fields: [] },
   Reintroduction: { fields: [] },
   ReintroCheck: { fields: [] },
