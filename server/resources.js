@@ -5,6 +5,7 @@ import { createSessionCheck } from './auth/sessions.js';
 import { routes as billing } from './billing/routes.js';
 import { routes as health } from './health/routes.js';
 import { ignoreTypeOfEmptyBody } from './http/emptyBodies.js';
+import { letShortRequestsGoFirst } from './http/shortFirst.js';
 import { routes as operator } from './operator/routes.js';
 import { routes as reports } from './reports/routes.js';
 import { routes as scans } from './scans/routes.js';
@@ -15,6 +16,7 @@ const RESOURCES = [account, assistant, auth, billing, health, operator, reports,
 
 /** The whole API, as a Fastify plugin. */
 export async function addResources(api) {
+  letShortRequestsGoFirst(api);
   api.addHook('onRequest', createSessionCheck(api));
   api.addHook('onRequest', ignoreTypeOfEmptyBody);
   for (const routes of RESOURCES) await api.register(routes);
