@@ -2,10 +2,9 @@ import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { foldText } from '#core/language/typedInput.js';
-import { errorCodeOf } from '@/shared/api';
 import { ActionButton, Callout, Field, ListRow, Page, RowGroup } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
-import { useCall } from '../hooks/useCall';
+import { useAccountDeletion } from '../hooks/useAccountDeletion';
 import { useSession } from '../hooks/useSession';
 
 // A keyboard without umlauts writes LÖSCHEN as LOESCHEN.
@@ -14,8 +13,8 @@ const spelling = (text) => foldText(text).replace('oe', 'o');
 export function DeleteAccountScreen() {
   const { t } = useTranslation('account');
   const go = useGo();
-  const { account, deleteAccount } = useSession();
-  const { run, busy, failure, error } = useCall();
+  const { account } = useSession();
+  const { start, busy, outcome } = useAccountDeletion();
   const [typed, setTyped] = useState('');
   const word = t('deletion.word');
 
@@ -25,7 +24,7 @@ export function DeleteAccountScreen() {
       label={t('deletion.action')}
       busy={busy}
       disabled={spelling(typed) !== spelling(word)}
-      onPress={() => run(deleteAccount)}
+      onPress={start}
     />
   );
 
@@ -44,7 +43,7 @@ export function DeleteAccountScreen() {
       <Field
         label={t('deletion.label', { word })}
         value={typed}
-        error={error && t(`deletion.failure.${errorCodeOf(failure)}`, error)}
+        error={outcome && t(`deletion.failure.${outcome}`)}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -177,10 +177,10 @@ export default {
     label: 'Tippe zur Bestätigung „{{word}}“',
     action: 'Mein Konto löschen',
     failure: {
-      offline:
-        'Zum Löschen brauchst du eine Verbindung. Von diesem Gerät wurde nichts entfernt. Versuch es erneut, wenn du online bist.',
-      timeout:
-        'Der Server hat das Löschen nicht bestätigt, deshalb wurde von diesem Gerät nichts entfernt. Versuch es erneut.',
+      notSent:
+        'Zum Löschen brauchst du eine Verbindung zum Server. Es wurde nichts gelöscht. Versuch es erneut, wenn du online bist.',
+      unconfirmed:
+        'Vom Server kam keine Bestätigung. Dein Konto ist vielleicht schon gelöscht; dann wird das Tagebuch bei der nächsten Verbindung auch von diesem Gerät entfernt. Versuch es zur Sicherheit erneut.',
     },
   },
   privacy: {

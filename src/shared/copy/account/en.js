@@ -160,8 +160,9 @@ export default {
     label: 'Type {{word}} to confirm',
     action: 'Delete my account',
     failure: {
-      offline: 'Deleting needs a connection. Nothing was removed from this device. Try again when you are online.',
-      timeout: 'The server did not confirm the deletion, so nothing was removed from this device. Try again.',
+      notSent: 'Deleting needs a connection to the server. Nothing was deleted. Try again when you are online.',
+      unconfirmed:
+        'The server did not confirm, so your account may already be deleted. If it is, this device is cleared when it next connects. Try again to be sure.',
     },
   },
   privacy: {

@@ -168,9 +168,9 @@ export default {
     label: 'Scrie {{word}} ca să confirmi',
     action: 'Șterge-mi contul',
     failure: {
-      offline:
-        'Ștergerea are nevoie de conexiune. Nu s-a șters nimic de pe acest dispozitiv. Încearcă din nou când ești online.',
-      timeout: 'Serverul nu a confirmat ștergerea, așa că nu s-a șters nimic de pe acest dispozitiv. Încearcă din nou.',
+      notSent: 'Ștergerea are nevoie de conexiune la server. Nu s-a șters nimic. Încearcă din nou când ești online.',
+      unconfirmed:
+        'Serverul nu a confirmat, așa că e posibil să fie deja șters contul tău. Dacă da, jurnalul dispare și de pe acest dispozitiv la următoarea conectare. Încearcă din nou, pentru siguranță.',
     },
   },
   privacy: {
