@@ -2,7 +2,8 @@ import { allergensIn, effectiveRating, foodById, foodName, searchFoods } from '.
 import { foodNotes } from '../foods/wording.js';
 import { holds, leavingOut, ratingOf, troubleIn } from '../foods/judge.js';
 import { nameInSentence, nameList } from '../foods/sentences.js';
-import { describeSuspect } from '../patterns/index.js';
+import { dateText } from '../wording/format.js';
+import { findingAbout } from './findings.js';
 import { alternativesTo } from './suggestions.js';
 
 const MOST_NAMED = 5;
@@ -54,9 +55,9 @@ function reasonSentences(food, question, user) {
     : [t(food.listRating === 'safe' ? 'reason.none' : 'reason.unknown')];
 }
 
-function journalSentence(foodId, { t, language, days, patterns }) {
-  const suspect = patterns.suspects.find(({ items }) => items.some((item) => item.foodId === foodId));
-  if (suspect) return t('journal.suspect', { finding: describeSuspect(suspect, language).sentence });
+function journalSentence(foodId, { t, language, days, standingOut }) {
+  const finding = findingAbout(foodId, standingOut);
+  if (finding) return t('journal.finding', { date: dateText(standingOut.since, language), finding: finding.sentence });
   const count = days.filter(({ meals }) =>
     meals.some(({ items }) => items.some((item) => item.foodId === foodId)),
   ).length;

@@ -1,12 +1,10 @@
-import { isBadDay } from '../journal/days.js';
+import { isBadDay, isLoggedDay } from '../journal/days.js';
 import { FOODS, RATING_OF_VERDICT, foodById } from '../foods/index.js';
 import { dateText } from '../wording/format.js';
 import { ratingOf } from '../foods/judge.js';
 import { nameList } from '../foods/sentences.js';
-import { describeComparison, describeSuspect, strongestComparisons } from '../patterns/index.js';
 import { foodsToAvoidIn, mealIdeas, safeFoodsIn } from './suggestions.js';
 
-const MOST_FINDINGS = 3;
 const MOST_LISTED = 15;
 
 const bullets = (lines) => lines.map((line) => `• ${line}`).join('\n');
@@ -15,23 +13,26 @@ const capitalised = (line) => line[0].toUpperCase() + line.slice(1);
 const countAvoided = ({ t, verdicts }) =>
   t('tolerances.list', { avoided: FOODS.filter(({ id }) => ratingOf(id, verdicts) === 'avoid').length });
 
-/** Counts from the pattern rules, and never a cause. With too little data, no food is named at all. */
-export function badDayParagraphs({ t, language, days, patterns }) {
-  const { loggedDays, badDays, suspects, comparisons } = patterns;
-  if (loggedDays === 0) return [[t('badDays.nothingLogged')]];
-  const logged = t('badDays.logged', { count: loggedDays });
-  if (badDays === 0) return [[logged, t('badDays.none')]];
-
+function recentBadDays({ t, language, days }) {
+  const count = days.filter(isLoggedDay).length;
+  if (count === 0) return [t('badDays.nothingLogged')];
   const dates = days.filter(isBadDay).map(({ date }) => dateText(date, language, 'dayMonth'));
-  const counts = [logged, t('badDays.some', { count: badDays, dates: dates.join(', ') })];
-  const findings = [
-    ...suspects.slice(0, MOST_FINDINGS).map((suspect) => describeSuspect(suspect, language)),
-    ...strongestComparisons(comparisons)
-      .filter((comparison) => comparison.standsOut)
-      .map((comparison) => describeComparison(comparison, language)),
+  const bad =
+    dates.length > 0 ? t('badDays.some', { count: dates.length, dates: dates.join(', ') }) : t('badDays.none');
+  return [t('badDays.logged', { count }), bad];
+}
+
+/** Only what stands out, in counts. What could be chance is never named. */
+export function badDayParagraphs(user) {
+  const { t, language, days, standingOut } = user;
+  const { since, findings } = standingOut;
+  if (findings.length === 0) return [[...recentBadDays(user), days.some(isLoggedDay) && t('badDays.noPattern')]];
+  const heading = t('badDays.standingOut', { date: dateText(since, language) });
+  return [
+    [`${heading}\n${bullets(findings.map(({ sentence }) => sentence))}`],
+    [t('badDays.noProof')],
+    recentBadDays(user),
   ];
-  if (findings.length === 0) return [[...counts, t('badDays.noPattern')]];
-  return [counts, [bullets(findings.map((finding) => finding.sentence))], [t('badDays.noProof')]];
 }
 
 export function toleranceParagraphs(user) {

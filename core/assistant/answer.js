@@ -1,5 +1,4 @@
 import { allergensOf, foodById, foodName, verdictsByFood } from '../foods/index.js';
-import { findPatterns } from '../patterns/index.js';
 import { createTranslator } from '../wording/translator.js';
 import { RATINGS, languageOf } from '../schema/choices.js';
 import { foodParagraph, ratingAsked, ratingSentences, unratedParagraph } from './aboutFoods.js';
@@ -10,6 +9,7 @@ import de from './copy/de.js';
 import en from './copy/en.js';
 import ro from './copy/ro.js';
 import { soundsLikeEmergency } from './emergency.js';
+import { standingOutAmong } from './findings.js';
 import { understand, wantsIdeas } from './understand.js';
 
 /**
@@ -18,13 +18,12 @@ import { understand, wantsIdeas } from './understand.js';
  * @property {string} text
  * @property {string} ratings The sentences of `text` that rate the foods asked about.
  * @property {boolean} emergency
- * @property {boolean} fixed It holds advice on safety, which no model may reword.
+ * @property {boolean} fixed It holds advice on safety or a finding's counts, which no model may reword.
  * @property {{id: string, name: string, rating: string}[]} foods
  */
 
 const MOST_IN_FULL = 3;
 const MOST_UNRATED = 3;
-const NO_PATTERNS = { loggedDays: 0, badDays: 0, suspects: [], comparisons: [] };
 
 const translatorFor = createTranslator({ en, ro, de });
 
@@ -34,17 +33,16 @@ const textOf = (paragraphs) =>
     .filter(Boolean)
     .join('\n\n');
 
-function userFrom({ locale, profile, tolerances, logs }) {
+function userFrom({ locale, profile, tolerances, logs, standingOut }) {
   const language = languageOf(locale);
   const days = recentDays(logs);
-  const period = { from: days[0]?.date, to: days.at(-1)?.date };
   return {
     language,
     t: translatorFor(language),
     verdicts: verdictsByFood(tolerances),
     allergens: allergensOf(profile, language),
     days,
-    patterns: days.length > 0 ? findPatterns({ profile, days, factors: [] }, period) : NO_PATTERNS,
+    standingOut: standingOut ?? standingOutAmong(days, profile, locale),
   };
 }
 
@@ -131,11 +129,13 @@ export function answerQuestion(request) {
   // Whoever may be in danger, or is allergic to it, is not told that a food is safe.
   const warnings = question.present.filter((id) => ratingAsked(id, question, user) === 'avoid');
   const referred = () => [[referral], ...warnings.map((id) => ratingSentences(id, question, user))];
+  const text = textOf(referral ? referred() : body);
+  const quotesFinding = user.standingOut.findings.some(({ sentence }) => text.includes(sentence));
   return {
     kind: emergency ? 'emergency' : kind,
-    text: textOf(referral ? referred() : body),
+    text,
     ratings: textOf(ratings),
-    fixed: Boolean(referral) || question.cautions.length > 0,
+    fixed: Boolean(referral) || question.cautions.length > 0 || quotesFinding,
     emergency,
     foods: question.present.map((id) => ({
       id,

@@ -10,7 +10,7 @@ const answer = (message, context = {}, previousMessages = []) =>
   answerQuestion({ ...contextSchema.parse(context), message, previousMessages });
 const own = (verdicts) => ({ tolerances: Object.entries(verdicts).map(([foodId, verdict]) => ({ foodId, verdict })) });
 
-/** Rice every day. On `badDays`, chicken too, and a strong headache that evening. */
+/** Rice every day. On `badDays`, chicken too, and a strong headache two hours later. */
 const journal = (badDays, length = 14) => ({
   logs: Array.from({ length }, (_, day) => {
     const bad = badDays.includes(day);
@@ -18,7 +18,7 @@ const journal = (badDays, length = 14) => ({
     return {
       date: shiftDate('2026-03-01', day),
       meals: [{ type: 'lunch', time: '12:00', items }],
-      symptoms: bad ? [{ type: 'headache', intensity: 4, onset: '18:00' }] : [],
+      symptoms: bad ? [{ type: 'headache', intensity: 4, onset: '14:00' }] : [],
     };
   }),
 });
@@ -41,11 +41,11 @@ it('credits no personal tolerance for a dish without the food that it is about',
   );
 });
 
-it('suggests no food that the user reacts to, is allergic to, or ate before bad days', () => {
+it('suggests no food that the user reacts to, is allergic to, or that stands out', () => {
   assert.match(answer('lunch ideas').text, /Chicken, rice/);
   assert.doesNotMatch(answer('lunch ideas', own({ rice: 'reaction' })).text, /\brice and/);
   assert.doesNotMatch(answer('lunch ideas', { profile: { allergies: 'Chicken, penicillin' } }).text, /chicken/i);
-  assert.doesNotMatch(answer('lunch ideas', journal([1, 5, 9])).text, /chicken/i);
+  assert.doesNotMatch(answer('lunch ideas', journal([1, 4, 7, 9, 12])).text, /chicken/i);
 });
 
 it('warns of an allergy without changing the rating', () => {
@@ -93,15 +93,26 @@ it('offers no fish to someone who reacts to fish, unless they tolerate that one'
   assert.doesNotMatch(answer('Which nuts can I eat?', own({ nuts: 'reaction' })).text, /macadamia/i);
 });
 
-it('gives counts for what came before bad days, and leaves a daily food alone', () => {
-  const { text } = answer('What came before my bad days?', journal([1, 5, 9]));
-  assert.match(text, /Chicken: Eaten before 3 of 3 bad days and 0 of 11 other days/);
+it('gives counts for what stands out in the days sent, and leaves a daily food alone', () => {
+  const { text } = answer('What came before my bad days?', journal([1, 4, 7, 9, 12]));
+  assert.match(text, /Chicken: A reaction followed 5 of 5 meals with chicken, and 0 of 9 without/);
   assert.doesNotMatch(text, /rice/i);
 });
 
-it('names no food after only two bad days, nor for days more than 14 back', () => {
-  assert.match(answer('What are my triggers?', journal([1, 5])).text, /No food stands apart/);
-  assert.match(answer('What are my triggers?', journal([1, 5, 9], 30)).text, /no bad day/);
+it('names no food that could be chance, nor one from more than 14 days back', () => {
+  for (const logs of [journal([1, 5]), journal([1, 4, 7, 9, 12], 30)]) {
+    assert.match(answer('What are my triggers?', logs).text, /Nothing in your journal stands out/);
+  }
+});
+
+it('quotes the findings that the device sends word for word, also for a dish that holds the food', () => {
+  const sentence = 'Tomato: A reaction followed 9 of 12 meals with tomato, and 11 of 240 without. Stands out.';
+  const standingOut = { since: '2025-10-01', findings: [{ foodIds: ['tomato'], sentence }] };
+  for (const message of ['What are my triggers?', 'Can I eat pizza?']) {
+    const { text, fixed } = answer(message, { ...journal([1, 4, 7, 9, 12]), standingOut });
+    assert.ok(fixed && text.includes(sentence) && text.includes('since 1 Oct 2025'), text);
+    assert.doesNotMatch(text, /meals with chicken/);
+  }
 });
 
 it('goes on about the food last asked about', () => {

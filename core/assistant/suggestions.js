@@ -1,5 +1,6 @@
 import { FOODS, foodById, maySuggest } from '../foods/index.js';
 import { holds, ratingOf } from '../foods/judge.js';
+import { findingAbout } from './findings.js';
 import { MEALS, SWAPS } from './pantry.js';
 
 const MOST_IDEAS = 3;
@@ -11,11 +12,11 @@ function holdsCategory(foodId, categories) {
   return categories.includes(category) || ingredients.some((id) => holdsCategory(id, categories));
 }
 
-/** Safe for this user, not unwanted, no allergen of theirs, and not something that came before their bad days. */
-function suits(foodId, { absent, diets }, { verdicts, allergens, patterns }) {
+/** Safe for this user, not unwanted, no allergen of theirs, and nothing that stands out in their journal. */
+function suits(foodId, { absent, diets }, { verdicts, allergens, standingOut }) {
   if (diets.some(({ categories }) => holdsCategory(foodId, categories))) return false;
   const unwanted = [...absent, ...allergens, ...diets.flatMap(({ foods }) => foods)];
-  const suspected = patterns.suspects.some(({ items }) => items.some((item) => item.foodId === foodId));
+  const suspected = findingAbout(foodId, standingOut);
   return ratingOf(foodId, verdicts) === 'safe' && !suspected && maySuggest(foodId, { verdicts, allergens: unwanted });
 }
 

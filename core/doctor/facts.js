@@ -1,7 +1,7 @@
 import { isLoggedDay } from '../journal/days.js';
 import { verdictsByFood } from '../foods/index.js';
-import { findPatterns, strongestComparisons } from '../patterns/index.js';
 import { findEpisodes } from './episodes.js';
+import { sharedPatterns } from './patterns.js';
 import { privacyFilter } from './privacy.js';
 import { findQuickReactions } from './quickReactions.js';
 import { isInRange } from './range.js';
@@ -20,8 +20,7 @@ import { isInRange } from './range.js';
  * @property {Map<string, string>} verdicts The user's own tolerances, by food id.
  * @property {string[]} reactionFoodIds
  * @property {object[]} reintroductions
- * @property {object[]} suspects
- * @property {object[]} comparisons
+ * @property {ReturnType<typeof sharedPatterns>} patterns
  * @property {ReturnType<typeof privacyFilter>} privacy For the user's questions and appointment.
  */
 
@@ -37,12 +36,6 @@ export function gatherFacts(whole, { range, today, include = {} }) {
   const episodes = findEpisodes(days);
   // Patterns and quick reactions come from the whole journal and are then dropped whole. With the wine taken out
   // first, the cheese that always came with it would stand out alone.
-  const { suspects, comparisons } = findPatterns(whole, range);
-  const isShown = (finding) => finding.items?.every(privacy.allowsFood) ?? privacy.allowsComparison(finding);
-  // "It came with something else" would point at what is hidden.
-  const hidesOne = [...suspects, ...comparisons].some((finding) => finding.standsOut && !isShown(finding));
-  const shown = (findings) =>
-    findings.filter(isShown).map((one) => (hidesOne ? { ...one, bystander: undefined } : one));
   return {
     range,
     today,
@@ -56,7 +49,6 @@ export function gatherFacts(whole, { range, today, include = {} }) {
     verdicts: verdictsByFood(journal.tolerances),
     reactionFoodIds: journal.tolerances.filter(({ verdict }) => verdict === 'reaction').map(({ foodId }) => foodId),
     reintroductions: journal.reintroductions,
-    suspects: shown(suspects),
-    comparisons: shown(strongestComparisons(comparisons).filter(({ suspect }) => suspect)),
+    patterns: sharedPatterns(whole, range, privacy),
   };
 }

@@ -1,7 +1,7 @@
 import { factorName } from '../factors/index.js';
 import { foodName, itemName } from '../foods/index.js';
 import { clockText, dateText, numberText } from '../wording/format.js';
-import { describeComparison, describeSuspect } from '../patterns/index.js';
+import { describeFinding, describeSuspect } from '../patterns/index.js';
 import { createTranslator, symptomName } from '../wording/translator.js';
 import { languageOf } from '../schema/choices.js';
 import de from './copy/de.js';
@@ -42,10 +42,6 @@ export function wordsFor(locale, factors) {
     factor: (id) => (factorsById.has(id) ? factorName(factorsById.get(id), term) : term('unnamedFactor')),
     shareOfDays: (part, count) => t('shareOfDays', { part, count }),
 
-    /** A suspect food or a comparison. The reader is a doctor, so it is not "your" period. */
-    finding(finding) {
-      const { title, counts } = (finding.items ? describeSuspect : describeComparison)(finding, language);
-      return { title: finding.kind === 'period' ? t('aroundPeriod') : title, counts };
-    },
+    finding: (finding) => (finding.items ? describeSuspect : describeFinding)(finding, language),
   };
 }

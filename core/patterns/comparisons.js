@@ -1,94 +1,118 @@
-import { MIN_OCCASIONS, beatsChance, chanceOf, countDay, isSuspect, noCounts } from './evidence.js';
-import { NIGHT_ENDS } from './exposures.js';
-import { continuesFlare } from './outcomes.js';
+import { isKindOf, partsWithin } from '../foods/index.js';
+import { FEWEST_A_SIDE, countsOf, isClearlyMore, isNoMore } from './counting.js';
+import { FEWEST_REACTIONS } from './reactions.js';
+import { keyOf } from './subjects.js';
+import { COUNTS_AS_WITH, weigh } from './weighing.js';
 
 /**
- * Bad days among the days with something, against bad days among the days recorded without it.
- * @typedef {object} Comparison
+ * How often a reaction followed the meals or days with something, and those without it.
+ * @typedef {import('./counting.js').Counts & ComparisonVerdict} Comparison
+ *
+ * @typedef {object} ComparisonVerdict
  * @property {string} key
- * @property {'factor' | 'shortSleep' | 'highStress' | 'leftovers' | 'period'} kind
- * @property {string} [factorId]
- * @property {{id: string, name: string}} [factor]
- * @property {number | null} [atLeast] For a factor had almost daily, the amount from which a day counts as "with".
- * @property {0 | 1} lag 0 for the same day, 1 for the next.
- * @property {number} badWith
- * @property {number} daysWith
- * @property {number} badWithout
- * @property {number} daysWithout
- * @property {boolean} suspect Whether the counts meet the rule that foods are held to.
- * @property {boolean} standsOut
- * @property {true} [bystander] It would stand out, but something that came with it explains its counts.
- * @property {'standsOut' | 'couldBeChance' | 'needsMore'} verdict
- * @property {{daysWith: number, daysWithout: number, badDays: number}} missing How many more of each it takes to compare.
+ * @property {import('./subjects.js').Subject} subject What the counts are of.
+ * @property {import('./subjects.js').Subject[]} companions What the journal cannot tell from it.
+ * @property {string[]} subjects The ids of both.
+ * @property {'standsOut' | 'bystander' | 'couldBeChance' | 'noLink' | 'needsMore'} verdict A bystander's counts are
+ *   explained by something else that stands out.
+ * @property {{with: number, without: number, reactions: number}} missing How many more of each it takes to compare.
+ * @property {Comparison} [otherDay] For what is recorded by the day, the same or the next day: whichever this is not.
  */
 
-const MIN_DAYS_A_SIDE = 5;
+/** A bystander loses at least this much evidence, and all that it had, once the findings are set aside. */
+const EXPLAINED = 2;
+/** The plain meaning of "a reaction" is easier to read, so it is shown if it keeps this share of the evidence. */
+const PLAIN_ENOUGH = 0.6;
+const SHARE_OF_HIGH_LOADS = 1 / 3;
 
-function hadIt(exposure, lag, { day, dayBefore, onset }) {
-  if (lag === 1) return dayBefore ? exposure.on(dayBefore) : null;
-  if (exposure.followsNight && onset && onset < NIGHT_ENDS) return null;
-  const had = exposure.on(day);
-  return typeof had === 'string' && onset ? had <= onset : had;
-}
-
-// All comparisons share one pass, which keeps the time linear once a journal outgrows the processor's cache.
-function measure(exposures, outcomes) {
-  const tallies = exposures.flatMap((exposure) =>
-    exposure.lags.map((lag) => ({ exposure, lag, counts: noCounts(), occasions: noCounts(), withGaps: noCounts() })),
-  );
-  for (const outcome of outcomes) {
-    for (const { exposure, lag, counts, occasions, withGaps } of tallies) {
-      const had = hadIt(exposure, lag, outcome);
-      if (had !== null) countDay(counts, had, outcome);
-      // Pollen, stress and periods come in runs, and so do flares. Counting each day would make luck look like proof.
-      if (continuesFlare(outcome)) continue;
-      if (had !== null) countDay(occasions, had, outcome);
-      // On a bad day people tick what they had and skip the noes, so a finding must also hold if each gap was a no.
-      if (counts.total + counts.otherTotal > 0) countDay(withGaps, had, outcome);
-    }
-  }
-  return tallies.map(({ exposure, lag, counts, occasions, withGaps }) => ({
-    exposure,
-    lag,
-    counts,
-    chance: Math.max(chanceOf(occasions), chanceOf(withGaps)),
-  }));
-}
-
-function occasionsOf(exposure, lag, outcomes) {
-  const had = (outcome) => hadIt(exposure, lag, outcome);
-  return { had, tested: outcomes.filter((outcome) => had(outcome) !== null && !continuesFlare(outcome)) };
-}
-
-function judge({ exposure, lag, counts, chance }, testCount, outcomes) {
-  const { subject } = exposure;
-  const suspect = isSuspect(counts);
-  const standsOut = suspect && beatsChance(chance, testCount);
+function compared(study, observation, trial, companions = []) {
+  const { subject } = observation;
+  const counts = countsOf(observation, trial, study.plainOutcome);
   const missing = {
-    daysWith: Math.max(0, MIN_DAYS_A_SIDE - counts.total),
-    daysWithout: Math.max(0, MIN_DAYS_A_SIDE - counts.otherTotal),
-    badDays: Math.max(0, MIN_OCCASIONS - counts.hits - counts.otherHits),
+    with: Math.max(0, FEWEST_A_SIDE - counts.with.total),
+    without: Math.max(0, FEWEST_A_SIDE - counts.without.total),
+    reactions: Math.max(0, FEWEST_REACTIONS - counts.with.followed - counts.without.followed),
   };
-  const unproven = Object.values(missing).some(Boolean) ? 'needsMore' : 'couldBeChance';
-  return {
-    key: `${subject.factorId ? `factor:${subject.factorId}` : subject.kind}/${lag}`,
-    ...subject,
-    lag,
-    badWith: counts.hits,
-    daysWith: counts.total,
-    badWithout: counts.otherHits,
-    daysWithout: counts.otherTotal,
-    suspect,
-    standsOut,
-    verdict: standsOut ? 'standsOut' : unproven,
-    missing,
-    occasions: () => occasionsOf(exposure, lag, outcomes),
-  };
+  const subjects = [...new Set([subject, ...companions].map(({ id }) => id))];
+  return { key: keyOf(subject), subject, companions, subjects, ...counts, missing };
 }
 
-/** @returns {Comparison[]} Least likely to be chance first. */
-export function compareExposures(exposures, outcomes) {
-  const measured = measure(exposures, outcomes);
-  const testCount = measured.filter(({ counts }) => counts.total >= MIN_OCCASIONS && counts.otherTotal > 0).length;
-  return measured.sort((a, b) => a.chance - b.chance).map((one) => judge(one, testCount, outcomes));
+function standingOut(study, { observation, trial }, group) {
+  const [plain] = study.trials[trial.view.name];
+  const evidenceBy = (one) => weigh(observation, one, study.seen);
+  const isPlain =
+    trial === plain ||
+    (evidenceBy(plain) >= PLAIN_ENOUGH * evidenceBy(trial) && isClearlyMore(countsOf(observation, plain)));
+  const companions = group.map((member) => member.observation.subject).filter((other) => other !== observation.subject);
+  return { ...compared(study, observation, isPlain ? plain : trial, companions), verdict: 'standsOut' };
+}
+
+/** Whether a food is, or is made with, the subject of a finding. */
+export const isCoveredBy = ({ kind, id, anyKind }, foodId) =>
+  kind === 'food' && partsWithin(foodId).some((part) => (anyKind ? isKindOf(part, id) : part === id));
+
+function notStandingOut(study, { groups, open }, observation, window) {
+  const [trial] = study.trials[window];
+  const comparison = compared(study, observation, trial);
+  const evidenceAmong = (occasions) => weigh(observation, trial, occasions);
+  const isExplained = () => evidenceAmong(open) < Math.min(1, evidenceAmong(study.seen) - EXPLAINED);
+  const { food, id } = observation.subject;
+
+  if (food && groups.flat().some((member) => isCoveredBy(member.observation.subject, id)))
+    return { ...comparison, verdict: 'bystander' };
+  if (Object.values(comparison.missing).some(Boolean)) return { ...comparison, verdict: 'needsMore' };
+  if (isNoMore(comparison)) return { ...comparison, verdict: 'noLink' };
+  return { ...comparison, verdict: groups.length > 0 && isExplained() ? 'bystander' : 'couldBeChance' };
+}
+
+/** Of foods that were in the very same meals, the one that the user logs by name leads: bread, and not its yeast. */
+function leaderOf(group) {
+  const mealsOf = ({ observation }) => String(observation.timesNamed >= 0 && observation.presence.meals.indexes);
+  const isListed = ({ observation }) => (observation.subject.food?.foodId ? 1 : 0);
+  const twins = group[0].observation.subject.food
+    ? group.filter((member) => mealsOf(member) === mealsOf(group[0]))
+    : [];
+  twins.sort((a, b) => isListed(b) - isListed(a) || b.observation.timesNamed - a.observation.timesNamed);
+  return twins[0] ?? group[0];
+}
+
+/** @returns {Comparison[]} */
+export const findingsOf = (study, { groups }) => groups.map((group) => standingOut(study, leaderOf(group), group));
+
+/** Until the load stands out, it is divided where about a third of the meals are high. Symptoms play no part. */
+function plainestOf(readings, study) {
+  if (readings[0].subject.kind !== 'load') return readings[0];
+  const wanted = SHARE_OF_HIGH_LOADS * study.seen.soon.length;
+  const distanceOf = ({ presence }) =>
+    Math.abs(presence.meals.amounts.filter((amount) => amount >= COUNTS_AS_WITH).length - wanted);
+  return readings.reduce((best, reading) => (distanceOf(reading) < distanceOf(best) ? reading : best));
+}
+
+/** One subject's comparison, whatever its verdict. A finding's is the finding itself. @returns {Comparison | null} */
+export function comparisonOf(key, study, standouts) {
+  const readings = study.observations.filter(({ subject }) => keyOf(subject) === key);
+  if (readings.length === 0) return null;
+  const isOwn = (member) => readings.includes(member.observation);
+  const group = standouts.groups.find((members) => members.some(isOwn));
+  const observation = group?.find(isOwn).observation ?? plainestOf(readings, study);
+  const windows = Object.keys(observation.windows);
+  const comparison = group
+    ? standingOut(study, group.find(isOwn), group)
+    : notStandingOut(study, standouts, observation, windows[0]);
+  const other = windows.includes('nextDay') && windows.find((window) => window !== comparison.window);
+  return other ? { ...comparison, otherDay: notStandingOut(study, standouts, observation, other) } : comparison;
+}
+
+const VERDICT_ORDER = ['standsOut', 'couldBeChance', 'bystander', 'noLink', 'needsMore'];
+
+/** One for everything that is not a food, the most telling first. @returns {Comparison[]} */
+export function* comparisonsOf(study, standouts) {
+  const subjects = study.observations.map(({ subject }) => subject).filter(({ kind }) => kind !== 'food');
+  const comparisons = [];
+  for (const key of new Set(subjects.map(keyOf))) {
+    comparisons.push(comparisonOf(key, study, standouts));
+    yield;
+  }
+  const rankOf = ({ verdict }) => VERDICT_ORDER.indexOf(verdict);
+  return comparisons.sort((a, b) => rankOf(a) - rankOf(b) || (a.key < b.key ? -1 : 1));
 }

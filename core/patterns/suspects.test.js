@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { generateJournal } from '../../test/support/generateJournal.js';
-import { repeated, writtenJournal, writtenRecords } from '../../test/support/writtenJournal.js';
+import { repeated, writtenJournal } from '../../test/support/writtenJournal.js';
 import { shiftDate } from '../basics/dates.js';
-import { assembleJournal } from '../journal/days.js';
-import { findPatterns } from './index.js';
+import { describeSuspect, findPatterns } from './index.js';
 
 const lunch = (...foods) => ({ meals: { '13:00': ['rice', ...foods] } });
 const badAfter = (...foods) => ({ ...lunch(...foods), bad: '15:00' });
@@ -67,85 +65,38 @@ test('unlogged days and days with no meal in their window are in neither group',
 });
 
 test('a food counts once a window, however its free text was spelled', () => {
-  const spellings = ['Brânză de casă', ' branza de  casa', 'BRANZA DE CASA'].map((freeText) => ({ freeText }));
+  const spellings = ['Gustarea Ioanei', ' gustărea  ioanei', 'GUSTAREA IOANEI'].map((freeText) => ({ freeText }));
   const days = spellings.flatMap((item) => [badAfter(item, spellings[0]), lunch()]);
-  assert.deepEqual(countsIn(days), ['text:branza de casa 3/3 0/3']);
+  assert.deepEqual(countsIn(days), ['text:gustarea ioanei 3/3 0/3']);
+  const typed = ['tomato', { freeText: '2 tomatoes' }, { freeText: 'gehackte Tomaten' }];
+  assert.deepEqual(countsIn(typed.flatMap((item) => [badAfter(item), lunch()])), ['tomato 3/3 0/3']);
 });
 
-test('a suspect stands out only when the counts are beyond chance', () => {
+test('a suspect stands out only when a finding names it, and its dishes are told apart from chance', () => {
   assert.deepEqual(standingOutIn(repeated(3, badAfter('tomato'), lunch())), []);
-  assert.deepEqual(standingOutIn(repeated(3, badAfter('tomato'), ...repeated(3, lunch()))), ['tomato']);
+  const days = repeated(6, badAfter('tomato'), ...repeated(3, lunch()), badAfter('pizza'), ...repeated(2, lunch()));
+  assert.deepEqual(
+    suspectsIn(days).map(({ key, standsOut, bystander }) => [key, standsOut, bystander]),
+    [
+      ['tomato', true, undefined],
+      ['pizza', false, true],
+    ],
+  );
 });
 
-test('the same counts stop standing out when many foods were tested', () => {
-  const staples = Array.from({ length: 20 }, (_, index) => `staple-${index}`);
-  const days = repeated(3, badAfter('tomato', ...staples), ...repeated(3, lunch(...staples)));
-  assert.deepEqual([countsIn(days), standingOutIn(days)], [['tomato 3/3 0/9'], []]);
-});
-
-test('a flare logged at 23:00 and again at 01:00 is one occasion for the test', () => {
+test('a dinner before a flare at 23:00 and 01:00 is before two bad days, and the text says so', () => {
   const flare = [
     { meals: { '19:00': ['rice', 'tomato'] }, bad: '23:00' },
     { ...lunch(), bad: '01:00' },
   ];
-  const days = repeated(2, ...flare, ...repeated(3, lunch()));
-  assert.deepEqual([countsIn(days), standingOutIn(days)], [['tomato 4/4 0/6'], []]);
-});
-
-test('one dish eaten all through one long flare does not stand out', () => {
-  const days = [...repeated(4, badAfter('soup')), ...repeated(12, lunch())];
-  assert.deepEqual([countsIn(days), standingOutIn(days)], [['soup 4/4 0/12'], []]);
-});
-
-test('a bland food that is eaten once a flare has begun stays a suspect, but does not stand out', () => {
-  const quiet = repeated(3, lunch());
-  const afterMildSymptom = (food) => repeated(6, { ...badAfter(food), mild: '10:00' }, ...quiet);
-  const onSecondDay = (food) => repeated(6, badAfter(), badAfter(food), ...quiet);
-  const inOneSitting = (food) => repeated(6, { meals: { '15:00': [food] }, bad: '15:00' }, ...quiet);
-  for (const daysWith of [afterMildSymptom, onSecondDay, inOneSitting]) {
-    for (const food of ['oats', 'tea', { freeText: 'Magentee' }]) {
-      assert.deepEqual([suspectsIn(daysWith(food)).length, standingOutIn(daysWith(food))], [1, []]);
-    }
-    assert.deepEqual(standingOutIn(daysWith('tomato')), ['tomato']);
-  }
-  assert.deepEqual(standingOutIn(repeated(6, badAfter('oats'), ...quiet)), ['oats']);
-});
-
-test('tea "in the afternoon" is not known to come before a symptom of that afternoon', () => {
-  const days = repeated(6, { meals: { '15:30': ['tea'] }, bad: '17:00' }, ...repeated(3, lunch()));
-  const standsOutIf = (approximate) => {
-    const Meal = writtenRecords('2026-03-02', days).Meal.map((meal) => ({ ...meal, approximate }));
-    const { journal, range } = writtenJournal(days, { Meal });
-    return findPatterns(journal, range).suspects[0].standsOut;
-  };
-  assert.deepEqual([standsOutIf(false), standsOutIf(true)], [true, false]);
-});
-
-test('the usual lunch does not stand out because good days hold only a breakfast', () => {
-  const breakfast = { '08:00': ['bread'] };
-  const badDay = { meals: { ...breakfast, '13:00': ['pasta'] }, bad: '15:00' };
-  const days = repeated(6, badDay, ...repeated(3, { meals: breakfast }));
-  assert.deepEqual([countsIn(days), standingOutIn(days)], [['pasta 6/6 0/18'], []]);
+  assert.equal(
+    describeSuspect(suspectsIn(repeated(2, ...flare, ...repeated(3, lunch())))[0], 'en').sentence,
+    'Tomato: Eaten before 4 of 4 bad days and 0 of 6 other days. That is 2 meals, since a meal can lie in the 24 hours before two days. Could be chance.',
+  );
 });
 
 test('foods that were nearly always eaten together are one finding', () => {
-  const days = [
-    ...repeated(7, badAfter('tomato', 'basil'), lunch()),
-    badAfter('tomato'),
-    ...repeated(3, lunch(), badAfter('salami')),
-  ];
+  const days = [...repeated(7, badAfter('tomato', 'basil'), lunch()), ...repeated(3, lunch(), badAfter('salami'))];
   const groups = suspectsIn(days).map(({ items }) => items.map(({ foodId }) => foodId));
-  assert.deepEqual(groups, [['tomato', 'basil'], ['salami']]);
-});
-
-test('in a generated year, the planted trigger and nothing else stands out', () => {
-  const range = { from: '2025-01-01', to: '2025-12-31' };
-  const standingOut = (trigger) => {
-    const { suspects } = findPatterns(
-      assembleJournal(generateJournal({ days: 365, endDate: range.to, trigger })),
-      range,
-    );
-    return suspects.filter(({ standsOut }) => standsOut).map(({ key }) => key);
-  };
-  assert.deepEqual([standingOut('tomato'), standingOut(null)], [['tomato'], []]);
+  assert.deepEqual(groups, [['basil', 'tomato'], ['salami']]);
 });

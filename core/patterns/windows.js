@@ -1,67 +1,120 @@
-import { median } from '../basics/arithmetic.js';
-import { minutesOf, timeFromMinutes } from '../basics/dates.js';
-import { itemKey } from '../foods/index.js';
-import { cameBeforeSymptoms } from './beforeSymptoms.js';
-import { continuesFlare } from './outcomes.js';
+import { MINUTES_PER_DAY, minutesOf } from '../basics/dates.js';
 
-// A day's window is the 24 hours up to its onset, or on a day that is not bad up to the usual onset. So it runs from a
-// time on the day before to the same time on the day itself, and only the windows of neighbouring days can overlap.
+/** A day runs from this time to the same time next day, so a flare at 03:00 belongs to the evening before. */
+export const NIGHT_ENDS = '06:00';
+
+const HOUR = 60;
+const DAWN = minutesOf(NIGHT_ENDS) / HOUR;
+
+/** Where a reaction is looked for: the hours after a meal, or after a day's first midnight. */
+export const WINDOWS = {
+  soon: { unit: 'meals', hours: [0, 4] },
+  slow: { unit: 'meals', hours: [0, 8], spansMeals: true },
+  late: { unit: 'meals', hours: [6, 18], spansMeals: true },
+  nextMorning: { unit: 'daysWithMeals', hours: [24, 36] },
+  sameDay: { unit: 'days', hours: [DAWN, DAWN + 24] },
+  nextDay: { unit: 'days', hours: [DAWN + 24, DAWN + 48] },
+};
+
+/** A tea and the symptom that it was for are often logged in one go. */
+const SHORTEST_DELAY_MINUTES = 5;
+const ROUGH_TIME_MINUTES = 60;
+const LONGEST_FLARE_DAYS = 3;
+const UNWELL_FIRMNESS = 0.3;
+const STILL_UNWELL_MINUTES = 6 * HOUR;
+
+const dayAt = (minute) => Math.floor(minute / MINUTES_PER_DAY);
 
 /**
- * @typedef {object} Window
- * @property {import('./outcomes.js').Outcome} outcome
- * @property {boolean} independent False when its meals already count for a bad day.
- * @property {number} mealCount
+ * One window laid after each occasion.
+ * @typedef {object} View
+ * @property {keyof typeof WINDOWS} name
+ * @property {import('./occasions.js').Occasions} occasions
+ * @property {number} opens Minutes after an occasion's `at`.
+ * @property {number} closes
+ * @property {Uint8Array} seen Whether the journal was kept when the window was open.
  *
- * @typedef {object} EatenFood
- * @property {string} key
- * @property {{foodId: string | null, freeText: string | null}} item
- * @property {Window[]} windows Those that hold it, in date order.
- * @property {Window[]} whileWell The bad days' windows in which it was eaten before the flare had begun.
+ * What followed each occasion, in one window and by one outcome.
+ * @typedef {object} Trial
+ * @property {View} view
+ * @property {import('./reactions.js').Outcome} outcome
+ * @property {Int32Array} followedBy The index of the first reaction in each window, or -1.
+ * @property {import('./occasions.js').Circumstance} unwell How the user already was when each window opened.
  */
 
-function addOnce(windows, window) {
-  if (windows[windows.length - 1] !== window) windows.push(window);
+/** @param {Set<number>} loggedDays By `dayNumber`. @returns {View} */
+export function viewOf(name, units, loggedDays) {
+  const { unit, hours, spansMeals = false } = WINDOWS[name];
+  const occasions = units[unit];
+  const [opens, closes] = hours.map((count) => count * HOUR);
+  const isSeen = ({ at }) => opens === 0 || loggedDays.has(dayAt(at + (opens + closes) / 2));
+  return { name, unit, occasions, opens, closes, spansMeals, seen: Uint8Array.from(occasions.list.map(isSeen)) };
 }
 
-function isIndependent(outcome, next, end) {
-  if (outcome.previous?.onset > end) return false;
-  return Boolean(outcome.onset) || !(next?.previous === outcome && next.onset < end);
+/** Whether a symptom began in an occasion's window. A rough time, of either, widens a meal's window. */
+export function isInWindow({ opens, closes }, { at, meal }, onset) {
+  const delay = onset.at - at;
+  if (!meal) return delay >= opens && delay < closes;
+  const isRough = meal.approximate || onset.symptom.approximate;
+  if (isRough) return delay >= opens - ROUGH_TIME_MINUTES && delay <= closes + ROUGH_TIME_MINUTES;
+  return delay >= Math.max(opens, SHORTEST_DELAY_MINUTES) && delay <= closes;
+}
+
+/** @param {import('./reactions.js').Onset[][]} reactions */
+export function firstReactions(view, reactions) {
+  const { list } = view.occasions;
+  const followedBy = new Int32Array(list.length).fill(-1);
+  let first = 0;
+  list.forEach((occasion, index) => {
+    while (first < reactions.length && reactions[first][0].at < occasion.at + view.opens - ROUGH_TIME_MINUTES)
+      first += 1;
+    const latest = occasion.at + view.closes + ROUGH_TIME_MINUTES;
+    for (let next = first; next < reactions.length && reactions[next][0].at <= latest; next += 1) {
+      if (!isInWindow(view, occasion, reactions[next][0])) continue;
+      followedBy[index] = next;
+      break;
+    }
+  });
+  return followedBy;
 }
 
 /**
- * @param {import('./outcomes.js').Outcome[]} outcomes At least one of them bad.
- * @returns {{windows: Window[], foods: EatenFood[]}} Only windows that hold a food.
+ * A flare goes on whatever is eaten, and people eat differently during one. So each window is marked with the number of
+ * days in a row before it that had a reaction, and with whether its own day has had one or a symptom has just begun.
  */
-export function foodWindows(outcomes) {
-  const onsets = outcomes.filter(({ onset }) => onset).map(({ onset }) => minutesOf(onset));
-  const usualOnset = timeFromMinutes(Math.floor(median(onsets)));
-  const windows = [];
-  const foods = new Map();
-
-  function note(window, { items }, beforeFlare) {
-    for (const item of items) {
-      const { foodId = null, freeText = null } = item;
-      if (!foodId && !freeText?.trim()) continue;
-      const key = itemKey(item);
-      if (!foods.has(key)) foods.set(key, { key, item: { foodId, freeText }, windows: [], whileWell: [] });
-      const food = foods.get(key);
-      addOnce(food.windows, window);
-      if (beforeFlare) addOnce(food.whileWell, window);
-      addOnce(windows, window);
+function unwellLevels(view, onsets, counts) {
+  const levels = new Int32Array(view.occasions.list.length);
+  let [next, flareBegan, flareLasted, lastNews] = [0, -Infinity, -Infinity, -Infinity];
+  view.occasions.list.forEach((occasion, index) => {
+    const opening = occasion.at + view.opens;
+    for (; next < onsets.length && onsets[next].at < opening + SHORTEST_DELAY_MINUTES; next += 1) {
+      const onset = onsets[next];
+      if (isInWindow(view, occasion, onset)) break;
+      if (onset.level > 0) lastNews = onset.at;
+      if (!counts.has(onset)) continue;
+      if (dayAt(onset.at) > flareLasted + 1) flareBegan = dayAt(onset.at);
+      flareLasted = Math.max(flareLasted, dayAt(Math.max(onset.at, onset.until - DAWN * HOUR)));
     }
-  }
-
-  outcomes.forEach((outcome, index) => {
-    const end = outcome.onset ?? usualOnset;
-    const earlier = outcome.dayBefore?.meals.filter((meal) => meal.time >= end) ?? [];
-    const later = outcome.day.meals.filter((meal) => meal.time <= end);
-    // With approximate times, one daily meal often sits at both ends.
-    const mealCount = earlier.filter((meal) => meal.time > end).length + later.length;
-    const window = { outcome, mealCount, independent: isIndependent(outcome, outcomes[index + 1], end) };
-    const startsFlare = Boolean(outcome.onset) && !continuesFlare(outcome);
-    for (const meal of earlier) note(window, meal, startsFlare);
-    for (const meal of later) note(window, meal, startsFlare && cameBeforeSymptoms(meal, outcome.day));
+    const today = dayAt(opening);
+    const daysBefore = flareLasted >= today - 1 ? Math.max(0, Math.min(LONGEST_FLARE_DAYS, today - flareBegan)) : 0;
+    levels[index] = 2 * daysBefore + (flareLasted >= today || opening - lastNews <= STILL_UNWELL_MINUTES ? 1 : 0);
   });
-  return { windows, foods: [...foods.values()] };
+  return levels;
+}
+
+/**
+ * @param {View[]} views
+ * @param {import('./reactions.js').Outcome[]} outcomes
+ * @returns {Record<string, Trial[]>} By window, in the order of the outcomes.
+ */
+export function trialsOf(views, outcomes, onsets) {
+  const counted = outcomes.map(({ reactions }) => new Set([...outcomes[0].reactions, ...reactions].flat()));
+  const trialsIn = (view) =>
+    outcomes.map((outcome, index) => ({
+      view,
+      outcome,
+      followedBy: firstReactions(view, outcome.reactions),
+      unwell: { levels: unwellLevels(view, onsets, counted[index]), firmness: UNWELL_FIRMNESS, onlyRaises: true },
+    }));
+  return Object.fromEntries(views.map((view) => [view.name, trialsIn(view)]));
 }

@@ -1,81 +1,130 @@
 import { factorName, isPainkiller } from '../factors/index.js';
-import { itemName } from '../foods/index.js';
+import { hasCatalogueName } from '../factors/catalogue.js';
+import { foodById, itemName } from '../foods/index.js';
+import { nameInSentence } from '../foods/sentences.js';
+import { languageOf } from '../schema/choices.js';
 import { numberText } from '../wording/format.js';
-import { createTranslator } from '../wording/translator.js';
+import { createTranslator, symptomName } from '../wording/translator.js';
 import de from './copy/de.js';
 import en from './copy/en.js';
 import ro from './copy/ro.js';
 
 /**
- * One finding in words. It gives counts, and never a cause.
+ * A comparison in words. It gives counts, and never a cause.
  * @typedef {object} FindingText
  * @property {string} name The food or factor alone.
- * @property {string} title The name, with the foods eaten with it or the day that was compared.
- * @property {string} counts
+ * @property {string} title The name, with what the journal cannot tell from it.
+ * @property {string} counts Whole sentences.
  * @property {string} verdict A short label.
  * @property {string} meaning What the verdict means, or what is still needed.
  * @property {string} sentence Title, counts and verdict as running text.
- * @property {{label: string, count: number, total: number, text: string}[]} bars The two groups, for a chart.
+ * @property {{label: string, count: number, total: number, text: string}[]} bars The two sides, for a chart.
  */
 
-const translatorFor = createTranslator({ en, ro, de });
+export const translatorFor = createTranslator({ en, ro, de });
 
-const ofDays = (t, key, part, count) => t(`of.${key}`, { part, count });
-const bar = (t, label, count, total) => ({ label, count, total, text: t('bar.count', { part: count, total }) });
+const MEAL_WINDOWS = ['soon', 'slow', 'late'];
+const MOST_COMPANIONS_NAMED = 4;
 
-function withSentence(t, { bystander }, plain) {
-  const text = bystander ? { ...plain, counts: `${plain.counts} ${t('bystander')}`, meaning: t('bystander') } : plain;
-  return { ...text, sentence: t('sentence', text) };
+const lowered = (name, locale) =>
+  languageOf(locale) === 'de' ? name : name.replace(/^\p{Lu}(?=\p{Ll})/u, (first) => first.toLowerCase());
+
+export function delayText(minutes, t) {
+  if (minutes < 50) return t('delay.minutes', { count: Math.max(5, 5 * Math.round(minutes / 5)) });
+  return t('delay.hours', { count: Math.round(minutes / 60) });
 }
 
-/** @param {import('./suspects.js').Suspect} suspect @returns {FindingText} */
-export function describeSuspect(suspect, locale) {
-  const { items, beforeBad, badDays, beforeOther, otherDays, standsOut } = suspect;
+function nameOf({ kind, food, factor, anyKind }, locale) {
   const t = translatorFor(locale);
-  const names = items.map((item) => itemName(item, locale));
-  const [food, ...companions] = names;
-  const verdict = standsOut ? 'standsOut' : 'couldBeChance';
-  return withSentence(t, suspect, {
-    name: names.join(' + '),
-    title: companions.length > 0 ? t('together', { food, others: companions.join(', ') }) : food,
-    counts: t('foodCounts', {
-      bad: ofDays(t, 'badDays', beforeBad, badDays),
-      other: ofDays(t, 'otherDays', beforeOther, otherDays),
-    }),
-    verdict: t(`verdict.${verdict}`),
-    meaning: t(`meaning.${verdict}`),
-    bars: [bar(t, t('bar.beforeBad'), beforeBad, badDays), bar(t, t('bar.beforeOther'), beforeOther, otherDays)],
+  const name = food ? itemName(food, locale) : factor && factorName(factor, t);
+  return t(`subject.${anyKind ? 'anyKind' : kind}`, { name });
+}
+
+/** The user's own words stay as written, in quotes. So does any name in German, which would have to be inflected. */
+function nameInText({ food, factor }, locale) {
+  const t = translatorFor(locale);
+  const name = food ? itemName(food, locale) : factorName(factor, t);
+  if (languageOf(locale) === 'de' || !(food ? foodById(food.foodId) : hasCatalogueName(factor)))
+    return t('quoted', { name });
+  return food ? nameInSentence(food.foodId, languageOf(locale)) : lowered(name, locale);
+}
+
+function sidesOf(subject, locale) {
+  const { kind, food, factor, atLeast } = subject;
+  const ofFactor = () => (isPainkiller(factor) ? 'painkiller' : atLeast ? factor.kind : 'named');
+  const key = kind === 'factor' ? ofFactor() : food ? 'named' : kind === 'load' && atLeast === 1 ? 'anyLoad' : kind;
+  const values = {
+    name: (food || factor) && nameInText(subject, locale),
+    amount: atLeast && numberText(atLeast, locale),
+  };
+  const t = translatorFor(locale);
+  return { with: t(`sides.${key}.with`, values), without: t(`sides.${key}.without`) };
+}
+
+function countsText(finding, unit, sides, locale) {
+  const { subject, window, counted, usualSymptom, usualDelay, cameAfter, unseen, takenWith = [] } = finding;
+  const t = translatorFor(locale);
+  const what = counted?.symptom
+    ? t('counted.symptom', { name: symptomName(counted.symptom, t) })
+    : t(`counted.${counted?.level === 1 ? 'any' : counted ? 'level' : 'reaction'}`, { level: counted?.level });
+  const counts = t(`counts.${window}`, {
+    what,
+    first: t(`of.${unit}`, { part: finding.with.followed, count: finding.with.total }),
+    second: t('of.plain', { part: finding.without.followed, total: finding.without.total }),
+    ...sides,
   });
+  const details = [
+    usualSymptom &&
+      !counted?.symptom &&
+      t('mostly', { name: usualSymptom.label ?? lowered(symptomName(usualSymptom, t), locale) }),
+    usualDelay !== null && delayText(usualDelay, t),
+  ].filter((detail) => detail && finding.verdict === 'standsOut');
+  return [
+    details.length > 0 ? `${counts}; ${details.join(', ')}.` : `${counts}.`,
+    subject.kind === 'load' && t('note.load'),
+    cameAfter > 0 && t('note.cameAfter', { count: cameAfter }),
+    unseen > 0 && t('note.unseen', { count: unseen }),
+    takenWith.length > 0 && t(`note.takenWith.${takenWith.length > 1 ? 'both' : takenWith[0]}`),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
-function stillNeeded(t, { daysWith, daysWithout, badDays }, sides) {
-  if (daysWith + daysWithout === 0) return t('needs.badDays', { count: badDays });
-  const part = (count, side) => (count > 0 ? t('needs.days', { count, side }) : null);
-  const [first, second] = [part(daysWith, sides.with), part(daysWithout, sides.without)].filter(Boolean);
-  return t(second ? 'needs.both' : 'needs.one', { first, second });
+function stillNeeded({ reactions, ...missing }, unit, sides, t) {
+  const [first, second] = Object.entries(missing).flatMap(([side, count]) =>
+    count > 0 ? t(`needs.${unit}`, { count, side: sides[side] }) : [],
+  );
+  return first ? t(second ? 'needs.both' : 'needs.one', { first, second }) : t('needs.reactions', { count: reactions });
 }
 
-/** @param {import('./comparisons.js').Comparison} comparison @returns {FindingText} */
-export function describeComparison(comparison, locale) {
-  const { kind, factor, atLeast, lag, badWith, daysWith, badWithout, daysWithout, verdict } = comparison;
+/**
+ * Words any comparison: a finding, one that could be chance, or a food that looks tolerated.
+ * @param {import('./comparisons.js').Comparison} finding
+ * @returns {FindingText}
+ */
+export function describeFinding(finding, locale) {
+  const { subject, companions, verdict } = finding;
   const t = translatorFor(locale);
-  const name = factor ? factorName(factor, t) : t(`subject.${kind}`);
-  const amount = atLeast ? numberText(atLeast, locale) : undefined;
-  const subject = factor && isPainkiller(factor) ? 'painkiller' : kind;
-  const sides = t(`sides.${atLeast ? 'amount' : subject}`, { returnObjects: true, amount });
-  return withSentence(t, comparison, {
+  const unit = MEAL_WINDOWS.includes(finding.window) ? 'meals' : 'days';
+  const sides = sidesOf(subject, locale);
+  const [name, ...others] = new Set([subject, ...companions].map((one) => nameOf(one, locale)));
+  const listed = [...others.slice(0, MOST_COMPANIONS_NAMED), ...(others.length > MOST_COMPANIONS_NAMED ? ['…'] : [])];
+  const meaning = verdict === 'needsMore' ? stillNeeded(finding.missing, unit, sides, t) : t(`meaning.${verdict}`);
+  const text = {
     name,
-    title: lag === 1 ? t('nextDay', { name }) : name,
-    counts: t(lag === 1 ? 'nextDayCounts' : 'sameDayCounts', {
-      ...sides,
-      first: ofDays(t, 'days', badWith, daysWith),
-      second: ofDays(t, 'days', badWithout, daysWithout),
-    }),
+    title: others.length > 0 ? t('either', { name, others: listed.join(', ') }) : name,
+    counts: countsText(finding, unit, sides, locale),
     verdict: t(`verdict.${verdict}`),
-    meaning: verdict === 'needsMore' ? stillNeeded(t, comparison.missing, sides) : t(`meaning.${verdict}`),
-    bars: [
-      bar(t, t('bar.days', { side: sides.with }), badWith, daysWith),
-      bar(t, t('bar.days', { side: sides.without }), badWithout, daysWithout),
-    ],
-  });
+    meaning: others.length > 0 ? `${t('meaning.together')} ${meaning}` : meaning,
+    bars: ['with', 'without'].map((side) => {
+      const { followed: count, total } = finding[side];
+      return {
+        label: t(`bar.${unit}`, { side: sides[side] }),
+        count,
+        total,
+        text: t('of.plain', { part: count, total }),
+      };
+    }),
+  };
+  return { ...text, sentence: `${text.title}: ${text.counts} ${text.verdict}.` };
 }

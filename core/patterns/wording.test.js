@@ -1,51 +1,67 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { describeComparison, describeSuspect } from './index.js';
+import { patternsIn, plainDay, reactionAfter, spread } from '../../test/support/patternDays.js';
+import { FACTOR_CAUSES, FOOD_CAUSES, OTHER_CAUSES, simulatedPerson } from '../../test/support/people/index.js';
+import { catalogueFactor } from '../factors/index.js';
+import { LANGUAGES } from '../schema/choices.js';
+import { describeFinding, describeSuspect, findPatterns } from './index.js';
 
-const SUSPECT = {
-  items: [{ foodId: 'tomato' }],
-  beforeBad: 5,
-  badDays: 6,
-  beforeOther: 4,
-  otherDays: 22,
-  standsOut: false,
-};
-const COFFEE = {
-  kind: 'factor',
-  factor: { id: 'coffee', name: 'Coffee' },
-  lag: 0,
-  badWith: 1,
-  daysWith: 1,
-  badWithout: 0,
-  daysWithout: 3,
-  verdict: 'needsMore',
-  missing: { daysWith: 4, daysWithout: 1, badDays: 2 },
-};
+const firstText = (days, more, locale = 'en') => describeFinding(patternsIn(days, more).findings[0], locale);
 
-test('a food is told in counts, in each language', () => {
-  const counts = (locale) => describeSuspect(SUSPECT, locale).counts;
-  assert.equal(counts('en'), 'Eaten before 5 of 6 bad days and 4 of 22 other days.');
-  assert.equal(counts('ro'), 'Apare înainte de 5 din 6 zile proaste și de 4 din alte 22 de zile.');
-  assert.equal(counts('de-AT'), 'Gegessen vor 5 von 6 schlechten Tagen und vor 4 von 22 anderen Tagen.');
-});
-
-test("the user's own words stay as typed, even when they look like a placeholder", () => {
-  const items = [{ freeText: '{{others}} <b>' }, { freeText: '$t(nextDay) $&' }];
-  const title = '{{others}} <b> (often with $t(nextDay) $&)';
-  assert.equal(describeSuspect({ ...SUSPECT, items }, 'en').sentence.slice(0, title.length), title);
-});
-
-test('a thin comparison says what it still needs', () => {
-  assert.equal(
-    describeComparison(COFFEE, 'en').meaning,
-    'A comparison needs 4 more days with it and 1 more day without it.',
+test('a finding gives its counts, its usual symptom and its usual delay', () => {
+  const days = [...spread(9, reactionAfter('tomato')), ...spread(3, plainDay('tomato')), reactionAfter()];
+  assert.deepEqual(
+    LANGUAGES.map((locale) => firstText(days, {}, locale).counts),
+    [
+      'A reaction followed 9 of 12 meals with tomato, and 1 of 99 without; mostly headache, after about an hour.',
+      'O reacție a apărut după 9 din 12 mese cu roșii și după 1 din 99 fără; mai ales durere de cap, după aproximativ o oră.',
+      'Eine Reaktion kam nach 9 von 12 Mahlzeiten mit „Tomate“ und nach 1 von 99 ohne; meist Kopfschmerzen, nach etwa einer Stunde.',
+    ],
   );
-  const noBadDays = { ...COFFEE, missing: { daysWith: 0, daysWithout: 0, badDays: 2 } };
-  assert.match(describeComparison(noBadDays, 'en').meaning, /too few bad days/);
 });
 
-test('a comparison by amount names the amount and the day', () => {
-  const { title, counts } = describeComparison({ ...COFFEE, lag: 1, atLeast: 2.5 }, 'de');
-  assert.equal(title, 'Kaffee, am Tag danach');
-  assert.equal(counts, 'Starke Symptome am Tag nach 1 von 1 Tag mit 2,5 oder mehr und nach 0 von 3 Tagen mit weniger.');
+test('a count or a scale says of what', () => {
+  const textFor = (factor) =>
+    firstText(spread(9, { factors: { [factor.id]: 3 }, bad: '15:00' }, { factors: { [factor.id]: 1 } }), {
+      Factor: [factor],
+    });
+  assert.equal(textFor(catalogueFactor('coffee')).bars[0].label, 'Days with coffee 3 times or more');
+  assert.equal(
+    textFor({ id: 'own', name: 'Noise', kind: 'scale' }).bars[0].label,
+    'Days with “Noise” at level 3 or more',
+  );
+});
+
+test('companions are named, and what is too early says what it needs', () => {
+  assert.equal(firstText(spread(9, reactionAfter('tomato', 'basil'))).title, 'Tomato (or Basil)');
+  const sleep = patternsIn([{ sleepHours: 5 }, { sleepHours: 8 }]).comparisons.find(({ key }) => key === 'shortSleep');
+  assert.equal(
+    describeFinding(sleep, 'en').meaning,
+    'A comparison needs 4 more days with short or poor sleep and 4 more days with better sleep.',
+  );
+});
+
+test('for every kind of person and language, all texts are whole and claim no cause', () => {
+  for (const [index, kind] of Object.values({ ...FOOD_CAUSES, ...FACTOR_CAUSES, ...OTHER_CAUSES }).entries()) {
+    const { journal, range } = simulatedPerson(kind, { seed: index, dayCount: 90 });
+    const { findings, comparisons, tolerated, suspects } = findPatterns(journal, range);
+    const compared = [
+      ...findings,
+      ...comparisons,
+      ...comparisons.flatMap(({ otherDay }) => otherDay ?? []),
+      ...tolerated,
+    ];
+    for (const locale of LANGUAGES) {
+      const texts = [
+        ...compared.map((one) => describeFinding(one, locale)),
+        ...suspects.map((one) => describeSuspect(one, locale)),
+      ];
+      for (const { sentence, meaning = '' } of texts) {
+        assert.doesNotMatch(
+          `${sentence} ${meaning}`,
+          /\{\{|undefined|null|\bNaN|[a-z]\.[a-z]|caus|trigger|cauz|provoac|ursach|auslös/i,
+        );
+      }
+    }
+  }
 });

@@ -1,3 +1,4 @@
+export { chartColumns, daysPerColumn } from './columns.js';
 export { REPORT_KINDS, periodAfter, periodBefore, periodOf, reportIdOf } from './periods.js';
 export { reportStats } from './stats.js';
 export { describeReport, reportFor } from './wording.js';

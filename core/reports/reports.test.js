@@ -54,7 +54,7 @@ test('a report names its suspects and the effect of sleep in counts', () => {
   );
   assert.match(text, /^You logged 6 of 7 days\./);
   assert.match(text, /Tomato: Eaten before 3 of 3 bad days and 0 of 3 other days\. Could be chance\./);
-  assert.match(text, /on 3 of 3 days with short or poor sleep, and on 0 of 3 days with better sleep/);
+  assert.match(text, /on 3 of 3 days with short or poor sleep, and on 0 of 3 with better sleep/);
 });
 
 test('in every language, a month is whole sentences that claim no cause', () => {

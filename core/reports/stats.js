@@ -1,7 +1,7 @@
 import { mean, toTenths } from '../basics/arithmetic.js';
 import { datesBetween } from '../basics/dates.js';
 import { emptyDay, worstIntensity } from '../journal/days.js';
-import { describeSuspect, findPatterns, strongestComparisons } from '../patterns/index.js';
+import { describeSuspect } from '../patterns/index.js';
 import { foldText } from '../language/typedInput.js';
 
 export const MIN_LOGGED_DAYS = 4;
@@ -9,7 +9,7 @@ const COMMON_SYMPTOM_COUNT = 3;
 
 /**
  * @typedef {object} ReportStats
- * @property {boolean} insufficient With too few logged days, `suspects` and `comparisons` are empty.
+ * @property {boolean} insufficient With too few logged days, `findings`, `suspects` and `comparisons` are empty.
  * @property {number} loggedDays
  * @property {number} badDays
  * @property {number} symptomDays
@@ -17,8 +17,10 @@ const COMMON_SYMPTOM_COUNT = 3;
  * @property {{type: string, label: string | null, days: number}[]} commonSymptoms
  * @property {number | null} averageSleep
  * @property {number | null} averageStress
+ * @property {number} reactionLevel
+ * @property {import('../patterns/comparisons.js').Comparison[]} findings
  * @property {(import('../patterns/suspects.js').Suspect & {name: string})[]} suspects
- * @property {import('../patterns/comparisons.js').Comparison[]} comparisons One for each thing with days on both sides.
+ * @property {import('../patterns/comparisons.js').Comparison[]} comparisons Of what is not a food, where both sides occurred.
  * @property {{date: string, worst: number | null, sleepHours: number | null, stress: number | null}[]} days Every date.
  */
 
@@ -51,16 +53,17 @@ function dailySeries(days, { from, to }) {
   });
 }
 
-const canBeCompared = ({ daysWith, daysWithout, badWith, badWithout }) =>
-  daysWith > 0 && daysWithout > 0 && badWith + badWithout > 0;
+const canBeCompared = ({ with: had, without }) =>
+  had.total > 0 && without.total > 0 && had.followed + without.followed > 0;
 
 /**
- * @param {import('../journal/days.js').Journal} journal From `PATTERN_LOOKBACK_DAYS` before the range.
+ * @param {import('../journal/days.js').Journal} journal
  * @param {{from: string, to: string}} range
+ * @param {import('../patterns/findPatterns.js').Patterns} patterns Those of that range.
  * @returns {ReportStats}
  */
-export function reportStats(journal, range, locale) {
-  const { loggedDays, badDays, suspects, comparisons } = findPatterns(journal, range);
+export function reportStats(journal, range, patterns, locale) {
+  const { loggedDays, badDays, reactionLevel, findings, suspects, comparisons } = patterns;
   const days = journal.days.filter(({ date }) => date >= range.from && date <= range.to);
   const series = dailySeries(days, range);
   const insufficient = loggedDays < MIN_LOGGED_DAYS;
@@ -73,10 +76,12 @@ export function reportStats(journal, range, locale) {
     commonSymptoms: commonSymptoms(days),
     averageSleep: averageOf(series, 'sleepHours'),
     averageStress: averageOf(series, 'stress'),
+    reactionLevel,
+    findings: insufficient ? [] : findings,
     suspects: insufficient
       ? []
       : suspects.map((suspect) => ({ name: describeSuspect(suspect, locale).name, ...suspect })),
-    comparisons: insufficient ? [] : strongestComparisons(comparisons.filter(canBeCompared)),
+    comparisons: insufficient ? [] : comparisons.filter(canBeCompared),
     days: series,
   };
 }

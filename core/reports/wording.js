@@ -1,5 +1,5 @@
 import { numberText } from '../wording/format.js';
-import { describeComparison, describeSuspect } from '../patterns/index.js';
+import { describeFinding, describeMethod, describeSuspect, findPatterns } from '../patterns/index.js';
 import { createTranslator, symptomName } from '../wording/translator.js';
 import de from './copy/de.js';
 import en from './copy/en.js';
@@ -12,7 +12,6 @@ const translatorFor = createTranslator({ en, ro, de });
 const NAMED_FOODS = 3;
 const NAMED_FACTORS = 3;
 
-const topOf = (findings, count) => findings.filter((finding, index) => finding.standsOut || index < count);
 const sentences = (...parts) => parts.filter(Boolean).join(' ');
 
 function overview(stats, t) {
@@ -27,27 +26,20 @@ function overview(stats, t) {
   );
 }
 
-function headline(stats, findings, t) {
-  const names = findings.filter((finding) => finding.standsOut).map((finding) => finding.text.title);
-  if (names.length > 0) return t('standsOut', { list: names.join('; ') });
-  return t(stats.badDays > 0 ? 'nothingStandsOut' : 'nothingToCompare');
+function headline({ symptomDays }, findings, t) {
+  if (findings.length > 0) return t('standsOut', { list: findings.map(({ text }) => text.title).join('; ') });
+  return t(symptomDays > 0 ? 'nothingStandsOut' : 'nothingToCompare');
 }
 
 /**
- * A report in words, in parts for a screen. Each of `foods` and `comparisons` is a finding with its `text`.
+ * A report in words, in parts for a screen. Each finding, comparison and suspect comes with its `text`.
  * @param {import('./stats.js').ReportStats} stats
  */
 export function describeReport(stats, locale) {
   const t = translatorFor(locale);
-  const withText = (describe) => (finding) => ({ ...finding, text: describe(finding, locale) });
-  const factors = topOf(
-    stats.comparisons.filter(({ kind }) => kind === 'factor'),
-    NAMED_FACTORS,
-  );
-  const foods = topOf(stats.suspects, NAMED_FOODS).map(withText(describeSuspect));
-  const comparisons = stats.comparisons
-    .filter((comparison) => comparison.kind !== 'factor' || factors.includes(comparison))
-    .map(withText(describeComparison));
+  const worded = (list, describe) => list.map((one) => ({ ...one, text: describe(one, locale) }));
+  const findings = worded(stats.findings, describeFinding);
+  const byChance = stats.suspects.filter(({ standsOut, bystander }) => !standsOut && !bystander);
   const average = (key, value) => (value === null ? null : t(key, { value: numberText(value, locale) }));
 
   return {
@@ -58,26 +50,35 @@ export function describeReport(stats, locale) {
       fraction: stats.loggedDays / MIN_LOGGED_DAYS,
     },
     overview: overview(stats, t),
-    headline: headline(stats, [...foods, ...comparisons], t),
+    headline: headline(stats, findings, t),
     sleep: average('averageSleep', stats.averageSleep),
     stress: average('averageStress', stats.averageStress),
-    foods,
-    noFoods: t('noFoods'),
-    comparisons,
+    findings,
+    comparisons: worded(stats.comparisons, describeFinding),
+    suspects: worded(
+      stats.suspects.filter(({ standsOut }) => standsOut),
+      describeSuspect,
+    ),
+    byChance: worded(byChance.slice(0, NAMED_FOODS), describeSuspect),
+    byChanceNote: t('byChance'),
+    method: describeMethod(stats, locale),
     caveat: t('caveat'),
   };
 }
 
 function reportText(stats, locale) {
-  const { insufficient, foods, comparisons, ...words } = describeReport(stats, locale);
+  const { insufficient, findings, comparisons, suspects, byChance, ...words } = describeReport(stats, locale);
   if (insufficient) return `${insufficient.title}. ${insufficient.hint}.`;
-  const lines = (findings) => findings.map((finding) => finding.text.sentence).join('\n');
+  const lines = (list) => list.map(({ text }) => text.sentence).join('\n');
+  const others = comparisons.filter(({ verdict }) => verdict !== 'standsOut');
+  const unnamed = others.filter(({ subject }) => subject.factor).slice(NAMED_FACTORS);
   return [
     sentences(words.overview, words.sleep, words.stress),
     words.headline,
-    stats.badDays > 0 && (lines(foods) || words.noFoods),
-    lines(comparisons),
-    words.caveat,
+    lines([...findings, ...suspects]),
+    lines(others.filter((comparison) => !unnamed.includes(comparison))),
+    byChance.length > 0 && `${words.byChanceNote}\n${lines(byChance)}`,
+    sentences(findings.length + others.length > 0 && words.method, words.caveat),
   ]
     .filter(Boolean)
     .join('\n\n');
@@ -86,6 +87,7 @@ function reportText(stats, locale) {
 /** A Report's fields, in the language of the journal's profile. @param {import('./periods.js').Period} period */
 export function reportFor(journal, period) {
   const { locale } = journal.profile;
-  const stats = reportStats(journal, { from: period.periodStart, to: period.periodEnd }, locale);
+  const range = { from: period.periodStart, to: period.periodEnd };
+  const stats = reportStats(journal, range, findPatterns(journal, range), locale);
   return { ...period, text: reportText(stats, locale), stats };
 }

@@ -36,7 +36,7 @@ export default {
   journal: {
     eaten_one: 'Du hast es an {{count}} der letzten 14 Tage eingetragen.',
     eaten_other: 'Du hast es an {{count}} der letzten 14 Tage eingetragen.',
-    suspect: 'Aus deinen letzten 14 Tagen – {{finding}}',
+    finding: 'Aus deinem Tagebuch seit dem {{date}} – {{finding}}',
   },
   instead: {
     some: 'Stattdessen kommt infrage: {{foods}}.',
@@ -53,11 +53,12 @@ export default {
       'In deinem Tagebuch steht nichts aus den letzten 14 Tagen. Trag ein paar Tage lang Mahlzeiten und Symptome ein und frag dann noch einmal.',
     logged_one: 'Du hast {{count}} der letzten 14 Tage erfasst.',
     logged_other: 'Du hast {{count}} der letzten 14 Tage erfasst.',
-    none: 'An keinem gab es ein Symptom ab Stärke 4, also auch keinen schlechten Tag zum Vergleichen.',
+    none: 'An keinem gab es ein Symptom ab Stärke 4.',
     some_one: '{{count}} war ein schlechter Tag, mit einem Symptom ab Stärke 4 ({{dates}}).',
     some_other: '{{count}} waren schlechte Tage, mit einem Symptom ab Stärke 4 ({{dates}}).',
     noPattern:
-      'Bisher fällt kein Lebensmittel auf. Ich nenne eines erst, wenn es vor mindestens 3 schlechten Tagen vorkam und doppelt so oft wie vor anderen Tagen. Die Einblicke betrachten längere Zeiträume.',
+      'Bisher hebt sich in deinem Tagebuch nichts vom Zufall ab. Die Einblicke zeigen die Zahlen und was helfen würde.',
+    standingOut: 'In deinem Tagebuch seit dem {{date}} fällt auf:',
     noProof:
       'Das sind Zählungen, keine Ursachen. Ein Wiedereinführungstest oder deine Ärztin oder dein Arzt kann mehr sagen.',
   },

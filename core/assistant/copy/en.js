@@ -35,7 +35,7 @@ export default {
   journal: {
     eaten_one: 'You logged it on {{count}} of the last 14 days.',
     eaten_other: 'You logged it on {{count}} of the last 14 days.',
-    suspect: 'From your last 14 days – {{finding}}',
+    finding: 'From your journal since {{date}} – {{finding}}',
   },
   instead: { some: 'You could try instead: {{foods}}.', none: 'I know of nothing similar that is rated safe for you.' },
   unrated: {
@@ -48,11 +48,11 @@ export default {
       'Your journal has nothing from the last 14 days. Log meals and symptoms for a few days, then ask again.',
     logged_one: 'You logged {{count}} of the last 14 days.',
     logged_other: 'You logged {{count}} of the last 14 days.',
-    none: 'None had a symptom of 4 or more, so there is no bad day to look into.',
+    none: 'None had a symptom of 4 or more.',
     some_one: '{{count}} was a bad day, with a symptom of 4 or more ({{dates}}).',
     some_other: '{{count}} were bad days, with a symptom of 4 or more ({{dates}}).',
-    noPattern:
-      'No food stands apart so far. I name one only when it came before at least 3 bad days, and twice as often as before other days. Insights looks at longer periods.',
+    noPattern: 'Nothing in your journal stands out from chance so far. Insights shows the counts, and what would help.',
+    standingOut: 'In your journal since {{date}}, this stands out:',
     noProof: 'These are counts, not causes. A reintroduction test or your doctor can tell you more.',
   },
   tolerances: {

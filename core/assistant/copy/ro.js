@@ -37,7 +37,7 @@ export default {
     eaten_one: 'Apare în jurnalul tău în {{count}} din ultimele 14 zile.',
     eaten_few: 'Apare în jurnalul tău în {{count}} din ultimele 14 zile.',
     eaten_other: 'Apare în jurnalul tău în {{count}} din ultimele 14 zile.',
-    suspect: 'Din ultimele tale 14 zile – {{finding}}',
+    finding: 'Din jurnalul tău, începând cu {{date}} – {{finding}}',
   },
   instead: {
     some: 'Poți încerca în schimb: {{foods}}.',
@@ -55,12 +55,13 @@ export default {
     logged_one: 'Ai notat {{count}} din ultimele 14 zile.',
     logged_few: 'Ai notat {{count}} din ultimele 14 zile.',
     logged_other: 'Ai notat {{count}} din ultimele 14 zile.',
-    none: 'Niciuna nu a avut un simptom de 4 sau mai mult, deci nu este nicio zi proastă de cercetat.',
+    none: 'Niciuna nu a avut un simptom de 4 sau mai mult.',
     some_one: 'A fost {{count}} zi proastă, cu un simptom de 4 sau mai mult ({{dates}}).',
     some_few: 'Au fost {{count}} zile proaste, cu un simptom de 4 sau mai mult ({{dates}}).',
     some_other: 'Au fost {{count}} de zile proaste, cu un simptom de 4 sau mai mult ({{dates}}).',
     noPattern:
-      'Deocamdată niciun aliment nu iese în evidență. Numesc unul doar dacă a apărut înaintea a cel puțin 3 zile proaste și de două ori mai des decât înaintea celorlalte zile. În „Tipare” vezi perioade mai lungi.',
+      'Deocamdată nimic din jurnalul tău nu se deosebește de întâmplare. În „Tipare” vezi cifrele și ce ar ajuta.',
+    standingOut: 'În jurnalul tău, începând cu {{date}}, iese în evidență:',
     noProof: 'Aceste cifre nu arată o cauză. Un test de reintroducere sau medicul tău îți poate spune mai mult.',
   },
   tolerances: {

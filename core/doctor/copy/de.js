@@ -8,7 +8,6 @@ export default {
   duration: { minutes: '{{minutes}} Min.', hours: '{{hours}} Std.', both: '{{hours}} Std. {{minutes}} Min.' },
   notGiven: 'keine Angabe',
   unnamedFactor: 'Unbenannter Faktor',
-  aroundPeriod: 'Um die Menstruation',
   condition: { unsure: 'Ursache noch unklar' },
 
   ask: {
@@ -32,6 +31,8 @@ export default {
     sleep: 'Könnte schlechter Schlaf bei meinen Symptomen eine Rolle spielen?',
     stress: 'Könnte Stress bei meinen Symptomen eine Rolle spielen?',
     leftovers: 'Könnten Essensreste bei meinen Symptomen eine Rolle spielen?',
+    load: 'Meine Reaktionen folgten auf Mahlzeiten mit mehr Lebensmitteln, die als histaminreich gelten. Wie können wir das prüfen?',
+    missedDose: 'An Tagen mit ausgelassener Dosis hatte ich mehr Reaktionen. Was bedeutet das für meine Behandlung?',
     factor: '{{name}}: Könnte das bei meinen Symptomen eine Rolle spielen?',
     food: '{{name}}: Könnte das eine Rolle spielen, und wie prüfen wir das, bevor ich darauf verzichte?',
     treatment: 'Ich brauche oft Bedarfsmedikamente. Wirkt meine Behandlung?',

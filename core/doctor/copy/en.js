@@ -8,7 +8,6 @@ export default {
   duration: { minutes: '{{minutes}} min', hours: '{{hours}} h', both: '{{hours}} h {{minutes}} min' },
   notGiven: 'not given',
   unnamedFactor: 'Unnamed factor',
-  aroundPeriod: 'Around menstruation',
   condition: { unsure: 'Cause not yet known' },
 
   ask: {
@@ -31,6 +30,8 @@ export default {
     sleep: 'Could poor sleep play a part in my symptoms?',
     stress: 'Could stress play a part in my symptoms?',
     leftovers: 'Could leftovers play a part in my symptoms?',
+    load: 'My reactions followed meals with more foods that are rated high in histamine. How can we check this?',
+    missedDose: 'I had more reactions on days with a missed dose. What does that mean for my treatment?',
     factor: '{{name}}: could this play a part in my symptoms?',
     food: '{{name}}: could this play a part, and how can we check before I give it up?',
     treatment: 'I often need rescue medicine. Is my treatment working?',

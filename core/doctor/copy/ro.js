@@ -11,7 +11,6 @@ export default {
   duration: { minutes: '{{minutes}} min', hours: '{{hours}} h', both: '{{hours}} h {{minutes}} min' },
   notGiven: 'nu s-a precizat',
   unnamedFactor: 'Factor fără nume',
-  aroundPeriod: 'În jurul menstruației',
   condition: { unsure: 'Cauză încă necunoscută' },
 
   ask: {
@@ -34,6 +33,8 @@ export default {
     sleep: 'Ar putea somnul slab să aibă un rol în simptomele mele?',
     stress: 'Ar putea stresul să aibă un rol în simptomele mele?',
     leftovers: 'Ar putea mâncarea rămasă să aibă un rol în simptomele mele?',
+    load: 'Reacțiile mele au urmat după mese cu mai multe alimente considerate bogate în histamină. Cum putem verifica asta?',
+    missedDose: 'Am avut mai multe reacții în zilele cu o doză omisă. Ce înseamnă asta pentru tratamentul meu?',
     factor: '{{name}}: ar putea avea un rol în simptomele mele?',
     food: '{{name}}: ar putea avea un rol? Cum verificăm înainte să renunț la acest aliment?',
     treatment: 'Iau des medicamente la nevoie. Funcționează tratamentul meu?',

@@ -1,6 +1,5 @@
 import { journalEntries } from '../entries.js';
 import { factorFigures } from '../figures.js';
-import { findingsWhere } from '../questions/patternTopics.js';
 import { TOP_QUESTIONS } from '../questions/suggestions.js';
 import { rangeLength } from '../range.js';
 import { chartSections } from './charts.js';
@@ -22,11 +21,11 @@ function factorTable({ days, factors, range }, { t, factor }) {
 export function detailSections(facts, questions, words) {
   const { t } = words;
   const findings = (some) => some.map((finding) => findingParagraph(finding, words));
-  const byChance = findings(findingsWhere(facts, false));
+  const byChance = findings(facts.patterns.byChance);
   const listed = (title, paragraphs) => paragraphs.length > 0 && { title, paragraphs };
   return [
     listed(t('questions.further'), questionParagraphs(questions.slice(TOP_QUESTIONS), TOP_QUESTIONS + 1)),
-    listed(t('patterns.further'), findings(findingsWhere(facts, true).slice(PATTERNS_ON_PAGE_ONE))),
+    listed(t('patterns.further'), findings(facts.patterns.findings.slice(PATTERNS_ON_PAGE_ONE))),
     ...chartSections(facts, words),
     factorTable(facts, words),
     byChance.length > 0 && listed(t('patterns.byChance'), [{ text: t('patterns.caution'), quiet: true }, ...byChance]),

@@ -1,7 +1,6 @@
 import { daysBetween } from '../../basics/dates.js';
 import { tallyOf } from '../../reintroductions/index.js';
 import { dosesTaken, emergencySigns, hasRescueDose, medicineFigures, systemFigures } from '../figures.js';
-import { findingsWhere } from '../questions/patternTopics.js';
 import { TOP_QUESTIONS } from '../questions/suggestions.js';
 import { calendarFigure } from './calendar.js';
 import { episodesSection } from './episodesSection.js';
@@ -128,10 +127,18 @@ export function findingParagraph(finding, words) {
   return { lead: `${title}.`, text: counts, lines: 2, essential: true };
 }
 
+/** Whether histamine itself goes with the reactions is a doctor's first question, so "no link so far" is printed too. */
+function patterns({ findings, load }, words) {
+  const { t } = words;
+  const standing = findings.slice(0, PATTERNS_ON_PAGE_ONE).map((finding) => findingParagraph(finding, words));
+  const section = textSection(t('patterns.title'), standing, t('patterns.none'));
+  if (load?.verdict !== 'noLink') return section;
+  return { ...section, paragraphs: [...section.paragraphs, { text: words.finding(load).sentence }] };
+}
+
 /** Page one's sections at their full length. @returns {import('./fit.js').Section[]} */
 export function pageOneSections(facts, { appointment, questions }, words) {
   const { t } = words;
-  const findings = findingsWhere(facts, true).slice(0, PATTERNS_ON_PAGE_ONE);
   return [
     background(facts, appointment, words),
     textSection(t('questions.title'), questionParagraphs(questions.slice(0, TOP_QUESTIONS), 1), t('questions.none')),
@@ -141,10 +148,6 @@ export function pageOneSections(facts, { appointment, questions }, words) {
     episodesSection(facts, words),
     medicines(facts, words),
     diet(facts, words),
-    textSection(
-      t('patterns.title'),
-      findings.map((finding) => findingParagraph(finding, words)),
-      t('patterns.none'),
-    ),
+    patterns(facts.patterns, words),
   ].filter(Boolean);
 }

@@ -3,26 +3,20 @@ import { itemKey } from '../../foods/index.js';
 const FOOD = 'food:';
 const FREE_TEXT = 'food:text:';
 const FACTOR = 'factor:';
-const TOPIC_OF_KIND = { period: 'cycle', shortSleep: 'sleep', highStress: 'stress', leftovers: 'leftovers' };
+const TOPIC_OF_KIND = { period: 'cycle', shortSleep: 'sleep', highStress: 'stress' };
 
-function topicOf({ items, key, kind, factorId }) {
-  if (items) return `${FOOD}${key}`;
-  return factorId === 'painkiller' ? 'afterPainkillers' : (TOPIC_OF_KIND[kind] ?? `${FACTOR}${factorId}`);
+function topicOf({ kind, id }) {
+  if (kind === 'food') return `${FOOD}${id}`;
+  if (kind === 'factor') return id === 'painkiller' ? 'afterPainkillers' : `${FACTOR}${id}`;
+  return TOPIC_OF_KIND[kind] ?? kind;
 }
 
-/** Foods and comparisons in turn, each in its order of strength, so that neither crowds the other out. */
-export function findingsWhere({ suspects, comparisons }, standsOut) {
-  const ranked = (findings) =>
-    findings.filter((finding) => finding.standsOut === standsOut).map((finding, rank) => ({ finding, rank }));
-  return [...ranked(suspects), ...ranked(comparisons)].sort((a, b) => a.rank - b.rank).map(({ finding }) => finding);
-}
-
-export const patternsThatStandOut = (facts, words) =>
-  findingsWhere(facts, true).map((finding) => {
+export const patternsThatStandOut = ({ patterns }, words) =>
+  patterns.findings.map((finding) => {
     const { title, counts } = words.finding(finding);
-    const topic = topicOf(finding);
-    // The question already names its subject, but not the foods eaten with it.
-    return { topic, evidence: finding.items?.length > 1 ? `${title}: ${counts}` : counts };
+    // The question already names its subject, but not its companions, nor which medicine was missed.
+    const saysMore = finding.companions.length > 0 || finding.subject.kind === 'missedDose';
+    return { topic: topicOf(finding.subject), evidence: saysMore ? `${title}: ${counts}` : counts };
   });
 
 /** What a topic is about, in the shape that the privacy switches judge. */

@@ -17,9 +17,9 @@ export default {
   averageStress: 'Dein Stress lag im Schnitt bei {{value}} von 5.',
   standsOut: 'Das fällt auf: {{list}}.',
   nothingStandsOut: 'In diesem Zeitraum hebt sich nichts vom Zufall ab.',
-  nothingToCompare: 'Ohne schlechte Tage gibt es nichts zu vergleichen.',
-  noFoods:
-    'Kein Lebensmittel kam vor mindestens 3 schlechten Tagen vor und dabei doppelt so oft wie vor anderen Tagen.',
+  nothingToCompare: 'Ohne Symptome gibt es nichts zu vergleichen.',
+  byChance:
+    'Diese Lebensmittel kamen vor schlechten Tagen mindestens doppelt so oft vor wie vor anderen. Das kann Zufall sein und ist kein Grund, eines wegzulassen.',
   caveat:
     'Diese Zahlen stammen aus deinem Tagebuch. Sie zeigen, was zusammen auftrat, nicht warum. Hol dir ärztlichen Rat, bevor du ein Lebensmittel weglässt.',
 };

@@ -17,8 +17,9 @@ export default {
   averageStress: 'Your stress averaged {{value}} out of 5.',
   standsOut: 'What stands out: {{list}}.',
   nothingStandsOut: 'Nothing stands out from chance in this period.',
-  nothingToCompare: 'With no bad days, there is nothing to compare.',
-  noFoods: 'No food came before at least 3 bad days, and twice as often as before other days.',
+  nothingToCompare: 'With no symptoms, there is nothing to compare.',
+  byChance:
+    'These foods came at least twice as often before bad days as before other days. That could be chance, so it is no reason to drop one.',
   caveat:
     'These are counts from your own journal. They show what went together, not why. Talk to your doctor before you drop a food.',
 };

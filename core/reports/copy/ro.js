@@ -21,9 +21,9 @@ export default {
   averageStress: 'Stresul a fost în medie {{value}} din 5.',
   standsOut: 'Ce iese în evidență: {{list}}.',
   nothingStandsOut: 'În această perioadă nu se vede niciun tipar clar.',
-  nothingToCompare: 'Fără zile proaste, nu este nimic de comparat.',
-  noFoods:
-    'Niciun aliment nu a apărut înaintea a cel puțin 3 zile proaste și de două ori mai des decât înaintea altor zile.',
+  nothingToCompare: 'Fără simptome, nu este nimic de comparat.',
+  byChance:
+    'Aceste alimente au apărut de cel puțin două ori mai des înaintea zilelor proaste decât a celorlalte. Poate fi o întâmplare, deci nu e un motiv să renunți la vreunul.',
   caveat:
     'Aceste cifre vin din jurnalul tău. Arată ce a apărut împreună, nu și de ce. Vorbește cu medicul înainte să renunți la un aliment.',
 };

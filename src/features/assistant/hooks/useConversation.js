@@ -5,6 +5,7 @@ import { api, errorCodeOf } from '@/shared/api';
 import { useFormats } from '@/shared/hooks';
 import { useDraft, useLive, useStore } from '@/storage';
 import { readContext, readThread } from '@/storage/queries/assistant';
+import { readStandingOut } from '@/storage/queries/patterns';
 import { useSyncNow } from '@/sync';
 
 const TIMEOUT_MS = 30_000;
@@ -45,6 +46,7 @@ export function useConversation() {
         '/assistant',
         {
           ...(await readContext(store, locale)),
+          standingOut: await readStandingOut(store, locale),
           message: question.text,
           messageId: question.id,
           previousMessages: messages.flatMap(({ role, text }) => (role === 'user' ? text : [])).slice(-3),

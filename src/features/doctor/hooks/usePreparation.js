@@ -9,7 +9,7 @@ import {
 } from '#core/doctor/index.js';
 import { useToday } from '@/shared/hooks';
 import { useDraft, useLive, useRecords } from '@/storage';
-import { readJournalForRange } from '@/storage/queries/doctor';
+import { readJournalForRange } from '@/storage/queries/patterns';
 import { readFirstDate } from '@/storage/queries/journal';
 import { JOURNAL_TABLES } from '@/storage/records';
 

@@ -1,40 +1,31 @@
-import { useMemo } from 'react';
-import { describeComparison, findPatterns } from '#core/patterns/index.js';
-import { ComparisonBars } from '@/shared/charts';
-import { AppText, Cluster, Panel, Section, Tag } from '@/shared/components';
+import { isRemedy } from '#core/factors/index.js';
+import { describeMethod } from '#core/patterns/index.js';
+import { FindingEvidence, useRangeQuery } from '@/features/insights';
+import { AppText, Callout, Panel, Section, Spinner } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
+import { readPatterns } from '@/storage/queries/patterns';
 import { useFactorText } from '../hooks/useFactorText';
 
 /** The whole journal goes to the engine, since a verdict allows for everything else that was compared. */
-export function WithAndWithout({ factorId, journal, from, to }) {
+export function WithAndWithout({ factor, range }) {
   const { t } = useFactorText();
   const { locale } = useFormats();
-  const comparisons = useMemo(
-    () =>
-      findPatterns(journal, { from, to })
-        .comparisons.filter((comparison) => comparison.factorId === factorId)
-        .sort((a, b) => a.lag - b.lag),
-    [journal, from, to, factorId],
-  );
+  const patterns = useRangeQuery(readPatterns, range);
+  if (!patterns) return <Spinner />;
 
+  const own = patterns.comparisons.find(({ subject }) => subject.factor?.id === factor.id);
+  const hasMissedDoses = own?.subject.kind === 'missedDose' && own.with.total > 0;
+  if (isRemedy(factor) && !hasMissedDoses) return <Callout text={t('page.medicine')} />;
+  if (!own) return null;
   return (
-    <Section title={t('page.badDays')}>
-      {comparisons.map((comparison) => {
-        const text = describeComparison(comparison, locale);
-        return (
-          <Panel key={comparison.key} title={t(comparison.lag ? 'page.nextDay' : 'page.sameDay')}>
-            <Cluster>
-              <Tag label={text.verdict} tone={comparison.standsOut ? 'warning' : 'muted'} />
-            </Cluster>
-            <ComparisonBars bars={text.bars} />
-            <AppText variant="small" tone="muted">
-              {text.meaning}
-            </AppText>
-          </Panel>
-        );
-      })}
+    <Section title={t(hasMissedDoses ? 'page.missedDoses' : 'page.reactions')}>
+      {[own, own.otherDay].map((comparison) => (
+        <Panel key={comparison.window} title={t(`page.${comparison.window}`)}>
+          <FindingEvidence finding={comparison} full />
+        </Panel>
+      ))}
       <AppText variant="small" tone="muted">
-        {t('page.method')}
+        {`${describeMethod(patterns, locale)} ${t(hasMissedDoses ? 'page.askAboutDoses' : 'page.method')}`}
       </AppText>
     </Section>
   );

@@ -1,12 +1,10 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { useState } from 'react';
-import { shiftDate } from '#core/basics/dates.js';
-import { changesToArchive, changesToRestore, factorTally, isMedicine } from '#core/factors/index.js';
-import { PATTERN_LOOKBACK_DAYS, isRemedy } from '#core/patterns/index.js';
-import { ActionButton, Callout, ChoiceGroup, Page, Spinner } from '@/shared/components';
-import { useGo, useToday } from '@/shared/hooks';
-import { useJournal, useSave } from '@/storage';
+import { changesToArchive, changesToRestore, factorTally } from '#core/factors/index.js';
+import { SpanChoice, useSpan } from '@/features/insights';
+import { ActionButton, Callout, Page, Spinner } from '@/shared/components';
+import { useGo } from '@/shared/hooks';
+import { useDays, useSave } from '@/storage';
 import { FactorCalendar } from '../components/FactorCalendar';
 import { HowOften } from '../components/HowOften';
 import { MissingFactor } from '../components/MissingFactor';
@@ -14,28 +12,13 @@ import { WithAndWithout } from '../components/WithAndWithout';
 import { useFactor } from '../hooks/useFactor';
 import { useFactorText } from '../hooks/useFactorText';
 
-const PERIODS = [30, 90, 365];
-
-function Findings({ factor, today }) {
-  const { t } = useFactorText();
-  const [period, setPeriod] = useState(90);
-  const from = shiftDate(today, 1 - period);
-  const journal = useJournal(shiftDate(from, -PATTERN_LOOKBACK_DAYS), today);
-  const days = journal?.days.filter((day) => day.date >= from);
-  const isCompared = !isMedicine(factor) && !isRemedy(factor);
+function Findings({ factor, range }) {
+  const days = useDays(range.from, range.to);
+  if (!days) return <Spinner />;
   return (
     <>
-      <ChoiceGroup
-        hideLabel
-        label={t('page.period')}
-        tone="factors"
-        options={PERIODS.map((value) => ({ value, label: t(`page.periods.${value}`) }))}
-        value={period}
-        onChange={setPeriod}
-      />
-      {journal ? <HowOften factor={factor} tally={factorTally(days, factor.id, today)} /> : <Spinner />}
-      {!isCompared && <Callout text={t('page.medicine')} />}
-      {journal && isCompared && <WithAndWithout factorId={factor.id} journal={journal} from={from} to={today} />}
+      <HowOften factor={factor} tally={factorTally(days, factor.id, range.to)} />
+      <WithAndWithout factor={factor} range={range} />
     </>
   );
 }
@@ -45,7 +28,7 @@ export function FactorDetailScreen({ route }) {
   const { t, name, kind } = useFactorText();
   const go = useGo();
   const save = useSave();
-  const today = useToday();
+  const { range, today, ...choices } = useSpan(route.params);
   const { factor, factors } = useFactor(factorId);
 
   if (!factor) {
@@ -80,7 +63,8 @@ export function FactorDetailScreen({ route }) {
         </Callout>
       )}
       <FactorCalendar factor={factor} today={today} />
-      <Findings factor={factor} today={today} />
+      <SpanChoice {...choices} tone="factors" />
+      {range && <Findings factor={factor} range={range} />}
       {!factor.archived && (
         <ActionButton variant="secondary" icon={Archive} label={t('archive.action')} onPress={archive} />
       )}

@@ -3,6 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { effectiveRating, foodById, foodName, partsOf } from '#core/foods/index.js';
 import { categoryName } from '#core/foods/wording.js';
+import { FoodHistory } from '@/features/insights';
 import { AppText, Cluster, ListRow, Page, RowGroup, Section, Spinner } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';
 import { FoodRow } from '../components/FoodRow';
@@ -12,7 +13,7 @@ import { RatingBadge } from '../components/RatingBadge';
 import { ToleranceCard } from '../components/ToleranceCard';
 import { useTolerances } from '../hooks/useTolerances';
 
-export function FoodDetailScreen({ route: { params: { foodId } = {} } }) {
+export function FoodDetailScreen({ route: { params: { foodId, ...opened } = {} } }) {
   const { t } = useTranslation('foods');
   const { locale } = useFormats();
   const go = useGo();
@@ -57,6 +58,7 @@ export function FoodDetailScreen({ route: { params: { foodId } = {} } }) {
       <AppText variant="small" tone="muted">
         {t('notAllergy')}
       </AppText>
+      <FoodHistory foodId={foodId} opened={opened} />
     </Page>
   );
 }

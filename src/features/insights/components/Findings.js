@@ -1,69 +1,67 @@
-import { StyleSheet, View } from 'react-native';
-import { ComparisonBars } from '@/shared/charts';
-import { AppText, ListRow, Panel, RowGroup, Section, Tag } from '@/shared/components';
-import { useGo } from '@/shared/hooks';
-import { space } from '@/shared/theme';
+import { useTranslation } from 'react-i18next';
+import { describeHint } from '#core/patterns/index.js';
+import { AppText, ListRow, Panel, RowGroup, Section } from '@/shared/components';
+import { useFormats } from '@/shared/hooks';
+import { useOpenSubject } from '../hooks/useOpenSubject';
+import { FindingEvidence } from './FindingEvidence';
+import { FirstRows } from './FirstRows';
+import { Footnote } from './Footnote';
 
-/** A finding's counts, and whether they are more than chance. Only one that stands out gets bars. */
-export function FindingEvidence({ finding: { standsOut, text }, tone }) {
+export function FindingCard({ finding, range }) {
+  const open = useOpenSubject(range);
   return (
-    <View style={styles.evidence}>
-      <AppText variant="small" tone={standsOut ? 'text' : 'muted'}>
-        {text.counts}
-      </AppText>
-      <Tag label={text.verdict} tone={standsOut ? 'warning' : 'muted'} style={styles.verdict} />
-      {standsOut && (
-        <>
-          <ComparisonBars bars={text.bars} tone={tone} />
-          <AppText variant="small" tone="muted">
-            {text.meaning}
-          </AppText>
-        </>
-      )}
-    </View>
+    <Panel title={finding.text.title} onPress={open(finding.subject)}>
+      <FindingEvidence finding={finding} full={finding.verdict === 'standsOut'} />
+    </Panel>
   );
 }
 
-function opener(go, { factorId, items }) {
-  if (factorId) return () => go('FactorDetail', { factorId });
-  return items?.[0].foodId ? () => go('FoodDetail', { foodId: items[0].foodId }) : undefined;
+/** For a range in which nothing stands out. */
+export function WhatWouldHelp({ hints, hasEarlierDays }) {
+  const { t } = useTranslation('insights');
+  const { locale } = useFormats();
+  if (hints.length === 0) return null;
+  return (
+    <Panel title={t('wouldHelp')}>
+      {hints.map((hint) => (
+        <AppText key={hint} variant="small">
+          {hint === 'moreDays' && hasEarlierDays ? t('longerSpan') : describeHint(hint, locale)}
+        </AppText>
+      ))}
+    </Panel>
+  );
 }
 
-/**
- * Foods or factors from `describeReport`: a card for each that stands out, and quiet rows for the rest.
- * @param {object} props
- * @param {string} [props.note] Stands under the quiet rows.
- */
-export function Findings({ title, findings, tone, note, emptyText }) {
-  const go = useGo();
-  const unproven = findings.filter(({ standsOut }) => !standsOut);
-  const footnote = findings.length === 0 ? emptyText : unproven.length > 0 && note;
-  if (findings.length === 0 && !footnote) return null;
+export function OtherComparisons({ comparisons, range }) {
+  const { t } = useTranslation('insights');
+  const open = useOpenSubject(range);
+  if (comparisons.length === 0) return null;
   return (
-    <Section title={title}>
-      {findings
-        .filter(({ standsOut }) => standsOut)
-        .map((finding) => (
-          <Panel key={finding.key} title={finding.text.title} onPress={opener(go, finding)}>
-            <FindingEvidence finding={finding} tone={tone} />
-          </Panel>
-        ))}
-      {unproven.length > 0 && (
-        <RowGroup>
-          {unproven.map((finding) => (
-            <ListRow key={finding.key} title={finding.text.title} onPress={opener(go, finding)}>
-              <FindingEvidence finding={finding} />
-            </ListRow>
-          ))}
-        </RowGroup>
-      )}
-      {footnote ? (
-        <AppText variant="small" tone="muted">
-          {footnote}
-        </AppText>
-      ) : null}
+    <Section title={t('otherFactors')}>
+      <FirstRows list={comparisons}>
+        {(comparison) => (
+          <ListRow key={comparison.key} title={comparison.text.title} onPress={open(comparison.subject)}>
+            <FindingEvidence finding={comparison} />
+          </ListRow>
+        )}
+      </FirstRows>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ evidence: { gap: space.sm }, verdict: { alignSelf: 'flex-start' } });
+/** The counting rule's suspects, kept well apart from what stands out. */
+export function ChanceFoods({ foods, note, range }) {
+  const { t } = useTranslation('insights');
+  const open = useOpenSubject(range);
+  if (foods.length === 0) return null;
+  return (
+    <Section title={t('byChance')}>
+      <Footnote>{note}</Footnote>
+      <RowGroup>
+        {foods.map(({ key, text, items }) => (
+          <ListRow key={key} title={text.title} subtitle={text.counts} onPress={open({ food: items[0] })} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { BAD_DAY_INTENSITY } from '#core/journal/days.js';
 import { HIGH_STRESS, SHORT_SLEEP_HOURS } from '#core/patterns/index.js';
+import { chartColumns, daysPerColumn } from '#core/reports/index.js';
 import { DayColumns } from '@/shared/charts';
 import { Panel } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
-import { FindingEvidence } from './Findings';
+import { FindingEvidence } from './FindingEvidence';
+import { Footnote } from './Footnote';
 
 /** The kind of comparison that belongs under each measure's chart. */
 export const MEASURE_COMPARISONS = { sleep: 'shortSleep', stress: 'highStress' };
@@ -20,37 +22,42 @@ const MEASURES = {
   stress: { icon: Brain, field: 'stress', top: 5, threshold: HIGH_STRESS },
 };
 const DAYS_IN_A_WEEK = 7;
+const DAYS_IN_HALF_A_YEAR = 180;
 
 function MeasureChart({ measure, days }) {
   const { t } = useTranslation('insights');
   const { date, number } = useFormats();
   const { field, top, threshold, lowMatters } = MEASURES[measure];
-  const columns = days.map((day) => ({
-    date: day.date,
-    value: day[field],
-    accented: lowMatters ? day[field] < threshold : day[field] >= threshold,
-    marked: day.worst >= BAD_DAY_INTENSITY,
+  const daysEach = daysPerColumn(days.length);
+  const columns = chartColumns(days, field).map((column) => ({
+    ...column,
+    accented: lowMatters ? column.value < threshold : column.value >= threshold || (field === 'worst' && column.marked),
   }));
+  const dateStyle = days.length > DAYS_IN_HALF_A_YEAR ? 'medium' : 'dayMonth';
+  const markLabel = t(daysEach > 1 ? 'manyBadDays' : 'badDay');
   const spoken = columns
     .filter(({ value }) => value !== null)
-    .map((day) =>
-      t(day.marked ? 'spokenBadDay' : 'spokenDay', { date: date(day.date, 'dayMonth'), value: number(day.value) }),
+    .map(
+      (column) => `${date(column.date, dateStyle)}: ${number(column.value)}${column.marked ? `, ${markLabel}` : ''}`,
     );
   const axis =
     days.length <= DAYS_IN_A_WEEK
       ? days.map((day) => date(day.date, 'weekdayInitial'))
-      : [days[0], days.at(-1)].map((day) => date(day.date, 'dayMonth'));
+      : [days[0], days.at(-1)].map((day) => date(day.date, dateStyle));
   return (
-    <DayColumns
-      label={[t(`chart.${measure}`), ...spoken].join('. ')}
-      days={columns}
-      max={Math.ceil(Math.max(top, ...columns.map(({ value }) => value)))}
-      threshold={threshold}
-      axis={axis}
-      tone={measure}
-      markLabel={t('badDay')}
-      gapLabel={t('terms:notRecorded')}
-    />
+    <>
+      <DayColumns
+        label={[t(`chart.${measure}`), ...spoken].join('. ')}
+        days={columns}
+        max={Math.ceil(Math.max(top, ...columns.map(({ value }) => value)))}
+        threshold={threshold}
+        axis={axis}
+        tone={measure}
+        markLabel={markLabel}
+        gapLabel={t('terms:notRecorded')}
+      />
+      {daysEach > 1 && <Footnote>{t('averaged', { count: daysEach })}</Footnote>}
+    </>
   );
 }
 
@@ -70,7 +77,7 @@ export function MeasureCard({ measure, days, summary, comparison }) {
       {comparison && (
         <>
           <Divider />
-          <FindingEvidence finding={comparison} tone={measure} />
+          <FindingEvidence finding={comparison} />
         </>
       )}
     </Panel>

@@ -1,53 +1,61 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Section, Spinner } from '@/shared/components';
+import { Section, Spinner } from '@/shared/components';
 import { useReport } from '../hooks/useReport';
 import { DoctorPrepLink } from './DoctorPrepLink';
-import { Findings } from './Findings';
+import { ChanceFoods, FindingCard, OtherComparisons, WhatWouldHelp } from './Findings';
+import { Footnote } from './Footnote';
 import { MEASURE_COMPARISONS, MeasureCard } from './MeasureCard';
 import { ReportSummary } from './ReportSummary';
+import { NextToTest, ToleratedFoods } from './ToleratedFoods';
 import { TooFewDays } from './TooFewDays';
 
-function FullReport({ stats, words }) {
+const HAVE_THEIR_OWN_PLACE = ['load', ...Object.values(MEASURE_COMPARISONS)];
+
+function FullReport({ patterns, stats, words, range, period, hasEarlierDays }) {
   const { t } = useTranslation('insights');
-  const comparisonFor = (measure) => words.comparisons.find(({ kind }) => kind === MEASURE_COMPARISONS[measure]);
-  const others = words.comparisons.filter(({ kind }) => !Object.values(MEASURE_COMPARISONS).includes(kind));
+  const unproven = words.comparisons.filter(({ verdict }) => verdict !== 'standsOut');
+  const cards = [...words.findings, ...unproven.filter(({ key }) => key === 'load')];
   return (
     <>
       <ReportSummary stats={stats} words={words} />
-      <MeasureCard measure="symptoms" days={stats.days} summary={t('worstEachDay')} />
-      <Findings
-        title={t('suspectedFoods')}
-        findings={words.foods}
-        tone="meals"
-        note={t('chanceNote')}
-        emptyText={stats.badDays > 0 && words.noFoods}
-      />
-      <Section title={t('sleepAndStress')}>
-        {['sleep', 'stress'].map((measure) => (
+      <WhatWouldHelp hints={patterns.hints} hasEarlierDays={hasEarlierDays} />
+      {cards.map((finding) => (
+        <FindingCard key={finding.key} finding={finding} range={range} />
+      ))}
+      {!period && <ToleratedFoods foods={patterns.tolerated} range={range} />}
+      {!period && patterns.nextToTest && <NextToTest food={patterns.nextToTest} />}
+      <Section title={t('overTime')}>
+        <MeasureCard measure="symptoms" days={stats.days} summary={t('worstEachDay')} />
+        {Object.entries(MEASURE_COMPARISONS).map(([measure, key]) => (
           <MeasureCard
             key={measure}
             measure={measure}
             days={stats.days}
             summary={words[measure]}
-            comparison={comparisonFor(measure)}
+            comparison={words.comparisons.find((comparison) => comparison.key === key)}
           />
         ))}
       </Section>
-      <Findings title={t('otherFactors')} findings={others} />
-      <AppText variant="small" tone="muted">
-        {words.caveat}
-      </AppText>
+      <OtherComparisons comparisons={unproven.filter(({ key }) => !HAVE_THEIR_OWN_PLACE.includes(key))} range={range} />
+      <ChanceFoods foods={words.byChance} note={words.byChanceNote} range={range} />
+      <Footnote>{words.method}</Footnote>
+      <Footnote>{words.caveat}</Footnote>
     </>
   );
 }
 
-export function PeriodReport({ from, to }) {
-  const report = useReport(from, to);
+/** Takes what `useShownPeriod` gives. */
+export function PeriodReport(shown) {
+  const report = useReport(shown.range);
   if (!report) return <Spinner />;
   const { insufficient } = report.words;
   return (
     <>
-      {insufficient ? <TooFewDays {...insufficient} lastDate={to} /> : <FullReport {...report} />}
+      {insufficient ? (
+        <TooFewDays {...insufficient} lastDate={shown.range.to} />
+      ) : (
+        <FullReport {...report} {...shown} />
+      )}
       <DoctorPrepLink />
     </>
   );

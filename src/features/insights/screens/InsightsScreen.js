@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { PaidGate } from '@/features/subscription';
 import { Page } from '@/shared/components';
 import { DoctorPrepLink } from '../components/DoctorPrepLink';
-import { PeriodPicker } from '../components/PeriodPicker';
+import { PeriodPager } from '../components/PeriodPager';
 import { PeriodReport } from '../components/PeriodReport';
+import { SpanChoice } from '../components/SpanChoice';
 import { useShownPeriod } from '../hooks/useShownPeriod';
 
 export function InsightsScreen() {
@@ -12,8 +13,9 @@ export function InsightsScreen() {
   return (
     <Page title={t('common:tabs.Insights')}>
       <PaidGate feature="reports" note={<DoctorPrepLink />}>
-        <PeriodPicker {...shown} />
-        <PeriodReport from={shown.from} to={shown.to} />
+        <SpanChoice {...shown.choices} />
+        {shown.period && <PeriodPager {...shown} />}
+        <PeriodReport {...shown} />
       </PaidGate>
     </Page>
   );

@@ -103,8 +103,6 @@ export default {
   },
   page: {
     badDay: 'Schlechter Tag',
-    period: 'Zeitraum',
-    periods: { 30: '30 Tage', 90: '90 Tage', 365: '12 Monate' },
     howOften: 'Wie oft',
     nothingYet: 'In diesem Zeitraum ist nichts erfasst. Tippe im Kalender auf einen Tag oder trage es unter Heute ein.',
     since: 'Seit {{date}}',
@@ -118,12 +116,15 @@ export default {
     rescueDays_other: 'An {{count}} Tagen bei Bedarf genommen',
     helped_one: 'Half bei {{part}} von {{count}} bewerteten Einnahme',
     helped_other: 'Half bei {{part}} von {{count}} bewerteten Einnahmen',
-    badDays: 'Schlechte Tage mit und ohne',
+    reactions: 'Reaktionen mit und ohne',
+    missedDoses: 'Reaktionen nach ausgelassener Dosis',
     sameDay: 'Am selben Tag',
     nextDay: 'Am Tag danach',
     method:
-      'Ein schlechter Tag hat ein Symptom der Stärke 4 oder 5. Das sind Zahlen aus deinem Tagebuch. Eine Ursache zeigen sie nicht. Auch was du wegen der Symptome tust oder nimmst, fällt auf schlechte Tage.',
+      'Das sind Zahlen aus deinem Tagebuch, sie zeigen keine Ursache. Auch was du wegen Symptomen tust oder einnimmst, tritt zusammen mit Reaktionen auf.',
+    askAboutDoses:
+      'Das sind Zahlen aus deinem Tagebuch, sie zeigen keine Ursache. Fragen zur Dosis klärst du in der Arztpraxis oder Apotheke.',
     medicine:
-      'Medikamente werden hier nicht mit schlechten Tagen verglichen, denn oft sind Symptome der Grund für die Einnahme. Fragen zur Dosis klärst du in der Arztpraxis oder Apotheke.',
+      'Einnahmen eines Medikaments werden nicht mit Reaktionen verglichen, weil Symptome oft ihr Anlass sind. Fragen zur Dosis klärst du in der Arztpraxis oder Apotheke.',
   },
 };

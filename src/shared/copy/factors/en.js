@@ -93,8 +93,6 @@ export default {
   },
   page: {
     badDay: 'Bad day',
-    period: 'Period',
-    periods: { 30: '30 days', 90: '90 days', 365: '12 months' },
     howOften: 'How often',
     nothingYet: 'Nothing recorded in this period. Tap a day in the calendar, or record it on Today.',
     since: 'Since {{date}}',
@@ -108,12 +106,15 @@ export default {
     rescueDays_other: 'Taken as a rescue on {{count}} days',
     helped_one: 'Helped with {{part}} of {{count}} dose that you rated',
     helped_other: 'Helped with {{part}} of {{count}} doses that you rated',
-    badDays: 'Bad days with and without it',
+    reactions: 'Reactions with and without it',
+    missedDoses: 'Reactions after a missed dose',
     sameDay: 'The same day',
     nextDay: 'The next day',
     method:
-      'A bad day has a symptom of intensity 4 or 5. These are counts from your journal, and they do not show a cause. Anything that you do or take because of symptoms goes with bad days too.',
+      'These are counts from your journal, and they do not show a cause. Anything that you do or take because of symptoms goes with reactions too.',
+    askAboutDoses:
+      'These are counts from your journal, and they do not show a cause. For anything about doses, ask your doctor or pharmacist.',
     medicine:
-      'Medicines are not compared with bad days here, since symptoms are often why they are taken. For anything about doses, ask your doctor or pharmacist.',
+      'Doses of a medicine are not compared with reactions, since symptoms are often why they are taken. For anything about doses, ask your doctor or pharmacist.',
   },
 };

@@ -101,8 +101,6 @@ export default {
   },
   page: {
     badDay: 'Zi proastă',
-    period: 'Perioadă',
-    periods: { 30: '30 de zile', 90: '90 de zile', 365: '12 luni' },
     howOften: 'Cât de des',
     nothingYet: 'Nu ai notat nimic în această perioadă. Atinge o zi din calendar sau notează în Azi.',
     since: 'Din {{date}}',
@@ -120,12 +118,15 @@ export default {
     helped_one: 'A ajutat la {{part}} din {{count}} doză evaluată',
     helped_few: 'A ajutat la {{part}} din {{count}} doze evaluate',
     helped_other: 'A ajutat la {{part}} din {{count}} de doze evaluate',
-    badDays: 'Zile proaste cu și fără',
+    reactions: 'Reacții cu și fără',
+    missedDoses: 'Reacții după o doză omisă',
     sameDay: 'În aceeași zi',
     nextDay: 'A doua zi',
     method:
-      'O zi proastă are un simptom de intensitate 4 sau 5. Acestea sunt cifre din jurnalul tău și nu arată o cauză. Și ce faci sau iei din cauza simptomelor apare în zilele proaste.',
+      'Acestea sunt cifre din jurnalul tău și nu arată o cauză. Și ce faci sau iei din pricina simptomelor apare împreună cu reacțiile.',
+    askAboutDoses:
+      'Acestea sunt cifre din jurnalul tău și nu arată o cauză. Pentru orice ține de doze, întreabă medicul sau farmacistul.',
     medicine:
-      'Medicamentele nu sunt comparate aici cu zilele proaste, fiindcă adesea le iei tocmai din cauza simptomelor. Pentru orice ține de doze, întreabă medicul sau farmacistul.',
+      'Dozele unui medicament nu sunt comparate cu reacțiile, fiindcă adesea sunt luate tocmai pentru simptome. Pentru orice ține de doze, întreabă medicul sau farmacistul.',
   },
 };

@@ -1,6 +1,6 @@
 export default {
   period: 'Zeitraum',
-  kind: { recent: 'Letzte {{days}} Tage', weekly: 'Woche', monthly: 'Monat' },
+  span: { 30: '30 Tage', 90: '90 Tage', 365: '12 Monate', all: 'Gesamt', weekly: 'Woche', monthly: 'Monat' },
   soFar: { weekly: 'Diese Woche bisher', monthly: 'Dieser Monat bisher' },
   previousWeek: 'Vorherige Woche',
   nextWeek: 'Nächste Woche',
@@ -15,11 +15,24 @@ export default {
     stress: 'Trag unter „Heute“ deinen Stress ein, um ihn hier zu sehen.',
   },
   badDay: 'Schlechter Tag',
-  spokenDay: '{{date}}: {{value}}',
-  spokenBadDay: '{{date}}: {{value}}, schlechter Tag',
-  suspectedFoods: 'Lebensmittel im Verdacht',
-  chanceNote:
-    'Was Zufall sein kann, ist kein Grund, ein Lebensmittel wegzulassen. Ein Monat ist oft zu kurz. Unter „Arzttermin vorbereiten“ kannst du einen längeren Zeitraum wählen.',
-  sleepAndStress: 'Schlaf und Stress',
+  manyBadDays: 'Viele schlechte Tage',
+  averaged_one: 'Jede Säule ist ein Tag.',
+  averaged_other: 'Jede Säule ist der Durchschnitt von {{count}} Tagen.',
+  wouldHelp: 'Was helfen würde',
+  longerSpan: 'Wenige Wochen sind oft zu kurz, um ein Muster zu zeigen. Wähle oben einen längeren Zeitraum.',
+  tolerated: 'Wirkt verträglich',
+  toleratedNote:
+    'Die Liste rät zu Verzicht oder Maß, doch du hast sie oft gegessen, ohne mehr Reaktionen als sonst. Deine Verträglichkeiten bleiben, wie du sie festgelegt hast.',
+  nextToTest: 'Eine Wiedereinführung wert',
+  overTime: 'Im Verlauf',
   otherFactors: 'Weitere Faktoren',
+  byChance: 'Kann Zufall sein',
+  showMore: '{{more}} mehr anzeigen',
+  eaten: {
+    title: 'In deinem Tagebuch',
+    never:
+      'In diesem Zeitraum hast du keine Mahlzeit damit eingetragen. Sobald du es tust, steht hier jede mit dem, was folgte.',
+    reaction: 'Reaktion: {{followed}}',
+    notCounted: '{{followed}} (nicht als Reaktion gezählt)',
+  },
 };

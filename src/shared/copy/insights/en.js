@@ -1,6 +1,6 @@
 export default {
   period: 'Period',
-  kind: { recent: 'Last {{days}} days', weekly: 'Weekly', monthly: 'Monthly' },
+  span: { 30: '30 days', 90: '90 days', 365: '12 months', all: 'All time', weekly: 'Weekly', monthly: 'Monthly' },
   soFar: { weekly: 'This week so far', monthly: 'This month so far' },
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
@@ -15,11 +15,23 @@ export default {
     stress: 'Log your stress on Today to see it here.',
   },
   badDay: 'Bad day',
-  spokenDay: '{{date}}: {{value}}',
-  spokenBadDay: '{{date}}: {{value}}, bad day',
-  suspectedFoods: 'Suspected foods',
-  chanceNote:
-    'What could be chance is no reason to drop a food. A month is often too short to tell, and Doctor prep can look at a longer range.',
-  sleepAndStress: 'Sleep and stress',
+  manyBadDays: 'Many bad days',
+  averaged_one: 'Each column is one day.',
+  averaged_other: 'Each column is the average of {{count}} days.',
+  wouldHelp: 'What would help',
+  longerSpan: 'A few weeks are often too short for a pattern to show. Choose a longer period above.',
+  tolerated: 'Looks tolerated',
+  toleratedNote:
+    'The list rates these avoid or moderate, but you ate them often with no more reactions than usual. Your tolerances stay as you set them.',
+  nextToTest: 'Worth a reintroduction',
+  overTime: 'Over time',
   otherFactors: 'Other factors',
+  byChance: 'Could be chance',
+  showMore: 'Show {{more}} more',
+  eaten: {
+    title: 'In your journal',
+    never: 'You logged no meal with it in this period. Once you do, each one is listed here with what followed.',
+    reaction: 'Reaction: {{followed}}',
+    notCounted: '{{followed}} (not counted as a reaction)',
+  },
 };

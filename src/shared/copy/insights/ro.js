@@ -1,6 +1,13 @@
 export default {
   period: 'Perioadă',
-  kind: { recent: '{{days}} de zile', weekly: 'Săptămânal', monthly: 'Lunar' },
+  span: {
+    30: '30 de zile',
+    90: '90 de zile',
+    365: '12 luni',
+    all: 'Tot jurnalul',
+    weekly: 'Săptămânal',
+    monthly: 'Lunar',
+  },
   soFar: { weekly: 'Săptămâna aceasta, până azi', monthly: 'Luna aceasta, până azi' },
   previousWeek: 'Săptămâna anterioară',
   nextWeek: 'Săptămâna următoare',
@@ -15,11 +22,25 @@ export default {
     stress: 'Notează stresul în „Azi” ca să îl vezi aici.',
   },
   badDay: 'Zi proastă',
-  spokenDay: '{{date}}: {{value}}',
-  spokenBadDay: '{{date}}: {{value}}, zi proastă',
-  suspectedFoods: 'Alimente suspecte',
-  chanceNote:
-    'Ce poate fi o întâmplare nu e un motiv să renunți la un aliment. O lună e adesea prea puțin, iar în „Pregătire pentru medic” poți alege o perioadă mai lungă.',
-  sleepAndStress: 'Somn și stres',
+  manyBadDays: 'Multe zile proaste',
+  averaged_one: 'Fiecare coloană este o zi.',
+  averaged_few: 'Fiecare coloană este media a {{count}} zile.',
+  averaged_other: 'Fiecare coloană este media a {{count}} de zile.',
+  wouldHelp: 'Ce ar ajuta',
+  longerSpan: 'Câteva săptămâni sunt adesea prea puțin ca să se vadă un tipar. Alege mai sus o perioadă mai lungă.',
+  tolerated: 'Par tolerate',
+  toleratedNote:
+    'Lista le consideră de evitat sau moderate, dar le-ai consumat des fără mai multe reacții decât de obicei. Toleranțele tale rămân așa cum le-ai stabilit.',
+  nextToTest: 'Merită o reintroducere',
+  overTime: 'În timp',
   otherFactors: 'Alți factori',
+  byChance: 'Poate fi o întâmplare',
+  showMore: 'Arată încă {{more}}',
+  eaten: {
+    title: 'În jurnalul tău',
+    never:
+      'Nu ai notat nicio masă cu acest aliment în această perioadă. Când o vei face, fiecare va apărea aici cu ce a urmat.',
+    reaction: 'Reacție: {{followed}}',
+    notCounted: '{{followed}} (nu contează ca reacție)',
+  },
 };

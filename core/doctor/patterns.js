@@ -1,0 +1,35 @@
+import { findPatterns, isClearlyMore } from '../patterns/index.js';
+
+/**
+ * The patterns of a range, as far as the privacy switches let them through.
+ * @param {import('../journal/days.js').Journal} whole With nothing hidden yet.
+ * @param {ReturnType<import('./privacy.js').privacyFilter>} privacy
+ */
+export function sharedPatterns(whole, range, privacy) {
+  const { findings, comparisons, suspects, tolerated, reactionLevel } = findPatterns(whole, range);
+  const allows = ({ kind, food, factor }) =>
+    food ? privacy.allowsFood(food) : privacy.allowsComparison({ kind, factorId: factor?.id });
+  const discreet = (symptom) => symptom && { ...symptom, label: privacy.text(symptom.label) };
+  const shared = (list) =>
+    list
+      .filter(({ subject, companions }) => [subject, ...companions].every(allows))
+      .map(({ usualSymptom, counted, ...rest }) => ({
+        ...rest,
+        usualSymptom: discreet(usualSymptom),
+        counted: counted?.symptom ? { symptom: discreet(counted.symptom) } : counted,
+      }));
+  const isUnproven = (comparison) => comparison.verdict === 'couldBeChance' && isClearlyMore(comparison);
+  return {
+    reactionLevel,
+    findings: shared(findings),
+    hidesFinding: shared(findings).length < findings.length,
+    load: shared(comparisons).find(({ key }) => key === 'load') ?? null,
+    tolerated: shared(tolerated),
+    byChance: [
+      ...suspects.filter(
+        ({ standsOut, bystander, items }) => !standsOut && !bystander && items.every(privacy.allowsFood),
+      ),
+      ...shared(comparisons.filter(isUnproven)),
+    ],
+  };
+}

@@ -1,0 +1,9 @@
+import { AppText } from '@/shared/components';
+
+export function Footnote({ children }) {
+  return (
+    <AppText variant="small" tone="muted">
+      {children}
+    </AppText>
+  );
+}

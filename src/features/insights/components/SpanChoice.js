@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { ChoiceGroup } from '@/shared/components';
+import { useFormats } from '@/shared/hooks';
+
+/** Takes what `useSpan` gives. */
+export function SpanChoice({ span, spans, onSpan, opened, tone }) {
+  const { t } = useTranslation('insights');
+  const { date } = useFormats();
+  const labelOf = (value) =>
+    value === 'opened' ? `${date(opened.from, 'dayMonth')} – ${date(opened.to)}` : t(`span.${value}`);
+  const options = spans.map((value) => ({ value, label: labelOf(value) }));
+  return (
+    options.length > 0 && (
+      <ChoiceGroup hideLabel even label={t('period')} tone={tone} options={options} value={span} onChange={onSpan} />
+    )
+  );
+}

@@ -1,0 +1,10 @@
+import { useGo } from '@/shared/hooks';
+
+/** Gives what a tap on a finding does: it opens the food's or the factor's page on the same range, if there is one. */
+export function useOpenSubject(range) {
+  const go = useGo();
+  return ({ food, factor }) => {
+    if (factor) return () => go('FactorDetail', { factorId: factor.id, ...range });
+    return food?.foodId ? () => go('FoodDetail', { foodId: food.foodId, ...range }) : undefined;
+  };
+}
