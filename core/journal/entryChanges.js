@@ -1,4 +1,4 @@
-import { foldText } from '../language/typedInput.js';
+import { itemKey } from '../foods/names.js';
 import { putOnce, putRow, removeRow } from '../sync/changes.js';
 import { TABLES } from '../schema/tables.js';
 import { storedKindOf } from './symptomChoices.js';
@@ -7,8 +7,6 @@ import { dateOfEntry } from './timeOfDay.js';
 /** @typedef {import('./timeOfDay.js').When} When */
 
 const blankToNull = (text) => text?.trim() || null;
-
-const foodKey = ({ foodId, freeText }) => foodId ?? JSON.stringify(foldText(freeText ?? '') || freeText);
 
 /**
  * Only what the user changed since the editor opened. Saving the rest as well would undo
@@ -52,8 +50,8 @@ export function mealChanges(date, meal, opened, current = opened) {
     if (before) return isIn(current.items, before) ? editOf('MealItem', { amount: blankToNull(amount) }, before) : [];
     const item = { mealId, foodId, freeText, amount: blankToNull(amount), position: nextPosition + index };
     // Two devices that add the same food to one meal add it once. A second helping on one device is its own row.
-    const isFirst = ![...openedItems, ...meal.items.slice(0, index)].some((other) => foodKey(other) === foodKey(item));
-    return opened && isFirst ? putOnce('MealItem', item, `${mealId}/${foodKey(item)}`) : putRow('MealItem', item);
+    const isFirst = ![...openedItems, ...meal.items.slice(0, index)].some((other) => itemKey(other) === itemKey(item));
+    return opened && isFirst ? putOnce('MealItem', item, `${mealId}/${itemKey(item)}`) : putRow('MealItem', item);
   });
   const removals = openedItems.filter((item) => !isIn(meal.items, item)).map(({ id }) => removeRow('MealItem', id));
   return [...(opened ? editOf('Meal', fields, opened) : created), ...itemChanges, ...removals];

@@ -73,11 +73,14 @@ export async function enqueueEverything(sql, now) {
   announce(sql);
 }
 
-/** The oldest ops that have not been refused, as they go on the wire. */
+// An upgrade that declares nothing new goes unnoticed, so a few of the ops that wait for one are tried each time.
+const TRIED_AGAIN = 'SELECT opId FROM outbox WHERE waits ORDER BY opId LIMIT 20';
+
+/** The oldest ops that are due, as they go on the wire. */
 export async function waitingOps(sql, limit, afterId = 0) {
   const [{ list }] = await sql.all(
     `SELECT json_group_array(json_array(opId, tableName, id, queuedAt)) AS list
-     FROM (SELECT * FROM outbox WHERE problem IS NULL AND opId > ? ORDER BY opId LIMIT ?)`,
+     FROM (SELECT * FROM outbox WHERE (problem IS NULL OR opId IN (${TRIED_AGAIN})) AND opId > ? ORDER BY opId LIMIT ?)`,
     [Number(afterId), limit],
   );
   const ops = JSON.parse(list)
@@ -92,10 +95,10 @@ export async function waitingOps(sql, limit, afterId = 0) {
 }
 
 /**
- * Accepted ops leave, and refused ones stay, marked with the schema version of the server that refused them.
+ * Accepted ops leave, and refused ones stay, marked.
  * @param {{op: object, problem: object | null, waits?: boolean}[]} answers One that `waits` is not at fault itself.
  */
-export async function settleOps(sql, answers, refusedBy) {
+export async function settleOps(sql, answers) {
   const accepted = answers.filter(({ problem }) => !problem).map(({ op }) => Number(op.id));
   const refused = answers
     .filter(({ problem }) => problem)
@@ -103,9 +106,9 @@ export async function settleOps(sql, answers, refusedBy) {
   await sql.run(`DELETE FROM outbox WHERE opId ${IN_LIST}`, [JSON.stringify(accepted)]);
   if (refused.length > 0) {
     await sql.run(
-      `UPDATE outbox SET refusedBy = ?, entry = value ->> 1, problem = value -> 2, waits = value ->> 3
+      `UPDATE outbox SET entry = value ->> 1, problem = value -> 2, waits = value ->> 3
        FROM json_each(?) WHERE opId = value ->> 0`,
-      [refusedBy, JSON.stringify(refused)],
+      [JSON.stringify(refused)],
     );
   }
   sql.touch(OUTBOX);
@@ -113,6 +116,9 @@ export async function settleOps(sql, answers, refusedBy) {
 
 /** Sends one refused entry again, or all of them. */
 export async function retryEntries(sql, entry = null) {
-  await sql.run('UPDATE outbox SET problem = NULL WHERE problem IS NOT NULL AND entry = coalesce(?, entry)', [entry]);
-  announce(sql);
+  const { changes } = await sql.run(
+    'UPDATE outbox SET problem = NULL WHERE problem IS NOT NULL AND entry = coalesce(?, entry)',
+    [entry],
+  );
+  if (changes > 0) announce(sql);
 }

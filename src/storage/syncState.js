@@ -25,20 +25,19 @@ export async function nextOps(sql, limit, afterId) {
   return consent.length > 0 ? waitingOps(sql, limit, afterId) : [];
 }
 
-export async function savePushed(sql, { answers, since, schema = FIRST_RELEASE }) {
-  await settleOps(sql, answers, schema);
+export async function savePushed(sql, { answers, since }) {
+  await settleOps(sql, answers);
   await writeLocal(sql, SINCE, since);
 }
 
 // One statement, since this is most of what an idle poll costs.
 const STANDING = `SELECT
   EXISTS (SELECT 1 FROM setAside) AS hasSetAside,
-  EXISTS (SELECT 1 FROM outbox WHERE problem IS NOT NULL AND refusedBy IS NOT ?) AS serverChanged,
   EXISTS (SELECT 1 FROM local WHERE key = '${PULL_AGAIN}') AS pullAgain,
   (SELECT value ->> '$' FROM local WHERE key = '${SERVER_SCHEMA}') AS knownSchema`;
 
 export async function savePulled(sql, { rows, since, more, account, serverTime: now, schema = FIRST_RELEASE }) {
-  const [{ hasSetAside, serverChanged, pullAgain, knownSchema }] = await sql.all(STANDING, [schema]);
+  const [{ hasSetAside, pullAgain, knownSchema }] = await sql.all(STANDING);
   const storable = rows.filter(({ table }) => isTableName(table));
   await mergePulled(sql, storable, {
     now,
@@ -48,11 +47,13 @@ export async function savePulled(sql, { rows, since, more, account, serverTime: 
   await writeLocal(sql, SINCE, since);
   await writeLocal(sql, CAUGHT_UP, !more);
   if (account) await writeLocal(sql, 'account', account);
-  if (serverChanged) await retryEntries(sql);
   if (more) return;
 
   // Only now has the device heard of every delete that an older server made final, and of every entry that returned.
-  if (schema !== knownSchema) await writeLocal(sql, SERVER_SCHEMA, schema);
+  if (schema !== knownSchema) {
+    await writeLocal(sql, SERVER_SCHEMA, schema);
+    await retryEntries(sql);
+  }
   if (hasSetAside) await forgetExpired(sql, now);
   // The old cursor was used first, because only that shows whether the server was restored from a backup.
   if (pullAgain) await rewind(sql);

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { contextSchema } from '#core/assistant/context.js';
 import { contextOf } from '#core/assistant/sharedFields.js';
 import { putRow, removeRow } from '#core/sync/changes.js';
+import { readSymptomUse } from '../../src/storage/queries/journal.js';
 import { csvRecords, exported, restoreInto, unzipped } from '../backup/support.js';
 import { mealOp, upsertOp } from '../support/apiClient.js';
 import { mealOn, openDevice, openTestStore, transportTo } from '../support/device.js';
@@ -44,8 +45,10 @@ async function assertWhole(store) {
 const openNewerStore = async () =>
   (await newerApp()).openStore(await createSqlite().openDatabaseAsync('journal'), { userId: 'user' });
 
-test('an unknown symptom reads as another symptom, also for the assistant', async () => {
-  const journal = await (await storeWithNewerData()).journal();
+test('an unknown symptom reads as another symptom, also for the assistant, and gets no chip', async () => {
+  const store = await storeWithNewerData();
+  assert.deepEqual(await readSymptomUse(store, 30, DATE), []);
+  const journal = await store.journal();
   const { logs } = contextSchema.parse(contextOf(journal, 'en'));
   assert.deepEqual(
     logs[0].symptoms.map(({ type }) => type),

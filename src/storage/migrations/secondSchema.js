@@ -12,8 +12,8 @@ const NEWER_DATA = `
     tableName TEXT NOT NULL, id TEXT NOT NULL, payload TEXT NOT NULL, stamps TEXT NOT NULL, marks TEXT,
     PRIMARY KEY (tableName, id)
   );
-  ALTER TABLE outbox ADD COLUMN refusedBy TEXT;
   ALTER TABLE outbox ADD COLUMN waits INTEGER NOT NULL DEFAULT 0;
+  CREATE INDEX outbox_waits ON outbox (opId) WHERE waits;
   INSERT INTO local SELECT 'sync.pullAgain', 'true' FROM local WHERE key = 'sync.since';`;
 
 const NEW_ENTRY = `'begun', '0'`;

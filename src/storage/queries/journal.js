@@ -1,3 +1,4 @@
+import { SYMPTOM_TYPES } from '#core/schema/choices.js';
 import { IN_LIST } from '../rows.js';
 
 // Counted in logged days and not by the calendar, so that habits survive a long break from the journal.
@@ -26,8 +27,9 @@ export const readFoodUse = (store, days) =>
 /** Today's entries are listed but not counted, so that chips keep their places while a day is filled in. */
 export const readSymptomUse = (store, days, today) =>
   store.query(
-    `SELECT type, label, sum(dayLogId < ?) AS uses FROM Symptom WHERE dayLogId >= ${startOfLast(days)} GROUP BY type, label`,
-    [today],
+    `SELECT type, label, sum(dayLogId < ?) AS uses FROM Symptom
+     WHERE dayLogId >= ${startOfLast(days)} AND type ${IN_LIST} GROUP BY type, label`,
+    [today, JSON.stringify(SYMPTOM_TYPES)],
   );
 
 export const readCycleMarks = (store, from, to) =>

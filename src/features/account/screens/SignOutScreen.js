@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnsentEntries } from '@/features/syncStatus';
 import { AppText, Callout, Page } from '@/shared/components';
 import { useSyncStatus } from '@/sync';
 import { ContinueFooter } from '../components/ContinueFooter';
@@ -37,6 +38,7 @@ export function SignOutScreen() {
           <KeyCard privateKey={key} saved={keySaved} onSavedChange={setKeySaved} />
         </>
       )}
+      {waiting > 0 && <UnsentEntries withFailed />}
     </Page>
   );
 }
