@@ -1,5 +1,27 @@
 import { FRESHNESS, MEAL_SOURCES, MEAL_TYPES } from './choices.js';
-import { hourAndMinute, idOf, isoDate, oneOf, privateNote, shortWords, sortPosition, yesOrNo } from './kinds.js';
+import {
+  appKey,
+  groupOf,
+  hourAndMinute,
+  idOf,
+  isoDate,
+  listOf,
+  oneOf,
+  ownName,
+  privateNote,
+  shortWords,
+  sortPosition,
+  yesOrNo,
+} from './kinds.js';
+
+export const MAX_INGREDIENTS = 60;
+export const MAX_FORMER_NAMES = 20;
+
+const LISTED_OR_TYPED = { foodId: idOf('Food'), freeText: shortWords };
+const recipe = groupOf({ ownId: appKey(128), ingredients: listOf(MAX_INGREDIENTS, groupOf(LISTED_OR_TYPED)) }, [
+  'ownId',
+  'ingredients',
+]);
 
 /** @type {Record<string, import('./tables.js').Table>} */
 export const MEAL_TABLES = {
@@ -27,7 +49,7 @@ export const MEAL_TABLES = {
     list: 'items',
     orderBy: 'position',
     required: ['mealId'],
-    assistant: ['foodId', 'freeText'],
+    assistant: ['foodId', 'freeText', 'recipes'],
     namedBy: ['foodId', 'freeText'],
     fields: {
       mealId: idOf('Meal'),
@@ -35,6 +57,44 @@ export const MEAL_TABLES = {
       freeText: { ...shortWords, essential: true },
       amount: shortWords,
       position: sortPosition,
+      // The own foods that `freeText` names, as they were made then.
+      recipes: listOf(MAX_INGREDIENTS, recipe),
+    },
+  },
+  // A meal holds it by name, as `freeText`, which an app that lacks this table still shows.
+  OwnFood: {
+    keyed: true,
+    idFrom: ({ ownId }) => ownId,
+    list: 'ownFoods',
+    orderBy: 'name',
+    required: ['ownId', 'name'],
+    assistant: ['ownId', 'name', 'formerNames', 'ingredients', 'mergedInto'],
+    namedBy: ['name'],
+    editor: ({ ownId }) => ['FoodDetail', { foodId: ownId }],
+    fields: {
+      // Tolerances and reintroductions have it as their `foodId`.
+      ownId: appKey(128),
+      name: ownName(),
+      formerNames: listOf(MAX_FORMER_NAMES, shortWords),
+      ingredients: listOf(MAX_INGREDIENTS, groupOf({ ...LISTED_OR_TYPED, amount: shortWords })),
+      mealType: oneOf(MEAL_TYPES, { terms: 'mealType' }),
+      mergedInto: idOf('Food'),
+      archived: yesOrNo,
+    },
+  },
+  Correction: {
+    keyed: true,
+    list: 'corrections',
+    listedIf: ({ foodIds }) => foodIds != null,
+    required: ['text'],
+    together: ['foodIds', 'partial'],
+    assistant: ['text', 'foodIds', 'partial'],
+    namedBy: ['text'],
+    fields: {
+      text: ownName(),
+      foodIds: listOf(MAX_INGREDIENTS, idOf('Food')),
+      // The text may hold more than these, so it is never rated safe.
+      partial: yesOrNo,
     },
   },
 };

@@ -21,6 +21,8 @@ ZIP-Datei unter Einstellungen, Alle Daten exportieren, Wiederherstellen. Änderu
     DayLog: 'Tage',
     Meal: 'Mahlzeiten',
     MealItem: 'Lebensmittel in Mahlzeiten',
+    OwnFood: 'Eigene Lebensmittel und Gerichte',
+    Correction: 'Korrigierte Zuordnungen',
     Symptom: 'Symptome',
     Factor: 'Faktoren und Medikamente',
     FactorValue: 'Einträge zu Faktoren',

@@ -21,6 +21,8 @@ under Settings, Export all data, Restore. Changes made to the CSV files are not 
     DayLog: 'Days',
     Meal: 'Meals',
     MealItem: 'Foods in meals',
+    OwnFood: 'Own foods and dishes',
+    Correction: 'Corrected readings',
     Symptom: 'Symptoms',
     Factor: 'Factors and medicines',
     FactorValue: 'Factor entries',

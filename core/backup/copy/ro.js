@@ -21,6 +21,8 @@ din Setări, Exportă toate datele, Restaurează. Modificările făcute în fiș
     DayLog: 'Zile',
     Meal: 'Mese',
     MealItem: 'Alimente din mese',
+    OwnFood: 'Alimente și preparate proprii',
+    Correction: 'Interpretări corectate',
     Symptom: 'Simptome',
     Factor: 'Factori și medicamente',
     FactorValue: 'Înregistrări de factori',

@@ -52,6 +52,8 @@ export default {
     DayLog: 'Tageswerte',
     Meal: 'Mahlzeit',
     MealItem: 'Lebensmittel einer Mahlzeit',
+    OwnFood: 'Eigenes Lebensmittel',
+    Correction: 'Korrigierte Zuordnung',
     Symptom: 'Symptom',
     Factor: 'Faktor',
     FactorValue: 'Eintrag zu einem Faktor',

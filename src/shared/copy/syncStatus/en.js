@@ -51,6 +51,8 @@ export default {
     DayLog: 'Values for the day',
     Meal: 'Meal',
     MealItem: 'Food in a meal',
+    OwnFood: 'Own food',
+    Correction: 'Corrected reading',
     Symptom: 'Symptom',
     Factor: 'Factor',
     FactorValue: 'Factor entry',

@@ -52,6 +52,8 @@ export default {
     DayLog: 'Valorile zilei',
     Meal: 'Masă',
     MealItem: 'Aliment dintr-o masă',
+    OwnFood: 'Aliment propriu',
+    Correction: 'Interpretare corectată',
     Symptom: 'Simptom',
     Factor: 'Factor',
     FactorValue: 'Însemnare pentru un factor',
