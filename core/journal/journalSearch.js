@@ -10,6 +10,16 @@ import { symptomName } from '../wording/translator.js';
 const BUILT_IN_MEDICINES = { painkiller: 'painkiller', antihistamine: 'antihistamine', dao: 'daoSupplement' };
 const SHORTEST_INSIDE_WORD = 5;
 
+const readers = new WeakMap();
+
+/** Each keystroke searches the same wordings, so they are read once for as long as the caller keeps their list. */
+function readerFor(wordings, locale, own) {
+  const kept = readers.get(wordings);
+  if (kept?.locale !== locale || kept.own !== own)
+    readers.set(wordings, { locale, own, read: itemReader(locale, own) });
+  return readers.get(wordings).read;
+}
+
 /**
  * A test for texts that hold every word of the query, in any inflection.
  * @param {boolean} partly The start of a word is enough, and so is a long piece from inside one.
@@ -80,7 +90,7 @@ export function wantedFor(query, { foods, symptoms, factors = [], notes = [], ow
 
   const holdsAll = (held) =>
     namedFoods.length > 0 && namedFoods.every((id) => held.some(({ foodId, without }) => shows(foodId, id, without)));
-  const read = itemReader(locale, own);
+  const read = readerFor(foods, locale, own);
   function isWanted(freeText) {
     if (namedFoods.length === 0) return fits(freeText);
     const { foods: held, absent } = read({ freeText });

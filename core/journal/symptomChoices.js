@@ -22,7 +22,7 @@ export function listedTypeOf(symptom) {
 
 /** A frightened person may type a sign as an "other" without seeing its chip. */
 export const isEmergencySign = (symptom) =>
-  readingOf(symptom).types.some((type) => type === 'anaphylaxis' || EMERGENCY_SIGNS.includes(type));
+  readingOf(symptom).types.some((type) => type === 'otherEmergency' || EMERGENCY_SIGNS.includes(type));
 
 /** A name that is not plainly one symptom brings the advice if it so much as sounds like an emergency. */
 export function needsUrgentCare(symptom) {

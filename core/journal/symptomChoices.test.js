@@ -38,7 +38,16 @@ test('every listed symptom is known by its name in each language, and has a body
 });
 
 test('a name that says more, or something else, stays the user’s own', () => {
-  for (const label of ['Ringing ears', 'itchy throat', 'no headache', 'tired and dizzy', 'sore throat', 'anaphalaxis'])
+  for (const label of [
+    'Ringing ears',
+    'red lips',
+    'swollen tongue',
+    'itchy throat',
+    'no headache',
+    'tired and dizzy',
+    'sore throat',
+    'anaphalaxis',
+  ])
     assert.deepEqual(storedKindOf(typed(label)), typed(label));
 });
 
@@ -48,6 +57,7 @@ test('an emergency sign brings the advice and reaches the doctor, as a chip or i
     'dyspnea',
     'anaphalaxis',
     'swollen lips after kiwi',
+    'Zunge geschwollen',
     'allergischer Schock',
     'șoc anafilactic',
   ];

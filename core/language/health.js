@@ -17,6 +17,8 @@ const SYMPTOM_OF = {
   chest: { pain: 'chestPain', tight: 'chestPain' },
   throat: { swollen: 'throatSwelling', tight: 'throatSwelling', blocked: 'throatSwelling' },
   face: { swollen: 'faceSwelling', red: 'flushing' },
+  lips: { swollen: 'faceSwelling' },
+  tongue: { swollen: 'otherEmergency' },
   skin: { red: 'flushing' },
   limb: { pain: 'jointPain' },
   nose: { blocked: 'congestion', swollen: 'congestion' },
@@ -67,7 +69,7 @@ const LONGEST_NAME_WORDS = 30;
 
 /**
  * The symptoms that a short text names, in any of the app's languages. `whole` says that it names nothing else.
- * Beside the listed types there are `anaphylaxis`, and `other` for a harmless one that the list lacks.
+ * Beside the listed types there are two for what the list lacks: `otherEmergency`, and `other` if it is harmless.
  * @returns {{types: string[], whole: boolean}}
  */
 export function readSymptoms(text) {

@@ -4,11 +4,12 @@ import { isNumeral } from '../../language/words.js';
 // A percentage is part of a name, as in "milk 1,5%".
 const isNumber = (word) => !word.inName && (word.role === 'number' || (isNumeral(word) && !word.key.endsWith('%')));
 const isUnit = (word) => word?.role === 'unit';
+const MOST_WORDS = 6;
 const MOST_WORDS_BEFORE_UNIT = 2;
 
 /** The index after the amount that starts at `start`: "2", "half an", "a large glass", "200 de grame", "x2". */
 function amountEnd(words, start, { articles, of }) {
-  const goesOn = (at) => at < words.length && (at === start || !words[at].pause);
+  const goesOn = (at) => at < Math.min(words.length, start + MOST_WORDS) && (at === start || !words[at].pause);
   if (words[start].key === 'x' && goesOn(start + 1) && isNumber(words[start + 1])) return start + 2;
 
   let [at, end] = [start, start];

@@ -10,6 +10,7 @@ export const SHAPES = {
   'minced-meat': 'soya',
   'chicken-wings': 'turkey duck cauliflower',
   'spare-ribs': 'lamb veal',
+  'beef-roulade': `${ANIMALS} vegetables cake`,
   juice: PLANTS,
   jam: PLANTS,
   tea: 'herbs berries caraway anise turmeric cinnamon lemongrass liquorice rose-hip sea-buckthorn apple',

@@ -24,7 +24,7 @@ const CASES = {
     de | Brot Butter Käse | bread butter cheese | avoid
     ro | spanac congelat | spinach | avoid`,
   'compounds, articles and diminutives': `
-    de | Tomaten-Mozzarella-Salat | caprese | avoid
+    de | Tomaten-Mozzarella-Salat | tomato mozzarella | avoid
     de | Hackfleischsauce | bolognese | avoid
     de | Hähnchenbrustfilet mit Kurkumareis | chicken turmeric rice | safe
     de | Erdbeereis | strawberry ice-cream | avoid

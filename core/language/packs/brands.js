@@ -44,7 +44,7 @@ export default {
     'chicken-nuggets': 'McNuggets',
     sweetener: 'Splenda, Canderel, sucralose',
     coffee: 'Nescafé, Nespresso, cold brew',
-    latte: 'cortado, frappé, Frappuccino, café au lait, caffè latte',
+    latte: 'latte macchiato, cortado, frappé, Frappuccino, café au lait, caffè latte',
     water: 'Evian, Volvic, Vittel, Dasani',
     'sparkling-water': 'Perrier, San Pellegrino, LaCroix, Gerolsteiner',
     cola: 'Dr Pepper, Spezi, Mezzo Mix',

@@ -8,7 +8,7 @@ export default {
       braised stewed blanched microwaved toasted cooked uncooked raw scrambled mashed pureed puree whipped melted blended
       sliced chopped diced cubed grated shredded minced ground crushed peeled pitted halved cut rolled puffed flaked milled
       soaked squeezed pressed brewed filtered drained rinsed shelled steel_cut slow air pan oven grill sunny_side_up
-      over_easy fresh freshly frozen thawed defrosted chilled iced ice warm warmed cold homemade home made organic local
+      over_easy rib_meat fresh freshly frozen thawed defrosted chilled iced ice warm warmed cold homemade home made organic local
       seasonal plain natural pure simple classic original regular normal ordinary standard traditional real ripe unripe
       young baby new mini tiny small medium large big jumbo extra double single whole thin thick long short size sized inch
       light lite lean skinless boneless seedless skin bone unsalted salted unsweetened sweetened lightly soft hard firm

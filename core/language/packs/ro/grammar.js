@@ -9,7 +9,7 @@ export default {
     înainte acest această asta mai foarte ar aș se a al ale lui până ales pare`,
   // Articles and cases, then diminutives.
   endings: `ul> ului> l> lui> le> lor> a> a>e ua> i> ii> ii>ie ii>iu ile>ie ile>a ile>e ilor>ie ilor>a ilor> e>a ele>a
-    elor>a ei>a ii>a i>a i>e uri> urile>
+    elor>a ei>a ii>a i>a i>e ele>ea uri> urile>
     ut> uti> uta>a ute>a eluta>ea ita>a ita>e ite>a ulita>a ica>a ica>e ic>e el> ei> ior> iori> ioara>ie ioare>ie isor>e
     usor> ulet> uleti>`,
   respellings:
