@@ -5,6 +5,7 @@ import { DELETED, applyPut, applyRemoval, applyReturn, atFreeId, markEdited } fr
 import { enqueue, entryOf } from './outbox.js';
 import { refuseIf } from './problems.js';
 import { keyOf, parentOf } from './rows.js';
+import { setAsideLosers } from './setAside.js';
 import { mayDeleteForGood } from './syncState.js';
 import { changesToUndo, underNewIds } from './undo.js';
 import { createWorkingSet } from './workingSet.js';
@@ -61,6 +62,8 @@ export async function commitChanges(sql, given, now) {
   const entry = entryOf(withContent(effective.find(({ table }) => table !== 'DayLog') ?? effective[0]));
   await working.save();
   await enqueue(sql, rows, now, () => entry);
+  // A food that another device has taken out meanwhile stays out, but that may be undone too.
+  await setAsideLosers(sql, working, { held: changes.flatMap(({ returns = [] }) => returns) }, now);
   const undo = changesToUndo(rows.map((after) => ({ before: working.before(after), after })));
   return { undo: changes.every(({ yields }) => yields) ? yielding(undo) : undo };
 }

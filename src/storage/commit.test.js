@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { putRow, removeRow } from '#core/sync/changes.js';
+import { nextStamp } from '#core/sync/stamps.js';
 import { mealOn, openTestStore } from '../../test/support/device.js';
 import { createSqlite } from '../../test/support/sqliteAdapter.js';
 
@@ -144,4 +145,22 @@ test('undo removes what was added, restores what was replaced, and leaves later 
   const { log, meals, factorValues } = await dayIn(store);
   assert.deepEqual([log.stress, log.noSymptoms, log.energy, meals, factorValues[0].present], [2, null, 1, [], null]);
   assert.equal((await store.records('Factor'))[0].archived, true);
+});
+
+test("a food's unsent edit survives when its meal's delete is undone first, and its own removal later", async () => {
+  const store = await openTestStore();
+  const pull = (...rows) =>
+    store.sync.savePulled({ rows, since: 'x', more: false, serverTime: Date.now(), schema: 's' });
+  const [meal, item] = mealOn(DATE);
+  await store.commit([meal, item]);
+  const [asSent] = await store.exportRows('MealItem');
+  await store.commit([putRow('MealItem', { amount: '1 cup' }, item.rowId)]);
+  const { undo } = await store.commit([removeRow('Meal', meal.rowId)]);
+
+  const [deletedAt, editedAt] = [60_000, 120_000].map((later) => nextStamp(Date.now() + later));
+  await pull({ table: 'MealItem', rowId: item.rowId, op: 'delete', deletedAt });
+  await store.commit(undo);
+  assert.equal(await store.count('MealItem'), 0);
+  await pull({ ...asSent, deletedAt, editedAt });
+  assert.equal((await dayIn(store)).meals[0].items[0].amount, '1 cup');
 });

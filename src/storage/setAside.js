@@ -35,7 +35,7 @@ function deleteOf(working, row) {
  * Keeps what has just lost to a delete, unless the deleting device had all of it or the delete is final.
  * A child that the server still holds is kept in any case: the next page may say that its parent is back.
  */
-export async function setAsideLosers(sql, working, { held, pulled }, now) {
+export async function setAsideLosers(sql, working, { held, pulled = [] }, now) {
   const mayReturn = (row) => isLive(row) && working.isDeleted(row) && !isFinal(deleteOf(working, row));
   const wasUnseen = (row) => stampsOf(row).some((stamp) => !deleteOf(working, row).seen?.includes(stamp));
   const rows = [

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { factorName } from '#core/factors/index.js';
-import { foodName } from '#core/foods/names.js';
+import { factorName } from '#core/factors/catalogue.js';
+import { nameOfFood } from '#core/meals/ownFoods.js';
 import { recordOf } from '#core/schema/records.js';
 import { TABLES, isKnownTable } from '#core/schema/tables.js';
 import { useFormats } from '@/shared/hooks';
@@ -11,10 +11,11 @@ export function useEntryWords() {
   const { t } = useTranslation('syncStatus');
   const formats = useFormats();
   const factors = useRecords('Factor');
+  const ownFoods = useRecords('OwnFood');
 
   function wordsFor({ refersTo, terms }, value) {
     if (terms) return t(`terms:${terms}.${value}`);
-    if (refersTo === 'Food') return foodName(value, formats.locale);
+    if (refersTo === 'Food') return nameOfFood(value, formats.locale, ownFoods ?? []);
     if (!refersTo) return value;
     const factor = factors?.find(({ id }) => id === value);
     return factor && factorName(factor, t);
