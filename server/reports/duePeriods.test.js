@@ -73,6 +73,8 @@ onEachDatabase('the reports that are made again', ({ start }) => {
       [upsertOp('FactorValue', '2025-11-12/sauna', { ...day, factorId: 'sauna', present: true })],
       [upsertOp('Factor', 'sauna', { name: 'Sauna' })],
       [edit('Factor', 'sauna', { name: 'Steam bath' })],
+      [upsertOp('Dose', 'dose', { ...day, factorId: 'drops' })],
+      [upsertOp('MedicinePlan', 'drops/2025-11-01', { factorId: 'drops', startsOn: '2025-11-01', kind: 'asNeeded' })],
     ]) {
       assert.deepEqual(await madeAfter(...ops), around, JSON.stringify(ops));
     }

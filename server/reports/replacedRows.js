@@ -12,8 +12,10 @@ function differsForReports(table, before, after) {
 }
 
 function anchorToKeep(before, after, anchorOf) {
-  const { table, rowId } = after;
-  if (UNDATED_TABLES.includes(table)) return differsForReports(table, before, after) ? rowId : null;
+  const { table, rowId, payload } = after;
+  if (UNDATED_TABLES.includes(table)) {
+    return differsForReports(table, before, after) ? (payload?.[UNDATED_INPUTS[table]?.usedThrough] ?? rowId) : null;
+  }
   return before && DAY_TABLES.includes(table) && anchorOf(before) !== anchorOf(after) ? anchorOf(before) : null;
 }
 
