@@ -1,4 +1,5 @@
 import { putRow, removeRow } from '../sync/changes.js';
+import { isYielding } from '../sync/stamps.js';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
@@ -39,6 +40,6 @@ export function surplusReminders(held, earlier) {
 
 /** The same after the first sync, for an account that release 1.0 onboarded: its reminders have random ids. */
 export function surplusAfterSync(held, profile) {
-  if (parseInt(profile.updatedAt.onboardedAt, 10) < 1000) return [];
+  if (isYielding(profile.updatedAt.onboardedAt)) return [];
   return surplusReminders(held, [profile, ...held.filter(({ rowId }) => !offeredAs(rowId))]);
 }
