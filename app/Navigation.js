@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountEffects, useSession } from '@/features/account';
+import { ReminderScheduler } from '@/features/reminders';
 import { SHEET_OPTIONS } from '@/shared/platform/SheetFrame';
 import { useLook } from '@/shared/theme';
 import { navigationThemeFor } from './libraryThemes';
@@ -40,6 +41,7 @@ function RootStack({ status }) {
         ))}
       </Stack.Navigator>
       {status === 'ready' && <AccountEffects />}
+      {status === 'ready' && <ReminderScheduler />}
     </NavigationContainer>
   );
 }

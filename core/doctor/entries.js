@@ -1,5 +1,5 @@
 import { shiftDate } from '../basics/dates.js';
-import { factorKind } from '../factors/index.js';
+import { factorEntry, factorKind } from '../factors/index.js';
 import { isInRange } from './range.js';
 
 /**
@@ -79,11 +79,12 @@ const doseEntry = (dose, words) => ({
   ),
 });
 
-function factorEntries({ factorValues, doses }, kinds, words) {
-  return factorValues.flatMap(({ factorId, present, amount, time, note }) => {
+function factorEntries(day, kinds, words) {
+  return day.factorValues.flatMap(({ factorId, present, amount, time, note }) => {
     const kind = kinds.get(factorId);
-    // A dose outweighs an earlier "no" for its medicine, and has a line of its own.
-    const answer = doses.some((dose) => dose.factorId === factorId) ? null : present;
+    // A dose or a drink outweighs a "no" for its factor, and has a line of its own.
+    const { doses, inMeal } = factorEntry(day, factorId);
+    const answer = doses.length > 0 || inMeal ? null : present;
     if (answer == null && !note) return [];
     const value = answer == null ? null : amount;
     return {

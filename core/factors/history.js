@@ -1,6 +1,7 @@
 import { mean, toTenths } from '../basics/arithmetic.js';
 import { daysBetween } from '../basics/dates.js';
 import { factorEntry } from './entries.js';
+import { drinksIn } from './typedDrinks.js';
 
 /**
  * How often a factor was there in a period. Counting starts at `since`, the factor's first entry in it,
@@ -9,7 +10,7 @@ import { factorEntry } from './entries.js';
  */
 export function factorTally(days, factorId, to) {
   const recorded = days
-    .map((day) => ({ date: day.date, ...factorEntry(day, factorId) }))
+    .map((day) => ({ date: day.date, ...factorEntry(day, factorId, drinksIn) }))
     .filter((entry) => entry.present !== null);
   const since = recorded[0]?.date ?? null;
   const present = recorded.filter((entry) => entry.present);

@@ -2,7 +2,7 @@ import { v5 as uuidFromName } from 'uuid';
 import { fieldProblem } from '../schema/validate.js';
 import { isNameOf } from '../language/termNames.js';
 import { foldText } from '../language/typedInput.js';
-import { FACTOR_CATALOGUE, catalogueFactor, hasCatalogueName } from './catalogue.js';
+import { FACTOR_CATALOGUE, catalogueFactor, hasCatalogueName, isMedicine } from './catalogue.js';
 
 // Every device must derive the same id from the same name, so this never changes.
 const ID_NAMESPACE = '3f6c1c52-8a0e-4d57-9b41-5e2d7c90a6b3';
@@ -16,8 +16,11 @@ export const isCatalogueNameOf = (key, typed) => isNameOf('factor', key, typed);
 
 /** The factor, tracked or archived, that goes by this name in any case, accent or language. */
 export function factorNamed(typed, factors) {
+  const named = factors.filter((factor) => foldText(factor.name) === foldText(typed));
   return (
-    factors.find((factor) => foldText(factor.name) === foldText(typed)) ??
+    named.find((factor) => !factor.archived) ??
+    named.find(isMedicine) ??
+    named[0] ??
     factors.find((factor) => hasCatalogueName(factor) && isCatalogueNameOf(factor.id, typed))
   );
 }

@@ -14,6 +14,8 @@ import { isDoseDay, planOn, plansOf } from './plans.js';
  * @property {string | null} amount As planned. What was taken is in `dose`.
  * @property {'taken' | 'skipped' | null} state Null is "not recorded".
  * @property {object | null} dose
+ * @property {boolean} [remind]
+ * @property {boolean} [named] Its reminder may name the medicine.
  */
 
 const BEFORE_MEAL_MINUTES = 15;
@@ -37,14 +39,15 @@ function placeLooseDose(slots, dose) {
   if (nearest) Object.assign(nearest, { state: 'taken', dose });
 }
 
-function slotsOfPlan({ factorId, slots: planned }, day, doses) {
+function slotsOfPlan({ factorId, slots: planned, namedInReminders: named }, day, doses) {
   const slots = (planned ?? []).map(({ key, time, meal = null, amount = null, remind }) => {
     const dose = doses.find(({ slot }) => slot === key) ?? null;
     const skipped = day.doseMarks.some((mark) => mark.factorId === factorId && mark.slot === key);
     const eaten = meal && day.meals.find(({ type }) => type === meal);
     const state = dose ? 'taken' : skipped ? 'skipped' : null;
     const dueAt = eaten ? timeBeforeMeal(eaten.time) : time;
-    return { id: `${factorId}/${key}`, date: day.date, factorId, key, time: dueAt, meal, amount, remind, state, dose };
+    const id = `${factorId}/${key}`;
+    return { id, date: day.date, factorId, key, time: dueAt, meal, amount, remind, named, state, dose };
   });
   const isLoose = (dose) => !dose.rescue && !slots.some(({ key }) => key === dose.slot);
   for (const dose of doses.filter(isLoose)) placeLooseDose(slots, dose);

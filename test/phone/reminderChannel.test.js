@@ -6,6 +6,10 @@ jest.mock('expo-notifications', () => ({
 }));
 
 test('a reminder is scheduled where its channel is refused, as in Android’s Expo Go', async () => {
-  await Reminders.schedule('20:00', [1, 3], { title: 'Journal', body: 'How was today?', channel: 'Reminders' });
-  expect(await Reminders.scheduled()).toEqual(['20:00']);
+  await Reminders.schedule(
+    '20:00',
+    { weekday: 1 },
+    { id: 'evening', title: 'Journal', body: 'How was today?', channel: 'Reminders' },
+  );
+  expect(await Reminders.scheduled()).toEqual(['evening']);
 });

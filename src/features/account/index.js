@@ -2,7 +2,6 @@ export { AccountEffects } from './components/AccountEffects';
 export { LanguageChoice } from './components/LanguageChoice';
 export { SessionProvider } from './components/SessionProvider';
 export { useCall } from './hooks/useCall';
-export { askToRemind, useReminderPermission } from './hooks/useReminderPermission';
 export { useSession } from './hooks/useSession';
 export { useWaysIn } from './hooks/useWaysIn';
 export { EVERY_DAY } from '#core/account/reminders.js';

@@ -1,4 +1,5 @@
-export { changesForChoices, rescueDoseChanges } from '#core/factors/index.js';
-export { FactorChoices } from './components/FactorChoices';
+import { loadOnDemand } from '@/shared/components';
+
 export { FactorsCard } from './components/FactorsCard';
-export { RescueDoseChips } from './components/RescueDoseChips';
+
+export const FactorChoices = loadOnDemand(() => import('./components/FactorChoices').then((m) => m.FactorChoices));

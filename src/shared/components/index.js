@@ -24,4 +24,5 @@ export { EmptyNote, Progress, Spinner } from './states';
 export { SteppedField } from './SteppedField';
 export { Tag } from './Tag';
 export { Tap } from './Tap';
+export { AnswerTile, TileCard } from './TileCard';
 export { UnsavedNote } from './UnsavedNote';

@@ -8,6 +8,7 @@ import factors from './factors/de.js';
 import foods from './foods/de.js';
 import insights from './insights/de.js';
 import journal from './journal/de.js';
+import medicines from './medicines/de.js';
 import menus from './menus/de.js';
 import reintroductions from './reintroductions/de.js';
 import settings from './settings/de.js';
@@ -24,6 +25,7 @@ export default {
   foods,
   insights,
   journal,
+  medicines,
   menus,
   reintroductions,
   settings,

@@ -8,6 +8,7 @@ import factors from './factors/en.js';
 import foods from './foods/en.js';
 import insights from './insights/en.js';
 import journal from './journal/en.js';
+import medicines from './medicines/en.js';
 import menus from './menus/en.js';
 import reintroductions from './reintroductions/en.js';
 import settings from './settings/en.js';
@@ -24,6 +25,7 @@ export default {
   foods,
   insights,
   journal,
+  medicines,
   menus,
   reintroductions,
   settings,

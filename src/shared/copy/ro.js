@@ -8,6 +8,7 @@ import factors from './factors/ro.js';
 import foods from './foods/ro.js';
 import insights from './insights/ro.js';
 import journal from './journal/ro.js';
+import medicines from './medicines/ro.js';
 import menus from './menus/ro.js';
 import reintroductions from './reintroductions/ro.js';
 import settings from './settings/ro.js';
@@ -24,6 +25,7 @@ export default {
   foods,
   insights,
   journal,
+  medicines,
   menus,
   reintroductions,
   settings,

@@ -4,3 +4,4 @@ export { useFormats } from './useFormats';
 export { useGo } from './useGo';
 export { useProblemText } from './useProblemText';
 export { useRouteDate } from './useRouteDate';
+export { useWeekdays } from './useWeekdays';

@@ -1,11 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { minutesOf } from '#core/basics/dates.js';
 
-const { DAILY, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
+const { DAILY, WEEKLY, MONTHLY, YEARLY } = Notifications.SchedulableTriggerInputTypes;
 const CHANNEL = 'reminders';
-
-// A reminder is one notification a weekday, each named `<id>/<weekday>`.
-const idOf = ({ identifier }) => identifier.split('/')[0];
 
 // Android 13 reports "denied" before it has ever asked, so only `canAskAgain` tells the two apart.
 function permissionFrom({ granted, status, canAskAgain }) {
@@ -13,43 +10,36 @@ function permissionFrom({ granted, status, canAskAgain }) {
   return !granted && canAskAgain ? 'undetermined' : 'denied';
 }
 
-// Wall-clock triggers, so that 20:00 is 20:00 wherever the phone is.
-function triggersFor(time, days) {
+// These four follow the wall clock on both platforms, so 20:00 is 20:00 wherever the phone is. The library's DATE
+// trigger is an instant, which is why a single date is a yearly one. It is cancelled at the next start after it rang.
+function triggerFor(time, { weekday, dayOfMonth, date }) {
   const at = { channelId: CHANNEL, hour: Math.floor(minutesOf(time) / 60), minute: minutesOf(time) % 60 };
-  // iOS holds 64 notifications at most, so a whole week takes one and not seven.
-  if (days.length === 7) return [{ ...at, type: DAILY }];
-  return days.map((day) => ({ ...at, type: WEEKLY, weekday: day + 1 }));
+  if (date) return { ...at, type: YEARLY, month: Number(date.slice(5, 7)) - 1, day: Number(date.slice(8)) };
+  if (dayOfMonth) return { ...at, type: MONTHLY, day: dayOfMonth };
+  return weekday === undefined ? { ...at, type: DAILY } : { ...at, type: WEEKLY, weekday: weekday + 1 };
 }
 
 /** Local notifications; no push service is involved. */
 export const Reminders = {
   /**
    * @param {string} time `HH:mm`
-   * @param {number[]} days 0 is Sunday
-   * @param {{title: string, body: string, channel: string}} wording
-   * @returns {Promise<string>} the id to cancel it by
+   * @param {import('#core/reminders/notifications.js').RingDays} days
+   * @param {{id: string, title: string, body: string, channel: string}} notification `id` is what cancels it.
    */
-  async schedule(time, days, { title, body, channel }) {
+  async schedule(time, days, { id, title, body, channel }) {
     // Android's Expo Go refuses this call. A notification whose channel is missing rings on Expo's fallback channel.
     await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: channel,
       importance: Notifications.AndroidImportance.DEFAULT,
     }).catch(() => {});
-    for (const trigger of triggersFor(time, days)) {
-      const identifier = `${time}/${trigger.weekday ?? DAILY}`;
-      await Notifications.scheduleNotificationAsync({ identifier, content: { title, body, sound: true }, trigger });
-    }
-    return time;
+    const content = { title, body, sound: true };
+    await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger: triggerFor(time, days) });
   },
 
-  async cancel(id) {
-    for (const request of await Notifications.getAllScheduledNotificationsAsync()) {
-      if (idOf(request) === id) await Notifications.cancelScheduledNotificationAsync(request.identifier);
-    }
-  },
+  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
   /** The ids that the phone holds, from earlier runs too. */
-  scheduled: async () => [...new Set((await Notifications.getAllScheduledNotificationsAsync()).map(idOf))],
+  scheduled: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
 
   /** With `ask`, shows the system's prompt if it still may. @returns {Promise<'granted' | 'denied' | 'undetermined' | 'unavailable'>} */
   async permission({ ask = false } = {}) {

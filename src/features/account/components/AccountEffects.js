@@ -1,33 +1,10 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { putRow } from '#core/sync/changes.js';
-import { useGo, useTimeZone } from '@/shared/hooks';
-import { showNotice } from '@/shared/notices';
-import { Reminders } from '@/shared/platform/reminders';
+import { useTimeZone } from '@/shared/hooks';
 import { setClockTo } from '@/shared/platform/timeZone';
-import { useProfile, useRecords, useStore } from '@/storage';
-import { useReminderPermission } from '../hooks/useReminderPermission';
-import { applyReminders } from '../services/reminderSchedule';
+import { useProfile, useStore } from '@/storage';
 
 const LAST_ZONE = 'lastTimeZone';
-
-function useScheduledReminders() {
-  const { t } = useTranslation('account');
-  const reminders = useRecords('Reminder');
-  const permission = useReminderPermission();
-
-  useEffect(() => {
-    if (!reminders || !permission) return;
-    applyReminders(permission === 'granted' ? reminders : [], t('reminder', { returnObjects: true })).catch(() =>
-      showNotice({ message: t('remindersFailed'), tone: 'error' }),
-    );
-  }, [reminders, permission, t]);
-}
-
-function useTodayOnTap() {
-  const go = useGo();
-  useEffect(() => Reminders.onTap(() => go('Today', {})), [go]);
-}
 
 // A device reports its zone only when its own has changed. Comparing with the profile instead would
 // have a phone abroad and a tablet at home overwrite each other for ever.
@@ -46,13 +23,11 @@ function useReportedZone(timeZone) {
   }, [store, profileArrived, timeZone]);
 }
 
-/** Keeps the clock, the phone's reminders and the profile's time zone in step. Draws nothing. */
+/** Keeps the clock and the profile's time zone in step. Draws nothing. */
 export function AccountEffects() {
   const timeZone = useTimeZone();
   const store = useStore();
   useEffect(() => setClockTo(timeZone, store), [timeZone, store]);
-  useScheduledReminders();
   useReportedZone(timeZone);
-  useTodayOnTap();
   return null;
 }

@@ -8,10 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import { TRIAL_DAYS } from '#core/account/entitlement.js';
 import { CONDITIONS } from '#core/schema/choices.js';
 import { FactorChoices } from '@/features/factors';
+import { useReminderPermission } from '@/features/reminders';
 import { ActionButton, AppText, Callout, CheckRow, RowGroup, Section, SwitchRow, TimeField } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { space } from '@/shared/theme';
-import { useReminderPermission } from '../hooks/useReminderPermission';
 import { useSession } from '../hooks/useSession';
 
 const PARTS_OF_DAY = {

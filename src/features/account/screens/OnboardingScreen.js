@@ -2,13 +2,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FIRST_ANSWERS, missingAnswer, onboardingChanges } from '#core/account/onboarding.js';
+import { askToRemind } from '@/features/reminders';
 import { Page, Progress } from '@/shared/components';
 import { deviceLanguage } from '@/shared/copy';
 import { useGo, useTimeZone } from '@/shared/hooks';
 import { useDraft, useRecords } from '@/storage';
 import { ContinueFooter } from '../components/ContinueFooter';
 import { ConditionStep, RemindersStep, TrackingStep } from '../components/onboardingSteps';
-import { askToRemind } from '../hooks/useReminderPermission';
 
 const STEPS = [
   { name: 'condition', Questions: ConditionStep },

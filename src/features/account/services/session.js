@@ -1,9 +1,9 @@
+import { holdOnly } from '@/features/reminders';
 import { api, configureApi } from '@/shared/api';
 import { setLanguage } from '@/shared/copy';
 import { removeLeftoverFiles } from '@/shared/platform/localFiles';
 import { eraseUserStore, listUserStores, openUserStore, releaseUserStore } from '@/storage';
 import { chosenLanguage, forgetLapsed, lapsedSessions, storedSession } from './keychain';
-import { applyReminders } from './reminderSchedule';
 
 /**
  * A journal on this device whose owner is not signed in.
@@ -13,7 +13,7 @@ import { applyReminders } from './reminderSchedule';
 async function clearDevice({ user, ending }) {
   const released = await (ending === 'deleted' ? eraseUserStore(user.id) : releaseUserStore(user.id));
   // A phone that cannot reach its notifications must still let the user out.
-  await applyReminders([]).catch(() => {});
+  await holdOnly([]).catch(() => {});
   await storedSession.write(null);
   return released?.kept ? 'kept' : ending;
 }
@@ -77,6 +77,6 @@ export async function endSession({ session, store }, reason) {
 export async function eraseKeptJournal(userId) {
   await eraseUserStore(userId);
   // They go on ringing while a session is lapsed.
-  await applyReminders([]).catch(() => {});
+  await holdOnly([]).catch(() => {});
   await forgetLapsed(userId);
 }

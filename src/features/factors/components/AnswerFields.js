@@ -15,7 +15,7 @@ export function AnswerChoice({ label, value, onChange }) {
 }
 
 /** The answer, amount and time of any factor but a medicine. Typing an amount answers, and "no" empties the amount. */
-export function AnswerFields({ factor, entry, edits, amountError, onChange }) {
+export function AnswerFields({ factor, entry, edits, amountError, timeError, onChange }) {
   const { t } = useFactorText();
   const formats = useFormats();
   const kind = factorKind(factor);
@@ -27,7 +27,8 @@ export function AnswerFields({ factor, entry, edits, amountError, onChange }) {
     onChange(number >= 0 ? { amount: typed, present: number > 0 } : { amount: typed });
   }
   const stepBy = (step) => setAmount(formats.number(Math.max(0, (amount || 0) + step)));
-  const setAnswer = (present) => onChange(present && amount > 0 ? { present } : { present, amount: '' });
+  const setAnswer = (present) =>
+    onChange(present && amount > 0 ? { present } : { present, amount: '', ...(!present && { time: null }) });
 
   return (
     <>
@@ -57,6 +58,7 @@ export function AnswerFields({ factor, entry, edits, amountError, onChange }) {
           clearable
           label={t('entry.time')}
           hint={t('entry.timeHint')}
+          error={timeError}
           value={shown.time}
           onChange={(time) => onChange({ time })}
         />

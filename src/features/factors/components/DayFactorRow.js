@@ -34,7 +34,7 @@ export function DayFactorRow({ factor, entry, onAnswer, onOpen }) {
         ))}
         {entry.note ? <AppText variant="small">{entry.note}</AppText> : null}
       </ListRow>
-      {entry.doses.length === 0 && (
+      {onAnswer && entry.doses.length === 0 && !entry.inMeal && (
         <ChoiceGroup
           hideLabel
           clearable

@@ -2,14 +2,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 import { newRowId } from '#core/sync/changes.js';
-import { editedDoses, usualDoseOf } from '#core/factors/index.js';
+import { editedDoses, isAheadOfClock, regimenByName, usualDoseOf } from '#core/factors/index.js';
 import { timeNowOn } from '#core/journal/timeOfDay.js';
+import { planOn } from '#core/medicines/plans.js';
 import { MAX_NAME_LENGTH } from '#core/schema/limits.js';
 import { ActionButton, ChoiceGroup, Cluster, Field, Panel, RoundButton, TimeField } from '@/shared/components';
+import { useRecords } from '@/storage';
 import { useFactorText } from '../hooks/useFactorText';
 import { AnswerChoice } from './AnswerFields';
 
-function DosePanel({ title, dose, onChange, onRemove }) {
+function DosePanel({ title, dose, timeError, onChange, onRemove }) {
   const { t } = useFactorText();
   return (
     <Panel
@@ -28,6 +30,7 @@ function DosePanel({ title, dose, onChange, onRemove }) {
         <TimeField
           label={t('dose.time')}
           style={styles.half}
+          error={timeError}
           value={dose.time}
           onChange={(time) => onChange({ time })}
         />
@@ -59,12 +62,13 @@ function DosePanel({ title, dose, onChange, onRemove }) {
 /** A medicine's doses on one day. With none, it can be "not taken" or not recorded. */
 export function DoseFields({ factor, date, entry, edits, onChange }) {
   const { t } = useFactorText();
+  const regimen = planOn(useRecords('MedicinePlan') ?? [], factor.id, date) ?? regimenByName(factor);
   const doses = editedDoses(entry.doses, edits.doses);
   const notTaken = ('present' in edits ? edits.present : entry.present) === false;
 
   const setDose = (id, edit) =>
     onChange({ doses: { ...edits.doses, [id]: edit && { ...edits.doses?.[id], ...edit } } });
-  const addDose = () => setDose(newRowId(), { isNew: true, ...usualDoseOf(factor, timeNowOn(date)) });
+  const addDose = () => setDose(newRowId(), { isNew: true, time: timeNowOn(date), ...usualDoseOf(factor, regimen) });
 
   return (
     <>
@@ -80,6 +84,7 @@ export function DoseFields({ factor, date, entry, edits, onChange }) {
           key={dose.id}
           title={t('dose.numbered', { number: index + 1 })}
           dose={dose}
+          timeError={isAheadOfClock(date, edits.doses?.[dose.id]?.time) ? t('medicines:problem.timeAhead') : undefined}
           onChange={(edit) => setDose(dose.id, edit)}
           onRemove={() => setDose(dose.id, null)}
         />

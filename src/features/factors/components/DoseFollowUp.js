@@ -1,16 +1,14 @@
 import { View } from 'react-native';
-import { openPointOf } from '#core/factors/index.js';
 import { ActionButton, AppText, Cluster } from '@/shared/components';
 import { space, themedStyles } from '@/shared/theme';
 import { useFactorText } from '../hooks/useFactorText';
 
-/** Asks what a doctor will ask about a dose, while the user still remembers. `onAnswer` gets (point, yes). */
+/** Asks what a doctor will ask about a rescue dose, while the user still remembers. */
 export function DoseFollowUp({ factor, dose, onAnswer }) {
   const { t, name, clock } = useFactorText();
   const styles = useStyles();
-  const point = openPointOf(dose);
   const subject = [name(factor), clock(dose.time)].filter(Boolean).join(' · ');
-  const question = t(point === 'rescue' ? 'dose.forSymptom' : 'dose.helped');
+  const question = t('dose.helped');
   return (
     <Cluster role="group" aria-label={`${subject}: ${question}`} style={styles.row}>
       <View style={styles.words}>
@@ -26,7 +24,7 @@ export function DoseFollowUp({ factor, dose, onAnswer }) {
             compact
             variant="secondary"
             label={t(yes ? 'terms:yes' : 'terms:no')}
-            onPress={() => onAnswer(point, yes)}
+            onPress={() => onAnswer(yes)}
           />
         ))}
       </Cluster>

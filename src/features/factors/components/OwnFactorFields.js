@@ -1,8 +1,10 @@
+import { mayBeMedicine } from '#core/factors/index.js';
 import { MAX_NAME_LENGTH } from '#core/schema/limits.js';
 import { FACTOR_KINDS } from '#core/schema/choices.js';
 import { ChoiceGroup, Field } from '@/shared/components';
 import { useFactorText } from '../hooks/useFactorText';
 import { KIND_ICONS } from '../icons';
+import { MedicineQuestion } from './MedicineQuestion';
 
 export const BLANK_FACTOR = { name: '', kind: 'yesNo', usualDose: '' };
 
@@ -32,7 +34,9 @@ export function OwnFactorFields({ wanted, error, autoFocus, onChange, onSubmit }
         autoFocus={autoFocus}
         returnKeyType="done"
         value={wanted.name}
-        onChangeText={(name) => onChange({ name })}
+        onChangeText={(name) =>
+          onChange({ name, countsAsMedicine: mayBeMedicine({ name }) ? wanted.countsAsMedicine : undefined })
+        }
         onSubmitEditing={onSubmit}
       />
       <ChoiceGroup
@@ -43,6 +47,12 @@ export function OwnFactorFields({ wanted, error, autoFocus, onChange, onSubmit }
         value={wanted.kind}
         onChange={(kind) => onChange({ kind })}
       />
+      {mayBeMedicine(wanted) && (
+        <MedicineQuestion
+          value={wanted.countsAsMedicine}
+          onChange={(countsAsMedicine) => onChange({ countsAsMedicine })}
+        />
+      )}
       {wanted.kind === 'medicine' && (
         <UsualDoseField value={wanted.usualDose} onChange={(usualDose) => onChange({ usualDose })} />
       )}

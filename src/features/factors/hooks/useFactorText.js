@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { factorKind, factorName } from '#core/factors/index.js';
+import { factorKind, factorName } from '#core/factors/catalogue.js';
+import { plansOf } from '#core/medicines/plans.js';
 import { useFormats, useProblemText } from '@/shared/hooks';
 
 /** The wording that all factor screens share. */
@@ -9,7 +10,8 @@ export function useFactorText() {
   const problemText = useProblemText();
 
   /** @param {import('#core/factors/entries.js').FactorEntry} entry */
-  function answer(factor, { present, amount, doses }) {
+  function answer(factor, { present, amount, doses, inMeal }) {
+    if (inMeal) return t('inMeal');
     if (present === null) return t('terms:notRecorded');
     if (doses.length > 0) return t('doses', { count: doses.length });
     if (amount === null) return t(present ? 'terms:yes' : 'terms:no');
@@ -21,7 +23,11 @@ export function useFactorText() {
     name: (factor) => factorName(factor, t),
     answer,
     clock: formats.time,
-    kind: (factor) => [t(`kind.${factorKind(factor)}`), factor.usualDose].filter(Boolean).join(' · '),
+    // A plan's amounts take the place of the usual dose.
+    kind: (factor, plans = []) =>
+      [t(`kind.${factorKind(factor)}`), plansOf(plans, factor.id).length === 0 && factor.usualDose]
+        .filter(Boolean)
+        .join(' · '),
     nameError: (problem) => problem && t(`nameProblem.${problem.code}`, { defaultValue: problemText(problem) }),
   };
 }

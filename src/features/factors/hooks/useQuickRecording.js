@@ -1,18 +1,24 @@
 import { putRow } from '#core/sync/changes.js';
 import { emptyDay } from '#core/journal/days.js';
+import { isMedicine } from '#core/factors/catalogue.js';
 import {
   changesForNoneOfTheOthers,
   changesForTap,
   changesToAnswer,
   changesToSetAmount,
-  isMedicine,
-} from '#core/factors/index.js';
-import { timeNowOn } from '#core/journal/timeOfDay.js';
+} from '#core/factors/recording.js';
+import { planOn } from '#core/medicines/plans.js';
+import { momentNow, momentOfTap } from '#core/medicines/ticking.js';
 import { useSave, useStore } from '@/storage';
 import { createSerial } from '@/storage/serial';
 import { useFactorText } from './useFactorText';
+import { drinkReaderFor } from './useTypedDrinks';
 
-const DOSE_ANSWERS = { rescue: ['dose.regular', 'dose.rescue'], helped: ['dose.didNotHelp', 'dose.didHelp'] };
+/** Without a plan its name decides, and the words for that are fetched only now. */
+async function regimenOf(store, factor, date) {
+  const plan = planOn(await store.records('MedicinePlan'), factor.id, date);
+  return plan ?? (await import('#core/factors/painkillers.js')).regimenByName(factor);
+}
 
 // Each tap reads the day after the one before was saved, so two quick taps count two.
 const inTurn = createSerial();
@@ -25,7 +31,7 @@ export function useQuickRecording(date) {
 
   const record = (changesFor, describe) =>
     inTurn(async () => {
-      const changes = changesFor((await store.days(date, date))[0] ?? emptyDay(date));
+      const changes = await changesFor((await store.days(date, date))[0] ?? emptyDay(date));
       if (changes.length > 0) await save(changes, { undoable: describe(changes) });
     });
 
@@ -37,7 +43,13 @@ export function useQuickRecording(date) {
       return t(dose ? 'doseLoggedWith' : 'doseLogged', { name: name(factor), dose });
     };
 
-  const tapChanges = (factor) => (day) => changesForTap(factor, day, timeNowOn(date));
+  const tapChanges = (factor) => async (day) =>
+    changesForTap(
+      factor,
+      day,
+      momentOfTap(date, momentNow()),
+      isMedicine(factor) ? await regimenOf(store, factor, date) : null,
+    );
 
   return {
     tap: (factor) => record(tapChanges(factor), describeFor(factor)),
@@ -55,14 +67,14 @@ export function useQuickRecording(date) {
         describeFor(factor),
       ),
 
-    answerAboutDose: (factor, dose, point, yes) =>
-      save([putRow('Dose', { [point]: yes }, dose.id)], {
-        undoable: t('state', { name: name(factor), answer: t(DOSE_ANSWERS[point][Number(yes)]) }),
+    rateDose: (factor, dose, helped) =>
+      save([putRow('Dose', { helped }, dose.id)], {
+        undoable: t('state', { name: name(factor), answer: t(helped ? 'dose.didHelp' : 'dose.didNotHelp') }),
       }),
 
     answerRestWithNo: (factors) =>
       record(
-        (day) => changesForNoneOfTheOthers(factors, day),
+        async (day) => changesForNoneOfTheOthers(factors, day, await drinkReaderFor(factors, day)),
         (changes) => t('restRecorded', { count: changes.length }),
       ),
   };

@@ -1,5 +1,6 @@
+import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
-import { factorEntry, factorsOnDay } from '#core/factors/index.js';
+import { factorEntry, factorsOnDay, isAskedAsFactor } from '#core/factors/index.js';
 import { ActionButton, AppText, Callout, Page, RowGroup, Spinner } from '@/shared/components';
 import { useDayName, useGo, useRouteDate } from '@/shared/hooks';
 import { useDay, useRecords } from '@/storage';
@@ -14,8 +15,9 @@ export function DayFactorsScreen() {
   const go = useGo();
   const day = useDay(date);
   const factors = useRecords('Factor');
+  const plans = useRecords('MedicinePlan');
   const record = useQuickRecording(date);
-  const shown = day && factors && factorsOnDay(factors, day, today);
+  const shown = day && factors && plans && factorsOnDay(factors, day, today);
 
   return (
     <Page
@@ -32,7 +34,7 @@ export function DayFactorsScreen() {
               key={factor.id}
               factor={factor}
               entry={factorEntry(day, factor.id)}
-              onAnswer={(present) => record.setAnswer(factor, present)}
+              onAnswer={isAskedAsFactor(factor, plans, day) && ((present) => record.setAnswer(factor, present))}
               onOpen={() => go('FactorEntry', { date, factorId: factor.id })}
             />
           ))}
@@ -43,6 +45,13 @@ export function DayFactorsScreen() {
       ) : (
         <>
           <ActionButton compact variant="dashed" icon={Plus} label={t('addFactor')} onPress={() => go('NewFactor')} />
+          <ActionButton
+            compact
+            variant="secondary"
+            icon={Pill}
+            label={t('medicines:list.title')}
+            onPress={() => go('Medicines')}
+          />
           <AppText variant="small" tone="muted">
             {t('day.why')}
           </AppText>

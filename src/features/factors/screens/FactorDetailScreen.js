@@ -1,12 +1,22 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { changesToArchive, changesToRestore, factorTally } from '#core/factors/index.js';
+import {
+  changesToArchive,
+  changesToCountAsMedicine,
+  changesToRestore,
+  factorTally,
+  isMedicine,
+  mayBeMedicine,
+} from '#core/factors/index.js';
+import { changesToResume, changesToStop } from '#core/medicines/planning.js';
 import { SpanChoice, useSpan } from '@/features/insights';
-import { ActionButton, Callout, Page, Spinner } from '@/shared/components';
+import { PlanPanel } from '@/features/medicines';
+import { ActionButton, Callout, Page, Panel, Spinner } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
-import { useDays, useSave } from '@/storage';
+import { useDays, useRecords, useSave } from '@/storage';
 import { FactorCalendar } from '../components/FactorCalendar';
 import { HowOften } from '../components/HowOften';
+import { MedicineQuestion } from '../components/MedicineQuestion';
 import { MissingFactor } from '../components/MissingFactor';
 import { WithAndWithout } from '../components/WithAndWithout';
 import { useFactor } from '../hooks/useFactor';
@@ -30,23 +40,30 @@ export function FactorDetailScreen({ route }) {
   const save = useSave();
   const { range, today, ...choices } = useSpan(route.params);
   const { factor, factors } = useFactor(factorId);
+  const plans = useRecords('MedicinePlan');
 
-  if (!factor) {
+  if (!factor || !plans) {
     return (
       <Page back title={t('title')}>
-        <MissingFactor loading={!factors} />
+        <MissingFactor loading={!factors || !plans} />
       </Page>
     );
   }
 
-  const archive = () => save(changesToArchive(factor), { undoable: t('archive.done', { name: name(factor) }) });
-  const restore = () => save(changesToRestore(factor), { undoable: t('outcome.restored', { name: name(factor) }) });
+  const archive = () =>
+    save([...changesToArchive(factor), ...changesToStop(plans, factorId, today)], {
+      undoable: t('archive.done', { name: name(factor) }),
+    });
+  const restore = () =>
+    save([...changesToRestore(factor), ...changesToResume(plans, factor, today)], {
+      undoable: t('outcome.restored', { name: name(factor) }),
+    });
 
   return (
     <Page
       back
       title={name(factor)}
-      subtitle={kind(factor)}
+      subtitle={kind(factor, plans)}
       action={
         <ActionButton variant="link" label={t('common:edit')} onPress={() => go('FactorSettings', { factorId })} />
       }
@@ -61,6 +78,16 @@ export function FactorDetailScreen({ route }) {
             onPress={restore}
           />
         </Callout>
+      )}
+      {isMedicine(factor) && <PlanPanel factor={factor} />}
+      {factor.countsAsMedicine === null && mayBeMedicine(factor) && (
+        <Panel>
+          <MedicineQuestion
+            onChange={(answer) =>
+              save(changesToCountAsMedicine(factor, answer), { undoable: t('entry.saved', { name: name(factor) }) })
+            }
+          />
+        </Panel>
       )}
       <FactorCalendar factor={factor} today={today} />
       <SpanChoice {...choices} tone="factors" />

@@ -34,11 +34,12 @@ export function FactorEntrySheet({ route }) {
 
   const { changes, problem } = planEntryEdits(factor, day, edits);
   const noteError = problemText(fieldProblem('FactorValue', 'note', edits.note ?? null));
-  const amountError = problem?.code === 'bad_value' ? t('entry.notANumber') : problemText(problem);
+  const timeError = problem?.code === 'time_ahead' ? t('medicines:problem.timeAhead') : undefined;
+  const countError = problem?.code === 'bad_value' ? t('entry.notANumber') : problemText(problem);
   const footer = (
     <EditorFooter
       onDiscard={onDiscard}
-      blocker={amountError || noteError ? t('entry.fixFirst') : null}
+      blocker={problem || noteError ? t('entry.fixFirst') : null}
       onSave={() => finish(changes, { undoable: t('entry.saved', { name: name(factor) }) })}
     />
   );
@@ -48,7 +49,7 @@ export function FactorEntrySheet({ route }) {
       {isMedicine(factor) ? (
         <DoseFields date={date} {...fields} />
       ) : (
-        <AnswerFields amountError={amountError} {...fields} />
+        <AnswerFields amountError={timeError ? undefined : countError} timeError={timeError} {...fields} />
       )}
       <Field
         multiline

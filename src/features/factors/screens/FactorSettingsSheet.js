@@ -1,7 +1,16 @@
 import { useState } from 'react';
-import { changesToSetUsualDose, isMedicine, planRename } from '#core/factors/index.js';
+import {
+  changesToCountAsMedicine,
+  changesToSetUsualDose,
+  isMedicine,
+  mayBeMedicine,
+  planRename,
+} from '#core/factors/index.js';
+import { planOn } from '#core/medicines/plans.js';
 import { EditorFooter, Field, SheetPage } from '@/shared/components';
-import { useEditor } from '@/storage';
+import { useToday } from '@/shared/hooks';
+import { useEditor, useRecords } from '@/storage';
+import { MedicineQuestion } from '../components/MedicineQuestion';
 import { MissingFactor } from '../components/MissingFactor';
 import { UsualDoseField } from '../components/OwnFactorFields';
 import { useFactor } from '../hooks/useFactor';
@@ -12,6 +21,7 @@ export function FactorSettingsSheet({ route }) {
   const { t, name, nameError } = useFactorText();
   const { factor, factors } = useFactor(factorId);
   const { draft: edits, update, finish, onDiscard } = useEditor({ factorId }, () => ({}));
+  const plan = planOn(useRecords('MedicinePlan') ?? [], factorId, useToday());
   const [problem, setProblem] = useState(null);
 
   if (!factor || !edits) {
@@ -27,7 +37,8 @@ export function FactorSettingsSheet({ route }) {
     setProblem(rename.problem);
     if (rename.problem) return;
     const dose = 'usualDose' in edits ? changesToSetUsualDose(factor, edits.usualDose) : [];
-    finish([...rename.changes, ...dose]);
+    const answer = 'countsAsMedicine' in edits ? changesToCountAsMedicine(factor, edits.countsAsMedicine) : [];
+    finish([...rename.changes, ...dose, ...answer]);
   }
 
   function editName(typed) {
@@ -46,7 +57,13 @@ export function FactorSettingsSheet({ route }) {
         onChangeText={editName}
         onSubmitEditing={submit}
       />
-      {isMedicine(factor) && (
+      {(factor.countsAsMedicine !== null || mayBeMedicine({ ...factor, ...edits })) && (
+        <MedicineQuestion
+          value={edits.countsAsMedicine ?? factor.countsAsMedicine}
+          onChange={(countsAsMedicine) => update({ countsAsMedicine })}
+        />
+      )}
+      {isMedicine(factor) && !plan && (
         <UsualDoseField value={edits.usualDose ?? factor.usualDose} onChange={(usualDose) => update({ usualDose })} />
       )}
     </SheetPage>

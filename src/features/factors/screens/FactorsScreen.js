@@ -1,5 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
@@ -29,6 +30,7 @@ export function FactorsScreen() {
   const go = useGo();
   const save = useSave();
   const factors = useRecords('Factor');
+  const plans = useRecords('MedicinePlan');
   const [ordering, setOrdering] = useState(false);
   const tracked = trackedFactors(factors ?? []);
   const archived = archivedFactors(factors ?? []);
@@ -39,7 +41,7 @@ export function FactorsScreen() {
       icon={iconOf(factor)}
       tone={factor.archived ? 'muted' : 'factors'}
       title={name(factor)}
-      subtitle={kind(factor)}
+      subtitle={kind(factor, plans)}
       onPress={() => go('FactorDetail', { factorId: factor.id })}
     />
   );
@@ -88,6 +90,15 @@ export function FactorsScreen() {
         <EmptyNote icon={Tags} title={t('manage.empty')} text={t('card.invitation')} />
       )}
       {tracked.length > 0 && <RowGroup>{tracked.map(ordering ? orderingRow : linkRow)}</RowGroup>}
+      <RowGroup>
+        <ListRow
+          icon={CalendarClock}
+          tone="factors"
+          title={t('medicines:list.title')}
+          subtitle={t('medicines:list.intro')}
+          onPress={() => go('Medicines')}
+        />
+      </RowGroup>
       {archived.length > 0 && (
         <Section title={t('manage.archived')}>
           <RowGroup>{archived.map(linkRow)}</RowGroup>

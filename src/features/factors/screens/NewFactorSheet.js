@@ -1,23 +1,40 @@
 import { useState } from 'react';
-import { isMedicine, planNewFactor, unpickedFactors } from '#core/factors/index.js';
-import { ChoiceChip, Cluster, EditorFooter, Section, SheetPage, Spinner } from '@/shared/components';
+import { localDate } from '#core/basics/dates.js';
+import { changesToCarryOver, isMedicine, planNewFactor, unpickedFactors } from '#core/factors/index.js';
+import { changesToResume, changesToSavePlan, planForm } from '#core/medicines/planning.js';
+import { ChoiceChip, ChoiceGroup, Cluster, EditorFooter, Section, SheetPage, Spinner } from '@/shared/components';
+import { useGo } from '@/shared/hooks';
 import { showNotice } from '@/shared/notices';
-import { useEditor, useRecords } from '@/storage';
+import { useEditor, useRecords, useStore } from '@/storage';
 import { BLANK_FACTOR, OwnFactorFields } from '../components/OwnFactorFields';
 import { useFactorText } from '../hooks/useFactorText';
 import { iconOf } from '../icons';
 
+/** What a medicine needs beside its own row: the history of a tick that it replaces, and its plan. */
+async function medicineChanges(store, { outcome, factor, replaces }, taken) {
+  if (!isMedicine(factor) || outcome === 'tracked') return [];
+  if (outcome === 'restored') return changesToResume(await store.records('MedicinePlan'), factor, localDate());
+  const values = replaces ? await store.records('FactorValue', { factorId: replaces.id }) : [];
+  const asNeeded = changesToSavePlan(factor.id, planForm(factor, { kind: 'asNeeded' }, localDate()));
+  return [...changesToCarryOver(values, factor), ...(taken === 'asNeeded' ? asNeeded : [])];
+}
+
 export function NewFactorSheet({ route }) {
   const { t, name, nameError } = useFactorText();
   const factors = useRecords('Factor');
-  const { kind } = route.params ?? {};
+  const store = useStore();
+  const go = useGo();
+  const { kind, taken } = route.params ?? {};
   const onlyMedicines = kind === 'medicine';
-  const blank = () => (onlyMedicines ? { ...BLANK_FACTOR, kind } : BLANK_FACTOR);
-  const { draft, update, finish, onDiscard } = useEditor({ kind }, blank, { isNew: true });
+  const blank = () => (onlyMedicines ? { ...BLANK_FACTOR, kind, taken } : BLANK_FACTOR);
+  const { draft, update, finish, onDiscard } = useEditor({ kind, taken }, blank, { isNew: true });
   const [problem, setProblem] = useState(null);
 
   async function track(plan) {
-    if (await finish(plan.changes)) showNotice({ message: t(`outcome.${plan.outcome}`, { name: name(plan.factor) }) });
+    const { factor, outcome } = plan;
+    if (!(await finish([...plan.changes, ...(await medicineChanges(store, plan, draft.taken))]))) return;
+    showNotice({ message: t(`outcome.${outcome}`, { name: name(factor) }) });
+    if (isMedicine(factor) && draft.taken === 'scheduled') go('MedicinePlan', { factorId: factor.id });
   }
 
   function addOwn() {
@@ -62,6 +79,17 @@ export function NewFactorSheet({ route }) {
         </Section>
       )}
       <OwnFactorFields wanted={draft} error={nameError(problem)} onChange={edit} onSubmit={addOwn} />
+      {draft.kind === 'medicine' && (
+        <ChoiceGroup
+          clearable
+          label={t('medicines:editor.kind')}
+          hint={draft.taken && t(`medicines:kindHint.${draft.taken}`)}
+          tone="factors"
+          options={['scheduled', 'asNeeded'].map((value) => ({ value, label: t(`medicines:kind.${value}`) }))}
+          value={draft.taken}
+          onChange={(chosen) => edit({ taken: chosen })}
+        />
+      )}
     </SheetPage>
   );
 }

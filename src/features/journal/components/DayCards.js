@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { shiftDate } from '#core/basics/dates.js';
 import { emptyDay, isLoggedDay } from '#core/journal/days.js';
 import { FactorsCard } from '@/features/factors';
+import { MedicinesCard, PlanOffer } from '@/features/medicines';
 import { AppText, Spinner } from '@/shared/components';
 import { useProfile } from '@/storage';
 import { useHabits, useSymptomChoices } from '../hooks/useHabits';
@@ -34,6 +35,7 @@ export function DayCards({ date, newEntryDate, today, days }) {
         isLogged={isLoggedDay(day)}
         canAdd={canAdd}
       />
+      <MedicinesCard day={day} />
       <SymptomsCard
         key={date}
         date={date}
@@ -49,6 +51,7 @@ export function DayCards({ date, newEntryDate, today, days }) {
         <CycleCard date={date} menstruating={day.log.menstruating === true} typedDay={day.log.cycleDay} />
       )}
       <FactorsCard day={day} />
+      <PlanOffer />
       <TodayLinks />
       <AppText variant="small" tone="muted" centered>
         {t('disclaimer')}

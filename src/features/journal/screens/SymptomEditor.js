@@ -7,7 +7,7 @@ import { symptomKey } from '#core/journal/symptomChoices.js';
 import { dateOfEntry, isFormerNow, timeNowOn } from '#core/journal/timeOfDay.js';
 import { MAX_NAME_LENGTH } from '#core/schema/values.js';
 import { symptomName } from '#core/wording/translator.js';
-import { RescueDoseChips, rescueDoseChanges } from '@/features/factors';
+import { RescueDoseChips, useRescueDoses } from '@/features/medicines';
 import { ClosedEditor, EditorFooter, Field, Revealed, SheetPage } from '@/shared/components';
 import { useDayName, useRouteDate, useTimeNowOn } from '@/shared/hooks';
 import { space } from '@/shared/theme';
@@ -58,6 +58,7 @@ function SymptomForm(props) {
   const { date } = day;
   const otherDayText = useOtherDayText(date);
   const timeNow = useTimeNowOn(date);
+  const doses = useRescueDoses(day, stored);
   const { draft, update, finish, onDiscard } = useEditor({ date, symptomId, choice }, () => firstDraft(props), {
     isNew: !symptomId,
     isOutdated: (entry) => isBlank(entry) && isFormerNow(entry, timeNow),
@@ -74,14 +75,14 @@ function SymptomForm(props) {
   const names = draft.picked.map((one) => symptomName(one, t)).join(', ');
   const save = () =>
     finish(
-      [
-        ...symptomChanges(date, draft, stored && draft.opened),
-        ...rescueDoseChanges(draft.rescue, entryDate, draft.time),
-      ],
+      doses.savedWith(symptomChanges(date, draft, stored && draft.opened), draft.rescue, {
+        date: entryDate,
+        time: draft.time,
+      }),
       { undoable: otherDayText(names, draft) },
     );
   const erase = () =>
-    finish([removeRow('Symptom', symptomId)], { undoable: t('deleted', { name: symptomName(stored, t) }) });
+    finish(...doses.deletedWith([removeRow('Symptom', symptomId)], t('deleted', { name: symptomName(stored, t) })));
 
   // A symptom that was picked on Today still lacks these answers.
   const Answers = choice ? Revealed : View;
@@ -130,7 +131,7 @@ function SymptomForm(props) {
         />
       </Answers>
       <DurationChoices value={draft.durationMinutes} onChange={(durationMinutes) => update({ durationMinutes })} />
-      <RescueDoseChips selected={draft.rescue} onChange={(rescue) => update({ rescue })} />
+      <RescueDoseChips day={day} symptom={stored} edits={draft.rescue} onChange={(rescue) => update({ rescue })} />
     </SheetPage>
   );
 }

@@ -3,13 +3,13 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { minutesOf } from '#core/basics/dates.js';
-import { EVERY_DAY, askToRemind, useReminderPermission } from '@/features/account';
+import { EVERY_DAY } from '@/features/account';
+import { askToRemind, useReminderPermission } from '@/features/reminders';
 import { ActionButton, AppText, Callout, ListRow, RowGroup, Section } from '@/shared/components';
-import { useFormats, useGo } from '@/shared/hooks';
+import { useFormats, useGo, useWeekdays } from '@/shared/hooks';
 import { openSystemSettings } from '@/shared/platform/systemSettings';
-import { useWeekdays } from '../hooks/useWeekdays';
 
-// iOS keeps 64 notifications, and a reminder takes up to six.
+// iOS keeps 64 notifications, which these share with the dose reminders.
 const MOST_REMINDERS = 10;
 
 export function RemindersSection({ reminders }) {

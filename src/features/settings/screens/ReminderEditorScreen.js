@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { putRow, removeRow } from '#core/sync/changes.js';
-import { EVERY_DAY, askToRemind } from '@/features/account';
+import { EVERY_DAY } from '@/features/account';
+import { askToRemind } from '@/features/reminders';
 import { ChoiceGroup, ClosedEditor, EditorFooter, SheetPage, SwitchRow, TimeField } from '@/shared/components';
+import { useWeekdays } from '@/shared/hooks';
 import { corners, space } from '@/shared/theme';
 import { useEditor, useRecords } from '@/storage';
-import { useWeekdays } from '../hooks/useWeekdays';
 
 const USUAL_TIMES = ['20:00', '08:00', '13:00', '17:00'];
 

@@ -40,6 +40,8 @@ export default {
       FactorEntry: 'Ungespeicherte Angabe',
       NewFactor: 'Ungespeicherter neuer Faktor',
       FactorSettings: 'Ungespeicherte Änderung an einem Faktor',
+      MedicinePlan: 'Nicht gespeicherter Einnahmeplan',
+      PlannedDose: 'Nicht gespeicherte Einnahme',
       ReminderEditor: 'Ungespeicherte Erinnerung',
       DoctorQuestion: 'Ungespeicherte Frage für den Arzttermin',
       DoctorAppointment: 'Ungespeicherte Änderungen an einem Termin',

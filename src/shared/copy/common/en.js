@@ -40,6 +40,8 @@ export default {
       FactorEntry: 'Unsaved answer',
       NewFactor: 'Unsaved new factor',
       FactorSettings: 'Unsaved change to a factor',
+      MedicinePlan: 'Unsaved medicine plan',
+      PlannedDose: 'Unsaved dose',
       ReminderEditor: 'Unsaved reminder',
       DoctorQuestion: 'Unsaved question for your doctor',
       DoctorAppointment: 'Unsaved changes to a visit',

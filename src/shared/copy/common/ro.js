@@ -40,6 +40,8 @@ export default {
       FactorEntry: 'Răspuns nesalvat',
       NewFactor: 'Factor nou nesalvat',
       FactorSettings: 'Modificare nesalvată la un factor',
+      MedicinePlan: 'Plan de administrare nesalvat',
+      PlannedDose: 'Doză nesalvată',
       ReminderEditor: 'Memento nesalvat',
       DoctorQuestion: 'Întrebare nesalvată pentru medic',
       DoctorAppointment: 'Modificări nesalvate la o consultație',

@@ -6,6 +6,7 @@ export default {
   noneOfThese: 'Nichts davon',
   noneOfTheOthers: 'Sonst nichts',
   state: '{{name}}: {{answer}}',
+  inMeal: 'Zum Essen',
   times: '{{amount}}×',
   level: '{{amount}} von 5',
   doses_one: '{{count}} Einnahme',
@@ -36,6 +37,8 @@ export default {
   scale: { low: 'Wenig', high: 'Sehr viel' },
   name: { label: 'Eigener Faktor', example: 'Zum Beispiel Sauna' },
   nameProblem: {
+    other_kind:
+      'So heißt schon ein Faktor, dessen Einträge keine Einnahmen werden können. Benenne ihn um oder wähle einen anderen Namen.',
     empty: 'Gib zuerst einen Namen ein.',
     name_taken: 'So heißt schon ein anderer Faktor, aktiv oder archiviert.',
   },
@@ -44,14 +47,10 @@ export default {
     hint: 'Das wird mit einem Tippen erfasst. Frühere Einnahmen bleiben bei einer Änderung, wie sie waren.',
   },
   outcome: {
+    converted: '{{name}} ist jetzt ein Medikament. Aus jedem früheren Ja wurde eine Einnahme.',
     added: '{{name}} steht jetzt unter Heute.',
     restored: '{{name}} steht wieder unter Heute, samt Verlauf.',
     tracked: '{{name}} erfasst du bereits.',
-  },
-  rescue: {
-    label: 'Etwas dagegen genommen?',
-    hint: 'Wird als Einnahme bei Bedarf erfasst. Ob es geholfen hat, sagst du später unter Heute.',
-    add: 'Medikament hinzufügen',
   },
   missing: {
     title: 'Dieser Faktor ist nicht auf diesem Gerät',
@@ -81,7 +80,6 @@ export default {
     purpose: 'Regelmäßig oder bei Bedarf',
     regular: 'Regelmäßig',
     rescue: 'Bei Bedarf',
-    forSymptom: 'War es wegen eines Symptoms?',
     helped: 'Hat es geholfen?',
     didHelp: 'Hat geholfen',
     didNotHelp: 'Hat nicht geholfen',

@@ -6,6 +6,7 @@ export default {
   noneOfThese: 'None of these',
   noneOfTheOthers: 'None of the others',
   state: '{{name}}: {{answer}}',
+  inMeal: 'In a meal',
   times: '{{amount}}×',
   level: '{{amount}} of 5',
   doses_one: '{{count}} dose',
@@ -31,20 +32,21 @@ export default {
   },
   scale: { low: 'A little', high: 'A lot' },
   name: { label: 'Name your own', example: 'For example, sauna' },
-  nameProblem: { empty: 'Type a name first.', name_taken: 'Another factor, tracked or archived, has this name.' },
+  nameProblem: {
+    other_kind:
+      'A factor that is not a medicine has this name, and its entries cannot become doses. Rename it, or choose another name.',
+    empty: 'Type a name first.',
+    name_taken: 'Another factor, tracked or archived, has this name.',
+  },
   usualDose: {
     label: 'Usual dose (optional)',
     hint: 'What one tap logs, as you take it. Changing it leaves earlier doses as they were.',
   },
   outcome: {
+    converted: '{{name}} is now a medicine. Each earlier Yes has become a dose.',
     added: '{{name}} is now on Today.',
     restored: '{{name}} is back on Today, with its history.',
     tracked: 'You already track {{name}}.',
-  },
-  rescue: {
-    label: 'Took something for it?',
-    hint: 'Logged as a rescue dose. Today will ask whether it helped.',
-    add: 'Add a medicine',
   },
   missing: { title: 'This factor is not on this device', text: 'If it is new, it will appear after the next sync.' },
   day: {
@@ -71,7 +73,6 @@ export default {
     purpose: 'Regular or rescue',
     regular: 'Regular',
     rescue: 'Rescue',
-    forSymptom: 'Was it for a symptom?',
     helped: 'Did it help?',
     didHelp: 'Helped',
     didNotHelp: 'Did not help',

@@ -6,6 +6,7 @@ export default {
   noneOfThese: 'Niciunul',
   noneOfTheOthers: 'Nimic altceva',
   state: '{{name}}: {{answer}}',
+  inMeal: 'La o masă',
   times: '{{amount}}×',
   level: '{{amount}} din 5',
   doses_one: '{{count}} doză',
@@ -34,6 +35,8 @@ export default {
   scale: { low: 'Puțin', high: 'Foarte mult' },
   name: { label: 'Factor propriu', example: 'De exemplu, saună' },
   nameProblem: {
+    other_kind:
+      'Un factor care nu este medicament are acest nume, iar însemnările lui nu pot deveni doze. Redenumește-l sau alege alt nume.',
     empty: 'Scrie mai întâi un nume.',
     name_taken: 'Alt factor, urmărit sau arhivat, are deja acest nume.',
   },
@@ -42,14 +45,10 @@ export default {
     hint: 'Ce se notează la o atingere. Dacă o schimbi, dozele anterioare rămân cum au fost.',
   },
   outcome: {
+    converted: '{{name}} este acum un medicament. Fiecare Da de până acum a devenit o doză.',
     added: '{{name}} apare acum în Azi.',
     restored: '{{name}} apare din nou în Azi, cu tot istoricul.',
     tracked: 'Urmărești deja {{name}}.',
-  },
-  rescue: {
-    label: 'Ai luat ceva pentru asta?',
-    hint: 'Se notează ca doză la nevoie. În Azi poți spune apoi dacă a ajutat.',
-    add: 'Adaugă un medicament',
   },
   missing: {
     title: 'Acest factor nu este pe acest dispozitiv',
@@ -79,7 +78,6 @@ export default {
     purpose: 'Regulat sau la nevoie',
     regular: 'Regulat',
     rescue: 'La nevoie',
-    forSymptom: 'A fost pentru un simptom?',
     helped: 'A ajutat?',
     didHelp: 'A ajutat',
     didNotHelp: 'Nu a ajutat',

@@ -1,6 +1,7 @@
 import { datesBetween, shiftDate, weekdayOf } from '#core/basics/dates.js';
 import { weekStartOf } from '#core/wording/format.js';
-import { useFormats, useToday } from '@/shared/hooks';
+import { useToday } from './useClock';
+import { useFormats } from './useFormats';
 
 /** The days of the week in the device's order, as options for a ChoiceGroup. */
 export function useWeekdays() {

@@ -1,0 +1,21 @@
+import { foodById, readFoods } from '../foods/index.js';
+import { DRINKS_OF_FACTOR } from './drinks.js';
+
+const MOST_REMEMBERED = 20_000;
+const remembered = new Map();
+
+/** "Oat latte" is a coffee and "decaf latte" is not. Wine beside a solid food, as in "beef in red wine", was cooked. */
+function readDrinks(text) {
+  const { foodIds } = readFoods(text, 'en');
+  const kindsIn = (factorId) => foodIds.filter((id) => DRINKS_OF_FACTOR.get(factorId).has(id));
+  const [coffee, alcohol] = [kindsIn('coffee'), kindsIn('alcohol')];
+  const isPoured = (id) => alcohol.includes(id) || foodById(id)?.category === foodById('coffee').category;
+  const isCooked = !foodIds.every(isPoured) || /sauce|so(ß|ss)e|\bsos/i.test(text);
+  return [...(foodIds.includes('decaf') ? [] : coffee), ...(isCooked ? [] : alcohol)];
+}
+
+/** @type {import('./drinks.js').DrinkReader} */
+export function drinksIn(text) {
+  if (remembered.size > MOST_REMEMBERED) remembered.clear();
+  return remembered.get(text) ?? remembered.set(text, readDrinks(text)).get(text);
+}

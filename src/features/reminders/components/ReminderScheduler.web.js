@@ -1,0 +1,2 @@
+/** A browser rings no reminders. */
+export const ReminderScheduler = () => null;
