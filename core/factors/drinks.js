@@ -1,6 +1,6 @@
 // Listed here, so that Today can draw without the food list. A test compares the two.
 export const DRINKS_OF_FACTOR = new Map([
-  ['coffee', new Set(['coffee', 'espresso', 'latte', 'cappuccino'])],
+  ['coffee', new Set(['coffee', 'espresso', 'latte', 'cappuccino', 'mocha'])],
   [
     'alcohol',
     new Set(

@@ -2,9 +2,10 @@ import { foodById, readFoods } from '../foods/index.js';
 import { DRINKS_OF_FACTOR } from './drinks.js';
 
 const MOST_REMEMBERED = 20_000;
+const BETWEEN_COURSES = /[,;+]|\s(?:and|und|[șşs]i|&)\s/i;
 const remembered = new Map();
 
-/** "Oat latte" is a coffee and "decaf latte" is not. Wine beside a solid food, as in "beef in red wine", was cooked. */
+/** "Oat latte" is a coffee and "decaf latte" is not. Wine in one phrase with a food, as in "beef in red wine", was cooked. */
 function readDrinks(text) {
   const { foodIds } = readFoods(text, 'en');
   const kindsIn = (factorId) => foodIds.filter((id) => DRINKS_OF_FACTOR.get(factorId).has(id));
@@ -17,5 +18,5 @@ function readDrinks(text) {
 /** @type {import('./drinks.js').DrinkReader} */
 export function drinksIn(text) {
   if (remembered.size > MOST_REMEMBERED) remembered.clear();
-  return remembered.get(text) ?? remembered.set(text, readDrinks(text)).get(text);
+  return remembered.get(text) ?? remembered.set(text, text.split(BETWEEN_COURSES).flatMap(readDrinks)).get(text);
 }

@@ -15,7 +15,8 @@ const ownDoses = (day, symptom) =>
   dosesForSymptom(day, symptom).filter(({ symptomId }) => (symptomId ?? symptom.id) === symptom.id);
 
 /** It keeps its distance from the onset, as far as the day and the clock allow. */
-function followed(dose, symptom, { date, time }, now) {
+function followed(dose, symptom, { date, time, allDay }, now) {
+  if (allDay || symptom.allDay) return putRow('Dose', { dayLogId: date, symptomId: symptom.id }, dose.id);
   const delay = dose.time ? minutesOf(dose.time) - minutesOf(symptom.onset) : 0;
   const latest = date === now.date ? Math.max(minutesOf(now.time), minutesOf(time)) : MINUTES_PER_DAY - 1;
   const minutes = Math.max(0, Math.min(minutesOf(time) + delay, latest));
@@ -25,7 +26,8 @@ function followed(dose, symptom, { date, time }, now) {
 /**
  * What saving a symptom does to its doses. A new dose also clears a "no" that the day may hold for its medicine.
  * @param {RescueEdit[]} edits
- * @param {{symptomId: string, date: string, time: string}} saved The symptom's id, day and onset as they are saved.
+ * @param {{symptomId: string, date: string, time: string | null, allDay?: boolean}} saved The symptom's id, day and
+ *   onset as they are saved. One that lasts `allDay` has no onset, so `time` is then only that of new doses.
  * @param {{day: object, symptom: object}} [stored] The symptom before this save, and the day that holds it.
  */
 export function rescueDoseChanges(edits, saved, { day, symptom } = {}, now = momentNow()) {

@@ -10,8 +10,8 @@ import { weekdayOf } from '../basics/dates.js';
 
 export const MOST_NOTIFICATIONS = 64;
 
-// 27 is the longest span in which no day of the month comes twice, counted from today or from tomorrow.
-const EXACT_SPANS = [7, 27];
+// The longest span in which no day of the month comes twice, counted from today or from tomorrow.
+const EXACT_DAYS = 27;
 const MOST_SPARE_RINGS = 9;
 const LONG_TERM_DAYS = 120;
 
@@ -27,30 +27,36 @@ function steadyWeekdays(days) {
   );
 }
 
-/** The notifications that get a series right for `span` days, and `spare` ones that keep it right for longer. */
-function layOut({ about, time, days }, span) {
+/** The notifications that get a series right for 27 days, and `spare` ones that keep it right for longer. */
+function layOut({ about, time, days }) {
   const ring = (on, named) => ({ about, time, days: on, named });
-  const steady = steadyWeekdays(days.slice(0, span));
+  const steady = steadyWeekdays(days.slice(0, EXACT_DAYS));
   const isDaily = steady.size === 7 && new Set([...steady.values()].map(String)).size === 1;
   if (isDaily) return { needed: [ring({}, days[0].named)], spare: [] };
 
   // With no weekday to repeat on, as for "every 2 days", the dates repeat monthly so that the series never runs out.
   const mustRepeat = steady.size === 0 && days.slice(LONG_TERM_DAYS).some(({ named }) => named);
   const others = days.filter(({ date, named }) => named && !steady.has(weekdayOf(date)));
-  const dated = others.map(({ date, named }) => {
-    const isMonthly = mustRepeat && date < days[EXACT_SPANS.at(-1)].date;
-    return ring(isMonthly ? { dayOfMonth: Number(date.slice(8)) } : { date }, named);
-  });
-  const count = others.filter(({ date }) => date < days[span].date).length + 1;
+  const near = others.filter(({ date }) => date < days[EXACT_DAYS].date);
+  const dated = ({ date, named }) => ring({ date }, named);
+  const monthly = ({ date, named }) => ring({ dayOfMonth: Number(date.slice(8)) }, named);
+  const ringsMonthly = ({ date }) => mustRepeat && near.some((one) => one.date.slice(8) === date.slice(8));
+  const later = others
+    .slice(near.length)
+    .filter((day) => !ringsMonthly(day))
+    .map(dated);
   const weekly = [...steady].sort().map(([weekday, named]) => ring({ weekday }, named));
-  return { needed: [...weekly, ...dated.slice(0, count)], spare: dated.slice(count, count + MOST_SPARE_RINGS) };
+  return {
+    needed: [...weekly, ...near.map(mustRepeat ? monthly : dated), ...later.slice(0, near.length > 0 ? 0 : 1)],
+    spare: later.slice(near.length > 0 ? 0 : 1),
+  };
 }
 
 const nextChance = ({ days, time }) => days[0].date + time;
 
 /**
  * Each series first gets one daily notification, so none is left silent. Then, soonest first and as far as there is
- * room, it is made exact for a week, for four weeks, and beyond.
+ * room, it is made exact. Room that is left keeps them exact for longer.
  * @param {import('./series.js').Series[]} series
  * @returns {PlannedNotification[]}
  */
@@ -59,12 +65,9 @@ export function notificationsFor(series) {
   const layouts = inOrder.map(({ about, time }) => ({ needed: [{ about, time, days: {}, named: [] }], spare: [] }));
   const room = () => MOST_NOTIFICATIONS - sum(layouts.map(({ needed }) => needed.length));
 
-  for (const span of EXACT_SPANS) {
-    inOrder.forEach((one, index) => {
-      const exact = layOut(one, span);
-      if (exact.needed.length - layouts[index].needed.length <= room()) layouts[index] = exact;
-    });
-  }
+  inOrder.map(layOut).forEach((exact, index) => {
+    if (exact.needed.length - 1 <= room()) layouts[index] = exact;
+  });
   const spare = Array.from({ length: MOST_SPARE_RINGS }, (_, turn) =>
     layouts.flatMap((layout) => layout.spare[turn] ?? []),
   );

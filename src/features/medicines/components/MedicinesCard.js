@@ -76,14 +76,16 @@ function Rounds({ title, date, slots, now }) {
       tiles={rounds.map(tileOf)}
       onPress={showList}
     >
-      <Tap style={styles.next} onPress={showList}>
-        <AppText variant="small" tone="muted">
-          {nearest && `${whenOf(nearest)}: ${openOf(nearest).map(withAmount).join(', ')}. `}
-          <AppText variant="small" tone="primary">
-            {t('card.change')}
+      {nearest && (
+        <Tap style={styles.next} onPress={showList}>
+          <AppText variant="small" tone="muted">
+            {`${whenOf(nearest)}: ${openOf(nearest).map(withAmount).join(', ')}. `}
+            <AppText variant="small" tone="primary">
+              {t('card.change')}
+            </AppText>
           </AppText>
-        </AppText>
-      </Tap>
+        </Tap>
+      )}
     </TileCard>
   );
 }
