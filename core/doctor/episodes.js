@@ -29,7 +29,7 @@ function treatedFrom([{ dayLogId, onset, approximate }], symptomsBefore) {
 export function findEpisodes(days) {
   const groups = [];
   for (const { date, symptoms } of days) {
-    for (const symptom of symptoms) {
+    for (const symptom of symptoms.filter(({ allDay }) => !allDay)) {
       const at = wallMinutes(date, symptom.onset);
       const previous = groups.at(-1)?.at(-1);
       if (!previous || at - previous.at > SAME_EPISODE_MINUTES) groups.push([]);

@@ -1,3 +1,4 @@
+import { symptomsOn } from '../journal/lasting.js';
 import { listedTypeOf } from '../journal/symptomChoices.js';
 
 export const BODY_SYSTEMS = {
@@ -20,8 +21,9 @@ export const systemOf = (symptom) => SYSTEM_OF_TYPE.get(listedTypeOf(symptom)) ?
  */
 export function symptomsBy(keyOf, days) {
   const groups = new Map();
-  for (const { date, symptoms } of days) {
-    for (const symptom of symptoms) {
+  for (const day of days) {
+    const { date } = day;
+    for (const symptom of symptomsOn(day)) {
       const key = keyOf(symptom);
       if (!groups.has(key)) groups.set(key, { key, example: symptom, worstByDate: new Map() });
       const { worstByDate } = groups.get(key);

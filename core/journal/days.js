@@ -1,4 +1,6 @@
+import { shiftDate } from '../basics/dates.js';
 import { TABLES, TABLE_NAMES, childTablesOf } from '../schema/tables.js';
+import { laterDaysOf, symptomsOn } from './lasting.js';
 
 /**
  * Everything recorded for one date. Each record is its table's fields plus `id`.
@@ -8,6 +10,7 @@ import { TABLES, TABLE_NAMES, childTablesOf } from '../schema/tables.js';
  * @property {object} log The DayLog's fields; only `date` when there is no such row.
  * @property {object[]} meals In time order, each with its `items`.
  * @property {object[]} symptoms In order of onset.
+ * @property {object[]} [carried] Symptoms of earlier days that lasted into this one, if there are any.
  * @property {object[]} factorValues A value whose `present` is null was cleared, and is not recorded.
  * @property {object[]} doses In time order.
  */
@@ -16,7 +19,7 @@ import { TABLES, TABLE_NAMES, childTablesOf } from '../schema/tables.js';
  * What patterns, reports and the doctor's summary are worked out from.
  * @typedef {object} Journal
  * @property {object} profile
- * @property {Day[]} days In date order, only dates that have a row.
+ * @property {Day[]} days In date order, only dates that have a row or a carried symptom.
  * @property {object[]} factors Archived ones too.
  * @property {object[]} tolerances
  * @property {object[]} reintroductions Each with its `checks`.
@@ -74,17 +77,26 @@ function withTheirChildren(table, records) {
   return parents.values();
 }
 
-/** @param {Record<string, object[]>} records Live records by table name. @returns {Day[]} */
-export function assembleDays(records) {
+/**
+ * @param {Record<string, object[]>} records Live records by table name.
+ * @param {{from?: string, to?: string}} [range] The days wanted. Symptoms from before it only last into it.
+ * @returns {Day[]}
+ */
+export function assembleDays(records, { from, to } = {}) {
   const days = new Map();
   const dayOn = (date) => days.get(date) ?? days.set(date, emptyDay(date)).get(date);
   for (const table of DAY_PARTS) fileRecords(table, records, (record) => dayOn(record[TABLES[table].dated]));
-  return [...days.values()].sort(byField('date'));
+  for (const symptom of (records.Symptom ?? []).filter(laterDaysOf).sort(byField('dayLogId'))) {
+    for (let later = laterDaysOf(symptom); later > 0; later -= 1) {
+      (dayOn(shiftDate(symptom.dayLogId, later)).carried ??= []).push(symptom);
+    }
+  }
+  return [...days.values()].filter(({ date }) => !(date < from || date > to)).sort(byField('date'));
 }
 
 /** @param {Record<string, object[]>} records Live records by table name. @returns {Journal} */
-export function assembleJournal(records) {
-  const journal = { days: assembleDays(records) };
+export function assembleJournal(records, range) {
+  const journal = { days: assembleDays(records, range) };
   for (const table of JOURNAL_PARTS) {
     const { list, single } = TABLES[table];
     journal[list ?? single] = list ? [] : {};
@@ -95,14 +107,16 @@ export function assembleJournal(records) {
 
 /** A day whose values were all cleared again still has rows, but is not logged. */
 export const isLoggedDay = (day) =>
+  day.carried?.length > 0 ||
   DAY_PARTS.some((table) => {
     const { list, single, logsDay = Boolean } = TABLES[table];
     return list ? day[list]?.some(logsDay) : day[single] && logsDay(day[single]);
   });
 
 /** 1 to 5 with symptoms, 0 when "No symptoms" was confirmed, null when the day does not say. */
-export function worstIntensity({ log, symptoms }) {
-  if (symptoms.length === 0) return log.noSymptoms ? 0 : null;
+export function worstIntensity(day) {
+  const symptoms = symptomsOn(day);
+  if (symptoms.length === 0) return day.log.noSymptoms ? 0 : null;
   return symptoms.reduce((worst, symptom) => Math.max(worst, symptom.intensity), 0);
 }
 

@@ -1,5 +1,6 @@
 import { TABLES, childTablesOf } from '../schema/tables.js';
 import { DAY_PARTS, JOURNAL_PARTS } from './days.js';
+import { laterDaysOf } from './lasting.js';
 
 /** @typedef {(table: string, record: object) => object | null} Visit Gives the record to keep in its place, or null. */
 
@@ -27,7 +28,18 @@ function mapParts(holder, tables, visit) {
  * @param {import('./days.js').Journal} journal
  * @param {Visit} visit
  */
-export const mapJournal = (journal, visit) => ({
-  ...mapParts(journal, JOURNAL_PARTS, visit),
-  days: journal.days.map((day) => mapParts(day, DAY_PARTS, visit)),
-});
+export function mapJournal(journal, visit) {
+  // A lasting symptom stands in several days, and is visited once.
+  const symptoms = new Map();
+  function visitOnce(table, record) {
+    if (table !== 'Symptom' || laterDaysOf(record) === 0) return visit(table, record);
+    if (!symptoms.has(record.id)) symptoms.set(record.id, visit(table, record));
+    return symptoms.get(record.id);
+  }
+  function mapDay(day) {
+    const mapped = mapParts(day, DAY_PARTS, visitOnce);
+    if (day.carried) mapped.carried = day.carried.map((symptom) => visitOnce('Symptom', symptom)).filter(Boolean);
+    return mapped;
+  }
+  return { ...mapParts(journal, JOURNAL_PARTS, visit), days: journal.days.map(mapDay) };
+}

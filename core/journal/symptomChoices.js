@@ -1,7 +1,8 @@
 import { soundsLikeEmergency } from '../assistant/emergency.js';
 import { readSymptoms } from '../language/health.js';
-import { foldText } from '../language/typedInput.js';
 import { EMERGENCY_SIGNS, SYMPTOM_TYPES } from '../schema/choices.js';
+
+export { symptomChoices, symptomKey } from './symptomUse.js';
 
 const MOST_REMEMBERED = 500;
 const readings = new Map();
@@ -33,24 +34,4 @@ export function needsUrgentCare(symptom) {
 export function storedKindOf(symptom) {
   const type = listedTypeOf(symptom);
   return { type, label: (type === 'other' && symptom.label?.trim()) || null };
-}
-
-/** Each named "other" is a symptom of its own. */
-export const symptomKey = ({ type, label }) => (type === 'other' ? `other:${foldText(label ?? '')}` : type);
-
-/**
- * The everyday symptoms and the user's own named ones, the most frequent first.
- * Emergency signs are left out: they keep a fixed place, where a frightened person can find them.
- * @param {{type: string, label: string | null, uses: number}[]} symptomUse
- */
-export function symptomChoices(symptomUse) {
-  const listed = SYMPTOM_TYPES.map((type) => ({ type, label: null, uses: 0 }));
-  const byKey = new Map();
-  for (const { type, label, uses } of [...listed, ...symptomUse]) {
-    if (isEmergencySign({ type }) || (type === 'other' && !label)) continue;
-    const key = symptomKey({ type, label });
-    if (!byKey.has(key)) byKey.set(key, { key, type, label: type === 'other' ? label : null, uses: 0 });
-    byKey.get(key).uses += uses;
-  }
-  return [...byKey.values()].sort((a, b) => b.uses - a.uses);
 }

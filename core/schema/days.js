@@ -1,5 +1,20 @@
 import { SYMPTOM_TYPES, TRANSIT } from './choices.js';
-import { decimal, fivePoints, hourAndMinute, integer, isoDate, oneOf, shortWords, yesOrNo } from './kinds.js';
+import {
+  decimal,
+  fivePoints,
+  hourAndMinute,
+  integer,
+  isoDate,
+  oneOf,
+  privateNote,
+  shortWords,
+  yesOrNo,
+} from './kinds.js';
+
+export const MAX_DURATION_MINUTES = 7 * 24 * 60;
+/** A symptom that lasts longer is a constant one. The limit also says how far back a read of days must look. */
+export const MAX_LATER_DAYS = 30;
+export const MAX_STOOL_COUNT = 30;
 
 const MEASURES = {
   sleepHours: decimal(0, 24),
@@ -7,8 +22,11 @@ const MEASURES = {
   stress: fivePoints,
   energy: fivePoints,
   transit: oneOf(TRANSIT),
+  stoolCount: integer(0, MAX_STOOL_COUNT),
+  bristolType: integer(1, 7),
   cycleDay: { ...integer(1, 999), hiddenBy: 'cycle' },
   menstruating: { ...yesOrNo, hiddenBy: 'cycle' },
+  spotting: { ...yesOrNo, hiddenBy: 'cycle' },
 };
 const MEASURE_NAMES = Object.keys(MEASURES);
 
@@ -31,7 +49,7 @@ export const DAY_AND_SYMPTOM_TABLES = {
     orderBy: 'onset',
     required: ['dayLogId', 'type', 'intensity', 'onset'],
     together: ['onset', 'approximate'],
-    assistant: ['type', 'intensity', 'onset'],
+    assistant: ['type', 'label', 'intensity', 'onset', 'approximate', 'allDay'],
     namedBy: ['label', 'type'],
     editor: ({ id, dayLogId }) => ['SymptomEditor', { date: dayLogId, symptomId: id }],
     fields: {
@@ -42,6 +60,12 @@ export const DAY_AND_SYMPTOM_TABLES = {
       label: shortWords,
       durationMinutes: integer(1, 7 * 24 * 60),
       approximate: yesOrNo,
+      // A constant symptom. Its onset means nothing.
+      allDay: yesOrNo,
+      ongoing: yesOrNo,
+      // On how many days after its own it was there, where `durationMinutes` cannot say. See journal/lasting.js.
+      laterDays: integer(1, MAX_LATER_DAYS),
+      note: privateNote,
     },
   },
 };

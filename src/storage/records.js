@@ -1,4 +1,5 @@
 import { DAY_TABLES, UNDATED_TABLES, assembleDays, assembleJournal } from '#core/journal/days.js';
+import { earliestReaching } from '#core/journal/lasting.js';
 import { recordOf } from '#core/schema/records.js';
 import { TABLES } from '#core/schema/tables.js';
 import { IN_LIST, shownRows } from './rows.js';
@@ -50,8 +51,15 @@ async function readSelections(sql, selections) {
   );
 }
 
+/** With the earlier ones that may last into the range. */
+function symptomSelection({ from, to }) {
+  const near = selection('Symptom', { dayLogId: { from: earliestReaching(from), to } });
+  return { ...near, ...joined([near, { clause: '(dayLogId >= ? OR durationMinutes OR laterDays)', params: [from] }]) };
+}
+
 function daySelections(range) {
   return DAY_TABLES.map((table) => {
+    if (table === 'Symptom' && range.from) return symptomSelection(range);
     const { parent, dated } = TABLES[table];
     if (!parent) return selection(table, { [dated]: range });
     const { clause, params } = condition(TABLES[parent.table].dated, range);
@@ -68,9 +76,10 @@ export async function countRecords(sql, table, where) {
   return count;
 }
 
-export const readDays = async (sql, range) => assembleDays(await readSelections(sql, daySelections(range)));
+export const readDays = async (sql, range) => assembleDays(await readSelections(sql, daySelections(range)), range);
 
 export const readWholeJournal = async (sql, range) =>
   assembleJournal(
     await readSelections(sql, [...daySelections(range), ...UNDATED_TABLES.map((table) => selection(table))]),
+    range,
   );

@@ -4,6 +4,15 @@ export default {
   mealType: { breakfast: 'Frühstück', lunch: 'Mittagessen', dinner: 'Abendessen', snack: 'Snack' },
   freshness: { fresh: 'Frisch', leftover: 'Reste', frozen: 'Tiefgekühlt', restaurant: 'Restaurant' },
   transit: { normal: 'Normal', constipated: 'Verstopft', loose: 'Weich', none: 'Keiner' },
+  bristol: {
+    1: 'Harte, einzelne Klümpchen',
+    2: 'Fest und klumpig',
+    3: 'Geformt, mit Rissen',
+    4: 'Geformt, glatt und weich',
+    5: 'Weiche, einzelne Stücke',
+    6: 'Breiig',
+    7: 'Wässrig',
+  },
   measure: {
     sleep: 'Schlaf',
     sleepHours: 'Schlafstunden',
@@ -11,8 +20,11 @@ export default {
     stress: 'Stress',
     energy: 'Energie',
     transit: 'Stuhlgang',
+    stoolCount: 'Anzahl der Stuhlgänge',
+    bristolType: 'Bristol-Typ',
     cycleDay: 'Zyklustag',
     menstruating: 'Periode',
+    spotting: 'Schmierblutung',
     noSymptoms: 'Keine Symptome',
   },
   symptom: {

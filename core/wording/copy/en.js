@@ -4,6 +4,15 @@ export default {
   mealType: { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner', snack: 'Snack' },
   freshness: { fresh: 'Fresh', leftover: 'Leftover', frozen: 'Frozen', restaurant: 'Restaurant' },
   transit: { normal: 'Normal', constipated: 'Constipated', loose: 'Loose', none: 'None' },
+  bristol: {
+    1: 'Hard, separate lumps',
+    2: 'Firm and lumpy',
+    3: 'Formed, with cracks',
+    4: 'Formed, smooth and soft',
+    5: 'Soft, separate pieces',
+    6: 'Mushy',
+    7: 'Watery',
+  },
   measure: {
     sleep: 'Sleep',
     sleepHours: 'Hours of sleep',
@@ -11,8 +20,11 @@ export default {
     stress: 'Stress',
     energy: 'Energy',
     transit: 'Bowel transit',
+    stoolCount: 'Number of stools',
+    bristolType: 'Bristol type',
     cycleDay: 'Cycle day',
     menstruating: 'Menstruating',
+    spotting: 'Spotting',
     noSymptoms: 'No symptoms',
   },
   symptom: {

@@ -4,6 +4,15 @@ export default {
   mealType: { breakfast: 'Mic dejun', lunch: 'Prânz', dinner: 'Cină', snack: 'Gustare' },
   freshness: { fresh: 'Proaspăt', leftover: 'Mâncare rămasă', frozen: 'Congelat', restaurant: 'Restaurant' },
   transit: { normal: 'Normal', constipated: 'Constipație', loose: 'Scaun moale', none: 'Fără scaun' },
+  bristol: {
+    1: 'Bucăți tari, separate',
+    2: 'Tare, cu cocoloașe',
+    3: 'Format, cu crăpături',
+    4: 'Format, neted și moale',
+    5: 'Bucăți moi, separate',
+    6: 'Păstos',
+    7: 'Apos',
+  },
   measure: {
     sleep: 'Somn',
     sleepHours: 'Ore de somn',
@@ -11,8 +20,11 @@ export default {
     stress: 'Stres',
     energy: 'Energie',
     transit: 'Tranzit intestinal',
+    stoolCount: 'Număr de scaune',
+    bristolType: 'Tip Bristol',
     cycleDay: 'Ziua ciclului',
     menstruating: 'Menstruație',
+    spotting: 'Pete de sânge',
     noSymptoms: 'Fără simptome',
   },
   symptom: {

@@ -1,5 +1,6 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { DAY_TABLES, emptyDay } from '#core/journal/days.js';
+import { earliestReaching } from '#core/journal/lasting.js';
 import { TABLES } from '#core/schema/tables.js';
 import { sharedLiveQuery } from '../liveQuery';
 import { localTopic } from '../localValues';
@@ -34,11 +35,14 @@ export function useRecords(table, where) {
   return useLive(READS.records, tables, [table, where]);
 }
 
-export const useDays = (from, to) => useLive(READS.days, DAY_TABLES, [from, to], { from, to });
+// A symptom of an earlier day may last into these.
+const withLeadIn = (from, to) => ({ from: from && earliestReaching(from), to });
 
-export const useDay = (date) => useLive(READS.day, DAY_TABLES, [date], { from: date, to: date });
+export const useDays = (from, to) => useLive(READS.days, DAY_TABLES, [from, to], withLeadIn(from, to));
 
-export const useJournal = (from, to) => useLive(READS.journal, JOURNAL_TABLES, [from, to], { from, to });
+export const useDay = (date) => useLive(READS.day, DAY_TABLES, [date], withLeadIn(date, date));
+
+export const useJournal = (from, to) => useLive(READS.journal, JOURNAL_TABLES, [from, to], withLeadIn(from, to));
 
 export const useProfile = () => useLive(READS.profile, ['Profile']);
 
