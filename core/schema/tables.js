@@ -3,6 +3,7 @@ import { DOCTOR_TABLES } from './doctor.js';
 import { FACTOR_TABLES } from './factors.js';
 import { FOOD_TABLES } from './foods.js';
 import { MEAL_TABLES } from './meals.js';
+import { PHASE_TABLES } from './phases.js';
 import { PROFILE_TABLES } from './profile.js';
 import { SERVER_TABLES } from './serverOwned.js';
 
@@ -43,6 +44,7 @@ export const TABLES = {
   ...MEAL_TABLES,
   ...FACTOR_TABLES,
   ...FOOD_TABLES,
+  ...PHASE_TABLES,
   ...DOCTOR_TABLES,
   ...SERVER_TABLES,
 };

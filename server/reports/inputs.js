@@ -8,6 +8,7 @@ export const UNDATED_INPUTS = {
   Profile: { fields: ['locale', 'tracksCycle', 'dietSince'] },
   Factor: { fields: ['name', 'kind'], usedThrough: 'factorId' },
   MedicinePlan: { usedThrough: 'factorId' },
+  Phase: { fields: ['kind', 'startsOn', 'endsOn', 'removedDietDate'] },
   Tolerance: { fields: [] },
   Reintroduction: { fields: [] },
   ReintroCheck: { fields: [] },

@@ -32,6 +32,7 @@ ZIP-Datei unter Einstellungen, Alle Daten exportieren, Wiederherstellen. Änderu
     Tolerance: 'Eigene Verträglichkeiten',
     Reintroduction: 'Wiedereinführungen',
     ReintroCheck: 'Check-ins',
+    Phase: 'Ernährungsphasen',
     Reminder: 'Erinnerungen',
     Appointment: 'Termine',
     Question: 'Fragen für den Arzttermin',

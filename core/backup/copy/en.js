@@ -32,6 +32,7 @@ under Settings, Export all data, Restore. Changes made to the CSV files are not 
     Tolerance: 'Personal tolerances',
     Reintroduction: 'Reintroductions',
     ReintroCheck: 'Check-ins',
+    Phase: 'Diet phases',
     Reminder: 'Reminders',
     Appointment: 'Appointments',
     Question: 'Questions for the doctor',

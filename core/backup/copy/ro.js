@@ -32,6 +32,7 @@ din Setări, Exportă toate datele, Restaurează. Modificările făcute în fiș
     Tolerance: 'Toleranțe personale',
     Reintroduction: 'Reintroduceri',
     ReintroCheck: 'Verificări zilnice',
+    Phase: 'Fazele dietei',
     Reminder: 'Mementouri',
     Appointment: 'Consultații',
     Question: 'Întrebări pentru medic',

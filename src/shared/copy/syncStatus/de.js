@@ -63,6 +63,7 @@ export default {
     Tolerance: 'Persönliche Verträglichkeit',
     Reintroduction: 'Wiedereinführung',
     ReintroCheck: 'Tageseintrag im Test',
+    Phase: 'Ernährungsphase',
     Reminder: 'Erinnerung',
     Appointment: 'Termin',
     Question: 'Frage für den Arzttermin',

@@ -62,6 +62,7 @@ export default {
     Tolerance: 'Personal tolerance',
     Reintroduction: 'Reintroduction',
     ReintroCheck: 'Check-in',
+    Phase: 'Diet phase',
     Reminder: 'Reminder',
     Appointment: 'Appointment',
     Question: 'Question for the doctor',

@@ -63,6 +63,7 @@ export default {
     Tolerance: 'Toleranță personală',
     Reintroduction: 'Reintroducere',
     ReintroCheck: 'Însemnare zilnică din test',
+    Phase: 'Fază a dietei',
     Reminder: 'Memento',
     Appointment: 'Programare',
     Question: 'Întrebare pentru medic',
