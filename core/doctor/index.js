@@ -15,5 +15,13 @@ export {
   questionsAnsweredAt,
 } from './questions/list.js';
 export { TOP_QUESTIONS, planQuestions, questionsAt } from './questions/suggestions.js';
-export { MAX_RANGE_YEARS, RANGE_WEEKS, lastWeeks, rangeLength, rangeProblem, weeksToOffer } from './range.js';
+export {
+  MAX_RANGE_YEARS,
+  RANGE_WEEKS,
+  daysToRead,
+  lastWeeks,
+  rangeLength,
+  rangeProblem,
+  weeksToOffer,
+} from './range.js';
 export { doctorCsv } from './spreadsheet.js';

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import {
   RANGE_WEEKS,
+  daysToRead,
   gatherFacts,
   lastWeeks,
   pastAppointments,
@@ -15,7 +16,7 @@ import { JOURNAL_TABLES } from '@/storage/records';
 
 const NOTHING_CHOSEN = {};
 
-const readJournal = async (store, from, to) => from && readJournalForRange(store, { from, to });
+const readJournal = async (store, from, to) => from && readJournalForRange(store, daysToRead({ from, to }));
 
 function useAgenda() {
   const questions = useRecords('Question');
