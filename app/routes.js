@@ -6,6 +6,7 @@ import { routes as factors } from '@/features/factors/routes';
 import { routes as foods } from '@/features/foods/routes';
 import { routes as insights } from '@/features/insights/routes';
 import { routes as journal } from '@/features/journal/routes';
+import { routes as meals } from '@/features/meals/routes';
 import { routes as medicines } from '@/features/medicines/routes';
 import { routes as menus } from '@/features/menus/routes';
 import { routes as reintroductions } from '@/features/reintroductions/routes';
@@ -35,6 +36,7 @@ const signedIn = [
   foods,
   assistant,
   insights,
+  meals,
   factors,
   medicines,
   doctor,

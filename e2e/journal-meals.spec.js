@@ -180,7 +180,7 @@ test('a dinner entered after midnight goes on yesterday, and a snack stays on to
   await addFoods(editor, 'rice');
   for (const [type, subtitle] of [
     ['Dinner', 'Yesterday · Dinner · Evening'],
-    ['Snack', 'Today · Snack · 00:3'],
+    ['Snack', 'Today · Snack · about 00:3'],
     ['Dinner', 'Yesterday · Dinner · Evening'],
   ]) {
     await editor.getByRole('radio', { name: type }).click();
@@ -257,35 +257,36 @@ test('a meal on the wrong day is moved, and an edit from another device follows 
   await stored(account, 'Meal').toMatchObject([{ dayLogId: '2027-01-04' }]);
 });
 
-test('last night’s dinner, begun on this morning, takes an evening time once moved', async ({
+test('last night’s dinner, begun on this morning, goes on yesterday unless it is moved', async ({
   account,
   openDevice,
 }) => {
   const page = await openDevice(account, { now: '2027-03-10T08:00:00Z', timezoneId: 'UTC' });
   const editor = await openMealEditor(page);
   await editor.getByRole('radio', { name: 'Dinner' }).click();
-  await editor.getByRole('button', { name: 'Move a day earlier' }).click();
   await expect(editor).toContainText('Yesterday · Dinner · Evening');
+  await editor.getByRole('button', { name: 'Move a day later' }).click();
+  await expect(editor).toContainText(/Today · Dinner · (Morning|about 08:0)/);
 });
 
 test('an editor left empty in the morning does not make dinner a breakfast', async ({ account, openDevice }) => {
-  const page = await openDevice(account, { now: '2027-03-10T08:00:00Z', timezoneId: 'UTC' });
+  const page = await openDevice(account, { now: '2027-03-10T08:05:00Z', timezoneId: 'UTC' });
   const editor = await openMealEditor(page);
   const search = editor.getByRole('textbox', { name: 'Search foods' });
-  await expect(editor).toContainText('Today · Breakfast · 08:0');
+  await expect(editor).toContainText('Today · Breakfast · about 08:0');
   await page.context().clock.setSystemTime('2027-03-10T12:00:00Z');
-  await expect(editor).toContainText('Today · Lunch · 12:0');
+  await expect(editor).toContainText('Today · Lunch · about 12:0');
   await search.fill('ri');
   await editor.getByRole('button', { name: 'Close' }).click();
   await page.getByText('Unsaved meal').waitFor();
 
-  await page.context().clock.setSystemTime('2027-03-10T19:00:00Z');
+  await page.context().clock.setSystemTime('2027-03-10T19:05:00Z');
   await openMealEditor(page);
-  await expect(editor).toContainText('Today · Dinner · 19:0');
+  await expect(editor).toContainText('Today · Dinner · about 19:0');
   await expect(search).toBeEmpty();
   await editor.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
-  await expect(editor).toContainText('Today · Lunch · 12:0');
+  await expect(editor).toContainText('Today · Lunch · about 12:0');
   await search.clear();
-  await expect(editor).toContainText('Today · Dinner · 19:0');
+  await expect(editor).toContainText('Today · Dinner · about 19:0');
 });

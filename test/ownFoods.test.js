@@ -6,7 +6,7 @@ import { mergeChanges, nameProblem, ownFoodChanges } from '#core/meals/ownFoodCh
 import { nameOfFood, ownFoodsInUse } from '#core/meals/ownFoods.js';
 import { personalRater } from '#core/meals/personalReader.js';
 import { putRow } from '#core/sync/changes.js';
-import { readItemsTyped } from '../src/storage/queries/meals.js';
+import { readItemsNaming } from '../src/storage/queries/meals.js';
 import { mealOn, openTestStore } from './support/device.js';
 
 const listed = (...ids) => ids.map((foodId) => ({ foodId }));
@@ -14,10 +14,7 @@ const listed = (...ids) => ids.map((foodId) => ({ foodId }));
 /** What the screens do with a store. */
 function kitchenOf(store) {
   const rater = async () => personalRater(await store.journal(), 'en');
-  async function eaten(ownId) {
-    const { read } = await rater();
-    return readItemsTyped(store, (item) => read(item).ownIds.includes(ownId));
-  }
+  const eaten = async (ownId) => readItemsNaming(store, ownId, await rater());
   return {
     store,
     rater,
@@ -31,7 +28,7 @@ function kitchenOf(store) {
       return store.commit(mergeChanges(food, targetId, await store.journal(), await eaten(ownId)));
     },
     async toggle(freeText, foodId) {
-      await store.commit([toggledInReading(freeText, (await rater()).read({ freeText }), foodId, 'en')]);
+      await store.commit([toggledInReading(freeText, (await rater()).read({ freeText }).foodIds, foodId, 'en')]);
     },
     async meals() {
       const { read } = await rater();

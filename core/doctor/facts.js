@@ -1,5 +1,6 @@
 import { isLoggedDay } from '../journal/days.js';
 import { verdictsByFood } from '../foods/index.js';
+import { personalReader } from '../meals/personalReader.js';
 import { findEpisodes } from './episodes.js';
 import { sharedPatterns } from './patterns.js';
 import { privacyFilter } from './privacy.js';
@@ -19,6 +20,9 @@ import { isInRange } from './range.js';
  * @property {object[]} factors
  * @property {Map<string, string>} verdicts The user's own tolerances, by food id.
  * @property {string[]} reactionFoodIds
+ * @property {object[]} ownFoods
+ * @property {(item: object) => object} read A meal item's Reading.
+ * @property {(item: object) => string[]} foodsHeld What an own dish held, since its name tells a doctor nothing.
  * @property {object[]} reintroductions
  * @property {ReturnType<typeof sharedPatterns>} patterns
  * @property {ReturnType<typeof privacyFilter>} privacy For the user's questions and appointment.
@@ -33,6 +37,8 @@ export function gatherFacts(whole, { range, today, include = {} }) {
   const privacy = privacyFilter(include, whole.factors);
   const journal = privacy.journal(whole);
   const days = journal.days.filter((day) => isInRange(day.date, range) && isLoggedDay(day));
+  const { read } = personalReader(whole, whole.profile.locale);
+  const isDish = (item) => whole.ownFoods?.length > 0 && read(item).ownIds.length > 0;
   const episodes = findEpisodes(days);
   // Patterns and quick reactions come from the whole journal and are then dropped whole. With the wine taken out
   // first, the cheese that always came with it would stand out alone.
@@ -48,6 +54,9 @@ export function gatherFacts(whole, { range, today, include = {} }) {
     factors: journal.factors,
     verdicts: verdictsByFood(journal.tolerances),
     reactionFoodIds: journal.tolerances.filter(({ verdict }) => verdict === 'reaction').map(({ foodId }) => foodId),
+    ownFoods: journal.ownFoods,
+    read,
+    foodsHeld: (item) => (isDish(item) ? read(item).foodIds.filter((foodId) => privacy.allowsFood({ foodId })) : []),
     reintroductions: journal.reintroductions,
     patterns: sharedPatterns(whole, range, privacy),
   };

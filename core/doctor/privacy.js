@@ -1,6 +1,7 @@
 import { foodById } from '../foods/index.js';
 import { mapJournal } from '../journal/mapJournal.js';
 import { mapRecordWords } from '../journal/ownWords.js';
+import { isOwnId } from '../meals/ownFoods.js';
 import { TABLES, TABLE_NAMES } from '../schema/tables.js';
 import { namesSubject } from './privateWords.js';
 
@@ -37,6 +38,7 @@ export function privacyFilter(include, factors) {
     const answers = new Map();
     function allowsId(table, id) {
       if (subjects.length === 0) return true;
+      if (table === 'Food' && isOwnId(id)) return allowsId('OwnFood', id);
       if (isOff('alcohol') && isAlcohol(table, id)) return false;
       const listed = journal[TABLES[table]?.list];
       if (!listed) return true;

@@ -6,7 +6,7 @@ const COLUMNS = ['date', 'time', 'kind', 'name', 'value', 'unit', 'details', 'no
 
 /** One table in time order, as a spreadsheet set to `locale` expects it. @param {import('./facts.js').Facts} facts */
 export function doctorCsv(facts, locale) {
-  const words = wordsFor(locale, facts.factors);
+  const words = wordsFor(locale, facts.factors, facts);
   const rows = journalEntries(facts, words).map((entry) => {
     const worded = {
       ...entry,

@@ -2,6 +2,7 @@ import { factorName } from '../factors/index.js';
 import { foodName, itemName } from '../foods/index.js';
 import { clockText, dateText, numberText } from '../wording/format.js';
 import { describeFinding, describeSuspect } from '../patterns/index.js';
+import { nameOfFood } from '../meals/ownFoods.js';
 import { createTranslator, symptomName } from '../wording/translator.js';
 import { languageOf } from '../schema/choices.js';
 import de from './copy/de.js';
@@ -13,7 +14,7 @@ const translatorFor = createTranslator({ en, ro, de });
 /** @typedef {ReturnType<typeof wordsFor>} Words */
 
 /** Names and phrases in one language. What the user wrote stays as written, and nothing is escaped. */
-export function wordsFor(locale, factors) {
+export function wordsFor(locale, factors, { ownFoods, foodsHeld } = {}) {
   const language = languageOf(locale);
   const t = translatorFor(language);
   const factorsById = new Map(factors.map((factor) => [factor.id, factor]));
@@ -33,8 +34,12 @@ export function wordsFor(locale, factors) {
     date: (date, style) => dateText(date, language, style),
     time: (time) => clockText(time, language),
     number: (number) => numberText(number, language),
-    food: (foodId) => foodName(foodId, language),
-    itemWithAmount: (mealItem) => (mealItem.amount ? `${item(mealItem)} (${mealItem.amount})` : item(mealItem)),
+    food: (foodId) => nameOfFood(foodId, language, ownFoods),
+    itemWithAmount(mealItem) {
+      const held = foodsHeld(mealItem).map((foodId) => foodName(foodId, language));
+      const details = [mealItem.amount, held.join(', ')].filter(Boolean).join(': ');
+      return details ? `${item(mealItem)} (${details})` : item(mealItem);
+    },
     symptom: (symptom) => symptomName(symptom, term),
     symptomInSentence: (symptom) =>
       symptom.type === 'other' && symptom.label ? symptom.label : inSentence(symptomName(symptom, term)),

@@ -23,9 +23,9 @@ export const itemName = ({ foodId, freeText }, locale) => (foodId ? foodName(foo
 export const itemKey = ({ foodId, freeText }) => foodId || `text:${foldText(freeText ?? '')}`;
 
 /** A copy in the order of the shown names. Comparing folded text is far quicker on a phone than a collator. */
-export function sortedByName(items, foodIdOf, locale) {
+export function sortedByName(items, nameOf) {
   return items
-    .map((item) => ({ item, name: foldText(foodName(foodIdOf(item), locale)) }))
+    .map((item) => ({ item, name: foldText(nameOf(item)) }))
     .sort((a, b) => (a.name < b.name ? -1 : 1))
     .map(({ item }) => item);
 }

@@ -1,24 +1,17 @@
 import { itemKey } from '../foods/names.js';
-
-const RECENT_FOODS = 6;
+import { itemOf, ownFoodsInUse } from '../meals/ownFoods.js';
 
 /**
- * @typedef {{foodId: string | null, freeText: string | null, uses: number, lastUsed: string}} FoodUse
- * @param {FoodUse[]} rows One for each spelling.
- * @returns {FoodUse[]} One for each food, in its latest spelling, the most recent first.
+ * @typedef {{foodId: string | null, freeText: string | null, uses: number}} FoodUse
+ * @param {object[]} meals The newest first.
+ * @returns {FoodUse[]} The user's own foods, then each other food of the meals, in its latest spelling.
  */
-export function mergeSpellings(rows) {
+export function foodUseIn(meals, ownFoods) {
   const byKey = new Map();
-  for (const row of [...rows].sort((a, b) => (a.lastUsed < b.lastUsed ? 1 : -1))) {
-    const known = byKey.get(itemKey(row));
-    if (known) known.uses += row.uses;
-    else byKey.set(itemKey(row), { ...row });
+  for (const { foodId, freeText } of [...ownFoodsInUse(ownFoods).map(itemOf), ...meals.flatMap(({ items }) => items)]) {
+    const key = itemKey({ foodId, freeText });
+    if (!byKey.has(key)) byKey.set(key, { foodId, freeText, uses: 0 });
+    byKey.get(key).uses += 1;
   }
   return [...byKey.values()];
-}
-
-/** The most frequent foods, then the most recent of the rest. @param {FoodUse[]} foodUse */
-export function familiarFoods(foodUse, limit) {
-  const frequent = [...foodUse].sort((a, b) => b.uses - a.uses).slice(0, limit - RECENT_FOODS);
-  return [...frequent, ...foodUse.filter((food) => !frequent.includes(food)).slice(0, RECENT_FOODS)];
 }

@@ -1,78 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { emptyDay } from './days.js';
-import { mealChanges, symptomChanges } from './entryChanges.js';
-import {
-  guessMealTime,
-  guessMealType,
-  leftoversFor,
-  mealHabitsFrom,
-  mealTypesToOffer,
-  mealsToRepeat,
-} from './mealHabits.js';
+import { mealChanges } from '../meals/mealChanges.js';
+import { symptomChanges } from './symptomChanges.js';
 import { sleepChoices } from './sleep.js';
 import { symptomChoices } from './symptomChoices.js';
-import { whenAt, whenChoices, whenMovedTo } from './timeOfDay.js';
-import { mergeSpellings } from './foodUse.js';
+import { whenMovedTo } from './timeOfDay.js';
+import { foodUseIn } from './foodUse.js';
 import { itemsFromNames, splitTypedFoods, withItems } from './typedFoods.js';
 
 const date = '2027-01-05';
-const lunchDay = (time, ...foods) => ({
-  ...emptyDay(date),
-  meals: [{ type: 'lunch', time, items: foods.map((foodId) => ({ foodId })) }],
-});
-const guessed = (time) => ({ time, approximate: true, isNow: false, lastNight: false });
-const foodsOf = (meals) => meals.map((meal) => meal.items.map((item) => item.foodId).join('+'));
-
-test('a usual meal was eaten twice, in any order, and the day before is always offered', () => {
-  const days = [lunchDay('12:00', 'rice', 'apple'), lunchDay('13:10', 'apple', 'rice'), lunchDay('14:00', 'potato')];
-  const habits = mealHabitsFrom(days);
-  assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, [], 2)), ['apple+rice']);
-  assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, days[2].meals, 2)), ['apple+rice', 'potato']);
-  assert.deepEqual(foodsOf(mealsToRepeat('lunch', habits, days[0].meals, 2)), ['rice+apple']);
-  assert.deepEqual(guessMealTime('lunch', habits, '21:00'), guessed('13:10'));
-});
-
-test('the clock guesses the type, and a guessed time never lies ahead', () => {
-  const habits = mealHabitsFrom([]);
-  assert.deepEqual(
-    ['02:00', '07:00', '12:00', '16:00', '19:00'].map((now) => guessMealType([], now)),
-    ['snack', 'breakfast', 'lunch', 'snack', 'dinner'],
-  );
-  assert.deepEqual(guessMealTime('lunch', habits, '12:05'), whenChoices('12:05').now);
-  assert.deepEqual(guessMealTime('dinner', habits, '16:00'), guessed('16:00'));
-  assert.deepEqual(mealTypesToOffer(lunchDay('12:00', 'rice').meals, '13:00'), ['breakfast']);
-});
-
-test('a meal eaten out is neither repeated nor offered as leftovers', () => {
-  const [cooked] = lunchDay('12:00', 'rice').meals;
-  const eatenOut = { type: 'dinner', freshness: 'restaurant', items: [{ foodId: 'pizza' }] };
-  assert.deepEqual(mealsToRepeat('dinner', mealHabitsFrom([]), [eatenOut], 2), []);
-  assert.deepEqual(foodsOf(leftoversFor('lunch', [cooked, eatenOut])), ['rice']);
-  assert.deepEqual(leftoversFor('breakfast', [cooked]), []);
-});
-
-test('in the small hours, an evening time belongs to yesterday', () => {
-  const dayOf = (when) =>
-    symptomChanges(date, { picked: [{ type: 'hives', intensity: 2 }], ...when })[0].fields.dayLogId;
-  assert.equal(dayOf(whenChoices('02:00').lastNight), '2027-01-04');
-  assert.equal(dayOf(whenAt('23:30', '02:00')), '2027-01-04');
-  assert.equal(dayOf(whenAt('02:05', '02:00')), date);
-  assert.equal(dayOf(whenAt('23:30', '09:00')), date);
-  assert.deepEqual(Object.keys(whenChoices('06:00')), ['now', 'night', 'morning']);
-});
-
-test('a dinner entered after midnight is the one of the evening before', () => {
-  const stored = (type, timeNow) => {
-    const when = guessMealTime(type, mealHabitsFrom([]), timeNow);
-    const { dayLogId, time, approximate } = mealChanges(date, { type, items: [], ...when })[0].fields;
-    return [dayLogId, time, Boolean(approximate)];
-  };
-  assert.deepEqual(stored('dinner', '00:30'), ['2027-01-04', '19:00', true]);
-  assert.deepEqual(stored('snack', '00:30'), [date, '00:30', false]);
-  assert.deepEqual(stored('breakfast', '03:30'), [date, '03:30', true]);
-  assert.deepEqual(stored('dinner', '06:00'), [date, '06:00', true]);
-});
 
 test('typed foods split at commas, but not at a decimal comma', () => {
   assert.deepEqual(splitTypedFoods(' rice,chicken ;\nmilk  1,5%,, 2 eggs,3 figs'), [
@@ -101,11 +37,8 @@ test('only an exact name becomes a listed food, and spellings of typed text are 
   assert.equal(itemsFromNames(['RICE'], 'en')[0].foodId, 'rice');
   assert.deepEqual(itemsFromNames(['ric'], 'en'), [{ foodId: null, freeText: 'ric' }]);
   assert.equal(withItems([{ freeText: 'Plätzchen' }], [{ freeText: 'platzchen' }]).length, 1);
-  const spellings = [
-    { freeText: 'platzchen', uses: 2, lastUsed: '1' },
-    { freeText: 'Plätzchen', uses: 1, lastUsed: '2' },
-  ];
-  assert.deepEqual(mergeSpellings(spellings), [{ freeText: 'Plätzchen', uses: 3, lastUsed: '2' }]);
+  const meals = ['Plätzchen', 'platzchen'].map((freeText) => ({ items: [{ foodId: null, freeText }] }));
+  assert.deepEqual(foodUseIn(meals, []), [{ foodId: null, freeText: 'Plätzchen', uses: 2 }]);
 });
 
 test('an amount typed for a food that the meal already has is kept beside the first', () => {

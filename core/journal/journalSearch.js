@@ -13,10 +13,9 @@ const SHORTEST_INSIDE_WORD = 5;
 const readers = new WeakMap();
 
 /** Each keystroke searches the same wordings, so they are read once for as long as the caller keeps their list. */
-function readerFor(wordings, locale, own) {
+function readerFor(wordings, locale) {
   const kept = readers.get(wordings);
-  if (kept?.locale !== locale || kept.own !== own)
-    readers.set(wordings, { locale, own, read: itemReader(locale, own) });
+  if (kept?.locale !== locale) readers.set(wordings, { locale, read: itemReader(locale) });
   return readers.get(wordings).read;
 }
 
@@ -50,21 +49,23 @@ function shows(foodId, wanted, without = [], isIngredient = false) {
  * What a search of the journal looks for. A query that is a food finds its dishes and kinds, and one that is a symptom
  * finds it in any words. Only a query that is neither is taken for the start of a word, so "ham" finds no hamburger.
  * @param {object} typed What the user has written.
- * @param {{freeText: string}[]} typed.foods
+ * @param {{freeText: string, recipes?: object[], wording?: string}[]} typed.foods `freeTexts` has their `wording`, if given.
  * @param {{type: string, label: string}[]} typed.symptoms
  * @param {object[]} [typed.factors] Factor rows, medicines among them.
  * @param {string[]} [typed.notes]
- * @param {object} [typed.own] From `personalWords`.
+ * @param {object} [typed.personal] From `personalReader`.
  * @returns {Record<'foodIds' | 'freeTexts' | 'types' | 'labels' | 'factorIds' | 'notes', string[]>}
  */
-export function wantedFor(query, { foods, symptoms, factors = [], notes = [], own }, locale, t) {
+export function wantedFor(query, { foods, symptoms, factors = [], notes = [], personal = {} }, locale, t) {
+  const { own, read = readerFor(foods, locale) } = personal;
   const language = languageOf(locale);
   const asSymptom = readSymptoms(query);
   const namedTypes = asSymptom.whole ? asSymptom.types.filter((type) => type !== 'other') : [];
   const asFood = readFoods(query, locale, own);
   const isFood = namedTypes.length === 0 && asFood.unread.length === 0 && asFood.foods.every(({ guessed }) => !guessed);
-  let namedFoods = isFood ? asFood.foodIds : [];
-  const isKnown = namedTypes.length + namedFoods.length > 0;
+  const namedDishes = isFood ? asFood.ownIds : [];
+  let namedFoods = isFood && namedDishes.length === 0 ? asFood.foodIds : [];
+  const isKnown = namedTypes.length + namedFoods.length + namedDishes.length > 0;
   const fits = wordsTest(query, language, !isKnown);
 
   const types = SYMPTOM_TYPES.filter((type) => namedTypes.includes(type) || fits(symptomName({ type }, t)));
@@ -90,15 +91,16 @@ export function wantedFor(query, { foods, symptoms, factors = [], notes = [], ow
 
   const holdsAll = (held) =>
     namedFoods.length > 0 && namedFoods.every((id) => held.some(({ foodId, without }) => shows(foodId, id, without)));
-  const read = readerFor(foods, locale, own);
-  function isWanted(freeText) {
+  function isWanted(item) {
+    const { freeText } = item;
+    if (namedDishes.length > 0) return namedDishes.every((id) => read(item).ownIds.includes(id));
     if (namedFoods.length === 0) return fits(freeText);
-    const { foods: held, absent } = read({ freeText });
+    const { foods: held, absent } = read(item);
     return holdsAll(held) || (fits(freeText) && !namedFoods.some((id) => absent.includes(id)));
   }
   return {
     foodIds: FOODS.filter((food) => byName.includes(food) || holdsAll([{ foodId: food.id }])).map(({ id }) => id),
-    freeTexts: namedTypes.length > 0 ? [] : texts.filter(isWanted),
+    freeTexts: namedTypes.length > 0 ? [] : foods.filter(isWanted).map(({ freeText, wording = freeText }) => wording),
     ...found,
   };
 }

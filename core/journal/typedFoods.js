@@ -26,12 +26,13 @@ export const splitTypedFoods = (typed) =>
     .filter(Boolean);
 
 function itemsFromName(name, locale, own) {
-  const { foods, amounts, onlyNames, leftover } = readFoods(name, locale, own);
+  const { foods, ownIds, amounts, onlyNames, leftover } = readFoods(name, locale, own);
   const mark = leftover && { leftover };
   if (onlyNames) return foods.map(({ foodId, amount }) => ({ foodId, freeText: null, amount, ...mark }));
   // Kept apart, so that 100 g and 200 g of boiled rice are one food.
   const [amount] = amounts;
-  const leads = amounts.length === 1 && amount.from === 0 && foods.length > 0 && foods.every((food) => food.amount);
+  const leads =
+    amounts.length === 1 && amount.from === 0 && foods.length + ownIds.length > 0 && foods.every((food) => food.amount);
   if (!leads) return { foodId: null, freeText: name, ...mark };
   return { foodId: null, freeText: withoutLeading('of', name.slice(amount.to)), amount: amount.text, ...mark };
 }

@@ -8,11 +8,11 @@ const rowIdOf = (text) => derivedRowId(`correction/${phraseForm(text).replaceAll
 /**
  * Says for good that a text holds one more food, or one less. The whole text is corrected, and not the word that was
  * misread: that the "milk" of a chocolate bar's name is none says nothing of a glass of milk.
- * @param {import('../foods/reader/readFoods.js').Reading} reading How the text is read now.
+ * @param {string[]} held The foods that the text is read as now.
  */
-export function toggledInReading(text, reading, foodId, locale) {
-  const isAdded = !reading.foodIds.includes(foodId);
-  const foodIds = isAdded ? [...reading.foodIds, foodId] : reading.foodIds.filter((id) => id !== foodId);
+export function toggledInReading(text, held, foodId, locale) {
+  const isAdded = !held.includes(foodId);
+  const foodIds = isAdded ? [...held, foodId] : held.filter((id) => id !== foodId);
   const listed = readFoods(text, locale);
   const explains = foodIds.some((id) => !listed.foodIds.includes(id));
   if (!explains && foodIds.length === listed.foodIds.length)

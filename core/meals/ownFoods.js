@@ -50,6 +50,9 @@ export const isSameName = (a, b) => lettersOf(a) === lettersOf(b);
 export const ownFoodNamed = (text, ownFoods) =>
   text ? unmerged(ownFoods).find(({ name }) => isSameName(name, text)) : undefined;
 
+export const ownFoodsMatching = (query, ownFoods) =>
+  unmerged(ownFoods).filter(({ name }) => lettersOf(name).includes(lettersOf(query)));
+
 /** @param {OwnFood} food @returns {Item} */
 export const itemOf = ({ name }) => ({ foodId: null, freeText: name });
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { mealChanges } from '#core/journal/entryChanges.js';
+import { mealChanges } from '#core/meals/mealChanges.js';
 import { removeRow } from '#core/sync/changes.js';
 import { exported, restoreInto } from '../backup/support.js';
 import { deleteOp } from '../support/apiClient.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { putRow, removeRow } from '#core/sync/changes.js';
-import { mealChanges } from '#core/journal/entryChanges.js';
+import { mealChanges } from '#core/meals/mealChanges.js';
 import { mealOp } from '../support/apiClient.js';
 import { mealOn, mortal, openDevice, transportTo } from '../support/device.js';
 import { generateJournal, toSyncOps } from '../support/generateJournal.js';

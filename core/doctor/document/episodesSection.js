@@ -1,4 +1,4 @@
-import { itemReader, rateReading } from '../../foods/index.js';
+import { rateReading } from '../../foods/index.js';
 import { durationText, helpedText } from '../entries.js';
 import { distinctSymptoms, worstEpisodes } from '../episodes.js';
 import { list, medicineWithAmount, nothing } from './paragraphs.js';
@@ -33,11 +33,10 @@ function delayText({ start, symptoms, lastMeal }, words) {
   return words.t('episodes.about', { value: durationText(60 * hours, words) });
 }
 
-function mealParagraph(episode, verdicts, words) {
+function mealParagraph(episode, { verdicts, read }, words) {
   const { t } = words;
   if (!episode.lastMeal) return nothing(t('episodes.noMeal'));
   const { items, type, freshness } = episode.lastMeal;
-  const read = itemReader(words.language);
   const placeInMeal = (item) => MEAL_ORDER.indexOf(rateReading(read(item), { verdicts }).rating);
   const foods = [...items].sort((a, b) => placeInMeal(a) - placeInMeal(b)).map(words.item);
   const before = t('episodes.before', { duration: delayText(episode, words) });
@@ -71,7 +70,7 @@ export function episodesSection(facts, words) {
   const rows = worstEpisodes(facts, WORST_EPISODES).map((episode) => [
     onsetCell(episode, words),
     symptomsCell(episode, words),
-    [mealParagraph(episode, facts.verdicts, words), ...factorParagraphs(episode, words)],
+    [mealParagraph(episode, facts, words), ...factorParagraphs(episode, words)],
     medicineCell(episode, words),
   ]);
   const columns = Object.entries(COLUMN_SHARES).map(([key, share]) => ({ label: words.t(`episodes.${key}`), share }));

@@ -37,7 +37,7 @@ const laterPage = (title, content) =>
  * @returns {{html: string, withheldQuestions: number}}
  */
 export function summaryDocument(facts, agenda, { locale, dayByDay = false }) {
-  const words = wordsFor(locale, facts.factors);
+  const words = wordsFor(locale, facts.factors, facts);
   const { t } = words;
   const plan = planQuestions(facts, agenda, locale);
   const questions = questionsToPrint(plan);

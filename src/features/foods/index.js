@@ -1,4 +1,3 @@
-export { RatingBadge } from './components/RatingBadge';
-export { useItemRating } from './hooks/useItemRating';
+export { RatingBadge, RatingTag } from './components/RatingBadge';
 export { useVerdicts } from './hooks/useTolerances';
 export { useWarmReader } from './hooks/useWarmReader';

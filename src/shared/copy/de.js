@@ -4,10 +4,12 @@ import assistant from './assistant/de.js';
 import backup from './backup/de.js';
 import common from './common/de.js';
 import doctor from './doctor/de.js';
+import entries from './entries/de.js';
 import factors from './factors/de.js';
 import foods from './foods/de.js';
 import insights from './insights/de.js';
 import journal from './journal/de.js';
+import meals from './meals/de.js';
 import medicines from './medicines/de.js';
 import menus from './menus/de.js';
 import reintroductions from './reintroductions/de.js';
@@ -21,10 +23,12 @@ export default {
   backup,
   common,
   doctor,
+  entries,
   factors,
   foods,
   insights,
   journal,
+  meals,
   medicines,
   menus,
   reintroductions,

@@ -4,10 +4,12 @@ import assistant from './assistant/en.js';
 import backup from './backup/en.js';
 import common from './common/en.js';
 import doctor from './doctor/en.js';
+import entries from './entries/en.js';
 import factors from './factors/en.js';
 import foods from './foods/en.js';
 import insights from './insights/en.js';
 import journal from './journal/en.js';
+import meals from './meals/en.js';
 import medicines from './medicines/en.js';
 import menus from './menus/en.js';
 import reintroductions from './reintroductions/en.js';
@@ -21,10 +23,12 @@ export default {
   backup,
   common,
   doctor,
+  entries,
   factors,
   foods,
   insights,
   journal,
+  meals,
   medicines,
   menus,
   reintroductions,

@@ -4,10 +4,12 @@ import assistant from './assistant/ro.js';
 import backup from './backup/ro.js';
 import common from './common/ro.js';
 import doctor from './doctor/ro.js';
+import entries from './entries/ro.js';
 import factors from './factors/ro.js';
 import foods from './foods/ro.js';
 import insights from './insights/ro.js';
 import journal from './journal/ro.js';
+import meals from './meals/ro.js';
 import medicines from './medicines/ro.js';
 import menus from './menus/ro.js';
 import reintroductions from './reintroductions/ro.js';
@@ -21,10 +23,12 @@ export default {
   backup,
   common,
   doctor,
+  entries,
   factors,
   foods,
   insights,
   journal,
+  meals,
   medicines,
   menus,
   reintroductions,

@@ -16,14 +16,6 @@ export async function readLastDays(store, count, before) {
   return store.days(date, before);
 }
 
-/** How often and how lately each food was eaten, one row for each spelling. */
-export const readFoodUse = (store, days) =>
-  store.query(
-    `SELECT foodId, freeText, count(*) AS uses, max(dayLogId || time) AS lastUsed
-     FROM Meal CROSS JOIN MealItem ON mealId = Meal.id WHERE dayLogId >= ${startOfLast(days)} GROUP BY foodId, freeText`,
-    [],
-  );
-
 /** Today's entries are listed but not counted, so that chips keep their places while a day is filled in. */
 export const readSymptomUse = (store, days, today) =>
   store.query(
@@ -38,10 +30,17 @@ export const readCycleMarks = (store, from, to) =>
     [from, to],
   );
 
+// One dish's name can stand for several recipes, of which only some hold what is looked for.
+const WORDING = "freeText || coalesce(recipes, '')";
+
 /** Every wording that the user has typed for a food or a symptom. */
 export async function readTypedNames(store) {
+  const foods = await store.query(
+    `SELECT DISTINCT freeText, recipes, ${WORDING} AS wording FROM MealItem WHERE freeText IS NOT NULL`,
+    [],
+  );
   return {
-    foods: await store.query('SELECT DISTINCT freeText FROM MealItem WHERE freeText IS NOT NULL', []),
+    foods: foods.map((food) => ({ ...food, recipes: JSON.parse(food.recipes) })),
     symptoms: await store.query(
       "SELECT DISTINCT type, label FROM Symptom WHERE type = 'other' AND label IS NOT NULL",
       [],
@@ -52,7 +51,7 @@ export async function readTypedNames(store) {
 /** Meal items and symptoms on the latest `limit` days that have one, newest day first. */
 export async function readOccurrences(store, { foodIds, freeTexts, types, labels }, limit) {
   const lists = (...values) => values.map((list) => JSON.stringify(list));
-  const foods = `FROM Meal CROSS JOIN MealItem ON mealId = Meal.id WHERE (foodId ${IN_LIST} OR freeText ${IN_LIST})`;
+  const foods = `FROM Meal CROSS JOIN MealItem ON mealId = Meal.id WHERE (foodId ${IN_LIST} OR ${WORDING} ${IN_LIST})`;
   const symptoms = `FROM Symptom WHERE (type ${IN_LIST} OR label ${IN_LIST})`;
   const read = (columns, source, params) =>
     params.every((list) => list.length === 0)

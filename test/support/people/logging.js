@@ -3,7 +3,8 @@ import { foodName } from '#core/foods/index.js';
 import { BAD_DAY_INTENSITY, byField } from '#core/journal/days.js';
 import { dayPartAt, whenChoices } from '#core/journal/timeOfDay.js';
 
-const DAY_PARTS = whenChoices(null);
+const ON_A_PAST_DAY = whenChoices('2000-01-01');
+const DAY_PARTS = { ...ON_A_PAST_DAY, night: ON_A_PAST_DAY.earlyHours };
 const WAYS_TO_TYPE = [
   (name) => name,
   (name) => `homemade ${name}`,

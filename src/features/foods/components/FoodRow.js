@@ -4,12 +4,13 @@ import { ListRow } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { RatingBadge } from './RatingBadge';
 
-export function FoodRow({ foodId, subtitle }) {
+/** @param {{name?: string}} props An own food brings its `name`. */
+export function FoodRow({ foodId, name, subtitle }) {
   const { locale } = useFormats();
   const navigation = useNavigation();
   return (
     <ListRow
-      title={foodName(foodId, locale)}
+      title={name ?? foodName(foodId, locale)}
       subtitle={subtitle}
       trailing={<RatingBadge foodId={foodId} />}
       // Pushed, so that Back leads from an ingredient to its dish.

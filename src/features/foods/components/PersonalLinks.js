@@ -1,7 +1,8 @@
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
-import { foodName } from '#core/foods/index.js';
+import { nameOfFood, ownFoodsInUse } from '#core/meals/ownFoods.js';
 import { arrangeTrials } from '#core/reintroductions/index.js';
 import { ListRow, RowGroup } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';
@@ -13,9 +14,17 @@ export function PersonalLinks() {
   const { locale } = useFormats();
   const go = useGo();
   const count = useVerdicts().size;
+  const ownFoods = useRecords('OwnFood');
+  const kept = ownFoodsInUse(ownFoods ?? []).length;
   const { current } = arrangeTrials(useRecords('Reintroduction', { status: 'active' }) ?? []);
   return (
     <RowGroup>
+      <ListRow
+        icon={CookingPot}
+        title={t('meals:own.title')}
+        subtitle={kept > 0 ? t('meals:own.count', { count: kept }) : t('meals:own.invitation')}
+        onPress={() => go('OwnFoods')}
+      />
       <ListRow
         icon={MapIcon}
         title={t('map.title')}
@@ -25,7 +34,11 @@ export function PersonalLinks() {
       <ListRow
         icon={FlaskConical}
         title={t('reintroductions:title')}
-        subtitle={current ? t('testing', { food: foodName(current.foodId, locale) }) : t('reintroductions:invitation')}
+        subtitle={
+          current
+            ? t('testing', { food: nameOfFood(current.foodId, locale, ownFoods) })
+            : t('reintroductions:invitation')
+        }
         onPress={() => go('Reintroductions')}
       />
     </RowGroup>

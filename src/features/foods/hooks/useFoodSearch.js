@@ -3,18 +3,15 @@ import { useEffect, useMemo, useState } from 'react';
 import { searchFoods } from '#core/foods/index.js';
 import { useFormats } from '@/shared/hooks';
 import { useLive } from '@/storage';
-import { readFoodUse } from '@/storage/queries/journal';
+import { readUseCounts } from '@/storage/queries/meals';
 
 const PAUSE_MS = 120;
-const HABIT_DAYS = 90;
-
-const readUseCounts = async (store) =>
-  new Map((await readFoodUse(store, HABIT_DAYS)).map(({ foodId, uses }) => [foodId, uses]));
+const HABIT_MEALS = 300;
 
 /** `typed` follows each key. `query` and its `foods` follow once typing pauses, or at once when it is cleared. */
 export function useFoodSearch() {
   const { locale } = useFormats();
-  const useCounts = useLive(readUseCounts, ['Meal', 'MealItem']);
+  const useCounts = useLive(readUseCounts, ['Meal', 'MealItem'], [HABIT_MEALS]);
   const [typed, setTyped] = useState('');
   const [query, setQuery] = useState('');
   const askSoon = useMemo(() => debounce(setQuery, PAUSE_MS), []);

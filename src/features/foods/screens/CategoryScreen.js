@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { FOODS, FOOD_CATEGORIES, effectiveRating, sortedByName } from '#core/foods/index.js';
+import { FOODS, FOOD_CATEGORIES, effectiveRating, foodName, sortedByName } from '#core/foods/index.js';
 import { categoryName } from '#core/foods/wording.js';
 import { RATINGS } from '#core/schema/choices.js';
 import { Page } from '@/shared/components';
@@ -21,7 +21,7 @@ export function CategoryScreen({ route: { params: { category } = {} } }) {
   const verdicts = useVerdicts();
   const foods = useMemo(() => {
     const inCategory = FOODS.filter((food) => food.category === category);
-    const byName = sortedByName(inCategory, ({ id }) => id, locale);
+    const byName = sortedByName(inCategory, ({ id }) => foodName(id, locale));
     // People browse to find what they can eat, so that comes first.
     return [...RATINGS, 'unrated'].flatMap((rating) =>
       byName.filter(({ id }) => effectiveRating(id, verdicts).rating === rating),

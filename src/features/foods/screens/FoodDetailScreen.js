@@ -1,22 +1,31 @@
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { effectiveRating, foodById, foodName, partsOf } from '#core/foods/index.js';
 import { categoryName } from '#core/foods/wording.js';
+import { idAfterMerges, isOwnId, ownFoodById } from '#core/meals/ownFoods.js';
 import { FoodHistory } from '@/features/insights';
-import { AppText, Cluster, ListRow, Page, RowGroup, Section, Spinner } from '@/shared/components';
-import { useFormats, useGo } from '@/shared/hooks';
+import { AppText, Cluster, Page, RowGroup, Section, Spinner } from '@/shared/components';
+import { useFormats } from '@/shared/hooks';
+import { useRecords } from '@/storage';
+import { FoodActions } from '../components/FoodActions';
 import { FoodRow } from '../components/FoodRow';
 import { ListRatingCard } from '../components/ListRatingCard';
 import { NotOnList } from '../components/NotOnList';
+import { OwnFoodPage } from '../components/OwnFoodPage';
 import { RatingBadge } from '../components/RatingBadge';
 import { ToleranceCard } from '../components/ToleranceCard';
 import { useTolerances } from '../hooks/useTolerances';
 
 export function FoodDetailScreen({ route: { params: { foodId, ...opened } = {} } }) {
+  const ownFoods = useRecords('OwnFood');
+  if (!ownFoods && isOwnId(foodId)) return <Spinner />;
+  const id = idAfterMerges(foodId, ownFoods);
+  const own = ownFoodById(id, ownFoods);
+  return own ? <OwnFoodPage food={own} opened={opened} /> : <ListedFoodPage foodId={id} opened={opened} />;
+}
+
+function ListedFoodPage({ foodId, opened }) {
   const { t } = useTranslation('foods');
   const { locale } = useFormats();
-  const go = useGo();
   const own = useTolerances();
   if (!own) return <Spinner />;
 
@@ -45,16 +54,7 @@ export function FoodDetailScreen({ route: { params: { foodId, ...opened } = {} }
           </RowGroup>
         </Section>
       )}
-      {food && (
-        <RowGroup>
-          <ListRow icon={FlaskConical} title={t('detail.test')} onPress={() => go('StartReintroduction', { foodId })} />
-          <ListRow
-            icon={MessageCircle}
-            title={t('detail.ask')}
-            onPress={() => go('Assistant', { question: t('detail.question', { food: name }) })}
-          />
-        </RowGroup>
-      )}
+      {food && <FoodActions foodId={foodId} name={name} />}
       <AppText variant="small" tone="muted">
         {t('notAllergy')}
       </AppText>

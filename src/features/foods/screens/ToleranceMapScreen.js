@@ -3,10 +3,11 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Minus from 'lucide-react-native/icons/minus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { RATING_OF_VERDICT, foodName, sortedByName } from '#core/foods/index.js';
+import { RATING_OF_VERDICT, sortedByName } from '#core/foods/index.js';
 import { VERDICTS } from '#core/schema/choices.js';
+import { useFoodName } from '@/features/meals';
 import { ActionButton, EmptyNote, ListRow, Page, RowGroup, Section, Spinner } from '@/shared/components';
-import { useFormats, useGo } from '@/shared/hooks';
+import { useGo } from '@/shared/hooks';
 import { useSourceText } from '../hooks/useSourceText';
 import { useTolerances } from '../hooks/useTolerances';
 
@@ -37,20 +38,20 @@ export function ToleranceMapScreen() {
 
 function VerdictGroup({ verdict, tolerances }) {
   const { t } = useTranslation('terms');
-  const { locale } = useFormats();
   const go = useGo();
+  const nameOf = useFoodName();
   const sourceText = useSourceText();
   if (!tolerances?.length) return null;
   const title = t(`verdict.${verdict}`);
   return (
     <Section title={`${title} · ${tolerances.length}`}>
       <RowGroup role="group" aria-label={title}>
-        {sortedByName(tolerances, ({ foodId }) => foodId, locale).map((tolerance) => (
+        {sortedByName(tolerances, ({ foodId }) => nameOf(foodId)).map((tolerance) => (
           <ListRow
             key={tolerance.id}
             icon={ICONS[verdict]}
             tone={RATING_OF_VERDICT[verdict]}
-            title={foodName(tolerance.foodId, locale)}
+            title={nameOf(tolerance.foodId)}
             subtitle={sourceText(tolerance)}
             onPress={() => go('FoodDetail', { foodId: tolerance.foodId })}
           />

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { shiftDate } from '#core/basics/dates.js';
 import { emptyDay, isLoggedDay } from '#core/journal/days.js';
 import { FactorsCard } from '@/features/factors';
+import { MealsCard, useMealHabits } from '@/features/meals';
 import { MedicinesCard, PlanOffer } from '@/features/medicines';
 import { AppText, Spinner } from '@/shared/components';
 import { useProfile } from '@/storage';
-import { useHabits, useSymptomChoices } from '../hooks/useHabits';
+import { useRecentDays, useSymptomChoices } from '../hooks/useHabits';
 import { CycleCard } from './CycleCard';
-import { MealsCard } from './MealsCard';
 import { MeasureCards } from './MeasureCards';
 import { SymptomsCard } from './SymptomsCard';
 import { TodayLinks } from './TodayLinks';
@@ -15,10 +15,11 @@ import { TodayLinks } from './TodayLinks';
 /** The cards of one day. Each takes only its own part of the day, so a tap redraws one card. */
 export function DayCards({ date, newEntryDate, today, days }) {
   const { t } = useTranslation('terms');
-  const habits = useHabits(today);
+  const habits = useMealHabits(today);
+  const recentDays = useRecentDays(today);
   const choices = useSymptomChoices(today);
   const profile = useProfile();
-  if (!days || !habits || !choices || !profile) return <Spinner />;
+  if (!days || !habits || !recentDays || !choices || !profile) return <Spinner />;
 
   const dayOn = (wanted) => days.find((day) => day.date === wanted) ?? emptyDay(wanted);
   const day = dayOn(date);
@@ -31,7 +32,7 @@ export function DayCards({ date, newEntryDate, today, days }) {
         newEntryDate={newEntryDate}
         meals={day.meals}
         mealsBefore={dayOn(shiftDate(date, -1)).meals}
-        habits={habits.meals}
+        known={habits}
         isLogged={isLoggedDay(day)}
         canAdd={canAdd}
       />
@@ -46,7 +47,7 @@ export function DayCards({ date, newEntryDate, today, days }) {
         isToday={newEntryDate === today}
         canAdd={canAdd}
       />
-      <MeasureCards day={day} recentDays={habits.days} />
+      <MeasureCards day={day} recentDays={recentDays} />
       {(profile.tracksCycle || day.log.menstruating) && (
         <CycleCard date={date} menstruating={day.log.menstruating === true} typedDay={day.log.cycleDay} />
       )}

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { symptomChanges } from '#core/journal/entryChanges.js';
+import { symptomChanges } from '#core/journal/symptomChanges.js';
 import { timeNowOn } from '#core/journal/timeOfDay.js';
 import { symptomName } from '#core/wording/translator.js';
+import { DayPartChips } from '@/features/entries';
 import { AppText, Revealed } from '@/shared/components';
 import { space, themedStyles } from '@/shared/theme';
 import { useSave } from '@/storage';
 import { IntensitySlider } from './scales';
-import { DayPartChips } from './WhenPicker';
 
 /** The second tap of a quick symptom: choosing its intensity saves it. */
 export function QuickIntensity({ date, choice, onDone }) {
@@ -23,7 +23,8 @@ export function QuickIntensity({ date, choice, onDone }) {
     setIntensity(chosen);
     const time = (when.isNow && timeNowOn(date)) || when.time;
     const changes = symptomChanges(date, { ...when, time, picked: [{ ...choice, intensity: chosen }] });
-    if (await save(changes, { undoable: t(when.lastNight ? 'addedToYesterday' : 'added', { name }) })) onDone();
+    if (await save(changes, { undoable: t(when.lastNight ? 'entries:addedToYesterday' : 'entries:added', { name }) }))
+      onDone();
     else setIntensity(null);
   }
 

@@ -4,24 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { itemName } from '#core/foods/index.js';
 import { wantedFor } from '#core/journal/journalSearch.js';
 import { symptomName } from '#core/wording/translator.js';
+import { useTimeText } from '@/features/entries';
 import { ActionButton, EmptyNote, Field, ListRow, Page, RowGroup, Spinner } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';
-import { useLive } from '@/storage';
+import { useLive, usePersonalFoods } from '@/storage';
 import { readOccurrences, readTypedNames } from '@/storage/queries/journal';
-import { useTimeText } from '../hooks/useTimeText';
 
 const DAYS_A_PAGE = 30;
 const SHORTEST_QUERY = 2;
 const TABLES = ['Meal', 'MealItem', 'Symptom'];
 
-function FoundDays({ query, typedNames }) {
+function FoundDays({ query, typedNames, personal }) {
   const { t } = useTranslation('journal');
   const formats = useFormats();
   const timeText = useTimeText();
   const go = useGo();
   const [limit, setLimit] = useState(DAYS_A_PAGE);
-  const read = (store) => readOccurrences(store, wantedFor(query, typedNames, formats.locale, t), limit + 1);
-  const latest = useLive(read, TABLES, [query, typedNames, limit]);
+  const read = (store) =>
+    readOccurrences(store, wantedFor(query, { ...typedNames, personal }, formats.locale, t), limit + 1);
+  const latest = useLive(read, TABLES, [query, typedNames, personal.ownFoods, personal.corrections, limit]);
   // Kept while the next page loads, so that the list holds its scroll position.
   const [days, setDays] = useState(latest);
   if (latest && latest !== days) setDays(latest);
@@ -55,6 +56,7 @@ export function SearchScreen() {
   const { t } = useTranslation('journal');
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
+  const personal = usePersonalFoods();
   const typedNames = useLive(readTypedNames, TABLES);
   return (
     <Page back title={t('search.title')}>
@@ -67,7 +69,7 @@ export function SearchScreen() {
         value={typed}
         onChangeText={setTyped}
       />
-      {query.length >= SHORTEST_QUERY && typedNames && <FoundDays query={query} typedNames={typedNames} />}
+      {query.length >= SHORTEST_QUERY && typedNames && personal && <FoundDays {...{ query, typedNames, personal }} />}
     </Page>
   );
 }

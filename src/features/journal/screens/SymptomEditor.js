@@ -2,11 +2,12 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { removeRow } from '#core/sync/changes.js';
-import { symptomChanges } from '#core/journal/entryChanges.js';
+import { symptomChanges } from '#core/journal/symptomChanges.js';
 import { symptomKey } from '#core/journal/symptomChoices.js';
 import { dateOfEntry, isFormerNow, timeNowOn } from '#core/journal/timeOfDay.js';
 import { MAX_NAME_LENGTH } from '#core/schema/values.js';
 import { symptomName } from '#core/wording/translator.js';
+import { WhenPicker, useOtherDayText, useStoredEntry } from '@/features/entries';
 import { RescueDoseChips, useRescueDoses } from '@/features/medicines';
 import { ClosedEditor, EditorFooter, Field, Revealed, SheetPage } from '@/shared/components';
 import { useDayName, useRouteDate, useTimeNowOn } from '@/shared/hooks';
@@ -15,10 +16,7 @@ import { useDay, useEditor } from '@/storage';
 import { DurationChoices } from '../components/DurationChoices';
 import { IntensitySlider } from '../components/scales';
 import { NEW_OTHER, SymptomPicker } from '../components/SymptomPicker';
-import { WhenPicker } from '../components/WhenPicker';
 import { useSymptomChoices } from '../hooks/useHabits';
-import { useOtherDayText } from '../hooks/useOtherDayText';
-import { useStoredEntry } from '../hooks/useStoredEntry';
 
 export function SymptomEditor({ route: { params: { symptomId, choice } = {} } }) {
   const { t } = useTranslation('journal');

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { foodName } from '#core/foods/names.js';
 import { lastDateOf, tallyOf } from '#core/reintroductions/index.js';
+import { useFoodName } from '@/features/meals';
 import { useFormats } from '@/shared/hooks';
 
 export function useTrialText() {
   const { t } = useTranslation('reintroductions');
   const formats = useFormats();
+  const nameOf = useFoodName();
   return {
-    food: (trial) => foodName(trial.foodId, formats.locale),
+    food: (trial) => nameOf(trial.foodId),
     dates: (trial) => `${formats.date(trial.startDate, 'dayMonth')} – ${formats.date(lastDateOf(trial))}`,
     answers: ({ ate, reaction }) => t(ate ? 'checkIn.eaten' : 'checkIn.notEaten', { reaction: reaction ?? 0 }),
     tally(trial) {

@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { newRowId } from '#core/sync/changes.js';
 import { shiftDate } from '#core/basics/dates.js';
-import { foodById, foodName } from '#core/foods/index.js';
+import { foodById } from '#core/foods/index.js';
+import { isOwnId } from '#core/meals/ownFoods.js';
 import { TRIAL_LENGTHS, arrangeTrials, startChanges } from '#core/reintroductions/index.js';
+import { useFoodName } from '@/features/meals';
 import { PaidGate } from '@/features/subscription';
 import { ActionButton, AppText, Callout, ChoiceGroup, Page, Spinner } from '@/shared/components';
-import { useFormats, useToday } from '@/shared/hooks';
+import { useToday } from '@/shared/hooks';
 import { useSave } from '@/storage';
 import { ChooseFood } from '../components/ChooseFood';
 import { useTrials } from '../hooks/useTrials';
@@ -17,10 +19,10 @@ const DAYS_AGO = [0, 1, 2];
 
 export function StartScreen({ route: { params: { foodId } = {} } }) {
   const { t } = useTranslation('reintroductions');
-  const { locale } = useFormats();
-  const known = foodById(foodId);
+  const nameOf = useFoodName();
+  const known = isOwnId(foodId) || foodById(foodId);
   return (
-    <Page back title={t('start.title')} subtitle={known && foodName(foodId, locale)}>
+    <Page back title={t('start.title')} subtitle={known && nameOf(foodId)}>
       <PaidGate feature="reintroductions">{known ? <StartForm foodId={foodId} /> : <ChooseFood />}</PaidGate>
     </Page>
   );
@@ -28,7 +30,7 @@ export function StartScreen({ route: { params: { foodId } = {} } }) {
 
 function StartForm({ foodId }) {
   const { t } = useTranslation('reintroductions');
-  const { locale } = useFormats();
+  const nameOf = useFoodName();
   const navigation = useNavigation();
   const today = useToday();
   const save = useSave();
@@ -48,7 +50,7 @@ function StartForm({ foodId }) {
         <Callout
           tone="warning"
           title={t('start.blocked')}
-          text={t('start.blockedHint', { food: foodName(current.foodId, locale) })}
+          text={t('start.blockedHint', { food: nameOf(current.foodId) })}
         />
         <ActionButton label={t('start.openCurrent')} onPress={showTrials} />
       </>

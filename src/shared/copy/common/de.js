@@ -35,6 +35,7 @@ export default {
     changes: 'Ungespeicherte Änderungen',
     in: {
       MealEditor: 'Ungespeicherte Mahlzeit',
+      OwnFoodEditor: 'Ungespeichertes eigenes Gericht',
       SymptomEditor: 'Ungespeichertes Symptom',
       DayEditor: 'Ungespeicherte Angabe',
       FactorEntry: 'Ungespeicherte Angabe',

@@ -35,6 +35,7 @@ export default {
     changes: 'Unsaved changes',
     in: {
       MealEditor: 'Unsaved meal',
+      OwnFoodEditor: 'Unsaved food of your own',
       SymptomEditor: 'Unsaved symptom',
       DayEditor: 'Unsaved answer',
       FactorEntry: 'Unsaved answer',

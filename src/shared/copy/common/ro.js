@@ -35,6 +35,7 @@ export default {
     changes: 'Modificări nesalvate',
     in: {
       MealEditor: 'Masă nesalvată',
+      OwnFoodEditor: 'Preparat propriu nesalvat',
       SymptomEditor: 'Simptom nesalvat',
       DayEditor: 'Răspuns nesalvat',
       FactorEntry: 'Răspuns nesalvat',

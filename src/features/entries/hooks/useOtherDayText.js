@@ -4,7 +4,7 @@ import { useFormats } from '@/shared/hooks';
 
 /** Says where an entry went, if that is not the day on screen, where it would seem lost. */
 export function useOtherDayText(shownDate) {
-  const { t } = useTranslation('journal');
+  const { t } = useTranslation('entries');
   const formats = useFormats();
   return (name, draft) => {
     const date = dateOfEntry(shownDate, draft);

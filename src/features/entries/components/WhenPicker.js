@@ -1,38 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { shiftDate } from '#core/basics/dates.js';
-import {
-  dateOfEntry,
-  dayPartAt,
-  isFormerNow,
-  timeNowOn,
-  whenAt,
-  whenChoices,
-  whenMovedTo,
-} from '#core/journal/timeOfDay.js';
+import { choiceOf, dateOfEntry, timeNowOn, whenAt, whenChoices, whenMovedTo } from '#core/journal/timeOfDay.js';
 import { ChoiceGroup, Labelled, PagerPill, TimeField } from '@/shared/components';
 import { useDayName, useToday } from '@/shared/hooks';
-
-function choiceOf(when, timeNow) {
-  if (when.lastNight) return 'lastNight';
-  if (when.approximate) return dayPartAt(when.time);
-  return when.isNow && timeNow && !isFormerNow(when, timeNow) ? 'now' : null;
-}
 
 /**
  * "Now" and the parts of the day that have begun.
  * @param {{when: import('#core/journal/timeOfDay.js').When}} props
  */
 export function DayPartChips({ date, when, onChange, ...group }) {
-  const { t } = useTranslation('journal');
+  const { t } = useTranslation('entries');
   const timeNow = timeNowOn(date);
-  const options = Object.keys(whenChoices(timeNow)).map((value) => ({ value, label: t(`dayPart.${value}`) }));
+  const choices = whenChoices(date);
+  const options = Object.keys(choices).map((value) => ({ value, label: t(`dayPart.${value}`) }));
   // The clock has moved on since these chips were drawn.
-  const choose = (name) => onChange({ ...whenChoices(timeNow), ...whenChoices(timeNowOn(date)) }[name]);
+  const choose = (name) => onChange({ ...choices, ...whenChoices(date) }[name]);
   return <ChoiceGroup options={options} value={choiceOf(when, timeNow)} onChange={choose} {...group} />;
 }
 
 function DayStepper({ date, onChange }) {
-  const { t } = useTranslation('journal');
+  const { t } = useTranslation('entries');
   const dayName = useDayName();
   const today = useToday();
   return (
@@ -50,12 +37,13 @@ function DayStepper({ date, onChange }) {
 
 /** The day, and a part of it or an exact time. */
 export function WhenPicker({ timeLabel, date: openedOn, ...chips }) {
-  const { t } = useTranslation('journal');
+  const { t } = useTranslation('entries');
   const { when, onChange } = chips;
   const date = when.movedTo ?? openedOn;
   const timeNow = timeNowOn(date);
   const hints = [
     when.lastNight && t('timeLastNight'),
+    when.nextDay && t('timeNextDay'),
     when.approximate && t('timeApproximate'),
     !when.lastNight && timeNow && when.time > timeNow && t('timeAhead'),
   ];
@@ -67,7 +55,7 @@ export function WhenPicker({ timeLabel, date: openedOn, ...chips }) {
         label={timeLabel}
         value={when.time}
         hint={hints.filter(Boolean).join(' ')}
-        onChange={(time) => onChange(whenAt(time, timeNow))}
+        onChange={(time) => onChange(whenAt(time, date, when))}
       />
     </>
   );

@@ -1,0 +1,3 @@
+export { MealEditor } from './MealEditor';
+export { MergeSheet } from './MergeSheet';
+export { OwnFoodEditor } from './OwnFoodEditor';

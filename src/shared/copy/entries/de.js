@@ -1,0 +1,27 @@
+export default {
+  added: 'Hinzugefügt: {{name}}',
+  addedToYesterday: 'Bei gestern eingetragen: {{name}}',
+  timeApproximate: 'Gilt als ungefähr. Ändere die Zeit, wenn du sie weißt.',
+  timeLastNight: 'Das kommt zu gestern.',
+  timeAhead: 'Diese Uhrzeit kommt erst noch. Ändere für gestern Abend den Tag.',
+  timeNextDay: 'Das kommt zum nächsten Tag.',
+  about: 'gegen {{time}}',
+  move: {
+    day: 'Tag',
+    earlier: 'Einen Tag früher eintragen',
+    later: 'Einen Tag später eintragen',
+    added: 'Am {{date}} eingetragen: {{name}}',
+    done: 'Auf {{date}} verschoben: {{name}}',
+  },
+  dayPart: {
+    now: 'Jetzt',
+    night: 'Nach Mitternacht',
+    lastNight: 'Vor Mitternacht',
+    earlyHours: 'Frühe Morgenstunden',
+    morning: 'Morgens',
+    midday: 'Mittags',
+    afternoon: 'Nachmittags',
+    evening: 'Abends',
+    lateEvening: 'Spätabends',
+  },
+};

@@ -1,0 +1,27 @@
+export default {
+  added: 'Added: {{name}}',
+  addedToYesterday: 'Added to yesterday: {{name}}',
+  timeApproximate: 'Kept as approximate. Change it if you know the time.',
+  timeLastNight: 'This goes on yesterday.',
+  timeAhead: 'This time is still ahead. For last night, change the day.',
+  timeNextDay: 'This goes on the next day.',
+  about: 'about {{time}}',
+  move: {
+    day: 'Day',
+    earlier: 'Move a day earlier',
+    later: 'Move a day later',
+    added: 'Added to {{date}}: {{name}}',
+    done: 'Moved to {{date}}: {{name}}',
+  },
+  dayPart: {
+    now: 'Now',
+    night: 'After midnight',
+    lastNight: 'Before midnight',
+    earlyHours: 'Early hours',
+    morning: 'Morning',
+    midday: 'Midday',
+    afternoon: 'Afternoon',
+    evening: 'Evening',
+    lateEvening: 'Late evening',
+  },
+};

@@ -1,0 +1,27 @@
+export default {
+  added: 'Adăugat: {{name}}',
+  addedToYesterday: 'Adăugat la ziua de ieri: {{name}}',
+  timeApproximate: 'Ora este notată ca aproximativă. Schimb-o dacă o știi.',
+  timeLastNight: 'Se trece la ziua de ieri.',
+  timeAhead: 'Ora aceasta nu a venit încă. Pentru aseară, schimbă ziua.',
+  timeNextDay: 'Se trece la ziua următoare.',
+  about: 'pe la {{time}}',
+  move: {
+    day: 'Ziua',
+    earlier: 'Mută cu o zi mai devreme',
+    later: 'Mută cu o zi mai târziu',
+    added: 'Adăugat pe {{date}}: {{name}}',
+    done: 'Mutat pe {{date}}: {{name}}',
+  },
+  dayPart: {
+    now: 'Acum',
+    night: 'După miezul nopții',
+    lastNight: 'Aseară',
+    earlyHours: 'Înainte de zori',
+    morning: 'Dimineața',
+    midday: 'La prânz',
+    afternoon: 'După-amiaza',
+    evening: 'Seara',
+    lateEvening: 'Seara târziu',
+  },
+};
