@@ -31,7 +31,7 @@ export const MEAL_TABLES = {
     orderBy: 'time',
     required: ['dayLogId', 'type', 'time', 'source'],
     together: ['time', 'approximate'],
-    assistant: ['type', 'time', 'freshness'],
+    assistant: ['type', 'time', 'approximate', 'freshness'],
     namedBy: ['type'],
     editor: ({ id, dayLogId }) => ['MealEditor', { date: dayLogId, mealId: id }],
     fields: {
