@@ -9,7 +9,7 @@ import {
   shrinkScreenAndDoubleText,
   test,
 } from './support/fixtures.js';
-import { card, saveSheet, sheet } from './support/journal.js';
+import { addFoods, card, openMealEditor, saveSheet, sheet } from './support/journal.js';
 
 const DAY = '2026-05-27';
 const NEXT_DAY = shiftDate(DAY, 1);
@@ -36,14 +36,14 @@ test('13 doses take six taps through the day, at the time of taking or else as p
 }) => {
   await seed(account, {
     Symptom: [{ id: 'tired', dayLogId: DAY, type: 'fatigue', intensity: 3, onset: '07:00' }],
-    Meal: [{ id: 'lunch', dayLogId: DAY, type: 'lunch', time: '13:30' }],
+    Meal: [{ id: 'lunch', dayLogId: DAY, type: 'lunch', time: '13:30', source: 'manual' }],
   });
   const page = await openDevice(account, clockAt('07:10'));
   expect((await card(page, 'Medicines').boundingBox()).height).toBeLessThanOrEqual(250);
   const taps = {
     '07:10': 'Before breakfast',
     '08:05': '08:00',
-    '16:40': 'Before lunch',
+    '13:50': 'Before lunch',
     '18:20': 'Before dinner',
     '22:10': '20:00',
     '22:11': '22:00',
@@ -122,4 +122,17 @@ test('the evening’s doses, taken after midnight, leave the next evening’s op
   await expect(onCard(page, /^23:00: 0 of 1/)).toBeVisible();
   await expectStored(account, doseLines(NEXT_DAY, { '00:10': 'ketotifen' }));
   await expectAccessible(page);
+});
+
+test('a meal offers its medicines, and its drink answers a factor', async ({ account, openDevice }) => {
+  await seed(account, { Factor: [{ id: 'coffee', name: 'Coffee', kind: 'count' }] });
+  const page = await openDevice(account, clockAt('13:00'));
+  await page.clock.setFixedTime(clockAt('13:00').now);
+  const editor = await openMealEditor(page);
+  await addFoods(editor, 'rice, big oat latte');
+  await editor.getByRole('checkbox', { name: 'Daosin 1 capsule' }).click();
+  await saveSheet(page);
+  await expect(onCard(page, /^Before lunch: 1 of 2/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Coffee: In a meal' })).toBeVisible();
+  await expectStored(account, doseLines(DAY, { '12:45': 'daosin' }));
 });

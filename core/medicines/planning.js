@@ -127,7 +127,12 @@ export function changesToResume(plans, factor, date) {
 
 /** Nothing is due from `date` on, whatever was planned for later. */
 export function changesToStop(plans, factorId, date) {
-  const current = planOn(plans, factorId, date);
   const later = plansOf(plans, factorId).filter(({ startsOn }) => startsOn > date);
-  return [...(current ? [putPlan(factorId, date, { kind: 'stopped' })] : []), ...later.flatMap(changesToDeletePlan)];
+  return [putPlan(factorId, date, { kind: 'stopped' }), ...later.flatMap(changesToDeletePlan)];
+}
+
+/** For archiving, which leaves a factor alone that has no plan to end. */
+export function changesToEndPlans(plans, factorId, date) {
+  const goesOn = planOn(plans, factorId, date) || plansOf(plans, factorId).at(-1)?.startsOn > date;
+  return goesOn ? changesToStop(plans, factorId, date) : [];
 }

@@ -11,6 +11,7 @@ import { isDoseDay, planOn, plansOf } from './plans.js';
  * @property {string} key
  * @property {string} time When it is planned. Before a meal that is logged, this follows the meal.
  * @property {string | null} meal
+ * @property {boolean} mealLogged
  * @property {string | null} amount As planned. What was taken is in `dose`.
  * @property {'taken' | 'skipped' | null} state Null is "not recorded".
  * @property {object | null} dose
@@ -46,8 +47,8 @@ function slotsOfPlan({ factorId, slots: planned, namedInReminders: named }, day,
     const eaten = meal && day.meals.find(({ type }) => type === meal);
     const state = dose ? 'taken' : skipped ? 'skipped' : null;
     const dueAt = eaten ? timeBeforeMeal(eaten.time) : time;
-    const id = `${factorId}/${key}`;
-    return { id, date: day.date, factorId, key, time: dueAt, meal, amount, remind, named, state, dose };
+    const place = { id: `${factorId}/${key}`, date: day.date, factorId, key };
+    return { ...place, time: dueAt, meal, mealLogged: Boolean(eaten), amount, remind, named, state, dose };
   });
   const isLoose = (dose) => !dose.rescue && !slots.some(({ key }) => key === dose.slot);
   for (const dose of doses.filter(isLoose)) placeLooseDose(slots, dose);

@@ -31,7 +31,9 @@ export const isDue = (slot, now) => !slot.state && minutesLate(slot, now) >= 0;
 /** One tap cannot tick it, or last night's dose, taken after midnight, would use up tonight's. */
 export const isFarAhead = (slot, now) => minutesLate(slot, now) < -FAR_AHEAD_MINUTES;
 
-export const isBeingTaken = (slot, now, ticked = 'one') => minutesLate(slot, now) < STILL_NOW_MINUTES[ticked];
+/** Once its meal is logged, a dose that belongs before it lies in the past. */
+export const isBeingTaken = (slot, now, ticked = 'one') =>
+  minutesLate(slot, now) < (slot.mealLogged ? 0 : STILL_NOW_MINUTES[ticked]);
 
 const markSkipped = ({ date, factorId, key }, skipped) =>
   putRow('DoseMark', { dayLogId: date, factorId, slot: key, skipped });

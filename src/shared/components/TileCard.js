@@ -9,6 +9,12 @@ import { Tap } from './Tap';
 // Three fit across a phone. It grows with the text, so large type gets fewer columns.
 const NARROWEST_TILE = 96;
 
+/** A name wraps between its words, and a tile widens so that no word has to break. */
+function widthFor(name) {
+  const longestWord = Math.max(...name.split(' ').map((word) => word.length));
+  return textWidth(Math.max(NARROWEST_TILE, 7.8 * longestWord + 18));
+}
+
 /**
  * A low card of one-tap answers. Its title is a button, and `action` a second one beside it.
  * @param {{tiles: import('react').ReactNode[], pressLabel: string}} props
@@ -41,7 +47,7 @@ export function AnswerTile({ name, answer, icon, look, spoken, ...tap }) {
   const styles = useStyles();
   const quiet = look === 'yes' ? 'onAccent' : 'muted';
   return (
-    <Tap label={spoken} style={[styles.tile, styles[look]]} {...tap}>
+    <Tap label={spoken} style={[styles.tile, styles[look], { flexBasis: widthFor(name) }]} {...tap}>
       <AppText variant="small" tone={look === 'yes' ? 'onAccent' : 'text'} style={styles.name}>
         {name}
       </AppText>
@@ -70,7 +76,6 @@ const useStyles = themedStyles(({ colors, boxes }) => ({
   tile: {
     ...boxes.dashed,
     flexGrow: 1,
-    minWidth: textWidth(NARROWEST_TILE),
     maxWidth: '100%',
     justifyContent: 'space-between',
     paddingHorizontal: space.sm,

@@ -107,7 +107,7 @@ export const FactorsCard = memo(function FactorsCard({ day }) {
       summary={summary}
       pressLabel={t('card.open', { summary })}
       action={action}
-      tiles={shown.filter((factor) => !isScale(factor)).map(tileOf)}
+      tiles={tiles}
       onPress={() => go('FactorsEditor', { date: day.date })}
     >
       {shown.filter(isScale).map((factor) => (

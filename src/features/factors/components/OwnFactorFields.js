@@ -23,13 +23,13 @@ export function UsualDoseField({ value, onChange }) {
 }
 
 /** The name and kind of a factor that the user makes up. `onChange` gets the changed field. */
-export function OwnFactorFields({ wanted, error, autoFocus, onChange, onSubmit }) {
+export function OwnFactorFields({ wanted, error, autoFocus, kindIsSet, onChange, onSubmit }) {
   const { t } = useFactorText();
   return (
     <>
       <Field
         label={t('name.label')}
-        placeholder={t('name.example')}
+        placeholder={t(wanted.kind === 'medicine' ? 'name.medicineExample' : 'name.example')}
         error={error}
         autoFocus={autoFocus}
         returnKeyType="done"
@@ -39,14 +39,16 @@ export function OwnFactorFields({ wanted, error, autoFocus, onChange, onSubmit }
         }
         onSubmitEditing={onSubmit}
       />
-      <ChoiceGroup
-        label={t('kindLabel')}
-        hint={t(`kindHint.${wanted.kind}`)}
-        tone="factors"
-        options={FACTOR_KINDS.map((kind) => ({ value: kind, label: t(`kind.${kind}`), icon: KIND_ICONS[kind] }))}
-        value={wanted.kind}
-        onChange={(kind) => onChange({ kind })}
-      />
+      {!kindIsSet && (
+        <ChoiceGroup
+          label={t('kindLabel')}
+          hint={t(`kindHint.${wanted.kind}`)}
+          tone="factors"
+          options={FACTOR_KINDS.map((kind) => ({ value: kind, label: t(`kind.${kind}`), icon: KIND_ICONS[kind] }))}
+          value={wanted.kind}
+          onChange={(kind) => onChange({ kind })}
+        />
+      )}
       {mayBeMedicine(wanted) && (
         <MedicineQuestion
           value={wanted.countsAsMedicine}

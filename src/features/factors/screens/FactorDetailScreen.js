@@ -8,7 +8,7 @@ import {
   isMedicine,
   mayBeMedicine,
 } from '#core/factors/index.js';
-import { changesToResume, changesToStop } from '#core/medicines/planning.js';
+import { changesToEndPlans, changesToResume } from '#core/medicines/planning.js';
 import { SpanChoice, useSpan } from '@/features/insights';
 import { PlanPanel } from '@/features/medicines';
 import { ActionButton, Callout, Page, Panel, Spinner } from '@/shared/components';
@@ -51,7 +51,7 @@ export function FactorDetailScreen({ route }) {
   }
 
   const archive = () =>
-    save([...changesToArchive(factor), ...changesToStop(plans, factorId, today)], {
+    save([...changesToArchive(factor), ...changesToEndPlans(plans, factorId, today)], {
       undoable: t('archive.done', { name: name(factor) }),
     });
   const restore = () =>

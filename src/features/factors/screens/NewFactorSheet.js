@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { localDate } from '#core/basics/dates.js';
 import { changesToCarryOver, isMedicine, planNewFactor, unpickedFactors } from '#core/factors/index.js';
 import { changesToResume, changesToSavePlan, planForm } from '#core/medicines/planning.js';
+import { plansOf } from '#core/medicines/plans.js';
 import { ChoiceChip, ChoiceGroup, Cluster, EditorFooter, Section, SheetPage, Spinner } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { showNotice } from '@/shared/notices';
@@ -11,9 +12,10 @@ import { useFactorText } from '../hooks/useFactorText';
 import { iconOf } from '../icons';
 
 /** What a medicine needs beside its own row: the history of a tick that it replaces, and its plan. */
-async function medicineChanges(store, { outcome, factor, replaces }, taken) {
-  if (!isMedicine(factor) || outcome === 'tracked') return [];
-  if (outcome === 'restored') return changesToResume(await store.records('MedicinePlan'), factor, localDate());
+async function medicineChanges(store, { factor, replaces }, taken) {
+  if (!isMedicine(factor)) return [];
+  const plans = plansOf(await store.records('MedicinePlan'), factor.id);
+  if (plans.length > 0) return changesToResume(plans, factor, localDate());
   const values = replaces ? await store.records('FactorValue', { factorId: replaces.id }) : [];
   const asNeeded = changesToSavePlan(factor.id, planForm(factor, { kind: 'asNeeded' }, localDate()));
   return [...changesToCarryOver(values, factor), ...(taken === 'asNeeded' ? asNeeded : [])];
@@ -26,6 +28,7 @@ export function NewFactorSheet({ route }) {
   const go = useGo();
   const { kind, taken } = route.params ?? {};
   const onlyMedicines = kind === 'medicine';
+  const title = t(onlyMedicines ? 'medicines:add' : 'addFactor');
   const blank = () => (onlyMedicines ? { ...BLANK_FACTOR, kind, taken } : BLANK_FACTOR);
   const { draft, update, finish, onDiscard } = useEditor({ kind, taken }, blank, { isNew: true });
   const [problem, setProblem] = useState(null);
@@ -50,7 +53,7 @@ export function NewFactorSheet({ route }) {
 
   if (!factors || !draft) {
     return (
-      <SheetPage title={t('addFactor')}>
+      <SheetPage title={title}>
         <Spinner />
       </SheetPage>
     );
@@ -63,7 +66,7 @@ export function NewFactorSheet({ route }) {
     .filter((plan) => plan.outcome === 'added');
 
   return (
-    <SheetPage title={t('addFactor')} footer={<EditorFooter onSave={addOwn} onDiscard={onDiscard} />}>
+    <SheetPage title={title} footer={<EditorFooter onSave={addOwn} onDiscard={onDiscard} />}>
       {offered.length > 0 && (
         <Section title={t('suggestions')}>
           <Cluster>
@@ -78,7 +81,13 @@ export function NewFactorSheet({ route }) {
           </Cluster>
         </Section>
       )}
-      <OwnFactorFields wanted={draft} error={nameError(problem)} onChange={edit} onSubmit={addOwn} />
+      <OwnFactorFields
+        kindIsSet={onlyMedicines && draft.kind === kind}
+        wanted={draft}
+        error={nameError(problem)}
+        onChange={edit}
+        onSubmit={addOwn}
+      />
       {draft.kind === 'medicine' && (
         <ChoiceGroup
           clearable

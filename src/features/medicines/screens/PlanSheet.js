@@ -1,5 +1,11 @@
 import { plansOf } from '#core/medicines/index.js';
-import { changesToDeletePlan, changesToSavePlan, planForm, planProblem } from '#core/medicines/planning.js';
+import {
+  changesToDeletePlan,
+  changesToSavePlan,
+  changesToStop,
+  planForm,
+  planProblem,
+} from '#core/medicines/planning.js';
 import { LONGEST_INTERVAL_DAYS } from '#core/schema/factors.js';
 import { AppText, ChoiceGroup, ClosedEditor, DateField, EditorFooter, SheetPage } from '@/shared/components';
 import { useFormats, useToday } from '@/shared/hooks';
@@ -44,13 +50,17 @@ function PlanForm({ factor, plans, suggested, startsOn, today }) {
   const name = nameOf(factor.id);
   const earliest = corrected ? undefined : begun.at(-1)?.startsOn;
   const problem = planProblem(form, earliest);
+  const changes = () =>
+    form.kind === 'stopped' && !corrected
+      ? changesToStop(plans, factor.id, form.startsOn)
+      : changesToSavePlan(factor.id, form, corrected);
   const footer = (
     <EditorFooter
       blocker={
         problem && t(`problem.${problem}`, { date: earliest && formats.date(earliest), limit: LONGEST_INTERVAL_DAYS })
       }
       onDiscard={onDiscard}
-      onSave={() => finish(changesToSavePlan(factor.id, form, corrected), { undoable: t('plan.saved', { name }) })}
+      onSave={() => finish(changes(), { undoable: t('plan.saved', { name }) })}
       onDelete={corrected && (() => finish(changesToDeletePlan(corrected), { undoable: t('plan.deleted', { name }) }))}
     />
   );

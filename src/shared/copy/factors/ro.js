@@ -33,7 +33,7 @@ export default {
     medicine: 'Fiecare atingere notează o doză. Tipul nu se mai poate schimba.',
   },
   scale: { low: 'Puțin', high: 'Foarte mult' },
-  name: { label: 'Factor propriu', example: 'De exemplu, saună' },
+  name: { label: 'Factor propriu', example: 'De exemplu, saună', medicineExample: 'Ca pe ambalaj' },
   nameProblem: {
     other_kind:
       'Un factor care nu este medicament are acest nume, iar însemnările lui nu pot deveni doze. Redenumește-l sau alege alt nume.',
