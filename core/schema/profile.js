@@ -33,6 +33,7 @@ export const PROFILE_TABLES = {
       name: { ...shortWords, ownWords: false, hiddenBy: 'name' },
       birthDate: { ...isoDate, hiddenBy: 'name' },
       allergies: { ...longWords, alwaysShared: true },
+      diagnoses: longWords,
       symptomsSince: isoDate,
       dietSince: isoDate,
     },

@@ -67,6 +67,9 @@ export default {
     Reminder: 'Erinnerung',
     Appointment: 'Termin',
     Question: 'Frage für den Arzttermin',
+    Printout: 'Gedruckte Übersicht',
+    TestResult: 'Befund',
+    WordChoice: 'Auswahl, was weggelassen wird',
   },
   save: {
     failed:

@@ -66,6 +66,9 @@ export default {
     Reminder: 'Reminder',
     Appointment: 'Appointment',
     Question: 'Question for the doctor',
+    Printout: 'Printed summary',
+    TestResult: 'Test result',
+    WordChoice: 'Choice of what to leave out',
   },
   save: {
     failed: 'This could not be saved on your device. Check that it has free space, then try again.',

@@ -67,6 +67,9 @@ export default {
     Reminder: 'Memento',
     Appointment: 'Programare',
     Question: 'Întrebare pentru medic',
+    Printout: 'Rezumat tipărit',
+    TestResult: 'Rezultat de analiză',
+    WordChoice: 'Alegere despre ce se omite',
   },
   save: {
     failed: 'Nu s-a putut salva pe dispozitiv. Verifică spațiul liber, apoi încearcă din nou.',
