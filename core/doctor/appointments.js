@@ -10,3 +10,11 @@ export const pastAppointments = (appointments, today) =>
   inDateOrder(appointments)
     .filter(({ date }) => date < today)
     .reverse();
+
+/** A visit is over once its day is, or once an answer from it has been noted. */
+const isOver = ({ id, date }, { questions }, today) =>
+  date < today || (date === today && questions.some(({ answer, appointmentId }) => answer && appointmentId === id));
+
+/** The visit that a summary made today is for. @param {import('./questions/list.js').Agenda} agenda */
+export const nextVisit = (agenda, today) =>
+  inDateOrder(agenda.appointments).find((visit) => !isOver(visit, agenda, today));

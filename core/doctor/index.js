@@ -2,7 +2,6 @@ export { pastAppointments } from './appointments.js';
 export { PAPER } from './document/paper.js';
 export { exportName, summaryDocument } from './document/summaryDocument.js';
 export { gatherFacts } from './facts.js';
-export { PRIVACY_SWITCHES } from './privacy.js';
 export {
   changesToAsk,
   changesToDismiss,

@@ -5,7 +5,12 @@ import { isSmallWord } from '../language/grammar.js';
 import { healthIndex } from '../language/health.js';
 import { phrasesIn } from '../language/matcher.js';
 import { splitWords } from '../language/words.js';
+import { personalReader } from '../meals/personalReader.js';
 import { LANGUAGES } from '../schema/choices.js';
+
+const PICTURES = { alcohol: /🍷|🍺|🍻|🥂|🍸|🍹|🥃|🍾|🍶/, cycle: /🩸/ };
+
+export const isDrink = (foodId) => foodById(foodId)?.category === 'alcohol';
 
 function namesDrink(text, words, phrases) {
   const knownIn = (language) =>
@@ -22,7 +27,7 @@ function namesDrink(text, words, phrases) {
     const { mentions, unknown } = findMentions(text, language);
     return mentions.some(
       ({ foodId, start, end }) =>
-        foodById(foodId).category === 'alcohol' &&
+        isDrink(foodId) &&
         !isOtherWord(words[start], language) &&
         !(unknown.length > 0 && end === start + 1 && isInnocent(words[start])),
     );
@@ -32,10 +37,33 @@ function namesDrink(text, words, phrases) {
 /** Whether the user's own words name one of the subjects, in any language. @param {('alcohol' | 'cycle')[]} subjects */
 export function namesSubject(text, subjects) {
   if (!text || subjects.length === 0) return false;
+  if (subjects.some((subject) => PICTURES[subject].test(text))) return true;
   const words = splitWords(text);
   const phrases = Object.fromEntries(LANGUAGES.map((language) => [language, phrasesIn(healthIndex(language), words)]));
   return (
     Object.values(phrases).some((list) => list.some(({ meaning }) => subjects.includes(meaning?.name))) ||
     (subjects.includes('alcohol') && namesDrink(text, words, phrases))
   );
+}
+
+/**
+ * Guesses which texts of a journal a switch is meant for. The guess only decides what is marked at first.
+ * @returns {(text: string, subject: 'name' | 'cycle' | 'alcohol') => boolean}
+ */
+export function subjectGuesser(journal) {
+  const names = splitWords(journal.profile.name ?? '').flatMap(({ key }) => (key.length > 2 ? [key, `${key}s`] : []));
+  let reader;
+  // "Nightcap" is a drink to someone who has taught the app so.
+  function isOwnDrink(freeText) {
+    reader ??= personalReader(journal, journal.profile.locale);
+    const foodIds = reader.own ? reader.read({ freeText }).foodIds : [];
+    return foodIds.length > 0 && foodIds.every(isDrink);
+  }
+  const tests = {
+    name: (text) => names.length > 0 && splitWords(text).some(({ key }) => names.includes(key)),
+    cycle: (text) => namesSubject(text, ['cycle']),
+    alcohol: (text) => namesSubject(text, ['alcohol']) || isOwnDrink(text),
+  };
+  const known = { name: new Map(), cycle: new Map(), alcohol: new Map() };
+  return (text, subject) => known[subject].get(text) ?? known[subject].set(text, tests[subject](text)).get(text);
 }

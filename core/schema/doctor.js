@@ -17,10 +17,10 @@ export const PRIVACY_SWITCHES = ['name', 'cycle', 'alcohol', 'notes'];
 export const MAX_MINUTES_AFTER_ONSET = 7 * 24 * 60;
 export const MOST_PRINTED_QUESTIONS = 50;
 
-const printedQuestion = groupOf({ questionId: appKey(128), topic: appText(200), text: longWords, evidence: longWords }, [
-  'questionId',
-  'text',
-]);
+const printedQuestion = groupOf(
+  { questionId: appKey(128), topic: appText(200), text: longWords, evidence: longWords },
+  ['questionId', 'text'],
+);
 
 /** @type {Record<string, import('./tables.js').Table>} */
 export const DOCTOR_TABLES = {

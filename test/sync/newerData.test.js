@@ -107,6 +107,7 @@ test('a table and a field that were only declared are stored, assembled and held
   const photoOf = (caption) => putRow('MealPhoto', { mealId: meal.rowId, caption }, caption);
   await store.commit([meal, item, photoOf('beer'), photoOf('plate')]);
   const { privacyFilter } = await importNewer('core/doctor/privacy.js');
-  const [{ place, photos }] = privacyFilter({ alcohol: false }, []).journal(await store.journal()).days[0].meals;
+  const whole = await store.journal();
+  const [{ place, photos }] = privacyFilter({ alcohol: false }, whole).journal(whole).days[0].meals;
   assert.deepEqual([place, ...photos.map(({ caption }) => caption)], [null, null, 'plate']);
 });

@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
-import { PRIVACY_SWITCHES } from '#core/doctor/index.js';
 import { LANGUAGES } from '#core/schema/choices.js';
+import { PRIVACY_SWITCHES } from '#core/schema/doctor.js';
 import { ChoiceChip, ChoiceGroup, Cluster, Labelled } from '@/shared/components';
 
 export function DocumentChoices({ choices, locale, onChange }) {
