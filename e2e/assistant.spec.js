@@ -67,7 +67,7 @@ test('an unanswered emergency gets its advice at once, times out after 30 second
   await page.route('**/assistant', () => {}, { times: 1 });
   await ask(page, 'my throat is swelling');
   await expect(page.getByText('The assistant is typing')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Call 112' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Call 112', exact: true })).toBeVisible();
 
   await expect(page.getByText('The server took too long')).toBeVisible({ timeout: 45_000 });
   await expectAccessible(page);

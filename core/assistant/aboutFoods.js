@@ -2,17 +2,29 @@ import { allergensIn, effectiveRating, foodById, foodName, searchFoods } from '.
 import { foodNotes } from '../foods/wording.js';
 import { holds, leavingOut, ratingOf, troubleIn } from '../foods/judge.js';
 import { nameInSentence, nameList } from '../foods/sentences.js';
-import { dateText } from '../wording/format.js';
-import { findingAbout } from './findings.js';
+import { isOwnId, nameOfFood } from '../meals/ownFoods.js';
 import { alternativesTo } from './suggestions.js';
 
 const MOST_NAMED = 5;
 
 /** A dish is rated without what the question takes out of it. */
-export const ratingAsked = (foodId, { absent }, { verdicts }) => ratingOf(foodId, leavingOut(absent, verdicts));
+export const ratingAsked = (foodId, { absent }, { verdicts, rate }) =>
+  isOwnId(foodId) ? rate({ foodId }).rating : ratingOf(foodId, leavingOut(absent, verdicts));
+
+function allergySentence(foodId, { t, language, read, allergens }) {
+  const held = allergensIn(read({ foodId }).foodIds, allergens);
+  return held.length > 0 && t('allergy', { foods: nameList(held, language) });
+}
+
+/** The rating alone, with any allergy. */
+function shortRating(foodId, question, user) {
+  const name = nameOfFood(foodId, user.language, user.ownFoods);
+  return [user.t(`rating.${ratingAsked(foodId, question, user)}`, { name }), allergySentence(foodId, user)];
+}
 
 /** The sentence that gives a food's rating. It is the code's in every reply, also in one that a model words. */
 export function ratingSentences(foodId, question, user) {
+  if (isOwnId(foodId)) return shortRating(foodId, question, user);
   const { t, language, verdicts } = user;
   const food = foodById(foodId);
   const rating = ratingAsked(foodId, question, user);
@@ -24,12 +36,7 @@ export function ratingSentences(foodId, question, user) {
   const source = verdicts.has(foodId)
     ? t(rating === food.listRating ? 'source.ownAndList' : 'source.own', { listRating })
     : effectiveRating(foodId, verdicts).personal && rating !== food.listRating && t('source.ownParts', { listRating });
-  const allergens = allergensIn([foodId], user.allergens);
-  return [
-    t(`rating.${rating}`, { name }),
-    source,
-    allergens.length > 0 && t('allergy', { foods: nameList(allergens, language) }),
-  ];
+  return [t(`rating.${rating}`, { name }), source, allergySentence(foodId, user)];
 }
 
 function formSentences({ forms }, { t, language, verdicts }) {
@@ -41,47 +48,76 @@ function formSentences({ forms }, { t, language, verdicts }) {
 
 function reasonSentences(food, question, user) {
   const { t, language, verdicts } = user;
-  if (verdicts.has(food.id) && !question.asks('why')) return [];
+  if (verdicts.has(food.id) && !question.has('why')) return [];
   const trouble = troubleIn(food.id, leavingOut(question.absent, verdicts)).slice(0, MOST_NAMED);
   const reasons = [
     ...foodNotes(food, language),
     ...formSentences(food, user),
     trouble.length > 0 && t('reason.ingredients', { foods: nameList(trouble, language) }),
   ].filter(Boolean);
-  if (!question.asks('why') || food.basis === 'none') return reasons;
+  if (!question.has('why') || food.basis === 'none') return reasons;
   const basis = food.like && t('reason.like', { food: nameInSentence(food.like, language) });
   return basis || reasons.length > 0
     ? [...reasons, basis]
     : [t(food.listRating === 'safe' ? 'reason.none' : 'reason.unknown')];
 }
 
-function journalSentence(foodId, { t, language, days, standingOut }) {
-  const finding = findingAbout(foodId, standingOut);
-  if (finding) return t('journal.finding', { date: dateText(standingOut.since, language), finding: finding.sentence });
-  const count = days.filter(({ meals }) =>
-    meals.some(({ items }) => items.some((item) => item.foodId === foodId)),
-  ).length;
+function ownReason(foodId, { t, language, read, verdicts }) {
+  const trouble = read({ foodId }).foodIds.filter((id) => ['avoid', 'moderate'].includes(ratingOf(id, verdicts)));
+  return !verdicts.has(foodId) && trouble.length > 0 && t('reason.ingredients', { foods: nameList(trouble, language) });
+}
+
+function journalSentence(foodId, { t, days, read }) {
+  const names = (item) => [...read(item).foodIds, ...read(item).ownIds].includes(foodId);
+  const count = days.filter(({ meals }) => meals.some(({ items }) => items.some(names))).length;
   return count > 0 && t('journal.eaten', { count });
 }
 
 function alternativeSentence(foodId, question, user) {
-  const wanted = question.asks('instead');
+  if (isOwnId(foodId)) return null;
+  const wanted = question.has('instead') || (question.has('more') && question.has('what'));
   const rating = ratingAsked(foodId, question, user);
-  const helps = rating === 'avoid' || (rating === 'moderate' && question.asks('whichKind'));
+  const helps = rating === 'avoid' || (rating === 'moderate' && question.has('what'));
   const hasSafeForm = foodById(foodId).forms.some((id) => ratingOf(id, user.verdicts) === 'safe');
   if (!wanted && (!helps || hasSafeForm)) return null;
   const others = alternativesTo(foodId, question, user, { closeOnly: !wanted });
   if (others.length > 0) return user.t('instead.some', { foods: nameList(others, user.language) });
-  return wanted && user.t('instead.none');
+  return wanted && !question.guarded && user.t('instead.none');
 }
 
 /** All that there is to say of one food: its rating, why, the journal's counts, and what to have instead. */
 export const foodParagraph = (foodId, question, user) => [
   ...ratingSentences(foodId, question, user),
-  ...reasonSentences(foodById(foodId), question, user),
+  ...(isOwnId(foodId) ? [ownReason(foodId, user)] : reasonSentences(foodById(foodId), question, user)),
   journalSentence(foodId, user),
   alternativeSentence(foodId, question, user),
 ];
+
+/**
+ * The foods of a guarded reply. It warns, and never reassures: none of its sentences holds the word for "safe".
+ * @param {import('./conversation.js').Asked} asked
+ */
+export function guardedParagraphs(asked, foodIds, user) {
+  const { t, language, ownFoods } = user;
+  const isAvoided = (id) => ratingAsked(id, asked, user) === 'avoid';
+  const isQuestion = asked.kind === 'foods';
+  const warnings = foodIds
+    .filter(isAvoided)
+    .map((id) => [
+      ...shortRating(id, asked, user),
+      isQuestion && asked.has('instead') && alternativeSentence(id, asked, user),
+    ]);
+  const others = foodIds.filter((id) => !isAvoided(id));
+  if (!isQuestion || others.length === 0) return warnings;
+  const isBody = asked.has('body');
+  const unknown = !isBody && asked.unknown.length === 1 && t('guarded.unknown', { word: asked.unknown[0] });
+  const askAgain = t('guarded.askAgain', { food: nameOfFood(others[0], language, ownFoods) });
+  return [
+    ...warnings,
+    [isBody && t('caution.reaction'), ...others.map((id) => allergySentence(id, user))],
+    [unknown, askAgain],
+  ];
+}
 
 /** A near name is offered and never assumed, so that beer cannot become beef. */
 export function unratedParagraph(name, { present }, { t, language }) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { TABLES, childTablesOf } from '../schema/tables.js';
-import { calendarDate, identifier, listUpTo, nameUpTo, schemaOfFields } from '../schema/values.js';
+import { calendarDate, listUpTo, nameUpTo, schemaOfFields } from '../schema/values.js';
 import { DAY_PARTS, JOURNAL_PARTS, byField, emptyDay } from '../journal/days.js';
 import { CONTEXT_DAYS, sharedTables } from './sharedFields.js';
 
@@ -16,12 +16,6 @@ function partsOf(tables, most = MAX_ENTRIES) {
   return Object.fromEntries(parts);
 }
 
-const finding = z.object({
-  foodIds: listUpTo(20, identifier),
-  anyKind: z.boolean().optional(),
-  sentence: nameUpTo(2000),
-});
-
 /**
  * What a question or a menu scan carries: the fields that each table declares for the assistant. `logs` are Days.
  * @typedef {z.infer<typeof contextSchema>} Context
@@ -30,7 +24,6 @@ export const contextSchema = z.object({
   locale: nameUpTo(35).default('en'),
   ...partsOf(JOURNAL_PARTS, MAX_UNDATED),
   logs: listUpTo(366, z.object({ date: calendarDate, ...partsOf(DAY_PARTS) })).default([]),
-  standingOut: z.object({ since: calendarDate, findings: listUpTo(10, finding) }).optional(),
 });
 
 function wholeDay(logged) {

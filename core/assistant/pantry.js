@@ -38,6 +38,14 @@ export const MEALS = {
   ].map(ids),
 };
 
+/** Ways of eating, with the categories and foods that each leaves out of suggestions. */
+export const DIETS = {
+  vegan: { categories: ['meat', 'fish', 'dairy'], foods: ['honey'] },
+  vegetarian: { categories: ['meat', 'fish'], foods: [] },
+  dairyFree: { categories: [], foods: ['milk'] },
+  glutenFree: { categories: [], foods: ['gluten'] },
+};
+
 /** Foods that do the same job in a kitchen. */
 export const SWAPS = [
   ['tomato dried-tomatoes tomato-sauce tomato-paste ketchup salsa', 'bell-pepper pumpkin beetroot carrot'],

@@ -1,112 +1,112 @@
 import { foodById } from '../foods/index.js';
 import { isTreatment } from '../foods/reader/lexicon.js';
-import { findMentions, foodsOf } from '../foods/reader/mentions.js';
-import { detectLanguage } from '../foods/reader/terms.js';
-import { grammarOf } from '../language/grammar.js';
-import { splitWords } from '../language/words.js';
-import { CAUTIONS, DIETS, REFERRALS } from './concerns.js';
-import { EVERYDAY_WORDS } from './everydayWords.js';
-import { CATEGORY_WORDS, INTENTS, MEAL_WORDS, NONE_OF, TURNS_DOWN } from './intents.js';
+import { foodsOf } from '../foods/reader/mentions.js';
+import { grammarOf, isLink } from '../language/grammar.js';
+import { medicineClassesIn } from '../language/medicines.js';
+import { hasUnreadSigns } from './accounting.js';
+import { soundsLikeEmergency } from './emergency.js';
+import { readMessage } from './readMessage.js';
 
 /**
  * @typedef {object} Question
- * @property {(intent: keyof typeof INTENTS) => boolean} asks
- * @property {string[]} present The foods asked about.
+ * @property {boolean} emergency It holds a clear sign of one.
+ * @property {boolean} understood Every word is accounted for as part of a harmless question.
+ * @property {(...names: string[]) => boolean} has Whether it has a phrase from one of these lists of the pack.
+ * @property {(group: string) => string[]} named The lists of a group that it has phrases from.
+ * @property {string[]} present The listed foods asked about.
+ * @property {string[]} ownIds The user's own foods asked about.
  * @property {string[]} absent The foods to do without.
+ * @property {string[]} unwanted The foods to keep out of suggestions.
+ * @property {string[]} unwantedCategories
  * @property {string[]} unrated What seems to be a food and is not on the list, as it was written.
+ * @property {string[]} unknown Other words that no list has.
  * @property {boolean} cured A food is said to be smoked, pickled or the like, and the list has no such form of it.
- * @property {keyof typeof REFERRALS} [referral]
- * @property {(keyof typeof CAUTIONS)[]} cautions
- * @property {typeof DIETS} diets
+ * @property {boolean} namesMedicine
  * @property {string} [meal]
  * @property {string} [category]
+ * @property {import('./readMessage.js').MessageReading} reading
  */
 
+// "Which fruit can I eat?" asks about a category, and not about the food of that name.
 const CATEGORY_FOODS = ['fruit', 'vegetables', 'spices', 'sweets'];
-const BARE_NAME_WORDS = 3;
-const LONGEST_NAME_WORDS = 5;
-const LONGEST_REFUSAL_WORDS = 4;
-const UNWANTED = new RegExp(`\\b(?:${NONE_OF}\\w+|\\w+ free\\b|fleisch(?:los|frei))`, 'g');
+const LONGEST_UNKNOWN_NAME = 2;
 
-const keysOf = (words) => words.map((word) => word.key).join(' ');
-const turnsDown = (words, index) =>
-  TURNS_DOWN.test(keysOf(words.slice(Math.max(0, index + 1 - LONGEST_REFUSAL_WORDS), index + 1)));
+const isCued = (word, name) => word.cues.some((cue) => cue.name === name);
+const textOf = (words) => words.map(({ text }) => text).join(' ');
 
-/** Whether the question asks what to eat, and not about a food that it names. */
-export const wantsIdeas = ({ asks }) => asks('ideas') && !asks('instead') && !asks('why');
-
-const firstMatch = (patterns, text) => Object.keys(patterns).find((name) => patterns[name].test(text));
-
-/** Each unknown word together with the unknown words and foods that touch it: "chicken nuggets". */
-function unknownPhrases({ words, mentions, unknown }) {
-  const inFood = (index) => mentions.some(({ start, end }) => start <= index && index < end);
-  const belongs = (index) => unknown.includes(index) || inFood(index);
-  const phrases = [];
-  for (const index of unknown) {
-    if (phrases.at(-1)?.end > index) continue;
-    let [start, end] = [index, index + 1];
-    while (belongs(start - 1) && !words[start].pause) start -= 1;
-    while (belongs(end) && !words[end].pause) end += 1;
-    phrases.push({ start, end });
-  }
-  return phrases.filter(({ start, end }) => end - start <= LONGEST_NAME_WORDS);
+/** The unknown name in "Can I eat durian?": all that is stray, and the plain object of a lone question about eating. */
+function unknownFood({ words, stray, unknown, mentions, language }) {
+  const [first, last] = [unknown[0], unknown.at(-1)];
+  const isOneName = stray.length === unknown.length && last - first < LONGEST_UNKNOWN_NAME;
+  if (!isOneName || first === 0 || mentions.length > 0 || words.some(({ pause }) => pause)) return [];
+  const opens = words[0].cues.some(({ group }) => group === 'asking');
+  const isObject = !isLink(words[first - 1].key, language);
+  return opens && isObject && words.some((word) => isCued(word, 'ofFood')) ? stray : [];
 }
 
-/** Whether a phrase may be a food: it is listed with one, or it may turn a mild one into something else. */
-function standsAmongFoods(phrase, { words, mentions }, language) {
-  const inside = mentions.filter(({ start }) => phrase.start <= start && start < phrase.end);
-  if (inside.length > 0) return inside.every(({ foodId }) => foodById(foodId).listRating !== 'avoid');
-  const [plainWith] = grammarOf(language).with;
-  const joins = (key) =>
-    key === plainWith || ['and', 'or', 'of', 'articles'].some((kind) => grammarOf(language)[kind].has(key));
-  const linked = (from, to) =>
-    to - from <= 2 && words[to].pause !== '.' && words.slice(from, to).every(({ key }) => joins(key));
-  return mentions.some((food) =>
-    food.end <= phrase.start ? linked(food.end, phrase.start) : linked(phrase.end, food.start),
-  );
-}
-
-/** @param {string} locale The language to assume where the words do not tell. @returns {Question} */
-export function understand(message, locale) {
-  const { language } = detectLanguage(message, locale);
-  const text = keysOf(splitWords(message));
-  const asks = (intent) => INTENTS[intent].test(text);
-  const read = findMentions(message, language, {
-    isOrdinary: (key) => EVERYDAY_WORDS.has(key),
-    // "I can't eat tomato" keeps it out of ideas, but does not take it off a pizza that is asked about.
-    takesAway: wantsIdeas({ asks }) ? turnsDown : undefined,
+/** A food with the words beside it that may add anything to it: "spicy chicken". */
+function openNames({ words, mentions }) {
+  const isVague = (word) =>
+    word?.role === 'vague' && word.cues.every(({ name, group }) => name === 'anyFood' || group === 'hints');
+  return mentions.flatMap(({ start, end, foodId, excluded }) => {
+    let [from, to] = [start, end];
+    while (!words[from].pause && isVague(words[from - 1])) from -= 1;
+    while (isVague(words[to]) && !words[to].pause) to += 1;
+    const name = words.slice(from, to);
+    return name.some(isVague) && !excluded && foodById(foodId).listRating !== 'avoid' ? textOf(name) : [];
   });
-  const { words } = read;
-  // "Which fruit can I eat?" asks about a category, and not about the food of that name.
-  const mentions = read.mentions.filter(({ foodId }) => !CATEGORY_FOODS.includes(foodId));
-  const found = { ...read, mentions };
+}
 
-  const aboutFood = words.length <= BARE_NAME_WORDS || asks('aboutFood') || asks('instead');
-  const unrated = unknownPhrases(found)
-    .filter((phrase) => (mentions.length > 0 ? standsAmongFoods(phrase, found, language) : aboutFood))
-    .filter(({ start }) => !grammarOf(language).without.has(words[start - 1]?.key))
-    .map(({ start, end }) =>
-      words
-        .slice(start, end)
-        .map((word) => word.text)
-        .join(' '),
-    );
-  const isCured = (index) => isTreatment(words[index]?.role);
-  const cured = mentions.some(({ start, end }) =>
-    [start - 1, end, end + 1].some(
-      (at) => isCured(at) && !mentions.some((other) => other.start <= at && at < other.end),
-    ),
+/** For each word, whether it is in the list after "without", "except" or "I don't like". */
+function turnedDown({ words, language }) {
+  const { without, and, or, articles } = grammarOf(language);
+  let isOpen = false;
+  return words.map((word, at) => {
+    const isListed = word.inName || word.cues.some(({ group }) => group === 'categories');
+    const goesOn = isListed || [and, or, articles].some((kind) => kind.has(word.key));
+    isOpen = without.has(word.key) || isCued(word, 'refuses') || (isOpen && goesOn && word.pause !== '.');
+    return isOpen || words[at + 1]?.role === 'free' || isCued(word, 'dairyFree') || isCued(word, 'vegetarian');
+  });
+}
+
+/** @param {object} [own] The user's own words for foods. @returns {Question} */
+export function understand(message, language, own) {
+  const read = readMessage(message, language, own);
+  const { words, cues } = read;
+  const mentions = read.mentions.filter(
+    ({ foodId, ownId }) => !ownId && foodById(foodId) && !CATEGORY_FOODS.includes(foodId),
   );
+  const names = new Set(cues.map(({ name }) => name));
+  const has = (...wanted) => wanted.some((name) => names.has(name));
+  const inGroup = (wanted) => cues.filter(({ group }) => group === wanted);
+  const isDown = turnedDown(read);
+  const isInLongerName = ({ start, end }) =>
+    mentions.some((food) => food.start <= start && end <= food.end && food.end - food.start > end - start);
+  const categories = inGroup('categories').filter((cue) => !isInLongerName(cue));
+  const newName = unknownFood(read);
+  const emergency = soundsLikeEmergency(message);
+  // DAO is also the body's own enzyme, so it counts only where it is taken.
+  const namesMedicine = medicineClassesIn(message).some((kind) => kind !== 'dao' || has('take', 'worked'));
 
   return {
-    asks,
+    emergency,
+    understood: !emergency && read.stray.length === newName.length && !hasUnreadSigns(words, message),
+    has,
+    named: (group) => inGroup(group).map(({ name }) => name),
     ...foodsOf(mentions),
-    unrated: [...new Set(unrated)],
-    cured,
-    referral: firstMatch(REFERRALS, text),
-    cautions: Object.keys(CAUTIONS).filter((name) => CAUTIONS[name].test(text)),
-    diets: DIETS.filter((diet) => diet.words.test(text)),
-    meal: firstMatch(MEAL_WORDS, text),
-    category: firstMatch(CATEGORY_WORDS, text.replace(UNWANTED, '')),
+    ownIds: [...new Set(words.flatMap(({ ownId }) => ownId ?? []))],
+    unwanted: mentions.flatMap(({ foodId, start, excluded }) => (excluded || isDown[start] ? foodId : [])),
+    unwantedCategories: categories.flatMap(({ name, start }) => (isDown[start] ? name : [])),
+    unrated: newName.length > 0 ? [textOf(newName)] : [...new Set(openNames({ words, mentions }))],
+    unknown: read.unknown.map((at) => words[at].text),
+    cured: mentions.some(({ start, end }) =>
+      [start - 1, end, end + 1].some(
+        (at) => isTreatment(words[at]?.role) && !mentions.some((other) => other.start <= at && at < other.end),
+      ),
+    ),
+    namesMedicine,
+    meal: inGroup('meals').at(-1)?.name,
+    category: categories.find(({ start }) => !isDown[start])?.name,
+    reading: read,
   };
 }

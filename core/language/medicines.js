@@ -43,7 +43,13 @@ let index;
 
 function meaningsIn(text) {
   index ??= phraseIndex(
-    Object.entries({ ...CLASSES, ...FORMS }).flatMap(([kind, words]) => spacedList(words).map((word) => [word, kind])),
+    [
+      // Or it would be the singular of ASS, which is aspirin.
+      ['as', null],
+      ...Object.entries({ ...CLASSES, ...FORMS }).flatMap(([kind, words]) =>
+        spacedList(words).map((word) => [word, kind]),
+      ),
+    ],
     'en',
   );
   return phrasesIn(index, splitWords(text)).map(({ word, meaning }) => meaning ?? (isNumeral(word) ? 'number' : null));

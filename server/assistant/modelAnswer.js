@@ -4,6 +4,7 @@ import { findMentions, foodsOf } from '#core/foods/reader/mentions.js';
 import { detectLanguage } from '#core/foods/reader/terms.js';
 import { ratingOf } from '#core/foods/judge.js';
 import { textUpTo } from '#core/schema/values.js';
+import { replyWordsIn } from '#core/language/questions.js';
 import { foldText } from '#core/language/typedInput.js';
 import { languageOf } from '#core/schema/choices.js';
 import { briefing, languageName } from '../model/briefing.js';
@@ -12,15 +13,9 @@ import { briefing, languageName } from '../model/briefing.js';
 const ANSWER_MS = 20_000;
 const MIN_KNOWN_SHARE = 0.15;
 const MIN_DISTINCT_SHARE = 0.35;
+const DIAGNOSIS_WORDS = 4;
 
 const schema = z.object({ answer: textUpTo(1500) });
-
-const APPROVES =
-  /\b(?:safe|fine|ok|okay|enjoy|go ahead|can (?:eat|have|drink)|low (?:in )?histamine|sigur\w?|in regula|poti (?:manca|bea|consuma)|sicher|vertraglich\w*|unbedenklich|histaminarm\w*|kannst)\b/;
-const DENIES =
-  /\b(?:not|no|never|avoid|instead|without|nu|evit\w*|loc|fara|nicht|kein\w*|meid\w*|statt\w*|ohne)\b|n['’]t\b/;
-const DIAGNOSES =
-  /\b(?:you (?:\w+ )?(?:have|suffer from)|ai|suferi de|du (?:hast|leidest an)) (?:\w+ )?(?:mcas|mastocyt|histamin\w* ?intoleran|intoleranta|dao)/;
 
 const instructionsFor = (
   request,
@@ -33,26 +28,29 @@ The app decides every rating and shows it above your answer. Never contradict it
 What the app has worked out: ${JSON.stringify(facts)}
 ${briefing(request)}`;
 
+function diagnoses(answer, language) {
+  const said = replyWordsIn(answer, language);
+  return said.some((name, at) => name === 'you' && said.slice(at, at + DIAGNOSIS_WORDS).includes('condition'));
+}
+
 function soundsRight(answer, language) {
   const words = foldText(answer).split(' ');
   const detected = detectLanguage(answer, language);
   const isProse = detected.share >= MIN_KNOWN_SHARE && new Set(words).size >= MIN_DISTINCT_SHARE * words.length;
   return (
-    isProse &&
-    detected.language === language &&
-    !/https?:|www\.|[<>{}]/.test(answer) &&
-    !DIAGNOSES.test(foldText(answer))
+    isProse && detected.language === language && !/https?:|www\.|[<>{}]/.test(answer) && !diagnoses(answer, language)
   );
 }
 
-/** Whether a sentence approves of a food that the code rates avoid. One that names no food means those asked about. */
-function approvesOfAvoided(answer, language, verdicts, asked) {
+/** Whether a sentence approves of a food that is not rated safe. One that names no food means those asked about. */
+function approvesTooMuch(answer, language, verdicts, asked) {
   const ratings = new Map(asked.map(({ id, rating }) => [id, rating]));
   return answer.split(/[.!?;\n]/).some((sentence) => {
-    if (!APPROVES.test(foldText(sentence)) || DENIES.test(foldText(sentence))) return false;
+    const said = replyWordsIn(sentence, language);
+    if (!said.includes('approves') || said.includes('denies')) return false;
     const { present } = foodsOf(findMentions(sentence, language).mentions);
     const meant = present.length > 0 ? present : [...ratings.keys()];
-    return meant.some((id) => (ratings.get(id) ?? ratingOf(id, verdicts)) === 'avoid');
+    return meant.some((id) => (ratings.get(id) ?? ratingOf(id, verdicts)) !== 'safe');
   });
 }
 
@@ -63,7 +61,7 @@ function approvesOfAvoided(answer, language, verdicts, asked) {
 export async function wordedByModel(model, request, builtIn) {
   const reply = await model.ask({
     name: 'answer',
-    instructions: instructionsFor(request, builtIn.kind === 'unknown' ? '' : builtIn.text),
+    instructions: instructionsFor(request, builtIn.text),
     content: request.message,
     schema,
     maxTokens: 500,
@@ -72,6 +70,6 @@ export async function wordedByModel(model, request, builtIn) {
   const answer = reply?.answer.trim();
   const language = languageOf(request.locale);
   if (!answer || !soundsRight(answer, language)) return null;
-  if (approvesOfAvoided(answer, language, verdictsByFood(request.tolerances), builtIn.foods)) return null;
+  if (approvesTooMuch(answer, language, verdictsByFood(request.tolerances), builtIn.foods)) return null;
   return [builtIn.ratings, answer].filter(Boolean).join('\n\n');
 }

@@ -1,12 +1,14 @@
 import { z } from 'zod';
-import { answerQuestion, urgentAdvice } from '#core/assistant/answer.js';
+import { answerQuestion } from '#core/assistant/answer.js';
 import { contextSchema, replyIdOf } from '#core/assistant/context.js';
-import { soundsLikeEmergency } from '#core/assistant/emergency.js';
+import { PROFILE_ID } from '#core/schema/tables.js';
 import { newRowId, putRow } from '#core/sync/changes.js';
-import { MAX_NOTE_LENGTH, listUpTo, nameUpTo, noteText } from '#core/schema/values.js';
+import { MAX_NOTE_LENGTH, calendarDate, listUpTo, nameUpTo, noteText } from '#core/schema/values.js';
 import { hasPaidAccess, requirePaid } from '../billing/standing.js';
 import { HOUR_MS, instantAt } from '../instants.js';
 import { createModelClient } from '../model/client.js';
+import { calendarOf } from '../reports/localTime.js';
+import { readRecord } from '../sync/readJournal.js';
 import { requireRoom } from '../sync/quota.js';
 import { writeServerRows } from '../sync/serverRows.js';
 import { wordedByModel } from './modelAnswer.js';
@@ -14,6 +16,7 @@ import { wordedByModel } from './modelAnswer.js';
 const body = contextSchema.extend({
   message: nameUpTo(MAX_NOTE_LENGTH),
   previousMessages: listUpTo(3, noteText).default([]),
+  today: calendarDate.optional(),
   // The same id on a retry keeps the question from appearing twice in the thread.
   messageId: z.uuid().optional(),
 });
@@ -26,21 +29,26 @@ export async function routes(app) {
   const model = createModelClient(settings.ai, log);
   const countModelCall = app.createRateLimit(MODEL_ALLOWANCE);
 
-  async function replyTo(request) {
-    const { user, body: asked } = request;
-    if (soundsLikeEmergency(asked.message) && !hasPaidAccess(user, settings, clock.now())) {
-      return { text: urgentAdvice(asked.locale), emergency: true, isAI: false, foods: [] };
+  async function answerFor({ user, body: asked }) {
+    const today = asked.today ?? calendarOf(await readRecord(db, user.id, 'Profile', PROFILE_ID), clock.now()).today;
+    return answerQuestion({ ...asked, today });
+  }
+
+  async function replyTo(request, builtIn) {
+    const { text, emergency, help, foods, topic } = builtIn;
+    if (help && !hasPaidAccess(request.user, settings, clock.now())) {
+      return { text: help, emergency, isAI: false, foods: [] };
     }
     await requirePaid(request);
-    const builtIn = answerQuestion(asked);
     const asksModel = model && !builtIn.fixed && !(await countModelCall(request)).isExceeded;
-    const worded = asksModel ? await wordedByModel(model, asked, builtIn) : null;
-    return { text: worded ?? builtIn.text, emergency: builtIn.emergency, isAI: worded !== null, foods: builtIn.foods };
+    const worded = asksModel ? await wordedByModel(model, request.body, builtIn) : null;
+    return { text: worded ?? text, emergency, isAI: worded !== null, foods, topic };
   }
 
   app.post('/assistant', { schema: { body } }, async (request) => {
     const { message, messageId = newRowId() } = request.body;
-    const reply = await replyTo(request);
+    const builtIn = await answerFor(request);
+    const reply = await replyTo(request, builtIn);
     const { text, emergency, isAI } = reply;
     const now = clock.now();
     const thread = [
@@ -56,7 +64,7 @@ export async function routes(app) {
       await writeServerRows(db, request.user.id, thread, now);
     } catch (error) {
       // Urgent advice matters more than its copy in the thread.
-      if (!emergency) throw error;
+      if (!builtIn.help) throw error;
     }
     return reply;
   });

@@ -1,5 +1,6 @@
 import { recentDays } from '#core/assistant/context.js';
-import { RATING_OF_VERDICT, foodName, itemName, verdictsByFood } from '#core/foods/index.js';
+import { RATING_OF_VERDICT, itemName, verdictsByFood } from '#core/foods/index.js';
+import { nameOfFood } from '#core/meals/ownFoods.js';
 
 // Ollama silently drops whatever overflows its context, which is 4,096 tokens unless it is told otherwise.
 const FOODS_PER_DAY = 15;
@@ -25,12 +26,12 @@ function dayLine({ date, log, meals, symptoms }) {
 }
 
 /** The user's profile, tolerances and last 14 days for a prompt. JSON keeps their own words apart from the orders. */
-export function briefing({ locale, profile, tolerances, logs }) {
+export function briefing({ locale, profile, tolerances, ownFoods, logs }) {
   const verdicts = [...verdictsByFood(tolerances)];
   const rated = Object.entries(RATING_OF_VERDICT).map(([verdict, rating]) => [
     rating,
     verdicts
-      .flatMap(([id, own]) => (own === verdict ? foodName(id, 'en') : []))
+      .flatMap(([id, own]) => (own === verdict ? nameOfFood(id, 'en', ownFoods) : []))
       .slice(0, FOODS_PER_RATING)
       .join(', '),
   ]);

@@ -1,6 +1,15 @@
 export default {
   urgentExtra:
     'Wurde dir ein Adrenalin-Pen verschrieben, nutze ihn wie ärztlich besprochen. Warte hier nicht auf eine Antwort.',
+  whenToCall:
+    'Wenn du oder jemand bei dir schwer atmen, schlucken oder sprechen kann, anschwillt, der Ohnmacht nahe ist oder es schnell schlimmer wird, ruf jetzt die 112 (EU) oder den örtlichen Notruf an.',
+  guarded: {
+    unknown: 'Das Wort „{{word}}“ kenne ich nicht.',
+    askAgain:
+      'Wenn alles in Ordnung ist und du eine Bewertung möchtest, frag nur nach dem Lebensmittel, etwa „{{food}}?“',
+    ideas: 'Wenn nichts davon zutrifft, hier ein paar Ideen:',
+    foods: 'Wenn nichts davon zutrifft, kommt infrage: {{foods}}.',
+  },
   rating: {
     safe: '{{name}}: für dich als verträglich eingestuft.',
     moderate: '{{name}}: für dich als mäßig eingestuft, bleib also bei einer kleinen Portion.',
@@ -20,9 +29,8 @@ export default {
     'Räuchern, Pökeln, Einlegen, Trocknen und Konservieren erhöhen meist den Histamingehalt. Diese Form steht nicht in der Liste, sie ist also unbewertet. Das Folgende gilt für das unbehandelte Lebensmittel.',
   ratedFresh: 'Das Folgende gilt für das frisch Zubereitete.',
   caution: {
-    symptoms: 'Wenn es dir gerade so geht und es stark ist oder schlimmer wird, hol dir sofort ärztliche Hilfe.',
     reaction:
-      'Du kannst auf ein Lebensmittel reagieren, egal wie es bewertet ist. Trag Mahlzeit und Symptom ein, und hol dir ärztliche Hilfe, wenn es stark ist oder schlimmer wird.',
+      'Du kannst auf ein Lebensmittel reagieren, egal wie es bewertet ist. Trag Mahlzeit und Symptom ein, und sag in deiner Praxis Bescheid, wenn es stark oder neu ist.',
     onlyHistamine:
       'Die Bewertungen betreffen nur Histamin. Über Rohes oder Verdorbenes, Schwangerschaft oder Kinder sagen sie nichts: Frag dazu in deiner Praxis nach.',
   },
@@ -36,7 +44,6 @@ export default {
   journal: {
     eaten_one: 'Du hast es an {{count}} der letzten 14 Tage eingetragen.',
     eaten_other: 'Du hast es an {{count}} der letzten 14 Tage eingetragen.',
-    finding: 'Aus deinem Tagebuch seit dem {{date}} – {{finding}}',
   },
   instead: {
     some: 'Stattdessen kommt infrage: {{foods}}.',
@@ -56,11 +63,35 @@ export default {
     none: 'An keinem gab es ein Symptom ab Stärke 4.',
     some_one: '{{count}} war ein schlechter Tag, mit einem Symptom ab Stärke 4 ({{dates}}).',
     some_other: '{{count}} waren schlechte Tage, mit einem Symptom ab Stärke 4 ({{dates}}).',
-    noPattern:
-      'Bisher hebt sich in deinem Tagebuch nichts vom Zufall ab. Die Einblicke zeigen die Zahlen und was helfen würde.',
-    standingOut: 'In deinem Tagebuch seit dem {{date}} fällt auf:',
+  },
+  day: {
+    nothing: 'Für {{date}} steht nichts in deinem Tagebuch.',
+    symptoms: 'Am {{date}} hast du eingetragen:',
+    noSymptoms: 'Am {{date}} hast du kein Symptom eingetragen.',
+    symptom: '{{name}}, {{level}} von 5 ({{time}})',
+    about: 'etwa {{time}}',
+    meals: 'Deine Mahlzeiten:',
+    mealsBefore: 'Mahlzeiten in den 24 Stunden vor dem stärksten Symptom:',
+    noMeals: 'In den 24 Stunden vor dem stärksten Symptom ist keine Mahlzeit eingetragen.',
+    avoid: '{{name}} (meiden)',
+    sleepHours: 'Schlaf in Stunden: {{value}}.',
+    stress: 'Stress: {{value}} von 5.',
+    period: 'Du hattest deine Periode.',
+    noProof: 'Ein einzelner Tag zeigt keine Ursache.',
+  },
+  figures: {
+    standingOut: 'Seit dem {{date}} fällt auf:',
+    amongFoods: 'Von den Lebensmitteln oben fällt seit dem {{date}} auf:',
+    onDay: 'Von dem, was an diesem Tag vorkam, fällt seit dem {{date}} auf:',
+    compared: 'Seit dem {{date}}:',
+    nothing: 'Seit dem {{date}} hebt sich nichts vom Zufall ab.',
     noProof:
       'Das sind Zählungen, keine Ursachen. Ein Wiedereinführungstest oder deine Ärztin oder dein Arzt kann mehr sagen.',
+    recorded: 'An diesem Tag außerdem eingetragen:',
+    toTest: 'Als Nächstes lohnt ein Test mit: {{name}}. {{reason}}',
+    nothingToTest:
+      'Im Moment gibt es keinen Vorschlag. Dafür braucht es 14 erfasste und ein paar ruhige Tage, und es darf kein Test und keine strenge Phase laufen.',
+    noChange: 'Ich habe keine Diätphase und kein Medikament dieses Namens zum Vergleichen gefunden.',
   },
   tolerances: {
     own: 'Deine persönlichen Verträglichkeiten.',
@@ -75,7 +106,8 @@ export default {
     dinner: 'Zum Abendessen, alles für dich als verträglich eingestuft:',
     snack: 'Für zwischendurch, alles für dich als verträglich eingestuft:',
     fresh: 'Bereite es frisch zu, denn beim Stehen bildet sich Histamin.',
-    none: 'Dafür habe ich nichts gefunden, das für dich als verträglich gilt. Eine Ernährungsberatung kann helfen, abwechslungsreich zu essen.',
+    none: 'Dafür habe ich nichts gefunden, das zu dir passt. Eine Ernährungsberatung kann helfen, abwechslungsreich zu essen.',
+    noMore: 'Das waren alle meine Ideen. Unter „Lebensmittel“ findest du mehr Auswahl.',
   },
   topic: {
     crisis:
@@ -83,14 +115,14 @@ export default {
     allergy:
       'Eine Histamin-Bewertung sagt nichts über Allergien. Iss und teste nichts, wogegen du allergisch bist, und frag in deiner Praxis nach verwandten Lebensmitteln. Trag deine Allergien unter „Arzttermin vorbereiten“, „Über dich“ ein, dann warne ich davor und schlage sie nicht vor.',
     unwell:
-      'Es tut mir leid, dass es dir nicht gut geht. Beschwerden kann ich nicht behandeln: Halte dich an den ärztlichen Plan und ruf in deiner Praxis an, wenn sie stark oder neu sind oder schlimmer werden. $t(terms:urgentCare)',
+      'Es tut mir leid, dass es dir nicht gut geht. Beschwerden kann ich nicht behandeln: Halte dich an den ärztlichen Plan und ruf in deiner Praxis an, wenn sie stark oder neu sind oder schlimmer werden.',
     diet: 'Eine strenge Diät sollte kurz sein und begleitet werden. Wenn du nur noch wenig verträgst oder abnimmst, geh bald in deine Praxis oder zur Ernährungsberatung. Mit Wiedereinführungen gewinnst du Lebensmittel einzeln zurück.',
     reintroduce:
       'Öffne das Lebensmittel und wähle „Wiedereinführung starten“. Du probierst 3 bis 7 Tage lang eine kleine Portion und trägst täglich ein, wie es war. Teste zu Hause nie etwas, worauf du schwer oder allergisch reagiert hast.',
     lookUp:
       'Unter „Heute“ stehen die Mahlzeiten jedes Tages: Blättere mit den Pfeilen zurück oder tippe auf die Lupe, um ein Lebensmittel zu suchen.',
     medical:
-      'Ich kann keine Diagnose stellen und nicht zu Medikamenten oder Nahrungsergänzung raten. Bitte frag in deiner Praxis oder Apotheke. „Arzttermin vorbereiten“ macht aus deinem Tagebuch eine Übersicht mit Fragen. $t(terms:urgentCare)',
+      'Ich kann keine Diagnose stellen und nicht zu Medikamenten oder Nahrungsergänzung raten. Bitte frag in deiner Praxis oder Apotheke. „Arzttermin vorbereiten“ macht aus deinem Tagebuch eine Übersicht mit Fragen.',
     leftovers:
       'Beim Stehen bildet sich Histamin, vor allem in Fisch und Fleisch, und Aufwärmen entfernt es nicht. Kühle Reste sofort ab, friere sie ein und taue sie schnell auf.',
     restaurant:
@@ -98,7 +130,14 @@ export default {
     histamine:
       'Histamin ist ein Botenstoff deines Körpers und entsteht auch in gereiften, fermentierten und gelagerten Lebensmitteln. Das Enzym DAO baut es im Darm ab; bei MCAS setzen Mastzellen es zu leicht frei. Ob etwas davon auf dich zutrifft, lässt sich nur ärztlich klären.',
     thanks: 'Gern.',
+    standsOut: 'Die Einblicke betrachten dein Tagebuch über längere Zeit und zeigen, was sich vom Zufall abhebt.',
+    factor:
+      'Menschen reagieren nicht nur auf Essen: Viele berichten von Hitze, Kälte, Stress, Sport, wenig Schlaf oder ihrem Zyklus. Trag es täglich ein, dann vergleichen die Einblicke deine Tage mit und ohne.',
+    nextTest:
+      'Die Einblicke schlagen ein Lebensmittel zum Testen vor, sobald dein Tagebuch dafür reicht. Teste zu Hause nie etwas, worauf du schwer reagiert hast.',
+    change:
+      'Dein Tagebuch kann die Tage vor und seit dem Beginn einer Diätphase oder eines Medikaments vergleichen. Das zeigt, was sich geändert hat, aber nicht warum. Besprich es in deiner Praxis, bevor du ein Medikament änderst.',
     unknown:
-      'Das kann ich nicht beantworten. Ich kann dir sagen, ob ein Lebensmittel zu dir passt und warum, was stattdessen geht, was du zu einer Mahlzeit essen kannst und was vor deinen schlechten Tagen war. Zu Beschwerden und Medikamenten frag bitte in deiner Praxis. $t(terms:urgentCare)',
+      'Das habe ich nicht verstanden. Ich kann dir sagen, ob ein Lebensmittel zu dir passt, was stattdessen geht, was du zu einer Mahlzeit essen kannst, was vor einem schlechten Tag war, was auffällt und was du als Nächstes testen kannst. Zu Beschwerden und Medikamenten frag bitte in deiner Praxis.',
   },
 };

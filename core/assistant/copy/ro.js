@@ -1,6 +1,14 @@
 export default {
   urgentExtra:
     'Dacă ți s-a prescris un autoinjector cu adrenalină, folosește-l cum ți-a spus medicul. Nu aștepta un răspuns aici.',
+  whenToCall:
+    'Dacă tu sau cineva de lângă tine respiră, înghite ori vorbește greu, se umflă, simte că leșină sau se simte tot mai rău, sună acum la 112 (în UE) sau la numărul local de urgență.',
+  guarded: {
+    unknown: 'Nu cunosc cuvântul „{{word}}”.',
+    askAgain: 'Dacă totul este în regulă și vrei o evaluare, întreabă doar despre aliment, de exemplu „{{food}}?”',
+    ideas: 'Dacă nu este cazul, iată câteva idei:',
+    foods: 'Dacă nu este cazul, poți încerca: {{foods}}.',
+  },
   rating: {
     safe: '{{name}}: evaluarea pentru tine este „sigur”.',
     moderate: '{{name}}: evaluarea pentru tine este „moderat”, deci rămâi la o porție mică.',
@@ -19,12 +27,10 @@ export default {
     'Afumarea, maturarea, murarea, uscarea și conservarea cresc de obicei histamina. Lista nu are această formă, deci consider-o neevaluată. Ce urmează este despre alimentul simplu.',
   ratedFresh: 'Ce urmează este despre alimentul proaspăt gătit.',
   caution: {
-    symptoms:
-      'Dacă te simți așa acum și simptomele sunt puternice sau se agravează, cere ajutor medical fără să aștepți.',
     reaction:
-      'Poți reacționa la un aliment indiferent de evaluarea lui. Notează masa și simptomul, iar dacă este puternic sau se agravează, cere ajutor medical.',
+      'Poți reacționa la un aliment indiferent de evaluarea lui. Notează masa și simptomul, iar dacă este puternic sau nou, spune-i medicului.',
     onlyHistamine:
-      'Evaluările privesc doar histamina. Nu spun nimic despre alimente crude ori alterate și nici despre ce este sigur în sarcină sau pentru un copil: pentru acestea, întreabă medicul.',
+      'Evaluările privesc doar histamina. Nu spun nimic despre alimente crude ori alterate, despre sarcină sau despre copii: pentru acestea, întreabă medicul.',
   },
   group: { safe: 'Sigur: {{foods}}.', moderate: 'Moderat: {{foods}}.', avoid: 'De evitat: {{foods}}.' },
   reason: {
@@ -37,7 +43,6 @@ export default {
     eaten_one: 'Apare în jurnalul tău în {{count}} din ultimele 14 zile.',
     eaten_few: 'Apare în jurnalul tău în {{count}} din ultimele 14 zile.',
     eaten_other: 'Apare în jurnalul tău în {{count}} din ultimele 14 zile.',
-    finding: 'Din jurnalul tău, începând cu {{date}} – {{finding}}',
   },
   instead: {
     some: 'Poți încerca în schimb: {{foods}}.',
@@ -59,10 +64,34 @@ export default {
     some_one: 'A fost {{count}} zi proastă, cu un simptom de 4 sau mai mult ({{dates}}).',
     some_few: 'Au fost {{count}} zile proaste, cu un simptom de 4 sau mai mult ({{dates}}).',
     some_other: 'Au fost {{count}} de zile proaste, cu un simptom de 4 sau mai mult ({{dates}}).',
-    noPattern:
-      'Deocamdată nimic din jurnalul tău nu se deosebește de întâmplare. În „Tipare” vezi cifrele și ce ar ajuta.',
-    standingOut: 'În jurnalul tău, începând cu {{date}}, iese în evidență:',
+  },
+  day: {
+    nothing: 'Jurnalul tău nu are nimic pentru {{date}}.',
+    symptoms: 'În ziua de {{date}} ai notat:',
+    noSymptoms: 'În ziua de {{date}} nu ai notat niciun simptom.',
+    symptom: '{{name}}, {{level}} din 5 ({{time}})',
+    about: 'pe la {{time}}',
+    meals: 'Mesele tale:',
+    mealsBefore: 'Mesele din cele 24 de ore dinaintea celui mai puternic simptom:',
+    noMeals: 'Nu este notată nicio masă în cele 24 de ore dinaintea celui mai puternic simptom.',
+    avoid: '{{name}} (de evitat)',
+    sleepHours: 'Ore de somn: {{value}}.',
+    stress: 'Stres: {{value}} din 5.',
+    period: 'Ai fost la menstruație.',
+    noProof: 'O singură zi nu arată o cauză.',
+  },
+  figures: {
+    standingOut: 'Începând cu {{date}}, iese în evidență:',
+    amongFoods: 'Dintre alimentele de mai sus, începând cu {{date}} iese în evidență:',
+    onDay: 'Din ce a fost în acea zi, începând cu {{date}} iese în evidență:',
+    compared: 'Începând cu {{date}}:',
+    nothing: 'Începând cu {{date}}, nimic nu se deosebește de întâmplare.',
     noProof: 'Aceste cifre nu arată o cauză. Un test de reintroducere sau medicul tău îți poate spune mai mult.',
+    recorded: 'În acea zi ai mai notat:',
+    toTest: 'Merită testat în continuare: {{name}}. {{reason}}',
+    nothingToTest:
+      'Acum nu am un aliment de propus. Este nevoie de 14 zile notate, de câteva zile liniștite și să nu fie în curs un test sau o fază strictă.',
+    noChange: 'Nu am găsit o fază de dietă sau un medicament cu acest nume pe care să le compar.',
   },
   tolerances: {
     own: 'Toleranțele tale personale.',
@@ -77,7 +106,8 @@ export default {
     dinner: 'La cină, doar cu alimente sigure pentru tine:',
     snack: 'Ca gustare, doar cu alimente sigure pentru tine:',
     fresh: 'Pregătește totul proaspăt, fiindcă histamina se acumulează la păstrare.',
-    none: 'Nu am găsit nimic potrivit care să fie sigur pentru tine. Un dietetician te poate ajuta să mănânci variat.',
+    none: 'Nu am găsit nimic care să ți se potrivească. Un dietetician te poate ajuta să mănânci variat.',
+    noMore: 'Acestea au fost toate ideile mele. În „Alimente” găsești mai multe din care să alegi.',
   },
   topic: {
     crisis:
@@ -85,13 +115,13 @@ export default {
     allergy:
       'Evaluarea pentru histamină nu spune nimic despre alergii. Nu mânca și nu testa un aliment la care ai alergie și întreabă medicul despre cele înrudite. Trece-ți alergiile în „Pregătire pentru medic”, la „Despre tine”, iar eu te voi avertiza și nu ți le voi propune.',
     unwell:
-      'Îmi pare rău că nu te simți bine. Nu pot trata simptome: urmează planul primit de la medic și sună-l dacă sunt puternice, noi sau se agravează. $t(terms:urgentCare)',
+      'Îmi pare rău că nu te simți bine. Nu pot trata simptome: urmează planul primit de la medic și sună-l dacă sunt puternice, noi sau se agravează.',
     diet: 'O dietă strictă se ține puțin timp și sub supraveghere. Dacă mănânci doar câteva alimente sau slăbești, mergi curând la medic ori la un dietetician. Reintroducerile te ajută să recâștigi alimente, unul câte unul.',
     reintroduce:
       'Deschide alimentul în „Alimente” și alege „Începe o reintroducere”. Încerci o porție mică timp de 3–7 zile și notezi zilnic cum a fost. Nu testa niciodată acasă un aliment care ți-a dat o reacție severă sau la care ai alergie.',
     lookUp: 'În „Azi” vezi mesele fiecărei zile: mergi înapoi cu săgețile sau atinge lupa ca să cauți un aliment.',
     medical:
-      'Nu pot pune un diagnostic și nu pot da sfaturi despre medicamente sau suplimente. Întreabă medicul sau farmacistul. Pregătirea pentru medic face din jurnalul tău un rezumat și o listă de întrebări. $t(terms:urgentCare)',
+      'Nu pot pune un diagnostic și nu pot da sfaturi despre medicamente sau suplimente. Întreabă medicul sau farmacistul. Pregătirea pentru medic face din jurnalul tău un rezumat și o listă de întrebări.',
     leftovers:
       'Histamina se acumulează în mâncarea păstrată, mai ales în pește și carne, iar reîncălzirea nu o îndepărtează. Răcește și congelează resturile imediat, apoi decongelează-le repede.',
     restaurant:
@@ -99,7 +129,14 @@ export default {
     histamine:
       'Histamina este un mesager produs de organism, care se acumulează și în alimentele maturate, fermentate sau păstrate mult. Enzima DAO o descompune în intestin; în MCAS, mastocitele o eliberează prea ușor. Doar un medic poate spune dacă este cazul tău.',
     thanks: 'Cu plăcere.',
+    standsOut: 'În „Tipare” vezi ce se deosebește de întâmplare, pe o perioadă mai lungă din jurnal.',
+    factor:
+      'Oamenii nu reacționează doar la mâncare: mulți vorbesc despre căldură, frig, stres, efort, somn scurt sau ciclu. Notează zilnic, iar „Tipare” va compara zilele cu și fără.',
+    nextTest:
+      '„Tipare” îți propune un aliment de testat când jurnalul este suficient. Nu testa niciodată acasă un aliment care ți-a dat o reacție severă.',
+    change:
+      'Jurnalul poate compara zilele de dinainte și de după începutul unei faze de dietă sau al unui medicament. Asta arată ce s-a schimbat, nu și de ce, așa că discută cu medicul înainte să schimbi un medicament.',
     unknown:
-      'La asta nu pot răspunde. Îți pot spune dacă un aliment ți se potrivește și de ce, cu ce să-l înlocuiești, ce să mănânci la o masă și ce a precedat zilele tale proaste. Pentru simptome și medicamente, întreabă medicul. $t(terms:urgentCare)',
+      'Nu am înțeles. Îți pot spune dacă un aliment ți se potrivește, cu ce să-l înlocuiești, ce să mănânci la o masă, ce a precedat o zi proastă, ce iese în evidență și ce să testezi în continuare. Pentru simptome și medicamente, întreabă medicul.',
   },
 };

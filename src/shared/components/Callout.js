@@ -30,14 +30,17 @@ export function Callout({ tone = 'muted', icon, title, text, style, children }) 
   );
 }
 
+// A device that cannot place calls rejects, and the number stays on screen.
+const call = () => openURL('tel:112').catch(() => {});
+
+export const CallEmergency = (button) => <ActionButton compact icon={Phone} onPress={call} {...button} />;
+
 /** The fixed advice for an emergency sign. It needs no network and no subscription. */
 export function UrgentCare() {
   const { t } = useTranslation();
-  // A device that cannot place calls rejects, and the number stays on screen.
-  const call = () => openURL('tel:112').catch(() => {});
   return (
     <Callout tone="danger" title={t('urgentTitle')} text={t('terms:urgentCare')}>
-      <ActionButton compact variant="secondary" icon={Phone} label={t('callEmergency')} onPress={call} />
+      <CallEmergency variant="secondary" label={t('callEmergency')} />
     </Callout>
   );
 }

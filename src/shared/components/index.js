@@ -1,6 +1,6 @@
 export { ActionButton, RoundButton } from './ActionButton';
 export { AppText } from './AppText';
-export { Callout, UrgentCare } from './Callout';
+export { CallEmergency, Callout, UrgentCare } from './Callout';
 export { ChoiceChip } from './ChoiceChip';
 export { ChoiceGroup } from './ChoiceGroup';
 export { ClosedEditor } from './ClosedEditor';

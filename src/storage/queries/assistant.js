@@ -2,6 +2,8 @@ import { CONTEXT_DAYS, contextOf } from '#core/assistant/sharedFields.js';
 import { localDate, shiftDate } from '#core/basics/dates.js';
 import { byField } from '#core/journal/days.js';
 
+export const figuresKey = (replyId) => `assistantFigures/${replyId}`;
+
 /** What a question or a menu scan carries. */
 export async function readContext(store, locale) {
   const today = localDate();

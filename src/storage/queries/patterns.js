@@ -1,12 +1,10 @@
-import { standingOutIn } from '#core/assistant/findings.js';
 import { createPacer } from '#core/backup/pacing.js';
-import { localDate, shiftDate } from '#core/basics/dates.js';
+import { shiftDate } from '#core/basics/dates.js';
 import { byField } from '#core/journal/days.js';
 import { needsUrgentCare } from '#core/journal/symptomChoices.js';
-import { PATTERN_LOOKBACK_DAYS, findPatternsAtPace, foodHistory, openingRange } from '#core/patterns/index.js';
+import { PATTERN_LOOKBACK_DAYS, findPatternsAtPace, foodHistory } from '#core/patterns/index.js';
 import { reportStats } from '#core/reports/stats.js';
 import { IN_LIST } from '../rows.js';
-import { readFirstDate } from './journal.js';
 
 /** Years of rows in one answer would hold up the screen while they are unpacked. */
 const DAYS_A_READ = 140;
@@ -52,9 +50,3 @@ export async function readReport(store, range, locale) {
 
 export const readFoodHistory = async (store, range, foodId) =>
   foodHistory(await readJournalForRange(store, range), range, foodId, createPacer());
-
-/** What Insights opens with, for a question to the assistant. */
-export async function readStandingOut(store, locale) {
-  const range = openingRange(await readFirstDate(store), localDate());
-  return standingOutIn(await readPatterns(store, range), range.from, locale);
-}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Tag, UrgentCare } from '@/shared/components';
 import { corners, space, themedStyles, tintOf } from '@/shared/theme';
+import { JournalFigures, Paragraphs } from './JournalFigures';
 
 export function QuestionBubble({ text }) {
   const { t } = useTranslation('assistant');
@@ -14,7 +15,7 @@ export function QuestionBubble({ text }) {
   );
 }
 
-export function AnswerBubble({ text, emergency, isAI }) {
+export function AnswerBubble({ id, text, emergency, isAI }) {
   const { t } = useTranslation('assistant');
   const styles = useStyles();
   // The alarm at the top already says the first paragraph of an urgent reply.
@@ -22,11 +23,8 @@ export function AnswerBubble({ text, emergency, isAI }) {
   return (
     <View role="group" aria-label={t('answer')} style={styles.answer}>
       {emergency ? <UrgentCare /> : null}
-      {paragraphs.map((paragraph, index) => (
-        <AppText key={index} selectable>
-          {paragraph}
-        </AppText>
-      ))}
+      <Paragraphs texts={paragraphs} />
+      <JournalFigures replyId={id} />
       <Tag icon={Info} label={t(isAI ? 'guidanceAI' : 'guidance')} style={styles.label} />
     </View>
   );

@@ -7,7 +7,7 @@ import { AnswerBubble, QuestionBubble } from './ChatBubble';
 import { OpenQuestion } from './OpenQuestion';
 
 const bubbleFor = ({ id, role, ...message }) =>
-  role === 'user' ? <QuestionBubble key={id} text={message.text} /> : <AnswerBubble key={id} {...message} />;
+  role === 'user' ? <QuestionBubble key={id} text={message.text} /> : <AnswerBubble key={id} id={id} {...message} />;
 
 /** Scrolls the latest question to the top whenever that exchange changes, so a long answer is read from its start. */
 export function Thread({ chat, online, scrollRef }) {
@@ -39,7 +39,7 @@ export function Thread({ chat, online, scrollRef }) {
             question={open}
             online={online}
             waiting={chat.waiting}
-            failure={chat.failure}
+            error={chat.error}
             onRetry={chat.retry}
           />
         )}

@@ -1,11 +1,15 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { replyIdOf } from '#core/assistant/context.js';
+import { localDate } from '#core/basics/dates.js';
 import { newRowId } from '#core/sync/changes.js';
+import { useCall } from '@/features/account';
 import { api, errorCodeOf } from '@/shared/api';
 import { useFormats } from '@/shared/hooks';
+import { showNotice } from '@/shared/notices';
 import { useDraft, useLive, useStore } from '@/storage';
 import { readContext, readThread } from '@/storage/queries/assistant';
-import { readStandingOut } from '@/storage/queries/patterns';
+import { addFigures } from '@/storage/queries/assistantFigures';
 import { useSyncNow } from '@/sync';
 
 const TIMEOUT_MS = 30_000;
@@ -28,43 +32,42 @@ function useThread() {
 
 /** `open` is the question that has no answer yet. Like the typed text, it outlives the app being closed. */
 export function useConversation() {
+  const { t } = useTranslation('assistant');
   const store = useStore();
   const syncNow = useSyncNow();
   const { locale } = useFormats();
   const { messages, showEarlier, append } = useThread();
   const { draft, update } = useDraft('assistant', NOTHING_TYPED);
-  const [{ waiting, failure }, setCall] = useState({ waiting: false });
-  const calling = useRef(false);
+  const call = useCall();
 
-  async function send(question, typed = draft.typed) {
-    if (calling.current) return;
-    calling.current = true;
-    update({ open: question, typed });
-    setCall({ waiting: true });
+  async function replyTo({ id, text }) {
+    const body = {
+      ...(await readContext(store, locale)),
+      today: localDate(),
+      message: text,
+      messageId: id,
+      previousMessages: messages.flatMap((message) => (message.role === 'user' ? message.text : [])).slice(-3),
+    };
     try {
-      const { data } = await api.post(
-        '/assistant',
-        {
-          ...(await readContext(store, locale)),
-          standingOut: await readStandingOut(store, locale),
-          message: question.text,
-          messageId: question.id,
-          previousMessages: messages.flatMap(({ role, text }) => (role === 'user' ? text : [])).slice(-3),
-        },
-        { timeout: TIMEOUT_MS },
-      );
-      append({ ...question, role: 'user' }, { ...data, id: replyIdOf(question.id), role: 'assistant' });
-      update({ open: null });
-      setCall({ waiting: false });
-      syncNow();
+      const { data } = await api.post('/assistant', body, { timeout: TIMEOUT_MS });
+      return { ...data, id: replyIdOf(id), role: 'assistant' };
     } catch (error) {
-      setCall({ waiting: false, failure: error });
       // A sync learns that the trial is over, which brings up the paywall, or that the device is offline.
       if (errorCodeOf(error) !== 'timeout') syncNow();
-    } finally {
-      calling.current = false;
+      throw error;
     }
   }
+
+  const send = (question, typed = draft.typed) =>
+    call.run(async () => {
+      update({ open: question, typed });
+      const reply = await replyTo(question);
+      append({ ...question, role: 'user' }, reply);
+      update({ open: null });
+      syncNow();
+      // A long journal takes a while, and neither the reply nor the next question waits for it.
+      addFigures(store, reply, question.text, locale).catch(() => showNotice({ message: t('noFigures') }));
+    });
 
   const open = draft?.open && !messages?.some(({ id }) => id === draft.open.id) ? draft.open : null;
   return {
@@ -72,8 +75,8 @@ export function useConversation() {
     messages,
     showEarlier,
     open,
-    waiting,
-    failure,
+    waiting: call.busy,
+    error: call.error,
     typed: draft?.typed ?? '',
     type: (typed) => update({ typed }),
     ask: (text) => send({ id: newRowId(), text }),

@@ -2,8 +2,9 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { PaidGate, useEntitlement } from '@/features/subscription';
-import { AppText, Callout, ListRow, Page, RowGroup, Spinner } from '@/shared/components';
+import { AppText, CallEmergency, Callout, ListRow, Page, RowGroup, Spinner } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { useSyncStatus } from '@/sync';
 import { QuestionField } from '../components/QuestionField';
@@ -38,14 +39,19 @@ export function AssistantScreen(screen) {
   }, [online, paid, chat.ready]);
 
   const started = chat.open || chat.messages?.length > 0;
-  const footer = paid && chat.ready && (
-    <QuestionField
-      typed={chat.typed}
-      online={online}
-      waiting={chat.waiting}
-      onType={chat.type}
-      onSend={chat.askTyped}
-    />
+  const footer = (
+    <View>
+      <CallEmergency variant="quiet" label={t('call')} />
+      {paid && chat.ready && (
+        <QuestionField
+          typed={chat.typed}
+          online={online}
+          waiting={chat.waiting}
+          onType={chat.type}
+          onSend={chat.askTyped}
+        />
+      )}
+    </View>
   );
   return (
     <Page

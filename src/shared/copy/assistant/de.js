@@ -1,6 +1,9 @@
 export default {
   title: 'Assistent',
-  intro: 'Antworten aus deinen Verträglichkeiten und den letzten 14 Tagen deines Tagebuchs.',
+  intro: 'Antworten aus deinen Verträglichkeiten und deinem Tagebuch.',
+  call: 'Notfall? 112 anrufen',
+  fromJournal: 'Aus deinem Tagebuch',
+  noFigures: 'Die Zahlen aus deinem Tagebuch ließen sich nicht ergänzen. Du findest sie auch in den Einblicken.',
   yourQuestion: 'Deine Frage',
   answer: 'Antwort',
   placeholder: 'Frag nach einem Lebensmittel',

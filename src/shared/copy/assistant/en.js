@@ -1,6 +1,9 @@
 export default {
   title: 'Assistant',
-  intro: 'Answers from your own tolerances and the last 14 days of your journal.',
+  intro: 'Answers from your own tolerances and your journal.',
+  call: 'Emergency? Call 112',
+  fromJournal: 'From your journal',
+  noFigures: 'The figures from your journal could not be added. Insights has them too.',
   yourQuestion: 'Your question',
   answer: 'Answer',
   placeholder: 'Ask about a food',

@@ -1,6 +1,9 @@
 export default {
   title: 'Asistent',
-  intro: 'Răspunsuri pe baza toleranțelor tale și a ultimelor 14 zile din jurnal.',
+  intro: 'Răspunsuri pe baza toleranțelor tale și a jurnalului tău.',
+  call: 'Urgență? Sună la 112',
+  fromJournal: 'Din jurnalul tău',
+  noFigures: 'Cifrele din jurnal nu au putut fi adăugate. Le găsești și în „Tipare”.',
   yourQuestion: 'Întrebarea ta',
   answer: 'Răspuns',
   placeholder: 'Întreabă despre un aliment',
