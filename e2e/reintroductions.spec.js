@@ -32,7 +32,7 @@ async function checkIn(page, reaction) {
   await page.getByRole('radio', { name: 'Yes' }).click();
   await scaleStep(page, 'Reaction', reaction).click();
   await button(page, 'Save check-in').click();
-  await page.getByText(`Eaten, reaction ${reaction} of 5`).waitFor();
+  await card(page, 'Check-ins and symptoms').getByText(`Eaten, reaction ${reaction} of 5`).waitFor();
 }
 
 test('acceptance 5: Reintroduction', async ({ account, openDevice }) => {
@@ -79,7 +79,7 @@ test('acceptance 6: One active test', async ({ account, openDevice }) => {
   await expect.poll(() => onServer(account, 'Reintroduction')).toMatchObject([{ foodId: 'tomato' }]);
 });
 
-test('a missed day keeps its draft, a strong reaction offers to stop, and stopping sets no tolerance', async ({
+test('a missed day keeps its draft, a strong reaction offers to stop, and stopping offers the tolerance', async ({
   account,
   openDevice,
 }) => {
@@ -96,13 +96,44 @@ test('a missed day keeps its draft, a strong reaction offers to stop, and stoppi
   await expectNothingSpills(page);
   await button(page, 'Stop the test').click();
   await button(page, 'Abandon test').click();
-  await expect(card(page, 'Past tests')).toContainText('Abandoned');
+  await expect(page.getByText('Mark Spinach as a reaction?')).toBeVisible();
+  await expectNothingSpills(page);
   await expectAccessible(page);
   await expect.poll(() => onServer(account, 'Reintroduction')).toMatchObject([{ status: 'abandoned' }]);
   await expect
     .poll(() => onServer(account, 'ReintroCheck'))
     .toMatchObject([{ dayIndex: 0, reaction: 4, note: 'Hives by noon' }]);
   expect(await onServer(account, 'Tolerance')).toEqual([]);
+
+  await button(page, 'Mark as a reaction').click();
+  await expect.poll(() => onServer(account, 'Tolerance')).toMatchObject([{ foodId: 'spinach', verdict: 'reaction' }]);
+  await button(page, 'Open the food’s page').click();
+  await expect(card(page, 'Your tests')).toContainText('worst reaction 4 of 5');
+});
+
+const begunYesterday = (reaction) => ({
+  Reintroduction: [{ id: 'test', foodId: 'tomato', startDate: shiftDate(TODAY, -1), days: 3, status: 'active' }],
+  ReintroCheck: [{ id: 'test/0', reintroductionId: 'test', dayIndex: 0, ate: true, reaction }],
+});
+
+test('the night’s symptoms stand beside a check-in, and the test can be read and ended after the trial', async ({
+  account,
+  openDevice,
+}) => {
+  const Symptom = [{ id: 'night', dayLogId: TODAY, type: 'hives', intensity: 3, onset: '02:30' }];
+  await seed(account, { ...begunYesterday(0), Symptom });
+  await account.request('POST', '/billing/receipt', { store: 'local', receipt: 'expired' });
+  const page = await openDevice(account, { now: noonIn(2) });
+  await button(page, /^Now testing/).click();
+  const firstDay = card(page, 'Check-ins and symptoms').getByRole('button').first();
+  const told = /reaction 0 of 5The night after: Hives \(3\/5, 02:30\)/;
+  await expect(firstDay).toHaveText(told);
+
+  await page.getByRole('radio', { name: 'Moderate' }).click();
+  await button(page, 'Save verdict').click();
+  await expect(page.getByText(/Reintroductions need a subscription/)).toBeVisible();
+  await card(page, 'Past tests').getByRole('button').click();
+  await expect(firstDay).toHaveText(told);
 });
 
 test('when another device started a test meanwhile, the user picks the one to keep', async ({

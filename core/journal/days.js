@@ -1,4 +1,5 @@
 import { shiftDate } from '../basics/dates.js';
+import { checkInsOf } from '../reintroductions/checkIns.js';
 import { TABLES, TABLE_NAMES, childTablesOf } from '../schema/tables.js';
 import { laterDaysOf, symptomsOn } from './lasting.js';
 
@@ -11,6 +12,7 @@ import { laterDaysOf, symptomsOn } from './lasting.js';
  * @property {object[]} meals In time order, each with its `items`.
  * @property {object[]} symptoms In order of onset.
  * @property {object[]} [carried] Symptoms of earlier days that lasted into this one, if there are any.
+ * @property {import('../reintroductions/checkIns.js').CheckIn[]} [checkIns] Of reintroductions, if there are any.
  * @property {object[]} factorValues A value whose `present` is null was cleared, and is not recorded.
  * @property {object[]} doses In time order.
  */
@@ -19,7 +21,7 @@ import { laterDaysOf, symptomsOn } from './lasting.js';
  * What patterns, reports and the doctor's summary are worked out from.
  * @typedef {object} Journal
  * @property {object} profile
- * @property {Day[]} days In date order, only dates that have a row or a carried symptom.
+ * @property {Day[]} days In date order, only dates that have a row, a carried symptom or a check-in.
  * @property {object[]} factors Archived ones too.
  * @property {object[]} tolerances
  * @property {object[]} reintroductions Each with its `checks`.
@@ -34,6 +36,8 @@ export const JOURNAL_PARTS = TABLE_NAMES.filter((table) => isInJournal(table) &&
 
 export const DAY_TABLES = withChildren(DAY_PARTS);
 export const UNDATED_TABLES = withChildren(JOURNAL_PARTS);
+/** Every table that a Day is made from. */
+export const DAY_SOURCES = [...DAY_TABLES, ...withChildren(['Reintroduction'])];
 export const BAD_DAY_INTENSITY = 4;
 
 /** Orders records by a field, then by id, so that every device shows ties alike. */
@@ -91,6 +95,9 @@ export function assembleDays(records, { from, to } = {}) {
       (dayOn(shiftDate(symptom.dayLogId, later)).carried ??= []).push(symptom);
     }
   }
+  for (const test of withTheirChildren('Reintroduction', records)) {
+    for (const checkIn of checkInsOf(test)) (dayOn(checkIn.date).checkIns ??= []).push(checkIn);
+  }
   return [...days.values()].filter(({ date }) => !(date < from || date > to)).sort(byField('date'));
 }
 
@@ -108,6 +115,7 @@ export function assembleJournal(records, range) {
 /** A day whose values were all cleared again still has rows, but is not logged. */
 export const isLoggedDay = (day) =>
   day.carried?.length > 0 ||
+  day.checkIns?.length > 0 ||
   DAY_PARTS.some((table) => {
     const { list, single, logsDay = Boolean } = TABLES[table];
     return list ? day[list]?.some(logsDay) : day[single] && logsDay(day[single]);

@@ -1,3 +1,4 @@
+import { checkInsOf } from '../reintroductions/checkIns.js';
 import { TABLES, childTablesOf } from '../schema/tables.js';
 import { DAY_PARTS, JOURNAL_PARTS } from './days.js';
 import { laterDaysOf } from './lasting.js';
@@ -23,6 +24,13 @@ function mapParts(holder, tables, visit) {
   return mapped;
 }
 
+/** A day's check-in is a copy of its test's record, so it follows what became of that. */
+const asKeptIn = (tests, { id, reintroductionId }) =>
+  tests
+    .filter((test) => test.id === reintroductionId)
+    .flatMap(checkInsOf)
+    .filter((kept) => kept.id === id);
+
 /**
  * A copy of the journal in which every record has passed `visit`. An entry that loses all its children goes too.
  * @param {import('./days.js').Journal} journal
@@ -36,10 +44,12 @@ export function mapJournal(journal, visit) {
     if (!symptoms.has(record.id)) symptoms.set(record.id, visit(table, record));
     return symptoms.get(record.id);
   }
+  const undated = mapParts(journal, JOURNAL_PARTS, visit);
   function mapDay(day) {
     const mapped = mapParts(day, DAY_PARTS, visitOnce);
     if (day.carried) mapped.carried = day.carried.map((symptom) => visitOnce('Symptom', symptom)).filter(Boolean);
+    if (day.checkIns) mapped.checkIns = day.checkIns.flatMap((checkIn) => asKeptIn(undated.reintroductions, checkIn));
     return mapped;
   }
-  return { ...mapParts(journal, JOURNAL_PARTS, visit), days: journal.days.map(mapDay) };
+  return { ...undated, days: journal.days.map(mapDay) };
 }

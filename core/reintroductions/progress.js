@@ -1,5 +1,6 @@
 import { shiftDate } from '../basics/dates.js';
 import { byField } from '../journal/days.js';
+import { checkInsOf } from './checkIns.js';
 
 /**
  * A trial is a Reintroduction record with its `checks`.
@@ -11,10 +12,7 @@ import { byField } from '../journal/days.js';
  * @property {boolean} open Whether it takes a check-in: today does, also to correct one, and so does a missed day.
  */
 
-const STRONG_REACTION = 4;
-
-// Undoing a check-in leaves its row with no answers.
-const checkInsOf = ({ checks, days }) => checks.filter(({ ate, dayIndex }) => ate != null && dayIndex < days);
+export const STRONG_REACTION = 4;
 
 export const lastDateOf = ({ startDate, days }) => shiftDate(startDate, days - 1);
 
@@ -54,7 +52,6 @@ export function tallyOf(trial) {
   return {
     daysEaten: checkIns.filter(({ ate }) => ate).length,
     worstReaction,
-    strongReaction: worstReaction >= STRONG_REACTION,
   };
 }
 

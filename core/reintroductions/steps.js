@@ -11,8 +11,13 @@ export function startChanges(trials, { id, foodId, startDate, days }) {
 }
 
 export function checkInChanges(trial, dayIndex, { ate, reaction, note }, today) {
-  if (!trialDays(trial, today)[dayIndex]?.open) throw new Error('A check-in is only for today or a missed day.');
-  return [putRow('ReintroCheck', { reintroductionId: trial.id, dayIndex, ate, reaction, note: note?.trim() || null })];
+  const day = trialDays(trial, today)[dayIndex];
+  if (!day?.open) throw new Error('A check-in is only for today or a missed day.');
+  return [
+    putRow('ReintroCheck', { reintroductionId: trial.id, dayIndex, ate, reaction, note: note?.trim() || null }),
+    // The journal's first and last dates are read from these rows.
+    putRow('DayLog', { date: day.date }),
+  ];
 }
 
 export function verdictChanges(trial, verdict, today) {

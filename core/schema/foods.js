@@ -23,6 +23,7 @@ export const FOOD_TABLES = {
   Reintroduction: {
     list: 'reintroductions',
     orderBy: 'startDate',
+    indexes: [['startDate']],
     required: ['foodId', 'startDate', 'days', 'status'],
     together: ['status', 'verdict'],
     namedBy: ['foodId'],

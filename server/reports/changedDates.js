@@ -1,4 +1,6 @@
+import { datesBetween } from '#core/basics/dates.js';
 import { DAY_TABLES, UNDATED_TABLES } from '#core/journal/days.js';
+import { lastDateOf } from '#core/reintroductions/index.js';
 import { TABLES } from '#core/schema/tables.js';
 import { giveWay } from '../jobs/giveWay.js';
 import { anchorOf, rowKey, rowsByKey } from '../sync/rows.js';
@@ -56,6 +58,15 @@ function datesUsing(db, user, undated) {
   });
 }
 
+/** The days of the reintroductions that these rows are or belong to, or null if one was deleted. */
+async function datesOfTests(db, user, rows) {
+  const keys = rows.map(({ tableName, anchor }) =>
+    rowKey('Reintroduction', UNDATED_INPUTS[tableName].testIdIn(anchor)),
+  );
+  const tests = [...(await rowsByKey(db, user.id, keys)).values()].filter(Boolean).map(({ payload }) => payload);
+  return tests.every(Boolean) ? tests.flatMap((test) => datesBetween(test.startDate, lastDateOf(test))) : null;
+}
+
 /** Every date that has an entry. */
 export const loggedDates = async (db, user) => [...(await datesIn(db, 'syncRows', user, 0))];
 
@@ -65,10 +76,15 @@ export async function changedDates(db, user, head) {
     .where('tableName', 'in', UNDATED_TABLES)
     .distinct()
     .execute();
-  if (undated.some(({ tableName }) => !UNDATED_INPUTS[tableName]?.usedThrough)) return null;
+  const [used, ofTests] = ['usedThrough', 'testIdIn'].map((way) =>
+    undated.filter(({ tableName }) => UNDATED_INPUTS[tableName]?.[way]),
+  );
+  const testDates = await datesOfTests(db, user, ofTests);
+  if (!testDates || used.length + ofTests.length < undated.length) return null;
   return [
+    ...testDates,
     ...(await datesIn(db, 'syncRows', user, head)),
     ...(await datesIn(db, 'replacedRows', user, head)),
-    ...(undated.length > 0 ? await datesUsing(db, user, undated) : []),
+    ...(used.length > 0 ? await datesUsing(db, user, used) : []),
   ];
 }

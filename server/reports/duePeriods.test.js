@@ -75,10 +75,13 @@ onEachDatabase('the reports that are made again', ({ start }) => {
       [edit('Factor', 'sauna', { name: 'Steam bath' })],
       [upsertOp('Dose', 'dose', { ...day, factorId: 'drops' })],
       [upsertOp('MedicinePlan', 'drops/2025-11-01', { factorId: 'drops', startsOn: '2025-11-01', kind: 'asNeeded' })],
+      [upsertOp('Reintroduction', 'pear', { foodId: 'pear', startDate: '2025-11-10', days: 3, status: 'active' })],
+      [upsertOp('ReintroCheck', 'pear/2', { reintroductionId: 'pear', dayIndex: 2, ate: true })],
     ]) {
       assert.deepEqual(await madeAfter(...ops), around, JSON.stringify(ops));
     }
     assert.deepEqual(await madeAfter(edit('Profile', 'me', { locale: 'ro' })), all);
+    assert.deepEqual(await madeAfter(upsertOp('Phase', 'new', { kind: 'test', startsOn: '2026-01-14' })), all);
   });
 
   test('a report is not stored if the journal changed while it was worked out', async (t) => {

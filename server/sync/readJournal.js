@@ -26,5 +26,5 @@ export async function readJournal(db, userId, { from, to }) {
   for (const { table, rowId, payload } of parts.flat().filter(isLive)) {
     (records[table] ??= []).push(recordOf(table, rowId, payload));
   }
-  return assembleJournal(records);
+  return assembleJournal(records, { from, to });
 }

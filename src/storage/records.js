@@ -1,3 +1,4 @@
+import { shiftDate } from '#core/basics/dates.js';
 import { DAY_TABLES, UNDATED_TABLES, assembleDays, assembleJournal } from '#core/journal/days.js';
 import { earliestReaching } from '#core/journal/lasting.js';
 import { recordOf } from '#core/schema/records.js';
@@ -67,6 +68,14 @@ function daySelections(range) {
   });
 }
 
+/** The reintroductions that can have a day in the range. */
+function checkInSelections({ from, to }) {
+  const longest = TABLES.Reintroduction.fields.days.max;
+  const tests = selection('Reintroduction', { startDate: { from: from && shiftDate(from, 1 - longest), to } });
+  const clause = `reintroductionId IN (SELECT id FROM Reintroduction WHERE ${tests.clause})`;
+  return [tests, { table: 'ReintroCheck', clause, params: tests.params }];
+}
+
 /** @param {Where} [where] */
 export const readRecords = async (sql, table, where) => (await readSelections(sql, [selection(table, where)]))[table];
 
@@ -76,7 +85,8 @@ export async function countRecords(sql, table, where) {
   return count;
 }
 
-export const readDays = async (sql, range) => assembleDays(await readSelections(sql, daySelections(range)), range);
+export const readDays = async (sql, range) =>
+  assembleDays(await readSelections(sql, [...daySelections(range), ...checkInSelections(range)]), range);
 
 export const readWholeJournal = async (sql, range) =>
   assembleJournal(

@@ -26,10 +26,10 @@ test('a reintroduction is started, checked in and abandoned', async () => {
   await press('radio', 'Yes');
   await press('radio', 'Reaction: 1 of 5');
   await press('button', 'Save check-in');
-  await screen.findByText('Eaten, reaction 1 of 5');
+  await screen.findAllByText('Eaten, reaction 1 of 5');
   await press('button', 'Abandon this test');
   await press('button', 'Abandon test');
-  expect(await screen.findByText(/Abandoned/)).toBeOnTheScreen();
+  expect(await screen.findByText('Mark Tomato as a reaction?')).toBeOnTheScreen();
 });
 
 test('a reintroduction that has run its days ends on the tolerance map', async () => {

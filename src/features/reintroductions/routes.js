@@ -11,4 +11,10 @@ export const routes = [
     kind: 'page',
     load: () => import('./screens').then((m) => m.StartScreen),
   },
+  {
+    name: 'PastReintroduction',
+    path: 'reintroductions/past/:trialId',
+    kind: 'page',
+    load: () => import('./screens').then((m) => m.TrialScreen),
+  },
 ];

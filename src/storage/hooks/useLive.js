@@ -1,5 +1,5 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import { DAY_TABLES, emptyDay } from '#core/journal/days.js';
+import { DAY_SOURCES, emptyDay } from '#core/journal/days.js';
 import { earliestReaching } from '#core/journal/lasting.js';
 import { TABLES } from '#core/schema/tables.js';
 import { sharedLiveQuery } from '../liveQuery';
@@ -38,9 +38,9 @@ export function useRecords(table, where) {
 // A symptom of an earlier day may last into these.
 const withLeadIn = (from, to) => ({ from: from && earliestReaching(from), to });
 
-export const useDays = (from, to) => useLive(READS.days, DAY_TABLES, [from, to], withLeadIn(from, to));
+export const useDays = (from, to) => useLive(READS.days, DAY_SOURCES, [from, to], withLeadIn(from, to));
 
-export const useDay = (date) => useLive(READS.day, DAY_TABLES, [date], withLeadIn(date, date));
+export const useDay = (date) => useLive(READS.day, DAY_SOURCES, [date], withLeadIn(date, date));
 
 export const useJournal = (from, to) => useLive(READS.journal, JOURNAL_TABLES, [from, to], withLeadIn(from, to));
 

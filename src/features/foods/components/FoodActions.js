@@ -1,6 +1,7 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
+import { FoodTrials } from '@/features/reintroductions';
 import { ListRow, RowGroup } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 
@@ -8,13 +9,16 @@ export function FoodActions({ foodId, name }) {
   const { t } = useTranslation('foods');
   const go = useGo();
   return (
-    <RowGroup>
-      <ListRow icon={FlaskConical} title={t('detail.test')} onPress={() => go('StartReintroduction', { foodId })} />
-      <ListRow
-        icon={MessageCircle}
-        title={t('detail.ask')}
-        onPress={() => go('Assistant', { question: t('detail.question', { food: name }) })}
-      />
-    </RowGroup>
+    <>
+      <FoodTrials foodId={foodId} />
+      <RowGroup>
+        <ListRow icon={FlaskConical} title={t('detail.test')} onPress={() => go('StartReintroduction', { foodId })} />
+        <ListRow
+          icon={MessageCircle}
+          title={t('detail.ask')}
+          onPress={() => go('Assistant', { question: t('detail.question', { food: name }) })}
+        />
+      </RowGroup>
+    </>
   );
 }

@@ -1,13 +1,16 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { abandonChanges, statusOf, tallyOf, trialDays } from '#core/reintroductions/index.js';
+import { worstIn } from '#core/reintroductions/diary.js';
+import { STRONG_REACTION, abandonChanges, statusOf, tallyOf, trialDays } from '#core/reintroductions/index.js';
 import { ActionButton, AppText, Callout, ConfirmDialog, Panel } from '@/shared/components';
-import { useToday } from '@/shared/hooks';
+import { useGo, useToday } from '@/shared/hooks';
 import { useSave } from '@/storage';
+import { useDiary } from '../hooks/useDiary';
 import { useTrialText } from '../hooks/useTrialText';
 import { CheckInCard } from './CheckInCard';
 import { DayGrid } from './DayGrid';
+import { TrialDiary } from './TrialDiary';
 import { VerdictPrompt } from './VerdictPrompt';
 
 export function CurrentTrial({ trial }) {
@@ -15,6 +18,8 @@ export function CurrentTrial({ trial }) {
   const text = useTrialText();
   const today = useToday();
   const save = useSave();
+  const go = useGo();
+  const diary = useDiary(trial) ?? [];
   const [picked, setPicked] = useState(null);
   const [stopping, setStopping] = useState(false);
 
@@ -23,6 +28,13 @@ export function CurrentTrial({ trial }) {
   // A pick lasts for the day, so that a screen left open overnight never takes today's answers for yesterday.
   const shown = picked?.on === today ? days[picked.index] : days.find(({ date }) => date === today);
   const missed = days.filter(({ state }) => state === 'missed').length;
+  const strongTitle = tallyOf(trial).worstReaction >= STRONG_REACTION ? 'strong.title' : 'strong.logged';
+
+  async function stop() {
+    setStopping(false);
+    // Its page offers to mark the food as a reaction.
+    if ((await save(abandonChanges([trial]))) && worstIn(diary) > 0) go('PastReintroduction', { trialId: trial.id });
+  }
 
   return (
     <>
@@ -34,14 +46,15 @@ export function CurrentTrial({ trial }) {
           </AppText>
         )}
       </Panel>
-      {tallyOf(trial).strongReaction && (
-        <Callout tone="danger" title={t('strong.title')} text={`${t('strong.text')} ${t('terms:urgentCare')}`}>
+      {worstIn(diary) >= STRONG_REACTION && (
+        <Callout tone="danger" title={t(strongTitle)} text={`${t('strong.text')} ${t('terms:urgentCare')}`}>
           {!awaitingVerdict && (
             <ActionButton compact variant="secondary" label={t('strong.stop')} onPress={() => setStopping(true)} />
           )}
         </Callout>
       )}
       {shown && <CheckInCard key={shown.index} trial={trial} day={shown} today={today} />}
+      <TrialDiary diary={diary} />
       {awaitingVerdict && <VerdictPrompt trial={trial} today={today} />}
       <ActionButton variant="quiet" label={t('abandon.action')} onPress={() => setStopping(true)} />
       <ConfirmDialog
@@ -52,10 +65,7 @@ export function CurrentTrial({ trial }) {
         confirmLabel={t('abandon.confirm')}
         cancelLabel={t('abandon.keep')}
         onCancel={() => setStopping(false)}
-        onConfirm={() => {
-          setStopping(false);
-          save(abandonChanges([trial]));
-        }}
+        onConfirm={stop}
       />
     </>
   );

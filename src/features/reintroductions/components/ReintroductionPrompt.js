@@ -2,7 +2,6 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useTranslation } from 'react-i18next';
 import { arrangeTrials, stepDue } from '#core/reintroductions/index.js';
 import { useFoodName } from '@/features/meals';
-import { useEntitlement } from '@/features/subscription';
 import { ListRow, RowGroup } from '@/shared/components';
 import { useGo, useToday } from '@/shared/hooks';
 import { useTrials } from '../hooks/useTrials';
@@ -10,9 +9,8 @@ import { useTrials } from '../hooks/useTrials';
 /** A row for Today, shown only while the active test waits for a check-in or its verdict. */
 export function ReintroductionPrompt() {
   const today = useToday();
-  const { paid } = useEntitlement();
   const { current } = arrangeTrials(useTrials() ?? []);
-  const step = paid && current && stepDue(current, today);
+  const step = current && stepDue(current, today);
   return step ? <DueRow foodId={current.foodId} step={step} /> : null;
 }
 

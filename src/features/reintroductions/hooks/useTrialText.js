@@ -7,10 +7,12 @@ export function useTrialText() {
   const { t } = useTranslation('reintroductions');
   const formats = useFormats();
   const nameOf = useFoodName();
+  const answers = ({ ate, reaction }) => t(ate ? 'checkIn.eaten' : 'checkIn.notEaten', { reaction: reaction ?? 0 });
   return {
     food: (trial) => nameOf(trial.foodId),
     dates: (trial) => `${formats.date(trial.startDate, 'dayMonth')} – ${formats.date(lastDateOf(trial))}`,
-    answers: ({ ate, reaction }) => t(ate ? 'checkIn.eaten' : 'checkIn.notEaten', { reaction: reaction ?? 0 }),
+    answers,
+    checkIn: (check) => [answers(check), check.note].filter(Boolean).join('\n'),
     tally(trial) {
       const { daysEaten, worstReaction } = tallyOf(trial);
       return worstReaction === null ? t('noCheckIns') : t('tally', { daysEaten, days: trial.days, worstReaction });

@@ -1,4 +1,5 @@
 import { assembleJournal } from '#core/journal/days.js';
+import { useGo } from '@/shared/hooks';
 import { useLive } from '@/storage';
 
 async function readTrials(store) {
@@ -11,3 +12,11 @@ async function readTrials(store) {
 
 /** Every reintroduction with its checks, or undefined until first read. */
 export const useTrials = () => useLive(readTrials, ['Reintroduction', 'ReintroCheck']);
+
+/** `open(trialId)` shows a test: an active one where it takes check-ins, any other on its own page. */
+export function useOpenTrial() {
+  const go = useGo();
+  const trials = useTrials();
+  const isActive = (trialId) => trials?.some(({ id, status }) => id === trialId && status === 'active');
+  return (trialId) => (isActive(trialId) ? go('Reintroductions') : go('PastReintroduction', { trialId }));
+}

@@ -6,6 +6,10 @@ export default {
   noneHint: 'Öffne ein Lebensmittel, das du wieder essen möchtest, und wähle „Wiedereinführung starten“.',
   past: 'Frühere Tests',
   abandoned: 'Abgebrochen',
+  running: 'Läuft',
+  testOf: 'Test: {{food}}',
+  ofFood: 'Deine Tests',
+  openFood: 'Seite des Lebensmittels öffnen',
   grid: 'Tage des Tests',
   day: 'Tag {{number}}',
   state: {
@@ -52,7 +56,20 @@ export default {
     eaten: 'Gegessen, Reaktion {{reaction}} von 5',
     notEaten: 'Nicht gegessen, Reaktion {{reaction}} von 5',
   },
+  diary: {
+    title: 'Einträge und Symptome',
+    noCheckIn: 'Kein Eintrag',
+    symptoms: 'An diesem Tag erfasst: {{symptoms}}',
+    thatNight: 'In der Nacht danach: {{symptoms}}',
+  },
+  offer: {
+    title: '{{food}} als Reaktion markieren?',
+    text: 'Du hattest während dieses Tests Symptome. Wenn du das Lebensmittel markierst, warnt dich die App davor und schlägt es nicht mehr vor.',
+    mark: 'Als Reaktion markieren',
+    marked: '{{food}} ist als Reaktion markiert.',
+  },
   strong: {
+    logged: 'Du hast während dieses Tests ein starkes Symptom erfasst',
     title: 'Das war eine starke Reaktion',
     text: 'Hol dir ärztlichen Rat, bevor du dieses Lebensmittel wieder isst.',
     stop: 'Test stoppen',

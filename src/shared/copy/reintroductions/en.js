@@ -6,6 +6,10 @@ export default {
   noneHint: 'Open a food that you would like back and choose “Start a reintroduction”.',
   past: 'Past tests',
   abandoned: 'Abandoned',
+  running: 'Running',
+  testOf: 'Test: {{food}}',
+  ofFood: 'Your tests',
+  openFood: 'Open the food’s page',
   grid: 'Days of the test',
   day: 'Day {{number}}',
   state: {
@@ -52,7 +56,20 @@ export default {
     eaten: 'Eaten, reaction {{reaction}} of 5',
     notEaten: 'Not eaten, reaction {{reaction}} of 5',
   },
+  diary: {
+    title: 'Check-ins and symptoms',
+    noCheckIn: 'No check-in',
+    symptoms: 'Logged that day: {{symptoms}}',
+    thatNight: 'The night after: {{symptoms}}',
+  },
+  offer: {
+    title: 'Mark {{food}} as a reaction?',
+    text: 'You had symptoms during this test. If you mark the food, the app warns you about it and no longer suggests it.',
+    mark: 'Mark as a reaction',
+    marked: '{{food}} is marked as a reaction.',
+  },
   strong: {
+    logged: 'You logged a strong symptom during this test',
     title: 'That was a strong reaction',
     text: 'Talk to your doctor before you eat this food again.',
     stop: 'Stop the test',

@@ -6,6 +6,10 @@ export default {
   noneHint: 'Deschide un aliment pe care ai vrea să-l reiei și alege „Începe o reintroducere”.',
   past: 'Teste anterioare',
   abandoned: 'Abandonat',
+  running: 'În curs',
+  testOf: 'Test: {{food}}',
+  ofFood: 'Testele tale',
+  openFood: 'Deschide pagina alimentului',
   grid: 'Zilele testului',
   day: 'Ziua {{number}}',
   state: {
@@ -54,7 +58,20 @@ export default {
     eaten: 'Consumat, reacție {{reaction}} din 5',
     notEaten: 'Neconsumat, reacție {{reaction}} din 5',
   },
+  diary: {
+    title: 'Însemnări și simptome',
+    noCheckIn: 'Nicio însemnare',
+    symptoms: 'Notat în acea zi: {{symptoms}}',
+    thatNight: 'În noaptea de după: {{symptoms}}',
+  },
+  offer: {
+    title: 'Marchezi {{food}} ca reacție?',
+    text: 'Ai avut simptome în timpul acestui test. Dacă marchezi alimentul, aplicația te avertizează și nu ți-l mai propune.',
+    mark: 'Marchează ca reacție',
+    marked: 'Marcat ca reacție: {{food}}.',
+  },
   strong: {
+    logged: 'Ai notat un simptom puternic în timpul acestui test',
     title: 'A fost o reacție puternică',
     text: 'Vorbește cu medicul înainte să mai consumi acest aliment.',
     stop: 'Oprește testul',
