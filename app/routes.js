@@ -9,6 +9,7 @@ import { routes as journal } from '@/features/journal/routes';
 import { routes as meals } from '@/features/meals/routes';
 import { routes as medicines } from '@/features/medicines/routes';
 import { routes as menus } from '@/features/menus/routes';
+import { routes as phases } from '@/features/phases/routes';
 import { routes as reintroductions } from '@/features/reintroductions/routes';
 import { routes as settings } from '@/features/settings/routes';
 import { routes as subscription } from '@/features/subscription/routes';
@@ -39,6 +40,7 @@ const signedIn = [
   meals,
   factors,
   medicines,
+  phases,
   doctor,
   menus,
   reintroductions,

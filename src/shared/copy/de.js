@@ -12,6 +12,7 @@ import journal from './journal/de.js';
 import meals from './meals/de.js';
 import medicines from './medicines/de.js';
 import menus from './menus/de.js';
+import phases from './phases/de.js';
 import reintroductions from './reintroductions/de.js';
 import settings from './settings/de.js';
 import subscription from './subscription/de.js';
@@ -31,6 +32,7 @@ export default {
   meals,
   medicines,
   menus,
+  phases,
   reintroductions,
   settings,
   subscription,

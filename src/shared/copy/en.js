@@ -12,6 +12,7 @@ import journal from './journal/en.js';
 import meals from './meals/en.js';
 import medicines from './medicines/en.js';
 import menus from './menus/en.js';
+import phases from './phases/en.js';
 import reintroductions from './reintroductions/en.js';
 import settings from './settings/en.js';
 import subscription from './subscription/en.js';
@@ -31,6 +32,7 @@ export default {
   meals,
   medicines,
   menus,
+  phases,
   reintroductions,
   settings,
   subscription,

@@ -12,6 +12,7 @@ import journal from './journal/ro.js';
 import meals from './meals/ro.js';
 import medicines from './medicines/ro.js';
 import menus from './menus/ro.js';
+import phases from './phases/ro.js';
 import reintroductions from './reintroductions/ro.js';
 import settings from './settings/ro.js';
 import subscription from './subscription/ro.js';
@@ -31,6 +32,7 @@ export default {
   meals,
   medicines,
   menus,
+  phases,
   reintroductions,
   settings,
   subscription,

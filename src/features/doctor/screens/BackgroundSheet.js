@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { putRow } from '#core/sync/changes.js';
-import { AppText, DateField, Field } from '@/shared/components';
+import { AppText, DateField, Field, ListRow } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { useProfile } from '@/storage';
 import { EditorSheet } from '../components/EditorSheet';
 import { useRecordForm } from '../hooks/useRecordForm';
 
-const DATE_FIELDS = ['birthDate', 'symptomsSince', 'dietSince'];
+const DATE_FIELDS = ['birthDate', 'symptomsSince'];
 
-export function BackgroundSheet() {
+export function BackgroundSheet({ navigation }) {
   const { t } = useTranslation('doctor');
   const today = useToday();
   const profile = useProfile();
@@ -45,7 +45,12 @@ export function BackgroundSheet() {
         {...form.text('allergies')}
       />
       {dateField('symptomsSince')}
-      {dateField('dietSince')}
+      <ListRow
+        flush
+        title={t('phases:title')}
+        subtitle={t('phases:invitation')}
+        onPress={() => navigation.replace('Phases')}
+      />
     </EditorSheet>
   );
 }

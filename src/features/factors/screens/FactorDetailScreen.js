@@ -11,6 +11,7 @@ import {
 import { changesToEndPlans, changesToResume } from '#core/medicines/planning.js';
 import { SpanChoice, useSpan } from '@/features/insights';
 import { PlanPanel } from '@/features/medicines';
+import { BeforeAndSince } from '@/features/phases';
 import { ActionButton, Callout, Page, Panel, Spinner } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { useDays, useRecords, useSave } from '@/storage';
@@ -80,6 +81,7 @@ export function FactorDetailScreen({ route }) {
         </Callout>
       )}
       {isMedicine(factor) && <PlanPanel factor={factor} />}
+      {isMedicine(factor) && <BeforeAndSince factorId={factorId} />}
       {factor.countsAsMedicine === null && mayBeMedicine(factor) && (
         <Panel>
           <MedicineQuestion

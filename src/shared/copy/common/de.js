@@ -42,6 +42,7 @@ export default {
       NewFactor: 'Ungespeicherter neuer Faktor',
       FactorSettings: 'Ungespeicherte Änderung an einem Faktor',
       MedicinePlan: 'Nicht gespeicherter Einnahmeplan',
+      PhaseEditor: 'Nicht gespeicherte Phase',
       PlannedDose: 'Nicht gespeicherte Einnahme',
       ReminderEditor: 'Ungespeicherte Erinnerung',
       DoctorQuestion: 'Ungespeicherte Frage für den Arzttermin',

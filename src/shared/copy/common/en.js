@@ -42,6 +42,7 @@ export default {
       NewFactor: 'Unsaved new factor',
       FactorSettings: 'Unsaved change to a factor',
       MedicinePlan: 'Unsaved medicine plan',
+      PhaseEditor: 'Unsaved phase',
       PlannedDose: 'Unsaved dose',
       ReminderEditor: 'Unsaved reminder',
       DoctorQuestion: 'Unsaved question for your doctor',

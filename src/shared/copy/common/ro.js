@@ -42,6 +42,7 @@ export default {
       NewFactor: 'Factor nou nesalvat',
       FactorSettings: 'Modificare nesalvată la un factor',
       MedicinePlan: 'Plan de administrare nesalvat',
+      PhaseEditor: 'Fază nesalvată',
       PlannedDose: 'Doză nesalvată',
       ReminderEditor: 'Memento nesalvat',
       DoctorQuestion: 'Întrebare nesalvată pentru medic',

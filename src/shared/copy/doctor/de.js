@@ -80,7 +80,6 @@ export default {
     allergies: 'Allergien',
     allergiesHint: 'Auch gegen Medikamente. Allergien bleiben immer in der Übersicht.',
     symptomsSince: 'Symptome seit',
-    dietSince: 'Eingeschränkte Ernährung seit',
     future: 'Dieses Datum liegt in der Zukunft.',
   },
   include: {

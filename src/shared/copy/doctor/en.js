@@ -79,7 +79,6 @@ export default {
     allergies: 'Allergies',
     allergiesHint: 'Include medicines. Allergies always stay in the summary.',
     symptomsSince: 'Symptoms since',
-    dietSince: 'Restricted diet since',
     future: 'This date is in the future.',
   },
   include: {

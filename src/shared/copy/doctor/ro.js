@@ -83,7 +83,6 @@ export default {
     allergies: 'Alergii',
     allergiesHint: 'Inclusiv la medicamente. Alergiile rămân mereu în rezumat.',
     symptomsSince: 'Simptome din',
-    dietSince: 'Dietă restrictivă din',
     future: 'Această dată este în viitor.',
   },
   include: { label: 'Include', name: 'Nume', cycle: 'Ciclu', alcohol: 'Alcool', notes: 'Note', dayByDay: 'Zi de zi' },
