@@ -64,6 +64,7 @@ test('a dish is rated by its ingredients, is safe only if all are known, and its
   const white = await save({ name: 'White bowl', items: listed('rice') });
   const odd = await save({ name: 'Odd bowl', items: [{ freeText: 'White bowl' }, { freeText: 'zorblax' }] });
   assert.deepEqual(await Promise.all([red, white, odd].map(ratingOf)), ['avoid', 'safe', 'unrated']);
+  assert.deepEqual((await rater()).read({ freeText: 'red bowl without tomatoes' }).foodIds, ['rice']);
   await store.commit([toleranceChange(red, 'tolerated', 'manual'), toleranceChange('rice', 'reaction', 'manual')]);
   assert.deepEqual(await Promise.all([red, white, odd].map(ratingOf)), ['safe', 'avoid', 'avoid']);
 });

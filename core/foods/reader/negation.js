@@ -1,4 +1,5 @@
 import { grammarOf } from '../../language/grammar.js';
+import { isLeftOut } from '../relations.js';
 
 /** The mentions from `first` on that form one list: "tomato, ham or cheese". */
 function listFrom(first, byStart, { words, language, listsFoods }) {
@@ -40,4 +41,7 @@ export function markExcluded(mentions, context) {
     if (inName || words[at + 1]?.pause || !(grammarOf(language).without.has(key) || takesAway?.(words, at))) return;
     for (const mention of listFrom(at + 1, byStart, context)) mention.excluded = true;
   });
+  // One of the user's dishes stands in the text as its ingredients.
+  const absent = mentions.filter(({ excluded, ownId }) => excluded && !ownId).map(({ foodId }) => foodId);
+  for (const mention of mentions) if (mention.ownId) mention.excluded ||= isLeftOut(mention.foodId, absent);
 }
