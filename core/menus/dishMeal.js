@@ -10,6 +10,8 @@ export function dishMealChanges({ name, original, foodIds }, now = new Date()) {
     dayLogId: localDate(now),
     type: mealTypeAt(time),
     time,
+    // The dish is ticked when it is ordered, or long after.
+    approximate: true,
     source: 'menuScan',
     freshness: 'restaurant',
     note: original,
