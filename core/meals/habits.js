@@ -68,14 +68,16 @@ export function mealHabitsFrom(meals) {
  * usual time from then on. A meal that is chosen in the morning, long before its hours, is yesterday's.
  * @param {MealHabits} habits
  * @param {string | null} timeNow Null on a past day.
- * @param {string} [ownTime] The usual time of this very meal. Snacks as a whole have none.
+ * @param {string} [more.ownTime] The usual time of this very meal. Snacks as a whole have none.
+ * @param {object[]} [more.logged] The day's meals. A second dinner in dinner's hours was not eaten at the time of the first.
  * @returns {import('../journal/timeOfDay.js').When}
  */
-export function guessMealTime(type, habits, timeNow, ownTime) {
+export function guessMealTime(type, habits, timeNow, { ownTime, logged = [] } = {}) {
   const known = ownTime ?? habits[type].time;
   const usual = known ?? TYPICAL_TIMES[type];
   if (!timeNow) return about(usual);
-  if (type === 'snack' && !ownTime) return aboutNow(timeNow);
+  const isSecond = mealTypeAt(timeNow) === type && logged.some((meal) => meal.type === type);
+  if (type === 'snack' ? !ownTime : isSecond) return aboutNow(timeNow);
 
   const [now, usually] = [minutesOf(timeNow), minutesOf(usual)];
   const isWellPast = now - usually > WELL_PAST_MINUTES && (known || mealTypeAt(timeNow) !== type);

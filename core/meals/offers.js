@@ -78,5 +78,5 @@ export function offersOnDay(meals, timeNow, known) {
   return [0, 1, 2]
     .flatMap((rank) => byType.flatMap((offers) => offers[rank] ?? []))
     .slice(0, Math.max(byType.length, OFFERS_ON_TODAY - meals.length))
-    .map((offer) => ({ ...offer, when: guessMealTime(offer.type, known.habits, timeNow, offer.time) }));
+    .map((offer) => ({ ...offer, when: guessMealTime(offer.type, known.habits, timeNow, { ownTime: offer.time }) }));
 }

@@ -33,6 +33,7 @@ test('an offer takes its usual time once that is well past, and no time of it is
     ['17:40', '18:50', '18:00', '18:00'],
   );
   assert.ok(times.every(({ approximate }) => approximate));
+  assert.equal(guessMealTime('dinner', mealHabitsFrom(dinners), '20:05', { logged: [dinners[0]] }).time, '20:05');
   const snacks = [...often(7, mealOf('snack', '10:15', 'apple')), ...often(3, mealOf('snack', '21:00', 'almond'))];
   assert.equal(tapped(snacks, '22:20').time, '10:15');
 });

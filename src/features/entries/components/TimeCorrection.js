@@ -13,10 +13,16 @@ export function TimeCorrection({ date, time, onChange, ...group }) {
   // Fixed when first shown, so that a choice does not move the others.
   const [timeThen] = useState(() => timeNowOn(date));
   const [times] = useState(() => timesAround(time, timeThen, TIMES_OFFERED));
+  const [chosen, setChosen] = useState(null);
   const options = [
     ...times.map((value) => ({ value, label: formats.time(value) })),
     ...(timeThen ? [{ value: 'now', label: t('dayPart.now') }] : []),
   ];
-  const choose = (value) => onChange(exactlyAt(value === 'now' ? (timeNowOn(date) ?? timeThen) : value));
-  return <ChoiceGroup even options={options} value={time} onChange={choose} {...group} />;
+
+  function choose(value) {
+    setChosen(value);
+    onChange(exactlyAt(value === 'now' ? (timeNowOn(date) ?? timeThen) : value));
+  }
+
+  return <ChoiceGroup even options={options} value={chosen} onChange={choose} {...group} />;
 }

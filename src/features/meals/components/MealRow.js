@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useClockText } from '@/features/entries';
 import { AppText, Tap } from '@/shared/components';
-import { corners, space } from '@/shared/theme';
+import { corners, space, textWidth } from '@/shared/theme';
 import { AvoidMark, FoodLine } from './FoodLine';
 
 /** A meal on two lines. An offer and the meal that it becomes are both drawn by this, so they show the same. */
@@ -13,10 +13,12 @@ export function MealRow({ title, meal, rate, leading, style, ...tap }) {
   return (
     <Tap style={[styles.row, style]} {...tap}>
       <View style={styles.heading}>
-        {leading}
-        <AppText variant="label">{title}</AppText>
-        <AvoidMark items={items} rate={rate} />
-        <AppText variant={approximate ? 'small' : 'figure'} tone="muted" style={styles.time}>
+        <View style={styles.title}>
+          {leading}
+          <AppText variant="label">{title}</AppText>
+          <AvoidMark items={items} rate={rate} />
+        </View>
+        <AppText variant={approximate ? 'small' : 'figure'} tone="muted">
           {clockText(time, approximate)}
         </AppText>
       </View>
@@ -34,14 +36,13 @@ export function MealRow({ title, meal, rate, leading, style, ...tap }) {
 
 const styles = StyleSheet.create({
   row: {
-    marginHorizontal: -space.sm,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: corners.md,
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  time: { flexShrink: 0, maxWidth: '40%', textAlign: 'right' },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(130), flexDirection: 'row', alignItems: 'center', gap: 6 },
   note: { fontStyle: 'italic' },
 });

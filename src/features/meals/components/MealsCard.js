@@ -1,18 +1,15 @@
-import Utensils from 'lucide-react-native/icons/utensils';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { minutesOf } from '#core/basics/dates.js';
 import { offersOnDay } from '#core/meals/offers.js';
-import { putRow } from '#core/sync/changes.js';
-import { TimeCorrection } from '@/features/entries';
-import { Panel } from '@/shared/components';
+import { TileCard } from '@/shared/components';
 import { useGo, useTimeNowOn } from '@/shared/hooks';
 import { space } from '@/shared/theme';
-import { useSave } from '@/storage';
 import { useOneTapMeal } from '../hooks/useOneTapMeal';
 import { useReadAhead } from '../hooks/useReadAhead';
 import { MealRow } from './MealRow';
+import { MealTimeCorrection } from './MealTimeCorrection';
 import { OfferRow } from './OfferRow';
 
 /**
@@ -22,12 +19,10 @@ import { OfferRow } from './OfferRow';
 export const MealsCard = memo(function MealsCard({ date, newEntryDate, meals, mealsBefore, known, isLogged, canAdd }) {
   const { t } = useTranslation('meals');
   const go = useGo();
-  const save = useSave();
   const log = useOneTapMeal(date, known.ownFoods);
   const timeNow = useTimeNowOn(date);
   const rate = useReadAhead();
   const [tappedId, setTappedId] = useState(null);
-  const tapped = meals.find(({ id }) => id === tappedId);
 
   const savedRow = (meal) => (
     <MealRow
@@ -53,30 +48,18 @@ export const MealsCard = memo(function MealsCard({ date, newEntryDate, meals, me
     .map((entry) => (entry.when ? offerRow(entry) : savedRow(entry)));
 
   return (
-    <Panel
+    <TileCard
       title={t('card')}
       summary={meals.length > 0 ? undefined : t(isLogged ? 'none' : 'journal:nothingLogged')}
-      icon={Utensils}
-      style={styles.card}
-      tone="meals"
-      onPress={canAdd ? () => go('MealEditor', { date: newEntryDate }) : undefined}
+      tiles={[]}
+      onPress={() => go('MealEditor', { date: newEntryDate })}
     >
       {rows.length > 0 && <View style={styles.rows}>{rows}</View>}
-      {tapped && (
-        <TimeCorrection
-          key={tapped.id}
-          label={t('eatenAt', { type: t(`terms:mealType.${tapped.type}`) })}
-          tone="meals"
-          date={date}
-          time={tapped.time}
-          onChange={({ time, approximate }) => save([putRow('Meal', { time, approximate }, tapped.id)])}
-        />
-      )}
-    </Panel>
+      <MealTimeCorrection meal={meals.find(({ id }) => id === tappedId)} />
+    </TileCard>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 12, gap: space.sm },
-  rows: { gap: space.xs, marginBottom: -space.xs },
+  rows: { gap: space.xs },
 });

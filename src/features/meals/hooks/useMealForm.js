@@ -23,7 +23,10 @@ function firstDraft({ day, habits, personal, mealId, food, repeated }, locale) {
   const timeNow = timeNowOn(day.date);
   const type = guessMealType(day.meals, timeNow);
   const items = repeated ? foodsOf(repeated) : itemsFromNames(splitTypedFoods(food ?? ''), locale, personal.own);
-  return mealWith({ type, ...guessMealTime(type, habits, timeNow), items: [], typed: '' }, items);
+  return mealWith(
+    { type, ...guessMealTime(type, habits, timeNow, { logged: day.meals }), items: [], typed: '' },
+    items,
+  );
 }
 
 const isBlank = ({ items, typed, note }) => items.length === 0 && !typed && !note;
@@ -56,7 +59,7 @@ export function useMealForm(given) {
   function guessedTime({ type = draft.type, movedTo = draft.movedTo, time }) {
     if (draft.timeChosen) return {};
     const clock = timeNowOn(movedTo ?? date);
-    const guess = guessMealTime(type, habits, clock, time);
+    const guess = guessMealTime(type, habits, clock, { ownTime: time, logged: movedTo ? [] : day.meals });
     return movedTo && guess.lastNight ? aboutNow(clock) : guess;
   }
 
