@@ -25,11 +25,13 @@ import { byField } from '../journal/days.js';
 export const plansOf = (plans, factorId) =>
   plans.filter((plan) => plan.factorId === factorId && plan.kind).sort(byField('startsOn'));
 
-/** The plan in force on a date, or null before the first, after a stop and after its last day. */
-export function planOn(plans, factorId, date) {
-  const plan = plansOf(plans, factorId).findLast(({ startsOn }) => startsOn <= date);
+/** Of what `plansOf` gave, the plan in force on a date, or null before the first, after a stop and after its last day. */
+export function inForceOn(ownPlans, date) {
+  const plan = ownPlans.findLast(({ startsOn }) => startsOn <= date);
   return plan && plan.kind !== 'stopped' && !(plan.endsOn && plan.endsOn < date) ? plan : null;
 }
+
+export const planOn = (plans, factorId, date) => inForceOn(plansOf(plans, factorId), date);
 
 /** Counted in calendar days, so a clock change cannot shift the rhythm. */
 export function isDoseDay({ kind, weekdays, everyDays, countedFrom, startsOn }, date) {

@@ -1,6 +1,6 @@
 import { datesBetween, minutesOf, shiftDate, timeFromMinutes } from '../basics/dates.js';
 import { byField, emptyDay } from '../journal/days.js';
-import { isDoseDay, planOn, plansOf } from './plans.js';
+import { inForceOn, isDoseDay, plansOf } from './plans.js';
 
 /**
  * One planned dose on one day.
@@ -25,7 +25,7 @@ const EARLY_MINUTES = 90;
 export const timeBeforeMeal = (time) => timeFromMinutes(Math.max(0, minutesOf(time) - BEFORE_MEAL_MINUTES));
 
 /** The doses that count for a day: its own, and those taken for it after midnight. */
-export const dosesCountedOn = (day, nextDay) =>
+const dosesCountedOn = (day, nextDay) =>
   [...day.doses, ...(nextDay?.doses ?? [])].filter((dose) => (dose.forDate ?? dose.dayLogId) === day.date);
 
 /**
@@ -47,8 +47,20 @@ function slotsOfPlan({ factorId, slots: planned, namedInReminders: named }, day,
     const eaten = meal && day.meals.find(({ type }) => type === meal);
     const state = dose ? 'taken' : skipped ? 'skipped' : null;
     const dueAt = eaten ? timeBeforeMeal(eaten.time) : time;
-    const place = { id: `${factorId}/${key}`, date: day.date, factorId, key };
-    return { ...place, time: dueAt, meal, mealLogged: Boolean(eaten), amount, remind, named, state, dose };
+    return {
+      id: `${factorId}/${key}`,
+      date: day.date,
+      factorId,
+      key,
+      time: dueAt,
+      meal,
+      mealLogged: Boolean(eaten),
+      amount,
+      remind,
+      named,
+      state,
+      dose,
+    };
   });
   const isLoose = (dose) => !dose.rescue && !slots.some(({ key }) => key === dose.slot);
   for (const dose of doses.filter(isLoose)) placeLooseDose(slots, dose);
@@ -56,33 +68,39 @@ function slotsOfPlan({ factorId, slots: planned, namedInReminders: named }, day,
 }
 
 /**
- * A day's planned doses in time order.
+ * For reading many days of one journal.
  * @param {{factors: object[], medicinePlans: object[]}} journal
- * @param {import('../journal/days.js').Day} [nextDay] It holds the doses that were taken after midnight.
- * @returns {Slot[]}
+ * @returns {(day: object, nextDay?: object) => Slot[]}
  */
-export function slotsOn({ factors, medicinePlans }, day, nextDay) {
-  const doses = dosesCountedOn(day, nextDay);
-  return [...factors]
+export function slotReader({ factors, medicinePlans }) {
+  const medicines = [...factors]
     .sort(byField('position'))
-    .flatMap(({ id, archived }) => {
-      const plan = planOn(medicinePlans, id, day.date);
-      if (!plan || !isDoseDay(plan, day.date)) return [];
+    .map(({ id, archived }) => ({ id, archived, plans: plansOf(medicinePlans, id) }));
+
+  return (day, nextDay) => {
+    const doses = dosesCountedOn(day, nextDay);
+    const slots = [];
+    for (const { id, archived, plans } of medicines) {
+      const plan = inForceOn(plans, day.date);
+      if (!plan || !isDoseDay(plan, day.date)) continue;
       const own = doses.filter(({ factorId }) => factorId === id);
       // Release 1.0 archives a medicine without ending its plan.
-      const isAbandoned = archived && !plan.endsOn && plan === plansOf(medicinePlans, id).at(-1);
-      return slotsOfPlan(plan, day, own).filter(({ state }) => state || !isAbandoned);
-    })
-    .sort((a, b) => minutesOf(a.time) - minutesOf(b.time));
+      const isAbandoned = archived && !plan.endsOn && plan === plans.at(-1);
+      slots.push(...slotsOfPlan(plan, day, own).filter(({ state }) => state || !isAbandoned));
+    }
+    return slots.sort((a, b) => (a.time > b.time) - (a.time < b.time));
+  };
 }
+
+/** A day's planned doses in time order. `nextDay` holds those that were taken after midnight. @returns {Slot[]} */
+export const slotsOn = (journal, day, nextDay) => slotReader(journal)(day, nextDay);
 
 /** The planned doses of every date in a range, whether or not the day was logged. @returns {Slot[]} */
 export function slotsBetween(journal, from, to) {
   if (journal.medicinePlans.length === 0) return [];
   const days = new Map(journal.days.map((day) => [day.date, day]));
-  return datesBetween(from, to).flatMap((date) =>
-    slotsOn(journal, days.get(date) ?? emptyDay(date), days.get(shiftDate(date, 1))),
-  );
+  const read = slotReader(journal);
+  return datesBetween(from, to).flatMap((date) => read(days.get(date) ?? emptyDay(date), days.get(shiftDate(date, 1))));
 }
 
 export function slotTally(slots) {

@@ -36,7 +36,8 @@ function layOut({ about, time, days }) {
 
   // With no weekday to repeat on, as for "every 2 days", the dates repeat monthly so that the series never runs out.
   const mustRepeat = steady.size === 0 && days.slice(LONG_TERM_DAYS).some(({ named }) => named);
-  const others = days.filter(({ date, named }) => named && !steady.has(weekdayOf(date)));
+  const repeats = days.slice(0, 7).map(({ date }) => steady.has(weekdayOf(date)));
+  const others = days.filter(({ named }, at) => named && !repeats[at % 7]);
   const near = others.filter(({ date }) => date < days[EXACT_DAYS].date);
   const dated = ({ date, named }) => ring({ date }, named);
   const monthly = ({ date, named }) => ring({ dayOfMonth: Number(date.slice(8)) }, named);

@@ -1,7 +1,7 @@
 import { datesBetween, shiftDate, weekdayOf } from '../basics/dates.js';
 import { emptyDay, worstIntensity } from '../journal/days.js';
 import { mealHoursBegin } from '../journal/timeOfDay.js';
-import { slotsOn } from '../medicines/slots.js';
+import { slotReader } from '../medicines/slots.js';
 
 /**
  * All the rings of one kind of reminder at one time of day.
@@ -30,9 +30,9 @@ function journalRings(reminders, day) {
   return reminders.filter(isWanted).map(({ time }) => ({ about: 'journal', time, named: [] }));
 }
 
-function doseRings(journal, day) {
+function doseRings(slotsOf, day) {
   // Without its meals, a day keeps the reminder before a meal at the time that was set for it.
-  return slotsOn(journal, { ...day, meals: [] })
+  return slotsOf({ ...day, meals: [] })
     .filter(({ remind, state }) => remind && !state)
     .map(({ time, factorId, named }) => ({ about: 'doses', time, named: named ? [factorId] : [] }));
 }
@@ -44,10 +44,11 @@ function doseRings(journal, day) {
  */
 export function reminderSeries(journal, today, timeNow) {
   const dates = datesBetween(today.date, shiftDate(today.date, DAYS_AHEAD));
+  const slotsOf = slotReader(journal);
   const found = new Map();
   for (const date of dates) {
     const day = date === today.date ? today : emptyDay(date);
-    for (const { about, time, named } of [...doseRings(journal, day), ...journalRings(journal.reminders, day)]) {
+    for (const { about, time, named } of [...doseRings(slotsOf, day), ...journalRings(journal.reminders, day)]) {
       const key = `${about} ${time}`;
       const { rings } = found.get(key) ?? found.set(key, { about, time, rings: new Map() }).get(key);
       rings.set(date, [...(rings.get(date) ?? []), ...named]);
