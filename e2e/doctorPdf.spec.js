@@ -104,7 +104,7 @@ for (const [name, days] of Object.entries(JOURNALS)) {
       counted.systems.forEach((figures, index) =>
         expect(text.replace(/(\d),5/g, '$1.5')).toContain([WORDS[locale].systems[index], ...figures].join(' ')),
       );
-      expect(text).toMatch(new RegExp(`(doses? on|Bedarf an|nevoie în) ${counted.rescueDays} `));
+      expect(text).toMatch(new RegExp(`(doses? on|Bedarfsdosen an|nevoie în) ${counted.rescueDays} `));
     }
   });
 }

@@ -1,54 +1,45 @@
-import { MINUTES_PER_DAY, shiftDate, wallMinutes } from '../basics/dates.js';
+import { MINUTES_PER_DAY, daysBetween, shiftDate, wallMinutes } from '../basics/dates.js';
 import { isPainkiller } from '../factors/index.js';
+import { flaresIn } from '../journal/flares.js';
+import { daysReached, knownUntil } from '../journal/lasting.js';
+import { ONE_REACTION_MINUTES } from '../journal/onsets.js';
 import { isEmergencySign, symptomKey } from '../journal/symptomChoices.js';
 import { NIGHT_ENDS, earliestOnset } from '../patterns/index.js';
 import { BODY_SYSTEMS, systemOf } from './symptoms.js';
 
-const SAME_EPISODE_MINUTES = 120;
 const MEDICINE_FOR_AN_EPISODE_MINUTES = 6 * 60;
 
 /**
- * Symptoms that each began within two hours of the one before.
- * @typedef {object} Episode
- * @property {string} date
- * @property {string} onset
- * @property {number} start Wall minutes of its first symptom.
- * @property {{from: number, to: number}} treated The wall minutes in which a dose counts as taken for it.
- * @property {object[]} symptoms In order of onset, each with its wall minutes as `at`.
- * @property {string[]} systems
- * @property {number} worst
+ * A flare, with what a doctor asks about it. Its length is as far as it was known on the range's last day.
+ * `treated` holds the wall minutes in which a dose counts as taken for it.
+ * @typedef {import('../journal/flares.js').Flare & {systems: string[], treated: {from: number, to: number}}} Episode
  */
 
-/** People often log the tablet and then the symptom. A dose soon after the episode before still belongs to that one. */
-function treatedFrom([{ dayLogId, onset, approximate }], symptomsBefore) {
-  const earliest = wallMinutes(dayLogId, '00:00') + earliestOnset(onset, approximate);
-  return symptomsBefore ? Math.max(earliest, symptomsBefore.at(-1).at + SAME_EPISODE_MINUTES + 1) : earliest;
+/** People often log the tablet and then the symptom. A dose soon after the flare before still belongs to that one. */
+function treatedFrom({ date, onset, approximate, start }, flareBefore) {
+  const earliest = wallMinutes(date, '00:00') + earliestOnset(onset, approximate);
+  const lastOnset = flareBefore?.symptoms.findLast(({ at }) => at <= start).at ?? -Infinity;
+  return Math.min(start, Math.max(earliest, lastOnset + ONE_REACTION_MINUTES + 1));
 }
 
-/** @param {import('../journal/days.js').Day[]} days @returns {Episode[]} In time order. */
-export function findEpisodes(days) {
-  const groups = [];
-  for (const { date, symptoms } of days) {
-    for (const symptom of symptoms.filter(({ allDay }) => !allDay)) {
-      const at = wallMinutes(date, symptom.onset);
-      const previous = groups.at(-1)?.at(-1);
-      if (!previous || at - previous.at > SAME_EPISODE_MINUTES) groups.push([]);
-      groups.at(-1).push({ ...symptom, at });
-    }
-  }
-  const firstDoseAt = groups.map((symptoms, index) => treatedFrom(symptoms, groups[index - 1]));
-  return groups.map((symptoms, index) => ({
-    date: symptoms[0].dayLogId,
-    onset: symptoms[0].onset,
-    start: symptoms[0].at,
-    treated: {
-      from: firstDoseAt[index],
-      to: Math.min(symptoms.at(-1).at + MEDICINE_FOR_AN_EPISODE_MINUTES, (firstDoseAt[index + 1] ?? Infinity) - 1),
-    },
-    symptoms,
-    systems: Object.keys(BODY_SYSTEMS).filter((system) => symptoms.some((symptom) => systemOf(symptom) === system)),
-    worst: symptoms.reduce((worst, { intensity }) => Math.max(worst, intensity), 0),
-  }));
+/** @param {import('../journal/days.js').Day[]} days With a month before the range. @returns {Episode[]} In time order. */
+export function findEpisodes(days, range) {
+  return flaresIn(days, range).map((flare, index, flares) => {
+    const { date, onset, start, symptoms } = flare;
+    const end = symptoms.reduce((latest, symptom) => Math.max(latest, knownUntil(symptom)), start);
+    // From 23:30 to 01:30 is one bad night, and not two days.
+    const length = daysReached(onset, end - start) + 1;
+    const daysLeft = daysBetween(date, range.to) + 1;
+    return {
+      ...flare,
+      ...(length > daysLeft ? { days: daysLeft, minutes: null, ongoing: true } : { days: length }),
+      systems: Object.keys(BODY_SYSTEMS).filter((system) => symptoms.some((symptom) => systemOf(symptom) === system)),
+      treated: {
+        from: treatedFrom(flare, flares[index - 1]),
+        to: Math.max(end, symptoms.at(-1).at + MEDICINE_FOR_AN_EPISODE_MINUTES),
+      },
+    };
+  });
 }
 
 /** Each symptom once, at its worst, emergency signs and then the strongest first. */
@@ -77,15 +68,27 @@ export function mealsBefore({ date, at }, minutes, daysByDate) {
     .filter((meal) => meal.at <= at && at - meal.at <= minutes);
 }
 
-function dosesFor({ date, treated }, daysByDate) {
-  const belongs = ({ dayLogId, time }) => {
-    if (!time) return dayLogId === date;
-    const at = wallMinutes(dayLogId, time);
-    return at >= treated.from && at <= treated.to;
-  };
-  return [-1, 0, 1]
-    .flatMap((days) => daysByDate.get(shiftDate(date, days))?.doses ?? [])
-    .filter((dose) => (dose.rescue !== false || dose.helped != null) && belongs(dose));
+/** The one episode that a dose was taken for. With no time to go by, that is the worst of its day. */
+function episodeOf({ dayLogId, time, symptomId }, episodes) {
+  if (symptomId) return episodes.find(({ symptoms }) => symptoms.some(({ id }) => id === symptomId));
+  if (!time)
+    return episodes.filter(({ date, lastDate }) => date <= dayLogId && dayLogId <= lastDate).sort(worstFirst)[0];
+  const at = wallMinutes(dayLogId, time);
+  return episodes.findLast(({ treated }) => at >= treated.from && at <= treated.to);
+}
+
+function dosesFor(episode, { journal, episodes, courses }) {
+  const isRoutine = ({ factorId, dayLogId }) =>
+    courses
+      .filter(
+        (course) => course.factorId === factorId && course.from <= dayLogId && !(course.to && course.to < dayLogId),
+      )
+      .some(({ regimen }) => regimen.kind === 'scheduled' && !regimen.irregular);
+  const mayBeRescue = (dose) => dose.helped != null || (dose.rescue ?? !isRoutine(dose));
+  const [from, to] = [shiftDate(episode.date, -1), shiftDate(episode.lastDate, 1)];
+  return journal.days
+    .flatMap(({ date, doses }) => (date >= from && date <= to ? doses : []))
+    .filter((dose) => mayBeRescue(dose) && episodeOf(dose, episodes) === episode);
 }
 
 /**
@@ -109,14 +112,15 @@ function factorsBefore({ date, onset, treated }, { daysByDate, factors }) {
 }
 
 /** The worst episodes, each with its `lastMeal` (if within a day), `factors` and `doses`. */
-export function worstEpisodes({ episodes, daysByDate, factors }, count) {
+export function worstEpisodes(facts, count) {
+  const { episodes, daysByDate } = facts;
   return [...episodes]
     .sort(worstFirst)
     .slice(0, count)
     .map((episode) => ({
       ...episode,
       lastMeal: mealsBefore({ date: episode.date, at: episode.start }, MINUTES_PER_DAY, daysByDate).at(-1) ?? null,
-      factors: factorsBefore(episode, { daysByDate, factors }),
-      doses: dosesFor(episode, daysByDate),
+      factors: factorsBefore(episode, facts),
+      doses: dosesFor(episode, facts),
     }));
 }

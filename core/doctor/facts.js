@@ -1,7 +1,9 @@
 import { isLoggedDay } from '../journal/days.js';
 import { verdictsByFood } from '../foods/index.js';
 import { personalReader } from '../meals/personalReader.js';
+import { medicineCourses } from '../medicines/index.js';
 import { findEpisodes } from './episodes.js';
+import { journalKnownBy } from './knownBy.js';
 import { sharedPatterns } from './patterns.js';
 import { privacyFilter } from './privacy.js';
 import { findQuickReactions } from './quickReactions.js';
@@ -12,9 +14,13 @@ import { isInRange } from './range.js';
  * @typedef {object} Facts
  * @property {import('./range.js').Range} range
  * @property {string} today
+ * @property {import('../journal/days.js').Journal} journal As it stood on the range's last day.
+ * @property {import('../journal/days.js').Journal} unfiltered The same with nothing left out. It is never printed, and only
+ *   keeps the page from saying "none" of something that was left out.
+ * @property {import('../medicines/history.js').Course[]} courses
  * @property {object} profile
  * @property {import('../journal/days.js').Day[]} days The range's logged days.
- * @property {Map<string, import('../journal/days.js').Day>} daysByDate Also the days before it, for the meal before an episode.
+ * @property {Map<string, import('../journal/days.js').Day>} daysByDate Also the days around it.
  * @property {import('./episodes.js').Episode[]} episodes
  * @property {ReturnType<typeof findQuickReactions>} quickReactions
  * @property {object[]} factors
@@ -34,12 +40,12 @@ import { isInRange } from './range.js';
  * @returns {Facts}
  */
 export function gatherFacts(whole, { range, today, include = {} }) {
-  const privacy = privacyFilter(include, whole.factors);
-  const journal = privacy.journal(whole);
+  const privacy = privacyFilter(include, whole);
+  const shared = privacy.journal(whole);
+  const journal = journalKnownBy(shared, range, today);
   const days = journal.days.filter((day) => isInRange(day.date, range) && isLoggedDay(day));
   const { read } = personalReader(whole, whole.profile.locale);
   const isDish = (item) => whole.ownFoods?.length > 0 && read(item).ownIds.length > 0;
-  const episodes = findEpisodes(days);
   // Patterns and quick reactions come from the whole journal and are then dropped whole. With the wine taken out
   // first, the cheese that always came with it would stand out alone.
   return {
@@ -47,10 +53,13 @@ export function gatherFacts(whole, { range, today, include = {} }) {
     today,
     privacy,
     days,
+    journal,
+    unfiltered: journalKnownBy(whole, range, today),
+    courses: medicineCourses(journal, range.to),
     profile: journal.profile,
-    daysByDate: new Map(journal.days.map((day) => [day.date, day])),
-    episodes,
-    quickReactions: findQuickReactions(episodes, whole.days, range, privacy.allowsFood),
+    daysByDate: new Map(shared.days.map((day) => [day.date, day])),
+    episodes: findEpisodes(journal.days, range),
+    quickReactions: findQuickReactions(days, whole.days, range, privacy.allowsFood),
     factors: journal.factors,
     verdicts: verdictsByFood(journal.tolerances),
     reactionFoodIds: journal.tolerances.filter(({ verdict }) => verdict === 'reaction').map(({ foodId }) => foodId),

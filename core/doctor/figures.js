@@ -1,6 +1,6 @@
 import { median } from '../basics/arithmetic.js';
 import { isBadDay, worstIntensity } from '../journal/days.js';
-import { factorEntry, isMedicine, isPainkiller, isRemedy } from '../factors/index.js';
+import { factorEntry, isMedicine } from '../factors/index.js';
 import { isEmergencySign, symptomKey } from '../journal/symptomChoices.js';
 import { rangeLength } from './range.js';
 import { BODY_SYSTEMS, symptomsBy, systemOf } from './symptoms.js';
@@ -41,38 +41,6 @@ export const emergencySigns = (days) =>
   symptomsBy(symptomKey, days)
     .filter(({ example }) => isEmergencySign(example))
     .map(({ example: { type, label }, worstByDate }) => ({ type, label, dates: [...worstByDate.keys()].reverse() }));
-
-/** A tick for a factor with a medicine's name, such as "Cetirizine", is a dose of which nothing more is known. */
-export function dosesTaken({ days, factors }) {
-  const medicineIds = factors.filter((factor) => isRemedy(factor) || isPainkiller(factor)).map(({ id }) => id);
-  return days.flatMap(({ doses, factorValues }) => {
-    const ticks = factorValues
-      .filter(({ factorId, present }) => present && medicineIds.includes(factorId))
-      .filter(({ factorId }) => !doses.some((dose) => dose.factorId === factorId));
-    return [...doses, ...ticks.map(({ dayLogId, factorId }) => ({ dayLogId, factorId }))];
-  });
-}
-
-/**
- * Doses by medicine, the most taken first. `amount` is the latest one typed, and `varied` says that others differ.
- * @param {{rescue: boolean | null}} kind Null is for the doses of which the user did not say.
- */
-export function medicineFigures(taken, { rescue }) {
-  const medicines = new Map();
-  for (const { dayLogId, factorId, amount, helped, ...dose } of taken) {
-    if ((dose.rescue ?? null) !== rescue) continue;
-    if (!medicines.has(factorId)) medicines.set(factorId, { factorId, days: 0, doses: 0, rated: 0, helped: 0 });
-    const medicine = medicines.get(factorId);
-    if (dayLogId !== medicine.lastDate) medicine.days += 1;
-    medicine.lastDate = dayLogId;
-    medicine.doses += 1;
-    if (amount && medicine.amount && amount !== medicine.amount) medicine.varied = true;
-    if (amount) medicine.amount = amount;
-    if (helped != null) medicine.rated += 1;
-    if (helped) medicine.helped += 1;
-  }
-  return [...medicines.values()].sort((a, b) => b.days - a.days);
-}
 
 export const hasRescueDose = (day) => day.doses.some((dose) => dose.rescue);
 

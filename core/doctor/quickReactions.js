@@ -1,4 +1,5 @@
 import { itemKey } from '../foods/index.js';
+import { groupedIntoReactions, onsetsIn } from '../journal/onsets.js';
 import { mealsBefore } from './episodes.js';
 import { isInRange } from './range.js';
 
@@ -6,19 +7,19 @@ const QUICK_REACTIONS = ['hives', 'throatSwelling', 'vomiting'];
 const QUICK_REACTION_MINUTES = 120;
 const LEAST_SHARE_TO_NAME = 1 / 3;
 
-/** Foods by key, each with the meals of it that a quick reaction followed. A meal or an episode counts once. */
-function foodsBeforeQuickReactions(episodes, days) {
+/** Foods by key, each with the meals of it that a quick reaction followed. A meal or a reaction counts once. */
+function foodsBeforeQuickReactions(sharedDays, days) {
   const daysByDate = new Map(days.map((day) => [day.date, day]));
   const foods = new Map();
-  for (const episode of episodes) {
-    for (const { type, dayLogId, at } of episode.symptoms.filter((symptom) => QUICK_REACTIONS.includes(symptom.type))) {
-      for (const meal of mealsBefore({ date: dayLogId, at }, QUICK_REACTION_MINUTES, daysByDate)) {
+  for (const reaction of groupedIntoReactions(onsetsIn(sharedDays))) {
+    for (const { key: type, date, at } of reaction.filter(({ key }) => QUICK_REACTIONS.includes(key))) {
+      for (const meal of mealsBefore({ date, at }, QUICK_REACTION_MINUTES, daysByDate)) {
         for (const item of meal.items) {
           const key = itemKey(item);
-          if (!foods.has(key)) foods.set(key, { item, types: new Set(), episodes: new Set(), meals: new Set() });
+          if (!foods.has(key)) foods.set(key, { item, types: new Set(), reactions: new Set(), meals: new Set() });
           const food = foods.get(key);
           food.types.add(type);
-          food.episodes.add(episode);
+          food.reactions.add(reaction);
           food.meals.add(meal.id);
         }
       }
@@ -33,9 +34,9 @@ function foodsBeforeQuickReactions(episodes, days) {
  * that the journal cannot tell from it. It is empty if that food mostly passed quietly, or may not be shown.
  * @returns {{types: string[], foods: {item: object, times: number, eaten: number}[]} | null}
  */
-export function findQuickReactions(episodes, days, range, allowsFood) {
-  const foods = foodsBeforeQuickReactions(episodes, days);
-  for (const food of foods.values()) food.times = Math.min(food.episodes.size, food.meals.size);
+export function findQuickReactions(sharedDays, days, range, allowsFood) {
+  const foods = foodsBeforeQuickReactions(sharedDays, days);
+  for (const food of foods.values()) food.times = Math.min(food.reactions.size, food.meals.size);
   for (const meal of days.filter(({ date }) => isInRange(date, range)).flatMap((day) => day.meals)) {
     for (const item of meal.items) foods.get(itemKey(item))?.meals.add(meal.id);
   }

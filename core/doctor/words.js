@@ -8,13 +8,14 @@ import { languageOf } from '../schema/choices.js';
 import de from './copy/de.js';
 import en from './copy/en.js';
 import ro from './copy/ro.js';
+import { isInRange, rangeLength } from './range.js';
 
 const translatorFor = createTranslator({ en, ro, de });
 
 /** @typedef {ReturnType<typeof wordsFor>} Words */
 
 /** Names and phrases in one language. What the user wrote stays as written, and nothing is escaped. */
-export function wordsFor(locale, factors, { ownFoods, foodsHeld } = {}) {
+export function wordsFor(locale, factors, { ownFoods, foodsHeld, range } = {}) {
   const language = languageOf(locale);
   const t = translatorFor(language);
   const factorsById = new Map(factors.map((factor) => [factor.id, factor]));
@@ -24,6 +25,9 @@ export function wordsFor(locale, factors, { ownFoods, foodsHeld } = {}) {
   const term = (key) => known.get(key) ?? known.set(key, t(key)).get(key);
   const inSentence = (name) => (language === 'de' ? name : name.toLowerCase());
   const item = (mealItem) => itemName(mealItem, language);
+  // The letterhead gives the year of a date within its range, unless that range is long enough to hold it twice.
+  const isPlain = (date) => range && isInRange(date, range) && rangeLength(range) <= 365;
+  const day = (date) => dateText(date, language, isPlain(date) ? 'dayMonth' : 'medium').replaceAll(' ', '\u00a0');
 
   return {
     language,
@@ -32,6 +36,8 @@ export function wordsFor(locale, factors, { ownFoods, foodsHeld } = {}) {
     item,
     inSentence,
     date: (date, style) => dateText(date, language, style),
+    day,
+    span: ({ from, to }) => (from === to ? day(from) : `${day(from)} – ${day(to)}`),
     time: (time) => clockText(time, language),
     number: (number) => numberText(number, language),
     food: (foodId) => nameOfFood(foodId, language, ownFoods),

@@ -1,6 +1,7 @@
 import { BAD_DAY_INTENSITY, worstIntensity } from '../../journal/days.js';
 import { countDays } from '../figures.js';
 import { markup } from './html.js';
+import { PAGE } from './paper.js';
 import { barsSvg, columnValues, dateAxis, timelineOf } from './timeline.js';
 
 const UNANSWERED = -1;
@@ -30,8 +31,9 @@ export function calendarFigure({ days, range }, words) {
   const level = (intensity) =>
     markup`<span style="bottom:${Math.round(100 * heightOf(intensity))}%">${intensity}</span>`;
   const levels = [1, 3, 5];
-  return markup`<figure class="calendar">
+  const html = markup`<figure class="calendar">
 <ul class="counts">${['withSymptoms', 'symptomFree', 'unanswered', 'notLogged'].map(count)}</ul>
 <div class="strip">${levels.map(level)}${barsSvg(bars, caption, levels.map(heightOf))}</div>
-${dateAxis(timeline, words)}<figcaption>${caption}</figcaption></figure>`;
+${dateAxis(timeline, words)}</figure>`;
+  return { html, height: PAGE.calendar };
 }

@@ -4,6 +4,7 @@ import { symptomKey } from '../../journal/symptomChoices.js';
 import { symptomsBy } from '../symptoms.js';
 import { intensityTone } from './calendar.js';
 import { markup } from './html.js';
+import { PAGE } from './paper.js';
 import { list } from './paragraphs.js';
 import { axisHtml, barsSvg, columnValues, dateAxis, timelineOf } from './timeline.js';
 
@@ -17,8 +18,10 @@ const MARKED_DAYS = [
 const chartRow = (name, detail, bars) =>
   markup`<div class="chart"><p>${name} <small>${detail}</small></p>${barsSvg(bars, `${name}: ${detail}`)}</div>`;
 
-const chartsFigure = (rows, axis, caption) =>
-  markup`<figure class="charts">${rows}${axis}<figcaption>${caption}</figcaption></figure>`;
+const chartsFigure = (rows, axis, caption) => ({
+  html: markup`<figure class="charts">${rows}${axis}<figcaption>${caption}</figcaption></figure>`,
+  height: rows.length * PAGE.chartRow + PAGE.chartFoot,
+});
 
 function symptomCharts({ days }, timeline, words) {
   const { t } = words;
@@ -63,15 +66,15 @@ function measureCharts({ days }, timeline, words) {
   );
 }
 
-function onsetChart({ episodes }, { t }) {
+function onsetChart({ episodes }, { t, time }) {
   if (episodes.length === 0) return false;
   const byHour = new Array(24).fill(0);
   for (const { onset } of episodes) byHour[Math.floor(minutesOf(onset) / 60)] += 1;
   const most = Math.max(...byHour);
   const bars = byHour.map((count) => (count > 0 ? { height: count / most, tone: 'mild' } : null));
-  const axis = axisHtml([0, 6, 12, 18].map((hour) => ({ share: hour / 24, text: timeFromMinutes(hour * 60) })));
-  const row = chartRow(t('charts.episodes'), String(episodes.length), bars);
-  return { title: t('charts.onsets'), figure: chartsFigure(row, axis, t('charts.onsetsCaption', { most })) };
+  const axis = axisHtml([0, 6, 12, 18].map((hour) => ({ share: hour / 24, text: time(timeFromMinutes(hour * 60)) })));
+  const row = chartRow(t('flares.title'), String(episodes.length), bars);
+  return { title: t('charts.onsets'), figure: chartsFigure([row], axis, t('charts.onsetsCaption', { most })) };
 }
 
 /** @returns {import('./fit.js').Section[]} Only the charts that have something to show. */

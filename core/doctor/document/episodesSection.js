@@ -1,19 +1,24 @@
+import { median } from '../../basics/arithmetic.js';
+import { MINUTES_PER_DAY } from '../../basics/dates.js';
 import { rateReading } from '../../foods/index.js';
-import { durationText, helpedText } from '../entries.js';
+import { BAD_DAY_INTENSITY } from '../../journal/days.js';
+import { constantSymptomsIn } from '../../journal/flares.js';
+import { durationText, helpedText, lengthText } from '../entries.js';
 import { distinctSymptoms, worstEpisodes } from '../episodes.js';
-import { list, medicineWithAmount, nothing } from './paragraphs.js';
+import { hasRescueDose } from '../figures.js';
+import { frequencies, grouped } from '../grouped.js';
+import { columnsOf, list, listing, medicineWithAmount, nothing, unbroken, withNote } from './paragraphs.js';
 
 const WORST_EPISODES = 3;
-const COLUMN_SHARES = { onset: 0.16, symptoms: 0.29, lastMeal: 0.36, medicine: 0.19 };
+const COLUMN_SHARES = { onset: 0.17, symptoms: 0.27, lastMeal: 0.35, medicine: 0.21 };
 // A long meal is cut short on page one, and the wine must not be what goes.
 const MEAL_ORDER = ['avoid', 'unrated', 'moderate', 'safe'];
 
-const unbroken = (text) => text && text.replaceAll(' ', '\u00a0');
-
-function onsetCell({ date, onset, symptoms }, words) {
-  const clock = words.time(onset);
-  const time = symptoms[0].approximate ? words.t('episodes.about', { value: clock }) : clock;
-  return [{ lead: words.date(date) }, { text: time }];
+function onsetCell(episode, words) {
+  const clock = words.time(episode.onset);
+  const time = episode.approximate ? words.t('episodes.about', { value: clock }) : clock;
+  const length = lengthText(episode, words);
+  return [{ lead: words.day(episode.date), text: unbroken(time), lines: 2 }, ...(length ? [nothing(length)] : [])];
 }
 
 function symptomsCell(episode, words) {
@@ -22,7 +27,7 @@ function symptomsCell(episode, words) {
     return index === 0 ? name : words.inSentence(name);
   });
   const items = distinctSymptoms(episode).map((one) => `${words.symptomInSentence(one)}\u00a0${one.intensity}`);
-  return [{ lead: `${list(systems)}:`, items, lines: 3, essential: true }];
+  return [{ lead: `${list(systems)}:`, items, lines: 4 }];
 }
 
 /** A time that was only guessed gives a delay in whole hours. */
@@ -56,23 +61,77 @@ function factorParagraphs({ factors }, words) {
 }
 
 function medicineCell({ doses }, words) {
-  if (doses.length === 0) return [nothing(words.t('episodes.noMedicine'))];
-  const describe = (dose) =>
-    list(
-      [medicineWithAmount(words.factor(dose.factorId), unbroken(dose.amount)), unbroken(helpedText(dose, words))],
-      ': ',
-    );
-  return [{ items: doses.map(describe), separator: '; ', lines: 3, essential: true }];
+  const { t } = words;
+  if (doses.length === 0) return [nothing(t('episodes.noMedicine'))];
+  function describe(dose) {
+    const remarks = [!dose.time && t('episodes.noTime'), helpedText(dose, words)].map(unbroken);
+    return list([medicineWithAmount(words.factor(dose.factorId), unbroken(dose.amount)), list(remarks)], ': ');
+  }
+  const items = frequencies(doses.map(describe)).map(([text, count]) =>
+    withNote(text, count > 1 && t('times', { count })),
+  );
+  return [{ items, separator: '; ', lines: 4 }];
 }
 
-/** @returns {import('./fit.js').Section | false} */
-export function episodesSection(facts, words) {
-  const rows = worstEpisodes(facts, WORST_EPISODES).map((episode) => [
-    onsetCell(episode, words),
-    symptomsCell(episode, words),
-    [mealParagraph(episode, facts, words), ...factorParagraphs(episode, words)],
-    medicineCell(episode, words),
+const lengthKind = ({ minutes, days }) =>
+  minutes && minutes < MINUTES_PER_DAY ? 'withinADay' : minutes || days > 1 ? 'severalDays' : 'unknown';
+
+function lengthsText(episodes, words) {
+  const { t } = words;
+  const kinds = grouped(episodes, lengthKind);
+  function part(kind, lengthOf, textOf) {
+    if (!kinds.has(kind)) return null;
+    const counted = t(`flares.${kind}`, { flares: kinds.get(kind).length });
+    if (!lengthOf) return counted;
+    const lengths = kinds.get(kind).map(lengthOf);
+    const [usual, longest] = [Math.round(median(lengths)), Math.max(...lengths)].map(textOf).map(unbroken);
+    return withNote(counted, new Set(lengths).size === 1 ? usual : t('flares.spread', { usual, longest }));
+  }
+  return list([
+    part(
+      'severalDays',
+      ({ days }) => days,
+      (count) => t('days', { count }),
+    ),
+    part(
+      'withinADay',
+      ({ minutes }) => minutes,
+      (minutes) => durationText(minutes, words),
+    ),
+    part('unknown'),
   ]);
-  const columns = Object.entries(COLUMN_SHARES).map(([key, share]) => ({ label: words.t(`episodes.${key}`), share }));
-  return rows.length > 0 && { title: words.t('episodes.title'), columns, rows };
+}
+
+function countParagraph({ episodes, days }, words) {
+  const { t } = words;
+  const rescueDays = days.filter(hasRescueDose).length;
+  const rescue = rescueDays > 0 && t('flares.rescue', { days: t('onDays', { count: rescueDays }) });
+  if (episodes.length === 0) return nothing(list([t('flares.none'), rescue], ' '));
+  const strong = episodes.filter(({ worst }) => worst >= BAD_DAY_INTENSITY).length;
+  const text = list([`${lengthsText(episodes, words)}.`, t('flares.strong', { strong }), rescue], ' ');
+  return { lead: t('flares.count', { count: episodes.length }), text, lines: 3 };
+}
+
+function constantParagraph({ journal, range }, { t, number, symptomInSentence }) {
+  const items = constantSymptomsIn(journal.days, range).map(({ days, usual, ...kind }) =>
+    withNote(symptomInSentence(kind), list([t('days', { count: days }), t('flares.usual', { usual: number(usual) })])),
+  );
+  return listing(t('flares.constant'), items);
+}
+
+/** The count of flares, the constant symptoms, and the worst flares. @returns {import('./fit.js').Section | false} */
+export function episodesSection(facts, words) {
+  const rows = worstEpisodes(facts, WORST_EPISODES).map((episode) => ({
+    cells: [
+      onsetCell(episode, words),
+      symptomsCell(episode, words),
+      [mealParagraph(episode, facts, words), ...factorParagraphs(episode, words)],
+      medicineCell(episode, words),
+    ],
+  }));
+  const constant = constantParagraph(facts, words);
+  if (rows.length === 0 && !constant) return false;
+  const paragraphs = [countParagraph(facts, words), constant].filter(Boolean);
+  const columns = columnsOf('episodes', COLUMN_SHARES, words);
+  return { title: words.t('flares.title'), paragraphs, columns, rows, ruled: true };
 }

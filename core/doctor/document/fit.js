@@ -1,117 +1,97 @@
 import { sum } from '../../basics/arithmetic.js';
-import { lineStarts } from './measure.js';
-import { LINE_HEIGHT, PAGE } from './paper.js';
+import { LINE_HEIGHT, MM_PER_POINT, PAGE, SMALLEST_POINTS } from './paper.js';
+import { shorten, startsOf } from './shorten.js';
+
+/** @typedef {import('./shorten.js').Paragraph} Paragraph */
 
 /**
- * @typedef {object} Paragraph
- * @property {string} [lead] Set in bold before the text.
- * @property {string} [text]
- * @property {string[]} [items] In place of `text`, joined by `separator` or a comma.
- * @property {string} [separator]
- * @property {number} [lines] The most that it may take on page one; 1 if not given.
- * @property {boolean} [essential] It keeps its lines on a crowded page.
- * @property {number} [number] Its place in a numbered list.
- * @property {boolean} [aside] It belongs to the numbered paragraph above it.
- * @property {boolean} [quiet]
- */
-
-/**
+ * A title in the margin and, beside it in this order, a figure, bands, paragraphs, a table and notes.
  * @typedef {object} Section
  * @property {string} title
+ * @property {{html: object, height: number}} [figure]
+ * @property {{html: object, rank: number}[]} [bands]
  * @property {Paragraph[]} [paragraphs]
  * @property {{label: string, share: number, numeric?: boolean}[]} [columns]
- * @property {Paragraph[][][]} [rows] The paragraphs of each cell of each row.
- * @property {object} [figure] Markup, as high as `PAGE.calendar`.
+ * @property {{cells: Paragraph[][], rank?: number}[]} [rows] Where not all fit, the lowest ranks or the first rows stay.
+ * @property {boolean} [ruled] Its rows run to several lines, so they are set apart.
+ * @property {Paragraph[]} [notes]
  * @property {boolean} [urgent]
- * @property {boolean} [shortened] Some of its text did not fit.
+ * @property {boolean} [shortened] Some of it did not fit.
  */
 
-const MM_PER_POINT = 25.4 / 72;
+/** @typedef {[string, (section: Section) => Section]} Cut A section's name, and a way to make it shorter. */
+
 const TEXT_WIDTH = PAGE.width - PAGE.gutter;
 const RULE = 0.3;
-const TITLE_LINES = 2;
-
-// A paragraph's `lines` hold at this size, so larger type never costs words.
-const CUTTING_POINTS = 8;
-
-// The first that fits is used. The last always does, because every paragraph has a limit.
-const LAYOUTS = [
-  ...[9, 8.75, 8.5, 8.25, 8, 7.5].map((points) => ({ points, fewerLines: 0 })),
-  ...[7.5, 7].map((points) => ({ points, fewerLines: 1 })),
-];
-
-// Allergies or reasons typed one to a line must not run together.
-const oneLine = (text = '') =>
-  text
-    .trim()
-    .replace(/([^\s.,;:!?])\s*\n/g, '$1; ')
-    .replace(/[^\S\u00a0]+/g, ' ');
-
-function startsOf({ lead, text, number, aside }, millimetres, points, most) {
-  const width = millimetres - (number || aside ? PAGE.indent : 0);
-  return lineStarts(`${lead} ${text}`.trim(), width / (points * MM_PER_POINT), lead.length, most);
-}
-
-/** Where the words end that fit the paragraph's lines, or undefined if they all do. */
-function overflowAt(paragraph, millimetres, { points, fewerLines }) {
-  const { lines = 1, essential } = paragraph;
-  const allowed = Math.max(1, lines - (essential ? 0 : fewerLines));
-  return startsOf(paragraph, millimetres, Math.min(points, CUTTING_POINTS), allowed + 1)[allowed];
-}
-
-// A list loses whole items, so that no date, dose or "did not help" is cut in half.
-function shorten({ items, separator = ', ', ...whole }, millimetres, layout) {
-  const lead = oneLine(whole.lead);
-  const withText = (text) => ({ ...whole, lead, text: oneLine(text) });
-  const fits = (paragraph) => overflowAt(paragraph, millimetres, layout) === undefined;
-  const full = withText(items?.join(separator) ?? whole.text);
-  if (fits(full)) return full;
-
-  const firstItems = (count) => withText([...items.slice(0, count), '…'].join(separator));
-  let count = 0;
-  while (count < items?.length && fits(firstItems(count + 1))) count += 1;
-  if (count > 0) return { ...firstItems(count), shortened: true };
-
-  // The last word makes room for the ellipsis.
-  const kept = `${lead} ${full.text}`.trim().slice(0, overflowAt(full, millimetres, layout));
-  const cut = `${kept.trimEnd().replace(/[,;:]? [^ ]{2,24}$|.{3}$/u, '')}…`;
-  return { ...full, lead: cut.slice(0, lead.length), text: cut.slice(lead.length).trim(), shortened: true };
-}
+const TYPE_SIZES = [9, 8.75, 8.5, 8.25, SMALLEST_POINTS];
 
 const cellWidth = ({ share }) => share * TEXT_WIDTH - PAGE.cellGap;
 
-function shortenSection(section, layout) {
-  const paragraphs = section.paragraphs?.map((paragraph) => shorten(paragraph, TEXT_WIDTH, layout));
-  const rows = section.rows?.map((cells) =>
-    cells.map((cell, index) => cell.map((paragraph) => shorten(paragraph, cellWidth(section.columns[index]), layout))),
-  );
-  const shortened = [paragraphs ?? [], rows ?? []].flat(3).some((paragraph) => paragraph.shortened);
-  return { ...section, paragraphs, rows, shortened };
+function withinLimits(section) {
+  let { shortened = false } = section;
+  const limited = (paragraphs, width) =>
+    paragraphs?.map((whole) => {
+      const paragraph = shorten(whole, width);
+      shortened ||= Boolean(paragraph.shortened);
+      return paragraph;
+    });
+  const [paragraphs, notes] = [section.paragraphs, section.notes].map((some) => limited(some, TEXT_WIDTH));
+  const rows = section.rows?.map(({ cells }) => ({
+    cells: cells.map((cell, index) => limited(cell, cellWidth(section.columns[index]))),
+  }));
+  return { ...section, paragraphs, rows, notes, shortened };
 }
 
-function heightOf({ paragraphs = [], columns, rows, figure, shortened }, { points }) {
-  const line = points * MM_PER_POINT * LINE_HEIGHT;
-  const stack = (some, width) => line * sum(some.map((paragraph) => startsOf(paragraph, width, points).length));
-  const row = (cells) => Math.max(...cells.map((cell, index) => stack(cell, cellWidth(columns[index]))));
-  const table = rows ? sum([line, ...rows.map(row)].map((height) => height + 2 * PAGE.cellPadding + RULE)) : 0;
-  const text = stack(paragraphs, TEXT_WIDTH) + PAGE.paragraphGap * Math.max(0, paragraphs.length - 1);
-  const title = line * (TITLE_LINES + (shortened ? 1 : 0));
-  return Math.max(title, text + table + (figure ? PAGE.calendar : 0)) + 2 * PAGE.sectionPadding + RULE;
+/** In millimetres. @param {Section} section */
+export function heightOf(section, points) {
+  const { title, figure, bands = [], paragraphs = [], columns, rows = [], ruled, notes = [], shortened } = section;
+  const stack = (some, width, size = points) =>
+    size * MM_PER_POINT * LINE_HEIGHT * sum(some.map((paragraph) => startsOf(paragraph, width, size).length));
+  const padding = 2 * (ruled ? PAGE.ruledCellPadding + RULE / 2 : PAGE.cellPadding);
+  const row = (cells, size) =>
+    padding + Math.max(...cells.map((cell, index) => stack(cell, cellWidth(columns[index]), size)));
+  const headings = columns?.map(({ label }) => [{ text: label }]);
+  const table = rows.length > 0 ? RULE + row(headings, SMALLEST_POINTS) + sum(rows.map(({ cells }) => row(cells))) : 0;
+
+  const prose = [...paragraphs, ...notes];
+  const text = stack(prose, TEXT_WIDTH) + PAGE.paragraphGap * prose.length;
+  const drawn = (figure?.height ?? 0) + bands.length * PAGE.band;
+  const margin = stack(
+    [{ text: title.toUpperCase() }, ...(shortened ? [{ text: '…' }] : [])],
+    PAGE.gutter,
+    SMALLEST_POINTS,
+  );
+  return Math.max(margin, drawn + text + table) + 2 * PAGE.sectionPadding + RULE;
 }
 
 /**
- * The largest type at which the sections fit page one, and the sections with their long text cut short.
- * @param {Section[]} sections
- * @param {number} letterhead Its height.
- * @returns {{points: number, sections: Section[]}}
+ * Fits sections to one page. Cuts are made in their order, and only those that the page needs at its smallest type.
+ * @param {Record<string, Section | false>} whole In the order of the page.
+ * @param {Cut[]} cuts
+ * @param {number} room Its height in millimetres.
+ * @returns {{points: number, sections: Record<string, Section>}}
  */
-export function fitPageOne(sections, letterhead) {
-  let fitted;
-  for (const layout of LAYOUTS) {
-    const shortened = sections.map((section) => shortenSection(section, layout));
-    const spare = PAGE.height - letterhead - PAGE.footer - sum(shortened.map((one) => heightOf(one, layout)));
-    fitted = { points: layout.points, sections: shortened };
-    if (spare >= 0) break;
+export function fitPage(whole, cuts, room) {
+  const names = Object.keys(whole).filter((name) => whole[name]);
+  const [sections, heights, made] = [{}, {}, new Set()];
+  function layOut(name) {
+    const own = cuts.filter((cut) => cut[0] === name && made.has(cut));
+    sections[name] = withinLimits(own.reduce((section, [, shorter]) => shorter(section), whole[name]));
+    heights[name] = heightOf(sections[name], SMALLEST_POINTS);
   }
-  return fitted;
+  function toggle(cut) {
+    if (!made.delete(cut)) made.add(cut);
+    layOut(cut[0]);
+  }
+  const fits = () => sum(Object.values(heights)) <= room;
+
+  names.forEach(layOut);
+  for (const cut of cuts) if (whole[cut[0]] && !fits()) toggle(cut);
+  // The last cut can free enough room to take earlier ones back.
+  for (const cut of [...made].reverse()) {
+    toggle(cut);
+    if (!fits()) toggle(cut);
+  }
+  const fitsAt = (size) => sum(names.map((name) => heightOf(sections[name], size))) <= room;
+  return { points: TYPE_SIZES.find(fitsAt) ?? SMALLEST_POINTS, sections };
 }

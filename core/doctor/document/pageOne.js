@@ -1,19 +1,57 @@
-import { daysBetween } from '../../basics/dates.js';
-import { tallyOf } from '../../reintroductions/index.js';
-import { dosesTaken, emergencySigns, hasRescueDose, medicineFigures, systemFigures } from '../figures.js';
+import { emergencySigns, systemFigures } from '../figures.js';
 import { TOP_QUESTIONS } from '../questions/suggestions.js';
+import { treatmentBands } from './bands.js';
 import { calendarFigure } from './calendar.js';
+import { keep, linesAtMost, runIn, without } from './cuts.js';
+import { dietSection } from './dietSections.js';
 import { episodesSection } from './episodesSection.js';
-import { list, medicineWithAmount, nothing } from './paragraphs.js';
+import { findingsSection } from './findingsSection.js';
+import { medicinesSection } from './medicinesSection.js';
+import { cellOf, columnsOf, list, ofAllDays, sharesAll, textSection, withNote } from './paragraphs.js';
+import { responseSection } from './responseSection.js';
+import { testsSection } from './testsSection.js';
 
-export const PATTERNS_ON_PAGE_ONE = 3;
-// A regular medicine that is missing for this long may have been stopped, and must not read as current.
-const LOGGED_DAYS_WITHOUT_A_DOSE = 7;
+/**
+ * What gives way on a crowded page, in this order. Medicines, allergies and emergency signs are the last.
+ * @type {import('./fit.js').Cut[]}
+ */
+export const PAGE_ONE_CUTS = [
+  ['flares', keep(2, 'rows')],
+  ['questions', without('aside')],
+  ['tests', keep(4, 'rows')],
+  ['flares', keep(1, 'rows')],
+  ['systems', linesAtMost(1)],
+  ['diet', linesAtMost(1)],
+  ['days', keep(4, 'bands')],
+  ['findings', keep(3, 'paragraphs')],
+  ['response', keep(3, 'rows')],
+  ['medicines', without('stopped')],
+  ['flares', keep(0, 'rows')],
+  ['tests', keep(2, 'rows')],
+  ['response', keep(2, 'rows')],
+  ['background', linesAtMost(2)],
+  ['days', keep(2, 'bands')],
+  ['findings', keep(2, 'paragraphs')],
+  ['medicines', runIn(({ lead, text }) => list([lead, text], ' '), 12)],
+  ['response', keep(1, 'rows')],
+  ['tests', linesAtMost(1)],
+  ['questions', linesAtMost(1)],
+  ['diet', keep(1, 'paragraphs')],
+  ['medicines', runIn(({ lead }) => lead, 6)],
+  ['emergency', keep(6, 'paragraphs')],
+  ['days', keep(0, 'bands')],
+  ...['response', 'flares', 'findings', 'background'].map((name) => [name, linesAtMost(1)]),
+];
 
-/** A section of the paragraphs that there are, or one line saying that there are none. */
-function textSection(title, candidates, whenEmpty) {
-  const paragraphs = candidates.filter(Boolean);
-  return { title, paragraphs: paragraphs.length > 0 ? paragraphs : [nothing(whenEmpty)] };
+/** However much room there is, more than this cannot be read in a minute and a half. */
+export function forQuickReading(whole) {
+  const { days, tests, findings } = whole;
+  return {
+    ...whole,
+    days: keep(6, 'bands')(days),
+    tests: tests && keep(6, 'rows')(tests),
+    findings: findings && keep(4, 'paragraphs')(findings),
+  };
 }
 
 function background({ profile, privacy }, appointment, { t, date }) {
@@ -22,19 +60,15 @@ function background({ profile, privacy }, appointment, { t, date }) {
   const reason = privacy.text(appointment?.reason);
   return textSection(t('background.title'), [
     reason && { lead: t('background.reason'), text: reason, lines: 2 },
-    {
-      lead: t('background.conditions'),
-      text: list([conditions || t('notGiven'), since], '; '),
-      lines: 2,
-      essential: true,
-    },
-    { lead: t('background.allergies'), text: profile.allergies?.trim() || t('notGiven'), lines: 2, essential: true },
+    { lead: t('background.conditions'), text: list([conditions || t('notGiven'), since], '; '), lines: 2 },
+    profile.diagnoses?.trim() && { lead: t('background.diagnoses'), text: profile.diagnoses, lines: 3 },
+    { lead: t('background.allergies'), text: profile.allergies?.trim() || t('notGiven'), lines: 4 },
   ]);
 }
 
 export const questionParagraphs = (questions, first) =>
   questions.flatMap(({ text, evidence }, index) => [
-    { number: first + index, lead: text, lines: 2, essential: true },
+    { number: first + index, lead: text, lines: 2 },
     ...(evidence ? [{ aside: true, text: evidence, lines: 2 }] : []),
   ]);
 
@@ -46,108 +80,44 @@ function emergencies({ days }, { t, date, symptom }) {
   return paragraphs.length > 0 && { title: t('emergency.title'), urgent: true, paragraphs };
 }
 
-function systems({ days }, { t, number, symptomInSentence }) {
+function systems(facts, words) {
+  const { t, number, symptomInSentence } = words;
   const title = t('systems.title');
-  if (days.every((day) => day.symptoms.length === 0)) return textSection(title, [], t('systems.none'));
-  const shares = { system: 0.21, days: 0.075, usual: 0.075, worst: 0.09, symptoms: 0.55 };
-  const figure = (value) => [{ text: value === null ? '–' : number(value) }];
-  const withDays = ({ example, worstByDate }) => `${symptomInSentence(example)}\u00a0(${worstByDate.size})`;
-  return {
-    title,
-    columns: Object.entries(shares).map(([key, share]) => ({
-      label: t(`systems.${key}`),
-      share,
-      numeric: share <= 0.1,
-    })),
-    rows: systemFigures(days).map(({ system, symptoms, ...spread }) => [
+  const figures = systemFigures(facts.days);
+  if (figures.every((system) => system.days === 0)) {
+    return textSection(title, [], sharesAll(facts, ofAllDays('symptoms')) && t('systems.none'));
+  }
+  const shares = { system: 0.2, days: 0.07, usual: 0.07, worst: 0.08, symptoms: 0.58 };
+  const withDays = ({ example, worstByDate }) => withNote(symptomInSentence(example), worstByDate.size);
+  const rows = figures.map(({ system, symptoms, ...spread }) => ({
+    cells: [
       [{ lead: t(`system.${system}`) }],
-      ...[spread.days, spread.usual, spread.worst].map(figure),
-      [{ items: symptoms.map(withDays), lines: 2 }],
-    ]),
-  };
+      ...[spread.days, spread.usual, spread.worst].map((value) => cellOf(value === null ? '–' : number(value))),
+      [{ items: symptoms.map(withDays), lines: 3 }],
+    ],
+  }));
+  return { title, columns: columnsOf('systems', shares, words, ['days', 'usual', 'worst']), rows };
 }
 
-function medicines(facts, { t, date, factor }) {
-  const { days } = facts;
-  const recentFrom = days.at(-LOGGED_DAYS_WITHOUT_A_DOSE)?.date;
-  const describe = ({ factorId, amount, varied, days: count, doses, lastDate, rated, helped }, isRegular) => {
-    const counts = [
-      t('days', { count }),
-      doses > count && t('medicines.doses', { count: doses }),
-      isRegular && lastDate < recentFrom && t('medicines.lastLogged', { date: date(lastDate) }),
-      varied && t('medicines.latest', { amount }),
-      rated > 0 && t('medicines.helped', { helped, rated }),
-    ];
-    return `${medicineWithAmount(factor(factorId), !varied && amount)} (${list(counts)})`;
-  };
-  const taken = dosesTaken(facts);
-  const [regular, rescue, unsaid] = [false, true, null].map((kind) =>
-    medicineFigures(taken, { rescue: kind }).map((figures) => describe(figures, kind === false)),
-  );
-  const rescueDays = days.filter(hasRescueDose).length;
-  const paragraphs = [
-    regular.length > 0 && { lead: t('medicines.regular'), items: regular, separator: '; ', lines: 2, essential: true },
-    rescue.length > 0 && {
-      lead: t('medicines.rescue', { count: rescueDays }),
-      items: rescue,
-      separator: '; ',
-      lines: 2,
+/** Page one's sections at their full length. @returns {Record<string, import('./fit.js').Section | false>} */
+export function pageOneSections(facts, { appointment, questions, turns, changes }, words) {
+  const { t } = words;
+  const asked = questionParagraphs(questions.slice(0, TOP_QUESTIONS), 1);
+  return {
+    background: background(facts, appointment, words),
+    questions: textSection(t('questions.title'), asked, t('questions.none')),
+    emergency: emergencies(facts, words),
+    days: {
+      title: t('calendar.title'),
+      figure: calendarFigure(facts, words),
+      bands: treatmentBands(facts, turns, words),
     },
-    unsaid.length > 0 && { lead: t('medicines.unsaid'), items: unsaid, separator: '; ' },
-  ];
-  return textSection(t('medicines.title'), paragraphs, t('medicines.none'));
-}
-
-// The app offers to stop after a strong reaction, so the trials that matter most often have no verdict.
-function trialResult(trial, { t, date, food, inSentence }) {
-  const { daysEaten, worstReaction } = tallyOf(trial);
-  if (!trial.verdict && daysEaten === 0) return [];
-  const outcome = trial.verdict
-    ? inSentence(t(`terms:verdict.${trial.verdict}`))
-    : t('diet.noVerdict', { worstReaction });
-  return [`${food(trial.foodId)}: ${outcome} (${date(trial.startDate)})`];
-}
-
-function diet({ profile: { dietSince }, today, reactionFoodIds, reintroductions }, words) {
-  const { t, date, food } = words;
-  const results = reintroductions.flatMap((trial) => trialResult(trial, words)).reverse();
-  const dietDays = dietSince ? Math.max(0, daysBetween(dietSince, today)) : 0;
-  const length = dietDays < 14 ? t('days', { count: dietDays }) : t('weeks', { count: Math.floor(dietDays / 7) });
-  const count = reactionFoodIds.length;
-  const paragraphs = [
-    dietSince && { lead: t('diet.restricted'), text: t('diet.since', { date: date(dietSince), length }) },
-    count > 0 && { lead: t('diet.reactions', { count }), items: reactionFoodIds.map(food).sort(), lines: 2 },
-    results.length > 0 && { lead: t('diet.reintroductions'), items: results, separator: '; ', lines: 2 },
-  ];
-  return textSection(t('diet.title'), paragraphs, t('diet.none'));
-}
-
-export function findingParagraph(finding, words) {
-  const { title, counts } = words.finding(finding);
-  return { lead: `${title}.`, text: counts, lines: 2, essential: true };
-}
-
-/** Whether histamine itself goes with the reactions is a doctor's first question, so "no link so far" is printed too. */
-function patterns({ findings, load }, words) {
-  const { t } = words;
-  const standing = findings.slice(0, PATTERNS_ON_PAGE_ONE).map((finding) => findingParagraph(finding, words));
-  const section = textSection(t('patterns.title'), standing, t('patterns.none'));
-  if (load?.verdict !== 'noLink') return section;
-  return { ...section, paragraphs: [...section.paragraphs, { text: words.finding(load).sentence }] };
-}
-
-/** Page one's sections at their full length. @returns {import('./fit.js').Section[]} */
-export function pageOneSections(facts, { appointment, questions }, words) {
-  const { t } = words;
-  return [
-    background(facts, appointment, words),
-    textSection(t('questions.title'), questionParagraphs(questions.slice(0, TOP_QUESTIONS), 1), t('questions.none')),
-    { title: t('calendar.title'), figure: calendarFigure(facts, words) },
-    emergencies(facts, words),
-    systems(facts, words),
-    episodesSection(facts, words),
-    medicines(facts, words),
-    diet(facts, words),
-    patterns(facts.patterns, words),
-  ].filter(Boolean);
+    response: responseSection(changes, words),
+    systems: systems(facts, words),
+    flares: episodesSection(facts, words),
+    medicines: medicinesSection(facts, words),
+    tests: testsSection(facts, words),
+    diet: dietSection(facts, words),
+    findings: findingsSection(facts.patterns, words),
+  };
 }

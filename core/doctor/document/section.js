@@ -1,30 +1,37 @@
 import { markup } from './html.js';
+import { textOf } from './shorten.js';
 
 const classes = (flags) =>
   Object.keys(flags)
     .filter((name) => flags[name])
     .join(' ');
 
-function paragraphHtml({ lead, text, items, separator = ', ', number, aside, quiet }) {
+function paragraphHtml(paragraph) {
+  const { lead, number, aside, quiet } = paragraph;
   const place = number && markup`<span class="place">${number}.</span> `;
   const bold = lead && markup`<b>${lead}</b> `;
-  return markup`<p class="${classes({ numbered: number, aside, quiet })}">${place}${bold}${items?.join(separator) ?? text}</p>`;
+  return markup`<p class="${classes({ numbered: number, aside, quiet })}">${place}${bold}${textOf(paragraph)}</p>`;
 }
 
-function tableHtml({ columns, rows }) {
+function tableHtml({ columns, rows, ruled }) {
   const heading = ({ label, share, numeric }) =>
     markup`<th scope="col" class="${classes({ numeric })}" style="width:${share * 100}%">${label}</th>`;
   const cell = (paragraphs, index) =>
     markup`<td class="${classes({ numeric: columns[index].numeric })}">${paragraphs.map(paragraphHtml)}</td>`;
-  return markup`<table class="${classes({ prose: !columns.some(({ numeric }) => numeric) })}">
+  const figures = columns.some(({ numeric }) => numeric);
+  return markup`<table class="${classes({ ruled, figures, prose: !figures })}">
 <thead><tr>${columns.map(heading)}</tr></thead>
-<tbody>${rows.map((cells) => markup`<tr>${cells.map(cell)}</tr>`)}</tbody></table>`;
+<tbody>${rows.map(({ cells }) => markup`<tr>${cells.map(cell)}</tr>`)}</tbody></table>`;
 }
 
-/** A title in the margin, and its content beside it. @param {import('./fit.js').Section} section */
-export function sectionHtml(section, { t }) {
-  const { title, paragraphs = [], rows, figure, urgent, shortened } = section;
-  return markup`<section class="${classes({ urgent, drawn: figure })}">
-<div class="title"><h2>${title}</h2>${shortened && markup`<small>${t('page.continued')}</small>`}</div>
-<div class="content">${figure}${rows && tableHtml(section)}${paragraphs.map(paragraphHtml)}</div></section>`;
+/**
+ * @param {import('./fit.js').Section} section
+ * @param {{more?: string, long?: boolean}} [options] `more` says where a shortened one goes on. A long one may span pages.
+ */
+export function sectionHtml(section, { more, long } = {}) {
+  const { title, figure, bands = [], paragraphs = [], rows = [], notes = [], urgent, shortened } = section;
+  return markup`<section class="${classes({ urgent, long })}">
+<div class="title"><h2>${title}</h2>${shortened && more && markup`<small>${more}</small>`}</div>
+<div class="content">${figure?.html}${bands.map(({ html }) => html)}${paragraphs.map(paragraphHtml)}
+${rows.length > 0 && tableHtml(section)}${notes.map(paragraphHtml)}</div></section>`;
 }

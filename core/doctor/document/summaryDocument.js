@@ -1,15 +1,21 @@
-import { nextAppointment } from '../appointments.js';
+import { treatmentTurns } from '../../phases/index.js';
+import { nextVisit } from '../appointments.js';
 import { planQuestions, questionsToPrint } from '../questions/suggestions.js';
 import { rangeLength } from '../range.js';
 import { wordsFor } from '../words.js';
-import { fitPageOne } from './fit.js';
+import { dayByDayHtml } from './dayByDay.js';
+import { countedDetails, flowingHtml, furtherQuestions, symptomNotes } from './details.js';
+import { trialsSection } from './dietSections.js';
+import { DIETITIAN_CUTS, dietitianSections } from './dietitianPage.js';
+import { fitPage } from './fit.js';
 import { markup, trusted } from './html.js';
-import { dayByDayHtml, detailSections } from './laterPages.js';
 import { lineStarts } from './measure.js';
-import { pageOneSections } from './pageOne.js';
+import { PAGE_ONE_CUTS, forQuickReading, pageOneSections } from './pageOne.js';
 import { PAGE } from './paper.js';
+import { changesIn, responseDetails } from './responseSection.js';
 import { sectionHtml } from './section.js';
 import { styleSheet } from './styles.js';
+import { timelineOf } from './timeline.js';
 
 // The room beside the title, at the size of the name.
 const NAME_EMS = 22;
@@ -26,43 +32,65 @@ function letterhead({ profile: { name, birthDate }, range }, appointment, words)
 <div class="person ${isLongName(name) && 'long'}"><p><b>${name}</b></p><p>${details}</p></div></header>`;
 }
 
-const laterPage = (title, content) =>
-  markup`<div class="page later"><header><h2 class="heading">${title}</h2></header>${content}</div>`;
+function footer({ today, range, patterns }, { t, date }) {
+  const bars = t(timelineOf(range).byWeek ? 'calendar.byWeek' : 'calendar.byDay');
+  return markup`<footer>${t('page.footer', { date: date(today), bars, level: patterns.reactionLevel })}</footer>`;
+}
+
+const heading = (title) => markup`<header><h2 class="heading">${title}</h2></header>`;
+const laterPage = (title, content) => markup`<div class="page later">${heading(title)}${content}</div>`;
+
+function fittedPage(name, { points, sections }, { top, bottom, more }) {
+  const drawn = Object.values(sections).map((section) => markup`<hr>${sectionHtml(section, { more })}`);
+  return markup`<div class="page fitted ${name}" style="font-size:${points}pt">${top}${drawn}<hr>${bottom}</div>`;
+}
+
+function dietitianPage(facts, words) {
+  const fitted = fitPage(dietitianSections(facts, words), DIETITIAN_CUTS, PAGE.height - PAGE.heading);
+  return fittedPage('dietitian', fitted, { top: heading(words.t('dietitian.title')) });
+}
 
 /**
  * The printable summary. Page one stands alone; whatever it had to cut short follows in full.
  * @param {import('../facts.js').Facts} facts
  * @param {import('../questions/list.js').Agenda} agenda
- * @param {{locale: string, dayByDay?: boolean}} options
+ * @param {{locale: string, dayByDay?: boolean, dietitian?: boolean}} options
  * @returns {{html: string, withheldQuestions: number}}
  */
-export function summaryDocument(facts, agenda, { locale, dayByDay = false }) {
+export function summaryDocument(facts, agenda, { locale, dayByDay = false, dietitian = false }) {
   const words = wordsFor(locale, facts.factors, facts);
   const { t } = words;
   const plan = planQuestions(facts, agenda, locale);
   const questions = questionsToPrint(plan);
-  const appointment = nextAppointment(agenda.appointments, facts.today);
+  const appointment = nextVisit(agenda, facts.today);
 
-  const whole = pageOneSections(facts, { appointment, questions }, words);
-  const { points, sections } = fitPageOne(
-    whole,
-    isLongName(facts.profile.name) ? PAGE.letterheadWithLongName : PAGE.letterhead,
-  );
+  const turns = treatmentTurns(facts.journal, facts.range.to, facts.courses);
+  const changes = changesIn(facts, turns);
+  const whole = pageOneSections(facts, { appointment, questions, turns, changes }, words);
+  const top = isLongName(facts.profile.name) ? PAGE.letterheadWithLongName : PAGE.letterhead;
+  const fitted = fitPage(forQuickReading(whole), PAGE_ONE_CUTS, PAGE.height - top - PAGE.footer);
+  const frame = { top: letterhead(facts, appointment, words), bottom: footer(facts, words), more: t('page.continued') };
+
+  // The changes of treatment always follow, in more words than page one has for them.
+  const cutShort = Object.keys(whole).filter((name) => name !== 'response' && fitted.sections[name]?.shortened);
   const details = [
-    ...whole.filter((_, index) => sections[index].shortened),
-    ...detailSections(facts, questions, words),
-  ];
+    ...cutShort.map((name) => whole[name]),
+    furtherQuestions(questions, words),
+    responseDetails(changes, facts, words),
+    trialsSection(facts, words),
+    !dayByDay && symptomNotes(facts, words),
+    ...countedDetails(facts, words),
+  ].filter(Boolean);
   const journal = dayByDay && dayByDayHtml(facts, words);
-  const draw = (some) => some.map((section) => sectionHtml(section, words));
   const runningTitle = [t('page.title'), facts.profile.name, rangeText(facts.range, words)].filter(Boolean).join(' · ');
 
   const page = markup`<!doctype html><html lang="${words.language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>${t('page.title')}</title><style>${trusted(styleSheet(runningTitle))}</style></head><body><main aria-label="${t('page.title')}">
-<div class="page first" style="font-size:${points}pt">${letterhead(facts, appointment, words)}${draw(sections).map((section) => markup`<hr>${section}`)}
-<hr><footer>${t('page.footer', { date: words.date(facts.today) })}</footer></div>
-${details.length > 0 && laterPage(t('page.details'), draw(details))}
+${fittedPage('first', fitted, frame)}
+${details.length > 0 && laterPage(t('page.details'), flowingHtml(details))}
+${dietitian && dietitianPage(facts, words)}
 ${journal && laterPage(t('page.dayByDay'), journal)}
 </main></body></html>`;
   return { html: page.source, withheldQuestions: plan.withheld };

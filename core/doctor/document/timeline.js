@@ -1,3 +1,4 @@
+import { mean } from '../../basics/arithmetic.js';
 import { datesBetween, mondayOf, weekdayOf } from '../../basics/dates.js';
 import { rangeLength } from '../range.js';
 import { markup } from './html.js';
@@ -19,6 +20,13 @@ export function timelineOf(range) {
     else columns.push([date]);
   }
   return { range, byWeek, columns };
+}
+
+/** Where the days from `from` to `to` lie, in percent of the width. With no `to` they run to the end. */
+export function spanOn({ columns }, from, to) {
+  const edge = (isBefore) => 100 * mean(columns.map((dates) => dates.filter(isBefore).length / dates.length));
+  const left = edge((date) => date < from);
+  return { left: round(left), width: round(edge((date) => !to || date <= to) - left) };
 }
 
 /** The numbers that `valueOn` gives for each column's dates. */

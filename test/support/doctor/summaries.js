@@ -1,5 +1,7 @@
+import assert from 'node:assert/strict';
 import { assembleJournal } from '#core/journal/days.js';
 import { gatherFacts, summaryDocument } from '#core/doctor/index.js';
+import { firstDays, handwritten } from './handwritten.js';
 
 export const agendaOf = ({ Question = [], Appointment = [] }) => ({ questions: Question, appointments: Appointment });
 
@@ -7,8 +9,8 @@ export const agendaOf = ({ Question = [], Appointment = [] }) => ({ questions: Q
 export const factsOf = (records, { range, today = range.to, include }) =>
   gatherFacts(assembleJournal(records), { range, today, include });
 
-export const summaryHtml = (records, { locale = 'en', dayByDay, ...options }) =>
-  summaryDocument(factsOf(records, options), agendaOf(records), { locale, dayByDay }).html;
+export const summaryHtml = (records, { locale = 'en', dayByDay, dietitian, ...options }) =>
+  summaryDocument(factsOf(records, options), agendaOf(records), { locale, dayByDay, dietitian }).html;
 
 /** The page as Chromium prints it. @param {import('@playwright/test').Page} page */
 export async function printToPdf(page, html) {
@@ -22,3 +24,13 @@ export const wordsIn = (html) =>
     .slice(html.indexOf('<body>'))
     .replace(/<[^>]+>/g, ' ')
     .replace(/\s+/g, ' ');
+
+/** The summary of the first 14 days of what `write` puts into a `handwritten` journal. */
+export function htmlOf(write, options) {
+  const journal = handwritten();
+  write(journal);
+  return summaryHtml(journal.records, { range: firstDays(14), ...options });
+}
+export const pageOneOf = (html) => wordsIn(html.split('<div class="page later">')[0]);
+export const pageOne = (write, options) => pageOneOf(htmlOf(write, options));
+export const includes = (text, part) => assert.ok(text.includes(part), `"${part}" is not in: ${text}`);
