@@ -62,6 +62,7 @@ test('a week in English reaches a second device and a doctor who reads German', 
   await test.step('the first evening', async () => {
     await travelTo('Europe/Berlin');
     await enterKey(phone, key);
+    await press(phone, 'Start a new journal');
     await onboard(phone);
     await logMealAt(phone, '20:00', 'rice, tomatoes');
     await button(phone, 'Alcohol: Not recorded').click();
