@@ -11,8 +11,10 @@ const ONE_SITTING_MINUTES = 10;
 export const earliestOnset = (onset, approximate) =>
   minutesOf(approximate ? dayPartBegin(onset) : onset) - ONE_SITTING_MINUTES;
 
-/** Whether a dose or meal surely came before every symptom of its day, mild ones included. */
+/** Whether a dose surely came before every symptom that began on its day, mild ones included. */
 export const cameBeforeSymptoms = ({ time, approximate }, { symptoms }) =>
   symptoms.every(
-    (symptom) => time != null && minutesOf(time) < earliestOnset(symptom.onset, approximate || symptom.approximate),
+    (symptom) =>
+      symptom.allDay ||
+      (time != null && minutesOf(time) < earliestOnset(symptom.onset, approximate || symptom.approximate)),
   );

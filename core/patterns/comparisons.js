@@ -1,8 +1,9 @@
+import { mean } from '../basics/arithmetic.js';
 import { isKindOf, partsWithin } from '../foods/index.js';
 import { FEWEST_A_SIDE, countsOf, isClearlyMore, isNoMore } from './counting.js';
 import { FEWEST_REACTIONS } from './reactions.js';
 import { keyOf } from './subjects.js';
-import { COUNTS_AS_WITH, weigh } from './weighing.js';
+import { COUNTS_AS_WITH, UNKNOWN, amountsIn, weigh } from './weighing.js';
 
 /**
  * How often a reaction followed the meals or days with something, and those without it.
@@ -19,13 +20,14 @@ import { COUNTS_AS_WITH, weigh } from './weighing.js';
  * @property {Comparison} [otherDay] For what is recorded by the day, the same or the next day: whichever this is not.
  */
 
-/** A bystander loses at least this much evidence, and all that it had, once the findings are set aside. */
-const EXPLAINED = 2;
+/** A bystander came with the findings this much more often than not having it did, and has less evidence without them. */
+const BYSTANDER = { overlap: 1.5, evidence: 1 };
 /** The plain meaning of "a reaction" is easier to read, so it is shown if it keeps this share of the evidence. */
 const PLAIN_ENOUGH = 0.6;
 const SHARE_OF_HIGH_LOADS = 1 / 3;
 
-function compared(study, observation, trial, companions = []) {
+/** A comparison that has no verdict yet. */
+export function compared(study, observation, trial, companions = []) {
   const { subject } = observation;
   const counts = countsOf(observation, trial, study.plainOutcome);
   const missing = {
@@ -51,28 +53,38 @@ function standingOut(study, { observation, trial }, group) {
 export const isCoveredBy = ({ kind, id, anyKind }, foodId) =>
   kind === 'food' && partsWithin(foodId).some((part) => (anyKind ? isKindOf(part, id) : part === id));
 
+function isExplained(observation, trial, open) {
+  const { seen, name } = trial.view;
+  const [had, without] = [[], []];
+  amountsIn(observation, trial).forEach((amount, index) => {
+    if (seen[index] && amount !== UNKNOWN) (amount >= COUNTS_AS_WITH ? had : without).push(1 - open[name][index]);
+  });
+  return mean(had) > BYSTANDER.overlap * mean(without) && weigh(observation, trial, open) < BYSTANDER.evidence;
+}
+
 function notStandingOut(study, { groups, open }, observation, window) {
   const [trial] = study.trials[window];
   const comparison = compared(study, observation, trial);
-  const evidenceAmong = (occasions) => weigh(observation, trial, occasions);
-  const isExplained = () => evidenceAmong(open) < Math.min(1, evidenceAmong(study.seen) - EXPLAINED);
   const { food, id } = observation.subject;
 
   if (food && groups.flat().some((member) => isCoveredBy(member.observation.subject, id)))
     return { ...comparison, verdict: 'bystander' };
   if (Object.values(comparison.missing).some(Boolean)) return { ...comparison, verdict: 'needsMore' };
   if (isNoMore(comparison)) return { ...comparison, verdict: 'noLink' };
-  return { ...comparison, verdict: groups.length > 0 && isExplained() ? 'bystander' : 'couldBeChance' };
+  return {
+    ...comparison,
+    verdict: groups.length > 0 && isExplained(observation, trial, open) ? 'bystander' : 'couldBeChance',
+  };
 }
 
 /** Of foods that were in the very same meals, the one that the user logs by name leads: bread, and not its yeast. */
 function leaderOf(group) {
   const mealsOf = ({ observation }) => String(observation.timesNamed >= 0 && observation.presence.meals.indexes);
-  const isListed = ({ observation }) => (observation.subject.food?.foodId ? 1 : 0);
+  const hasPage = ({ observation: { subject } }) => (subject.food.foodId || subject.food.ownId ? 1 : 0);
   const twins = group[0].observation.subject.food
     ? group.filter((member) => mealsOf(member) === mealsOf(group[0]))
     : [];
-  twins.sort((a, b) => isListed(b) - isListed(a) || b.observation.timesNamed - a.observation.timesNamed);
+  twins.sort((a, b) => hasPage(b) - hasPage(a) || b.observation.timesNamed - a.observation.timesNamed);
   return twins[0] ?? group[0];
 }
 

@@ -2,6 +2,7 @@ import { median } from '../basics/arithmetic.js';
 import { storedKindOf } from '../journal/symptomChoices.js';
 import { FEWEST_REACTIONS, bySymptom } from './reactions.js';
 import { COUNTS_AS_WITH, UNKNOWN, amountsIn } from './weighing.js';
+import { delayAfter } from './windows.js';
 
 /**
  * The plain counts behind a comparison. They cover the whole range, so that the user can find them in the journal.
@@ -14,7 +15,7 @@ import { COUNTS_AS_WITH, UNKNOWN, amountsIn } from './weighing.js';
  * @property {number} cameAfter Days on which it came only after the symptoms. They are among those without.
  * @property {number} unseen Occasions with it that count on neither side, as the time after them was not logged.
  * @property {{type: string, label: string | null} | null} usualSymptom One that most of its reactions had.
- * @property {number | null} usualDelay The median minutes from a meal to its reaction, if most times were exact.
+ * @property {number | null} usualDelay The median minutes from a meal to its reaction, where that can be told.
  */
 
 export const FEWEST_A_SIDE = 5;
@@ -32,9 +33,9 @@ export function countsOf(observation, trial, plainOutcome) {
     if (followedBy[index] < 0) continue;
     side.followed += 1;
     if (side === sides.without) continue;
-    const [reaction, { meal, at }] = [outcome.reactions[followedBy[index]], view.occasions.list[index]];
+    const [reaction, occasion] = [outcome.reactions[followedBy[index]], view.occasions.list[index]];
     reactions.push(reaction);
-    if (meal && !meal.approximate && !reaction[0].symptom.approximate) delays.push(reaction[0].at - at);
+    if (occasion.meal) delays.push(delayAfter(occasion, reaction[0]) ?? 0);
   }
   const { indexes } = observation.presence[view.unit];
   const [commonest = []] = bySymptom(reactions.flat());
@@ -46,7 +47,7 @@ export function countsOf(observation, trial, plainOutcome) {
     cameAfter: indexes.filter((index) => view.seen[index] && amounts[index] === 0).length,
     unseen: indexes.filter((index) => !view.seen[index] && amounts[index] >= COUNTS_AS_WITH).length,
     usualSymptom: isOfMost(commonest) ? storedKindOf(commonest[0].symptom) : null,
-    usualDelay: isOfMost(delays) ? Math.round(median(delays)) : null,
+    usualDelay: (isOfMost(delays) && Math.round(median(delays))) || null,
   };
 }
 
@@ -59,5 +60,5 @@ export const isClearlyMore = ({ with: had, without }) =>
 /** No more reactions than the other occasions would lead one to expect, give or take luck. */
 export function isNoMore({ with: had, without }) {
   const expected = (had.total * without.followed) / without.total;
-  return had.followed <= expected + Math.sqrt(expected);
+  return had.followed <= expected + Math.sqrt(expected * (1 + had.total / without.total));
 }

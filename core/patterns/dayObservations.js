@@ -24,7 +24,7 @@ const MOST_AMOUNTS_TRIED = 3;
 const SHARE = 0.45;
 const OTHER_AMOUNTS = 0.15;
 const FEWEST_SHARING = 6;
-const BOTH_DAYS = { sameDay: 0.8, nextDay: 0.2 };
+const BOTH_DAYS = { sameDay: 0.85, nextDay: 0.15 };
 const AFTER_SYMPTOMS = Symbol('after symptoms');
 
 function shortSleep({ log: { sleepHours, sleepQuality } }) {

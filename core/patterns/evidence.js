@@ -124,3 +124,10 @@ export function evidenceIn(sample) {
   const fits = STRENGTHS.map(({ added, share }) => Math.log(share) + logLikelihood(sample, guilty.rates, added));
   return logSum(fits) - guilty.cost - (logLikelihood(sample, innocent.rates, 0) - innocent.cost);
 }
+
+/** The same from plain counts, with no circumstances. @param {import('./counting.js').Counts} counts */
+export function evidenceInCounts({ with: had, without }) {
+  const fitAt = (rate) => had.followed * Math.log(1 - Math.exp(-rate)) - (had.total - had.followed) * rate;
+  const background = rateOf(without.followed, without.total);
+  return logSum(STRENGTHS.map(({ added, share }) => Math.log(share) + fitAt(background + added))) - fitAt(background);
+}

@@ -63,6 +63,23 @@ test('a kind of food is found across its members, and a typed food that is not o
   assert.deepEqual(namedIn(spread(8, reactionAfter({ freeText: 'Zorblax' }))), [['text:zorblax']]);
 });
 
+test('an own dish is named with its ingredients, under any name that it has had', () => {
+  const OwnFood = [
+    {
+      ownId: 'own:pot',
+      name: 'Sunday pot',
+      formerNames: ['Zorblax'],
+      ingredients: [{ foodId: 'leek' }, { freeText: 'qwxz' }],
+    },
+  ];
+  const days = ['Sunday pot', 'Zorblax'].flatMap((freeText) => spread(4, reactionAfter({ freeText })));
+  const [finding] = patternsIn(days, { OwnFood }).findings;
+  assert.deepEqual(
+    [finding.subjects, finding.subject.food.freeText, finding.with.total],
+    [['own:pot', 'leek'], 'Sunday pot', 8],
+  );
+});
+
 test('a daily symptom hides nothing, and counts above its usual level', () => {
   const tired = (day, intensity = 4) => having(day, symptom('fatigue', intensity, '14:30'));
   const [byHeadache] = patternsIn(spread(8, tired(reactionAfter('tomato')), tired(plainDay()))).findings;
@@ -107,6 +124,8 @@ test('what is eaten because of a flare, or only at the meal that is always follo
   const flare = [reactionAfter(), reactionAfter('rusk'), reactionAfter('rusk'), ...repeated(4, plainDay())];
   assert.deepEqual(namedIn(spread(10, flare)), []);
   assert.deepEqual(namedIn(spread(10, { ...reactionAfter('chamomile-tea'), mild: '10:00' })), []);
+  const teaAfterSymptom = having(plainDay('chamomile-tea'), symptom('nausea', 4, '12:40', { approximate: true }));
+  assert.deepEqual(namedIn(spread(10, teaAfterSymptom)), []);
   assert.deepEqual(namedIn(spread(25, { ...plainDay(), bad: '20:00' })), []);
 });
 

@@ -1,16 +1,17 @@
 import { sum } from '../basics/arithmetic.js';
 import { foodById, groupsOf, partsWithin } from '../foods/index.js';
+import { listedFood } from './holdings.js';
 import { FEWEST_REACTIONS } from './reactions.js';
-import { foodOf } from './subjects.js';
 
-const SHARES = { foods: 0.5, load: 0.2, leftovers: 0.03 };
+const SHARES = { foods: 0.42, load: 0.3, leftovers: 0.03 };
 const WEIGHT_OF_RATING = { avoid: 2, moderate: 1.5 };
 /** A short menu is no reason to believe sooner in any one food. */
 const LEAST_TOTAL_WEIGHT = 80;
+const STAPLE = { meals: 20, share: 0.07 };
 const MEAL_WINDOWS = { soon: 0.72, slow: 0.06, late: 0.08, nextMorning: 0.14 };
 const LOAD_WINDOWS = { soon: 0.9, slow: 0.06, late: 0.04 };
 
-const LOAD_STEPS = [1, 2, 3, 4, 6];
+const LOAD_STEPS = [1, 2, 3, 4, 6, 8];
 const LOAD_HALF_LIFE_MINUTES = 240;
 /** If one food is in nearly all meals that have any load, the load is likely just another name for that food. */
 const ONE_FOOD = { ofMeals: 0.8, share: 0.0002 };
@@ -33,10 +34,10 @@ function foodsEaten(meals, holdingOf) {
   const foods = new Map();
   meals.forEach(({ meal }, index) => {
     for (const item of meal.items) {
-      const { held, named } = holdingOf(item);
+      const { held, named, foodOf } = holdingOf(item);
       for (const id of held) {
         if (!foods.has(id))
-          foods.set(id, { subject: { kind: 'food', id, food: foodOf(id, item) }, indexes: [], timesNamed: 0 });
+          foods.set(id, { subject: { kind: 'food', id, food: foodOf(id) }, indexes: [], timesNamed: 0 });
         const eaten = foods.get(id);
         if (eaten.indexes[eaten.indexes.length - 1] !== index) eaten.indexes.push(index);
         if (named.includes(id)) eaten.timesNamed += 1;
@@ -56,7 +57,7 @@ function kindsEaten(foods) {
     if (kinds.length === 1 || foodById(id).listRating === 'unrated') return [];
     const indexes = [...new Set(kinds.flatMap((kind) => kind.indexes))].sort((a, b) => a - b);
     if (kinds.some((kind) => kind.indexes.length > ONE_KIND * indexes.length)) return [];
-    return { subject: { kind: 'food', id, food: foodOf(id), anyKind: true }, indexes, timesNamed: 0 };
+    return { subject: { kind: 'food', id, food: listedFood(id), anyKind: true }, indexes, timesNamed: 0 };
   });
 }
 
@@ -101,6 +102,9 @@ export function mealObservations(units, holdingOf) {
   const foods = [...eaten, ...kindsEaten(eaten)];
   const weightOf = ({ subject, indexes }) =>
     indexes.length < FEWEST_REACTIONS ? 0 : (WEIGHT_OF_RATING[foodById(subject.id)?.listRating] ?? 1);
+  // Luck seldom makes a staple look guilty, so it can be believed sooner at little risk.
+  const stapleWeight = ({ indexes }) =>
+    Math.max(1, indexes.length / Math.max(STAPLE.meals, STAPLE.share * meals.length));
   const totalWeight = Math.max(LEAST_TOTAL_WEIGHT, sum(foods.map(weightOf)));
   const observed = ({ indexes, ...about }, share) => ({
     ...about,
@@ -112,7 +116,7 @@ export function mealObservations(units, holdingOf) {
     freshness === 'leftover' || items.some((item) => holdingOf(item).leftover);
   const leftovers = [...meals.keys()].filter((index) => isLeftover(meals[index].meal));
   return [
-    ...foods.map((food) => observed(food, (SHARES.foods * weightOf(food)) / totalWeight)),
+    ...foods.map((food) => observed(food, (SHARES.foods * weightOf(food) * stapleWeight(food)) / totalWeight)),
     ...loadObservations(eaten, units),
     observed({ subject: { kind: 'leftovers', id: 'leftovers' }, indexes: leftovers }, SHARES.leftovers),
   ];

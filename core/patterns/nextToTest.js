@@ -1,13 +1,13 @@
 import { MINUTES_PER_DAY, dayNumber, daysBetween } from '../basics/dates.js';
 import { foodById } from '../foods/index.js';
 import { BAD_DAY_INTENSITY } from '../journal/days.js';
-import { REACTION_LEVEL } from './reactions.js';
+import { REACTION_LEVEL } from '../journal/onsets.js';
+import { isAvoidingOn, phasesOf } from '../phases/phases.js';
 import { isRestricted } from './tolerated.js';
 
 /** @typedef {{foodId: string, meals: number, followed: number, lastEaten: string | null}} FoodToTest */
 
 const FEWEST_LOGGED_DAYS = 14;
-const DAYS_OF_AVOIDANCE = 14;
 const DROPPED_AFTER_DAYS = 14;
 const MOST_FOLLOWED = 0.2;
 const NOT_TESTED = ['alcohol', 'dishes', 'sweets', 'sauces', 'seasonings'];
@@ -19,11 +19,6 @@ function isInFlare(onsets, today) {
   const daysSince = ({ until }) => dayNumber(today) - Math.floor(until / MINUTES_PER_DAY);
   const quietDaysAfter = ({ level }) => (level >= BAD_DAY_INTENSITY ? 2 : 1);
   return onsets.some((onset) => onset.level >= REACTION_LEVEL && daysSince(onset) <= quietDaysAfter(onset));
-}
-
-function isAvoiding({ profile }, today) {
-  const day = profile?.dietSince ? daysBetween(profile.dietSince, today) : -1;
-  return day >= 0 && day < DAYS_OF_AVOIDANCE;
 }
 
 /**
@@ -38,7 +33,7 @@ export function nextToTest(journal, study, today, isExcluded) {
   if (
     study.logged.length < FEWEST_LOGGED_DAYS ||
     isTesting ||
-    isAvoiding(journal, today) ||
+    isAvoidingOn(phasesOf(journal), today) ||
     isInFlare(study.onsets, today)
   )
     return null;

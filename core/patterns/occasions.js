@@ -5,7 +5,7 @@ import { MEAL_TYPES } from '../schema/choices.js';
 /**
  * The meals or the days of a range: what a reaction can follow.
  * @typedef {object} Occasions
- * @property {{day: import('../journal/days.js').Day, number: number, at: number, meal?: object}[]} list In time order.
+ * @property {{day: object, number: number, at: number, meal: object | null, isRough: boolean}[]} list In time order.
  *   `number` is the date's `dayNumber`, and `at` is in `wallMinutes`: a meal's time, or a day's midnight.
  * @property {Circumstance[]} circumstances
  *
@@ -16,7 +16,7 @@ import { MEAL_TYPES } from '../schema/choices.js';
  * @property {boolean} [onlyRaises] Level 0 is the normal state, and no other is taken to be safer.
  */
 
-const FIRMNESS = { timeOfDay: 0.5, weekend: 1, diet: 1, month: 2, week: 4, fullness: 3 };
+const FIRMNESS = { timeOfDay: 0.5, weekend: 1, diet: 1, month: 2, week: 7, fullness: 3 };
 const HOURS_A_SNACK_SLOT = 4;
 // From Thursday, on which day numbers begin. Friday, Saturday and Sunday each have habits of their own.
 const WEEKDAY_LEVELS = [0, 1, 2, 3, 0, 0, 0];
@@ -60,22 +60,25 @@ function timeOfDay({ meal: { type, time } }) {
 
 /**
  * @param {import('../journal/days.js').Day[]} logged The range's logged days.
- * @param {string[]} changeDates When a diet or treatment began or ended. Times before and after are held apart.
+ * @param {string[]} changeDates When a phase of the diet began or ended. Times before and after are held apart.
  * @returns {Record<'meals' | 'days' | 'daysWithMeals', Occasions>}
  */
 export function occasionsOf(logged, changeDates) {
   const days = logged.map((day) => {
     const number = dayNumber(day.date);
-    return { day, number, at: number * MINUTES_PER_DAY };
+    return { day, number, at: number * MINUTES_PER_DAY, meal: null, isRough: false };
   });
   const hasFood = ({ items }) => items.length > 0;
   const daysWithMeals = days.filter(({ day }) => day.meals.some(hasFood));
   const meals = days
     .flatMap(({ day, number, at }) =>
-      day.meals.filter(hasFood).map((meal) => ({ day, number, meal, at: at + minutesOf(meal.time) })),
+      day.meals
+        .filter(hasFood)
+        .map((meal) => ({ day, number, at: at + minutesOf(meal.time), meal, isRough: Boolean(meal.approximate) })),
     )
     .sort((a, b) => a.at - b.at);
-  const among = (list, ...own) => ({ list, circumstances: [...own, ...calendarOf(list, changeDates)] });
+  const varies = ({ levels }, index) => index === 0 || levels.some((level) => level !== levels[0]);
+  const among = (list, ...own) => ({ list, circumstances: [...own, ...calendarOf(list, changeDates).filter(varies)] });
   return {
     meals: among(meals, circumstance('timeOfDay', meals, timeOfDay), fullnessOf(meals, mean)),
     daysWithMeals: among(daysWithMeals, fullnessOf(daysWithMeals, sum)),

@@ -9,23 +9,23 @@ const OCCASIONS_TO_DIFFER = 10;
 /** How often a reaction followed occasions that are like each one, in the first circumstance and in being unwell. */
 function expectationsIn({ view, followedBy, unwell }, isOpen) {
   const { levels } = view.occasions.circumstances[0];
-  const groupOf = (index) => 2 * levels[index] + (unwell.levels[index] > 0 ? 1 : 0);
+  const groups = new Uint8Array(isOpen.length);
   const [sizes, hits] = [new Array(MOST_GROUPS).fill(0), new Array(MOST_GROUPS).fill(0)];
   let [size, followed] = [0, 0];
   for (let index = 0; index < isOpen.length; index += 1) {
     if (!isOpen[index]) continue;
     const hit = followedBy[index] < 0 ? 0 : 1;
-    sizes[groupOf(index)] += 1;
-    hits[groupOf(index)] += hit;
+    const group = 2 * levels[index] + (unwell.levels[index] > 0 ? 1 : 0);
+    groups[index] = group;
+    sizes[group] += 1;
+    hits[group] += hit;
     size += 1;
     followed += hit;
   }
   const rates = hits.map(
     (count, group) => (count + (OCCASIONS_TO_DIFFER * followed) / size) / (sizes[group] + OCCASIONS_TO_DIFFER),
   );
-  const expected = new Float64Array(isOpen.length);
-  for (let index = 0; index < isOpen.length; index += 1) expected[index] = rates[groupOf(index)];
-  return { expected, size, followed };
+  return { groups, rates, size, followed };
 }
 
 const surprise = (count, expected) => (count > 0 && expected > 0 ? count * Math.log(count / expected) : 0);
@@ -33,12 +33,14 @@ const surpriseAmong = (size, count, expected) => surprise(count, expected) + sur
 
 /** About what the full test would give, or a little more. */
 function roughEvidence(indexes, { followedBy }, isOpen, all) {
-  let [size, followed, expected] = [0, 0, 0];
+  let size = 0;
+  let followed = 0;
+  let expected = 0;
   for (let position = 0; position < indexes.length; position += 1) {
     const index = indexes[position];
     if (!isOpen[index]) continue;
     size += 1;
-    expected += all.expected[index];
+    expected += all.rates[all.groups[index]];
     if (followedBy[index] >= 0) followed += 1;
   }
   if (followed < FEWEST_REACTIONS || followed <= expected) return -Infinity;

@@ -11,13 +11,15 @@ import { setAside, weigh } from './weighing.js';
  */
 
 /** Set so that luck alone names something in about 3 simulated journals of 100. */
-const STANDS_OUT = -1;
+const STANDS_OUT = -0.8;
 /** A rival is named too unless the journal favours the leader by more than this. */
 const CANNOT_TELL = Math.log(10);
 const WORTH_TESTING = STANDS_OUT - 3;
 /** The correlation from which one thing may stand in for another. */
 const OFTEN_TOGETHER = 0.45;
 const MOST_SUBJECTS_TESTED = 12;
+/** A subject whose rough count falls this far short of a tested one's score waits for the next round. */
+const OUTCLASSED = 1.4;
 const MOST_LEADS_A_SUBJECT = 3;
 const LONGEST_SPELL_DAYS = 7;
 const MOST_FINDINGS = 8;
@@ -33,29 +35,36 @@ function spellsAfter({ observation, trial: { view, followedBy } }) {
   return spells;
 }
 
-/** The odds of one subject in several trials add up. */
+const promiseOf = ({ rough, prior }) => rough + prior;
+
+/** The odds of one subject in several trials add up. @param {import('./shortlist.js').Lead[]} leads The best first. */
 function candidateFrom(leads, open) {
-  const weighed = leads
-    .filter((lead) => spellsAfter(lead) >= FEWEST_REACTIONS)
-    .map((lead) => ({ ...lead, score: weigh(lead.observation, lead.trial, open) + lead.prior }))
-    .sort((a, b) => b.score - a.score);
-  const best = weighed.find((lead) => isClearlyMore(countsOf(lead.observation, lead.trial)));
-  return best ? { ...best, score: logSum(weighed.slice(weighed.indexOf(best)).map(({ score }) => score)) } : null;
+  const weighed = [];
+  for (const lead of leads) {
+    const addsLittle = weighed.some(({ score }) => score > Math.max(STANDS_OUT, promiseOf(lead)));
+    if (addsLittle || spellsAfter(lead) < FEWEST_REACTIONS || !isClearlyMore(countsOf(lead.observation, lead.trial)))
+      continue;
+    weighed.push({ ...lead, score: weigh(lead.observation, lead.trial, open) + lead.prior });
+  }
+  const [best] = weighed.sort((a, b) => b.score - a.score);
+  return best ? [{ ...best, score: logSum(weighed.map(({ score }) => score)) }] : [];
 }
 
 function* candidatesFrom(leads, open) {
   const bySubject = new Map();
-  for (const lead of leads.filter(({ rough, prior }) => rough + prior >= WORTH_TESTING)) {
+  for (const lead of leads.filter((one) => promiseOf(one) >= WORTH_TESTING)) {
     const key = keyOf(lead.observation.subject);
     if (!bySubject.has(key) && bySubject.size < MOST_SUBJECTS_TESTED) bySubject.set(key, []);
     if (bySubject.get(key)?.length < MOST_LEADS_A_SUBJECT) bySubject.get(key).push(lead);
   }
   const candidates = [];
   for (const own of bySubject.values()) {
-    candidates.push(candidateFrom(own, open));
+    const outclasses = ({ score, trial }) =>
+      trial.view.unit === own[0].trial.view.unit && score > OUTCLASSED * Math.max(0, promiseOf(own[0])) + CANNOT_TELL;
+    if (!candidates.some(outclasses)) candidates.push(...candidateFrom(own, open));
     yield;
   }
-  return candidates.filter(Boolean).sort((a, b) => b.score - a.score);
+  return candidates.sort((a, b) => b.score - a.score);
 }
 
 /** Judged by meals where both are part of a meal, and otherwise by days. */
@@ -92,18 +101,19 @@ function companyOf([strongest, ...others], study, open) {
  * Takes the strongest candidate with its companions, sets aside the time that it accounts for, and looks again. So
  * pasta is judged by its meals without tomato, and a second trigger is found behind the first.
  * @returns {Generator<void, {groups: Candidate[][], open: import('./weighing.js').Open, leads: object[],
- *   runnersUp: Candidate[]}>} The last three are what is left at the end.
+ *   runnersUp: Candidate[]}>} `open` and `leads` are what is left at the end. A runner-up came close in some round.
  */
 export function* findStandouts(study) {
-  const groups = [];
+  const [groups, runnersUp] = [[], []];
   let open = study.seen;
   let { observations } = study;
   for (;;) {
     const leads = yield* leadsIn({ ...study, observations }, open);
     const candidates = yield* candidatesFrom(leads, open);
-    if (!(candidates[0]?.score >= STANDS_OUT) || groups.length === MOST_FINDINGS) {
-      return { groups, open, leads, runnersUp: candidates.filter(({ score }) => score >= WORTH_TESTING) };
-    }
+    const lowest = Math.max(WORTH_TESTING, candidates[0]?.score - 3 * CANNOT_TELL);
+    runnersUp.push(...candidates.filter(({ score }) => score >= lowest));
+    if (!(candidates[0]?.score >= STANDS_OUT) || groups.length === MOST_FINDINGS)
+      return { groups, open, leads, runnersUp };
     const group = companyOf(candidates, study, open);
     groups.push(group);
     open = group.reduce((left, member) => setAside(left, member, study.views), open);

@@ -1,10 +1,12 @@
 import { dayNumber, shiftDate } from '../basics/dates.js';
 import { emptyDay, isLoggedDay } from '../journal/days.js';
+import { onsetsIn } from '../journal/onsets.js';
+import { phaseBoundaries, phasesOf } from '../phases/phases.js';
 import { LONGEST_COMPARED_CYCLE, dayObservations } from './dayObservations.js';
 import { holdingsIn } from './holdings.js';
 import { mealObservations } from './mealObservations.js';
 import { occasionsOf } from './occasions.js';
-import { onsetsIn, outcomesOf } from './reactions.js';
+import { outcomesOf } from './reactions.js';
 import { WINDOWS, trialsOf, viewOf } from './windows.js';
 
 /** Read this many days before `from`. The extra week tells a period's first day from one of its later days. */
@@ -35,7 +37,7 @@ export function* studyOf(journal, { from, to }) {
   const onsets = onsetsIn(days);
   const outcomes = outcomesOf(onsets);
   yield;
-  const units = occasionsOf(logged, [journal.profile?.dietSince].filter(Boolean));
+  const units = occasionsOf(logged, phaseBoundaries(phasesOf(journal)));
   const loggedNumbers = new Set(logged.map(({ date }) => dayNumber(date)));
   const views = Object.keys(WINDOWS).map((name) => viewOf(name, units, loggedNumbers));
   yield;

@@ -1,8 +1,9 @@
 import { median } from '../basics/arithmetic.js';
 import { daysBetween, minutesOf, timeFromMinutes } from '../basics/dates.js';
 import { BAD_DAY_INTENSITY } from '../journal/days.js';
+import { symptomsOn } from '../journal/lasting.js';
 import { comparisonOf } from './comparisons.js';
-import { foodOf, keyOf } from './subjects.js';
+import { keyOf } from './subjects.js';
 
 // The plain counting rule. It names an innocent food in most journals, so it decides nothing about what stands out.
 
@@ -24,7 +25,10 @@ import { foodOf, keyOf } from './subjects.js';
 const FEWEST_BAD_DAYS = 3;
 const NEARLY_ALWAYS_TOGETHER = 0.85;
 
-const onsetOf = (day) => day.symptoms.find(({ intensity }) => intensity >= BAD_DAY_INTENSITY)?.onset;
+function onsetOf(day) {
+  const strong = symptomsOn(day).find(({ intensity }) => intensity >= BAD_DAY_INTENSITY);
+  return strong && (day.symptoms.includes(strong) ? strong.onset : '00:00');
+}
 
 /** The 24 hours up to each day's first strong symptom, or up to the usual time of one. Only those that hold a food. */
 function dayWindows({ days, logged, holdingOf }) {
@@ -46,7 +50,8 @@ function foodsAmong(windows, holdingOf) {
   const foods = new Map();
   const note = (window, meal) => (item) => {
     for (const key of holdingOf(item).named) {
-      if (!foods.has(key)) foods.set(key, { key, item: foodOf(key, item), windows: new Set(), meals: new Set() });
+      if (!foods.has(key))
+        foods.set(key, { key, item: holdingOf(item).foodOf(key), windows: new Set(), meals: new Set() });
       foods.get(key).windows.add(window);
       foods.get(key).meals.add(meal);
     }

@@ -1,6 +1,6 @@
 import { storedKindOf } from '../journal/symptomChoices.js';
 import { keyOf } from './subjects.js';
-import { firstReactions, isInWindow } from './windows.js';
+import { delayAfter, firstReactions, isInWindow } from './windows.js';
 
 /**
  * One meal that held a food, and what followed it in the window of the food's comparison.
@@ -10,7 +10,7 @@ import { firstReactions, isInWindow } from './windows.js';
  * @property {boolean} seen False if the time after it was not logged.
  * @property {boolean} isReaction Whether the comparison counts it as followed by a reaction.
  * @property {{type: string, label: string | null, intensity: number}[]} symptoms Also those too mild or usual to count.
- * @property {number | null} delay Minutes to the reaction or else the first symptom, if both times are exact.
+ * @property {number | null} delay Minutes to the reaction or else the first symptom, where that can be told.
  */
 
 /**
@@ -31,7 +31,8 @@ export function timesEaten({ observations, trials, onsets }, { key, subject, win
   const indexOfDay = new Map(view.occasions.list.map(({ day }, index) => [day, index]));
 
   const times = presence.meals.indexes.map((mealIndex) => {
-    const { day, meal, at } = trials.soon[0].view.occasions.list[mealIndex];
+    const eaten = trials.soon[0].view.occasions.list[mealIndex];
+    const { day, meal } = eaten;
     const index = view.unit === 'meals' ? mealIndex : indexOfDay.get(day);
     const following = [];
     for (
@@ -48,7 +49,7 @@ export function timesEaten({ observations, trials, onsets }, { key, subject, win
       seen: view.seen[index] === 1,
       isReaction: view.seen[index] === 1 && followedBy[index] >= 0,
       symptoms: shown.map(({ symptom }) => ({ ...storedKindOf(symptom), intensity: symptom.intensity })),
-      delay: shown.length > 0 && !meal.approximate && !shown[0].symptom.approximate ? shown[0].at - at : null,
+      delay: shown.length > 0 ? delayAfter(eaten, shown[0]) : null,
     };
   });
   return times.reverse();

@@ -1,17 +1,16 @@
 import { MINUTES_PER_DAY, dayNumber, minutesOf } from '../basics/dates.js';
 import { factorEntry, medicineClass } from '../factors/index.js';
 import { foodById } from '../foods/index.js';
-import { comparisonOf, isCoveredBy } from './comparisons.js';
+import { compared, isCoveredBy } from './comparisons.js';
 import { isNoMore } from './counting.js';
-import { keyOf } from './subjects.js';
-import { weigh } from './weighing.js';
+import { evidenceInCounts } from './evidence.js';
 
 /** @typedef {import('./comparisons.js').Comparison & {takenWith: ('dao' | 'antihistamine')[]}} Tolerated */
 
-const EATEN_OFTEN = { meals: 8, days: 6 };
+const EATEN_OFTEN = { meals: 10, days: 7 };
 /** The journal must speak this clearly against a trigger, and this little for one in any other trial. */
 const AGAINST_TRIGGER = -2;
-const SLIGHT_HINT = -4.5;
+const SLIGHT_HINT = { food: -4.5, load: -2 };
 /** How many minutes before a meal a dose still covers it, and how many after. */
 const COVERS = { dao: [120, 30], antihistamine: [MINUTES_PER_DAY, 30] };
 
@@ -23,7 +22,7 @@ export const isRestricted = (foodId) => ['avoid', 'moderate'].includes(foodById(
  */
 export function doubtsAfter({ groups, leads, runnersUp }) {
   const hinted = leads.filter(
-    ({ observation, rough, prior }) => observation.subject.food && rough + prior >= SLIGHT_HINT,
+    ({ observation, rough, prior }) => rough + prior >= SLIGHT_HINT[observation.subject.kind],
   );
   const doubted = [
     ...new Set([...groups.flat(), ...runnersUp, ...hinted].map(({ observation }) => observation.subject)),
@@ -33,6 +32,15 @@ export function doubtsAfter({ groups, leads, runnersUp }) {
       subject.kind === 'load' ? foodById(foodId).listRating === 'avoid' : isCoveredBy(subject, foodId),
     );
 }
+
+function isTrueOfMost(indexes, test) {
+  let lead = 0;
+  for (const index of indexes) lead += test(index) ? 1 : -1;
+  return lead > 0;
+}
+
+const speaksAgainstTrigger = (comparison) =>
+  comparison.missing.without === 0 && isNoMore(comparison) && evidenceInCounts(comparison) <= AGAINST_TRIGGER;
 
 /** For each class of medicine, whether it was in effect at a meal. A dose with no time covers its whole day. */
 function coverIn({ factors = [] }, days) {
@@ -69,19 +77,16 @@ export function* toleratedFoods(journal, study, standouts, isExcluded) {
     if (!subject.food || subject.anyKind || !isRestricted(subject.id)) continue;
     const { indexes } = presence.meals;
     if (indexes.length < EATEN_OFTEN.meals || presence.days.indexes.length < EATEN_OFTEN.days) continue;
-    const isTrueOfMost = (test) => 2 * indexes.filter(test).length > indexes.length;
-    // A daily symptom is no reaction, but a food that it mostly follows does not look tolerated.
-    if (isExcluded(subject.id) || trials.some(({ followedBy }) => isTrueOfMost((index) => followedBy[index] >= 0)))
-      continue;
+    // A daily symptom is no reaction, but a daily food that it mostly follows may be behind it.
+    const isDaily = 2 * presence.days.indexes.length > study.logged.length;
+    const mostlyFollows = ({ outcome, followedBy }) =>
+      (isDaily || !outcome.counted.symptom) && isTrueOfMost(indexes, (index) => followedBy[index] >= 0);
+    if (trials.some(mostlyFollows)) continue;
 
-    const comparison = comparisonOf(keyOf(subject), study, standouts);
-    if (
-      comparison.missing.without === 0 &&
-      isNoMore(comparison) &&
-      weigh(observation, trials[0], standouts.open) <= AGAINST_TRIGGER
-    ) {
+    const comparison = !isExcluded(subject.id) && compared(study, observation, trials[0]);
+    if (comparison && speaksAgainstTrigger(comparison)) {
       const taken = medicines.filter(({ covers }) =>
-        isTrueOfMost((index) => covers(trials[0].view.occasions.list[index])),
+        isTrueOfMost(indexes, (index) => covers(trials[0].view.occasions.list[index])),
       );
       const rank = 2 * (2 * timesNamed >= indexes.length) + (foodById(subject.id).listRating === 'avoid');
       tolerated.push({

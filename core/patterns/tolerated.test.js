@@ -78,4 +78,9 @@ test('nothing is suggested during a flare, a test or a phase of avoidance', () =
   assert.equal(suggestedIn([...dropped, reactionAfter(), plainDay()]), undefined);
   assert.equal(suggestedIn(dropped, { Reintroduction: [{ id: 'test', foodId: 'pear', status: 'active' }] }), undefined);
   assert.equal(suggestedIn(dropped, { Profile: [{ dietSince: shiftDate(range.to, -5) }] }), undefined);
+  const phase = (kind) => ({ Phase: [{ id: 'phase', kind, startsOn: range.from }] });
+  assert.deepEqual(
+    [suggestedIn(dropped, phase('avoidance')), suggestedIn(dropped, phase('test'))],
+    [undefined, 'banana'],
+  );
 });

@@ -1,5 +1,7 @@
 import { mean } from '../basics/arithmetic.js';
 import { evidenceIn } from './evidence.js';
+import { habitChange } from './habitChange.js';
+import { ROUGH_TIME_MINUTES } from './windows.js';
 
 /**
  * @typedef {import('./subjects.js').Observation} Observation
@@ -9,6 +11,8 @@ import { evidenceIn } from './evidence.js';
 
 export const UNKNOWN = -1;
 export const COUNTS_AS_WITH = 0.5;
+/** Meals less than this share of a window apart are neighbours. */
+const NEIGHBOUR_SHARE = 0.6;
 const MOSTLY_WHILE_UNWELL = 1.75;
 const MOST_FROM_FLARES = 3;
 
@@ -28,14 +32,14 @@ export function amountsIn({ presence }, { view, outcome, followedBy }) {
   return all;
 }
 
-/** In a long window, the meal next to a trigger is followed by the same reaction, and so says nothing. */
+/** A meal close to a trigger is followed by the same reaction, and so says nothing about meals without it. */
 function leaveOutNeighbours(amounts, { occasions: { list }, opens, closes }) {
-  const reach = (closes - opens) * 0.6;
+  const reachOf = ({ isRough }) => NEIGHBOUR_SHARE * (closes - opens + (isRough ? 2 * ROUGH_TIME_MINUTES : 0));
   for (const step of [1, -1]) {
     let lastAt = Infinity;
     for (let index = step > 0 ? 0 : list.length - 1; index >= 0 && index < list.length; index += step) {
       if (amounts[index] >= COUNTS_AS_WITH) lastAt = list[index].at;
-      else if (Math.abs(list[index].at - lastAt) < reach) amounts[index] = UNKNOWN;
+      else if (Math.abs(list[index].at - lastAt) < reachOf(list[index])) amounts[index] = UNKNOWN;
     }
   }
 }
@@ -65,7 +69,7 @@ function evidenceAmong(indexes, amounts, { view, followedBy, unwell }) {
   const evidence = evidenceIn({
     followed: followed.length,
     amounts: pick(amounts, order),
-    circumstances: [unwell, ...view.occasions.circumstances].map((one) => ({
+    circumstances: [...habitChange(indexes, amounts), unwell, ...view.occasions.circumstances].map((one) => ({
       ...one,
       levels: pick(one.levels, order),
     })),
@@ -84,7 +88,7 @@ function evidenceAmong(indexes, amounts, { view, followedBy, unwell }) {
 export function weigh(observation, trial, open) {
   const { view, followedBy, unwell } = trial;
   const amounts = amountsIn(observation, trial);
-  if (view.spansMeals) leaveOutNeighbours(amounts, view);
+  if (view.unit === 'meals') leaveOutNeighbours(amounts, view);
   else if (amounts.includes(UNKNOWN)) fillTellingGaps(amounts, followedBy);
   const [tested, isOpen] = [[], open[view.name]];
   for (let index = 0; index < amounts.length; index += 1)

@@ -6,19 +6,22 @@ export const NIGHT_ENDS = '06:00';
 const HOUR = 60;
 const DAWN = minutesOf(NIGHT_ENDS) / HOUR;
 
-/** Where a reaction is looked for: the hours after a meal, or after a day's first midnight. */
+/**
+ * Where a reaction is looked for: the hours after a meal, or after a day's first midnight.
+ * Only the likeliest windows are also tried for `eachSymptom` by itself.
+ */
 export const WINDOWS = {
-  soon: { unit: 'meals', hours: [0, 4] },
-  slow: { unit: 'meals', hours: [0, 8], spansMeals: true },
-  late: { unit: 'meals', hours: [6, 18], spansMeals: true },
-  nextMorning: { unit: 'daysWithMeals', hours: [24, 36] },
-  sameDay: { unit: 'days', hours: [DAWN, DAWN + 24] },
+  soon: { unit: 'meals', hours: [0, 4], eachSymptom: true },
+  slow: { unit: 'meals', hours: [0, 8] },
+  late: { unit: 'meals', hours: [6, 18] },
+  nextMorning: { unit: 'daysWithMeals', hours: [24, 36], eachSymptom: true },
+  sameDay: { unit: 'days', hours: [DAWN, DAWN + 24], eachSymptom: true },
   nextDay: { unit: 'days', hours: [DAWN + 24, DAWN + 48] },
 };
 
 /** A tea and the symptom that it was for are often logged in one go. */
 const SHORTEST_DELAY_MINUTES = 5;
-const ROUGH_TIME_MINUTES = 60;
+export const ROUGH_TIME_MINUTES = 60;
 const LONGEST_FLARE_DAYS = 3;
 const UNWELL_FIRMNESS = 0.3;
 const STILL_UNWELL_MINUTES = 6 * HOUR;
@@ -44,20 +47,28 @@ const dayAt = (minute) => Math.floor(minute / MINUTES_PER_DAY);
 
 /** @param {Set<number>} loggedDays By `dayNumber`. @returns {View} */
 export function viewOf(name, units, loggedDays) {
-  const { unit, hours, spansMeals = false } = WINDOWS[name];
+  const { unit, hours } = WINDOWS[name];
   const occasions = units[unit];
   const [opens, closes] = hours.map((count) => count * HOUR);
   const isSeen = ({ at }) => opens === 0 || loggedDays.has(dayAt(at + (opens + closes) / 2));
-  return { name, unit, occasions, opens, closes, spansMeals, seen: Uint8Array.from(occasions.list.map(isSeen)) };
+  return { name, unit, occasions, opens, closes, seen: Uint8Array.from(occasions.list.map(isSeen)) };
 }
 
 /** Whether a symptom began in an occasion's window. A rough time, of either, widens a meal's window. */
-export function isInWindow({ opens, closes }, { at, meal }, onset) {
+export function isInWindow({ opens, closes }, { at, meal, isRough }, onset) {
   const delay = onset.at - at;
   if (!meal) return delay >= opens && delay < closes;
-  const isRough = meal.approximate || onset.symptom.approximate;
-  if (isRough) return delay >= opens - ROUGH_TIME_MINUTES && delay <= closes + ROUGH_TIME_MINUTES;
-  return delay >= Math.max(opens, SHORTEST_DELAY_MINUTES) && delay <= closes;
+  if (!isRough && !onset.isRough) return delay >= Math.max(opens, SHORTEST_DELAY_MINUTES) && delay <= closes;
+  // Lunch is eaten anyway, but a snack just after a symptom may have been had because of it.
+  const mayBeComfort = meal.type === 'snack' && delay < 0;
+  return !mayBeComfort && delay >= opens - ROUGH_TIME_MINUTES && delay <= closes + ROUGH_TIME_MINUTES;
+}
+
+/** Minutes from a meal to a symptom. Rough times give whole hours, or null where they are too close to tell. */
+export function delayAfter({ at, isRough }, onset) {
+  const delay = onset.at - at;
+  if (!isRough && !onset.isRough) return delay;
+  return delay < HOUR / 2 ? null : HOUR * Math.round(delay / HOUR);
 }
 
 /** @param {import('./reactions.js').Onset[][]} reactions */
@@ -91,7 +102,7 @@ function unwellLevels(view, onsets, counts) {
       const onset = onsets[next];
       if (isInWindow(view, occasion, onset)) break;
       if (onset.level > 0) lastNews = onset.at;
-      if (!counts.has(onset)) continue;
+      if (!counts(onset)) continue;
       if (dayAt(onset.at) > flareLasted + 1) flareBegan = dayAt(onset.at);
       flareLasted = Math.max(flareLasted, dayAt(Math.max(onset.at, onset.until - DAWN * HOUR)));
     }
@@ -108,13 +119,23 @@ function unwellLevels(view, onsets, counts) {
  * @returns {Record<string, Trial[]>} By window, in the order of the outcomes.
  */
 export function trialsOf(views, outcomes, onsets) {
-  const counted = outcomes.map(({ reactions }) => new Set([...outcomes[0].reactions, ...reactions].flat()));
+  const makesUnwell = ({ counted, reactions }) => {
+    const level = Math.min(counted.level ?? Infinity, outcomes[0].counted.level);
+    const key = counted.symptom && reactions[0][0].key;
+    return (onset) => onset.level >= level || onset.key === key;
+  };
   const trialsIn = (view) =>
-    outcomes.map((outcome, index) => ({
-      view,
-      outcome,
-      followedBy: firstReactions(view, outcome.reactions),
-      unwell: { levels: unwellLevels(view, onsets, counted[index]), firmness: UNWELL_FIRMNESS, onlyRaises: true },
-    }));
+    outcomes
+      .filter(({ counted }) => !counted.symptom || WINDOWS[view.name].eachSymptom)
+      .map((outcome) => ({
+        view,
+        outcome,
+        followedBy: firstReactions(view, outcome.reactions),
+        unwell: {
+          levels: unwellLevels(view, onsets, makesUnwell(outcome)),
+          firmness: UNWELL_FIRMNESS,
+          onlyRaises: true,
+        },
+      }));
   return Object.fromEntries(views.map((view) => [view.name, trialsIn(view)]));
 }

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { generateJournal } from '../../test/support/generateJournal.js';
+import { plainDay, reactionAfter, spread } from '../../test/support/patternDays.js';
 import { repeated, writtenJournal } from '../../test/support/writtenJournal.js';
 import { assembleJournal } from '../journal/days.js';
 import { LANGUAGES } from '../schema/choices.js';
-import { periodAfter, periodBefore, periodOf, reportFor } from './index.js';
+import { chartColumns, periodAfter, periodBefore, periodOf, reportFor } from './index.js';
 
 const WEEK = periodOf('weekly', '2026-03-02');
 const weeklyReport = (days) => reportFor(writtenJournal(days).journal, WEEK);
@@ -55,6 +56,37 @@ test('a report names its suspects and the effect of sleep in counts', () => {
   assert.match(text, /^You logged 6 of 7 days\./);
   assert.match(text, /Tomato: Eaten before 3 of 3 bad days and 0 of 3 other days\. Could be chance\./);
   assert.match(text, /on 3 of 3 days with short or poor sleep, and on 0 of 3 with better sleep/);
+});
+
+test('a month puts what stands out first with both of its counts, and what could be chance apart', () => {
+  const days = [
+    ...spread(6, reactionAfter('tomato')),
+    ...spread(3, [{ ...plainDay('apple'), bad: '23:30' }, plainDay()]).with(-2, plainDay('apple')),
+  ];
+  const { text, stats } = reportFor(writtenJournal(days).journal, periodOf('monthly', '2026-03-01'));
+  assert.deepEqual(
+    stats.findings.map(({ subjects }) => subjects),
+    [['tomato']],
+  );
+  assert.match(
+    text,
+    /What stands out: Tomato\.\n\nTomato: A reaction followed 6 of 6 meals.*\nTomato: Eaten before 6 of 9 bad days/,
+  );
+  assert.match(text, /no reason to drop one\.\nApple: Eaten before 3 of 9 bad days/);
+  assert.deepEqual(stats, JSON.parse(JSON.stringify(stats)));
+});
+
+test('a long range is charted by the week, ending on its last day', () => {
+  const days = Array.from({ length: 50 }, (_, index) => ({
+    date: index,
+    worst: index > 46 ? 5 : index > 7 ? 0 : null,
+  }));
+  const columns = chartColumns(days, 'worst');
+  assert.deepEqual(
+    [columns.length, columns[1], columns[7]],
+    [8, { date: 1, value: null, marked: false }, { date: 43, value: 2.1, marked: true }],
+  );
+  assert.equal(chartColumns(days.slice(-31), 'worst').length, 31);
 });
 
 test('in every language, a month is whole sentences that claim no cause', () => {

@@ -123,7 +123,7 @@ export default {
     moreMeals: 'Trag jede Mahlzeit ein, auch die gut verträglichen. Mit ihnen werden die anderen verglichen.',
     goodDays: 'Erfasse auch deine guten Tage. Mit ihnen werden die schlechten verglichen.',
     exactTimes:
-      'Gib die Uhrzeit einer Mahlzeit oder eines Symptoms an, wenn du sie weißt. Eine Tageszeit sagt weniger.',
+      'Gib die Uhrzeit einer Mahlzeit oder eines Symptoms an, wenn du sie weißt. Eine ungefähre Zeit sagt weniger.',
     moreDays: 'Ein Muster zeigt sich oft erst nach 6 bis 12 erfassten Wochen.',
   },
   method:

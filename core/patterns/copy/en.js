@@ -121,7 +121,7 @@ export default {
     fewSymptoms: 'With so few symptoms there is nothing to compare. Mild ones count too, so log them when they come.',
     moreMeals: 'Log every meal, also those that agree with you. They are what the others are compared with.',
     goodDays: 'Log your good days too. They are what the bad ones are compared with.',
-    exactTimes: 'Give the time of a meal or symptom where you know it. A part of the day tells less.',
+    exactTimes: 'Give the time of a meal or symptom where you know it. A rough time tells less.',
     moreDays: 'A pattern often takes 6 to 12 weeks of logged days to show.',
   },
   method:

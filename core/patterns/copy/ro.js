@@ -132,7 +132,7 @@ export default {
     fewSymptoms: 'Cu atât de puține simptome nu este nimic de comparat. Și cele ușoare contează, așa că notează-le.',
     moreMeals: 'Notează fiecare masă, și pe cele care îți priesc. Cu ele sunt comparate celelalte.',
     goodDays: 'Notează și zilele bune. Cu ele sunt comparate cele proaste.',
-    exactTimes: 'Notează ora mesei sau a simptomului când o știi. O parte a zilei spune mai puțin.',
+    exactTimes: 'Notează ora mesei sau a simptomului când o știi. O oră aproximativă spune mai puțin.',
     moreDays: 'Un tipar se vede adesea abia după 6–12 săptămâni notate.',
   },
   method:

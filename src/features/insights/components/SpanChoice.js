@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ChoiceGroup } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 
@@ -11,7 +12,19 @@ export function SpanChoice({ span, spans, onSpan, opened, tone }) {
   const options = spans.map((value) => ({ value, label: labelOf(value) }));
   return (
     options.length > 0 && (
-      <ChoiceGroup hideLabel even label={t('period')} tone={tone} options={options} value={span} onChange={onSpan} />
+      <ChoiceGroup
+        hideLabel
+        chipStyle={styles.chip}
+        even
+        label={t('period')}
+        tone={tone}
+        options={options}
+        value={span}
+        onChange={onSpan}
+      />
     )
   );
 }
+
+// At most three to a line, so that the reports share the second.
+const styles = StyleSheet.create({ chip: { minWidth: '26%' } });

@@ -5,6 +5,7 @@ export function useOpenSubject(range) {
   const go = useGo();
   return ({ food, factor }) => {
     if (factor) return () => go('FactorDetail', { factorId: factor.id, ...range });
-    return food?.foodId ? () => go('FoodDetail', { foodId: food.foodId, ...range }) : undefined;
+    const foodId = food?.foodId ?? food?.ownId;
+    return foodId ? () => go('FoodDetail', { foodId, ...range }) : undefined;
   };
 }
