@@ -63,8 +63,8 @@ test('a span ends at the same treatment’s next turn, and what else changed in 
     ],
   );
   assert.deepEqual(words.others(comparisons[0]), [
-    '6 Apr: Ketotifen started, 1 mg once a day',
     '22 Mar: Reintroduction of Tomato',
+    '6 Apr: Ketotifen started, 1 mg once a day',
   ]);
 });
 

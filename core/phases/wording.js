@@ -33,13 +33,13 @@ export function phaseWording({ factors, ownFoods }, locale, today) {
   }
 
   const datedTurn = (one) => `${date(one.date)}: ${turn(one)}`;
-  const datedTest = ({ startDate, foodId }) =>
-    `${date(startDate)}: ${t('tested', { food: nameOfFood(foodId, locale, ownFoods) })}`;
+  const datedTest = (test) => `${date(test.date)}: ${t('tested', { food: nameOfFood(test.foodId, locale, ownFoods) })}`;
+
+  const outOf = (measure, { logged }) => t(measure.endsWith('Days') ? 'outOf' : 'inDays', { count: logged });
 
   const rows = ({ before, since, tooLittle }) =>
     (tooLittle ? [] : MEASURES_COMPARED).map((measure) => {
-      const count = (counts) =>
-        t(measure.endsWith('Days') ? 'outOf' : 'inDays', { number: counts[measure], count: counts.logged });
+      const count = (counts) => `${counts[measure]} ${outOf(measure, counts)}`;
       const row = { measure, label: t(`measure.${measure}`), before: count(before), since: count(since) };
       return { ...row, sentence: t('row', row) };
     });
@@ -55,7 +55,10 @@ export function phaseWording({ factors, ownFoods }, locale, today) {
     return t('uneven', { before: before.logged - before.unanswered, since: since.logged - since.unanswered });
   }
 
-  const others = ({ otherTurns, tests }) => [...otherTurns.map(datedTurn), ...tests.map(datedTest)];
+  const others = ({ otherTurns, tests }) =>
+    [...otherTurns, ...tests.map(({ startDate, foodId }) => ({ date: startDate, foodId }))]
+      .sort((a, b) => a.date.localeCompare(b.date))
+      .map((other) => (other.foodId ? datedTest(other) : datedTurn(other)));
   const spans = ({ days, before, since }) => t('spans', { count: days, before: span(before), since: span(since) });
 
   function sentences(comparison) {
@@ -73,5 +76,5 @@ export function phaseWording({ factors, ownFoods }, locale, today) {
   }
 
   const labels = Object.fromEntries(['before', 'since', 'alsoChanged', 'caution'].map((key) => [key, t(key)]));
-  return { labels, date, span, turn, datedTurn, spans, rows, shortfall, unevenness, others, sentences };
+  return { labels, date, span, turn, datedTurn, spans, outOf, rows, shortfall, unevenness, others, sentences };
 }

@@ -15,9 +15,9 @@ export default {
     flares: 'Schübe',
     rescueDoses: 'Einnahmen bei Bedarf',
   },
-  outOf: '{{number}} von {{count}}',
-  inDays_one: '{{number}} an {{count}} Tag',
-  inDays_other: '{{number}} in {{count}} Tagen',
+  outOf: 'von {{count}}',
+  inDays_one: 'an {{count}} Tag',
+  inDays_other: 'in {{count}} Tagen',
   spans_one: 'Der Tag davor ({{before}}) wird mit dem Tag seitdem ({{since}}) verglichen.',
   spans_other:
     'Die {{count}} Tage davor ({{before}}) werden mit {{count}} Tagen seitdem ({{since}}) verglichen. Nur erfasste Tage zählen.',

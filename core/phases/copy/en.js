@@ -10,9 +10,9 @@ export default {
   before: 'Before',
   since: 'Since',
   measure: { symptomDays: 'Days with symptoms', badDays: 'Bad days', flares: 'Flares', rescueDoses: 'Rescue doses' },
-  outOf: '{{number}} of {{count}}',
-  inDays_one: '{{number}} in {{count}} day',
-  inDays_other: '{{number}} in {{count}} days',
+  outOf: 'of {{count}}',
+  inDays_one: 'in {{count}} day',
+  inDays_other: 'in {{count}} days',
   spans_one: 'The day before ({{before}}) is compared with the day since ({{since}}).',
   spans_other:
     'The {{count}} days before ({{before}}) are compared with {{count}} days since ({{since}}). Only logged days count.',

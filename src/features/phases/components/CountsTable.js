@@ -2,18 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components';
 import { space, textWidth } from '@/shared/theme';
 
-// With large text the two figures move below their label together, and so stay in their columns.
-function Line({ label, before, since, variant = 'figure', tone, ...rest }) {
+// With large text the two cells move below their label together, and so stay in their columns.
+function TableLine({ label, cellOf, ...rest }) {
   return (
     <View style={styles.line} {...rest}>
       <AppText variant="small" style={styles.label}>
         {label}
       </AppText>
-      <View style={styles.figures}>
-        {[before, since].map((text, column) => (
-          <AppText key={column} variant={variant} tone={tone} style={styles.figure}>
-            {text}
-          </AppText>
+      <View style={styles.cells}>
+        {['before', 'since'].map((side) => (
+          <View key={side} style={styles.cell}>
+            {cellOf(side)}
+          </View>
         ))}
       </View>
     </View>
@@ -22,12 +22,26 @@ function Line({ label, before, since, variant = 'figure', tone, ...rest }) {
 
 /** Neither column has a colour, since the counts are no verdict. */
 export function CountsTable({ comparison, words }) {
-  const { before, since } = words.labels;
+  const countOf = (measure, side) => (
+    <>
+      <AppText variant="figure">{comparison[side][measure]}</AppText>
+      <AppText variant="caption" tone="muted" centered>
+        {words.outOf(measure, comparison[side])}
+      </AppText>
+    </>
+  );
   return (
     <View style={styles.table}>
-      <Line aria-hidden variant="caption" tone="muted" before={before} since={since} />
-      {words.rows(comparison).map(({ measure, sentence, ...row }) => (
-        <Line key={measure} accessible role="img" aria-label={sentence} {...row} />
+      <TableLine aria-hidden cellOf={(side) => <AppText variant="caption">{words.labels[side]}</AppText>} />
+      {words.rows(comparison).map(({ measure, label, sentence }) => (
+        <TableLine
+          key={measure}
+          accessible
+          role="img"
+          aria-label={sentence}
+          label={label}
+          cellOf={(side) => countOf(measure, side)}
+        />
       ))}
       <AppText variant="small" tone="muted">
         {words.spans(comparison)}
@@ -39,7 +53,7 @@ export function CountsTable({ comparison, words }) {
 const styles = StyleSheet.create({
   table: { gap: space.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(96) },
-  figures: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(200), flexDirection: 'row', gap: space.sm },
-  figure: { flex: 1, textAlign: 'right' },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(112) },
+  cells: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(152), flexDirection: 'row', gap: space.sm },
+  cell: { flex: 1, alignItems: 'center' },
 });
