@@ -54,10 +54,10 @@ function shows(foodId, wanted, without = [], isIngredient = false) {
  * @param {object[]} [typed.factors] Factor rows, medicines among them.
  * @param {string[]} [typed.notes]
  * @param {object} [typed.personal] From `personalReader`.
- * @returns {Record<'foodIds' | 'freeTexts' | 'types' | 'labels' | 'factorIds' | 'notes', string[]>}
+ * @returns {Record<'foodIds' | 'ownIds' | 'freeTexts' | 'types' | 'labels' | 'factorIds' | 'notes', string[]>}
  */
 export function wantedFor(query, { foods, symptoms, factors = [], notes = [], personal = {} }, locale, t) {
-  const { own, read = readerFor(foods, locale) } = personal;
+  const { own, ownFoods = [], read = readerFor(foods, locale) } = personal;
   const language = languageOf(locale);
   const asSymptom = readSymptoms(query);
   const namedTypes = asSymptom.whole ? asSymptom.types.filter((type) => type !== 'other') : [];
@@ -100,6 +100,10 @@ export function wantedFor(query, { foods, symptoms, factors = [], notes = [], pe
   }
   return {
     foodIds: FOODS.filter((food) => byName.includes(food) || holdsAll([{ foodId: food.id }])).map(({ id }) => id),
+    ownIds:
+      namedTypes.length > 0
+        ? []
+        : ownFoods.filter(({ name }) => isWanted({ freeText: name })).map(({ ownId }) => ownId),
     freeTexts: namedTypes.length > 0 ? [] : foods.filter(isWanted).map(({ freeText, wording = freeText }) => wording),
     ...found,
   };

@@ -1,4 +1,5 @@
 import { shiftDate } from '../basics/dates.js';
+import { REACTION_LEVEL } from '../journal/onsets.js';
 import { trialDays } from './progress.js';
 
 /**
@@ -10,6 +11,8 @@ import { trialDays } from './progress.js';
 const MORNING = '06:00';
 
 const beganAtNight = ({ onset, allDay }) => onset < MORNING && !allDay;
+
+export const symptomsOf = ({ symptoms, thatNight }) => [...symptoms, ...thatNight];
 
 /**
  * The test's days so far. When a test was abandoned is not stored, so it ends with the last day that has a check-in,
@@ -31,11 +34,14 @@ export function trialDiary(trial, journalDays, today) {
   return days.slice(0, days[next] && symptomsOf(days[next]).length > 0 ? next + 1 : next);
 }
 
-export const symptomsOf = ({ symptoms, thatNight }) => [...symptoms, ...thatNight];
-
-/** The strongest reaction in a check-in or among the symptoms, or 0. @param {DiaryDay[]} diary */
-export const worstIn = (diary) =>
-  Math.max(
-    0,
-    ...diary.flatMap((day) => [day.check?.reaction ?? 0, ...symptomsOf(day).map(({ intensity }) => intensity)]),
-  );
+/**
+ * The strongest reaction that may be the food's, or 0. Mild and all-day symptoms do not count, nor does anything from
+ * before it can have been eaten.
+ * @param {DiaryDay[]} diary
+ */
+export function worstIn(diary) {
+  const first = diary.findIndex(({ check }) => check?.ate !== false);
+  const days = first < 0 ? [] : diary.slice(first);
+  const reactions = days.flatMap(symptomsOf).filter(({ intensity, allDay }) => intensity >= REACTION_LEVEL && !allDay);
+  return Math.max(0, ...days.map(({ check }) => check?.reaction ?? 0), ...reactions.map(({ intensity }) => intensity));
+}

@@ -46,6 +46,14 @@ test('symptoms from long after a test was abandoned are not laid at its door', (
   assert.deepEqual([diary.length, worstIn(diary)], [1, 0]);
 });
 
+test('a food that was not eaten yet is not blamed', () => {
+  const checks = [
+    { ate: false, reaction: 3 },
+    { ate: true, reaction: 0 },
+  ];
+  assert.equal(worstIn(diaryOf([{ bad: '12:00' }], testOf('tomato', 'abandoned', ...checks), LATER)), 0);
+});
+
 test('a check-in makes its day a logged one, and one that was undone does not', async () => {
   const checks = [{ ate: true, reaction: 0 }, ...Array(5).fill({}), { ate: true, reaction: 3 }];
   const store = await storeHolding(testOf('tomato', 'active', ...checks));

@@ -1,6 +1,4 @@
-import { loadOnDemand } from '@/shared/components';
-
 export { DayCheckIns } from './components/DayCheckIns';
+export { FoodTrials } from './components/FoodTrials';
 export { ReintroductionPrompt } from './components/ReintroductionPrompt';
-
-export const FoodTrials = loadOnDemand(() => import('./screens').then((m) => m.FoodTrials));
+export { useTrialText } from './hooks/useTrialText';

@@ -28,7 +28,7 @@ export function CurrentTrial({ trial }) {
   // A pick lasts for the day, so that a screen left open overnight never takes today's answers for yesterday.
   const shown = picked?.on === today ? days[picked.index] : days.find(({ date }) => date === today);
   const missed = days.filter(({ state }) => state === 'missed').length;
-  const strongTitle = tallyOf(trial).worstReaction >= STRONG_REACTION ? 'strong.title' : 'strong.logged';
+  const hasStrongCheckIn = tallyOf(trial).worstReaction >= STRONG_REACTION;
 
   async function stop() {
     setStopping(false);
@@ -46,8 +46,12 @@ export function CurrentTrial({ trial }) {
           </AppText>
         )}
       </Panel>
-      {worstIn(diary) >= STRONG_REACTION && (
-        <Callout tone="danger" title={t(strongTitle)} text={`${t('strong.text')} ${t('terms:urgentCare')}`}>
+      {(hasStrongCheckIn || worstIn(diary) >= STRONG_REACTION) && (
+        <Callout
+          tone="danger"
+          title={t(hasStrongCheckIn ? 'strong.title' : 'strong.logged')}
+          text={`${t('strong.text')} ${t('terms:urgentCare')}`}
+        >
           {!awaitingVerdict && (
             <ActionButton compact variant="secondary" label={t('strong.stop')} onPress={() => setStopping(true)} />
           )}

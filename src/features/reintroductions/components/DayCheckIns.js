@@ -1,17 +1,15 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/shared/components';
 import { useOpenTrial } from '../hooks/useTrials';
 import { useTrialText } from '../hooks/useTrialText';
 
 function CheckInRow({ checkIn }) {
-  const { t } = useTranslation('reintroductions');
   const text = useTrialText();
   const open = useOpenTrial();
   return (
     <ListRow
       icon={FlaskConical}
-      title={t('testOf', { food: text.food(checkIn) })}
+      title={text.title(checkIn)}
       subtitle={text.checkIn(checkIn)}
       onPress={() => open(checkIn.reintroductionId)}
     />

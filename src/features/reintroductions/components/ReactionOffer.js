@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { toleranceChange } from '#core/foods/tolerances.js';
 import { worstIn } from '#core/reintroductions/diary.js';
+import { lastDateOf } from '#core/reintroductions/index.js';
 import { ActionButton, Callout } from '@/shared/components';
 import { useRecords, useSave } from '@/storage';
 import { useTrialText } from '../hooks/useTrialText';
@@ -12,7 +13,10 @@ export function ReactionOffer({ trial, diary }) {
   const save = useSave();
   const tolerances = useRecords('Tolerance', { foodId: trial.foodId });
   if (!tolerances || trial.status !== 'abandoned' || worstIn(diary) === 0) return null;
-  if (tolerances[0]?.verdict === 'reaction') return <Callout text={t('offer.marked', { food })} />;
+  const { verdict, setAt } = tolerances[0] ?? {};
+  if (verdict === 'reaction') return <Callout text={t('offer.marked', { food })} />;
+  const isDecidedSince = verdict && setAt?.slice(0, 10) > lastDateOf(trial);
+  if (isDecidedSince) return null;
 
   const mark = () =>
     save([toleranceChange(trial.foodId, 'reaction', 'reintroduction')], { undoable: t('verdict.saved') });

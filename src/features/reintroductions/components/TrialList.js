@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Section } from '@/shared/components';
-import { useOpenTrial, useTrials } from '../hooks/useTrials';
+import { useOpenTrial } from '../hooks/useTrials';
 import { useTrialText } from '../hooks/useTrialText';
 import { OutcomeTag } from './OutcomeTag';
 
@@ -23,11 +22,4 @@ export function TrialList({ title, action, trials }) {
       </RowGroup>
     </Section>
   );
-}
-
-/** One food's tests, the newest first, for its page. */
-export function FoodTrials({ foodId }) {
-  const { t } = useTranslation('reintroductions');
-  const trials = (useTrials() ?? []).filter((trial) => trial.foodId === foodId);
-  return <TrialList title={t('ofFood')} trials={trials.reverse()} />;
 }

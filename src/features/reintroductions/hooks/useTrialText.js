@@ -10,6 +10,7 @@ export function useTrialText() {
   const answers = ({ ate, reaction }) => t(ate ? 'checkIn.eaten' : 'checkIn.notEaten', { reaction: reaction ?? 0 });
   return {
     food: (trial) => nameOf(trial.foodId),
+    title: (trial) => t('testOf', { food: nameOf(trial.foodId) }),
     dates: (trial) => `${formats.date(trial.startDate, 'dayMonth')} – ${formats.date(lastDateOf(trial))}`,
     answers,
     checkIn: (check) => [answers(check), check.note].filter(Boolean).join('\n'),

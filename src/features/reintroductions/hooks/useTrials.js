@@ -1,17 +1,9 @@
-import { assembleJournal } from '#core/journal/days.js';
 import { useGo } from '@/shared/hooks';
 import { useLive } from '@/storage';
-
-async function readTrials(store) {
-  const records = {
-    Reintroduction: await store.records('Reintroduction'),
-    ReintroCheck: await store.records('ReintroCheck'),
-  };
-  return assembleJournal(records).reintroductions;
-}
+import { TRIAL_TABLES, readTrials } from '@/storage/queries/reintroductions';
 
 /** Every reintroduction with its checks, or undefined until first read. */
-export const useTrials = () => useLive(readTrials, ['Reintroduction', 'ReintroCheck']);
+export const useTrials = () => useLive(readTrials, TRIAL_TABLES);
 
 /** `open(trialId)` shows a test: an active one where it takes check-ins, any other on its own page. */
 export function useOpenTrial() {

@@ -15,7 +15,7 @@ function EndedTrial({ trial }) {
   const go = useGo();
   const diary = useDiary(trial);
   return (
-    <Page back title={t('testOf', { food: text.food(trial) })} subtitle={text.dates(trial)}>
+    <Page back title={text.title(trial)} subtitle={text.dates(trial)}>
       <Cluster>
         <OutcomeTag trial={trial} />
         <AppText variant="small">{text.tally(trial)}</AppText>

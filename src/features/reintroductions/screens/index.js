@@ -1,4 +1,4 @@
-export { FoodTrials } from '../components/TrialList';
+export { TrialList } from '../components/TrialList';
 export { ReintroductionsScreen } from './ReintroductionsScreen';
 export { StartScreen } from './StartScreen';
 export { TrialScreen } from './TrialScreen';
