@@ -50,14 +50,11 @@ test('a routine day takes at most 20 taps and no typing', async ({ account, open
   const tap = (control) => control.click({ delay: 400 });
 
   for (const meal of ['Breakfast', 'Lunch', 'Dinner']) {
-    await tap(page.getByRole('button', { name: `Add ${meal} · same as yesterday` }));
+    await tap(page.getByRole('button', { name: `Add ${meal} · usual` }));
     await page.getByRole('button', { name: new RegExp(`^${meal}`) }).waitFor();
   }
-  for (const name of ['Brain fog', 'Nausea']) {
-    await tap(page.getByRole('button', { name, exact: true }));
-    await tap(scaleStep(page, name, 2));
-    await page.getByRole('button', { name: `${name}, intensity 2` }).waitFor();
-  }
+  await tap(page.getByRole('button', { name: /^Same as yesterday/ }));
+  await page.getByRole('button', { name: 'Nausea, intensity 2' }).waitFor();
   await tap(page.getByRole('radio', { name: '7.5 h' }));
   for (const name of ['Sleep quality', 'Stress', 'Energy']) await tap(scaleStep(page, name, 4));
   await tap(page.getByRole('radio', { name: 'Normal' }));
@@ -74,16 +71,16 @@ test('a routine day takes at most 20 taps and no typing', async ({ account, open
   expect(await today('Meal')).toMatchObject([
     { time: '07:40', approximate: true },
     { time: '12:45', approximate: true },
-    { time: expect.stringMatching(/^21:0/) },
+    { time: '19:10', approximate: true },
   ]);
   expect(await onServer(account, 'MealItem')).toHaveLength(15 * 9);
-  expect(await page.evaluate(() => window.input)).toEqual({ pointerdown: 14, keydown: 0 });
+  expect(await page.evaluate(() => window.input)).toEqual({ pointerdown: 11, keydown: 0 });
 });
 
 test('a one-tap meal can be undone', async ({ account, openDevice }) => {
   await seed(account, twoWeeksOfHistory());
   const page = await openDevice(account, EVENING);
-  const offer = page.getByRole('button', { name: 'Add Lunch · same as yesterday' });
+  const offer = page.getByRole('button', { name: 'Add Lunch · usual' });
   await offer.click();
   await expect(offer).toBeHidden();
   await page.getByRole('button', { name: 'Undo' }).click();
@@ -211,7 +208,7 @@ test('the cycle day is worked out from one tap, and can be corrected', async ({ 
   await account.push([upsertOp('Profile', 'me', { tracksCycle: true })]);
   const page = await openDevice(account, { ...EVENING, path: '/?date=2026-12-30' });
   const cycle = card(page, 'Cycle');
-  await cycle.getByRole('checkbox', { name: 'Menstruating' }).click();
+  await cycle.getByRole('radio', { name: 'Menstruating' }).click();
   await expect(cycle).toContainText('Day 1');
   await page.getByRole('button', { name: 'Back to today' }).click();
   await expect(cycle).toContainText('Day 7');

@@ -46,3 +46,8 @@ export function cycleDayOn(date, starts) {
   const day = start && daysBetween(start, date) + 1;
   return day <= LONGEST_COUNTED_CYCLE ? day : null;
 }
+
+/** A day has at most one of these two marks. */
+export const BLEEDING = ['menstruating', 'spotting'];
+export const bleedingOf = (log) => BLEEDING.find((mark) => log[mark]) ?? null;
+export const bleedingAnswer = (chosen) => Object.fromEntries(BLEEDING.map((mark) => [mark, mark === chosen || null]));

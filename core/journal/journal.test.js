@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { mealChanges } from '../meals/mealChanges.js';
 import { symptomChanges } from './symptomChanges.js';
 import { sleepChoices } from './sleep.js';
-import { symptomChoices } from './symptomChoices.js';
+import { storedKindOf } from './symptomChoices.js';
+import { symptomChoices } from './symptomUse.js';
 import { whenMovedTo } from './timeOfDay.js';
 import { foodUseIn } from './foodUse.js';
 import { itemsFromNames, splitTypedFoods, withItems } from './typedFoods.js';
@@ -109,17 +110,13 @@ test('frequent symptoms come first, named ones among them', () => {
 });
 
 test('sleep answers centre on the usual night, and show what is recorded', () => {
-  const nights = [6, 6.4, 9].map((sleepHours) => ({ log: { sleepHours } }));
+  const nights = [6, 6.4, 9].map((sleepHours) => ({ sleepHours }));
   assert.deepEqual(sleepChoices([], null), [5, 6, 7, 8, 9]);
   assert.deepEqual(sleepChoices(nights, 0), [0, 6, 6.5, 7, 7.5]);
 });
 
 test('an "other" that bears a listed symptom’s name is stored as that symptom', () => {
-  const stored = (label) => {
-    const picked = [{ type: 'other', label, intensity: 3 }];
-    const [{ fields }] = symptomChanges('2026-03-02', { picked, time: '10:00' });
-    return [fields.type, fields.label];
-  };
+  const stored = (label) => Object.values(storedKindOf({ type: 'other', label }));
   assert.deepEqual(stored(' throat SWELLING '), ['throatSwelling', null]);
   assert.deepEqual(stored('Ubelkeit'), ['nausea', null]);
   assert.deepEqual(stored('Tinnitus '), ['other', 'Tinnitus']);

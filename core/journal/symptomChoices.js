@@ -1,8 +1,9 @@
 import { soundsLikeEmergency } from '../assistant/emergency.js';
 import { readSymptoms } from '../language/health.js';
+import { foldText } from '../language/typedInput.js';
 import { EMERGENCY_SIGNS, SYMPTOM_TYPES } from '../schema/choices.js';
 
-export { symptomChoices, symptomKey } from './symptomUse.js';
+export { symptomKey } from './symptomUse.js';
 
 const MOST_REMEMBERED = 500;
 const readings = new Map();
@@ -34,4 +35,16 @@ export function needsUrgentCare(symptom) {
 export function storedKindOf(symptom) {
   const type = listedTypeOf(symptom);
   return { type, label: (type === 'other' && symptom.label?.trim()) || null };
+}
+
+const MOST_MATCHES = 4;
+
+/** The choices that a name being typed may mean: by what it says in people's words, then by how their names begin. */
+export function symptomsMatching(typed, choices, nameOf) {
+  const begun = foldText(typed);
+  if (begun.length < 2) return [];
+  const { types } = readSymptoms(typed);
+  const meant = choices.filter(({ type }) => type !== 'other' && types.includes(type));
+  const begin = choices.filter((choice) => ` ${foldText(nameOf(choice))}`.includes(` ${begun}`));
+  return [...new Set([...meant, ...begin])].slice(0, MOST_MATCHES);
 }

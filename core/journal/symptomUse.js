@@ -19,5 +19,7 @@ export function symptomChoices(symptomUse) {
     if (!byKey.has(key)) byKey.set(key, { key, type, label: type === 'other' ? label : null, uses: 0 });
     byKey.get(key).uses += uses;
   }
+  const logged = new Set(symptomUse.map(symptomKey));
+  for (const choice of byKey.values()) choice.wasLogged = logged.has(choice.key);
   return [...byKey.values()].sort((a, b) => b.uses - a.uses);
 }

@@ -1,13 +1,11 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { DayEditor } from './screens/DayEditor';
-import { SymptomEditor } from './screens/SymptomEditor';
+import { loadDayEditor, loadSymptomEditor } from './hooks/useEditorsReady';
 import { TodayScreen } from './screens/TodayScreen';
 
-// Today's editors are in the first bundle, so logging never waits for a download.
 export const routes = [
   { name: 'Today', path: '', kind: 'tab', icon: NotebookPen, component: TodayScreen },
-  { name: 'SymptomEditor', path: 'symptom', kind: 'sheet', component: SymptomEditor },
-  { name: 'DayEditor', path: 'day/:part', kind: 'sheet', component: DayEditor },
+  { name: 'SymptomEditor', path: 'symptom', kind: 'sheet', load: loadSymptomEditor },
+  { name: 'DayEditor', path: 'day/:part', kind: 'sheet', load: loadDayEditor },
   {
     name: 'Calendar',
     path: 'calendar',

@@ -45,7 +45,7 @@ const useStyles = themedStyles(({ colors, boxes }) => ({
   square: {
     width: '78%',
     maxWidth: 44,
-    minHeight: 32,
+    minHeight: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 10,

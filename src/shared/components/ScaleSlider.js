@@ -59,8 +59,10 @@ function useStepDrag(steps, onRelease) {
  * @param {object} props
  * @param {string} props.low What the first step means.
  * @param {string} props.high What the last step means.
+ * @param {boolean} [props.compact] The steps alone, with one short word each for `low` and `high` inside them.
  */
-export function ScaleSlider({ label, value, onChange, low, high, min = 1, max = 5, tone = 'primary', ...labelling }) {
+export function ScaleSlider(props) {
+  const { label, value, onChange, low, high, min = 1, max = 5, tone = 'primary', compact, ...labelling } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const accent = useColors()[tone];
@@ -70,24 +72,36 @@ export function ScaleSlider({ label, value, onChange, low, high, min = 1, max = 
   const fillOf = (step) =>
     shown === null || step > shown ? null : { backgroundColor: step === shown ? accent : `${accent}33` };
 
+  const ends = { [min]: low, [max]: high };
+  const track = (
+    <View role="radiogroup" aria-label={label} style={styles.track} {...handlers}>
+      {steps.map((step) => (
+        <Tap
+          key={step}
+          role="radio"
+          aria-checked={step === value}
+          label={t('scaleStep', { label, value: step, max })}
+          accessibilityHint={ends[step]}
+          style={[styles.step, fillOf(step)]}
+          onPress={() => justDraggedTo(step) || onChange(step === value ? null : step)}
+        >
+          <AppText variant="figure" tone={step === shown ? 'onAccent' : 'text'}>
+            {step}
+          </AppText>
+          {compact && ends[step] && (
+            <AppText variant="caption" tone={step === shown ? 'onAccent' : 'muted'} style={styles.word}>
+              {ends[step]}
+            </AppText>
+          )}
+        </Tap>
+      ))}
+    </View>
+  );
+  if (compact) return track;
+
   return (
     <Labelled label={label} {...labelling}>
-      <View role="radiogroup" aria-label={label} style={styles.track} {...handlers}>
-        {steps.map((step) => (
-          <Tap
-            key={step}
-            role="radio"
-            aria-checked={step === value}
-            label={t('scaleStep', { label, value: step, max })}
-            style={[styles.step, fillOf(step)]}
-            onPress={() => justDraggedTo(step) || onChange(step === value ? null : step)}
-          >
-            <AppText variant="figure" tone={step === shown ? 'onAccent' : 'text'}>
-              {step}
-            </AppText>
-          </Tap>
-        ))}
-      </View>
+      {track}
       <View style={styles.ends}>
         <AppText variant="caption" tone="muted">
           {low}
@@ -112,4 +126,5 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   ends: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md, marginTop: -space.xs },
   high: { textAlign: 'right' },
+  word: { fontWeight: '400', marginTop: -2 },
 }));

@@ -17,9 +17,9 @@ function widthFor(name) {
 
 /**
  * A low card of one-tap answers. Its title is a button, and `action` a second one beside it.
- * @param {{tiles: import('react').ReactNode[], pressLabel: string}} props
+ * @param {{tiles?: import('react').ReactNode[], pressLabel: string}} props
  */
-export function TileCard({ title, summary, pressLabel, onPress, action, tiles, children }) {
+export function TileCard({ title, summary, pressLabel, onPress, action, tiles = [], children }) {
   const styles = useStyles();
   return (
     <View role="group" aria-label={title} style={styles.card}>
@@ -62,12 +62,13 @@ export function AnswerTile({ name, answer, icon, look, spoken, ...tap }) {
 }
 
 const useStyles = themedStyles(({ colors, boxes }) => ({
-  card: { ...boxes.card, paddingHorizontal: 12, paddingVertical: 12, gap: space.sm },
+  card: { ...boxes.card, paddingHorizontal: 12, paddingTop: space.sm, paddingBottom: 10, gap: 6 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   titles: {
     flexGrow: 1,
     flexBasis: textWidth(120),
     minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
     paddingLeft: space.xs,
     borderRadius: corners.sm,
   },

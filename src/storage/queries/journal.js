@@ -11,15 +11,19 @@ const edgeDate = (edge) => async (store) => (await store.query(`SELECT ${edge}(d
 export const readFirstDate = edgeDate('min');
 export const readLatestDate = edgeDate('max');
 
-export async function readLastDays(store, count, before) {
-  const [{ date }] = await store.query(`SELECT ${startOfLast(count)} AS date`, []);
-  return store.days(date, before);
-}
+export const readLastNights = (store, days, lastDate) =>
+  store.query(
+    `SELECT date, sleepHours FROM DayLog WHERE date BETWEEN ${startOfLast(days)} AND ? AND sleepHours IS NOT NULL`,
+    [lastDate],
+  );
 
-/** Today's entries are listed but not counted, so that chips keep their places while a day is filled in. */
+/**
+ * Today's entries are listed but not counted, so that chips keep their places while a day is filled in.
+ * Nor are all-day ones, which "Same as yesterday" offers.
+ */
 export const readSymptomUse = (store, days, today) =>
   store.query(
-    `SELECT type, label, sum(dayLogId < ?) AS uses FROM Symptom
+    `SELECT type, label, sum(dayLogId < ? AND allDay IS NOT 1) AS uses FROM Symptom
      WHERE dayLogId >= ${startOfLast(days)} AND type ${IN_LIST} GROUP BY type, label`,
     [today, JSON.stringify(SYMPTOM_TYPES)],
   );

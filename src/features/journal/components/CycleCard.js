@@ -1,39 +1,31 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LONGEST_COUNTED_CYCLE, cycleDayOn, periodStarts } from '#core/journal/cycle.js';
-import { shiftDate } from '#core/basics/dates.js';
-import { ChoiceChip, Cluster, Panel } from '@/shared/components';
-import { useGo } from '@/shared/hooks';
-import { useLive } from '@/storage';
-import { readCycleMarks } from '@/storage/queries/journal';
-import { useDayAnswer } from '../hooks/useQuickSave';
+import { BLEEDING, bleedingAnswer } from '#core/journal/cycle.js';
+import { useCycleDay } from '../hooks/useCycleDay';
+import { useDayAnswer } from '../hooks/useDayAnswer';
+import { MeasureGroup, MeasureRow } from './MeasureRow';
+import { Segments } from './Segments';
 
-// Two weeks beyond the longest cycle, so that the period which began it is read whole.
-const LOOK_BACK_DAYS = LONGEST_COUNTED_CYCLE + 14;
+export const bleedingOptions = (t) => BLEEDING.map((value) => ({ value, label: t(`terms:measure.${value}`) }));
 
-export const CycleCard = memo(function CycleCard({ date, menstruating, typedDay }) {
+export const CycleCard = memo(function CycleCard({ date, bleeding }) {
   const { t } = useTranslation('journal');
-  const go = useGo();
   const answer = useDayAnswer(date);
-  const marks = useLive((store) => readCycleMarks(store, shiftDate(date, -LOOK_BACK_DAYS), date), ['DayLog'], [date]);
-  const cycleDay = typedDay ?? cycleDayOn(date, periodStarts(marks ?? []));
+  const cycleDay = useCycleDay(date);
+  const title = t('cycle.card');
+  const caption = cycleDay && t('cycle.day', { day: cycleDay });
   return (
-    <Panel
-      title={t('cycle.card')}
-      summary={cycleDay ? t('cycle.day', { day: cycleDay }) : t('cycle.unknown')}
-      icon={Droplet}
-      tone="cycle"
-      onPress={() => go('DayEditor', { date, part: 'cycle' })}
-    >
-      <Cluster>
-        <ChoiceChip
+    <MeasureGroup>
+      <MeasureRow date={date} part="cycle" icon={Droplet} title={title} caption={caption}>
+        <Segments
+          label={t('cycle.bleeding')}
           tone="cycle"
-          label={t('terms:measure.menstruating')}
-          selected={menstruating}
-          onPress={() => answer('menstruating', menstruating ? null : true)}
+          options={bleedingOptions(t)}
+          value={bleeding}
+          onChange={(next) => answer(bleedingAnswer(next), title)}
         />
-      </Cluster>
-    </Panel>
+      </MeasureRow>
+    </MeasureGroup>
   );
 });

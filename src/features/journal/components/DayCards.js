@@ -1,28 +1,36 @@
 import { useTranslation } from 'react-i18next';
 import { shiftDate } from '#core/basics/dates.js';
+import { bleedingOf } from '#core/journal/cycle.js';
 import { emptyDay, isLoggedDay } from '#core/journal/days.js';
+import { lastAnsweredDays } from '#core/journal/repeatSymptoms.js';
 import { FactorsCard } from '@/features/factors';
 import { MealsCard, useMealHabits } from '@/features/meals';
 import { MedicinesCard, PlanOffer } from '@/features/medicines';
+import { DayCheckIns } from '@/features/reintroductions';
 import { AppText, Spinner } from '@/shared/components';
 import { useProfile } from '@/storage';
-import { useRecentDays, useSymptomChoices } from '../hooks/useHabits';
+import { useEditorsReady } from '../hooks/useEditorsReady';
+import { useRecentNights, useStillGoing, useSymptomChoices } from '../hooks/useHabits';
 import { CycleCard } from './CycleCard';
 import { MeasureCards } from './MeasureCards';
 import { SymptomsCard } from './SymptomsCard';
 import { TodayLinks } from './TodayLinks';
 
-/** The cards of one day. Each takes only its own part of the day, so a tap redraws one card. */
-export function DayCards({ date, newEntryDate, today, days }) {
+/** The cards of one day, then `children`. Each takes only its own part of the day, so a tap redraws one card. */
+export function DayCards({ date, newEntryDate, today, days, children }) {
   const { t } = useTranslation('terms');
   const habits = useMealHabits(today);
-  const recentDays = useRecentDays(today);
+  const nights = useRecentNights(today);
+  const stillGoing = useStillGoing(today);
   const choices = useSymptomChoices(today);
   const profile = useProfile();
-  if (!days || !habits || !recentDays || !choices || !profile) return <Spinner />;
+  useEditorsReady();
+  if (!days || !habits || !nights || !stillGoing || !choices || !profile) return <Spinner />;
 
   const dayOn = (wanted) => days.find((day) => day.date === wanted) ?? emptyDay(wanted);
   const day = dayOn(date);
+  const [last, before] = lastAnsweredDays(days, date);
+  const bleeding = bleedingOf(day.log);
   const canAdd = date <= today;
   if (!canAdd && !isLoggedDay(day)) return null;
   return (
@@ -39,20 +47,17 @@ export function DayCards({ date, newEntryDate, today, days }) {
       <MedicinesCard day={day} />
       <SymptomsCard
         key={date}
-        date={date}
-        newEntryDate={newEntryDate}
         symptoms={day.symptoms}
+        carried={day.carried}
         noSymptoms={day.log.noSymptoms === true}
-        choices={choices}
-        isToday={newEntryDate === today}
-        canAdd={canAdd}
+        {...{ date, newEntryDate, today, stillGoing, choices, last, before }}
       />
-      <MeasureCards day={day} recentDays={recentDays} />
-      {(profile.tracksCycle || day.log.menstruating) && (
-        <CycleCard date={date} menstruating={day.log.menstruating === true} typedDay={day.log.cycleDay} />
-      )}
+      <DayCheckIns day={day} />
+      <MeasureCards day={day} nights={nights} />
       <FactorsCard day={day} />
+      {(profile.tracksCycle || bleeding) && <CycleCard date={date} bleeding={bleeding} />}
       <PlanOffer />
+      {children}
       <TodayLinks />
       <AppText variant="small" tone="muted" centered>
         {t('disclaimer')}

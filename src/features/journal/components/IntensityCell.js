@@ -13,9 +13,20 @@ const Figure = ({ children }) => (
   </AppText>
 );
 
-/** A day's worst intensity: its number, a tick for none, a dot when it was not answered, a gap when nothing was logged. */
-export function IntensityCell({ day, ...cell }) {
-  return <MarkedCell worst={day ? worstIntensity(day) : null} isLogged={Boolean(day) && isLoggedDay(day)} {...cell} />;
+/**
+ * A day's worst intensity: its number, a tick for none, a dot when it was not answered, a gap when nothing was logged.
+ * It says nothing until `days` have been read.
+ */
+export function IntensityCell({ days, ...cell }) {
+  const day = days?.find(({ date }) => date === cell.date);
+  const isLogged = days && Boolean(day) && isLoggedDay(day);
+  return (
+    <MarkedCell
+      worst={day && !cell.disabled ? worstIntensity(day) : null}
+      isLogged={!cell.disabled && isLogged}
+      {...cell}
+    />
+  );
 }
 
 // Most answers leave the day's mark as it is.
@@ -26,7 +37,8 @@ const MarkedCell = memo(function MarkedCell({ date, worst, isLogged, onPick, ...
   const styles = useStyles();
 
   let mark = { meaning: t('mark.gap') };
-  if (worst > 0)
+  if (isLogged === undefined) mark = { fill: 'transparent' };
+  else if (worst > 0)
     mark = { meaning: t('mark.worst', { worst }), fill: colors.intensity[worst], content: <Figure>{worst}</Figure> };
   else if (worst === 0)
     mark = {
@@ -38,7 +50,7 @@ const MarkedCell = memo(function MarkedCell({ date, worst, isLogged, onPick, ...
 
   return (
     <DayCell
-      label={`${formats.date(date, 'full')}: ${mark.meaning}`}
+      label={[formats.date(date, 'full'), mark.meaning].filter(Boolean).join(': ')}
       fill={mark.fill}
       onPress={() => onPick(date)}
       {...cell}
@@ -59,5 +71,5 @@ export function IntensityDisc({ intensity }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.text },
-  disc: { minWidth: 36, minHeight: 36, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
+  disc: { minWidth: 32, minHeight: 32, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -4,65 +4,99 @@ import Toilet from 'lucide-react-native/icons/toilet';
 import Zap from 'lucide-react-native/icons/zap';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { sleepChoices } from '#core/journal/sleep.js';
-import { ChoiceGroup, Panel } from '@/shared/components';
-import { useFormats, useGo } from '@/shared/hooks';
-import { useDayAnswer } from '../hooks/useQuickSave';
-import { MeasureSlider, TransitChoices } from './scales';
+import { transitAnswer } from '#core/journal/stool.js';
+import { AppText } from '@/shared/components';
+import { useFormats } from '@/shared/hooks';
+import { useDayAnswer } from '../hooks/useDayAnswer';
+import { AnswerLine, MeasureGroup, MeasureRow } from './MeasureRow';
+import { MeasureSlider, transitOptions } from './scales';
+import { Segments } from './Segments';
 
-const ICONS = { sleep: Moon, stress: Brain, energy: Zap, transit: Toilet };
-
-function MeasurePanel({ date, part, ...panel }) {
-  const { t } = useTranslation('terms');
-  const go = useGo();
-  const edit = () => go('DayEditor', { date, part });
-  return <Panel title={t(`measure.${part}`)} icon={ICONS[part]} tone={part} onPress={edit} {...panel} />;
-}
-
-const SleepCard = memo(function SleepCard({ date, hours, quality, recentDays }) {
+const SleepCard = memo(function SleepCard({ date, hours, quality, nights }) {
   const { t } = useTranslation('journal');
   const formats = useFormats();
   const answer = useDayAnswer(date);
-  const otherNights = recentDays.filter((other) => other.date !== date);
+  const otherNights = nights.filter((other) => other.date !== date);
   const options = sleepChoices(otherNights, hours).map((value) => ({
     value,
     label: t('hours', { hours: formats.number(value) }),
   }));
+  const qualityName = (
+    <AppText variant="small" tone="muted" style={styles.underTitle}>
+      {t('sleep.quality')}
+    </AppText>
+  );
   return (
-    <MeasurePanel date={date} part="sleep" summary={t('sleep.lastNight')}>
-      <ChoiceGroup
-        clearable
-        hideLabel
+    <MeasureRow
+      date={date}
+      part="sleep"
+      icon={Moon}
+      title={t('terms:measure.sleep')}
+      caption={t('sleep.lastNight')}
+      below={
+        <AnswerLine name={qualityName}>
+          <MeasureSlider
+            compact
+            field="sleepQuality"
+            value={quality}
+            onChange={(sleepQuality) => answer({ sleepQuality })}
+          />
+        </AnswerLine>
+      }
+    >
+      <Segments
         label={t('terms:measure.sleepHours')}
         tone="sleep"
         options={options}
-        even
         value={hours}
-        onChange={(value) => answer('sleepHours', value)}
+        onChange={(sleepHours) => answer({ sleepHours })}
       />
-      <MeasureSlider field="sleepQuality" value={quality} onChange={(value) => answer('sleepQuality', value)} />
-    </MeasurePanel>
+    </MeasureRow>
   );
 });
 
-const OneAnswerCard = memo(function OneAnswerCard({ date, field, value }) {
+const ScaleCard = memo(function ScaleCard({ date, field, icon, value }) {
+  const { t } = useTranslation('terms');
   const answer = useDayAnswer(date);
-  const control = { value, onChange: (next) => answer(field, next) };
   return (
-    <MeasurePanel date={date} part={field}>
-      {field === 'transit' ? <TransitChoices {...control} /> : <MeasureSlider hideLabel field={field} {...control} />}
-    </MeasurePanel>
+    <MeasureRow date={date} part={field} icon={icon} title={t(`measure.${field}`)}>
+      <MeasureSlider compact field={field} value={value} onChange={(next) => answer({ [field]: next })} />
+    </MeasureRow>
+  );
+});
+
+const TransitCard = memo(function TransitCard({ date, transit, stoolCount, bristolType }) {
+  const { t } = useTranslation('journal');
+  const answer = useDayAnswer(date);
+  const name = t('terms:measure.transit');
+  const stool = [stoolCount != null && `${stoolCount}×`, bristolType && t('stool.type', { type: bristolType })];
+  const caption = stool.filter(Boolean).join(' · ') || t('stool.details');
+  return (
+    <MeasureRow date={date} part="transit" icon={Toilet} title={t('stool.card')} name={name} caption={caption}>
+      <Segments
+        label={name}
+        tone="transit"
+        options={transitOptions(t)}
+        value={transit}
+        onChange={(next) => answer(transitAnswer(next, { stoolCount, bristolType }))}
+      />
+    </MeasureRow>
   );
 });
 
 /** Sleep, stress, energy and transit, each answered on its card. */
-export function MeasureCards({ day: { date, log }, recentDays }) {
+export function MeasureCards({ day: { date, log }, nights }) {
+  const { transit, stoolCount, bristolType } = log;
   return (
-    <>
-      <SleepCard date={date} hours={log.sleepHours} quality={log.sleepQuality} recentDays={recentDays} />
-      {['stress', 'energy', 'transit'].map((field) => (
-        <OneAnswerCard key={field} date={date} field={field} value={log[field]} />
-      ))}
-    </>
+    <MeasureGroup>
+      <SleepCard date={date} hours={log.sleepHours} quality={log.sleepQuality} nights={nights} />
+      <ScaleCard date={date} field="stress" icon={Brain} value={log.stress} />
+      <ScaleCard date={date} field="energy" icon={Zap} value={log.energy} />
+      <TransitCard {...{ date, transit, stoolCount, bristolType }} />
+    </MeasureGroup>
   );
 }
+
+const styles = StyleSheet.create({ underTitle: { marginLeft: 22 } });

@@ -1,3 +1,4 @@
+import Milestone from 'lucide-react-native/icons/milestone';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { memo } from 'react';
@@ -16,6 +17,12 @@ export const TodayLinks = memo(function TodayLinks() {
         title={t('doctorPrep')}
         subtitle={t('doctorPrepHint')}
         onPress={() => go('DoctorPrep')}
+      />
+      <ListRow
+        icon={Milestone}
+        title={t('phases:title')}
+        subtitle={t('phases:invitation')}
+        onPress={() => go('Phases')}
       />
     </RowGroup>
   );

@@ -18,7 +18,7 @@ export function CalendarSheet() {
   const renderDay = (date) => (
     <IntensityCell
       date={date}
-      day={days?.find((day) => day.date === date)}
+      days={days}
       caption={Number(date.slice(8))}
       current={date === current}
       disabled={date > lastDate}
@@ -27,7 +27,7 @@ export function CalendarSheet() {
   );
 
   return (
-    <SheetPage tall title={t('calendar')}>
+    <SheetPage tall keepsUndo title={t('calendar')}>
       <MonthGrid month={month} lastDate={lastDate} onMonthChange={setMonth} renderDay={renderDay} />
       <AppText variant="small" tone="muted">
         {t('mark.legend')}

@@ -1,24 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { putRow } from '#core/sync/changes.js';
+import { bleedingAnswer, bleedingOf } from '#core/journal/cycle.js';
+import { stoolContradicts } from '#core/journal/stool.js';
 import { fieldProblem } from '#core/schema/validate.js';
 import { parseDecimal, parseHours } from '#core/language/typedInput.js';
-import { ClosedEditor, EditorFooter, SheetPage, SteppedField, SwitchRow } from '@/shared/components';
+import { ChoiceGroup, ClosedEditor, EditorFooter, SheetPage, SteppedField } from '@/shared/components';
 import { useDayName, useFormats, useProblemText, useRouteDate } from '@/shared/hooks';
 import { useDay, useEditor } from '@/storage';
-import { MeasureSlider, TransitChoices } from '../components/scales';
+import { BristolChoices } from '../components/BristolChoices';
+import { bleedingOptions } from '../components/CycleCard';
+import { MeasureSlider, transitOptions } from '../components/scales';
+import { useCycleDay } from '../hooks/useCycleDay';
 
 const PARTS = {
   sleep: ['sleepHours', 'sleepQuality'],
   stress: ['stress'],
   energy: ['energy'],
-  transit: ['transit'],
-  cycle: ['menstruating', 'cycleDay'],
+  transit: ['transit', 'stoolCount', 'bristolType'],
+  cycle: ['menstruating', 'spotting', 'cycleDay'],
 };
 
+const WHOLE_NUMBER = { parse: parseDecimal, step: 1, start: 1, keyboardType: 'number-pad' };
 const TYPED = {
   // A decimal keypad has no colon for 7:30.
   sleepHours: { parse: parseHours, step: 0.5, start: 7, keyboardType: 'numbers-and-punctuation' },
-  cycleDay: { parse: parseDecimal, step: 1, start: 1, keyboardType: 'number-pad' },
+  stoolCount: WHOLE_NUMBER,
+  cycleDay: WHOLE_NUMBER,
 };
 
 function valueOf(field, entered) {
@@ -37,11 +44,17 @@ export function DayEditor({
   if (!day) return null;
   if (!Object.hasOwn(PARTS, part)) return <ClosedEditor title={dayName(date)} reason="entryGone" />;
   if (date > today && !day.log.id) return <ClosedEditor title={dayName(date)} reason="dayAhead" />;
-  return <DayForm day={day} part={part} />;
+  return part === 'cycle' ? <CycleForm day={day} /> : <DayForm day={day} part={part} />;
+}
+
+function CycleForm({ day }) {
+  const cycleDay = useCycleDay(day.date);
+  return cycleDay === undefined ? null : <DayForm day={day} part="cycle" counted={{ cycleDay }} />;
 }
 
 // The draft holds only the fields that were touched, so the others keep following the stored day.
-function DayForm({ day: { date, log }, part }) {
+// `counted` has the values that the app works out for a field which is left empty.
+function DayForm({ day: { date, log }, part, counted = {} }) {
   const { t } = useTranslation('journal');
   const formats = useFormats();
   const dayName = useDayName();
@@ -61,7 +74,8 @@ function DayForm({ day: { date, log }, part }) {
 
   function step(field, direction) {
     const { step: size, start } = TYPED[field];
-    const next = values[field] == null || errorOf(field) ? start : values[field] + direction * size;
+    const from = (errorOf(field) ? null : values[field]) ?? counted[field];
+    const next = from == null ? start : from + direction * size;
     if (!fieldProblem('DayLog', field, next)) update({ [field]: formats.number(next) });
   }
 
@@ -76,6 +90,7 @@ function DayForm({ day: { date, log }, part }) {
           hint={t(`typed.${field}.hint`)}
           error={errorOf(field)}
           keyboardType={TYPED[field].keyboardType}
+          placeholder={counted[field]?.toString()}
           value={shown}
           onChangeText={(text) => update({ [field]: text })}
           onStep={(direction) => step(field, direction)}
@@ -83,12 +98,25 @@ function DayForm({ day: { date, log }, part }) {
       );
     }
     const control = { value: values[field], onChange: (value) => update({ [field]: value || null }) };
-    if (field === 'menstruating') return <SwitchRow key={field} flush title={label} {...control} />;
-    return field === 'transit' ? (
-      <TransitChoices key={field} {...control} />
-    ) : (
-      <MeasureSlider key={field} field={field} {...control} />
-    );
+    const group = { clearable: true, even: true, tone: part };
+    if (field === 'transit') {
+      return <ChoiceGroup key={field} hideLabel label={label} options={transitOptions(t)} {...group} {...control} />;
+    }
+    if (field === 'bristolType') return <BristolChoices key={field} {...control} />;
+    if (field === 'menstruating') {
+      return (
+        <ChoiceGroup
+          key={field}
+          label={t('cycle.bleeding')}
+          hint={t('cycle.bleedingHint')}
+          options={bleedingOptions(t)}
+          value={bleedingOf(values)}
+          onChange={(bleeding) => update(bleedingAnswer(bleeding))}
+          {...group}
+        />
+      );
+    }
+    return field !== 'spotting' && <MeasureSlider key={field} field={field} {...control} />;
   }
 
   const save = () => finish(Object.keys(changed).length > 0 ? [putRow('DayLog', { date, ...changed })] : []);
@@ -97,10 +125,14 @@ function DayForm({ day: { date, log }, part }) {
       undoable: t('cleared', { name: title }),
     });
   const invalid = fields.find(errorOf);
-  const blocker = invalid && t('check', { name: t(`terms:measure.${invalid}`) });
+  const blocker = invalid
+    ? t('check', { name: t(`terms:measure.${invalid}`) })
+    : part === 'transit' && stoolContradicts(values) && t('stool.contradiction');
 
   return (
     <SheetPage
+      // The footer grows with the first change, which would move a plus button from under the finger.
+      tall={fields.some((field) => TYPED[field])}
       title={title}
       subtitle={dayName(date)}
       footer={

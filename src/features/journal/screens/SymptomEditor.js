@@ -1,11 +1,12 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { daysBetween } from '#core/basics/dates.js';
+import { isStillGoing } from '#core/journal/lasting.js';
 import { removeRow } from '#core/sync/changes.js';
 import { symptomChanges } from '#core/journal/symptomChanges.js';
-import { symptomKey } from '#core/journal/symptomChoices.js';
-import { dateOfEntry, isFormerNow, timeNowOn } from '#core/journal/timeOfDay.js';
-import { MAX_NAME_LENGTH } from '#core/schema/values.js';
+import { storedKindOf, symptomKey } from '#core/journal/symptomChoices.js';
+import { aboutNow, dateOfEntry, isFormerNow, timeNowOn } from '#core/journal/timeOfDay.js';
+import { MAX_NOTE_LENGTH } from '#core/schema/limits.js';
 import { symptomName } from '#core/wording/translator.js';
 import { WhenPicker, useOtherDayText, useStoredEntry } from '@/features/entries';
 import { RescueDoseChips, useRescueDoses } from '@/features/medicines';
@@ -18,6 +19,8 @@ import { IntensitySlider } from '../components/scales';
 import { NEW_OTHER, SymptomPicker } from '../components/SymptomPicker';
 import { useSymptomChoices } from '../hooks/useHabits';
 
+const NO_TIME = { time: null, approximate: false, isNow: false };
+
 export function SymptomEditor({ route: { params: { symptomId, choice } = {} } }) {
   const { t } = useTranslation('journal');
   const { date, today } = useRouteDate();
@@ -26,31 +29,44 @@ export function SymptomEditor({ route: { params: { symptomId, choice } = {} } })
   const stored = useStoredEntry('Symptom', symptomId);
   if (!day || !choices || stored === undefined) return null;
   if (!symptomId && date > today) return <ClosedEditor title={t('symptom.add')} reason="dayAhead" />;
-  return <SymptomForm {...{ day, choices, symptomId, stored, choice }} />;
+  return <SymptomForm {...{ day, choices, symptomId, stored, choice, today }} />;
 }
 
 function firstDraft({ day, choices, symptomId, choice }) {
   const opened = day.symptoms.find((symptom) => symptom.id === symptomId);
   if (opened) {
-    const { type, label, intensity, onset, approximate, durationMinutes } = opened;
-    const key = type === 'other' ? NEW_OTHER.key : symptomKey(opened);
-    return { opened, picked: [{ key, type, label, intensity }], time: onset, approximate, durationMinutes, rescue: [] };
+    const { type, label, intensity, onset, approximate, durationMinutes, allDay, note } = opened;
+    const picked = [{ key: type === 'other' ? NEW_OTHER.key : symptomKey(opened), type, label, intensity }];
+    const when = allDay ? NO_TIME : { time: onset, approximate };
+    return { opened, picked, ...when, durationMinutes, ongoing: isStillGoing(opened), allDay, note, rescue: [] };
   }
-  const time = timeNowOn(day.date);
-  return { picked: choices.filter(({ key }) => key === choice), time, isNow: time !== null, rescue: [] };
+  const timeNow = timeNowOn(day.date);
+  return {
+    picked: choices.filter(({ key }) => key === choice),
+    ...(timeNow ? aboutNow(timeNow) : NO_TIME),
+    rescue: [],
+  };
 }
 
-const isBlank = ({ picked, rescue }) => picked.length + rescue.length === 0;
+const isBlank = ({ picked, rescue, note }) => picked.length + rescue.length === 0 && !note;
 
-function blockerOf({ picked, time }, t) {
+function blockerOf({ picked, time, allDay }, t) {
   if (picked.length === 0) return t('symptom.needsType');
+  if (picked.some(({ type, label }) => type === 'other' && !label?.trim())) return t('symptom.needsName');
   const unrated = picked.find(({ intensity }) => !intensity);
   if (unrated) return t('symptom.needsIntensity', { name: symptomName(unrated, t) });
-  return time ? null : t('symptom.needsOnset');
+  return time || allDay ? null : t('symptom.needsOnset');
+}
+
+/** What a change of day or time does to the draft. */
+function retimed(draft, when) {
+  if (when.time) return { ...when, allDay: false };
+  // This minute on another day would be a guess, and a wrong onset blames the wrong meal.
+  return when.movedTo && draft.isNow ? { ...when, ...NO_TIME } : when;
 }
 
 function SymptomForm(props) {
-  const { day, choices, symptomId, stored, choice } = props;
+  const { day, choices, symptomId, stored, choice, today } = props;
   const { t } = useTranslation('journal');
   const dayName = useDayName();
   const { date } = day;
@@ -71,14 +87,14 @@ function SymptomForm(props) {
     }));
   const entryDate = dateOfEntry(date, draft);
   const names = draft.picked.map((one) => symptomName(one, t)).join(', ');
-  const save = () =>
-    finish(
-      doses.savedWith(symptomChanges(date, draft, stored && draft.opened), draft.rescue, {
-        date: entryDate,
-        time: draft.time,
-      }),
-      { undoable: otherDayText(names, draft) },
-    );
+
+  function save() {
+    const picked = draft.picked.map((one) => ({ ...one, ...storedKindOf(one) }));
+    const changes = symptomChanges(date, { ...draft, picked }, stored && draft.opened);
+    const taken = { date: entryDate, time: draft.allDay ? timeNowOn(entryDate) : draft.time, allDay: draft.allDay };
+    return finish(doses.savedWith(changes, draft.rescue, taken), { undoable: otherDayText(names, draft) });
+  }
+
   const erase = () =>
     finish(...doses.deletedWith([removeRow('Symptom', symptomId)], t('deleted', { name: symptomName(stored, t) })));
 
@@ -102,34 +118,31 @@ function SymptomForm(props) {
       />
       <Answers style={styles.answers}>
         {draft.picked.map((one) => (
-          <Fragment key={one.key}>
-            {one.key === NEW_OTHER.key && (
-              <Field
-                label={t('symptom.name')}
-                maxLength={MAX_NAME_LENGTH}
-                value={one.label}
-                onChangeText={(label) => change(one.key, { label })}
-              />
-            )}
-            <IntensitySlider
-              label={symptomName(one, t)}
-              value={one.intensity}
-              onChange={(intensity) => change(one.key, { intensity })}
-            />
-          </Fragment>
+          <IntensitySlider
+            key={one.key}
+            label={symptomName(one, t)}
+            value={one.intensity}
+            onChange={(intensity) => change(one.key, { intensity })}
+          />
         ))}
         <WhenPicker
           label={t('symptom.began')}
           timeLabel={t('symptom.onset')}
           tone="symptoms"
           date={date}
-          when={draft}
-          // This minute on another day would be a guess, and a wrong onset blames the wrong meal.
-          onChange={(when) => update(when.movedTo && draft.isNow ? { ...when, time: null } : when)}
+          when={draft.allDay ? { ...draft, ...NO_TIME } : draft}
+          onChange={(when) => update(retimed(draft, when))}
         />
       </Answers>
-      <DurationChoices value={draft.durationMinutes} onChange={(durationMinutes) => update({ durationMinutes })} />
+      <DurationChoices entry={draft} daysAgo={daysBetween(entryDate, today)} onChange={update} />
       <RescueDoseChips day={day} symptom={stored} edits={draft.rescue} onChange={(rescue) => update({ rescue })} />
+      <Field
+        multiline
+        label={t('symptom.note')}
+        maxLength={MAX_NOTE_LENGTH}
+        value={draft.note}
+        onChangeText={(note) => update({ note })}
+      />
     </SheetPage>
   );
 }

@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { daysBetween, shiftDate } from '#core/basics/dates.js';
 import { TrialBanner } from '@/features/subscription';
 import { UnsavedEdits } from '@/features/drafts';
 import { BrowserAdvice } from '@/features/browser';
 import { AddMealCard } from '@/features/meals';
+import { PhaseLine } from '@/features/phases';
 import { ReintroductionPrompt } from '@/features/reintroductions';
 import { SyncBadge } from '@/features/syncStatus';
-import { ActionButton, Callout, Page } from '@/shared/components';
+import { ActionButton, Callout, Cluster, Page } from '@/shared/components';
 import { useDayName, useGo, useRouteDate } from '@/shared/hooks';
-import { withdrawOffer } from '@/shared/notices';
 import { useDays } from '@/storage';
 import { DayCards } from '../components/DayCards';
 import { DayPager } from '../components/DayPager';
+import { SevenDays } from '../components/SevenDays';
 import { useDayInUse } from '../hooks/useDayInUse';
 import { useLastReachableDate } from '../hooks/useLastReachableDate';
 
@@ -32,6 +33,7 @@ export function TodayScreen({ navigation }) {
   const { t } = useTranslation('journal');
   const go = useGo();
   const dayName = useDayName();
+  const scroller = useRef(null);
   const dayInUse = useDayInUse();
   const { today, date: asked } = useRouteDate(dayInUse);
   const lastDate = useLastReachableDate(today);
@@ -45,8 +47,8 @@ export function TodayScreen({ navigation }) {
   const days = useDays(shiftDate(weekEnd, -7), weekEnd);
   const show = useCallback(
     (next) => {
-      withdrawOffer();
       navigation.setParams({ date: next === dayInUse ? undefined : next });
+      scroller.current.scrollTo({ y: 0, animated: false });
     },
     [navigation, dayInUse],
   );
@@ -58,20 +60,23 @@ export function TodayScreen({ navigation }) {
     );
 
   return (
-    <Page title={dayName(date, 'dayMonth')} action={action}>
-      <View style={styles.badge}>
+    <Page dense title={dayName(date, 'dayMonth')} action={action} scrollRef={scroller}>
+      <Cluster spread style={styles.standing}>
         <SyncBadge />
-      </View>
-      <TrialBanner />
+        <TrialBanner />
+      </Cluster>
       <BrowserAdvice />
-      <DayPager {...{ date, today, lastDate, weekEnd, days }} onChange={show} />
+      <DayPager {...{ date, today, lastDate }} onChange={show} />
       <UnsavedEdits />
       {date === today && <ReintroductionPrompt />}
       {date <= today ? <AddMealCard date={newEntryDate} /> : <Callout text={t('common:dayAhead')} />}
-      <DayCards {...{ date, newEntryDate, today, days }} />
+      <DayCards {...{ date, newEntryDate, today, days }}>
+        <PhaseLine date={date} />
+        <SevenDays {...{ date, lastDate, weekEnd, days }} onChange={show} />
+      </DayCards>
     </Page>
   );
 }
 
-// The badge reads as the title's second line; its touch target is taller than it looks.
-const styles = StyleSheet.create({ badge: { marginTop: -16, marginBottom: -12 } });
+// It reads as the title's second line; its touch targets are taller than they look.
+const styles = StyleSheet.create({ standing: { marginVertical: -8, rowGap: 0 } });

@@ -1,0 +1,46 @@
+// The answers to "Is it over?".
+import { datesBetween, daysBetween, localDate, localTime, shiftDate, wallMinutes } from '../basics/dates.js';
+import { MAX_DURATION_MINUTES } from '../schema/days.js';
+import { putRow } from '../sync/changes.js';
+import { daysReached, laterDaysOf } from './lasting.js';
+import { laterDaysUpTo } from './symptomChanges.js';
+
+/** @typedef {{name: string, date: string, time?: string}} End Without `time`, only its last day is known. */
+
+const PARTS = { night: '03:00', morning: '08:00', afternoon: '15:30', evening: '20:00' };
+const MOST_EARLIER_DAYS = 6;
+
+export const lastSeenOn = (symptom) => shiftDate(symptom.dayLogId, laterDaysOf(symptom));
+
+/** When it can have ended since it was last confirmed, the earliest first. @returns {End[]} */
+export function endChoices(symptom, now = new Date()) {
+  const [today, timeNow, lastSeen] = [localDate(now), localTime(now), lastSeenOn(symptom)];
+  const after = wallMinutes(lastSeen, lastSeen === symptom.dayLogId ? symptom.onset : PARTS.night);
+  const isPossible = ({ date, time }) => wallMinutes(date, time) > after && (date < today || time < timeNow);
+  const partsOf = (date) =>
+    Object.entries(PARTS).map(([part, time]) => ({
+      name: `${date < today ? 'yesterday' : 'today'}.${part}`,
+      date,
+      time,
+    }));
+  const earlierDays = datesBetween(lastSeen, today).filter((date) => daysBetween(date, today) > 1);
+  return [
+    ...earlierDays.slice(0, MOST_EARLIER_DAYS).map((date) => ({ name: 'day', date })),
+    ...[shiftDate(today, -1), today].flatMap(partsOf).filter(isPossible),
+    { name: 'now', date: today, time: timeNow },
+    { name: 'unknown', date: lastSeen },
+  ];
+}
+
+/** @param {End} end */
+export function endedChange({ id, dayLogId, onset }, { date, time }) {
+  if (!time) return putRow('Symptom', { ongoing: null, laterDays: laterDaysUpTo(dayLogId, date) }, id);
+  const minutes = Math.max(1, wallMinutes(date, time) - wallMinutes(dayLogId, onset));
+  const lastDate = shiftDate(dayLogId, daysReached(onset, minutes));
+  const laterDays = minutes > MAX_DURATION_MINUTES ? laterDaysUpTo(dayLogId, lastDate) : null;
+  return putRow('Symptom', { ongoing: null, durationMinutes: Math.min(minutes, MAX_DURATION_MINUTES), laterDays }, id);
+}
+
+/** It leaves `ongoing` alone, so that it cannot undo an end which another device has recorded. */
+export const stillGoingChange = ({ id, dayLogId }, date) =>
+  putRow('Symptom', { laterDays: laterDaysUpTo(dayLogId, date) }, id);
