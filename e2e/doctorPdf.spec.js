@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
-import { getDocumentProxy } from 'unpdf';
 import { shiftDate } from '#core/basics/dates.js';
 import { LANGUAGES } from '#core/schema/choices.js';
 import { crowdedJournal } from '../test/support/doctor/crowdedJournal.js';
 import { firstDays, handwritten } from '../test/support/doctor/handwritten.js';
+import { pagesOf } from '../test/support/doctor/printing.js';
 import { printToPdf, summaryHtml } from '../test/support/doctor/summaries.js';
 import { generateJournal } from '../test/support/generateJournal.js';
 
@@ -45,20 +45,7 @@ const SYSTEMS = [
 
 const unspaced = (text) => text.replaceAll(' ', '');
 
-/** Each page's size in millimetres, and its text from top to bottom. */
-async function printedPages(page, html) {
-  const pdf = await getDocumentProxy(new Uint8Array(await printToPdf(page, html)));
-  const read = async (_, index) => {
-    const sheet = await pdf.getPage(index + 1);
-    const { items } = await sheet.getTextContent();
-    const text = items.map(({ str, hasEOL }) => str + (hasEOL ? ' ' : '')).join('');
-    return {
-      size: sheet.view.slice(2).map((points) => Math.round((points * 25.4) / 72)),
-      text: text.replace(/\s+/g, ' '),
-    };
-  };
-  return Promise.all(Array.from({ length: pdf.numPages }, read));
-}
+const printedPages = async (page, html) => pagesOf(await printToPdf(page, html));
 
 function expectPageOneToStandAlone([first, second], locale) {
   expect(first.size).toEqual([210, 297]);
@@ -120,11 +107,14 @@ for (const [name, filler] of Object.entries(FILLERS)) {
   test(`page one holds five crowded years written with ${name}, and what it cuts follows in full`, async ({ page }) => {
     const records = crowdedJournal(TODAY, filler);
     for (const locale of LANGUAGES) {
-      const html = summaryHtml(records, { range: lastDays(1826), locale });
-      for (const ending of ['allergy', 'reason', 'question 1', 'question 4']) expect(html).toContain(`last ${ending}`);
+      const html = summaryHtml(records, { range: lastDays(1826), locale, dietitian: true });
+      for (const ending of ['allergy', 'diagnosis', 'reason', 'question 1', 'question 4'])
+        expect(html).toContain(`last ${ending}`);
       // The later pages run to hundreds here, and cannot move page one.
       const pageOne = html.replace('</style>', '.later section { display: none; }</style>');
-      expectPageOneToStandAlone(await printedPages(page, pageOne), locale);
+      const pages = await printedPages(page, pageOne);
+      expectPageOneToStandAlone(pages, locale);
+      expect(pages, 'page one, the heading of the details, and the dietitian’s page').toHaveLength(3);
       // A device without any of the page's fonts falls back to one such as these.
       const inWiderFont = pageOne.replace('</style>', 'body, h1 { font-family: Verdana, "DejaVu Sans"; }</style>');
       expectPageOneToStandAlone(await printedPages(page, inWiderFont), locale);

@@ -39,7 +39,7 @@ export default {
     details: 'Details',
     dayByDay: 'Day by day',
     footer:
-      'Self-reported in a daily journal; prepared on {{date}}. {{bars}} 1 is very mild, 3 moderate and 5 severe; a bad day reaches 4 or 5. “Usual” is the median. A flare is one stretch of symptoms, however many days it lasts. A reaction is a new symptom of {{level}} or more. Patterns are counts, not causes. This is not a diagnosis.',
+      'Self-reported in a daily journal; prepared on {{date}}. Chart: {{bars}} 1 is very mild, 3 moderate and 5 severe; a bad day reaches 4 or 5. “Usual” is the median. A flare is one stretch of symptoms, however many days it lasts. A reaction is a new symptom of {{level}} or more. Patterns are counts, not causes. This is not a diagnosis.',
   },
   background: {
     title: 'Background',
@@ -104,8 +104,9 @@ export default {
     count_one: '{{count}} flare:',
     count_other: '{{count}} flares:',
     strong: '{{strong}} reached 4 or 5.',
+    lengths: 'Length: {{lengths}}.',
     severalDays: '{{flares}} over several days',
-    withinADay: '{{flares}} ended within a day',
+    withinADay: '{{flares}} under a day',
     unknown: '{{flares}} with no end recorded',
     spread: 'usual {{usual}}, longest {{longest}}',
     rescue: 'Rescue doses {{days}}.',

@@ -44,7 +44,7 @@ export default {
     details: 'Detalii',
     dayByDay: 'Zi de zi',
     footer:
-      'Date declarate de pacient într-un jurnal; întocmit pe {{date}}. {{bars}} 1 este foarte ușor, 3 moderat, 5 sever; o zi proastă atinge 4 sau 5. „Uzual” este mediana. Un puseu se numără o dată, oricâte zile ar dura. O reacție este un simptom nou de cel puțin {{level}}. Tiparele arată frecvențe, nu cauze. Acesta nu este un diagnostic.',
+      'Date declarate de pacient într-un jurnal; întocmit pe {{date}}. Grafic: {{bars}} 1 este foarte ușor, 3 moderat, 5 sever; o zi proastă atinge 4 sau 5. „Uzual” este mediana. Un puseu se numără o dată, oricâte zile ar dura. O reacție este un simptom nou de cel puțin {{level}}. Tiparele arată frecvențe, nu cauze. Acesta nu este un diagnostic.',
   },
   background: {
     title: 'Context',
@@ -122,6 +122,7 @@ export default {
     count_few: '{{count}} pusee:',
     count_other: '{{count}} de pusee:',
     strong: '{{strong}} de intensitate 4 sau 5.',
+    lengths: 'Durată: {{lengths}}.',
     severalDays: '{{flares}} pe mai multe zile',
     withinADay: '{{flares}} sub o zi',
     unknown: '{{flares}} fără sfârșit notat',

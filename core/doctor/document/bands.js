@@ -12,9 +12,10 @@ export const phasesIn = ({ journal, range }) => phasesOf(journal).filter(reaches
 const reaches = (range) => (span) => span.from <= range.to && !(span.to && span.to < range.from);
 
 function bandHtml({ name, spans }, timeline) {
-  const spanHtml = ({ from, to, text, isDose }) => {
+  const spanHtml = ({ from, to, text, isDose, startKnown = true }) => {
+    const kind = list([isDose && 'dose', startKnown && from >= timeline.range.from && 'begins'], ' ');
     const { left, width } = spanOn(timeline, from, to);
-    return markup`<span class="${isDose && 'dose'}" style="left:${left}%;width:${width}%"><i>${text}</i></span>`;
+    return markup`<span class="${kind}" style="left:${left}%;width:${width}%"><i>${text}</i></span>`;
   };
   return markup`<div class="band"><b>${name}</b><div>${spans.map(spanHtml)}</div></div>`;
 }
@@ -28,14 +29,19 @@ export function treatmentBands(facts, turns, { t, factor, language }) {
   const phases = phasesIn(facts).map((phase) => ({ ...phase, text: phaseName(phase, language) }));
   const scheduled = facts.courses.filter((course) => course.regimen.kind === 'scheduled' && reaches(range)(course));
   const changing = { from: days[1]?.date ?? range.from, to: range.to };
-  const lastChange = (id) =>
-    turns.findLastIndex(({ subjectId, date }) => subjectId === id && isInRange(date, changing));
+  const changes = turns.filter(({ date }) => isInRange(date, changing));
+  const changesOf = ({ spans }) =>
+    changes.filter(({ subjectId }) => spans.some(({ id, factorId = id }) => factorId === subjectId));
+  // What began or changed most recently is the last to give way, then what was stopped.
+  function rankOf(band) {
+    const own = changesOf(band);
+    return own.length === 0 ? 2 : -changes.indexOf(own.findLast(({ type }) => type !== 'stop'));
+  }
   const medicines = [...grouped(scheduled, ({ factorId }) => factorId)].map(([id, courses]) => ({
-    id,
     name: factor(id),
     spans: courses.map((course) => ({ ...course, text: regimenText(course.regimen, language), isDose: true })),
   }));
-  const steady = medicines.filter(({ id, spans }) => lastChange(id) < 0 && !spans.at(-1).to);
+  const steady = medicines.filter((band) => changesOf(band).length === 0 && !band.spans.at(-1).to);
   const sharing = steady.length > 1 ? steady : [];
   const allTakenFrom = sharing
     .map(({ spans }) => spans[0].from)
@@ -44,10 +50,8 @@ export function treatmentBands(facts, turns, { t, factor, language }) {
 
   const timeline = timelineOf(range);
   return [
-    { name: t('diet.title'), spans: phases.filter(({ kind }) => kind !== 'own'), rank: -turns.length },
-    ...phases
-      .filter(({ kind }) => kind === 'own')
-      .map((phase) => ({ id: phase.id, name: t('bands.own'), spans: [phase] })),
+    { name: t('diet.title'), spans: phases.filter(({ kind }) => kind !== 'own') },
+    ...phases.filter(({ kind }) => kind === 'own').map((phase) => ({ name: t('bands.own'), spans: [phase] })),
     ...medicines.filter((medicine) => !sharing.includes(medicine)),
     {
       name: t('bands.unchanged'),
@@ -55,5 +59,5 @@ export function treatmentBands(facts, turns, { t, factor, language }) {
     },
   ]
     .filter(({ spans }) => spans.length > 0)
-    .map((band) => ({ html: bandHtml(band, timeline), rank: band.rank ?? -lastChange(band.id) }));
+    .map((band) => ({ html: bandHtml(band, timeline), rank: rankOf(band) }));
 }

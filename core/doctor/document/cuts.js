@@ -1,10 +1,15 @@
 // Ways to make a Section shorter.
+import { textOf } from './shorten.js';
 
-/** Keeps the `count` most important of a section's `rows`, `bands` or `paragraphs`, in their order. */
+/**
+ * Keeps the `count` most important of a section's `rows`, `bands` or `paragraphs`, in their order.
+ * Two with the same `pair` stay or go together.
+ */
 export const keep = (count, part) => (section) => {
   const all = section[part] ?? [];
   if (all.length <= count) return section;
-  const kept = [...all].sort((a, b) => (a.rank ?? 0) - (b.rank ?? 0)).slice(0, count);
+  const ranked = [...all].sort((a, b) => (a.rank ?? 0) - (b.rank ?? 0));
+  const kept = ranked.slice(0, count).filter(({ pair }) => !pair || pair !== ranked[count].pair);
   return { ...section, [part]: all.filter((one) => kept.includes(one)), shortened: true };
 };
 
@@ -21,6 +26,13 @@ export const linesAtMost = (most) => (section) => {
   const limit = (paragraphs) => paragraphs?.map((one) => ({ ...one, lines: Math.min(one.lines ?? 1, most) }));
   const rows = section.rows?.map((row) => ({ ...row, cells: row.cells.map(limit) }));
   return { ...section, paragraphs: limit(section.paragraphs), rows };
+};
+
+/** Runs a section's paragraphs together into one. */
+export const joinedUp = (lines) => (section) => {
+  const [first, ...rest] = section.paragraphs;
+  const text = [textOf(first), ...rest.map((paragraph) => `${paragraph.lead} ${textOf(paragraph)}`)].join(' · ');
+  return { ...section, paragraphs: [{ lead: first.lead, quiet: first.quiet, text, lines }] };
 };
 
 /** Turns a table into one paragraph, of what `itemOf` makes of each row's first paragraph. */

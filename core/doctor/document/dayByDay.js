@@ -48,7 +48,11 @@ export function dayByDayHtml(facts, words) {
     return dayHtml(date, [...entries.filter(({ asPlanned }) => !asPlanned), ...plan], words);
   });
   if (days.length === 0) return null;
-  const key = [`${AVOID_MARK} ${words.t('entry.avoidKey')}`, slots.length > 0 && words.t('entry.planKey')];
+  const key = [
+    `${AVOID_MARK} ${words.t('entry.avoidKey')}`,
+    words.t('dietitian.byRecipe'),
+    slots.length > 0 && words.t('entry.planKey'),
+  ];
   const heading = (column) => markup`<th scope="col" class="${column}">${words.t(`column.${column}`)}</th>`;
   return markup`<p class="quiet legend">${list(key, ' ')}</p>
 <table class="journal"><thead><tr>${['date', 'time', 'name', 'details'].map(heading)}</tr></thead>${days}</table>`;

@@ -69,7 +69,10 @@ function groupsSection({ groups, logging }, { t }) {
   const kindOf = ({ days }) => (days === 0 ? 'absent' : days < RARE_SHARE * logging.days ? 'rare' : 'regular');
   const named = ({ group, days }) => withNote(t(`foodGroup.${group}`), days);
   const ofKind = (kind) => listing(t(`dietitian.${kind}`), groups.filter((one) => kindOf(one) === kind).map(named));
-  return textSection(t('dietitian.groups'), ['absent', 'rare', 'regular'].map(ofKind));
+  return textSection(t('dietitian.groups'), [
+    ...['absent', 'rare', 'regular'].map(ofKind),
+    nothing(t('dietitian.anyAmount')),
+  ]);
 }
 
 function phaseTable({ byPhase }, words) {
@@ -83,7 +86,7 @@ function phaseTable({ byPhase }, words) {
     ],
   }));
   const columns = columnsOf('dietitian', { phase: 0.36, meals: 0.16, mostOften: 0.48 }, words);
-  return { title: t('dietitian.avoidRated'), columns, rows };
+  return { title: t('dietitian.avoidRated'), columns, rows, notes: [nothing(t('dietitian.byRecipe'))] };
 }
 
 function toleranceSection(facts, words) {

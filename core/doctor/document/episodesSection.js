@@ -108,7 +108,10 @@ function countParagraph({ episodes, days }, words) {
   const rescue = rescueDays > 0 && t('flares.rescue', { days: t('onDays', { count: rescueDays }) });
   if (episodes.length === 0) return nothing(list([t('flares.none'), rescue], ' '));
   const strong = episodes.filter(({ worst }) => worst >= BAD_DAY_INTENSITY).length;
-  const text = list([`${lengthsText(episodes, words)}.`, t('flares.strong', { strong }), rescue], ' ');
+  const text = list(
+    [t('flares.strong', { strong }), t('flares.lengths', { lengths: lengthsText(episodes, words) }), rescue],
+    ' ',
+  );
   return { lead: t('flares.count', { count: episodes.length }), text, lines: 3 };
 }
 

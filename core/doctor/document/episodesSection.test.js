@@ -22,7 +22,7 @@ test('an episode runs across midnight, with the meal and factors before it and t
     '2 Mar 23:30 Skin, gut: nausea 5, flushing 3 1 h 15 min before: Salami, Tomato Factors: Heat ' +
       'Antihistamine 10 mg: did not help 3 Mar 03:31 Head/general: headache 2',
   );
-  includes(text, '2 flares: 2 with no end recorded. 1 reached 4 or 5. Rescue doses on 1 day.');
+  includes(text, '2 flares: 1 reached 4 or 5. Length: 2 with no end recorded. Rescue doses on 1 day.');
 });
 
 test('an episode on the first morning finds the dinner from before the range', () => {
@@ -108,7 +108,7 @@ test('seven flares of three days are seven, whether logged each day or once with
   for (const log of [daily, once]) {
     const text = pageOne((j) => offsets(7, 10).forEach((first) => log(j, first)), { range: firstDays(70) });
     includes(text, '21 with symptoms');
-    includes(text, '7 flares: 7 over several days (3 days). 7 reached 4 or 5.');
+    includes(text, '7 flares: 7 reached 4 or 5. Length: 7 over several days (3 days).');
   }
 });
 

@@ -12,7 +12,8 @@ import { shorten, startsOf } from './shorten.js';
  * @property {{html: object, rank: number}[]} [bands]
  * @property {Paragraph[]} [paragraphs]
  * @property {{label: string, share: number, numeric?: boolean}[]} [columns]
- * @property {{cells: Paragraph[][], rank?: number}[]} [rows] Where not all fit, the lowest ranks or the first rows stay.
+ * @property {{cells: Paragraph[][], remark?: Paragraph, rank?: number, pair?: string}[]} [rows] A remark runs below its
+ *   row. Where not all rows fit, the lowest ranks or the first ones stay.
  * @property {boolean} [ruled] Its rows run to several lines, so they are set apart.
  * @property {Paragraph[]} [notes]
  * @property {boolean} [urgent]
@@ -36,7 +37,8 @@ function withinLimits(section) {
       return paragraph;
     });
   const [paragraphs, notes] = [section.paragraphs, section.notes].map((some) => limited(some, TEXT_WIDTH));
-  const rows = section.rows?.map(({ cells }) => ({
+  const rows = section.rows?.map(({ cells, remark }) => ({
+    remark,
     cells: cells.map((cell, index) => limited(cell, cellWidth(section.columns[index]))),
   }));
   return { ...section, paragraphs, rows, notes, shortened };
@@ -53,7 +55,7 @@ export function heightOf(section, points) {
   const headings = columns?.map(({ label }) => [{ text: label }]);
   const table = rows.length > 0 ? RULE + row(headings, SMALLEST_POINTS) + sum(rows.map(({ cells }) => row(cells))) : 0;
 
-  const prose = [...paragraphs, ...notes];
+  const prose = [...paragraphs, ...rows.flatMap(({ remark }) => remark ?? []), ...notes];
   const text = stack(prose, TEXT_WIDTH) + PAGE.paragraphGap * prose.length;
   const drawn = (figure?.height ?? 0) + bands.length * PAGE.band;
   const margin = stack(

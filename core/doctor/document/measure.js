@@ -1,6 +1,7 @@
 // A phone prints without running scripts, so the page cannot measure itself. These are Helvetica's widths
 // in ems, rounded up. Arial has the same, and Roboto is narrower.
 const WIDTH_CLASSES = [
+  [/\u00ad/, 0],
   [/[ijl'’]/, 0.26],
   [/[ \u00a0ftIț.,:;!/]/, 0.3],
   [/[r()-]/, 0.36],

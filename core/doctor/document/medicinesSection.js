@@ -1,10 +1,15 @@
 import { earlierRegimenText, regimenText } from '../../medicines/index.js';
 import { medicineFigures } from '../medicineFigures.js';
-import { columnsOf, list, ofAllDays, sharesAll, textSection, withNote } from './paragraphs.js';
+import { columnsOf, list, ofAllDays, sharesAll, textSection, unbroken, withNote } from './paragraphs.js';
+
+/** With no regimen to state it, an amount that every dose had stands beside the name. */
+const onlyAmount = ({ course, otherAmounts }) => !course && otherAmounts.length === 1 && otherAmounts[0].amount;
 
 /** "200 mg 4× a day since 27 Dec (before: 100 mg)" */
-function regimenLine({ course, began, rescue, unplanned }, range, { t, day, language }) {
-  if (!course) return rescue.doses > 0 && unplanned.doses === 0 ? t('medicines.forSymptoms') : '';
+function regimenLine(medicine, range, { t, day, language }) {
+  const { course, began, rescue, unplanned } = medicine;
+  const isForSymptoms = rescue.doses > 0 && unplanned.doses === 0;
+  if (!course) return list([onlyAmount(medicine), isForSymptoms && t('medicines.forSymptoms')], ' ');
   const { regimen, source, from, to } = course;
   const dates = to ? (began?.before || (began && from >= range.from) ? 'fromUntil' : 'until') : began && 'since';
   const notes = [
@@ -21,7 +26,7 @@ function recordedParts(medicine, { t, day }) {
     doses > 0 && `${t(`medicines.${key}`, { count: doses })} ${t('onDays', { count: days })}`;
   const amounts = otherAmounts.map(
     ({ amount, times }) =>
-      `${amount ?? t('medicines.noAmount')}${/\d$/.test(amount) ? ':' : ''} ${t('times', { count: times })}`,
+      `${unbroken(amount) ?? t('medicines.noAmount')}${/\d$/.test(amount) ? ':' : ''} ${t('times', { count: times })}`,
   );
   const counts = [
     planned.planned > 0 && t('medicines.ofPlanned', planned),
@@ -32,7 +37,7 @@ function recordedParts(medicine, { t, day }) {
   ].filter(Boolean);
   return [
     ...(counts.length > 0 ? counts : [t('medicines.noDoses')]),
-    amounts.length > 0 && t('medicines.amounts', { amounts: list(amounts) }),
+    amounts.length > 0 && !onlyAmount(medicine) && t('medicines.amounts', { amounts: list(amounts) }),
     rated > 0 && t('medicines.helped', { helped, rated }),
     lapsedOn && t('medicines.lastLogged', { date: day(lapsedOn) }),
   ].filter(Boolean);

@@ -2,7 +2,7 @@ import { emergencySigns, systemFigures } from '../figures.js';
 import { TOP_QUESTIONS } from '../questions/suggestions.js';
 import { treatmentBands } from './bands.js';
 import { calendarFigure } from './calendar.js';
-import { keep, linesAtMost, runIn, without } from './cuts.js';
+import { joinedUp, keep, linesAtMost, runIn, without } from './cuts.js';
 import { dietSection } from './dietSections.js';
 import { episodesSection } from './episodesSection.js';
 import { findingsSection } from './findingsSection.js';
@@ -21,22 +21,24 @@ export const PAGE_ONE_CUTS = [
   ['tests', keep(4, 'rows')],
   ['flares', keep(1, 'rows')],
   ['systems', linesAtMost(1)],
-  ['diet', linesAtMost(1)],
+  ['medicines', without('stopped')],
   ['days', keep(4, 'bands')],
+  ['diet', joinedUp(2)],
   ['findings', keep(3, 'paragraphs')],
   ['response', keep(3, 'rows')],
-  ['medicines', without('stopped')],
   ['flares', keep(0, 'rows')],
-  ['tests', keep(2, 'rows')],
+  ['tests', keep(3, 'rows')],
+  ['days', keep(3, 'bands')],
   ['response', keep(2, 'rows')],
-  ['background', linesAtMost(2)],
+  ['diet', linesAtMost(1)],
   ['days', keep(2, 'bands')],
+  ['tests', keep(2, 'rows')],
+  ['background', linesAtMost(2)],
+  ['response', keep(1, 'rows')],
   ['findings', keep(2, 'paragraphs')],
   ['medicines', runIn(({ lead, text }) => list([lead, text], ' '), 12)],
-  ['response', keep(1, 'rows')],
   ['tests', linesAtMost(1)],
   ['questions', linesAtMost(1)],
-  ['diet', keep(1, 'paragraphs')],
   ['medicines', runIn(({ lead }) => lead, 6)],
   ['emergency', keep(6, 'paragraphs')],
   ['days', keep(0, 'bands')],
@@ -45,10 +47,11 @@ export const PAGE_ONE_CUTS = [
 
 /** However much room there is, more than this cannot be read in a minute and a half. */
 export function forQuickReading(whole) {
-  const { days, tests, findings } = whole;
+  const { days, response, flares, tests, findings } = whole;
   return {
     ...whole,
     days: keep(6, 'bands')(days),
+    flares: response && flares ? keep(2, 'rows')(flares) : flares,
     tests: tests && keep(6, 'rows')(tests),
     findings: findings && keep(4, 'paragraphs')(findings),
   };

@@ -16,12 +16,17 @@ function paragraphHtml(paragraph) {
 function tableHtml({ columns, rows, ruled }) {
   const heading = ({ label, share, numeric }) =>
     markup`<th scope="col" class="${classes({ numeric })}" style="width:${share * 100}%">${label}</th>`;
-  const cell = (paragraphs, index) =>
-    markup`<td class="${classes({ numeric: columns[index].numeric })}">${paragraphs.map(paragraphHtml)}</td>`;
   const figures = columns.some(({ numeric }) => numeric);
+  // A phone stacks the cells of a wide table, so each carries its heading.
+  const labelOf = ([first], index) =>
+    !figures && !ruled && columns.length > 2 && index > 0 && textOf(first) && columns[index].label;
+  const cell = (paragraphs, index) =>
+    markup`<td class="${classes({ numeric: columns[index].numeric })}" data-label="${labelOf(paragraphs, index)}">${paragraphs.map(paragraphHtml)}</td>`;
+  const row = ({ cells, remark }) => markup`<tr>${cells.map(cell)}</tr>
+${remark && markup`<tr class="remark"><td colspan="${columns.length}">${paragraphHtml(remark)}</td></tr>`}`;
   return markup`<table class="${classes({ ruled, figures, prose: !figures })}">
 <thead><tr>${columns.map(heading)}</tr></thead>
-<tbody>${rows.map(({ cells }) => markup`<tr>${cells.map(cell)}</tr>`)}</tbody></table>`;
+<tbody>${rows.map(row)}</tbody></table>`;
 }
 
 /**

@@ -5,12 +5,14 @@ const SANS = 'Helvetica, Arial, "Liberation Sans", Roboto, sans-serif';
 const SERIF = 'Georgia, "Times New Roman", "Liberation Serif", serif';
 const QUIET = '#4a4a4a';
 
-// `font-size-adjust` scales a wider fallback font down to the widths that page one was fitted with.
+// `font-size-adjust` scales a wider fallback font down to the widths that page one was fitted with. WebKit,
+// which alone has hanging punctuation, rounds that adjustment by several percent, and its devices have Helvetica.
 // The rules between its sections share out the room that is left, so they give way if the text still runs longer.
 const TEXT = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 9pt/${LINE_HEIGHT} ${SANS}; font-size-adjust: ch-width 0.556; text-rendering: geometricPrecision; color: #000; background: #fff; overflow-wrap: anywhere; }
+@supports (hanging-punctuation: first) { body { font-size-adjust: none; } }
 .page { width: ${PAGE.width}mm; }
 .page + .page { page-break-before: always; }
 .fitted { display: flex; flex-direction: column; min-height: ${PAGE.height - 2}mm; }
@@ -53,6 +55,7 @@ thead th { font-size: 8pt; font-weight: normal; color: ${QUIET}; vertical-align:
 .ruled th, .ruled td { padding-top: ${PAGE.ruledCellPadding}mm; padding-bottom: ${PAGE.ruledCellPadding}mm; }
 .ruled tbody tr, .content tbody tr:first-child { border-top: 0.15mm solid #d4d4d4; }
 .content table:not(.ruled) tbody tr:nth-child(even) { background: #f3f3f3; }
+.ruled tbody .remark { border: 0; page-break-before: avoid; }
 .numeric { text-align: center; }
 
 .legend { padding-top: 1.5mm; }
@@ -98,7 +101,8 @@ figcaption, .axis, .strip span, .chart small, .band, .weeks { font-size: 8pt; }
 .band b, .band span { position: absolute; overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 .band b { right: 100%; width: ${PAGE.gutter}mm; padding-right: 1.5mm; font-weight: normal; text-align: right; }
 .band div { position: relative; height: 3.5mm; }
-.band span { height: 100%; text-indent: 0.8mm; background: #dedede; border-left: 0.35mm solid #000; }
+.band span { height: 100%; text-indent: 0.8mm; background: #dedede; }
+.band .begins { border-left: 0.35mm solid #000; }
 .band span:nth-child(even) { background: #bdbdbd; }
 .band i { font-style: normal; }
 .band .dose { white-space: normal; }
@@ -135,9 +139,10 @@ const SCREEN = `
   .prose tr { padding: 4px 0; }
   .content table { table-layout: auto; font-size: 0.8125rem; overflow-wrap: normal; }
   .prose td { overflow-wrap: anywhere; }
-  .first .figures tr { display: flex; flex-wrap: wrap; }
-  .first .figures tr > * { flex: 1 0 100%; overflow-wrap: anywhere; }
-  .first .figures tr > .numeric { flex: 1 1 0; padding-right: 2px; text-align: left; }
+  .figures tr { display: flex; flex-wrap: wrap; }
+  .figures tr > * { flex: 1 0 100%; overflow-wrap: anywhere; }
+  .figures tr > .numeric { flex: 1 1 0; padding-right: 2px; text-align: left; }
+  .prose td:not([data-label=""])::before { content: attr(data-label) ":"; float: left; margin-right: 4px; color: ${QUIET}; }
   .band { height: auto; padding-top: 6px; }
   .band b { position: static; }
   .weeks { font-size: 0.625rem; overflow-wrap: normal; }
@@ -156,7 +161,7 @@ const SCREEN = `
 
 /** Where an engine has margin boxes, the later pages carry `runningTitle` and their number. */
 export function styleSheet(runningTitle) {
-  const margin = `font: 7pt ${SANS}; color: ${QUIET};`;
+  const margin = `font: 8pt ${SANS}; color: ${QUIET};`;
   return `
 @page {
   size: ${PAPER.width}mm ${PAPER.height}mm;

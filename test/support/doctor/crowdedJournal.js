@@ -1,6 +1,8 @@
+import { shiftDate } from '#core/basics/dates.js';
 import { FOODS } from '#core/foods/index.js';
 import { MAX_FACTOR_NAME_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '#core/schema/limits.js';
 import { SYMPTOM_TYPES } from '#core/schema/choices.js';
+import { GUIDELINE_KINDS, MAX_PHASE_NAME_LENGTH } from '#core/schema/phases.js';
 import { generateJournal } from '../generateJournal.js';
 
 const CROWDED_DAYS = 120;
@@ -25,6 +27,7 @@ export function crowdedJournal(endDate, filler) {
     name: text(MAX_NAME_LENGTH),
     birthDate: '1970-09-30',
     allergies: note(' last allergy'),
+    diagnoses: note(' last diagnosis'),
     conditions: ['hit', 'dao', 'mcas', 'unsure'],
   });
   add('Appointment', { date: endDate, with: text(MAX_NAME_LENGTH), reason: note(' last reason') });
@@ -35,6 +38,21 @@ export function crowdedJournal(endDate, filler) {
   for (const { id: foodId } of FOODS.slice(0, 60)) {
     records.Tolerance.push({ id: foodId, foodId, verdict: 'reaction' });
     add('Reintroduction', { foodId, startDate: endDate, days: 3, status: 'completed', verdict: 'reaction' });
+  }
+
+  for (let index = 1; index <= 10; index += 1) {
+    const [date, long] = [shiftDate(endDate, -30 * index), text(MAX_NAME_LENGTH, String(index))];
+    add('TestResult', {
+      date,
+      name: long,
+      value: long,
+      unit: long,
+      range: long,
+      duringEpisode: true,
+      minutesAfterOnset: 95,
+    });
+    add('Phase', { kind: 'own', name: text(MAX_PHASE_NAME_LENGTH), startsOn: date });
+    add('Phase', { kind: GUIDELINE_KINDS[index % 3], startsOn: shiftDate(date, -9) });
   }
 
   const factorIds = Array.from({ length: 12 }, (_, index) => `own-${index}`);

@@ -34,3 +34,18 @@ export function htmlOf(write, options) {
 export const pageOneOf = (html) => wordsIn(html.split('<div class="page later">')[0]);
 export const pageOne = (write, options) => pageOneOf(htmlOf(write, options));
 export const includes = (text, part) => assert.ok(text.includes(part), `"${part}" is not in: ${text}`);
+
+/** The sections with a title in the order of the document, each as its `text`, `paragraphs` and table `rows`. */
+export function sectionsIn(html, title) {
+  const textOf = (part) => wordsIn(`<body>${part}`).replaceAll('&lt;', '<').trim();
+  const parts = (source, tag) => source.match(new RegExp(`<${tag}[ >].*?</${tag}>`, 'gs')) ?? [];
+  return parts(html, 'section')
+    .filter((section) => section.includes(`<h2>${title}</h2>`))
+    .map((section) => ({
+      text: textOf(section.slice(section.indexOf('<div class="content">'))),
+      paragraphs: parts(section, 'p').map(textOf),
+      rows: parts(section, 'tr')
+        .slice(1)
+        .map((row) => parts(row, 'td').map(textOf)),
+    }));
+}
