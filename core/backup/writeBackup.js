@@ -43,6 +43,8 @@ function entryOf({ table, rowId, payload, updatedAt }) {
 /** One pass gives the table's CSV and its part of journal.json, so the two always agree. */
 async function readTable(store, table, locale, onPage, fields = Object.keys(declarationOf(table).fields)) {
   const csv = [csvDocument([['id', ...fields]], locale)];
+  const kinds = [{ type: 'id' }, ...fields.map((field) => declarationOf(table).fields[field])];
+  const appColumns = kinds.flatMap((kind, column) => (kind && kind.type !== 'text' ? column : []));
   const entries = [];
   for await (const rows of pagesOf(store, table)) {
     const found = new Set(fields);
@@ -50,7 +52,7 @@ async function readTable(store, table, locale, onPage, fields = Object.keys(decl
     // A field from a newer app needs its column from the first line on.
     if (found.size > fields.length) return readTable(store, table, locale, onPage, [...found]);
     const cells = rows.map(({ rowId, payload }) => [rowId, ...fields.map((field) => asCell(payload[field]))]);
-    csv.push(csvLines(cells, locale));
+    csv.push(csvLines(cells, locale, appColumns));
     for (const row of rows) entries.push(entryOf(row));
     await onPage(rows.length);
   }
@@ -86,7 +88,10 @@ export async function writeBackup(store, { user, locale, now = new Date(), onPro
 
   const zip = new JSZip();
   const addFile = (name, text) => zip.file(name, utf8(text), { date: now });
-  addFile(`${ACCOUNT_TABLE}.csv`, csvDocument([ACCOUNT_FIELDS, Object.values(account)], locale));
+  addFile(
+    `${ACCOUNT_TABLE}.csv`,
+    csvDocument([ACCOUNT_FIELDS, Object.values(account)], locale, [...ACCOUNT_FIELDS.keys()]),
+  );
   const tables = [];
   for (const table of Object.keys(counts).filter((name) => name !== ACCOUNT_TABLE)) {
     const { csv, json, count } = await readTable(store, table, locale, onPage);

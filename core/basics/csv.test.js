@@ -41,7 +41,41 @@ test('text that a spreadsheet would run or turn into a date or another number st
     assert.equal(oneCell(text), `'${text}`);
   }
   assert.equal(oneCell('1.5', 'de'), "'1.5");
-  for (const text of ['<b>x</b>', '2026-05-27', '08:00', '1.5', '1/2 tablet']) assert.equal(oneCell(text), text);
+  for (const text of ['<b>x</b>', '2', '1.5', '1/2 tablet', '10 mg', 'may']) assert.equal(oneCell(text), text);
+});
+
+test('so does whatever else reads as a number, a time, a date, a price or a truth value', () => {
+  const numbers = [
+    '007',
+    '1e5',
+    '50%',
+    '1.50',
+    '1,000',
+    '.5',
+    '1 1/2',
+    '004917012345678',
+    '123456789012',
+    '€5',
+    '5 lei',
+  ];
+  const moments = [
+    '8pm',
+    '8 a.m.',
+    '08:00',
+    '3 Jan',
+    'March 2026',
+    '3. März',
+    '3 ian.',
+    '2026-05-27',
+    'Mon 3 Jan 2028',
+  ];
+  for (const text of [...numbers, ...moments, 'true', 'WAHR', '#N/A']) {
+    for (const locale of ['en', 'de']) assert.equal(oneCell(text, locale), `'${text}`);
+  }
+});
+
+test('the app’s own dates and times stay readable as such, but no column runs a formula', () => {
+  assert.equal(csvLines([['2026-05-27', '-A1', '08:00']], 'en', [0, 1]), "2026-05-27,'-A1,'08:00\r\n");
 });
 
 test('not recorded, no and zero are three different cells', () => {
