@@ -1,6 +1,17 @@
-import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 import { dayAt, handwritten, offsets } from '../test/support/doctor/handwritten.js';
+import {
+  DEVICE,
+  FLUSHING,
+  HEADACHE,
+  LAST_DAY,
+  addQuestion,
+  button,
+  downloadCsv,
+  fourWeeks,
+  listed,
+  summaryIn,
+} from './support/doctor.js';
 import {
   expect,
   expectAccessible,
@@ -12,37 +23,6 @@ import {
   untilSynced,
 } from './support/fixtures.js';
 import { saveSheet } from './support/journal.js';
-
-const LAST_DAY = 27;
-const DEVICE = { now: `${dayAt(LAST_DAY)}T10:00:00Z`, timezoneId: 'UTC' };
-const HEADACHE = 'I have frequent headaches. What should we check?';
-const FLUSHING = 'I flush often. What should we check?';
-
-/** Four weeks that raise the questions on headache and flushing, with an entry from this morning. */
-function fourWeeks() {
-  const journal = handwritten({ name: 'Zelda Test' });
-  offsets(6, 5).forEach((day) => journal.symptom(day, 'headache', 3));
-  offsets(4, 2, 20).forEach((day) => journal.symptom(day, 'flushing'));
-  journal.meal(LAST_DAY, '07:30', ['rice', 'red-wine'], { note: 'Käse, brânză, 50 µg' });
-  journal.log(0, { sleepHours: 7.5, menstruating: true });
-  return journal;
-}
-
-const button = (page, name) => page.getByRole('button', { name });
-const summaryIn = (page) => page.frameLocator('iframe[title="The summary"]').locator('body');
-const questionList = (page) => page.getByRole('group', { name: 'Your questions' });
-const listed = (page) => questionList(page).getByRole('button');
-
-async function addQuestion(page, text) {
-  await button(page, 'Add your own question').click();
-  await page.getByRole('textbox', { name: 'Your question' }).fill(text);
-  await saveSheet(page);
-}
-
-async function downloadCsv(page) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'CSV').click()]);
-  return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
-}
 
 test('three taps lead from Today to the print dialog, offline and after the trial', async ({ account, openDevice }) => {
   await seed(account, fourWeeks().records);
@@ -96,7 +76,8 @@ test('the switches and the language hold in the preview and the CSV, and are rem
   await page.reload();
 
   await expect(page.getByText('1 of your questions is left out')).toBeVisible();
-  await expect(page.getByText(/only checked against a word list.*Your name stays wherever you typed it/)).toBeVisible();
+  await button(page, 'Check your words first').click();
+  await button(page, 'Looks right').click();
   await expect(summaryIn(page)).toContainText(/Symptomübersicht.*Tag für Tag/s);
   const { name, text } = await downloadCsv(page);
   expect(name).toBe(`Symptomuebersicht-${dayAt(0)}-${dayAt(LAST_DAY)}.csv`);

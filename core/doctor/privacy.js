@@ -25,8 +25,7 @@ const isAlcohol = (table, id) => (table === 'Food' ? isDrink(id) : table === 'Fa
  * @param {Include} include
  * @param {import('../journal/days.js').Journal} whole
  */
-export function privacyFilter(include, given) {
-  const whole = Array.isArray(given) ? { factors: given, profile: {} } : given;
+export function privacyFilter(include, whole) {
   const off = switchesOff(include);
   const hidesNothing = off.length === 0 && !include.wordChoices?.some(({ always }) => always);
   const judge = wordJudge(include, whole);

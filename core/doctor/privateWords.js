@@ -48,9 +48,9 @@ export function namesSubject(text, subjects) {
 
 /**
  * Guesses which texts of a journal a switch is meant for. The guess only decides what is marked at first.
- * @returns {(text: string, subject: 'name' | 'cycle' | 'alcohol') => boolean}
+ * @returns {Record<'name' | 'cycle' | 'alcohol', (text: string) => boolean>}
  */
-export function subjectGuesser(journal) {
+export function subjectGuesses(journal) {
   const names = splitWords(journal.profile.name ?? '').flatMap(({ key }) => (key.length > 2 ? [key, `${key}s`] : []));
   let reader;
   // "Nightcap" is a drink to someone who has taught the app so.
@@ -59,11 +59,9 @@ export function subjectGuesser(journal) {
     const foodIds = reader.own ? reader.read({ freeText }).foodIds : [];
     return foodIds.length > 0 && foodIds.every(isDrink);
   }
-  const tests = {
+  return {
     name: (text) => names.length > 0 && splitWords(text).some(({ key }) => names.includes(key)),
     cycle: (text) => namesSubject(text, ['cycle']),
     alcohol: (text) => namesSubject(text, ['alcohol']) || isOwnDrink(text),
   };
-  const known = { name: new Map(), cycle: new Map(), alcohol: new Map() };
-  return (text, subject) => known[subject].get(text) ?? known[subject].set(text, tests[subject](text)).get(text);
 }

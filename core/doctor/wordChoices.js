@@ -2,7 +2,7 @@ import { needsUrgentCare } from '../journal/symptomChoices.js';
 import { foldText } from '../language/typedInput.js';
 import { PRIVACY_SWITCHES } from '../schema/doctor.js';
 import { derivedRowId, putRow } from '../sync/changes.js';
-import { subjectGuesser } from './privateWords.js';
+import { subjectGuesses } from './privateWords.js';
 
 /**
  * What becomes of one text of the user's, wherever it stands. A note is judged apart from the same words elsewhere.
@@ -12,19 +12,31 @@ import { subjectGuesser } from './privateWords.js';
  * @property {boolean} leftOut
  * @property {string[]} about The switches that are off, and that it seems to fall under.
  * @property {string[]} unseenFor The switches that are off, and under which the user has not seen it yet.
+ * @property {boolean} [urgent] It seems to fall under a switch, but also to tell of an emergency.
  * @property {boolean} [locked] An allergy or an emergency sign, which always prints.
  */
 
 export const switchesOff = (include) => PRIVACY_SWITCHES.filter((name) => include[name] === false);
-export const soundsUrgent = (text) => needsUrgentCare({ type: 'other', label: text });
 
 const choiceIdOf = (key) => derivedRowId(`word/${key}`);
+
+export function remembered(answer) {
+  const known = new Map();
+  return (text) => known.get(text) ?? known.set(text, answer(text)).get(text);
+}
 
 /** Reading and hashing a text is the slow part, so it is kept for as long as its journal is. */
 const readings = new WeakMap();
 
 function readerOf(journal) {
-  if (!readings.has(journal)) readings.set(journal, { seemsAbout: subjectGuesser(journal), ids: new Map() });
+  if (!readings.has(journal)) {
+    const guesses = Object.entries(subjectGuesses(journal)).map(([name, guess]) => [name, remembered(guess)]);
+    readings.set(journal, {
+      seemsAbout: Object.fromEntries(guesses),
+      soundsUrgent: remembered((label) => needsUrgentCare({ type: 'other', label })),
+      idOf: remembered(choiceIdOf),
+    });
+  }
   return readings.get(journal);
 }
 
@@ -37,8 +49,7 @@ function readerOf(journal) {
 export function wordJudge(include, whole) {
   const off = switchesOff(include);
   const choices = new Map((include.wordChoices ?? []).map((choice) => [choice.id, choice]));
-  const { seemsAbout, ids } = readerOf(whole);
-  const idOf = (key) => ids.get(key) ?? ids.set(key, choiceIdOf(key)).get(key);
+  const { seemsAbout, soundsUrgent, idOf } = readerOf(whole);
 
   function judge(text, sort) {
     if (sort === 'allergy' || (sort === 'symptom' && soundsUrgent(text))) {
@@ -46,19 +57,21 @@ export function wordJudge(include, whole) {
     }
     const key = `${sort === 'note' ? 'note' : 'text'}/${foldText(text)}`;
     const chosen = (choices.size > 0 && choices.get(idOf(key))) || {};
-    const about = off.filter((name) => (name === 'notes' ? sort === 'note' : seemsAbout(text, name)));
-    if (['always', ...off].some((name) => chosen[name])) return { key, text, about, leftOut: true, unseenFor: [] };
+    const about = off.filter((name) => (name === 'notes' ? sort === 'note' : seemsAbout[name](text)));
+    const urgent = about.length > 0 && soundsUrgent(text);
+    if (['always', ...off].some((name) => chosen[name]))
+      return { key, text, about, urgent, leftOut: true, unseenFor: [] };
 
     const unseenFor = off.filter((name) => chosen[name] == null);
     // A guess never takes out a sentence that tells of an emergency.
-    const leftOut = about.some((name) => unseenFor.includes(name) && (name === 'notes' || !soundsUrgent(text)));
-    return { key, text, about, leftOut, unseenFor };
+    const leftOut = about.some((name) => unseenFor.includes(name) && (name === 'notes' || !urgent));
+    return { key, text, about, urgent, leftOut, unseenFor };
   }
 
-  const judged = { allergy: new Map(), symptom: new Map(), note: new Map(), other: new Map() };
+  const judges = {};
   return (text, place = {}) => {
     const sort = sortOf(place);
-    return judged[sort].get(text) ?? judged[sort].set(text, judge(text, sort)).get(text);
+    return (judges[sort] ??= remembered((each) => judge(each, sort)))(text);
   };
 }
 

@@ -10,6 +10,7 @@ export const UNDATED_INPUTS = {
   Factor: { fields: ['name', 'kind'], usedThrough: 'factorId' },
   MedicinePlan: { usedThrough: 'factorId' },
   Phase: { fields: ['kind', 'startsOn', 'endsOn', 'removedDietDate'] },
+  TestResult: { fields: [] },
   Tolerance: { fields: [] },
   Reintroduction: { fields: ['startDate', 'days'], testIdIn: (rowId) => rowId },
   ReintroCheck: { fields: ['ate'], testIdIn: (rowId) => rowId.slice(0, rowId.lastIndexOf('/')) },

@@ -1,11 +1,12 @@
 import { daysBetween } from '../../basics/dates.js';
+import { symptomsOn } from '../../journal/lasting.js';
 
 export const FOUR_WEEKS = 28;
 export const MONTH = 30;
 // A symptom that stays away for longer than this has stopped, and its return starts a new spell.
 const LONGEST_PAUSE_IN_A_SPELL = 14;
 
-export const hasSymptom = (types) => (day) => day.symptoms.some(({ type }) => types.includes(type));
+export const hasSymptom = (types) => (day) => symptomsOn(day).some(({ type }) => types.includes(type));
 export const datesWhere = (days, test) => days.filter(test).map(({ date }) => date);
 
 /** The most of the ordered `dates` that fall within any `length` days. */

@@ -7,7 +7,7 @@ const ID_NAMESPACE = 'b1f0a7de-5c34-4e0b-8a6f-2d9c41e7735a';
 
 /**
  * The user's stored questions. One with a `topic` came from a suggestion; one with a `position` is on the list.
- * @typedef {{questions: object[], appointments: object[]}} Agenda
+ * @typedef {{questions: object[], appointments: object[], printouts: object[]}} Agenda
  */
 
 /** The appointment at which the question was answered, if it was. */
@@ -38,16 +38,19 @@ export function rowOfTopic(topic, agenda) {
   }
 }
 
-const nextPosition = ({ questions }) => questions.reduce((last, { position }) => Math.max(last, position ?? 0), 0) + 1;
+export const nextPosition = ({ questions }) =>
+  questions.reduce((last, { position }) => Math.max(last, position ?? 0), 0) + 1;
 
 const putTopic = (topic, fields, agenda) => [putRow('Question', { topic, ...fields }, rowOfTopic(topic, agenda).id)];
 
-export const changesToPick = (topic, agenda) =>
-  putTopic(topic, { position: nextPosition(agenda), dismissed: false }, agenda);
+export const changesToPick = (topic, agenda, today) =>
+  putTopic(topic, { position: nextPosition(agenda), dismissed: false, listedOn: today }, agenda);
 
 export const changesToDismiss = (occasion, agenda) => putTopic(occasion, { dismissed: true, position: null }, agenda);
 
-export const changesToAsk = (text, agenda) => [putRow('Question', { text, position: nextPosition(agenda) })];
+export const changesToAsk = (text, agenda, today) => [
+  putRow('Question', { text, position: nextPosition(agenda), listedOn: today }),
+];
 
 /** A suggestion left in its own words goes on following the document's language. */
 export const changesToReword = ({ id, suggestedText }, text) => [
@@ -69,24 +72,3 @@ export function changesToReorder(questionId, step, agenda) {
   [ids[index], ids[index + step]] = [ids[index + step], ids[index]];
   return ids.map((id, place) => putRow('Question', { position: place + 1 }, id));
 }
-
-/**
- * Saves the answers given at an appointment. A question left blank stays on the list for the next.
- * @param {{id: string, topic?: string, position?: number}[]} questions Without a `position`, one is only a suggestion.
- * @param {Record<string, string>} answers What was typed, by question id.
- */
-export function changesToRecordAnswers(appointmentId, questions, answers, agenda) {
-  // Correcting an old appointment's reason must not file newer questions under it.
-  if (Object.keys(answers).length === 0) return [];
-  return questions.map(({ id, topic, position }, index) => {
-    const answer = id in answers ? { answer: answers[id].trim() || null } : {};
-    const picked = position == null ? { topic, position: nextPosition(agenda) + index } : {};
-    return putRow('Question', { ...picked, appointmentId, ...answer }, id);
-  });
-}
-
-/** The questions answered there go with it. Unanswered ones stay on the list. */
-export const changesToRemoveAppointment = (appointmentId, agenda) => [
-  ...questionsAnsweredAt(appointmentId, agenda).flatMap(changesToDrop),
-  removeRow('Appointment', appointmentId),
-];

@@ -1,51 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { dayAt, firstDays, handwritten, offsets } from '../../../test/support/doctor/handwritten.js';
-import { agendaOf, factsOf } from '../../../test/support/doctor/summaries.js';
+import { dayAt } from '../../../test/support/doctor/handwritten.js';
+import { patientWithHeadaches as person, topicsOf as topics } from '../../../test/visits/support.js';
 import {
   changesToAsk,
   changesToDismiss,
   changesToDrop,
   changesToPick,
-  changesToRecordAnswers,
-  changesToRemoveAppointment,
   changesToReorder,
   changesToReword,
 } from './list.js';
-import { planQuestions, questionsAt, questionsToPrint } from './suggestions.js';
-
-/** A journal that raises headache, flushing and getting worse, on its 28th day. */
-function person() {
-  const journal = handwritten();
-  offsets(5, 1, 20).forEach((day) => journal.symptom(day, 'headache'));
-  offsets(4, 1, 20).forEach((day) => journal.symptom(day, 'flushing'));
-  const { records } = journal;
-  const agenda = () => agendaOf(records);
-  const facts = (range = firstDays(28)) => factsOf(records, { range });
-  const plan = (locale = 'en', range) => planQuestions(facts(range), agenda(), locale);
-
-  function apply(changes) {
-    for (const { table, rowId, fields, remove } of changes) {
-      const row = { ...records[table].find(({ id }) => id === rowId), id: rowId, ...fields };
-      records[table] = [...records[table].filter(({ id }) => id !== rowId), ...(remove ? [] : [row])];
-    }
-  }
-  const at = (visit) => questionsAt(visit, facts(), agenda(), 'en');
-  return {
-    ...journal,
-    agenda,
-    plan,
-    apply,
-    at,
-    pick: (topic) => apply(changesToPick(topic, agenda())),
-    answer(visit, index, text) {
-      const questions = at(visit);
-      apply(changesToRecordAnswers(visit.id, questions, { [questions[index].id]: text }, agenda()));
-    },
-  };
-}
-
-const topics = (questions) => questions.map(({ topic, text }) => topic ?? text);
+import { questionsToPrint } from './suggestions.js';
+import { changesToRemoveAppointment } from './visits.js';
 
 test('the summary asks the first suggestions until the user chooses', () => {
   const p = person();
@@ -110,10 +76,10 @@ test('an answered question stays with its appointment, and the others carry over
   const next = p.add('Appointment', { date: dayAt(27) });
   assert.deepEqual(
     p.at(visit).map(({ answer }) => answer),
-    ['Keep a note of triggers.'],
+    ['Keep a note of triggers.', undefined],
   );
   assert.deepEqual(topics(p.at(next)), ['flushing']);
-  assert.deepEqual(p.at({ date: dayAt(40) }), []);
+  assert.deepEqual(p.at({ id: 'ahead', date: dayAt(40) }), []);
 
   p.answer(visit, 0, '  ');
   assert.deepEqual(topics(p.plan().chosen), ['headache', 'flushing']);

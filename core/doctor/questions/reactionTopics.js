@@ -22,6 +22,17 @@ function severalSystems({ episodes }, words) {
   return count < 2 ? [] : [{ topic: 'severalSystems', evidence: words.t('evidence.severalSystems', { count }) }];
 }
 
+function longFlares({ episodes }, words) {
+  const lengths = episodes.map(({ days }) => days).filter((days) => days > 1);
+  if (lengths.length < 2) return [];
+  const values = {
+    part: lengths.length,
+    all: episodes.length,
+    longest: words.t('days', { count: Math.max(...lengths) }),
+  };
+  return [{ topic: 'longFlares', evidence: words.t('evidence.longFlares', values) }];
+}
+
 function allergy({ quickReactions }, words) {
   if (!quickReactions) return [];
   const signs = quickReactions.types.map((type) => words.symptomInSentence({ type })).join(', ');
@@ -44,6 +55,7 @@ export const REACTION_RULES = [
   emergencyPlan,
   severalSystems,
   allergy,
+  longFlares,
   lastingSymptom('lastingHives', ['hives'], SIX_WEEKS + 1),
   lastingSymptom('gutTests', BODY_SYSTEMS.gut, FOUR_WEEKS),
 ];

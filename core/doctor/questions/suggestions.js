@@ -1,19 +1,24 @@
 import { wordsFor } from '../words.js';
 import { CARE_RULES } from './careTopics.js';
 import { frequentPainkillers, frequentRescueDoses, frequentSymptoms } from './frequencyTopics.js';
-import { answeredAt, openQuestions, questionsAnsweredAt, rowOfTopic } from './list.js';
-import { patternsThatStandOut, spelledAsLogged, subjectOf } from './patternTopics.js';
+import { answeredAt, openQuestions, rowOfTopic } from './list.js';
+import { patternsThatStandOut, spelledAsLogged } from './patternTopics.js';
 import { REACTION_RULES } from './reactionTopics.js';
+import { subjectOf } from './subjects.js';
+import { changedMedicines, newResults, skippedMedicines } from './treatmentTopics.js';
 
 export const TOP_QUESTIONS = 3;
 
 // In order of rank. Each takes (facts, words) and gives the topics that it raises, with their evidence.
 const RULES = [
   ...REACTION_RULES,
+  newResults,
   patternsThatStandOut,
+  changedMedicines,
   frequentSymptoms,
   frequentPainkillers,
   frequentRescueDoses,
+  skippedMedicines,
   ...CARE_RULES,
 ];
 
@@ -23,19 +28,20 @@ const RULES = [
  * @property {string} text
  * @property {string | null} evidence What the range's entries say, if they raise the topic.
  * @property {string | null} topic
- * @property {string} [occasion] What dismissing a suggestion applies to. A new emergency sign is a new occasion.
+ * @property {string} [occasion] What dismissing a suggestion applies to. A new emergency sign, test result or
+ *   change of dose is a new occasion.
  * @property {string | null} [suggestedText] The topic's own wording, where the user may have changed it.
  */
 
 function topicText(topic, facts, words) {
-  const { food, comparison } = subjectOf(topic);
-  if (food) return words.t('ask.food', { name: words.item(spelledAsLogged(food, facts.days)) });
-  if (comparison?.factorId) return words.t('ask.factor', { name: words.factor(comparison.factorId) });
+  const { kind, food, comparison } = subjectOf(topic);
+  const foodName = food && (food.foodId ? words.food(food.foodId) : spelledAsLogged(food, facts.days));
+  const name = foodName ?? (comparison?.factorId && words.factor(comparison.factorId));
   // A topic from a newer app has no wording here.
-  return words.t([`ask.${topic}`, 'ask.unknown']);
+  return words.t([`ask.${kind}`, 'ask.unknown'], { name });
 }
 
-/** An answer settles a topic for any range that reaches back before it, unless an emergency sign came since. */
+/** An answer settles a topic for any range that reaches back before it, unless it has had a new occasion since. */
 const isSettled = ({ topic, latest = '' }, { range }, agenda) =>
   agenda.questions.some((question) => {
     const date = question.topic === topic && answeredAt(question, agenda)?.date;
@@ -59,7 +65,7 @@ function allows({ privacy }, { topic, text }) {
  *   `withheld` counts the questions on the list that a privacy switch keeps out.
  */
 export function planQuestions(facts, agenda, locale) {
-  const words = wordsFor(locale, facts.factors);
+  const words = wordsFor(locale, facts.factors, facts);
   const raised = RULES.flatMap((rule) => rule(facts, words));
   const open = openQuestions(agenda);
 
@@ -99,12 +105,7 @@ function wordQuestion(question, facts, words) {
 export const questionsToPrint = ({ chosen, suggested, withheld }) =>
   chosen.length + withheld > 0 ? chosen : suggested.slice(0, TOP_QUESTIONS);
 
-/** Those answered at an appointment and, if no visit has come after it, those still waiting for an answer. */
-export function questionsAt({ id, date }, facts, agenda, locale) {
-  const words = wordsFor(locale, facts.factors);
-  const answered = questionsAnsweredAt(id, agenda).map((question) => wordQuestion(question, facts, words));
-  const isLater = (other) => other.id !== id && other.date > date && other.date <= facts.today;
-  if (date > facts.today || agenda.appointments.some(isLater)) return answered;
-  const plan = planQuestions(facts, agenda, locale);
-  return [...answered, ...(answered.length > 0 ? plan.chosen : questionsToPrint(plan))];
+export function wordQuestions(questions, facts, locale) {
+  const words = wordsFor(locale, facts.factors, facts);
+  return questions.map((question) => wordQuestion(question, facts, words));
 }

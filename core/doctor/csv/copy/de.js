@@ -16,6 +16,18 @@ export default {
     factor: 'Faktor',
     medicine: 'Medikament',
     reintroduction: 'Wiedereinführung',
+    plan: 'Medikamentenplan',
+    phase: 'Phase',
+    result: 'Befund',
+  },
+  csv: {
+    since: 'seit {{date}}',
+    until: 'bis {{date}}',
+    stopped: 'Abgesetzt',
+    range: 'Referenzbereich des Labors: {{range}}',
+    betweenFlares: 'nicht während eines Schubs',
+    duringFlare: 'während eines Schubs',
+    afterOnset: 'während eines Schubs, {{duration}} nach Beginn',
   },
   unit: { hours: 'Stunden', scale: 'Skala 1 bis 5', reaction: 'Reaktion 0 bis 5' },
 };

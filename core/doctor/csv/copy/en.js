@@ -16,6 +16,18 @@ export default {
     factor: 'Factor',
     medicine: 'Medicine',
     reintroduction: 'Reintroduction',
+    plan: 'Medicine plan',
+    phase: 'Phase',
+    result: 'Test result',
+  },
+  csv: {
+    since: 'since {{date}}',
+    until: 'until {{date}}',
+    stopped: 'Stopped',
+    range: 'laboratory’s range: {{range}}',
+    betweenFlares: 'not during a flare',
+    duringFlare: 'during a flare',
+    afterOnset: 'during a flare, {{duration}} after its onset',
   },
   unit: { hours: 'hours', scale: 'scale 1 to 5', reaction: 'reaction 0 to 5' },
 };

@@ -16,6 +16,18 @@ export default {
     factor: 'Factor',
     medicine: 'Medicament',
     reintroduction: 'Reintroducere',
+    plan: 'Schemă de tratament',
+    phase: 'Fază',
+    result: 'Rezultat de analiză',
+  },
+  csv: {
+    since: 'din {{date}}',
+    until: 'până la {{date}}',
+    stopped: 'Oprit',
+    range: 'intervalul laboratorului: {{range}}',
+    betweenFlares: 'în afara unui puseu',
+    duringFlare: 'în timpul unui puseu',
+    afterOnset: 'în timpul unui puseu, la {{duration}} de la debut',
   },
   unit: { hours: 'ore', scale: 'scala de la 1 la 5', reaction: 'reacție de la 0 la 5' },
 };

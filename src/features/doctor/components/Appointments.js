@@ -2,8 +2,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { byField } from '#core/journal/days.js';
-import { pastAppointments, questionsAnsweredAt } from '#core/doctor/index.js';
+import { comingVisits, pastVisits, printoutFor, questionsAnsweredAt } from '#core/doctor/index.js';
 import { ActionButton, ListRow, RowGroup, Section } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';
 
@@ -11,11 +10,12 @@ export function Appointments({ agenda, today }) {
   const { t } = useTranslation('doctor');
   const { date } = useFormats();
   const go = useGo();
-  const ahead = agenda.appointments.filter((appointment) => appointment.date >= today).sort(byField('date'));
-  const all = [...ahead, ...pastAppointments(agenda.appointments, today)];
+  const ahead = comingVisits(agenda, today);
+  const all = [...ahead, ...pastVisits(agenda, today)];
 
   function stateOf(appointment) {
-    if (appointment.date > today) return t('appointments.upcoming');
+    if (appointment.date > today)
+      return t(`appointments.${printoutFor(appointment.id, agenda) ? 'prepared' : 'upcoming'}`);
     const count = questionsAnsweredAt(appointment.id, agenda).length;
     return count > 0 ? t('appointments.answers', { count }) : t('appointments.noAnswers');
   }
@@ -27,8 +27,8 @@ export function Appointments({ agenda, today }) {
           {all.map((appointment) => (
             <ListRow
               key={appointment.id}
-              icon={appointment.date >= today ? CalendarClock : CalendarCheck}
-              tone={appointment.date >= today ? 'primary' : 'muted'}
+              icon={ahead.includes(appointment) ? CalendarClock : CalendarCheck}
+              tone={ahead.includes(appointment) ? 'primary' : 'muted'}
               title={[date(appointment.date), appointment.with].filter(Boolean).join(' · ')}
               subtitle={stateOf(appointment)}
               onPress={() => go('DoctorAppointment', { appointmentId: appointment.id })}

@@ -11,13 +11,13 @@ export function DocumentChoices({ choices, locale, onChange }) {
     <>
       <Labelled label={t('include.label')}>
         <Cluster role="group" aria-label={t('include.label')}>
-          {[...PRIVACY_SWITCHES, 'dayByDay'].map((name) => (
+          {[...PRIVACY_SWITCHES, 'dietitian', 'dayByDay'].map((name) => (
             <ChoiceChip
               key={name}
               role="switch"
               icon={choices[name] ? Check : EyeOff}
               label={t(`include.${name}`)}
-              selected={choices[name]}
+              selected={Boolean(choices[name])}
               onPress={() => onChange({ [name]: !choices[name] })}
             />
           ))}

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TOP_QUESTIONS, changesToDismiss, changesToPick } from '#core/doctor/index.js';
 import { ActionButton, Cluster, ListRow, RowGroup, Section } from '@/shared/components';
+import { useToday } from '@/shared/hooks';
 import { space } from '@/shared/theme';
 import { useSave } from '@/storage';
 
 function Suggestion({ suggestion: { topic, occasion, text, evidence }, dismissed, agenda }) {
   const { t } = useTranslation('doctor');
   const save = useSave();
+  const today = useToday();
   const named = (key) => ({ label: t(key), spoken: `${t(key)}: ${text}` });
   const dismiss = () => save(changesToDismiss(occasion, agenda), { undoable: t('suggestions.wasDismissed') });
   return (
@@ -20,7 +22,7 @@ function Suggestion({ suggestion: { topic, occasion, text, evidence }, dismissed
           variant="secondary"
           icon={Plus}
           {...named('suggestions.pick')}
-          onPress={() => save(changesToPick(topic, agenda))}
+          onPress={() => save(changesToPick(topic, agenda, today))}
         />
         {!dismissed && <ActionButton variant="quiet" {...named('suggestions.dismiss')} onPress={dismiss} />}
       </Cluster>

@@ -4,7 +4,7 @@ import {
   daysToRead,
   gatherFacts,
   lastWeeks,
-  pastAppointments,
+  pastVisits,
   rangeProblem,
   weeksToOffer,
 } from '#core/doctor/index.js';
@@ -21,16 +21,20 @@ const readJournal = async (store, from, to) => from && readJournalForRange(store
 function useAgenda() {
   const questions = useRecords('Question');
   const appointments = useRecords('Appointment');
-  return useMemo(() => questions && appointments && { questions, appointments }, [questions, appointments]);
+  const printouts = useRecords('Printout');
+  return useMemo(
+    () => questions && appointments && printouts && { questions, appointments, printouts },
+    [questions, appointments, printouts],
+  );
 }
 
 /** The dates to cover. The choice is kept on this device, so every screen here sees the same. */
-function useDates(appointments, today) {
+function useDates(agenda, today) {
   const { draft: choice, update } = useDraft('doctor.dates', NOTHING_CHOSEN);
   const firstDate = useLive(readFirstDate, ['DayLog']);
-  if (!choice || !appointments || firstDate === undefined) return undefined;
+  if (!choice || !agenda || firstDate === undefined) return undefined;
 
-  const [lastVisit] = pastAppointments(appointments, today);
+  const [lastVisit] = pastVisits(agenda, today);
   const presets = new Map(RANGE_WEEKS.map((weeks) => [weeks, lastWeeks(weeks, today)]));
   if (lastVisit) presets.set('lastVisit', { from: lastVisit.date, to: today });
   const isOffered = choice.preset === 'own' || presets.has(choice.preset);
@@ -46,19 +50,19 @@ function useDates(appointments, today) {
 }
 
 /**
- * `agenda`, `dates` and the `facts` for those dates, each undefined until read.
+ * `agenda`, `dates`, and the `journal` and `facts` for those dates, each undefined until read.
  * While the dates have a problem, the facts are today's alone.
- * @param {import('#core/doctor/privacy.js').Include} [include]
+ * @param {import('#core/doctor/privacy.js').Include | null} [include] While it is null, no facts are gathered.
  */
 export function usePreparation(include) {
   const today = useToday();
   const agenda = useAgenda();
-  const dates = useDates(agenda?.appointments, today);
+  const dates = useDates(agenda, today);
   const { from, to } = dates?.problem ? { from: today, to: today } : (dates?.range ?? {});
   const journal = useLive(readJournal, JOURNAL_TABLES, [from, to]);
   const facts = useMemo(
-    () => journal && gatherFacts(journal, { range: { from, to }, today, include }),
+    () => (journal && include !== null ? gatherFacts(journal, { range: { from, to }, today, include }) : undefined),
     [journal, from, to, today, include],
   );
-  return { today, agenda, dates, facts };
+  return { today, agenda, dates, journal, facts };
 }

@@ -4,7 +4,7 @@ import { useEditor } from '@/storage';
 
 const nothingTyped = () => ({ fields: {} });
 
-const storable = (typed) => typed?.trim() || null;
+const storable = (typed) => (typeof typed === 'string' ? typed.trim() || null : (typed ?? null));
 
 /**
  * A sheet's fields for one record. Only those that were changed are kept and saved, so another device's edits survive.
@@ -25,7 +25,7 @@ export function useRecordForm(table, stored, params = {}) {
   const setter = (name) => (value) =>
     update((last) => {
       const { [name]: _replaced, ...others } = last.fields ?? {};
-      const isAsStored = (value || null) === (stored?.[name] ?? null);
+      const isAsStored = (value === '' ? null : value) === (stored?.[name] ?? null);
       return { ...last, fields: isAsStored ? others : { ...others, [name]: value } };
     });
 
@@ -35,6 +35,7 @@ export function useRecordForm(table, stored, params = {}) {
     values,
     hasError: Object.keys(fields).some(errorOf),
     text: (name) => ({ value: values[name], error: errorOf(name), onChangeText: setter(name) }),
+    set: (name, value) => setter(name)(value),
     date: (name) => ({ value: values[name], error: errorOf(name), onChange: setter(name) }),
   };
 }

@@ -1,42 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { putRow } from '#core/sync/changes.js';
+import { newRowId, putRow } from '#core/sync/changes.js';
 import { changesToRecordAnswers, changesToRemoveAppointment, questionsAt } from '#core/doctor/index.js';
-import { fieldProblem } from '#core/schema/validate.js';
-import { ActionButton, AppText, ConfirmDialog, DateField, Field, Panel, Section } from '@/shared/components';
-import { useFormats, useProblemText } from '@/shared/hooks';
+import { ActionButton, ConfirmDialog, DateField, Field } from '@/shared/components';
+import { useFormats } from '@/shared/hooks';
 import { EditorSheet } from '../components/EditorSheet';
+import { VisitAnswers, answerProblem } from '../components/VisitAnswers';
 import { useRecordForm } from '../hooks/useRecordForm';
 import { usePreparation } from '../hooks/usePreparation';
-
-const answerProblem = (typed) => fieldProblem('Question', 'answer', typed ?? null);
-
-function Answers({ questions, answers, isAhead, onChange }) {
-  const { t } = useTranslation('doctor');
-  const problemText = useProblemText();
-  if (!isAhead && questions.length === 0) return null;
-  return (
-    <Section title={t('appointment.answers')}>
-      <AppText variant="small" tone="muted">
-        {t(isAhead ? 'appointment.answersLater' : 'appointment.carryOver')}
-      </AppText>
-      {questions.map(({ id, text, answer }) => (
-        <Panel key={id}>
-          <AppText variant="label">{text}</AppText>
-          <Field
-            multiline
-            hideLabel
-            label={t('appointment.answerTo', { text })}
-            placeholder={t('appointment.answerHint')}
-            value={answers[id] ?? answer}
-            error={problemText(answerProblem(answers[id]))}
-            onChangeText={(typed) => onChange({ answers: { ...answers, [id]: typed } })}
-          />
-        </Panel>
-      ))}
-    </Section>
-  );
-}
 
 export function AppointmentSheet({ route }) {
   const { appointmentId } = route.params ?? {};
@@ -44,19 +15,21 @@ export function AppointmentSheet({ route }) {
   const { locale } = useFormats();
   const { today, agenda, facts } = usePreparation();
   const [confirming, setConfirming] = useState(false);
-  const appointment = agenda?.appointments.find(({ id }) => id === appointmentId);
+  const appointment = agenda?.appointments.find((each) => each.id === appointmentId);
   const form = useRecordForm('Appointment', appointment ?? { date: today }, { appointmentId });
   const { date } = form.values;
   const answers = form.draft?.answers ?? {};
+  const [newId] = useState(newRowId);
+  const id = appointment?.id ?? newId;
   const questions = useMemo(
-    () => (facts ? questionsAt({ id: appointmentId, date }, facts, agenda, locale) : []),
-    [appointmentId, date, facts, agenda, locale],
+    () => facts && questionsAt({ id, date }, facts, agenda, locale),
+    [id, date, facts, agenda, locale],
   );
 
-  function changes() {
-    const visit = putRow('Appointment', appointment ? form.fields : { date, ...form.fields }, appointment?.id);
-    return [visit, ...changesToRecordAnswers(visit.rowId, questions, answers, agenda)];
-  }
+  const changes = () => [
+    putRow('Appointment', appointment ? form.fields : { date, ...form.fields }, id),
+    ...changesToRecordAnswers({ id, date }, questions, answers, agenda),
+  ];
 
   function remove() {
     setConfirming(false);
@@ -69,13 +42,13 @@ export function AppointmentSheet({ route }) {
       title={t(appointmentId ? 'appointment.editTitle' : 'appointment.newTitle')}
       form={form}
       loaded={Boolean(facts)}
-      hasError={questions.some(({ id }) => answerProblem(answers[id]))}
+      hasError={Object.values(answers).some(answerProblem)}
       changes={changes}
     >
       <DateField label={t('appointment.date')} {...form.date('date')} />
       <Field label={t('appointment.with')} placeholder={t('appointment.withHint')} {...form.text('with')} />
       <Field multiline label={t('appointment.reason')} hint={t('appointment.reasonHint')} {...form.text('reason')} />
-      <Answers {...{ questions, answers }} isAhead={date > today} onChange={form.update} />
+      <VisitAnswers {...{ questions, answers }} isAhead={date > today} onChange={form.update} />
       {appointment && (
         <ActionButton variant="quiet" label={t('appointment.remove')} onPress={() => setConfirming(true)} />
       )}

@@ -44,6 +44,12 @@ export function BackgroundSheet({ navigation }) {
         hint={t('background.allergiesHint')}
         {...form.text('allergies')}
       />
+      <Field
+        multiline
+        label={t('background.diagnoses')}
+        hint={t('background.diagnosesHint')}
+        {...form.text('diagnoses')}
+      />
       {dateField('symptomsSince')}
       <ListRow
         flush

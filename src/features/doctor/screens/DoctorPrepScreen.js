@@ -1,4 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ export function DoctorPrepScreen() {
   const { t } = useTranslation('doctor');
   const { locale } = useFormats();
   const go = useGo();
-  const { today, agenda, dates, facts } = usePreparation();
+  const { today, agenda, dates, journal, facts } = usePreparation();
   const plan = useMemo(() => facts && planQuestions(facts, agenda, locale), [facts, agenda, locale]);
   const previewButton = (
     <ActionButton
@@ -37,6 +38,16 @@ export function DoctorPrepScreen() {
           {!dates.problem && <SuggestedQuestions {...{ plan, agenda }} />}
           <Appointments {...{ agenda, today }} />
           <RowGroup>
+            <ListRow
+              icon={FlaskConical}
+              title={t('results.title')}
+              subtitle={
+                journal.testResults.length > 0
+                  ? t('results.count', { count: journal.testResults.length })
+                  : t('results.summary')
+              }
+              onPress={() => go('DoctorResults')}
+            />
             <ListRow
               icon={UserRound}
               title={t('background.title')}

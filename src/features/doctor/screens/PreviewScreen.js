@@ -1,72 +1,84 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, useWindowDimensions } from 'react-native';
-import { summaryDocument } from '#core/doctor/index.js';
-import { languageOf } from '#core/schema/choices.js';
+import { switchesOff } from '#core/doctor/index.js';
 import { UnsavedEdits } from '@/features/drafts';
-import { ActionButton, Callout, Page, Spinner } from '@/shared/components';
-import { useFormats } from '@/shared/hooks';
+import { ActionButton, Callout, ListRow, Page, RowGroup, Spinner } from '@/shared/components';
+import { useGo } from '@/shared/hooks';
 import { PrintingPreview } from '@/shared/platform/printingPreview';
 import { corners, themedStyles } from '@/shared/theme';
-import { useDraft } from '@/storage';
 import { useSyncStatus } from '@/sync';
-import { ObstacleNote, obstacleOf } from '../components/DatesPicker';
+import { ObstacleNote } from '../components/DatesPicker';
 import { DocumentChoices } from '../components/DocumentChoices';
 import { useExport } from '../hooks/useExport';
-import { usePreparation } from '../hooks/usePreparation';
+import { useSummary } from '../hooks/useSummary';
 
-const FIRST_CHOICES = { name: true, cycle: true, alcohol: true, notes: true, dayByDay: false, locale: null };
 // The rest of the screen stays in reach, so the page never traps a scrolling thumb.
 const PAPER_SHARE_OF_SCREEN = 0.55;
 
-/** The switches are exact for the app's own fields, and cannot be for what the user typed. */
-const ownWordsWarning = ({ name, cycle, alcohol, dayByDay }, t) =>
-  [!(cycle && alcohol) && 'wordList', !name && 'typedName', dayByDay ? 'readFirst' : 'readDayByDay']
-    .filter(Boolean)
-    .map((key) => t(`preview.${key}`))
-    .join(' ');
+/** The PDF's own words, where any of them could be left out or stay untranslated. */
+function wordsWorthListing({ document, include, isTranslated, wordsIn }) {
+  const leavesOut = document && (switchesOff(include).length > 0 || include.wordChoices.some(({ always }) => always));
+  return leavesOut || (document && isTranslated) ? wordsIn('pdf') : null;
+}
+
+function OwnWordsRow({ words, isTranslated }) {
+  const { t } = useTranslation('doctor');
+  const go = useGo();
+  const leftOut = words.filter((word) => word.leftOut || word.withEntry).length;
+  return (
+    <RowGroup>
+      <ListRow
+        icon={ListChecks}
+        title={t('words.title')}
+        subtitle={t(isTranslated ? 'words.tallyUntranslated' : 'words.tally', {
+          leftOut,
+          shared: words.length - leftOut,
+        })}
+        onPress={() => go('DoctorWords', { format: 'pdf' })}
+      />
+    </RowGroup>
+  );
+}
 
 export function PreviewScreen() {
   const { t } = useTranslation('doctor');
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const appLocale = useFormats().locale;
   const { synced } = useSyncStatus();
-  const { draft: choices, update } = useDraft('doctor.document', FIRST_CHOICES);
-  const { agenda, dates, facts } = usePreparation(choices);
-  const locale = languageOf(choices?.locale ?? appLocale);
-  const obstacle = obstacleOf(dates, facts);
-
-  // Nothing is drawn before the saved switches are known.
-  const summary = useMemo(
-    () => choices && facts && !obstacle && summaryDocument(facts, agenda, { locale, dayByDay: choices.dayByDay }),
-    [choices, facts, obstacle, agenda, locale],
-  );
-  const { share, underWay } = useExport({ facts, html: summary?.html, locale });
+  const summary = useSummary();
+  const { choices, choose, locale, isTranslated, obstacle, document } = summary;
+  const words = useMemo(() => wordsWorthListing(summary), [summary]);
+  const { share, underWay } = useExport(summary);
   const button = (format) => ({
     label: t(`preview.${format}`, { context: Platform.OS }),
     busy: underWay === format,
-    disabled: !summary || underWay !== null,
+    disabled: !document || underWay !== null,
     onPress: () => share(format),
   });
+  const checkFirst = words?.some(({ unseen }) => unseen) && { icon: ListChecks, label: t('words.checkFirst') };
+
   return (
     <Page
       back
       title={t('preview.title')}
       action={<ActionButton variant="link" {...button('csv')} />}
-      footer={<ActionButton icon={Share} {...button('pdf')} />}
+      footer={<ActionButton icon={Share} {...button('pdf')} {...checkFirst} />}
     >
       <UnsavedEdits of="Doctor" />
       {!synced && <Callout tone="warning" text={t('preview.notSynced')} />}
-      {choices && <DocumentChoices choices={choices} locale={locale} onChange={update} />}
-      {summary && !(choices.name && choices.cycle && choices.alcohol) && <Callout text={ownWordsWarning(choices, t)} />}
-      {summary?.withheldQuestions > 0 && <Callout text={t('preview.withheld', { count: summary.withheldQuestions })} />}
+      {choices && <DocumentChoices choices={choices} locale={locale} onChange={choose} />}
+      {words && <OwnWordsRow {...{ words, isTranslated }} />}
+      {document?.withheldQuestions > 0 && (
+        <Callout text={t('preview.withheld', { count: document.withheldQuestions })} />
+      )}
       {obstacle && <ObstacleNote obstacle={obstacle} />}
-      {!obstacle && !summary && <Spinner />}
-      {summary && (
+      {!obstacle && !document && <Spinner />}
+      {document && (
         <View style={[styles.paper, { height: height * PAPER_SHARE_OF_SCREEN }]}>
-          <PrintingPreview html={summary.html} label={t('preview.frame')} />
+          <PrintingPreview html={document.html} label={t('preview.frame')} />
         </View>
       )}
     </Page>

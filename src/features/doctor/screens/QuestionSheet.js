@@ -11,7 +11,7 @@ export function QuestionSheet({ route }) {
   const { questionId } = route.params ?? {};
   const { t } = useTranslation('doctor');
   const { locale } = useFormats();
-  const { agenda, facts } = usePreparation();
+  const { today, agenda, facts } = usePreparation();
   // If another device has removed the question meanwhile, what is typed here is saved as a new one.
   const question = useMemo(
     () => facts && planQuestions(facts, agenda, locale).chosen.find(({ id }) => id === questionId),
@@ -26,7 +26,7 @@ export function QuestionSheet({ route }) {
       form={form}
       loaded={Boolean(facts)}
       missing={text ? null : t('question.needsText')}
-      changes={() => (question ? changesToReword(question, text) : changesToAsk(text, agenda))}
+      changes={() => (question ? changesToReword(question, text) : changesToAsk(text, agenda, today))}
     >
       <Field
         multiline

@@ -47,6 +47,7 @@ export default {
       ReminderEditor: 'Ungespeicherte Erinnerung',
       DoctorQuestion: 'Ungespeicherte Frage für den Arzttermin',
       DoctorAppointment: 'Ungespeicherte Änderungen an einem Termin',
+      DoctorResult: 'Ungespeicherter Befund',
       DoctorBackground: 'Ungespeicherte Änderungen an „Über dich“',
     },
   },

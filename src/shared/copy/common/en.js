@@ -47,6 +47,7 @@ export default {
       ReminderEditor: 'Unsaved reminder',
       DoctorQuestion: 'Unsaved question for your doctor',
       DoctorAppointment: 'Unsaved changes to a visit',
+      DoctorResult: 'Unsaved test result',
       DoctorBackground: 'Unsaved changes to About you',
     },
   },

@@ -47,6 +47,7 @@ export default {
       ReminderEditor: 'Memento nesalvat',
       DoctorQuestion: 'Întrebare nesalvată pentru medic',
       DoctorAppointment: 'Modificări nesalvate la o consultație',
+      DoctorResult: 'Rezultat de analiză nesalvat',
       DoctorBackground: 'Modificări nesalvate la „Despre tine”',
     },
   },

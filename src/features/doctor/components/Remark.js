@@ -1,0 +1,8 @@
+import { AppText } from '@/shared/components';
+
+export const Remark = ({ text }) =>
+  text ? (
+    <AppText variant="small" tone="muted">
+      {text}
+    </AppText>
+  ) : null;
