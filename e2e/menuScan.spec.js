@@ -1,3 +1,4 @@
+import { upsertOp } from '../test/support/apiClient.js';
 import { ITALIAN_MENU, drawMenu } from '../test/support/drawMenu.js';
 import {
   expect,
@@ -38,6 +39,36 @@ test('acceptance 7: Menu scan', async ({ server, openDevice }) => {
   await expect(tick).toBeChecked();
   await page.goto('/');
   await expect(page.getByRole('button', { name: /Pui.*Cartof/i }).first()).toBeVisible();
+});
+
+test('a scan leads with what to order, logs what was eaten, and follows a new reaction', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openDevice(account, { path: '/menu-scan' });
+  const menu = [
+    ['Roast lamb', 'with broccoli, spinach and rice or chips', '18.00'],
+    ['Goulash', 'with potatoes', '15.00'],
+    ['Apple juice', '', '3.50'],
+  ];
+  await choosePhoto(page, 'Take a photo', await drawMenu(menu));
+  await expect(page.getByRole('heading', { level: 3 })).toHaveText(['Roast lamb', 'Goulash'], READING);
+  const lamb = card(page, 'Roast lamb');
+  await expect(lamb).toContainText('Could you make this without: spinach?');
+  await expect(card(page, 'Goulash')).toContainText('Cannot be left off: paprika');
+
+  await lamb.getByRole('checkbox', { name: 'Rice, not certain' }).click();
+  await lamb.getByRole('checkbox', { name: 'Add to journal' }).click();
+  await expect
+    .poll(async () => (await onServer(account, 'MealItem')).map(({ foodId }) => foodId).sort())
+    .toEqual(['broccoli', 'lamb', 'rice']);
+  await lamb.getByRole('button', { name: 'Change the foods or time' }).click();
+  await expect(page).toHaveURL(/mealId=/);
+
+  await account.push([upsertOp('Tolerance', 'broccoli', { foodId: 'broccoli', verdict: 'reaction' })]);
+  await page.goto('/menu-scan');
+  await expect(lamb).toContainText('Could you make this without: broccoli and spinach?');
+  await expect(lamb.getByRole('checkbox', { name: 'Add to journal' })).toBeChecked();
 });
 
 test('acceptance 10: Expired trial', async ({ account, server, openDevice }) => {

@@ -11,6 +11,8 @@ import { median } from '../basics/arithmetic.js';
  */
 
 const HEADING_SIZE = 1.45;
+// A little more height can be chance, so the letters must then be as much wider.
+const SMALL_HEADING_SIZE = 1.25;
 const SMALLER_TYPE = 0.9;
 const TIGHTER = 0.8;
 const MAX_LINE_PITCH = 2.6;
@@ -48,7 +50,7 @@ function describes(line, entry, { endsOpen, startsWithLink }) {
   if (line.letterWidth < SMALLER_TYPE * title.letterWidth && line.size < SMALLER_TYPE * title.size) return true;
   if (isList(line) && !isList(title)) return true;
   if (above !== title) return TIGHTER * pitch < above.pitch && line.pitchBelow > TIGHTER * pitch;
-  return pitch < TIGHTER * Math.min(title.pitch, line.pitchBelow);
+  return pitch < TIGHTER * Math.min(entry.priced ? Infinity : title.pitch, line.pitchBelow);
 }
 
 /** In a menu set as a table, the description and the price stand to the right of the name. */
@@ -67,7 +69,11 @@ export function groupEntries(printed, words) {
   const lines = linkColumns(printed);
   const titles = lines.some((line) => line.priced) ? lines.filter((line) => line.priced) : lines;
   const usual = (measure) => median(titles.map((line) => line[measure]));
-  const isLarge = (line) => line.size > HEADING_SIZE * usual('size') && line.letterWidth > usual('letterWidth');
+  const [size, letterWidth] = [usual('size'), usual('letterWidth')];
+  const exceeds = (line, higher, wider) => line.size > higher * size && line.letterWidth > wider * letterWidth;
+  const standsAlone = (line) => line.pitchBelow > HEADING_SIZE * line.size;
+  const isLarge = (line) =>
+    exceeds(line, HEADING_SIZE, 1) || (exceeds(line, SMALL_HEADING_SIZE, SMALL_HEADING_SIZE) && standsAlone(line));
   // Large type over a description is the name of a dish.
   const isDescribed = (line) =>
     lines.some((next) => next.above === line && next.priced && (startsLow(next) || isList(next)));

@@ -3,7 +3,7 @@ import { namesOf } from '../foods/allNames.js';
 import { FOODS } from '../foods/index.js';
 import { lexiconOf } from '../foods/reader/lexicon.js';
 import { dictionaryForms } from '../language/grammar.js';
-import { splitWords } from '../language/words.js';
+import { foldWords, splitWords } from '../language/words.js';
 
 const SHORTEST_MISREAD = 6;
 const LONG_WORD = 10;
@@ -34,3 +34,17 @@ export function intendedWord(key, language) {
 }
 
 export const misreadName = (key, language) => lexiconOf(language).phrases.get(intendedWord(key, language)?.key);
+
+function inCaseOf(printed, word) {
+  if (printed === printed.toUpperCase()) return word.toUpperCase();
+  const first = /^\p{Lu}/u.test(printed) ? word[0].toUpperCase() : word[0].toLowerCase();
+  return first + word.slice(1);
+}
+
+/** The title to show, with OCR's near misses put right. The verdict still rests on the words as they were read. */
+export const respelled = (title, language, unsure) =>
+  title.replace(/\p{L}+/gu, (printed) => {
+    const key = foldWords(printed);
+    const intended = unsure?.has(key) && intendedWord(key, language);
+    return intended ? inCaseOf(printed, intended.text) : printed;
+  });

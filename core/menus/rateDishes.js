@@ -1,107 +1,86 @@
 import { FOOD_LANGUAGES } from '../foods/allNames.js';
-import { allergensIn, allergensOf, effectiveRating, foodById, verdictsByFood } from '../foods/index.js';
-import { holds, leavingOut, ratingOf, troubleIn, worstOf } from '../foods/judge.js';
-import { languageOf } from '../schema/choices.js';
-import { hidesStock } from './vocabulary.js';
+import { foodById } from '../foods/index.js';
+import { cardFoods } from './cardFoods.js';
+import { guestOf, withOwnFoods } from './guest.js';
+import { costOf, leadsAmong } from './leads.js';
+import { asPrinted, orderOf, requestFor } from './orders.js';
 import { waiterRequest } from './waiterRequests.js';
 import { dishName, dishReason } from './wording.js';
 
-/**
- * @typedef {object} Judgement
- * @property {'safe' | 'moderate' | 'unknown' | 'avoid'} verdict
- * @property {Map<string, string>} verdicts The user's, with the foods that the dish is without counted as harmless.
- * @property {string[]} personal The foods whose rating the user's own tolerances changed.
- * @property {string[]} allergens
- */
+export const BEST_FIRST = ['safe', 'moderate', 'unknown', 'avoid'];
 
-const BEST_FIRST = ['safe', 'moderate', 'unknown', 'avoid'];
-const MOST_REQUESTED = 5;
-const FLAVOURS = ['fruit', 'nuts', 'seasonings', 'sweets'];
+const severity = ({ verdict }) => BEST_FIRST.indexOf(verdict);
 
-/** A line that says only "Coconut" gives the flavour of an ice cream, a tea or a spirit. */
-function isFlavour(foodId) {
-  const { category, ingredients } = foodById(foodId);
-  return FLAVOURS.includes(category) && ingredients.length === 0;
-}
-
-function verdictOn({ original, present, unknownWords, sectionFoods, doubtful }, verdicts) {
-  if (present.length === 0) return 'unknown';
-  const worst = worstOf(present, verdicts);
-  if (worst === 'avoid') return worst;
-  const withSection = worstOf([...present, ...sectionFoods], verdicts);
-  if (worst === 'moderate') return withSection === 'avoid' || unknownWords.length > present.length ? 'unknown' : worst;
-  const mayHoldMore = doubtful || unknownWords.length > 0 || present.every(isFlavour) || hidesStock(original);
-  return withSection === 'safe' && !mayHoldMore ? 'safe' : 'unknown';
-}
-
-/** A topping can be left out. What the dish is named for cannot, so the waiter is asked for another dish. */
-function requestFor({ named, present }, { verdict, verdicts }) {
-  if (verdict === 'safe') return { kind: 'fresh' };
-  if (verdict === 'unknown') return { kind: 'ingredients' };
-
-  const atFault = (id) => ratingOf(id, verdicts) === verdict;
-  const culpritsIn = (id) => {
-    const isRecipe = foodById(id).category === 'dishes' || (id === named[0] && foodById(id).category === 'sweets');
-    const parts = isRecipe ? troubleIn(id, verdicts).filter(atFault) : [];
-    return parts.length > 0 ? parts : [id];
+function cardOf(order, lead, guest, menuLanguage) {
+  const request = { ...requestFor(order, guest, Boolean(lead)), allergies: guest.allergens };
+  const foods = cardFoods(order, guest);
+  return {
+    name: dishName(order.dish, guest.language, menuLanguage),
+    original: order.dish.original,
+    verdict: order.verdict,
+    reason: dishReason(order, guest),
+    waiterAsk: waiterRequest(request, guest.language),
+    waiterAskOriginal: waiterRequest(request, FOOD_LANGUAGES.includes(menuLanguage) ? menuLanguage : 'en'),
+    // A 1.0 app logs these without showing them, so they must be certain.
+    foodIds: foods.filter(({ expected, unsure }) => expected && !unsure).map(({ foodId }) => foodId),
+    lead,
+    verdictAsOrdered: order.verdictAsOrdered,
+    leaveOff: order.leaveOff,
+    remains: order.remains,
+    foods,
   };
-  const foodIds = [...new Set(present.filter(atFault).flatMap(culpritsIn))].slice(0, MOST_REQUESTED);
-  if (foodIds.every((id) => foodById(id).forms.length > 0 && !verdicts.has(id))) return { kind: 'kind', foodIds };
-  // A dish lists what it is mostly made of first.
-  const isMain = (id) => id === named[0] || (named.length > 0 && id === foodById(named[0]).ingredients[0]);
-  const isDessert = named.length > 0 && foodById(named[0]).category === 'sweets' && atFault(named[0]);
-  if (!isDessert && !foodIds.some(isMain)) return { kind: 'without', foodIds };
-  // A moderate dish can be eaten, so what matters is that nothing worse hides in it.
-  return verdict === 'moderate' ? { kind: 'fresh' } : { kind: 'instead', foodIds };
-}
-
-function judge(dish, ownVerdicts, allergies) {
-  const verdicts = leavingOut(dish.absent, ownVerdicts);
-  const isPersonal = (id) => ratingOf(id, ownVerdicts) !== effectiveRating(id).rating;
-  const personal = [...ownVerdicts.keys()].filter((own) => dish.present.some((id) => isPersonal(id) && holds(id, own)));
-  const allergens = allergensIn(dish.present, allergies);
-  const verdict = verdictOn(dish, verdicts);
-  // A dish with an allergen must not stand among the best choices, however little histamine it has.
-  return { verdict: allergens.length > 0 && verdict !== 'avoid' ? 'unknown' : verdict, verdicts, personal, allergens };
 }
 
 /**
- * Gives each dish the user's verdict and wording, best choices first. A dish printed twice is listed once.
- * @param {{dishes: import('./readMenu.js').ReadDish[], language: string}} menu
+ * Gives each dish the user's verdict and wording: first those to order, then the rest from safe to avoid. A dish that is
+ * printed twice is listed once.
+ * @param {{dishes: import('./readDish.js').ReadDish[], language: string}} menu
  * @param {import('../assistant/context.js').Context} context
  */
-export function rateDishes({ dishes, language: menuLanguage }, { locale, profile, tolerances }) {
-  const language = languageOf(locale);
-  const verdicts = verdictsByFood(tolerances);
-  const allergies = allergensOf(profile, language);
-  const distinct = new Map(dishes.map((dish) => [`${dish.original}|${dish.present}`, dish]));
+export function rateDishes({ dishes, language }, context) {
+  const guest = guestOf(context);
+  const distinct = new Map(dishes.map((dish) => [`${dish.original}|${dish.parts.map(({ foodId }) => foodId)}`, dish]));
+  const orders = [...distinct.values()]
+    .map((reading) => {
+      const order = orderOf(withOwnFoods(reading, guest), guest);
+      return { ...order, reading, cost: costOf(order, guest) };
+    })
+    .sort((a, b) => a.cost - b.cost);
 
-  const judged = [...distinct.values()].map((dish) => {
-    const judgement = judge(dish, verdicts, allergies);
-    const count = (test) => dish.present.filter(test).length;
-    const order = [
-      BEST_FIRST.indexOf(judgement.verdict),
-      judgement.allergens.length,
-      // Someone choosing a meal is not helped by a list that starts with water.
-      Number(dish.present.length === count((id) => foodById(id).category === 'drinks')),
-      count((id) => ratingOf(id, judgement.verdicts) === judgement.verdict && judgement.verdict !== 'safe'),
-      dish.unknownWords.length,
-    ];
-    return { dish, judgement, order };
-  });
-  judged.sort((a, b) => a.order.map((rank, at) => rank - b.order[at]).find(Boolean) ?? 0);
+  const { kind, leads } = leadsAmong(orders, guest);
+  const others = orders
+    .filter((order) => !leads.includes(order))
+    .map((order) => (order.remains.length > 0 ? asPrinted(order) : order))
+    .sort((a, b) => severity(a) - severity(b) || a.allergens.length - b.allergens.length);
+  return [...leads, ...others].map((order) => ({
+    ...cardOf(order, leads.includes(order) ? kind : null, guest, language),
+    reading: order.reading,
+  }));
+}
 
-  return judged.map(({ dish, judgement }) => {
-    const request = requestFor(dish, judgement);
-    return {
-      name: dishName(dish, language, menuLanguage),
-      original: dish.original,
-      verdict: judgement.verdict,
-      reason: dishReason(dish, judgement, language),
-      waiterAsk: waiterRequest(request, language),
-      waiterAskOriginal: waiterRequest(request, FOOD_LANGUAGES.includes(menuLanguage) ? menuLanguage : 'en'),
-      // A guess or a choice may warn against a dish, but must not enter the journal and be blamed for a bad day.
-      foodIds: dish.present.filter((id) => !dish.guessed.includes(id)),
-    };
+/** 1.0 stored only a dish's certain foods. They can make its verdict worse, but are too little to make it better. */
+function withoutReading(stored, guest, language) {
+  const parts = (stored.foodIds ?? [])
+    .filter(foodById)
+    .map((foodId) => ({ foodId, source: 'printed', removable: false, without: [] }));
+  const dish = { original: stored.original, translation: stored.name, parts, unknownWords: [], sectionFoods: [] };
+  const today = cardOf(orderOf(dish, guest), null, guest, language);
+  return parts.length > 0 && severity(today) > severity(stored) ? today : { ...today, ...stored };
+}
+
+/** A stored scan's dishes under the user's tolerances of today. `index` is each one's place in the stored scan. */
+export function rateAgain({ dishes, language }, context) {
+  // A later release may have read foods that this one's list lacks.
+  const isReadable = ({ reading }) => reading?.parts.every(({ foodId }) => foodById(foodId));
+  if (!dishes.every(isReadable)) {
+    const guest = guestOf(context);
+    return dishes.map((stored, index) => ({ ...withoutReading(stored, guest, language), lead: null, index }));
+  }
+  const readings = dishes.map(({ reading }) => reading);
+  return rateDishes({ dishes: readings, language }, context).map((card) => {
+    const index = readings.indexOf(card.reading);
+    // A model's translation holds for as long as the request is the same.
+    const { waiterAskOriginal } = card.waiterAsk === dishes[index].waiterAsk ? dishes[index] : card;
+    return { ...card, waiterAskOriginal, index };
   });
 }

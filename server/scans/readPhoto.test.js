@@ -52,7 +52,7 @@ async function assertReads(language, look, assumed = language) {
   const expected = MENUS[language].filter(Array.isArray).map(([name, , , foods]) => `${name}: ${foods}`);
   assert.equal(menu.language, language);
   assert.deepEqual(
-    menu.dishes.map(({ original, present }) => `${original}: ${present.join(' ')}`).sort(),
+    menu.dishes.map(({ original, parts }) => `${original}: ${parts.map(({ foodId }) => foodId).join(' ')}`).sort(),
     expected.sort(),
   );
 }

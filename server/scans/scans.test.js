@@ -106,11 +106,19 @@ describe('scans with a vision model', () => {
   });
   after(() => Promise.all([server.stop(), model.stop()]));
 
-  const dish = (printedName, printedDescription, translatedName, englishName, englishIngredients) => ({
+  const dish = (
     printedName,
     printedDescription,
     translatedName,
     englishName,
+    englishIngredients,
+    englishDescription = '',
+  ) => ({
+    printedName,
+    printedDescription,
+    translatedName,
+    englishName,
+    englishDescription,
     englishIngredients,
   });
 
@@ -130,13 +138,40 @@ describe('scans with a vision model', () => {
     const { name, reason, waiterAskOriginal, foodIds } = scan.resultJson.dishes[1];
     assert.deepEqual(
       [name, reason, waiterAskOriginal, foodIds],
-      ['Orez cu spanac', 'De evitat: spanac.', 'Χωρίς σπανάκι;', ['spinach', 'rice']],
+      ['Orez cu spanac', 'De evitat: spanac. Nu se poate scoate: spanac.', 'Χωρίς σπανάκι;', ['spinach', 'rice']],
     );
 
     const [{ messages, response_format: format }] = model.calls.map((call) => call.body);
     assert.match(messages[1].content[0].image_url.url, /^data:image\/jpeg;base64,/);
     // Either of these breaks llama.cpp's grammar.
     assert.doesNotMatch(JSON.stringify(format), /\\\\d|"maxLength":\d{4}/);
+  });
+
+  it('leads with a dish whose side can be left off, and lists no drink', async () => {
+    const dishes = [
+      dish('Κρασί', '', 'Red wine', 'Red wine', ['red wine']),
+      dish('Κλέφτικο', '', 'Lamb', 'Lamb', ['lamb', 'lemon']),
+      dish(
+        'Κοτόπουλο',
+        'με ρύζι και ελιές',
+        'Chicken',
+        'Chicken',
+        ['chicken', 'rice', 'olives'],
+        'with rice and olives',
+      ),
+    ];
+    model.willReply(
+      completion({ language: 'el', dishes }),
+      completion({ translations: ['Χωρίς ελιές;', 'Κάτι άλλο;'] }),
+    );
+    const { resultJson } = await scanMenu(account, MENU);
+    assert.deepEqual(
+      resultJson.dishes.map(({ name, lead, leaveOff, remains, foodIds }) => [name, lead, leaveOff, remains, foodIds]),
+      [
+        ['Chicken', 'best', ['olives'], [], ['chicken', 'rice']],
+        ['Lamb', null, [], ['lemon'], ['lamb']],
+      ],
+    );
   });
 
   it('counts a printed ingredient that the model leaves out of its list', async () => {

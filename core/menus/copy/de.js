@@ -1,7 +1,7 @@
 export default {
   quoted: '„{{word}}“',
   nameWith: '{{first}} mit {{others}}',
-  dishWith: 'Gericht mit {{foods}}',
+  without: 'ohne {{food}}',
   reason: {
     safe: 'Alles Genannte ist für dich verträglich: {{foods}}.',
     avoid: 'Besser meiden: {{foods}}.',
@@ -13,6 +13,9 @@ export default {
     partly: 'Erkannt: {{foods}}.',
     unknownWords: 'Nicht bewertet: {{words}}.',
     doubtful: 'Es kann mehr enthalten, als zu lesen war.',
+    reaction: 'Du hast eine Reaktion vermerkt auf: {{foods}}.',
+    leaveOff: 'Weglassen: {{foods}}.',
+    remains: 'Lässt sich nicht weglassen: {{foods}}.',
     allergy: 'In deinem Profil steht eine Allergie gegen: {{foods}}.',
   },
   failure: {

@@ -1,7 +1,7 @@
 export default {
   quoted: '“{{word}}”',
   nameWith: '{{first}} with {{others}}',
-  dishWith: 'Dish with {{foods}}',
+  without: 'without {{food}}',
   reason: {
     safe: 'Everything listed is safe for you: {{foods}}.',
     avoid: 'To avoid: {{foods}}.',
@@ -13,6 +13,9 @@ export default {
     partly: 'Recognised: {{foods}}.',
     unknownWords: 'Not rated: {{words}}.',
     doubtful: 'There may be more in it than could be read.',
+    reaction: 'You marked a reaction to: {{foods}}.',
+    leaveOff: 'Ask to leave off: {{foods}}.',
+    remains: 'Cannot be left off: {{foods}}.',
     allergy: 'Your profile lists an allergy to: {{foods}}.',
   },
   failure: {

@@ -1,7 +1,7 @@
 export default {
   quoted: '„{{word}}”',
   nameWith: '{{first}} cu {{others}}',
-  dishWith: 'Preparat cu {{foods}}',
+  without: 'fără {{food}}',
   reason: {
     safe: 'Tot ce apare în meniu este sigur pentru tine: {{foods}}.',
     avoid: 'De evitat: {{foods}}.',
@@ -13,6 +13,9 @@ export default {
     partly: 'Am recunoscut: {{foods}}.',
     unknownWords: 'Fără evaluare: {{words}}.',
     doubtful: 'Poate conține mai mult decât s-a putut citi.',
+    reaction: 'Ai notat o reacție la: {{foods}}.',
+    leaveOff: 'Cere fără: {{foods}}.',
+    remains: 'Nu se poate scoate: {{foods}}.',
     allergy: 'În profilul tău apare o alergie la: {{foods}}.',
   },
   failure: {

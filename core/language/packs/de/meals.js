@@ -108,11 +108,5 @@ export default {
     'chilli kidney-beans tomato': 'Chili sin Carne',
     pizza: 'Pizza Margarita, Pizzen',
   },
-  menu: {
-    sections:
-      'speisekarte vorspeisen suppen hauptgerichte hauptspeisen gerichte beilagen nachspeisen nachtisch getränke weine unsere',
-    recipeSections: 'suppen gebackenes',
-    offers: 'wahlweise wahl wunsch spuren',
-  },
   allergies: { milk: 'kasein milcheiweiß* milchprodukt* kuhmilch*', gluten: 'zöliak*', egg: 'eiallergie hühnerei*' },
 };

@@ -138,12 +138,5 @@ export default {
     'fish-sauce': 'nam pla',
     'baking-powder': 'cream of tartar',
   },
-  menu: {
-    sections: `menu starters appetizers appetisers mains main courses dishes meals sides soups salads desserts drinks
-      beverages specials breakfast lunch dinner pizzas burgers sandwiches warm hot cold our soup curries ice creams sorbets
-      wines`,
-    recipeSections: 'soup soups',
-    offers: 'add optional choice choose may traces',
-  },
   allergies: { milk: 'dairy casein', gluten: 'coeliac celiac', nuts: 'treenut' },
 };

@@ -14,11 +14,5 @@ export default {
     vegan: 'vegano vegana',
     meatless: 'vegetariano vegetariana',
   },
-  names: { fish: 'pez, pez mantequilla, pez limón' },
-  menu: {
-    sections: `carta entrantes primeros segundos platos tapas raciones ensaladas sopas carnes pescados postres helados
-      vinos bebidas frías calientes`,
-    recipeSections: 'sopas cremas frituras',
-    offers: 'elegir elección suplemento trazas',
-  },
+  names: { fish: 'pez, pez mantequilla, pez limón', 'stir-fry': 'wok' },
 };

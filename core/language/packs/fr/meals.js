@@ -14,9 +14,4 @@ export default {
     meatless: 'végétarien végétarienne',
   },
   names: {},
-  menu: {
-    sections: 'carte entrées plats salades accompagnements boissons fromages viandes poissons glaces vins nos',
-    recipeSections: 'soupes potages',
-    offers: 'choix supplément',
-  },
 };

@@ -15,10 +15,4 @@ export default {
     meatless: 'vegetariano vegetariana',
   },
   names: {},
-  menu: {
-    sections:
-      'antipasti primi secondi piatti contorni insalate pizze dolci bevande bibite fritti dessert gelati panini vini nostri',
-    recipeSections: 'zuppe minestre fritti fritture',
-    offers: 'scelta aggiunta richiesta tracce',
-  },
 };

@@ -79,11 +79,5 @@ export default {
     'plum-brandy': 'horincă',
     pizza: 'pizza Margarita',
   },
-  menu: {
-    sections: `meniu aperitive gustări calde reci ciorbe ciorbă supe salate garnituri feluri principale preparate deserturi
-      băuturi vinuri`,
-    recipeSections: 'supe ciorbe',
-    offers: 'alegere opțional urme',
-  },
   allergies: { milk: 'lactate cazein*', gluten: 'celiachi*' },
 };

@@ -1,13 +1,23 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, CheckRow, Cluster, Tag } from '@/shared/components';
+import { expectedFoods } from '#core/menus/dishMeal.js';
+import { ActionButton, AppText, CheckRow, Cluster, Tag } from '@/shared/components';
+import { useGo } from '@/shared/hooks';
 import { corners, space, themedStyles } from '@/shared/theme';
+import { DishFoods } from './DishFoods';
 
-export function DishCard({ dish, menuLanguage, added, onAdd }) {
+/** `meal` is the journal's entry for this dish, while it is ticked. */
+export function DishCard({ dish, menuLanguage, meal, onToggle }) {
   const { t } = useTranslation('menus');
   const styles = useStyles();
-  const { name, original, verdict, reason, waiterAsk, waiterAskOriginal } = dish;
+  const go = useGo();
+  const [corrected, setCorrected] = useState(null);
+  const eaten = corrected ?? expectedFoods(dish);
+  const { name, original, lead, reason, waiterAsk, waiterAskOriginal } = dish;
+  const verdict = lead ? dish.verdictAsOrdered : dish.verdict;
   const known = verdict !== 'unknown';
+  const rating = t(known ? `terms:rating.${verdict}` : 'group.unknown');
   return (
     <View role="group" aria-label={name} style={styles.card}>
       <View style={styles.body}>
@@ -16,7 +26,11 @@ export function DishCard({ dish, menuLanguage, added, onAdd }) {
             <AppText variant="heading" level={3}>
               {name}
             </AppText>
-            <Tag tone={known ? verdict : 'unrated'} label={t(known ? `terms:rating.${verdict}` : 'unknown')} />
+            <Tag
+              tone={known ? verdict : 'unrated'}
+              label={verdict === dish.verdict ? rating : t('withChanges', { verdict: rating })}
+              style={styles.tag}
+            />
           </Cluster>
           {original !== name && (
             <AppText variant="small" tone="muted" lang={menuLanguage}>
@@ -38,8 +52,17 @@ export function DishCard({ dish, menuLanguage, added, onAdd }) {
             {waiterAsk}
           </AppText>
         </View>
+        {meal ? (
+          <ActionButton
+            variant="quiet"
+            label={t('foods.edit')}
+            onPress={() => go('MealEditor', { date: meal.dayLogId, mealId: meal.id })}
+          />
+        ) : (
+          <DishFoods foods={dish.foods} eaten={eaten} onChange={setCorrected} />
+        )}
       </View>
-      <CheckRow title={t('add')} checked={added} style={styles.tick} onChange={onAdd} />
+      <CheckRow title={t('add')} checked={Boolean(meal)} style={styles.tick} onChange={() => onToggle(eaten)} />
     </View>
   );
 }
@@ -47,6 +70,7 @@ export function DishCard({ dish, menuLanguage, added, onAdd }) {
 const useStyles = themedStyles(({ colors, boxes }) => ({
   card: { ...boxes.card, overflow: 'hidden' },
   body: { gap: 12, padding: space.md },
+  tag: { flexShrink: 1 },
   request: { gap: 6, padding: 12, borderRadius: corners.md, backgroundColor: colors.raised },
   tick: { borderTopWidth: 1, borderColor: colors.hairline },
 }));

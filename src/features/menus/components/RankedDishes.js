@@ -1,57 +1,40 @@
-import { useRef } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { removeRow } from '#core/sync/changes.js';
-import { dishMealChanges } from '#core/menus/dishMeal.js';
-import { Callout, Section } from '@/shared/components';
-import { useLive, useSave } from '@/storage';
+import { BEST_FIRST, rateAgain } from '#core/menus/rateDishes.js';
+import { AppText, Callout, Section, Spinner } from '@/shared/components';
+import { useFormats } from '@/shared/hooks';
+import { usePersonalFoods } from '@/storage';
+import { useDishMeals } from '../hooks/useDishMeals';
 import { DishCard } from './DishCard';
 
-/** A dish stays ticked for as long as its meal is in the journal. */
-function useDishMeals(mealIds, rememberMeal) {
+const GROUPS = ['best', 'closest', ...BEST_FIRST];
+
+export function RankedDishes({ result, mealIds, rememberMeal }) {
   const { t } = useTranslation('menus');
-  const save = useSave();
-  const saving = useRef(new Set());
-  const scanned = useLive((store) => store.records('Meal', { source: 'menuScan' }), ['Meal']);
-  const isAdded = (index) => scanned?.some(({ id }) => id === mealIds[index]);
+  const { locale } = useFormats();
+  const personal = usePersonalFoods();
+  const { mealOf, toggle } = useDishMeals(mealIds, rememberMeal);
+  const dishes = useMemo(() => personal && rateAgain(result, { ...personal, locale }), [result, personal, locale]);
+  if (!dishes) return <Spinner />;
+  if (dishes.length === 0) return <Callout title={t('noDishes.title')} text={t('noDishes.text')} />;
 
-  async function add(dish, index) {
-    const changes = dishMealChanges(dish);
-    if (await save(changes, { undoable: t('added', { name: dish.name }) })) rememberMeal(index, changes[0].rowId);
-  }
-
-  async function toggle(dish, index) {
-    if (saving.current.has(index)) return;
-    saving.current.add(index);
-    await (isAdded(index)
-      ? save([removeRow('Meal', mealIds[index])], { undoable: t('removed', { name: dish.name }) })
-      : add(dish, index));
-    saving.current.delete(index);
-  }
-
-  return { isAdded, toggle };
-}
-
-export function RankedDishes({ result: { dishes, language }, mealIds, rememberMeal }) {
-  const { t } = useTranslation('menus');
-  const { isAdded, toggle } = useDishMeals(mealIds, rememberMeal);
-  const verdicts = [...new Set(dishes.map((dish) => dish.verdict))];
+  const dishesIn = (group) => dishes.filter(({ lead, verdict }) => (lead ?? verdict) === group);
+  const groups = GROUPS.filter((group) => dishesIn(group).length > 0);
   return (
     <>
-      <Callout title={t('guidance')} text={t(verdicts.includes('safe') ? 'confirm' : 'noneSafe')} />
-      {verdicts.map((verdict) => (
-        <Section key={verdict} title={t(`group.${verdict}`)}>
-          {dishes.map(
-            (dish, index) =>
-              dish.verdict === verdict && (
-                <DishCard
-                  key={index}
-                  dish={dish}
-                  menuLanguage={language}
-                  added={isAdded(index)}
-                  onAdd={() => toggle(dish, index)}
-                />
-              ),
-          )}
+      <Callout title={t('guidance')} text={t(['best', 'safe'].includes(groups[0]) ? 'confirm' : 'noneSafe')} />
+      {groups.map((group) => (
+        <Section key={group} title={t(`group.${group}`)}>
+          {group === 'closest' && <AppText variant="small">{t('onlyClosest')}</AppText>}
+          {dishesIn(group).map((dish) => (
+            <DishCard
+              key={dish.index}
+              dish={dish}
+              menuLanguage={result.language}
+              meal={mealOf(dish)}
+              onToggle={(eaten) => toggle(dish, eaten)}
+            />
+          ))}
         </Section>
       ))}
     </>

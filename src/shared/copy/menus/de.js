@@ -50,8 +50,27 @@ export default {
     'Karten nennen nicht jede Zutat, und ein Scan kann Wörter übersehen. Frag deshalb immer bei der Bedienung nach.',
   noneSafe:
     'Hier ist nichts eindeutig verträglich für dich. Karten nennen nicht jede Zutat, und ein Scan kann Wörter übersehen. Frag deshalb immer bei der Bedienung nach.',
-  group: { safe: 'Beste Wahl', moderate: 'In Maßen', unknown: 'Erst nachfragen', avoid: 'Besser meiden' },
-  unknown: 'Unbekannt',
+  group: {
+    best: 'Am besten bestellen',
+    closest: 'Passt noch am ehesten',
+    safe: 'Für dich verträglich',
+    moderate: 'In Maßen',
+    unknown: 'Erst nachfragen',
+    avoid: 'Besser meiden',
+  },
+  onlyClosest:
+    'In jedem erkannten Gericht bleibt etwas, das du meiden solltest, oder eines deiner Allergene. In diesen bleibt am wenigsten.',
+  noDishes: {
+    title: 'Keine Gerichte auf dieser Seite',
+    text: 'Hier stehen wohl nur Getränke. Scanne eine Seite mit Speisen.',
+  },
+  withChanges: 'Mit Änderungen: {{verdict}}',
+  foods: {
+    label: 'Das wird eingetragen',
+    hint: '„?“ heißt: steht nicht eindeutig auf der Karte. Tippe etwas an, um es ab- oder auszuwählen.',
+    unsure: '{{name}}, nicht sicher',
+    edit: 'Lebensmittel oder Zeit ändern',
+  },
   askWaiter: 'Frag die Bedienung',
   add: 'Ins Tagebuch eintragen',
   added: 'Für heute eingetragen: {{name}}',

@@ -43,8 +43,24 @@ export default {
   confirm: 'Menus leave ingredients out and a scan can miss words, so always confirm with the waiter.',
   noneSafe:
     'Nothing here is clearly safe for you. Menus leave ingredients out and a scan can miss words, so always confirm with the waiter.',
-  group: { safe: 'Best choices', moderate: 'In moderation', unknown: 'Ask first', avoid: 'Better avoided' },
-  unknown: 'Unknown',
+  group: {
+    best: 'Best to order',
+    closest: 'Closest to what suits you',
+    safe: 'Safe for you',
+    moderate: 'In moderation',
+    unknown: 'Ask first',
+    avoid: 'Better avoided',
+  },
+  onlyClosest:
+    'Each dish that could be worked out keeps a food to avoid, or holds an allergen of yours. These keep the fewest.',
+  noDishes: { title: 'No dishes on this page', text: 'It seems to list only drinks. Scan a page with food on it.' },
+  withChanges: 'With changes: {{verdict}}',
+  foods: {
+    label: 'Foods to log',
+    hint: '“?” means it is not plainly printed. Tap a food to take it out or put it in.',
+    unsure: '{{name}}, not certain',
+    edit: 'Change the foods or time',
+  },
   askWaiter: 'Ask the waiter',
   add: 'Add to journal',
   added: 'Added to today: {{name}}',

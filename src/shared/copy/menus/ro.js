@@ -51,12 +51,26 @@ export default {
   noneSafe:
     'Nimic de aici nu este clar sigur pentru tine. Meniurile omit ingrediente, iar scanarea poate rata cuvinte, așa că verifică mereu cu ospătarul.',
   group: {
-    safe: 'Cele mai bune alegeri',
+    best: 'Cel mai bine de comandat',
+    closest: 'Cele mai apropiate de ce ți se potrivește',
+    safe: 'Sigure pentru tine',
     moderate: 'Cu moderație',
     unknown: 'Întreabă mai întâi',
     avoid: 'De evitat',
   },
-  unknown: 'Necunoscut',
+  onlyClosest:
+    'În fiecare preparat recunoscut rămâne ceva de evitat sau un alergen de-al tău. În acestea rămân cele mai puține.',
+  noDishes: {
+    title: 'Niciun preparat pe această pagină',
+    text: 'Pare să conțină doar băuturi. Scanează o pagină cu mâncare.',
+  },
+  withChanges: 'Cu modificări: {{verdict}}',
+  foods: {
+    label: 'Alimente de notat',
+    hint: '„?” înseamnă că nu apare clar în meniu. Atinge un aliment ca să-l scoți sau să-l adaugi.',
+    unsure: '{{name}}, incert',
+    edit: 'Schimbă alimentele sau ora',
+  },
   askWaiter: 'Întreabă ospătarul',
   add: 'Adaugă în jurnal',
   added: 'Adăugat la ziua de azi: {{name}}',

@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { readMenu } from './readMenu.js';
+
+/** Each line is `[text, its distance from the line above, its size]`. */
+function dishesOn(lines) {
+  let baseline = 0;
+  const rows = lines.map(([line, pitch = 70, size = 24]) => {
+    baseline += pitch;
+    return [...line.matchAll(/\S+/g)].map(({ 0: text, index }) => {
+      const [left, right] = [index, index + text.length].map((letters) => (letters * size) / 2);
+      return { text, confidence: 95, left, right, baseline, size };
+    });
+  });
+  return readMenu(rows, 'en').dishes.map(({ original, parts }) => `${original}: ${parts.map(({ foodId }) => foodId)}`);
+}
+
+it('lists no heading, description, drink or footnote as a dish', () => {
+  const page = [
+    ['Hearty Potatoes', 70, 32],
+    ['small large'],
+    ['Potato with lamb 8.50', 30],
+    ['Carrots and peas', 30],
+    ['Potato with tuna 9.50'],
+    ['Coffee with cream 3.00'],
+    ['Beers'],
+    ['Old Badger 4.50'],
+    ['Please tell us if you cannot eat nuts or fish'],
+  ];
+  assert.deepEqual(dishesOn(page), ['Potato with lamb: potato,lamb,carrot,peas', 'Potato with tuna: potato,tuna']);
+});
+
+it('takes no food from a table of nutrition, but keeps the allergens after it', () => {
+  const page = [
+    ['ROAST LAMB 18.00'],
+    ['rice, carrots', 30],
+    ['energy 210 kcal, protein 9', 30],
+    ['sugar 2, salt 1', 30],
+    ['allergens: milk', 30],
+  ];
+  assert.deepEqual(dishesOn(page), ['ROAST LAMB: lamb,rice,carrot,milk']);
+});
