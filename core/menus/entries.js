@@ -16,11 +16,12 @@ const SMALL_HEADING_SIZE = 1.25;
 const SMALLER_TYPE = 0.9;
 const TIGHTER = 0.8;
 const MAX_LINE_PITCH = 2.6;
+const LONGEST_PARAGRAPH = 4;
 const SAME_HEIGHT = 0.4;
 
 const startsLow = ({ text }) => /^(?:\p{Ll}|\()/u.test(text);
 const isCapitals = ({ text }) => text.replace(/\P{Lu}/gu, '').length > 2 * text.replace(/\P{Ll}/gu, '').length;
-const isList = ({ text }) => /\p{L}, ?\p{L}/u.test(text);
+export const isList = ({ text }) => /\p{L}(?:,| [|•·]) ?\p{L}/u.test(text);
 const overlap = (a, b) => a.left < b.right && b.left < a.right;
 const level = (a, b) => Math.abs(a.baseline - b.baseline) < SAME_HEIGHT * a.size;
 const adjoins = ({ pitch, size, above }) => pitch < MAX_LINE_PITCH * Math.max(size, above?.size);
@@ -37,6 +38,23 @@ function linkColumns(printed) {
   return lines;
 }
 
+const startsParagraph = (line) => !adjoins(line) || TIGHTER * line.pitch > Math.min(line.above.pitch, line.pitchBelow);
+
+/** A few lines with space around them and one price are one dish. Marks each line that `continues` such a paragraph. */
+function markParagraphs(lines) {
+  const paragraphOf = new Map();
+  for (const line of lines) {
+    paragraphOf.set(line, startsParagraph(line) ? [] : paragraphOf.get(line.above));
+    paragraphOf.get(line).push(line);
+  }
+  for (const [line, paragraph] of paragraphOf) {
+    const isOneDish = paragraph.length <= LONGEST_PARAGRAPH && paragraph.filter(({ priced }) => priced).length === 1;
+    // A price in the middle stands beside the title, and what is above that is a caption.
+    line.continues = isOneDish && line !== paragraph[0] && (!line.priced || line === paragraph.at(-1));
+  }
+  return lines;
+}
+
 /** The cues by which menus set a description apart from the next dish, strongest first. */
 function describes(line, entry, { endsOpen, startsWithLink }) {
   const [title] = entry.lines;
@@ -47,10 +65,11 @@ function describes(line, entry, { endsOpen, startsWithLink }) {
   if (line.priced && entry.priced) return false;
   if (endsOpen(above.text) || (!line.priced && startsWithLink(line.text))) return true;
   if (isCapitals(title) !== isCapitals(line)) return isCapitals(title);
+  if (line.continues) return true;
   if (line.letterWidth < SMALLER_TYPE * title.letterWidth && line.size < SMALLER_TYPE * title.size) return true;
   if (isList(line) && !isList(title)) return true;
   if (above !== title) return TIGHTER * pitch < above.pitch && line.pitchBelow > TIGHTER * pitch;
-  return pitch < TIGHTER * Math.min(entry.priced ? Infinity : title.pitch, line.pitchBelow);
+  return pitch < TIGHTER * Math.min(title.pitch, line.pitchBelow);
 }
 
 /** In a menu set as a table, the description and the price stand to the right of the name. */
@@ -66,7 +85,7 @@ function titleBeside(line, entries) {
  * @returns {Entry[]}
  */
 export function groupEntries(printed, words) {
-  const lines = linkColumns(printed);
+  const lines = markParagraphs(linkColumns(printed));
   const titles = lines.some((line) => line.priced) ? lines.filter((line) => line.priced) : lines;
   const usual = (measure) => median(titles.map((line) => line[measure]));
   const [size, letterWidth] = [usual('size'), usual('letterWidth')];

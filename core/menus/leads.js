@@ -10,6 +10,8 @@ const COST = {
   remaining: 8,
   remainingByKind: 4,
   noMainCourse: 5,
+  // Among dishes with prices, it may be a stray line.
+  noPrice: 3,
   strangeTitleWord: 3,
   titleFoodLeftOff: 3,
   change: 1,
@@ -31,6 +33,7 @@ export function costOf(order, { verdicts }) {
     COST.remaining * (remains.length - byKind) +
     COST.remainingByKind * byKind +
     COST.noMainCourse * Number(!served(order).some(isFilling)) +
+    COST.noPrice * Number(!dish.priced) +
     COST.strangeTitleWord * strangeInTitle(dish) +
     COST.titleFoodLeftOff * parts.filter(({ foodId, inTitle }) => inTitle && leaveOff.includes(foodId)).length +
     COST.change * leaveOff.length +

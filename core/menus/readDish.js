@@ -26,6 +26,7 @@ import { hidesIngredients, hidesStock } from './vocabulary.js';
  * @property {Part[]} parts
  * @property {string[]} unknownWords
  * @property {string[]} sectionFoods Foods named in the heading above it, which it may hold too.
+ * @property {boolean} [priced] A price was read beside it.
  * @property {boolean} doubtful It may hold more than was read.
  */
 

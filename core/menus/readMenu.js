@@ -1,10 +1,18 @@
 import { detectLanguage } from '../foods/reader/terms.js';
 import { wordSet } from '../language/words.js';
 import { isDrink } from './dishKinds.js';
-import { groupEntries } from './entries.js';
+import { groupEntries, isList } from './entries.js';
 import { printedLines } from './printedLines.js';
 import { readDish } from './readDish.js';
-import { declaresAllergens, givesNutrition, isSmallPrint, layoutWords, listsOnlyDrinks } from './vocabulary.js';
+import {
+  declaresAllergens,
+  givesNutrition,
+  isExtra,
+  isServingNote,
+  isSmallPrint,
+  layoutWords,
+  listsOnlyDrinks,
+} from './vocabulary.js';
 
 const CONFIDENT = 60;
 const LEGIBLE = 35;
@@ -14,6 +22,7 @@ const SURE = 80;
 const MAX_LINES = 400;
 const MIN_KNOWN_SHARE = 0.22;
 const MIN_FOOD_SHARE = 0.12;
+const LONGEST_UNPRICED_TITLE = 7;
 const MIN_PRICES = 3;
 const MIN_UNPRICED_DISHES = 3;
 
@@ -50,8 +59,14 @@ function dishesIn(lines, language) {
   // Among titles with capitals, a paragraph that starts without one is a note to the guest or a stray description.
   const startsLow = (entry) => /^\P{L}*\p{Ll}/u.test(entry.lines[0].text);
   const titlesStartLow = entries.filter(startsLow).length > entries.length / 2;
-  const isProse = (entry) =>
-    !titlesStartLow && startsLow(entry) && (!entry.priced || entry.lines[0].text.includes(','));
+  const mostArePriced = entries.filter(({ priced }) => priced).length > entries.length / 2;
+  function isProse(entry) {
+    const [title] = entry.lines;
+    const isLow = startsLow(entry) && !titlesStartLow;
+    if (entry.priced) return (isLow && isList(title)) || isExtra(title.text);
+    const runsOn = isList(title) || title.text.split(' ').length > LONGEST_UNPRICED_TITLE;
+    return isLow || isExtra(title.text) || isServingNote(title.text) || (mostArePriced && runsOn);
+  }
   return entries
     .filter((entry) => !isProse(entry))
     .flatMap((entry) => {

@@ -30,6 +30,11 @@ it('lists no heading, description, drink or footnote as a dish', () => {
   assert.deepEqual(dishesOn(page), ['Potato with lamb: potato,lamb,carrot,peas', 'Potato with tuna: potato,tuna']);
 });
 
+it('reads a paragraph with one price as one dish, and an extra as none', () => {
+  const page = [['Roast Lamb'], ['Rice | Carrots', 30], ['Feta 12.00', 30], ['Duck 9.00'], ['Add Bacon 1.50']];
+  assert.deepEqual(dishesOn(page), ['Roast Lamb: lamb,rice,carrot,feta', 'Duck: duck']);
+});
+
 it('takes no food from a table of nutrition, but keeps the allergens after it', () => {
   const page = [
     ['ROAST LAMB 18.00'],

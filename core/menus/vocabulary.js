@@ -52,6 +52,12 @@ export const hidesStock = (title) => /^cream of\b/i.test(title);
 /** An address, opening hours, a cover charge or a note to the guest. */
 export const isSmallPrint = (text) => ADDRESS_HOURS_OR_FOOTNOTE.test(text) || countOf(SMALL_PRINT, text) > 0;
 
+/** "Add bacon" */
+export const isExtra = (title) => OFFERS.has(splitWords(title)[0]?.key);
+
+/** "Served with chips" */
+export const isServingNote = (title) => SERVED.has(splitWords(title)[0]?.key);
+
 export const givesNutrition = (text) => countOf(NUTRITION, text) > 1;
 
 export const declaresAllergens = (text) => countOf(TRACES, text) > 0;

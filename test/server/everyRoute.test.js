@@ -74,6 +74,7 @@ const TRANSCRIPT = completion({
       printedDescription: 'con pomodoro',
       translatedName: 'Rice',
       englishName: 'Rice',
+      englishDescription: 'with tomato',
       englishIngredients: ['rice', 'tomato'],
     },
   ],

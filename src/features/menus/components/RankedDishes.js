@@ -22,7 +22,9 @@ export function RankedDishes({ result, mealIds, rememberMeal }) {
   const groups = GROUPS.filter((group) => dishesIn(group).length > 0);
   return (
     <>
-      <Callout title={t('guidance')} text={t(['best', 'safe'].includes(groups[0]) ? 'confirm' : 'noneSafe')} />
+      <Callout title={t('guidance')} text={t(['best', 'safe'].includes(groups[0]) ? 'confirm' : 'noneSafe')}>
+        {Boolean(personal.profile.allergies) && <AppText variant="small">{t('allergenCodes')}</AppText>}
+      </Callout>
       {groups.map((group) => (
         <Section key={group} title={t(`group.${group}`)}>
           {group === 'closest' && <AppText variant="small">{t('onlyClosest')}</AppText>}

@@ -58,6 +58,8 @@ export default {
     unknown: 'Erst nachfragen',
     avoid: 'Besser meiden',
   },
+  allergenCodes:
+    'Allergen-Nummern und -Symbole der Karte liest der Scan nicht. Prüfe sie selbst und nenne der Bedienung deine Allergie.',
   onlyClosest:
     'In jedem erkannten Gericht bleibt etwas, das du meiden solltest, oder eines deiner Allergene. In diesen bleibt am wenigsten.',
   noDishes: {

@@ -51,6 +51,8 @@ export default {
     unknown: 'Ask first',
     avoid: 'Better avoided',
   },
+  allergenCodes:
+    'A scan does not read a menu’s allergen numbers or symbols. Check them yourself, and tell the waiter of your allergy.',
   onlyClosest:
     'Each dish that could be worked out keeps a food to avoid, or holds an allergen of yours. These keep the fewest.',
   noDishes: { title: 'No dishes on this page', text: 'It seems to list only drinks. Scan a page with food on it.' },

@@ -58,6 +58,8 @@ export default {
     unknown: 'Întreabă mai întâi',
     avoid: 'De evitat',
   },
+  allergenCodes:
+    'Scanarea nu citește numerele sau simbolurile alergenilor din meniu. Verifică-le și spune-i ospătarului despre alergia ta.',
   onlyClosest:
     'În fiecare preparat recunoscut rămâne ceva de evitat sau un alergen de-al tău. În acestea rămân cele mai puține.',
   noDishes: {
