@@ -51,7 +51,6 @@ export const MealsCard = memo(function MealsCard({ date, newEntryDate, meals, me
     <TileCard
       title={t('card')}
       summary={meals.length > 0 ? undefined : t(isLogged ? 'none' : 'journal:nothingLogged')}
-      tiles={[]}
       onPress={() => go('MealEditor', { date: newEntryDate })}
     >
       {rows.length > 0 && <View style={styles.rows}>{rows}</View>}
