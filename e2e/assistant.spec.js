@@ -7,10 +7,13 @@ import {
   shrinkScreenAndDoubleText,
   test,
 } from './support/fixtures.js';
+import { generateJournal } from '../test/support/generateJournal.js';
 import { openFood } from './support/foods.js';
 
 const field = (page) => page.getByRole('textbox', { name: 'Your question' });
 const answers = (page) => page.getByRole('group', { name: 'Answer', exact: true });
+
+const callButton = (page) => page.getByRole('button', { name: 'Emergency? Call 112' });
 
 async function ask(page, question) {
   await field(page).fill(question);
@@ -52,6 +55,7 @@ test('acceptance 8: Assistant offline', async ({ account, openDevice }) => {
   await expect(page.getByText('The assistant needs a connection')).toBeVisible();
   await expect(page.getByText(/Seek urgent care now/)).toBeVisible();
   await expect(field(page)).toBeDisabled();
+  await expect(callButton(page)).toBeInViewport();
   await expectAccessible(page);
 
   await page.context().setOffline(false);
@@ -87,4 +91,34 @@ test('a refusal for payment opens the paywall, with the urgent-care line', async
   await expect(page.getByRole('button', { name: /Restore/ })).toBeVisible();
   await expect(page.getByText(/Seek urgent care now/)).toBeVisible();
   await expect(field(page)).toBeHidden();
+  await expect(callButton(page)).toBeInViewport();
+});
+
+test('a message that is not understood says when to call, also without the server', async ({ account, openDevice }) => {
+  const page = await openDevice(account, { path: '/assistant', serviceWorkers: 'block' });
+  await field(page).waitFor();
+  await page.route('**/assistant', () => {});
+  await ask(page, 'rice, and the room is sliding sideways');
+  await expect(page.getByText('The assistant is typing')).toBeVisible();
+  await expect(page.getByText(/getting worse, call 112/)).toBeVisible();
+});
+
+test('adds the figures of Insights on the device, and neither sends nor syncs them', async ({
+  account,
+  openDevice,
+}) => {
+  const journal = generateJournal({ days: 70, trigger: 'tomato' });
+  for (const table of ['DayLog', 'Meal', 'MealItem', 'Symptom']) await seed(account, { [table]: journal[table] });
+  const page = await openDevice(account, { path: '/assistant' });
+  const sent = page.waitForRequest((request) => request.method() === 'POST' && request.url().endsWith('/assistant'));
+  await ask(page, 'What is triggering me?');
+  await expect(answers(page)).toContainText(/From your journal.*Tomato.* followed \d+ of/is);
+  expect((await sent).postData()).not.toContain('followed');
+  expect(JSON.stringify((await account.pull()).rows.filter(({ table }) => table === 'ChatMessage'))).not.toContain(
+    'Tomato',
+  );
+  await expectAccessible(page);
+
+  await page.reload();
+  await expect(answers(page)).toContainText('Tomato');
 });

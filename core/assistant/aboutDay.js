@@ -1,6 +1,7 @@
 import { MINUTES_PER_DAY, shiftDate, wallMinutes } from '../basics/dates.js';
 import { itemName } from '../foods/index.js';
 import { emptyDay, isLoggedDay } from '../journal/days.js';
+import { symptomsOn } from '../journal/lasting.js';
 import { clockText, dateText, numberText } from '../wording/format.js';
 import { symptomName } from '../wording/translator.js';
 import { listed } from './wording.js';
@@ -13,7 +14,7 @@ export function timeText(time, approximate, { t, language }) {
 /** The meals of the 24 hours before a day's strongest symptom, or the day's own if it had none. */
 export function mealsBefore(date, days) {
   const { symptoms = [] } = days.find((day) => day.date === date) ?? {};
-  const [worst] = [...symptoms].sort((a, b) => b.intensity - a.intensity);
+  const [worst] = symptoms.filter(({ allDay }) => !allDay).sort((a, b) => b.intensity - a.intensity);
   const until = wallMinutes(date, worst?.onset ?? '23:59');
   return days
     .filter((day) => day.date === date || day.date === shiftDate(date, -1))
@@ -38,9 +39,13 @@ export function dayParagraphs(date, user) {
   const shown = { date: dateText(date, language, 'full') };
   if (!isLoggedDay(day)) return [[t('day.nothing', shown)]];
 
-  const symptoms = day.symptoms.map((symptom) =>
+  const began = (symptom) => {
+    if (symptom.allDay) return t('day.allDay');
+    return day.symptoms.includes(symptom) ? timeText(symptom.onset, symptom.approximate, user) : t('day.earlier');
+  };
+  const symptoms = symptomsOn(day).map((symptom) =>
     t('day.symptom', {
-      time: timeText(symptom.onset, symptom.approximate, user),
+      time: began(symptom),
       name: symptomName(symptom, t),
       level: symptom.intensity,
     }),

@@ -99,18 +99,20 @@ export const foodParagraph = (foodId, question, user) => [
  */
 export function guardedParagraphs(asked, foodIds, user) {
   const { t, language, ownFoods } = user;
-  const isAvoided = (id) => ratingAsked(id, asked, user) === 'avoid';
   const isQuestion = asked.kind === 'foods';
+  const isBody = asked.has('body');
+  const lacksOneWord = asked.reading.stray.length === 1 && asked.unknown.length === 1;
+  const told = isQuestion && lacksOneWord ? ['avoid', 'moderate'] : ['avoid'];
+  const isWarnedOf = (id) => told.includes(ratingAsked(id, asked, user));
   const warnings = foodIds
-    .filter(isAvoided)
+    .filter(isWarnedOf)
     .map((id) => [
       ...shortRating(id, asked, user),
       isQuestion && asked.has('instead') && alternativeSentence(id, asked, user),
     ]);
-  const others = foodIds.filter((id) => !isAvoided(id));
+  const others = foodIds.filter((id) => !isWarnedOf(id));
   if (!isQuestion || others.length === 0) return warnings;
-  const isBody = asked.has('body');
-  const unknown = !isBody && asked.unknown.length === 1 && t('guarded.unknown', { word: asked.unknown[0] });
+  const unknown = lacksOneWord && t('guarded.unknown', { word: asked.unknown[0] });
   const askAgain = t('guarded.askAgain', { food: nameOfFood(others[0], language, ownFoods) });
   return [
     ...warnings,

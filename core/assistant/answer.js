@@ -93,7 +93,8 @@ export function answerQuestion(request) {
     .map(({ id }) => id);
   const describe = (full) => (guarded ? guardedParagraphs : ratedParagraphs)(asked, worstFirst, user, full);
   const help = helpFor(asked, user);
-  const text = textOf([[help], ...bodyOf(asked, describe, user)]);
+  const otherwise = help && kind === 'ideas' && user.t('guarded.otherwise');
+  const text = textOf([[help], [otherwise, textOf(bodyOf(asked, describe, user))]]);
   return {
     text,
     emergency: kind === 'emergency',

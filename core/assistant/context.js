@@ -23,7 +23,10 @@ function partsOf(tables, most = MAX_ENTRIES) {
 export const contextSchema = z.object({
   locale: nameUpTo(35).default('en'),
   ...partsOf(JOURNAL_PARTS, MAX_UNDATED),
-  logs: listUpTo(366, z.object({ date: calendarDate, ...partsOf(DAY_PARTS) })).default([]),
+  logs: listUpTo(
+    366,
+    z.object({ date: calendarDate, ...partsOf(DAY_PARTS), carried: partsOf(['Symptom']).symptoms }),
+  ).default([]),
 });
 
 function wholeDay(logged) {

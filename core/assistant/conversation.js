@@ -32,31 +32,40 @@ function journalKind(question, date) {
   if (namesFood(question)) return null;
   if (has('nextTest')) return 'nextTest';
   if (asksCause && named('factors').length > 0) return 'factor';
-  if (has('triggers') || (asksCause && has('body', 'doubt'))) return 'standsOut';
+  if (has('triggers') || (asksCause && !question.understood && has('body', 'doubt'))) return 'standsOut';
   return has('lookUp') ? 'lookUp' : null;
 }
 
+/** "What oil can I cook with?" asks about oil, and "I have rice, what can I cook?" for a meal. */
+function wantsMeal({ has, meal, reading: { words, cues } }) {
+  const what = cues.find(({ name }) => name === 'what');
+  if (has('ideas') || !what) return has('ideas');
+  const rest = words.slice(what.end);
+  const standsAlone = words[what.start].pause && !rest.some(({ inName }) => inName);
+  const asksToEat = cues.some(({ name, start }) => name === 'eat' && start >= what.end);
+  return asksToEat && !rest[0].inName && Boolean(meal || has('goesWith', 'refuses', 'body') || standsAlone);
+}
+
 function foodKind(question) {
-  const { has, named, present, meal, category, reading } = question;
+  const { has, named, present, meal, category } = question;
   const turnsDown = question.unwanted.length + question.unwantedCategories.length > 0;
-  const forIdeas = (has('ideas') || (has('what', 'anyFood') && has('eat', 'good'))) && !has('instead', 'why');
-  const toAvoid = (has('avoid') || (has('what') && has('doubt') && !has('good', 'body') && !turnsDown)) && !has('why');
+  const forIdeas =
+    (has('ideas') || (has('what', 'anyFood', 'anything') && has('eat', 'good', 'doing'))) && !has('instead', 'why');
+  const toAvoid =
+    (has('avoid') || (has('what') && has('doubt') && !has('good') && question.understood && !turnsDown)) && !has('why');
   const isBroad = present.every((id) => foodById(id).forms.length > 0 && foodById(id).category === category);
   if (has('reintroduce')) return 'reintroduce';
   if (category && isBroad && has('what') && toAvoid) return 'toAvoid';
   if (category && isBroad && forIdeas) return 'ideas';
   if (namesFood(question)) {
-    // "What oil can I cook with?" asks about oil, and "What can I cook with rice?" for a meal.
-    const rest = reading.words.slice(reading.cues.find(({ name }) => name === 'what')?.end ?? 0);
-    const isOpen = meal || has('goesWith', 'refuses') || !rest.some(({ inName }) => inName);
-    const wantsMeal = has('ideas') || (has('what') && has('eat') && !rest[0]?.inName && isOpen);
-    return forIdeas && wantsMeal ? 'ideas' : 'foods';
+    return forIdeas && wantsMeal(question) ? 'ideas' : 'foods';
   }
   if (category && toAvoid) return 'toAvoid';
   if (toAvoid || (has('myList') && !meal && !category)) return 'myList';
   const topic = ['histamine', 'leftovers', 'restaurant'].find((name) => has(name));
   if (topic) return topic;
-  return forIdeas || meal || category || named('diets').length > 0 ? 'ideas' : null;
+  if (forIdeas || meal || category || named('diets').length > 0 || (has('anyFood') && has('what'))) return 'ideas';
+  return has('ofFood') && has('topic') ? 'histamine' : null;
 }
 
 function kindOf(question, date) {
@@ -71,15 +80,14 @@ function kindOf(question, date) {
 /** "Why?", "What instead?" and "More ideas" go on from the question before, and are trusted no more than it was. */
 function goingOn(asked, before) {
   const { kind, has } = asked;
-  const understood = asked.understood && before.understood;
-  const isBare = asked.understood && !namesFood(asked) && !asked.meal && !asked.category;
-  if (!isBare || !['unknown', 'ideas'].includes(kind)) return asked;
+  const isBare = asked.understood && asked.isQuestion && !namesFood(asked) && !asked.meal && !asked.category;
+  if (!isBare || !['unknown', 'histamine', 'ideas'].includes(kind)) return asked;
   if (has('more') && before.kind === 'ideas') {
     const unwantedCategories = [...before.unwantedCategories, ...asked.unwantedCategories];
-    return { ...before, understood, unwanted: asked.unwanted, unwantedCategories, round: before.round + 1 };
+    return { ...before, unwanted: asked.unwanted, unwantedCategories, round: before.round + 1 };
   }
-  if (kind === 'ideas' || !namesFood(before) || !has('why', 'instead', 'more', 'amount')) return asked;
-  const { present, ownIds, absent, unrated } = before;
+  if (kind === 'ideas' || !namesFood(before)) return asked;
+  const { understood, present, ownIds, absent, unrated } = before;
   return { ...asked, kind: 'foods', understood, present, ownIds, absent, unrated };
 }
 

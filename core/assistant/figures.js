@@ -68,7 +68,7 @@ export const hasFigures = (topic) => Object.hasOwn(FIGURES, topic?.kind);
 
 /**
  * The text to add, which may be empty.
- * @param {import('./answer.js').Topic & {message: string}} topic
+ * @param {import('./answer.js').Topic} topic
  * @param {{journal: object, range: {from: string, to: string}, patterns: object}} insights What Insights opens with.
  */
 export function figuresText(topic, insights, locale) {

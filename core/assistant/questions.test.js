@@ -71,7 +71,7 @@ const QUESTIONS = {
     What's safe for me? | ideas | | Some meals
     What foods are high in histamine? | myList | | aged, fermented
     What oil should I cook with? | foods | oil:moderate | Safe: olive oil
-    I can't eat rice, what else? | ideas | | Quinoa
+    I can't eat rice, what else? | foods | rice:safe | instead
     I can't eat tomatoes, is pizza ok? | foods | tomato:avoid pizza:avoid | Pizza: rated avoid
     So no tomatoes? | foods | tomato:avoid | rated avoid
     Is chicken ok when it is out of date? | foods | | spoiled food

@@ -1,7 +1,8 @@
+import { lexiconOf } from '../foods/reader/lexicon.js';
 import { findMentions } from '../foods/reader/mentions.js';
 import { typedByMistake } from '../foods/reader/terms.js';
 import { bodyWordsIn } from '../language/danger.js';
-import { cuesIn, isQuestionWord, questionWordMeant } from '../language/questions.js';
+import { cuesIn, isQuestionWord, oneLetterOff, questionWordMeant } from '../language/questions.js';
 import { splitWords } from '../language/words.js';
 import { LANGUAGES } from '../schema/choices.js';
 import { strayWords } from './accounting.js';
@@ -22,16 +23,19 @@ const lengthOf = ({ start, end }) => end - start;
 /** The body's words as concerns. A complaint counts only beside a part, since "roșii" is both red and tomatoes. */
 function bodyCues(typed, words, language) {
   const firstFood = [...words, { inName: true }].findIndex(({ inName }) => inName);
-  const found = bodyWordsIn(typed, language).filter((one) => {
+  const all = bodyWordsIn(typed, language);
+  const found = all.filter((one) => {
     const { key, role, misspelt } = words[one.start];
     // Skin and heart are a food's only after it.
     const describesFood = role && (one.group !== 'parts' || one.start > firstFood);
     return lengthOf(one) > 1 || misspelt || !(isQuestionWord(key, language) || describesFood);
   });
   const hasPart = found.some(({ group }) => group === 'parts');
-  return found
-    .filter(({ group, name }) => (group === 'complaints' ? hasPart : name !== 'severe'))
-    .map(({ start, end }) => ({ group: 'concerns', name: 'body', start, end, nested: false }));
+  const concerns = found.filter(({ group, name }) => (group === 'complaints' ? hasPart : name !== 'severe'));
+  return [
+    ...concerns.map(({ start, end }) => ({ group: 'concerns', name: 'body', start, end })),
+    ...all.map(({ start, end }) => ({ group: 'hints', name: 'fitsBody', start, end })),
+  ];
 }
 
 function readIn(message, language, own) {
@@ -42,15 +46,16 @@ function readIn(message, language, own) {
   const read = findMentions(message, language, {
     own,
     isOrdinary: (key) => isQuestionWord(key, language),
-    guess: (key, tried) => (known.has(key) ? undefined : typedByMistake(key, tried)),
+    guess: (key, tried) =>
+      known.has(key) ? undefined : (typedByMistake(key, tried) ?? oneLetterOff(lexiconOf(tried), key)),
   });
   const unsure = new Set(read.unknown);
   const words = read.words.map((word, at) => {
     if (!unsure.has(at) || word.misspelt || word.role === 'vague') return { ...word, cues: [] };
     const meant = !known.has(word.key) && questionWordMeant(word.key, language);
     // A food at one end of an unknown compound does not explain the rest of it.
-    const isGuess = !read.mentions.some(({ start, guessed }) => start === at && !guessed);
-    return { ...word, ...(isGuess && { inName: false, role: undefined }), key: meant || word.key, cues: [] };
+    const isGuess = read.mentions.some(({ start, guessed }) => start === at && guessed);
+    return { ...word, ...(isGuess && { inName: false, role: undefined }), ...meant, cues: [] };
   });
 
   const ofPack = cuesIn(words, language);

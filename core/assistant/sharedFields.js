@@ -21,5 +21,9 @@ function sharedParts(holder, tables) {
 export const contextOf = (journal, locale) => ({
   locale,
   ...sharedParts(journal, JOURNAL_PARTS),
-  logs: journal.days.map((day) => ({ date: day.date, ...sharedParts(day, DAY_PARTS) })),
+  logs: journal.days.map((day) => ({
+    date: day.date,
+    ...sharedParts(day, DAY_PARTS),
+    carried: sharedParts({ symptoms: day.carried ?? [] }, ['Symptom']).symptoms,
+  })),
 });

@@ -11,6 +11,7 @@ import { readMessage } from './readMessage.js';
  * @typedef {object} Question
  * @property {boolean} emergency It holds a clear sign of one.
  * @property {boolean} understood Every word is accounted for as part of a harmless question.
+ * @property {boolean} isQuestion
  * @property {(...names: string[]) => boolean} has Whether it has a phrase from one of these lists of the pack.
  * @property {(group: string) => string[]} named The lists of a group that it has phrases from.
  * @property {string[]} present The listed foods asked about.
@@ -32,6 +33,9 @@ const CATEGORY_FOODS = ['fruit', 'vegetables', 'spices', 'sweets'];
 const LONGEST_UNKNOWN_NAME = 2;
 
 const isCued = (word, name) => word.cues.some((cue) => cue.name === name);
+// "A bad idea" asks for none.
+const counts = (cue, _, cues) =>
+  cue.name !== 'ideas' || !cues.some(({ name, start, end }) => name === 'good' && start <= cue.start && cue.end <= end);
 const textOf = (words) => words.map(({ text }) => text).join(' ');
 
 /** The unknown name in "Can I eat durian?": all that is stray, and the plain object of a lone question about eating. */
@@ -39,7 +43,7 @@ function unknownFood({ words, stray, unknown, mentions, language }) {
   const [first, last] = [unknown[0], unknown.at(-1)];
   const isOneName = stray.length === unknown.length && last - first < LONGEST_UNKNOWN_NAME;
   if (!isOneName || first === 0 || mentions.length > 0 || words.some(({ pause }) => pause)) return [];
-  const opens = words[0].cues.some(({ group }) => group === 'asking');
+  const opens = words[0].cues.some(({ group }) => group === 'asking') && !isCued(words[0], 'what');
   const isObject = !isLink(words[first - 1].key, language);
   return opens && isObject && words.some((word) => isCued(word, 'ofFood')) ? stray : [];
 }
@@ -76,7 +80,7 @@ export function understand(message, language, own) {
   const mentions = read.mentions.filter(
     ({ foodId, ownId }) => !ownId && foodById(foodId) && !CATEGORY_FOODS.includes(foodId),
   );
-  const names = new Set(cues.map(({ name }) => name));
+  const names = new Set(cues.filter(counts).map(({ name }) => name));
   const has = (...wanted) => wanted.some((name) => names.has(name));
   const inGroup = (wanted) => cues.filter(({ group }) => group === wanted);
   const isDown = turnedDown(read);
@@ -91,6 +95,10 @@ export function understand(message, language, own) {
   return {
     emergency,
     understood: !emergency && read.stray.length === newName.length && !hasUnreadSigns(words, message),
+    isQuestion:
+      message.includes('?') ||
+      isLink(words[0]?.key, read.language) ||
+      cues.some(({ group }) => group === 'asking' || group === 'intents'),
     has,
     named: (group) => inGroup(group).map(({ name }) => name),
     ...foodsOf(mentions),

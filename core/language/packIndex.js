@@ -1,7 +1,7 @@
 import { phraseForm, phraseIndex } from './matcher.js';
 import { spacedList } from './words.js';
 
-/** @typedef {{group: string, name: string}} Listing Where a pack has a phrase: a group, and a list in it. */
+/** @typedef {{group: string, name: string, size: number}} Listing A phrase's group and list, and its length in words. */
 
 /** "can|may i" is "can i" and "may i". */
 const spelledOut = (phrase) =>
@@ -19,7 +19,7 @@ export function packIndex(pack, language) {
       const letters = phraseForm(phrases.join('|')).replaceAll(' ', '').split('|');
       phrases.forEach((phrase, at) => {
         if (!byLetters.has(letters[at])) byLetters.set(letters[at], [phrase, []]);
-        byLetters.get(letters[at])[1].push({ group, name });
+        byLetters.get(letters[at])[1].push({ group, name, size: phrase.split(' ').length });
       });
     }
   }

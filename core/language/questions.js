@@ -10,13 +10,15 @@
 //   hints, factors
 //              They help to choose the answer, and account for nothing.
 //   concerns   What is said about the person. One of them is enough to keep any food from being called safe.
+//   suffixes   Endings that leave a harmless word harmless, as "ing>e" does for "making".
 //   replies    For checking what a model wrote.
+import { dictionaryForms, grammarOf } from './grammar.js';
 import { misspeltPhrase, phrasesAt, phrasesIn, withNeighboursSwapped } from './matcher.js';
 import { packIndex } from './packIndex.js';
 import de from './packs/de/questions.js';
 import en from './packs/en/questions.js';
 import ro from './packs/ro/questions.js';
-import { splitWords } from './words.js';
+import { spacedList, splitWords } from './words.js';
 
 /**
  * A phrase of the pack in a message. It is `nested` if a longer one holds it, as "my bad days" holds "bad".
@@ -24,24 +26,60 @@ import { splitWords } from './words.js';
  */
 
 const PACKS = { en, ro, de };
-const SHORTEST_SWAPPED = 3;
+const SHORTEST_STEM = 3;
+const SHORTEST_PART = 4;
+const SHORTEST_WITH_GAP = 5;
+
+export const HARMLESS_GROUPS = ['asking', 'harmless', 'intents', 'meals', 'categories', 'diets', 'days'];
 
 const isHint = ({ group }) => group === 'hints' || group === 'factors';
 
 const built = {};
 
 function indexesOf(language) {
-  const { replies, ...questions } = PACKS[language];
+  const { replies, suffixes, ...questions } = PACKS[language];
   return (built[language] ??= { questions: packIndex(questions, language), replies: packIndex({ replies }, language) });
 }
 
 export const isQuestionWord = (key, language) => indexesOf(language).questions.phrases.has(key);
 
-/** The word of the pack that an unknown one misspells: "waht", "brekfast". */
+/** The last part of a compound of two long words, if both are harmless. */
+function lastOfCompound(index, key) {
+  const isHarmless = (part) => index.phrases.get(part)?.meaning.every(({ group }) => HARMLESS_GROUPS.includes(group));
+  const { joints } = grammarOf(index.language);
+  for (let at = SHORTEST_PART; joints.length > 0 && at <= key.length - SHORTEST_PART; at++) {
+    const [head, last] = [key.slice(0, at), key.slice(at)];
+    const firsts = ['', ...joints].flatMap((joint) => (head.endsWith(joint) ? head.slice(0, at - joint.length) : []));
+    if (isHarmless(last) && firsts.some(isHarmless)) return last;
+  }
+  return undefined;
+}
+
+const lacksInner = (shorter, longer) =>
+  longer.length === shorter.length + 1 &&
+  [...shorter].some((_, at) => longer.slice(0, at) + longer.slice(at + 1) === shorter);
+
+/** The phrase of an index that a word is, but for one inner letter too few or too many: "turky", "gurcke". */
+export function oneLetterOff({ language, phrases, byInitial }, key) {
+  const forms = dictionaryForms(key, language).filter((form) => form.length >= SHORTEST_WITH_GAP);
+  const fits = (letters) =>
+    letters.length >= SHORTEST_WITH_GAP && forms.some((form) => lacksInner(form, letters) || lacksInner(letters, form));
+  return key.length >= SHORTEST_WITH_GAP ? phrases.get(byInitial.get(key[0])?.find(fits)) : undefined;
+}
+
+/** The word of the pack that an unknown one stands for: "seeing", "waht", "brekfast", "Wochenendeinkauf". */
 export function questionWordMeant(key, language) {
   const index = indexesOf(language).questions;
-  const swapped = key.length >= SHORTEST_SWAPPED && withNeighboursSwapped(key).find((one) => index.phrases.has(one));
-  return swapped || misspeltPhrase(index, key)?.form.replaceAll(' ', '');
+  const isEveryday = (meaning) => meaning?.some(({ group }) => group === 'harmless');
+  const stems = spacedList(PACKS[language].suffixes)
+    .map((rule) => rule.split('>'))
+    .flatMap(([suffix, ending]) => (key.endsWith(suffix) ? key.slice(0, -suffix.length) + ending : []))
+    .filter((stem) => stem.length >= SHORTEST_STEM && isEveryday(index.phrases.get(stem)?.meaning));
+  const swapped = key.length >= SHORTEST_STEM ? withNeighboursSwapped(key).filter((one) => index.phrases.has(one)) : [];
+  const misspelt = () => (misspeltPhrase(index, key) ?? oneLetterOff(index, key))?.form.replaceAll(' ', '');
+  const derived = stems[0] ?? lastOfCompound(index, key);
+  const meant = derived ?? swapped[0] ?? misspelt();
+  return meant && { key: meant, misspelt: !derived };
 }
 
 /** @returns {Cue[]} */
@@ -49,7 +87,10 @@ export function cuesIn(words, language) {
   const cues = [];
   let reach = 0;
   words.forEach((_, start) => {
-    const matches = phrasesAt(indexesOf(language).questions, words, start).filter(({ joined }) => !joined);
+    // Two words are never read as one here: "s-a" is not "să".
+    const matches = phrasesAt(indexesOf(language).questions, words, start).filter(({ meaning, length }) =>
+      meaning.some(({ size }) => length <= size),
+    );
     const accounting = matches.filter(({ meaning }) => !meaning.every(isHint));
     const [longest] = accounting;
     for (const { meaning, length, inflected } of matches) {

@@ -4,11 +4,11 @@ export default {
   whenToCall:
     'Wenn du oder jemand bei dir schwer atmen, schlucken oder sprechen kann, anschwillt, der Ohnmacht nahe ist oder es schnell schlimmer wird, ruf jetzt die 112 (EU) oder den örtlichen Notruf an.',
   guarded: {
+    otherwise: 'Wenn nichts davon zutrifft:',
     unknown: 'Das Wort „{{word}}“ kenne ich nicht.',
-    askAgain:
-      'Wenn alles in Ordnung ist und du eine Bewertung möchtest, frag nur nach dem Lebensmittel, etwa „{{food}}?“',
-    ideas: 'Wenn nichts davon zutrifft, hier ein paar Ideen:',
-    foods: 'Wenn nichts davon zutrifft, kommt infrage: {{foods}}.',
+    askAgain: 'Für eine Bewertung frag nur nach dem Lebensmittel, etwa „{{food}}?“',
+    ideas: 'Hier sind ein paar Ideen für eine Mahlzeit:',
+    foods: 'Infrage kommt: {{foods}}.',
   },
   rating: {
     safe: '{{name}}: für dich als verträglich eingestuft.',
@@ -70,6 +70,8 @@ export default {
     noSymptoms: 'Am {{date}} hast du kein Symptom eingetragen.',
     symptom: '{{name}}, {{level}} von 5 ({{time}})',
     about: 'etwa {{time}}',
+    allDay: 'den ganzen Tag',
+    earlier: 'begann an einem früheren Tag',
     meals: 'Deine Mahlzeiten:',
     mealsBefore: 'Mahlzeiten in den 24 Stunden vor dem stärksten Symptom:',
     noMeals: 'In den 24 Stunden vor dem stärksten Symptom ist keine Mahlzeit eingetragen.',

@@ -4,10 +4,11 @@ export default {
   whenToCall:
     'If you or someone with you struggles to breathe, swallow or speak, is swelling up, feels faint or is quickly getting worse, call 112 (in the EU) or your local emergency number now.',
   guarded: {
+    otherwise: 'If none of that applies:',
     unknown: 'I do not know the word “{{word}}”.',
-    askAgain: 'If all is well and you want a rating, ask about the food alone, such as “{{food}}?”',
-    ideas: 'If none of that applies, here are some ideas:',
-    foods: 'If none of that applies, you could try {{foods}}.',
+    askAgain: 'For a rating, ask about the food alone, such as “{{food}}?”',
+    ideas: 'Here are some ideas for a meal:',
+    foods: 'You could try {{foods}}.',
   },
   rating: {
     safe: '{{name}}: rated safe for you.',
@@ -64,6 +65,8 @@ export default {
     noSymptoms: 'You logged no symptom on {{date}}.',
     symptom: '{{name}}, {{level}} of 5 ({{time}})',
     about: 'about {{time}}',
+    allDay: 'all day',
+    earlier: 'began on an earlier day',
     meals: 'Your meals:',
     mealsBefore: 'Meals in the 24 hours before the strongest symptom:',
     noMeals: 'No meal is logged in the 24 hours before the strongest symptom.',

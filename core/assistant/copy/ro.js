@@ -4,10 +4,11 @@ export default {
   whenToCall:
     'Dacă tu sau cineva de lângă tine respiră, înghite ori vorbește greu, se umflă, simte că leșină sau se simte tot mai rău, sună acum la 112 (în UE) sau la numărul local de urgență.',
   guarded: {
+    otherwise: 'Dacă nu este cazul:',
     unknown: 'Nu cunosc cuvântul „{{word}}”.',
-    askAgain: 'Dacă totul este în regulă și vrei o evaluare, întreabă doar despre aliment, de exemplu „{{food}}?”',
-    ideas: 'Dacă nu este cazul, iată câteva idei:',
-    foods: 'Dacă nu este cazul, poți încerca: {{foods}}.',
+    askAgain: 'Pentru o evaluare, întreabă doar despre aliment, de exemplu „{{food}}?”',
+    ideas: 'Iată câteva idei de masă:',
+    foods: 'Poți încerca: {{foods}}.',
   },
   rating: {
     safe: '{{name}}: evaluarea pentru tine este „sigur”.',
@@ -71,6 +72,8 @@ export default {
     noSymptoms: 'În ziua de {{date}} nu ai notat niciun simptom.',
     symptom: '{{name}}, {{level}} din 5 ({{time}})',
     about: 'pe la {{time}}',
+    allDay: 'toată ziua',
+    earlier: 'a început într-o zi anterioară',
     meals: 'Mesele tale:',
     mealsBefore: 'Mesele din cele 24 de ore dinaintea celui mai puternic simptom:',
     noMeals: 'Nu este notată nicio masă în cele 24 de ore dinaintea celui mai puternic simptom.',
