@@ -1,7 +1,7 @@
 // What the device adds to a reply. These figures need more than 14 days or name a medicine, so they are never sent.
 import { daysBetween } from '../basics/dates.js';
 import { factorEntry, factorName } from '../factors/index.js';
-import { describeFinding, describeFoodToTest, describeHint } from '../patterns/index.js';
+import { describeFinding, describeFoodToTest, describeHint, describeMethod } from '../patterns/index.js';
 import { dateText } from '../wording/format.js';
 import { dayParagraphs, mealsBefore, timeText } from './aboutDay.js';
 import { findingsAbout } from './findings.js';
@@ -11,10 +11,12 @@ import { listed, textOf } from './wording.js';
 
 const SUBJECT_OF_FACTOR = { stress: 'highStress', sleep: 'shortSleep', cycle: 'period' };
 
-function counted(heading, comparisons, { t, language, range }) {
+function counted(heading, comparisons, { t, language, range, patterns }) {
   const sentences = comparisons.map((one) => describeFinding(one, language).sentence);
   const title = t(`figures.${heading}`, { date: dateText(range.from, language) });
-  return sentences.length > 0 ? [[listed(title, sentences)], [t('figures.noProof')]] : [];
+  return sentences.length > 0
+    ? [[listed(title, sentences)], [describeMethod(patterns, language), t('figures.noProof')]]
+    : [];
 }
 
 function standsOut(_, user) {

@@ -76,7 +76,7 @@ export default {
     grains: 'cereale',
     dairy: 'lactate',
     seasonings: 'condimente verdețuri',
-    sweets: 'ceva_dulce dulciuri desert',
+    sweets: 'ceva_dulce dulciuri bomboane desert',
   },
   diets: {
     vegan: 'vegan* țin|de|în_post',
@@ -122,7 +122,7 @@ export default {
     helpless:
       'ajutor ajutați ajută_mă ce_fac ce_să|mă_fac ce_pot_să_fac am_o_criză|reacție furnic* frică speriat* medic doctor spital injecți* urgent nu_mai_pot|poate',
     strictDiet: 'slăbit slăbesc nu_mai_pot_mânca_nimic frică_să_mănânc',
-    body: `simt simte simțit bolnav simptom* criză puseu reacți* ochi corp sânge febră amorț* palid* vânăt tremur* transpir* ard arde ustur* cianoz* cianotic* confuz* mor moare otrăv* oxigen comă șoc durer* doare mi_e|este_rău
+    body: `simt simte simțit bolnav simptom* criză puseu reacți* ochi corp sânge febră amorț* palid* e|este|sunt|făcut|face|tot|cam_vânăt tremur* transpir* ard arde ustur* cianoz* cianotic* confuz* mor moare otrăv* oxigen comă șoc durer* doare mi_e|este_rău
       îmi|îi|mi_e|este mi|i_se_face fost|făcut_rău`,
     telling:
       'de_când mă el ea ceva_nu|e|este nu_sunt|e|este_bine|ok nu_pot|poate și|dar|iar_acum e|este_normal nu_mai_merge tot_mai din_ce_în_ce ce_am',
