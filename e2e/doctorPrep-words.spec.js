@@ -20,6 +20,7 @@ test('own words are checked before sharing, and the choices hold on another devi
 }) => {
   const journal = fourWeeks();
   journal.meal(20, '19:00', ['rice', ...['G&T', 'Hugo', 'the usual at Joe’s'].map((freeText) => ({ freeText }))]);
+  journal.meal(21, '19:00', [{ freeText: 'Hugo' }], { note: 'Quarrel' });
   journal.symptom(20, 'other', 4, '20:00', { label: 'Umflături ale buzelor' });
   await seed(account, journal.records);
   const page = await openDevice(account, PREVIEW);
@@ -32,12 +33,12 @@ test('own words are checked before sharing, and the choices hold on another devi
   await word(page, /Joe/).click();
   await button(page, 'Looks right').click();
   await expect(summaryIn(page)).toContainText('Hugo');
-  await expect(summaryIn(page)).not.toContainText(/G&T|Joe/);
-  await expect.poll(async () => (await onServer(account, 'WordChoice')).length).toBe(4);
+  await expect(summaryIn(page)).not.toContainText(/G&T|Joe|Quarrel/);
+  await expect.poll(async () => (await onServer(account, 'WordChoice')).length).toBe(5);
 
   const tablet = await openDevice(account, PREVIEW);
   await flip(tablet, 'Alcohol');
-  await expect(button(tablet, /^Your own words/)).toContainText('2 left out');
+  await expect(button(tablet, /^Your own words/)).toContainText('3 left out');
   expect((await downloadCsv(tablet)).text).toContain('"Rice, Hugo"');
 });
 

@@ -14,13 +14,16 @@ const ID_NAMESPACE = 'b1f0a7de-5c34-4e0b-8a6f-2d9c41e7735a';
 export const answeredAt = (question, { appointments }) =>
   question.answer ? appointments.find(({ id }) => id === question.appointmentId) : undefined;
 
+export const isFirstOfTopic = ({ topic }, index, all) =>
+  !topic || all.findIndex((other) => other.topic === topic) === index;
+
 /** The list for the next appointment: whatever is unanswered, which is how questions carry over. */
 export function openQuestions(agenda) {
   const open = agenda.questions
     .filter((question) => question.position != null && (question.topic || question.text))
     .filter((question) => !question.dismissed && !answeredAt(question, agenda))
     .sort(byField('position'));
-  return open.filter(({ topic }, index) => !topic || open.findIndex((other) => other.topic === topic) === index);
+  return open.filter(isFirstOfTopic);
 }
 
 export const questionsAnsweredAt = (appointmentId, { questions }) =>

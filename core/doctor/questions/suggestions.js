@@ -1,7 +1,7 @@
 import { wordsFor } from '../words.js';
 import { CARE_RULES } from './careTopics.js';
 import { frequentPainkillers, frequentRescueDoses, frequentSymptoms } from './frequencyTopics.js';
-import { answeredAt, openQuestions, rowOfTopic } from './list.js';
+import { answeredAt, isFirstOfTopic, openQuestions, rowOfTopic } from './list.js';
 import { patternsThatStandOut, spelledAsLogged } from './patternTopics.js';
 import { REACTION_RULES } from './reactionTopics.js';
 import { subjectOf } from './subjects.js';
@@ -66,7 +66,7 @@ function allows({ privacy }, { topic, text }) {
  */
 export function planQuestions(facts, agenda, locale) {
   const words = wordsFor(locale, facts.factors, facts);
-  const raised = RULES.flatMap((rule) => rule(facts, words));
+  const raised = RULES.flatMap((rule) => rule(facts, words)).filter(isFirstOfTopic);
   const open = openQuestions(agenda);
 
   const chosen = open

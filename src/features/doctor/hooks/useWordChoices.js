@@ -12,7 +12,9 @@ export function useWordChoices({ include, journal }) {
   async function confirm(words) {
     // Read afresh, or a tick that is still being saved would be confirmed as it stood before.
     const latest = wordJudge({ ...include, wordChoices: await store.records('WordChoice') }, journal);
-    const unseen = words.map(({ text, place }) => latest(text, place)).filter(({ unseenFor }) => unseenFor.length > 0);
+    // What was shown as left out with its entry stays out, also if that entry has been unticked since.
+    const asShown = ({ text, place, withEntry }) => ({ ...latest(text, place), ...(withEntry && { leftOut: true }) });
+    const unseen = words.map(asShown).filter(({ unseenFor }) => unseenFor.length > 0);
     return unseen.length === 0 || save(changesToConfirm(unseen, include));
   }
 
