@@ -29,11 +29,14 @@ export function sharedPatterns(whole, range, privacy) {
         counted: counted?.symptom ? { symptom: discreet(counted.symptom) } : counted,
       }));
   const isUnproven = (comparison) => comparison.verdict === 'couldBeChance' && isClearlyMore(comparison);
+  const shown = shared(findings);
+  const hidesFinding = shown.length < findings.length;
   return {
     reactionLevel,
-    findings: shared(findings),
-    hidesFinding: shared(findings).length < findings.length,
-    load: shared(comparisons).find(({ key }) => key === 'load') ?? null,
+    findings: shown,
+    hidesFinding,
+    // Beside a hidden finding, the load's counts may be that finding's under another name.
+    load: (hidesFinding ? shown : shared(comparisons)).find(({ key }) => key === 'load') ?? null,
     tolerated: shared(tolerated),
     byChance: [
       ...suspects.filter(

@@ -170,3 +170,14 @@ test('hundreds of typed meals are checked as one screen of their words', () => {
     ['Zwirbelix', 100],
   );
 });
+
+test('a hidden finding leaves no claim that nothing stands out, and no counts of its own as the load', () => {
+  const p = patient();
+  for (const day of offsets(28)) {
+    p.meal(day, '13:00', day % 4 ? ['rice'] : ['rice', 'beer']);
+    if (day % 4) p.log(day, { noSymptoms: true });
+    else p.symptom(day, 'headache', 4);
+  }
+  assert.match(sharing(p, {}).html, /7 of 7 meals with beer/);
+  assert.doesNotMatch(sharing(p, NO_ALCOHOL).html, /beer|stands out|7 of 7 meals/i);
+});

@@ -100,7 +100,7 @@ export default {
     date: 'Datum der Messung',
     name: 'Untersuchung',
     value: 'Wert',
-    valueHint: 'Wie im Bericht, etwa 11,4, <3 oder negativ.',
+    valueHint: 'Wie im Bericht, etwa „11,4“, „<3“ oder „negativ“.',
     unit: 'Einheit',
     range: 'Referenzbereich des Labors',
     rangeIs: 'Referenz {{range}}',
@@ -123,7 +123,7 @@ export default {
   },
   words: {
     title: 'Deine eigenen Worte',
-    subtitle: 'Hake an, was weggelassen werden soll. Deine Auswahl wird für die ausgeschalteten Schalter gespeichert.',
+    subtitle: 'Hake an, was weggelassen werden soll. Die App merkt sich deine Auswahl.',
     tally: '{{leftOut}} weggelassen · {{shared}} wie getippt geteilt',
     tallyUntranslated: '{{leftOut}} weggelassen · {{shared}} unübersetzt geteilt',
     checkFirst: 'Erst deine Worte prüfen',
@@ -183,7 +183,7 @@ export default {
     cycle: 'Zyklus',
     alcohol: 'Alkohol',
     notes: 'Notizen',
-    dietitian: 'Seite für die Ernährungsberatung',
+    dietitian: 'Ernährungsseite',
     dayByDay: 'Tag für Tag',
   },
   preview: {

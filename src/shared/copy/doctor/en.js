@@ -122,7 +122,7 @@ export default {
   },
   words: {
     title: 'Your own words',
-    subtitle: 'Tick what should be left out. Your choices are remembered for the switches that are off.',
+    subtitle: 'Tick what should be left out. Your choices are remembered.',
     tally: '{{leftOut}} left out · {{shared}} shared as typed',
     tallyUntranslated: '{{leftOut}} left out · {{shared}} shared untranslated',
     checkFirst: 'Check your words first',

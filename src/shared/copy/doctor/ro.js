@@ -104,7 +104,7 @@ export default {
     date: 'Data recoltării',
     name: 'Analiza',
     value: 'Valoare',
-    valueHint: 'Ca în buletin, de exemplu 11,4, <3 sau negativ.',
+    valueHint: 'Ca în buletin, de exemplu „11,4”, „<3” sau „negativ”.',
     unit: 'Unitate',
     range: 'Intervalul laboratorului',
     rangeIs: 'interval {{range}}',
@@ -127,7 +127,7 @@ export default {
   },
   words: {
     title: 'Cuvintele tale',
-    subtitle: 'Bifează ce vrei să omiți. Alegerile se păstrează pentru opțiunile care sunt oprite.',
+    subtitle: 'Bifează ce vrei să omiți. Alegerile se păstrează.',
     tally: 'Omise: {{leftOut}} · Incluse cum le-ai scris: {{shared}}',
     tallyUntranslated: 'Omise: {{leftOut}} · Incluse netraduse: {{shared}}',
     checkFirst: 'Verifică întâi cuvintele tale',
