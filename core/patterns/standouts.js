@@ -10,7 +10,7 @@ import { setAside, weigh } from './weighing.js';
  * @typedef {import('./shortlist.js').Lead & {score: number}} Candidate
  */
 
-/** Set so that luck alone names something in about 3 simulated journals of 100. */
+/** Set so that luck alone names something in 3 or 4 simulated journals of 100. */
 const STANDS_OUT = -0.8;
 /** A rival is named too unless the journal favours the leader by more than this. */
 const CANNOT_TELL = Math.log(10);

@@ -11,7 +11,7 @@ import { TooFewDays } from './TooFewDays';
 
 const HAVE_THEIR_OWN_PLACE = ['load', ...Object.values(MEASURE_COMPARISONS)];
 
-function FullReport({ patterns, stats, words, range, period, hasEarlierDays }) {
+function FullReport({ patterns, stats, words, range, period, isLongView, hasEarlierDays }) {
   const { t } = useTranslation('insights');
   const unproven = words.comparisons.filter(({ verdict }) => verdict !== 'standsOut');
   const cards = [...words.findings, ...unproven.filter(({ key }) => key === 'load')];
@@ -23,7 +23,8 @@ function FullReport({ patterns, stats, words, range, period, hasEarlierDays }) {
         <FindingCard key={finding.key} finding={finding} range={range} />
       ))}
       {!period && <ToleratedFoods foods={patterns.tolerated} range={range} />}
-      {!period && patterns.nextToTest && <NextToTest food={patterns.nextToTest} />}
+      {/* A short view could suggest the very food that was dropped because it stood out. */}
+      {isLongView && patterns.nextToTest && <NextToTest food={patterns.nextToTest} />}
       <Section title={t('overTime')}>
         <MeasureCard measure="symptoms" days={stats.days} summary={t('worstEachDay')} />
         {Object.entries(MEASURE_COMPARISONS).map(([measure, key]) => (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { openingRange } from '#core/patterns/index.js';
 import { REPORT_KINDS, periodAfter, periodBefore, periodOf } from '#core/reports/index.js';
 import { useSpan } from './useSpan';
 
@@ -18,7 +19,8 @@ export function useShownPeriod() {
     if (!isReport) onSpan(choice);
   }
 
-  if (!kind) return { choices, period: null, range, hasEarlierDays: earliest < range?.from };
+  const isLongView = range?.from <= openingRange(firstDate, today).from;
+  if (!kind) return { choices, period: null, range, isLongView, hasEarlierDays: earliest < range?.from };
 
   // The latest finished period is the one with a whole report, if the journal reaches back to it.
   const current = periodOf(kind, today);
