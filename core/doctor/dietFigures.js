@@ -9,7 +9,8 @@ import { isInRange, rangeLength } from './range.js';
  * A day on which a meal with any food was logged.
  * @typedef {object} MealDay
  * @property {string} date
- * @property {{items: object[], avoided: string[]}[]} meals Each with the ids of its avoid-rated foods.
+ * @property {{items: object[], avoided: string[], hasAvoided: boolean}[]} meals Their shared items and avoid-rated
+ *   foods. One that was left out is not named, but still counts in `hasAvoided`.
  * @property {Set<string>} named The foods as they were logged: ids, or the `itemKey` of words that name no listed food.
  * @property {Set<string>} held Those with their ingredients and broader kinds, so a pizza holds tomato and cheese.
  *   What was left out of the document counts here too, or a food would seem to be missing from the diet.
@@ -29,29 +30,37 @@ export const isAvoidRated = (reading) => rateReading(reading).rating === 'avoid'
 
 /** @returns {MealDay[]} */
 function mealDaysOf({ journal, unfiltered, read, privacy }) {
-  const eatenOn = new Map(unfiltered.days.map(({ date, meals }) => [date, meals.flatMap(({ items }) => items)]));
+  const sharedItems = new Map(journal.days.flatMap(({ meals }) => meals.map(({ id, items }) => [id, items])));
   const known = new Map();
   function foodsOf(item) {
     const reading = read(item);
     if (!known.has(reading)) {
       const ids = reading.foodIds.filter((foodId) => foodById(foodId) && privacy.allowsFood({ foodId }));
+      const isAvoided = isAvoidRated(reading);
       known.set(reading, {
+        isAvoided,
         named: reading.foodIds.some(foodById) ? ids : [itemKey(item)],
         held: contentsOf(reading).flatMap((id) => [id, ...groupsOf(id)]),
-        avoided: isAvoidRated(reading) ? ids.filter((id) => foodById(id).listRating === 'avoid') : [],
+        avoided: isAvoided ? ids.filter((id) => foodById(id).listRating === 'avoid') : [],
       });
     }
     return known.get(reading);
   }
   const among = (items, kind) => new Set(items.flatMap((item) => foodsOf(item)[kind]));
 
-  return journal.days.flatMap((day) => {
-    const meals = day.meals
-      .filter(({ items }) => items.length > 0)
-      .map(({ items }) => ({ items, avoided: [...among(items, 'avoided')] }));
-    const items = meals.flatMap((meal) => meal.items);
-    if (items.length === 0) return [];
-    return { date: day.date, meals, named: among(items, 'named'), held: among(eatenOn.get(day.date), 'held') };
+  return unfiltered.days.flatMap((day) => {
+    const eaten = day.meals.filter(({ items }) => items.length > 0);
+    if (eaten.length === 0) return [];
+    const meals = eaten.map((meal) => {
+      const items = sharedItems.get(meal.id) ?? [];
+      return {
+        items,
+        avoided: [...among(items, 'avoided')],
+        hasAvoided: meal.items.some((item) => foodsOf(item).isAvoided),
+      };
+    });
+    const [shared, all] = [meals, eaten].map((some) => some.flatMap(({ items }) => items));
+    return { date: day.date, meals, named: among(shared, 'named'), held: among(all, 'held') };
   });
 }
 
@@ -110,7 +119,7 @@ function avoidRatedByPhase(days, journal) {
       from: own[0].date,
       to: own.at(-1).date,
       meals: meals.length,
-      withAvoided: meals.filter(({ avoided }) => avoided.length > 0).length,
+      withAvoided: meals.filter(({ hasAvoided }) => hasAvoided).length,
       foods: frequencies(meals.flatMap(({ avoided }) => avoided)),
     };
   });

@@ -20,10 +20,11 @@ test('a food that still comes in a dish was not dropped', () => {
   assert.doesNotMatch(section('Dropped', thenEating('pizza')), /Tomato/);
 });
 
-test('a meal that is left out does not make its food group absent', () => {
+test('what is left out is not named, but makes no group absent and no meal free of avoid-rated foods', () => {
   const write = (j) => j.meal(0, '19:00', ['rice', { freeText: 'cod and a glass of red wine' }]);
   const options = { include: { alcohol: false }, dietitian: true };
   includes(section('Food groups', write, options), 'fish and seafood (1)');
+  includes(section('Avoid-rated foods', write, options), '1 of 1');
   assert.doesNotMatch(htmlOf(write, options), /wine/i);
 });
 
