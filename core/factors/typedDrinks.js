@@ -1,9 +1,19 @@
 import { foodById, readFoods } from '../foods/index.js';
+import { grammarOf } from '../language/grammar.js';
+import { splitWords } from '../language/words.js';
+import { LANGUAGES } from '../schema/choices.js';
 import { DRINKS_OF_FACTOR } from './drinks.js';
 
 const MOST_REMEMBERED = 20_000;
-const BETWEEN_COURSES = /[,;+]|\s(?:and|und|[șşs]i|&)\s/i;
 const remembered = new Map();
+
+function coursesIn(text) {
+  const joints = splitWords(text).filter(
+    ({ key, from }) =>
+      (key === '+' || text[from - 1] === ' ') && LANGUAGES.some((language) => grammarOf(language).and.has(key)),
+  );
+  return [...joints, {}].flatMap(({ from }, at) => text.slice(joints[at - 1]?.to, from).split(/[,;]/));
+}
 
 /** "Oat latte" is a coffee and "decaf latte" is not. Wine in one phrase with a food, as in "beef in red wine", was cooked. */
 function readDrinks(text) {
@@ -18,5 +28,5 @@ function readDrinks(text) {
 /** @type {import('./drinks.js').DrinkReader} */
 export function drinksIn(text) {
   if (remembered.size > MOST_REMEMBERED) remembered.clear();
-  return remembered.get(text) ?? remembered.set(text, text.split(BETWEEN_COURSES).flatMap(readDrinks)).get(text);
+  return remembered.get(text) ?? remembered.set(text, coursesIn(text).flatMap(readDrinks)).get(text);
 }

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { phraseForm, withNeighboursSwapped } from '../language/matcher.js';
+import { phraseForm, phraseNamed, withNeighboursSwapped } from '../language/matcher.js';
 import { LANGUAGES, languageOf } from '../schema/choices.js';
 import { MAX_NAME_LENGTH } from '../schema/limits.js';
 import { FOOD_LANGUAGES } from './allNames.js';
@@ -33,12 +33,12 @@ function namesIn(language) {
   return nameLists[language];
 }
 
-function namesHolding(pieces, language) {
+function namesHolding({ pieces, mayStandAt }, language) {
   const { text, byOffset } = namesIn(language);
   const names = new Set();
   for (const piece of pieces) {
     for (let at = text.indexOf(piece); at >= 0; at = text.indexOf(piece, at + 1))
-      names.add(byOffset.get(text.lastIndexOf('|', at)));
+      if (!mayStandAt || mayStandAt(text, at)) names.add(byOffset.get(text.lastIndexOf('|', at)));
   }
   return names;
 }
@@ -71,6 +71,12 @@ function typoTest(typed) {
     (halfFits(rest) && [-1, 0, 1].some((extra) => distance(typed, rest.slice(0, typed.length + extra)) <= 1));
   return {
     pieces: [` ${head}`, tail, ` ${swaps[middle - 1]}`],
+    // A short half is in hundreds of names. A head must be followed by some of the tail, and a tail stand a head into its word.
+    mayStandAt(names, at) {
+      if (names[at] !== ' ') return names.slice(Math.max(at - middle - 2, 0), at - middle + 1).includes(' ');
+      const next = names.slice(at + middle + 1, at + middle + 3);
+      return next.includes(tail[0]) || next.includes(tail[1]) || tail[0] === ' ';
+    },
     kindOf(text) {
       for (let at = 0; at >= 0 && text.length - at >= typed.length; at = text.indexOf(' ', at + 1)) {
         if (startsAlike(text.slice(at + 1))) return 'typo';
@@ -90,11 +96,11 @@ function matchesFor(query, locale, own) {
     if (!(matches.get(food)?.order <= order)) matches.set(food, { food, rank, order });
     bestRank = Math.min(bestRank, rank);
   }
-  function look({ pieces, kindOf }, languages) {
+  function look(test, languages) {
     for (const each of languages) {
-      namesHolding(pieces, each).forEach(({ text, food, listed }) => {
+      namesHolding(test, each).forEach(({ text, food, listed }) => {
         if (!listed && (each !== language || languages.length === 1)) return;
-        const rank = (listed ? (each === language ? OWN_RANKS : FOREIGN_RANKS) : BRAND_RANKS)[kindOf(text)];
+        const rank = (listed ? (each === language ? OWN_RANKS : FOREIGN_RANKS) : BRAND_RANKS)[test.kindOf(text)];
         if (rank !== undefined) offer(food, rank, text.length + (listed === 'shown' ? 0 : 500));
       });
     }
@@ -138,9 +144,8 @@ export const searchFoods = (query, options) => foodMatches(query, options).map((
 
 /** The food that has exactly this name or alias: in the user's language, or else in the others if they agree. */
 export function exactFood(text, locale) {
-  const letters = phraseForm(text).replaceAll(' ', '');
   const idsIn = (language) => {
-    const term = lexiconOf(language).phrases.get(letters)?.meaning;
+    const term = phraseNamed(lexiconOf(language), text)?.meaning;
     return term?.listed ? term.foodIds : [];
   };
   const own = idsIn(languageOf(locale));

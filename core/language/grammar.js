@@ -20,6 +20,7 @@ import { spacedList, wordSet } from './words.js';
  * @property {string[]} shortWords Words of two letters that can be inflected or end a compound.
  * @property {string[]} joints Letters between the parts of a compound, in a language that forms them.
  * @property {boolean} [agrees] Every word of a name can be inflected, and not only its last.
+ * @property {boolean} [nounsHaveCapitals] A capital is then no sign of a brand.
  * @property {boolean} [headFirst] It says "juice apple" where English says "apple juice".
  */
 
@@ -69,7 +70,8 @@ export function dictionaryForms(key, language) {
     );
   for (const rule of endingsByLastLetter.get(last)) {
     const stem = key.length - rule[0].length;
-    if (stem < SHORTEST_STEM || !key.endsWith(rule[0])) continue;
+    // An abbreviation is no singular: "Co" is not cos.
+    if (stem < SHORTEST_STEM || key.length === SHORTEST_STEM || !key.endsWith(rule[0])) continue;
     const form = key.slice(0, stem) + rule[1];
     if (form.length > SHORTEST_STEM || shortWords.includes(form)) forms.push(form);
   }

@@ -63,6 +63,9 @@ export function phraseIndex(entries, language) {
   return index;
 }
 
+/** The phrase that is the whole of a text. @returns {Phrase | undefined} */
+export const phraseNamed = ({ phrases }, text) => phrases.get(phraseForm(text).replace(/[ |*]/g, ''));
+
 // The full stop of "Dr. Pepper" ends nothing.
 const goesOn = (words, at) => !words[at].pause || (words[at].pause === '.' && /^[A-Z][a-z]$/.test(words[at - 1].text));
 
@@ -121,11 +124,13 @@ const undoubled = (letters) => letters.replace(/(.)\1+/g, '$1');
  */
 export function misspeltPhrase({ phrases, byInitial }, key) {
   if (key.length < SHORTEST_MISSPELT) return undefined;
+  const [shortest, longest, third, end] = [key.length - 2, key.length + 2, key[2], key.slice(-2)];
   const near = (byInitial.get(key[0]) ?? []).filter(
     (letters) =>
-      Math.abs(letters.length - key.length) <= 2 &&
+      letters.length >= shortest &&
+      letters.length <= longest &&
       // So few errors leave the start or the end intact, which rules out most phrases without measuring them.
-      (letters[2] === key[2] || letters.at(-1) === key.at(-1)) &&
+      (letters[2] === third || letters.endsWith(end)) &&
       distance(key, letters) <= 2,
   );
   if (near.length === 0) return undefined;

@@ -12,7 +12,7 @@
 //   concerns   What is said about the person. One of them is enough to keep any food from being called safe.
 //   suffixes   Endings that leave a harmless word harmless, as "ing>e" does for "making".
 //   replies    For checking what a model wrote.
-import { dictionaryForms, grammarOf } from './grammar.js';
+import { dictionaryForms } from './grammar.js';
 import { misspeltPhrase, phrasesAt, phrasesIn, withNeighboursSwapped } from './matcher.js';
 import { packIndex } from './packIndex.js';
 import de from './packs/de/questions.js';
@@ -27,7 +27,6 @@ import { spacedList, splitWords } from './words.js';
 
 const PACKS = { en, ro, de };
 const SHORTEST_STEM = 3;
-const SHORTEST_PART = 4;
 const SHORTEST_WITH_GAP = 5;
 
 export const HARMLESS_GROUPS = ['asking', 'harmless', 'intents', 'meals', 'categories', 'diets', 'days'];
@@ -43,18 +42,6 @@ function indexesOf(language) {
 
 export const isQuestionWord = (key, language) => indexesOf(language).questions.phrases.has(key);
 
-/** The last part of a compound of two long words, if both are harmless. */
-function lastOfCompound(index, key) {
-  const isHarmless = (part) => index.phrases.get(part)?.meaning.every(({ group }) => HARMLESS_GROUPS.includes(group));
-  const { joints } = grammarOf(index.language);
-  for (let at = SHORTEST_PART; joints.length > 0 && at <= key.length - SHORTEST_PART; at++) {
-    const [head, last] = [key.slice(0, at), key.slice(at)];
-    const firsts = ['', ...joints].flatMap((joint) => (head.endsWith(joint) ? head.slice(0, at - joint.length) : []));
-    if (isHarmless(last) && firsts.some(isHarmless)) return last;
-  }
-  return undefined;
-}
-
 const lacksInner = (shorter, longer) =>
   longer.length === shorter.length + 1 &&
   [...shorter].some((_, at) => longer.slice(0, at) + longer.slice(at + 1) === shorter);
@@ -67,17 +54,16 @@ export function oneLetterOff({ language, phrases, byInitial }, key) {
   return key.length >= SHORTEST_WITH_GAP ? phrases.get(byInitial.get(key[0])?.find(fits)) : undefined;
 }
 
-/** The word of the pack that an unknown one stands for: "seeing", "waht", "brekfast", "Wochenendeinkauf". */
+/** The word of the pack that an unknown one stands for: "seeing", "waht", "brekfast". */
 export function questionWordMeant(key, language) {
   const index = indexesOf(language).questions;
   const isEveryday = (meaning) => meaning?.some(({ group }) => group === 'harmless');
-  const stems = spacedList(PACKS[language].suffixes)
+  const [derived] = spacedList(PACKS[language].suffixes)
     .map((rule) => rule.split('>'))
     .flatMap(([suffix, ending]) => (key.endsWith(suffix) ? key.slice(0, -suffix.length) + ending : []))
     .filter((stem) => stem.length >= SHORTEST_STEM && isEveryday(index.phrases.get(stem)?.meaning));
   const swapped = key.length >= SHORTEST_STEM ? withNeighboursSwapped(key).filter((one) => index.phrases.has(one)) : [];
   const misspelt = () => (misspeltPhrase(index, key) ?? oneLetterOff(index, key))?.form.replaceAll(' ', '');
-  const derived = stems[0] ?? lastOfCompound(index, key);
   const meant = derived ?? swapped[0] ?? misspelt();
   return meant && { key: meant, misspelt: !derived };
 }

@@ -1,6 +1,6 @@
 import { phraseIndex, phrasesIn } from '../../language/matcher.js';
 import { spacedList, splitWords } from '../../language/words.js';
-import { LANGUAGES } from '../../schema/choices.js';
+import { FOOD_LANGUAGES } from '../allNames.js';
 import { MEAL_PACKS } from './lexicon.js';
 import { readFoods } from './readFoods.js';
 
@@ -8,9 +8,9 @@ const MAJOR_ALLERGENS = ['milk', 'egg', 'wheat', 'nuts', 'peanut', 'soya', 'fish
 
 let otherWords;
 
-/** How people name an allergy without naming a food of the list: "dairy", "coeliac". */
+/** How people and menus name an allergen without naming a food of the list: "dairy", "molluscs". */
 function impliedBy(text) {
-  otherWords ??= LANGUAGES.map((language) =>
+  otherWords ??= FOOD_LANGUAGES.map((language) =>
     phraseIndex(
       Object.entries(MEAL_PACKS[language].allergies).flatMap(([id, list]) =>
         spacedList(list).map((word) => [word, id]),

@@ -16,21 +16,23 @@ import { FOODS } from '../catalogue.js';
  * @property {string[]} [foodIds]
  * @property {'shown' | 'alias'} [listed] It is a name from the list, and no brand or looser name from a pack.
  * @property {Role} [role]
+ * @property {boolean} [isFlavour] It says that the food beside it is only a taste.
  * @property {boolean} [personal] The user gave it its meaning.
  * @property {string} [ownId] It is the name of one of the user's own foods.
  *
  * `plain` words add nothing to a food, while `vague` ones may add anything, so they keep a text from being safe.
  * @typedef {'number' | 'unit' | 'plain' | 'vague' | 'idiom' | 'smoked' | 'dried' | 'pickled' | 'canned' | 'treated'
- *   | 'leftover' | 'vegan' | 'meatless' | 'glutenFree' | 'free' | 'instead'} Role
+ *   | 'leftover' | 'vegan' | 'meatless' | 'glutenFree' | 'alcoholFree' | 'free' | 'instead'} Role
  */
 
 export const MEAL_PACKS = { en, ro, de, it, fr, es };
 
-function entriesOf({ names, roles }) {
+function entriesOf({ names, roles, flavour }) {
   const entries = [];
   const add = (phrases, term) => phrases.forEach((phrase) => entries.push([phrase, term]));
   for (const [ids, list] of Object.entries(names)) add(commaList(list), { foodIds: ids.split(' ') });
   for (const [role, list] of Object.entries(roles)) add(spacedList(list), { role });
+  add(spacedList(flavour), { role: 'vague', isFlavour: true });
   return entries;
 }
 

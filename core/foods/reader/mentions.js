@@ -17,7 +17,8 @@ import { termsAt } from './terms.js';
  * @property {string} [ownId] The user's own food that it is an ingredient of.
  *
  * A word also has its `role`, if it has one, and `inName` if it is part of a food's name.
- * @typedef {import('../../language/words.js').Word & {role?: string, inName?: boolean, ownId?: string}} ReadWord
+ * @typedef {import('../../language/words.js').Word & {role?: string, inName?: boolean, isFlavour?: boolean,
+ *   isCompound?: boolean, ownId?: string}} ReadWord
  */
 
 const SAYS_LITTLE = ['number', 'unit', 'plain', 'vague'];
@@ -39,13 +40,14 @@ function scan(words, reading) {
     const guessed = unsure || words.slice(start, end).some((word) => word.misspelt);
     const role = roleOf(terms);
     const inName = terms.some((term) => term.foodIds);
+    const isFlavour = terms.at(-1)?.isFlavour;
     for (const { foodIds = [], listed, ownId, personal } of terms) {
       const exact = Boolean(listed) && terms.length === 1 && !guessed;
       for (const foodId of foodIds)
         found.push({ foodId, start, end, guessed, exact, excluded: false, lacks: [], ownId, personal });
     }
     for (let at = start; at < end; at++) {
-      Object.assign(words[at], { role, inName, ownId: terms[0]?.ownId });
+      Object.assign(words[at], { role, inName, isFlavour, isCompound: terms.length > 1, ownId: terms[0]?.ownId });
       if (guessed || (role === 'vague' && !reading.isOrdinary?.(words[at].key))) unknown.add(at);
     }
     start = end;
@@ -72,7 +74,8 @@ export function findMentions(text, language, options = {}) {
   const reading = { ...options, language, accented: words.some(hasAccent) };
   const asWritten = scan(words, reading);
   // With its spelling put right, a word may complete a longer name: "peanut buttter".
-  const { found, unknown } = words.length > 1 && words.some((word) => word.misspelt) ? scan(words, reading) : asWritten;
+  const { found, unknown } =
+    words.length > 1 && words.some((word) => word.misspelt) ? scan(words, { ...reading, guess: undefined }) : asWritten;
   const context = { ...reading, words, unknown };
   markExcluded(found, context);
   const mentions = applyQualifiers(settlePairs(found, context), context).sort((a, b) => a.start - b.start);

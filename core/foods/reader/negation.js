@@ -37,8 +37,10 @@ export function markExcluded(mentions, context) {
     const next = words[mention.end];
     mention.excluded = words[mention.start].role === 'free' || (next?.role === 'free' && !next.inName && !next.pause);
   }
-  words.forEach(({ key, inName }, at) => {
-    if (inName || words[at + 1]?.pause || !(grammarOf(language).without.has(key) || takesAway?.(words, at))) return;
+  words.forEach(({ key, inName, role }, at) => {
+    // In "non-fat milk" the word is part of an adjective, and takes no milk away.
+    const isWithout = !role && grammarOf(language).without.has(key);
+    if (inName || words[at + 1]?.pause || !(isWithout || takesAway?.(words, at))) return;
     for (const mention of listFrom(at + 1, byStart, context)) mention.excluded = true;
   });
   // One of the user's dishes stands in the text as its ingredients.

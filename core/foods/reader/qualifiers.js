@@ -1,5 +1,5 @@
 // Words beside a food that make it another food: smoked lamb, vegan cheese, eggs scrambled.
-import { grammarOf } from '../../language/grammar.js';
+import { grammarOf, isLink } from '../../language/grammar.js';
 import { phrasesAt } from '../../language/matcher.js';
 import { foodById } from '../catalogue.js';
 import { isKindOf, partsWithin } from '../relations.js';
@@ -14,12 +14,17 @@ const CLASSES = {
 };
 // Without one thing, these are another food of the list.
 const FREE_OF = {
-  alcohol: { beer: 'alcohol-free-beer' },
   lactose: { milk: 'lactose-free-milk' },
   gluten: { bread: 'gluten-free-bread', 'bread-roll': 'gluten-free-bread', pasta: 'gluten-free-pasta' },
 };
-const LEFT_OUT = { vegan: ['meat', 'fish', 'dairy'], meatless: ['meat', 'fish'] };
-const IMITATIONS = { cheese: 'vegan-cheese', yoghurt: 'plant-yoghurt', milk: 'plant-milk', meat: 'meat-substitute' };
+const LEFT_OUT = { vegan: ['meat', 'fish', 'dairy'], meatless: ['meat', 'fish'], alcoholFree: ['alcohol'] };
+const IMITATIONS = {
+  cheese: 'vegan-cheese',
+  yoghurt: 'plant-yoghurt',
+  milk: 'plant-milk',
+  meat: 'meat-substitute',
+  beer: 'alcohol-free-beer',
+};
 
 /** The indexes of the words that describe a mention: its own if it is a compound, those before it, and one after. */
 function describing({ start, end }, words) {
@@ -46,9 +51,9 @@ function withAdjectiveAfter(mention, { words, language, unknown }) {
 }
 
 function imitation(mention, categories, { unknown }) {
-  const isAnimal = (id) => categories.includes(foodById(id).category);
-  if (!isAnimal(mention.foodId)) {
-    const lacks = partsWithin(mention.foodId).filter(isAnimal);
+  const isReplaced = (id) => categories.includes(foodById(id).category);
+  if (!isReplaced(mention.foodId)) {
+    const lacks = partsWithin(mention.foodId).filter(isReplaced);
     if (lacks.length > 0) unknown.add(mention.start);
     return [{ ...mention, lacks: [...mention.lacks, ...lacks] }];
   }
@@ -64,9 +69,25 @@ function isOfSoya({ start, end }, [before, after], { words, language }) {
   return !headFirst && before?.foodId === 'soya' && before.end >= start && !words[before.end]?.pause;
 }
 
+const isMeat = ({ foodId }) => foodById(foodId).category === 'meat';
+
+/** The key of LEFT_OUT that the words beside a mention amount to. */
+function dietOf(mention, beside, neighbours, context) {
+  const { words, language } = context;
+  if (isOfSoya(mention, neighbours, context)) return 'vegan';
+  const isApart = ({ start }) =>
+    words
+      .slice(Math.min(start, mention.start) + 1, Math.max(start, mention.start) + 1)
+      .some(({ key, pause }) => pause === ',' || isLink(key, language));
+  if (neighbours.some((other) => other?.excluded && other.foodId === 'alcohol' && !isApart(other)))
+    return 'alcoholFree';
+  return beside.map((at) => words[at].role).find((role) => role in LEFT_OUT);
+}
+
 /** The mentions as the words beside them change them. "Smoked" beside lamb adds a mention of smoked meat. */
 export function applyQualifiers(mentions, context) {
   const { words } = context;
+  let dietBefore;
   return mentions.flatMap((found, position) => {
     if (found.excluded || found.personal) return found;
     const neighbours = [mentions[position - 1], mentions[position + 1]];
@@ -75,9 +96,10 @@ export function applyQualifiers(mentions, context) {
     const mention = withAdjectiveAfter(found, context);
     const beside = describing(mention, words);
     if (beside.some((at) => words[at].role === 'glutenFree')) mention.lacks.push('gluten');
-    const diet = isOfSoya(mention, neighbours, context)
-      ? 'vegan'
-      : beside.map((at) => words[at].role).find((role) => role in LEFT_OUT);
+    // "Vegan chicken sausage" is one food, so the word reaches both names.
+    const goesOn = dietBefore?.end === mention.start && !words[mention.start].pause && isMeat(neighbours[0]);
+    const diet = dietOf(mention, beside, neighbours, context) ?? (goesOn ? dietBefore.diet : undefined);
+    dietBefore = { diet, end: mention.end };
     if (diet) return imitation(mention, LEFT_OUT[diet], context);
 
     const { category, listRating } = foodById(mention.foodId);

@@ -1,11 +1,12 @@
 import { grammarOf } from '../../language/grammar.js';
-import { phraseForm, phraseIndex } from '../../language/matcher.js';
+import { phraseIndex, phraseNamed } from '../../language/matcher.js';
 import { foldWords } from '../../language/words.js';
 import { FOOD_LANGUAGES } from '../allNames.js';
 import { foodById } from '../catalogue.js';
 import { amountsIn } from './amounts.js';
 import { isTreatment, lexiconOf } from './lexicon.js';
 import { findMentions, foodsOf } from './mentions.js';
+import { withoutNamesakes } from './namesakes.js';
 import { typedByMistake, typedLanguage } from './terms.js';
 
 /**
@@ -43,8 +44,6 @@ function unfinishedName(key, language) {
     .filter(({ meaning }) => meaning.listed);
   return new Set(names.map(({ meaning }) => meaning.foodIds[0])).size === 1 ? names[0] : undefined;
 }
-
-const lettersOf = (text) => phraseForm(text.replace(/[|*]/g, ' ')).replaceAll(' ', '');
 
 const foodLanguageOf = (locale) => FOOD_LANGUAGES.find((code) => String(locale).toLowerCase().startsWith(code)) ?? 'en';
 
@@ -123,10 +122,10 @@ function hasOnlyNames({ words, mentions, language, unfinished }, amounts) {
 }
 
 function read(text, locale, own) {
-  const corrected = own?.phrases.get(lettersOf(text));
+  const corrected = own && phraseNamed(own, text);
   if (corrected) return readingOf(text, corrected.meaning);
 
-  const found = mentionsIn(text, foodLanguageOf(locale), own);
+  const found = withoutNamesakes(mentionsIn(text, foodLanguageOf(locale), own));
   const { words, mentions, unknown, language } = found;
   const spanOf = ({ start, end }) => {
     const [from, to] = [words[start].from, words[end - 1].to];

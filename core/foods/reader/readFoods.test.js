@@ -11,6 +11,7 @@ import { MEAL_PACKS } from './lexicon.js';
 const CASES = {
   'preparation, brands and amounts': `
     en | smoked bacon | bacon | avoid
+    en | non-fat yogurt | yoghurt | moderate
     en | frozen spinach | spinach | avoid
     en | Heinz Ketchup | ketchup | avoid
     en | 200g boiled rice | rice | safe
@@ -53,7 +54,22 @@ const CASES = {
     de | Milka Alpenmilch | chocolate | avoid
     de | laktosefreier Quark | curd-cheese | safe
     ro | mere roșii | apple | safe
-    ro | cartofi mici | potato | safe`,
+    ro | cartofi mici | potato | safe
+    en | Acme Brewing Co., non-alcoholic IPA | alcohol-free-beer | avoid
+    en | alcohol free gin, red wine | red-wine | avoid
+    de | alkoholfreier Sekt | | unrated
+    en | vegan chicken sausage | meat-substitute | unrated`,
+  'no food that only lends its name': `
+    en | roast chicken flavour crisps | crisps | moderate
+    en | strawberry flavored water | water | unrated
+    en | hazelnut flavoured coffee | hazelnut coffee | moderate
+    de | Quark mit Erdbeergeschmack | curd-cheese | unrated
+    ro | apă cu aromă de lămâie | water | unrated
+    de | Suppengemüse | vegetables | unrated
+    de | Schnitzel-Pommes | schnitzel chips | avoid
+    en | taco seasoning | spices | unrated
+    en | Turkey Hill butter | butter | unrated
+    en | Turkey Satsivi rice | turkey rice | unrated`,
   'safe only when all was understood': `
     en | rice with Gran’s sauce | rice | unrated
     en | chicken satsivi | chicken | unrated

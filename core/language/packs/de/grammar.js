@@ -10,6 +10,7 @@ export default {
   endings: 'n> en> e> s> es> er> em> ern> em>er en>er em>es en>es em>e er>e es>er >n chen>e chen>',
   respellings: 'soße>sauce hähnchen>hühnchen karotten>möhren joghurt>jogurt ä>ae ö>oe ü>ue',
   shortWords: 'ei ol',
+  nounsHaveCapitals: true,
   joints: 'n s en e es er chen',
   agrees: true,
 };

@@ -22,7 +22,7 @@ export default {
       schnitte pfanne topf auflauf platte bowl mix mischung variation spezialität sorte art gericht menü dessert nachtisch
       kompott grütze riegel drink getränk shake topping bratling puffer taler bällchen klößchen nocken rolle röllchen
       ecken nest flips knusper back wok schicht überbacken gratiniert glasiert karamellisiert gewürzt würzig pikant scharf
-      feurig süß sauer saure herzhaft cremig fruchtig aroma geschmack protein asia asiatisch italienisch griechisch indisch
+      feurig süß sauer saure herzhaft cremig fruchtig protein asia asiatisch italienisch griechisch indisch
       mediterran orientalisch thailändisch mexikanisch französisch türkisch ungarisch bayrisch bayerisch schwäbisch
       thüringer nürnberger wiener schweizer bauern jäger gärtner hirten schlemmer kinder oma mama mensa kantine restaurant
       bäcker bäckerei molkerei käserei metzger metzgerei fleischerei fischerei rinde reise kreis rosen mente weinen
@@ -38,6 +38,7 @@ export default {
     free: 'frei',
     instead: 'statt anstatt anstelle',
   },
+  flavour: 'aroma geschmack',
   names: {
     chicken: 'Maishähnchen, Maispoularde, Poularde, Hühner, Hahn',
     'chicken bread-roll': 'Hähnchenburger, Chickenburger',
@@ -108,5 +109,12 @@ export default {
     'chilli kidney-beans tomato': 'Chili sin Carne',
     pizza: 'Pizza Margarita, Pizzen',
   },
-  allergies: { milk: 'kasein milcheiweiß* milchprodukt* kuhmilch*', gluten: 'zöliak*', egg: 'eiallergie hühnerei*' },
+  allergies: {
+    milk: 'kasein milcheiweiß* milchprodukt* kuhmilch*',
+    gluten: 'zöliak*',
+    egg: 'eiallergie hühnerei*',
+    nuts: 'schalenfr* schalenobst',
+    seafood: 'krebstier* weichtier*',
+    sulphites: 'geschwefelt',
+  },
 };

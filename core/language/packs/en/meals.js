@@ -22,7 +22,7 @@ export default {
       atlantic pacific alaskan scottish irish english british`,
     vague: `sauce dip spread paste powder mix blend topping filling stuffing stuffed filled glazed coated seasoned spiced
       spicy hot sweet sour salty savoury creamy cheesy buttery fruity nutty meaty milky lemony minty peppery sugary
-      chocolatey flavour flavoured style instant ready takeaway takeout restaurant canteen bar ball patty puff crisp chip
+      chocolatey style instant ready takeaway takeout restaurant canteen bar ball patty puff crisp chip
       crunch crust bake dish food drink shake dessert pudding treat platter special supreme deluxe protein fibre fiber energy
       bbq barbecue italian french greek mexican indian chinese thai asian american spanish turkish swiss mediterranean
       pulse spirit digestive kidney rind germ crap mere hack pain better bitter butcher butterfly mother father grandma gran friend kitchen market
@@ -36,10 +36,12 @@ export default {
     leftover: 'leftover reheated warmed_up yesterday’s from_yesterday last_night’s from_last_night day_old',
     vegan: 'vegan plant_based dairy_free non_dairy',
     meatless: 'vegetarian meatless meat_free mock',
+    alcoholFree: 'non_alcoholic',
     glutenFree: 'gf',
     free: 'free',
     instead: 'instead_of in_place_of not hold_the',
   },
+  flavour: 'flavour flavoured flavouring',
   names: {
     'soft-drink': 'ginger beer, root beer, cream soda, orange squash, cordial',
     chicken: 'corn-fed chicken, rotisserie chicken, hen',
@@ -138,5 +140,12 @@ export default {
     'fish-sauce': 'nam pla',
     'baking-powder': 'cream of tartar',
   },
-  allergies: { milk: 'dairy casein', gluten: 'coeliac celiac', nuts: 'treenut' },
+  allergies: {
+    milk: 'dairy casein',
+    gluten: 'coeliac celiac',
+    nuts: 'treenut',
+    seafood: 'crustacean mollusc mollusk',
+    celery: 'celeriac',
+    sulphites: 'sulphur sulfur',
+  },
 };

@@ -10,5 +10,5 @@ export default {
     mixed baked`,
   served: 'served topped garnished side sides accompanied drizzled',
   nutrition: 'kcal kj energy nutrition nutritional protein carbohydrate carbohydrates sugars fat saturates fibre',
-  smallPrint: 'please prices allergies intolerances undercooked gratuity vat phone',
+  smallPrint: 'please prices allergies intolerances undercooked gratuity vat charge phone tel wifi',
 };

@@ -15,4 +15,5 @@ export default {
     meatless: 'vegetariano vegetariana',
   },
   names: { fish: 'pez, pez mantequilla, pez limón', 'stir-fry': 'wok' },
+  allergies: { milk: 'lácteos', nuts: 'frutos_de_cáscara', seafood: 'crustáceos moluscos', sulphites: 'azufre' },
 };

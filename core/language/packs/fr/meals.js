@@ -14,4 +14,5 @@ export default {
     meatless: 'végétarien végétarienne',
   },
   names: {},
+  allergies: { seafood: 'mollusques', sulphites: 'sulfureux' },
 };

@@ -15,4 +15,5 @@ export default {
     meatless: 'vegetariano vegetariana',
   },
   names: {},
+  allergies: { seafood: 'molluschi', sulphites: 'solforosa' },
 };

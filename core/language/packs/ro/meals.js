@@ -15,7 +15,7 @@ export default {
       cotlete mușchi mușchiuleț spată fulgi boabe frunze rondele fâșii bucățele garnitură servit servită sezon mult
       multă doar apoi cam azi dejun prânz cină gustare dimineața seara mâncat băut alergeni`,
     vague: `sos cremă pastă pudră praf mix amestec umplut umplută gratinat gratinată picant picantă iute dulce acru acră
-      sărat sărată aromă gust baton desert meniu platou mâncare mâncărică preparat specialitate băutură compot topping
+      sărat sărată baton desert meniu platou mâncare mâncărică preparat specialitate băutură compot topping
       crustă blat friptură ruladă țărănesc țărănească țărănești românesc românească grecesc italian mexican bunica mama
       restaurant merită vine vina masă roma suc_propriu durere_de_burtă dureri_de_burtă`,
     smoked: 'afumat afumată',
@@ -26,6 +26,7 @@ export default {
     leftover: 'resturi rămas rămasă reîncălzit reîncălzită de_ieri de_aseară',
     vegan: 'vegan vegană vegetal vegetală de_post',
     meatless: 'vegetarian vegetariană',
+    alcoholFree: 'non_alcool non_alcoolic',
     instead: 'în_loc_de',
     // Without its accent, pește (fish) is peste (over).
     idiom:
@@ -36,6 +37,7 @@ export default {
   beforeFood: 'mânca mănânc mâncat consuma consum cu și sau fără despre de',
   // A small word that is a food when the text is typed without accents.
   unaccentedFood: 'peste',
+  flavour: 'aromă gust',
   names: {
     apple: 'mere roșii',
     grapes: 'struguri roșii',
@@ -79,5 +81,12 @@ export default {
     'plum-brandy': 'horincă',
     pizza: 'pizza Margarita',
   },
-  allergies: { milk: 'lactate cazein*', gluten: 'celiachi*' },
+  allergies: {
+    milk: 'lactate cazein*',
+    gluten: 'celiachi*',
+    nuts: 'fructe_cu_coajă',
+    seafood: 'crustacee moluște',
+    celery: 'țelină',
+    sulphites: 'sulf',
+  },
 };
