@@ -56,14 +56,14 @@ function markParagraphs(lines) {
 }
 
 /** The cues by which menus set a description apart from the next dish, strongest first. */
-function describes(line, entry, { endsOpen, startsWithLink }) {
+function describes(line, entry, { endsOpen, startsWithLink, listsAllergens }) {
   const [title] = entry.lines;
   const { above, pitch } = line;
   if (!adjoins(line)) return false;
   if (entry.heading) return !line.priced && startsLow(line);
   if (line.isNutrition || (startsLow(line) && !startsLow(title))) return true;
   if (line.priced && entry.priced) return false;
-  if (endsOpen(above.text) || (!line.priced && startsWithLink(line.text))) return true;
+  if (endsOpen(above.text) || (!line.priced && (startsWithLink(line.text) || listsAllergens(line.text)))) return true;
   if (isCapitals(title) !== isCapitals(line)) return isCapitals(title);
   if (line.continues) return true;
   if (line.letterWidth < SMALLER_TYPE * title.letterWidth && line.size < SMALLER_TYPE * title.size) return true;

@@ -16,6 +16,7 @@ export function guestOf({ locale, profile, tolerances, ownFoods, corrections }) 
     language,
     ownFoods,
     own,
+    hasAllergy: Boolean(profile.allergies?.trim()),
     // An allergy to something that the list lacks can still be matched word for word.
     allergyWords: readFoods(profile.allergies ?? '', language).unread.map(({ text }) => foldWords(text)),
     rate({ foodId, without = [] }) {

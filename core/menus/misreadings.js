@@ -20,7 +20,7 @@ const spellingsIn = (language) =>
  * errs anywhere in a word, and keeps its length. A word that the reader knows is left alone.
  * @returns {import('../language/words.js').Word | undefined}
  */
-export function intendedWord(key, language) {
+function intendedWord(key, language) {
   const isKnown = (form) => spellingsIn(language).has(form) || lexiconOf(language).phrases.has(form);
   if (key.length < SHORTEST_MISREAD || dictionaryForms(key, language).some(isKnown)) return undefined;
   let allowed = key.length >= LONG_WORD ? 2 : 1;

@@ -17,7 +17,7 @@ import { dependsOnKind, isFlavour, isRecipe, toppingsOf } from './dishKinds.js';
  * @property {string[]} leaveOff
  * @property {string[]} remains The foods to avoid that cannot be left off.
  * @property {string[]} allergens
- * @property {boolean} mayHoldAllergen Also by its heading, or by a word that is not on the list.
+ * @property {boolean} mayHoldAllergen Also by its heading, by marks that could not be read, or by a word that is not on the list.
  * @property {string[]} reactions The foods marked as a reaction that reach it.
  */
 
@@ -40,14 +40,18 @@ function ratePart(part, guest) {
   return { ...part, ...guest.rate(part), trouble: distinct(trouble) };
 }
 
-function verdictOn(parts, dish, { verdicts }) {
+const markedAllergens = ({ marked = [] }, guest) => allergensIn(marked, guest.allergens);
+
+const marksWarn = (dish, guest) => markedAllergens(dish, guest).length > 0 || (guest.hasAllergy && dish.unreadMarks);
+
+function verdictOn(parts, dish, guest) {
   if (parts.length === 0) return 'unknown';
   const worst = worstRating(parts.map(({ rating }) => rating));
   if (worst === 'avoid') return worst;
   // An allergen, or a kind of something that the user reacts to, is no good choice however little histamine it has.
-  if (parts.some(({ warns }) => warns)) return 'unknown';
+  if (parts.some(({ warns }) => warns) || marksWarn(dish, guest)) return 'unknown';
   const onlyInHeading = dish.sectionFoods.filter((id) => !idsOf(dish.parts).includes(id));
-  const section = worstOf(onlyInHeading, verdicts) ?? 'safe';
+  const section = worstOf(onlyInHeading, guest.verdicts) ?? 'safe';
   if (worst === 'moderate') return section === 'avoid' || dish.unknownWords.length > parts.length ? 'unknown' : worst;
   const mayHoldMore =
     dish.doubtful ||
@@ -74,7 +78,7 @@ export function orderOf(dish, guest) {
     .filter((part) => !comesOff(part))
     .map((part) => ratePart({ ...part, without: [...part.without, ...toppingsOff(part)] }, guest));
 
-  const allergens = distinct(parts.flatMap((part) => part.allergens));
+  const allergens = distinct([...parts.flatMap((part) => part.allergens), ...markedAllergens(dish, guest)]);
   return {
     dish,
     parts,
@@ -86,6 +90,7 @@ export function orderOf(dish, guest) {
     allergens,
     mayHoldAllergen:
       allergens.length + allergensIn(dish.sectionFoods, guest.allergens).length > 0 ||
+      marksWarn(dish, guest) ||
       dish.unknownWords.some((word) => guest.allergyWords.includes(foldWords(word))),
     reactions: distinct(parts.flatMap((part) => part.reactions)),
   };

@@ -1,4 +1,5 @@
 import { mean, median } from '../basics/arithmetic.js';
+import { isMoney, marksOf, takeMarks } from './printedMarks.js';
 
 /**
  * A word as OCR found it, in pixels. `confidence` runs from 0 to 100.
@@ -6,9 +7,12 @@ import { mean, median } from '../basics/arithmetic.js';
  */
 
 /**
- * A run of text inside one column, without its price. `right` reaches to the end of that price.
+ * A run of text inside one column, without its price and allergen marks. `right` reaches to the end of that price.
  * @typedef {object} PrintedLine
  * @property {string} text
+ * @property {PrintedWord[]} words All of them, as they were read.
+ * @property {string[]} marks
+ * @property {boolean} hasGaps A word of it is a blot or an unsure scrap, which may have been anything.
  * @property {boolean} priced
  * @property {boolean} isNutrition It gives energy and grams, and names no ingredient.
  * @property {number} confidence
@@ -22,6 +26,8 @@ import { mean, median } from '../basics/arithmetic.js';
 
 const COLUMN_GAP = 2;
 const SURE = 85;
+const BLOT = 60;
+const FURTHEST_MARKS = 3;
 const CURRENCY = '[€$£]|eur(?:os?)?|lei|ron|chf';
 const PRICE = new RegExp(`^(?:${CURRENCY})?(?:\\d(?:[\\d.,/]*\\d)?(?:[.,]-)?)?(?:${CURRENCY})?$`, 'i');
 const CERTAIN_PRICE = new RegExp(`\\d[.,]\\d\\d$|${CURRENCY}`, 'i');
@@ -45,16 +51,19 @@ function cutIntoRuns(row) {
 
 function withoutLeaders(word) {
   const texts = word.text.trim().split(LEADER_DOTS).filter(Boolean);
-  return texts.map((text) => ({ ...word, text }));
+  // This turns raised figures into plain ones.
+  return texts.map((text) => ({ ...word, text: text.replace(/[¹²³⁰-⁹]/g, (figure) => figure.normalize('NFKC')) }));
 }
 
-function lineOf(run) {
+function lineOf(all) {
+  const { marks, rest: run } = takeMarks(all);
   const isWording = (word) => hasLetters(word.text) && !isPrice(word) && !MEASURE.test(word.text);
   const lastWord = run.findLastIndex(isWording);
-  const place = { left: run[0].left, right: run.at(-1).right, baseline: run[0].baseline, size: run[0].size };
+  const place = { left: all[0].left, right: all.at(-1).right, baseline: all[0].baseline, size: all[0].size };
   const isNutrition = run.filter((word) => /kcal|kj\b|,\d+g/i.test(word.text)).length > 1;
-  const priced = !isNutrition && run.slice(lastWord + 1).some(isPrice);
-  if (lastWord < 0) return { ...place, text: '', priced };
+  const figures = isNutrition ? [] : run.slice(lastWord + 1).filter(isPrice);
+  const priced = figures.length > 0;
+  if (lastWord < 0) return { ...place, text: '', marks, figures };
 
   // A trailing comma or "e" tells that the text goes on in the next line.
   const end = run.findLastIndex((word, index) => index >= lastWord && !isPrice(word) && !MEASURE.test(word.text));
@@ -63,7 +72,10 @@ function lineOf(run) {
   const words = run.slice(start, (priced ? lastWord : end) + 1).filter((word) => !MEASURE.test(word.text));
   return {
     ...place,
-    priced,
+    words: all,
+    marks,
+    figures,
+    hasGaps: all.some((word) => word.left <= run[lastWord].left && word.confidence < (isWording(word) ? BLOT : SURE)),
     isNutrition,
     text: words.map((word) => word.text).join(' '),
     unsureWords: wording.filter((word) => word.confidence < SURE).map((word) => word.text),
@@ -72,19 +84,54 @@ function lineOf(run) {
   };
 }
 
-/** A price belongs to the nearest text on its left, at about its height. */
-function attachPrice(price, lines) {
-  const distance = (line) => Math.abs(line.baseline - price.baseline) / line.size + (price.left - line.left) / 500;
-  const [owner] = lines
-    .filter((line) => line.left < price.left && Math.abs(line.baseline - price.baseline) < 0.7 * line.size)
-    .sort((a, b) => distance(a) - distance(b));
-  if (owner) Object.assign(owner, { priced: true, right: Math.max(owner.right, price.right) });
+/** The nearest text on the left, at about the same height. */
+function lineBeside(run, lines) {
+  const distance = (line) => Math.abs(line.baseline - run.baseline) / line.size + (run.left - line.left) / 500;
+  return lines
+    .filter((line) => line.left < run.left && Math.abs(line.baseline - run.baseline) < 0.7 * line.size)
+    .sort((a, b) => distance(a) - distance(b))[0];
+}
+
+const lineAbove = (run, lines) =>
+  lines.findLast(
+    ({ left, right, baseline, size }) =>
+      left < run.right &&
+      run.left < right &&
+      baseline < run.baseline &&
+      run.baseline - baseline < FURTHEST_MARKS * size,
+  );
+
+/** Gives each run without words to its line. A price stands beside its dish, and marks beside or under it. */
+function attach(bare, lines) {
+  const places = bare.map((run) => ({ run, above: lineAbove(run, lines), beside: lineBeside(run, lines) }));
+  const hasPricesBeside =
+    lines.some(({ figures }) => figures.length > 0) ||
+    places.some(({ run, beside }) => beside && run.figures.length > 0);
+  for (const { run, above, beside } of places) {
+    // The text beside it may be in another column, and the one above is then nearer.
+    if (above && !run.figures.some(isMoney) && !(beside?.right > above.left)) {
+      above.marks.push(...run.marks, ...(hasPricesBeside ? marksOf(run.figures) : []));
+    } else if (beside) {
+      beside.marks.push(...run.marks);
+      beside.figures.push(...run.figures);
+      if (run.figures.length > 0) beside.right = Math.max(beside.right, run.right);
+    }
+  }
+}
+
+/** Of the numbers after a dish one is its price, and any other may be a mark: "Schnitzel 1,3 12,50". */
+function withPrice({ figures, ...line }) {
+  const numbers = figures.filter(({ text }) => /\d/.test(text));
+  const price = numbers.findLast(isMoney) ?? numbers.at(-1);
+  const others = numbers.filter((number) => number !== price && !isMoney(number));
+  return { ...line, priced: figures.length > 0, marks: [...line.marks, ...marksOf(others)] };
 }
 
 /** @param {PrintedWord[][]} rows @returns {PrintedLine[]} From the top of the page down. */
 export function printedLines(rows) {
   const runs = rows.flatMap((row) => cutIntoRuns(row.flatMap(withoutLeaders))).map(lineOf);
-  const lines = runs.filter((run) => run.text);
-  for (const run of runs) if (!run.text && run.priced) attachPrice(run, lines);
-  return lines.sort((a, b) => a.baseline - b.baseline);
+  const lines = runs.filter((run) => run.text).sort((a, b) => a.baseline - b.baseline);
+  const bare = runs.filter((run) => !run.text);
+  attach(bare, lines);
+  return lines.map(withPrice);
 }

@@ -28,6 +28,8 @@ import { hidesIngredients, hidesStock } from './vocabulary.js';
  * @property {string[]} sectionFoods Foods named in the heading above it, which it may hold too.
  * @property {boolean} [priced] A price was read beside it.
  * @property {boolean} doubtful It may hold more than was read.
+ * @property {string[]} [marked] The foods that its allergen marks stand for. They are not rated or logged.
+ * @property {boolean} [unreadMarks] It has, or may have, allergen marks beyond those.
  */
 
 const MAX_TITLE_LENGTH = 120;

@@ -1,5 +1,7 @@
 import { detectLanguage } from '../foods/reader/terms.js';
-import { wordSet } from '../language/words.js';
+import { isSmallWord } from '../language/grammar.js';
+import { foldWords, wordSet } from '../language/words.js';
+import { keyAmong, markReader } from './allergenKey.js';
 import { isDrink } from './dishKinds.js';
 import { groupEntries, isList } from './entries.js';
 import { printedLines } from './printedLines.js';
@@ -37,7 +39,12 @@ function withoutNutrition(lines) {
   return lines.filter((line, at) => first < 0 || at < first || declaresAllergens(line.text));
 }
 
-function readEntry({ lines: [title, ...rest], section, doubtful }, language, { endsOpen, startsWithLink }) {
+/** A lone letter is what is left of a word: "T POTATO FRIES". */
+const hasScrap = (text, language) =>
+  text.split(' ').some((word) => /^\p{L}$/u.test(word) && !isSmallWord(foldWords(word), language));
+
+function readEntry({ lines: [title, ...rest], section, doubtful, priced }, page) {
+  const { language, endsOpen, startsWithLink, readMarks, mostArePriced } = page;
   // "Chicken with" goes on in the next line, while "Ciorbă de pui /" is followed by its translation.
   const titleLines = endsOpen(title.text) && !/[/:]$/.test(title.text) ? [title, ...rest.splice(0, 1)] : [title];
   const description = withoutNutrition(rest);
@@ -45,16 +52,29 @@ function readEntry({ lines: [title, ...rest], section, doubtful }, language, { e
   // "With chicken" under "Noodles" is noodles with chicken.
   if (section && startsWithLink(title.text)) titleLines.unshift(section.lines[0]);
   const texts = { title: textOf(titleLines), description: textOf(description), heading: textOf(section?.lines ?? []) };
-  return readDish(texts, language, {
-    unsure: wordSet(lines.flatMap((line) => line.unsureWords).join(' ')),
-    doubtful: doubtful || startsWithLink(title.text) || lines.some((line) => line.confidence < SURE),
-  });
+  const isTitleCut = titleLines.some(({ hasGaps }) => hasGaps) || hasScrap(texts.title, language);
+  const breaksOff = description.length === 0 && endsOpen(texts.title);
+  const mayLackText = doubtful || isTitleCut || breaksOff || lines.some((line) => line.confidence < SURE);
+  const marks = [...lines, ...(section?.lines ?? [])].flatMap((line) => line.marks);
+  return {
+    ...readDish(texts, language, {
+      unsure: wordSet(lines.flatMap((line) => line.unsureWords).join(' ')),
+      doubtful: mayLackText || startsWithLink(title.text),
+    }),
+    ...readMarks(marks, mayLackText || (mostArePriced && !priced)),
+  };
 }
 
 function dishesIn(lines, language) {
   const words = layoutWords(language);
+  const key = keyAmong(lines, language);
+  const isInKey = (line) => key.lines.some((other) => other.words === line.words);
+  const isOfDish = (line) => !isInKey(line) && !line.isNutrition && !givesNutrition(line.text);
+  const marks = lines.filter(isOfDish).flatMap((line) => (isSmallPrint(line.text) ? [] : line.marks));
+  const readMarks = markReader(marks, key.entries, language);
   const entries = groupEntries(lines, words).filter(
-    ({ heading, lines: [title] }) => !heading && !isSmallPrint(title.text) && /\p{L}{3}/u.test(title.text),
+    ({ heading, lines: [title] }) =>
+      !heading && !isInKey(title) && !isSmallPrint(title.text) && /\p{L}{3}/u.test(title.text),
   );
   // Among titles with capitals, a paragraph that starts without one is a note to the guest or a stray description.
   const startsLow = (entry) => /^\P{L}*\p{Ll}/u.test(entry.lines[0].text);
@@ -71,7 +91,7 @@ function dishesIn(lines, language) {
     .filter((entry) => !isProse(entry))
     .flatMap((entry) => {
       const { priced, section } = entry;
-      const dish = readEntry(entry, language, words);
+      const dish = readEntry(entry, { ...words, language, readMarks, mostArePriced });
       const signsOfDish = [priced, namesFood(dish), entry.lines[0].confidence >= LEGIBLE].filter(Boolean);
       const amongDrinks = listsOnlyDrinks(section?.lines[0].text ?? '', language);
       return signsOfDish.length > 1 ? { ...dish, priced, drink: isDrink(dish, amongDrinks) } : [];

@@ -1,19 +1,12 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { pageRows } from '../../test/support/menuCards.js';
 import { readMenu } from './readMenu.js';
 
-/** Each line is `[text, its distance from the line above, its size]`. */
-function dishesOn(lines) {
-  let baseline = 0;
-  const rows = lines.map(([line, pitch = 70, size = 24]) => {
-    baseline += pitch;
-    return [...line.matchAll(/\S+/g)].map(({ 0: text, index }) => {
-      const [left, right] = [index, index + text.length].map((letters) => (letters * size) / 2);
-      return { text, confidence: 95, left, right, baseline, size };
-    });
-  });
-  return readMenu(rows, 'en').dishes.map(({ original, parts }) => `${original}: ${parts.map(({ foodId }) => foodId)}`);
-}
+const dishesOn = (lines) =>
+  readMenu(pageRows(lines), 'en').dishes.map(
+    ({ original, parts }) => `${original}: ${parts.map(({ foodId }) => foodId)}`,
+  );
 
 it('lists no heading, description, drink or footnote as a dish', () => {
   const page = [

@@ -1,5 +1,7 @@
 import { FOOD_LANGUAGES } from '../foods/allNames.js';
 import { isKindOf, partsWithin } from '../foods/index.js';
+import { allergensNamed, markReader } from './allergenKey.js';
+import { ILLEGIBLE, codesIn } from './printedMarks.js';
 import { readDish } from './readDish.js';
 
 /** The parts, with those of `more` that none of them accounts for. A pizza accounts for its tomato and its cheese. */
@@ -13,7 +15,7 @@ function joined(parts, more) {
  * an ingredient that it merely expects counts as cooked in.
  * @returns {import('./readDish.js').ReadDish}
  */
-export function readTranscribed(dish, language) {
+function dishFrom(dish, language) {
   const isKnown = FOOD_LANGUAGES.includes(language);
   const printed = readDish(
     { title: dish.printedName, description: dish.printedDescription },
@@ -30,4 +32,15 @@ export function readTranscribed(dish, language) {
     unknownWords: [...new Set([...english.unknownWords, ...usual.unknownWords])],
     doubtful: english.doubtful || dish.englishIngredients.length === 0,
   };
+}
+
+/** The dishes of a model's transcript. It copies the marks and their key, and the code puts them together. */
+export function readTranscribed({ dishes, allergenKey, language }) {
+  const codesOf = (mark) => (/^[\w\s,.()]+$/.test(mark) ? codesIn(mark) : [mark.trim() || ILLEGIBLE]);
+  const key = allergenKey.flatMap(({ mark, english }) =>
+    codesOf(mark).map((code) => ({ code, foodIds: allergensNamed(english, 'en'), sure: true })),
+  );
+  const marks = dishes.map(({ allergenMarks }) => allergenMarks.flatMap(codesOf));
+  const readMarks = markReader(marks.flat(), key, language);
+  return dishes.map((dish, at) => ({ ...dishFrom(dish, language), ...readMarks(marks[at], false) }));
 }

@@ -35,7 +35,7 @@ export const COOKED_IN = Object.fromEntries(
   Object.entries(PACKS).map(([code, pack]) => [code, wordSet(pack.cookedIn)]),
 );
 
-const ADDRESS_HOURS_OR_FOOTNOTE = /www\.|@|\b(?:tel|wifi|service charge)\b|\d\d:\d\d|^\*/i;
+const ADDRESS_HOURS_OR_FOOTNOTE = /www\.|@|\d\d:\d\d|^\*/i;
 
 const countOf = (list, text) => splitWords(text).filter(({ key }) => list.has(key)).length;
 
@@ -70,6 +70,7 @@ export function layoutWords(language) {
       return words.length > 0 && words.every(({ key }) => SECTIONS.has(key));
     },
     endsOpen: (text) => /[,/&:-]$/.test(text) || isLink(splitWords(text).at(-1).key, language),
+    listsAllergens: (text) => TRACES.has(splitWords(text)[0].key),
     startsWithLink(text) {
       const [{ key }] = splitWords(text);
       return isLink(key, language) || grammarOf(language).without.has(key);

@@ -66,6 +66,7 @@ export function dishReason({ dish, parts, verdict, allergens, reactions, leaveOf
   const otherReactions = reactions.filter((id) => !personal.includes(id));
   return [
     list('allergy', allergens),
+    guest.hasAllergy && dish.unreadMarks && t('reason.unreadMarks'),
     ...sentences[verdict],
     list('personal', personal),
     list('reaction', otherReactions),

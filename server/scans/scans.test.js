@@ -120,12 +120,14 @@ describe('scans with a vision model', () => {
     englishName,
     englishDescription,
     englishIngredients,
+    allergenMarks: [],
   });
 
   it('reads any language, while the code gives the verdicts', async () => {
     model.willReply(
       completion({
         language: 'el',
+        allergenKey: [],
         dishes: [
           dish('Σπανακόρυζο', '', 'Orez cu spanac', 'Spinach with rice', ['spinach', 'rice']),
           dish('Αρνί', 'με πατάτες', 'Miel cu cartofi', 'Lamb', ['lamb', 'potatoes']),
@@ -161,7 +163,7 @@ describe('scans with a vision model', () => {
       ),
     ];
     model.willReply(
-      completion({ language: 'el', dishes }),
+      completion({ language: 'el', allergenKey: [], dishes }),
       completion({ translations: ['Χωρίς ελιές;', 'Κάτι άλλο;'] }),
     );
     const { resultJson } = await scanMenu(account, MENU);
@@ -175,12 +177,14 @@ describe('scans with a vision model', () => {
   });
 
   it('counts a printed ingredient that the model leaves out of its list', async () => {
-    model.willReply(completion({ language: 'it', dishes: [dish('Riso', 'con tonno', 'Rice', 'Rice', ['rice'])] }));
+    model.willReply(
+      completion({ language: 'it', allergenKey: [], dishes: [dish('Riso', 'con tonno', 'Rice', 'Rice', ['rice'])] }),
+    );
     assert.deepEqual(verdictsOf(await scanMenu(account, MENU)), ['Riso: avoid']);
   });
 
   it('falls back on OCR when the model takes no images, or talks nonsense', async () => {
-    const nonsense = completion({ language: 'xx', dishes: [dish('qq', '', 'qq', 'qq', ['zz'])] });
+    const nonsense = completion({ language: 'xx', allergenKey: [], dishes: [dish('qq', '', 'qq', 'qq', ['zz'])] });
     for (const reply of [{ status: 500, body: {} }, nonsense]) {
       model.willReply(reply);
       assert.deepEqual(verdictsOf(await scanMenu(account, MENU)), ['Roast lamb: safe', 'Grilled chicken: avoid']);

@@ -76,8 +76,10 @@ const TRANSCRIPT = completion({
       englishName: 'Rice',
       englishDescription: 'with tomato',
       englishIngredients: ['rice', 'tomato'],
+      allergenMarks: [],
     },
   ],
+  allergenKey: [],
 });
 
 /** A scan's form has no schema on its route. Its context is sent as text or as a file. */

@@ -11,3 +11,15 @@ export function rate(language, dishes, context = {}, reading = {}) {
 }
 
 export const reactingTo = (...foodIds) => ({ tolerances: foodIds.map((foodId) => ({ foodId, verdict: 'reaction' })) });
+
+/** A page as OCR gives it. Each line is `[text, its distance from the line above, its size]`, and ~ ends an unsure word. */
+export function pageRows(lines) {
+  let baseline = 0;
+  return lines.map(([line, pitch = 70, size = 24]) => {
+    baseline += pitch;
+    return [...line.matchAll(/\S+/g)].map(({ 0: text, index }) => {
+      const [left, right] = [index, index + text.length].map((letters) => (letters * size) / 2);
+      return { text: text.replace('~', ''), confidence: text.endsWith('~') ? 40 : 95, left, right, baseline, size };
+    });
+  });
+}

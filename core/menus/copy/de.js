@@ -16,6 +16,7 @@ export default {
     reaction: 'Du hast eine Reaktion vermerkt auf: {{foods}}.',
     leaveOff: 'Weglassen: {{foods}}.',
     remains: 'Lässt sich nicht weglassen: {{foods}}.',
+    unreadMarks: 'Die Allergenkennzeichnung ließ sich nicht entziffern. Prüfe sie auf der Karte.',
     allergy: 'In deinem Profil steht eine Allergie gegen: {{foods}}.',
   },
   failure: {

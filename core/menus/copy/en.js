@@ -16,6 +16,7 @@ export default {
     reaction: 'You marked a reaction to: {{foods}}.',
     leaveOff: 'Ask to leave off: {{foods}}.',
     remains: 'Cannot be left off: {{foods}}.',
+    unreadMarks: 'Its allergen marks could not be worked out. Check them on the menu.',
     allergy: 'Your profile lists an allergy to: {{foods}}.',
   },
   failure: {

@@ -16,6 +16,7 @@ export default {
     reaction: 'Ai notat o reacție la: {{foods}}.',
     leaveOff: 'Cere fără: {{foods}}.',
     remains: 'Nu se poate scoate: {{foods}}.',
+    unreadMarks: 'Marcajele pentru alergeni nu au putut fi descifrate. Verifică-le în meniu.',
     allergy: 'În profilul tău apare o alergie la: {{foods}}.',
   },
   failure: {

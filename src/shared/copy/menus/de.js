@@ -59,7 +59,7 @@ export default {
     avoid: 'Besser meiden',
   },
   allergenCodes:
-    'Allergen-Nummern und -Symbole der Karte liest der Scan nicht. Prüfe sie selbst und nenne der Bedienung deine Allergie.',
+    'Der Scan kann Allergen-Nummern und -Buchstaben übersehen oder falsch lesen, Symbole liest er nicht. Prüfe sie selbst und nenne der Bedienung deine Allergie.',
   onlyClosest:
     'In jedem erkannten Gericht bleibt etwas, das du meiden solltest, oder eines deiner Allergene. In diesen bleibt am wenigsten.',
   noDishes: {

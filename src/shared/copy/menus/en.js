@@ -52,7 +52,7 @@ export default {
     avoid: 'Better avoided',
   },
   allergenCodes:
-    'A scan does not read a menu’s allergen numbers or symbols. Check them yourself, and tell the waiter of your allergy.',
+    'A scan can miss or misread a menu’s allergen numbers and letters, and reads no symbols. Check them yourself, and tell the waiter of your allergy.',
   onlyClosest:
     'Each dish that could be worked out keeps a food to avoid, or holds an allergen of yours. These keep the fewest.',
   noDishes: { title: 'No dishes on this page', text: 'It seems to list only drinks. Scan a page with food on it.' },

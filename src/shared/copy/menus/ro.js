@@ -59,7 +59,7 @@ export default {
     avoid: 'De evitat',
   },
   allergenCodes:
-    'Scanarea nu citește numerele sau simbolurile alergenilor din meniu. Verifică-le și spune-i ospătarului despre alergia ta.',
+    'Scanarea poate omite sau citi greșit numerele și literele alergenilor și nu citește simboluri. Verifică-le și spune-i ospătarului despre alergia ta.',
   onlyClosest:
     'În fiecare preparat recunoscut rămâne ceva de evitat sau un alergen de-al tău. În acestea rămân cele mai puține.',
   noDishes: {
