@@ -1,4 +1,4 @@
-const SETS = await Promise.all([1, 2, 3, 4, 5, 6, 7, 8].map((number) => import(`./set${number}.js`)));
+const SETS = await Promise.all([1, 2, 3, 4, 5, 6, 7, 8, 9].map((number) => import(`./set${number}.js`)));
 
 const requestsOf = (byLocale) =>
   Object.entries(byLocale).flatMap(([locale, lines]) =>
