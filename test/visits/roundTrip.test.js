@@ -1,31 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DEVICE_TABLES, TABLES } from '#core/schema/tables.js';
-import { putRow } from '#core/sync/changes.js';
 import { csvRecords, exported, restoreInto, rowsOf, unzipped } from '../backup/support.js';
 import { openTestStore } from '../support/device.js';
-
-const SAMPLES = {
-  text: ({ ownWords }) => (ownWords ? '007' : 'one'),
-  choice: ({ options }) => options[0],
-  boolean: () => true,
-  decimal: () => 1.5,
-  integer: ({ max }) => max,
-  date: () => '2026-05-27',
-  time: () => '08:00',
-  instant: () => '2026-05-27T08:00:00.000Z',
-  id: () => 'one',
-  list: ({ item }) => [sampleOf(item)],
-  group: ({ fields }) => Object.fromEntries(Object.entries(fields).map(([name, kind]) => [name, sampleOf(kind)])),
-};
-const sampleOf = (kind) => SAMPLES[kind.type](kind);
+import { fillEveryField, sampleOf } from '../support/everyField.js';
 
 test('every field of every table is in the ZIP’s spreadsheets, and comes back with a restore', async () => {
   const source = await openTestStore();
-  for (const table of DEVICE_TABLES) {
-    const fields = SAMPLES.group(TABLES[table]);
-    await source.commit([putRow(table, fields, TABLES[table].idFrom?.(fields) ?? 'one')]);
-  }
+  await fillEveryField(source);
   const bytes = await exported(source);
   const files = await unzipped(bytes);
   for (const table of DEVICE_TABLES) {
