@@ -10,12 +10,12 @@ export const DRINKS_OF_FACTOR = new Map([
   ],
 ]);
 
-/** @typedef {(freeText: string) => string[]} DrinkReader The drinks in a meal item that is in the user's own words. */
+/** @typedef {(item: object) => string[]} DrinkReader The drinks in a meal item that is typed, or is an own dish. */
 
 /** The day's first meal with a drink that the factor stands for. @param {DrinkReader} [drinksIn] */
 export function mealWithDrink({ meals }, factorId, drinksIn) {
   const drinks = DRINKS_OF_FACTOR.get(factorId);
-  const isDrink = ({ foodId, freeText }) =>
-    foodId ? drinks.has(foodId) : freeText && drinksIn?.(freeText).some((id) => drinks.has(id));
+  const isDrink = (item) =>
+    item.foodId ? drinks.has(item.foodId) : item.freeText && drinksIn?.(item).some((id) => drinks.has(id));
   return drinks && meals?.find(({ items }) => items.some(isDrink));
 }

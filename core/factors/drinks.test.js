@@ -50,3 +50,19 @@ test('a drink in the user’s own words counts, and one that was cooked or has n
   };
   for (const [text, factors] of Object.entries(expected)) assert.equal(answered(text), factors, text);
 });
+
+test('a drink in an own dish counts, unless it is alcohol that was cooked with a food', () => {
+  const answered = (...ingredients) => {
+    const day = dayWith([{ freeText: 'My usual', recipes: [{ ownId: 'own:my-usual.0', ingredients }] }]);
+    return ['coffee', 'alcohol'].filter((id) => factorEntry(day, id).present).join();
+  };
+  const listed = (...foodIds) => foodIds.map((foodId) => ({ foodId }));
+  assert.equal(answered(...listed('oats', 'coffee')), 'coffee');
+  assert.equal(answered({ foodId: 'oats' }, { freeText: 'oat latte' }), 'coffee');
+  assert.equal(answered(...listed('rum', 'lime', 'mint', 'sugar')), 'alcohol');
+  assert.equal(answered(...listed('pizza', 'beer')), 'alcohol');
+  assert.equal(answered({ freeText: 'a glass of Malbec' }), 'alcohol');
+  assert.equal(answered(...listed('beef', 'onion', 'red-wine')), '');
+  assert.equal(answered({ freeText: 'arborio rice' }, { foodId: 'white-wine' }), '');
+  assert.equal(answered({ foodId: 'oats' }, { freeText: 'decaf latte' }), '');
+});

@@ -4,6 +4,7 @@ import { splitWords } from '../language/words.js';
 import { LANGUAGES } from '../schema/choices.js';
 import { DRINKS_OF_FACTOR } from './drinks.js';
 
+const COOKED_CATEGORIES = ['vegetables', 'grains', 'meat', 'fish', 'dairy', 'sauces'];
 const MOST_REMEMBERED = 20_000;
 const remembered = new Map();
 
@@ -25,8 +26,23 @@ function readDrinks(text) {
   return [...(foodIds.includes('decaf') ? [] : coffee), ...(isCooked ? [] : alcohol)];
 }
 
-/** @type {import('./drinks.js').DrinkReader} */
-export function drinksIn(text) {
+function drinksNamedIn(text) {
   if (remembered.size > MOST_REMEMBERED) remembered.clear();
   return remembered.get(text) ?? remembered.set(text, coursesIn(text).flatMap(readDrinks)).get(text);
 }
+
+/** Wine beside beef and onions went into the pot. Rum beside lime, or beer beside a finished pizza, was drunk. */
+function drinksOfRecipe({ ingredients }) {
+  const idsBy = (read) => ingredients.flatMap(({ foodId, freeText }) => foodId ?? read(freeText ?? ''));
+  const drinks = idsBy(drinksNamedIn);
+  const isAlcohol = (id) => DRINKS_OF_FACTOR.get('alcohol').has(id);
+  const isCooked = (id) => COOKED_CATEGORIES.includes(foodById(id)?.category);
+  const isPoured = drinks.some(isAlcohol) && !idsBy((text) => readFoods(text, 'en').foodIds).some(isCooked);
+  return drinks.filter((id) => (isAlcohol(id) ? isPoured : DRINKS_OF_FACTOR.get('coffee').has(id)));
+}
+
+/** @type {import('./drinks.js').DrinkReader} */
+export const drinksIn = ({ freeText, recipes }) => [
+  ...drinksNamedIn(freeText),
+  ...(recipes ?? []).flatMap(drinksOfRecipe),
+];
