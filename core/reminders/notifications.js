@@ -12,7 +12,6 @@ export const MOST_NOTIFICATIONS = 64;
 
 // The longest span in which no day of the month comes twice, counted from today or from tomorrow.
 const EXACT_DAYS = 27;
-const MOST_SPARE_RINGS = 9;
 const LONG_TERM_DAYS = 120;
 
 /** The weekdays that ring alike on each of their dates, with what they name. */
@@ -69,8 +68,6 @@ export function notificationsFor(series) {
   inOrder.map(layOut).forEach((exact, index) => {
     if (exact.needed.length - 1 <= room()) layouts[index] = exact;
   });
-  const spare = Array.from({ length: MOST_SPARE_RINGS }, (_, turn) =>
-    layouts.flatMap((layout) => layout.spare[turn] ?? []),
-  );
+  const spare = Array.from({ length: room() }, (_, turn) => layouts.flatMap((layout) => layout.spare[turn] ?? []));
   return [...layouts.flatMap(({ needed }) => needed), ...spare.flat().slice(0, room())];
 }

@@ -78,6 +78,16 @@ test('"every 2 days" is exact for 27 days from any date, and never runs out', ()
   }
 });
 
+test('a reminder with room to spare misses no ring in half a year away from the app', () => {
+  const day = { log: { noSymptoms: true }, meals: [{ type: 'dinner' }] };
+  assert.equal(ringCounts(held({ reminders: [EVENING], day, time: '19:00' }), 1, 182), '1'.repeat(182));
+  for (const everyDays of [2, 3, 10, 14, 28, 60]) {
+    const notifications = held({ plans: [plan('a', ['08:00'], { everyDays, countedFrom: TODAY })] });
+    const missed = daysAhead(0, 182).filter((date, at) => at % everyDays === 0 && !ringsOn(notifications, date).length);
+    assert.deepEqual(missed, [], `every ${everyDays} days`);
+  }
+});
+
 test('a weekly dose that is ticked early stays quiet, and goes on ringing', () => {
   const plans = [plan('a', ['08:00'], { weekdays: [weekdayOf(TODAY)] })];
   const notifications = held({ plans, day: { doses: [taken('a', '08:00')] } });
