@@ -61,7 +61,8 @@ function unplannedSpans(days, plans, factorId) {
   return spans;
 }
 
-function coursesOf({ id: factorId, archived }, days, allPlans, upTo) {
+/** One medicine's courses. @param {{date: string, doses: object[]}[]} days Every logged day. @returns {Course[]} */
+export function coursesOf({ id: factorId, archived }, days, allPlans, upTo) {
   const plans = plansOf(allPlans, factorId).filter(({ startsOn }) => startsOn <= upTo);
   const found = [...plannedCourses(plans, upTo), ...unplannedSpans(days, plans, factorId).flatMap(recordedCourses)];
   const boundaries = [...found.map(({ from }) => from), ...plans.map(({ startsOn }) => startsOn)].sort();

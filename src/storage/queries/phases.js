@@ -1,6 +1,7 @@
-import { shiftDate } from '#core/basics/dates.js';
+import { daysBetween, shiftDate } from '#core/basics/dates.js';
 import { worstIntensity } from '#core/journal/days.js';
-import { planOn, plansOf } from '#core/medicines/index.js';
+import { coursesOf } from '#core/medicines/index.js';
+import { inForceOn, plansOf } from '#core/medicines/plans.js';
 import { LONGEST_SPAN_DAYS, beforeAndSince } from '#core/phases/index.js';
 import { readJournalForRange } from './patterns.js';
 
@@ -22,12 +23,42 @@ async function readAround(store, first, last, today) {
 
 export const readAroundPhase = (store, { from, to }, today) => readAround(store, from, to ?? from, today);
 
+/** The dates on which a medicine began, changed or stopped. Only its own rows are read for this. */
+async function readTurnDates(store, factor, plans, today) {
+  const logs = await store.query('SELECT id FROM DayLog WHERE id <= ? ORDER BY id', [today]);
+  const days = new Map(logs.map(({ id }) => [id, { date: id, doses: [] }]));
+  const unplanned = [...days.keys()].filter((date) => !inForceOn(plans, date));
+  for (const dose of await store.records('Dose', { factorId: factor.id, dayLogId: unplanned })) {
+    days.get(dose.dayLogId).doses.push(dose);
+  }
+  const courses = coursesOf(factor, [...days.values()], plans, today);
+  return courses.flatMap(({ from, to }) => (to ? [from, shiftDate(to, 1)] : from));
+}
+
+/** Dates whose surroundings overlap are read together. @returns {{first: string, last: string}[]} */
+function clustersOf(dates) {
+  const clusters = [];
+  for (const date of dates) {
+    const latest = clusters.at(-1);
+    if (latest && daysBetween(latest.last, date) <= 2 * REACH_DAYS) latest.last = date;
+    else clusters.push({ first: date, last: date });
+  }
+  return clusters;
+}
+
+/** The years in which the medicine did not change are not read. */
 export async function readAroundMedicine(store, factorId, today) {
-  const [{ firstDose }] = await store.query('SELECT min(dayLogId) AS firstDose FROM Dose WHERE factorId = ?', [
-    factorId,
-  ]);
-  const plans = plansOf(await store.records('MedicinePlan', { factorId }), factorId);
-  const [first] = [firstDose, plans[0]?.startsOn, today].filter(Boolean).sort();
-  // Nothing can have changed since the plan that is still in force began.
-  return readAround(store, first, planOn(plans, factorId, today)?.startsOn ?? today, today);
+  const { factors, ownFoods, medicinePlans } = await store.journal({ from: today, to: today });
+  const found = { comparisons: [], worstByDate: {}, names: { factors, ownFoods } };
+  const factor = factors.find(({ id }) => id === factorId);
+  if (!factor) return found;
+
+  const dates = await readTurnDates(store, factor, plansOf(medicinePlans, factorId), today);
+  for (const { first, last } of clustersOf(dates)) {
+    const { comparisons, worstByDate } = await readAround(store, first, last, today);
+    const [from, to] = [shiftDate(first, -LONGEST_SPAN_DAYS), shiftDate(last, LONGEST_SPAN_DAYS)];
+    found.comparisons.push(...comparisons.filter(({ turn }) => turn.date >= from && turn.date <= to));
+    Object.assign(found.worstByDate, worstByDate);
+  }
+  return found;
 }
