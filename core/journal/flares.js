@@ -1,13 +1,13 @@
 // The one definition of a flare and of a constant symptom. docs/journal.md gives it in words.
 import { median } from '../basics/arithmetic.js';
 import { dayNumber, shiftDate } from '../basics/dates.js';
-import { isLoggedDay } from './days.js';
+import { BAD_DAY_INTENSITY, isLoggedDay } from './days.js';
 import { isStillGoing, knownUntil, laterDaysOf, minutesLasted } from './lasting.js';
 import { ONE_REACTION_MINUTES, REACTION_LEVEL, onsetsIn } from './onsets.js';
 import { isEmergencySign, storedKindOf, symptomKey } from './symptomChoices.js';
 
 /**
- * One stretch of being unwell, however many symptoms and days it has.
+ * One stretch of being unwell that reached 4 or 5 or had an emergency sign, however many symptoms and days it has.
  * @typedef {object} Flare
  * @property {string} date The day that it began.
  * @property {string} onset
@@ -28,6 +28,9 @@ const MOST_OF_A_DAY_MINUTES = 6 * 60;
 
 const isWithin = (date, { from, to }) => !(date < from || date > to);
 const isConstant = ({ isUsual, symptom }) => isUsual && !isEmergencySign(symptom);
+
+/** A milder stretch is only its symptoms. */
+const isFlare = ({ worst, symptoms }) => worst >= BAD_DAY_INTENSITY || symptoms.some(isEmergencySign);
 
 /** A mild symptom must not swallow the real flare that follows it. */
 const flaresUp = (before, next) => before < REACTION_LEVEL && next >= REACTION_LEVEL;
@@ -103,12 +106,13 @@ function flareOf({ start, end, lastDay, worst, lastToEnd, symptoms }) {
 export function flaresIn(days, range = {}) {
   const onsets = onsetsIn(days.filter(isLoggedDay)).filter((onset) => !isConstant(onset));
   return overlapping(runsOf(onsets))
+    .filter(isFlare)
     .map(flareOf)
     .filter(({ date }) => isWithin(date, range));
 }
 
 /**
- * The range's symptoms that are in no flare, the most frequent first: those logged as all day, and those that the
+ * The range's constant symptoms, the most frequent first: those logged as all day, and those that the
  * person has as strongly on most days.
  * @param {import('./days.js').Day[]} days The same as for `flaresIn`.
  * @param {Range} [range]

@@ -54,10 +54,17 @@ test('attacks stay apart after a clear day or a short recorded length, and so do
   assert.deepEqual(lengthsOf(had(0, 'itching', 1, '09:00'), had(0, 'hives', 4, '10:30')), [1]);
 });
 
+test('only what reaches 4 or has an emergency sign is a flare', () => {
+  const together = [had(2, 'hives', 3, '09:00', { laterDays: 2 }), had(2, 'nausea', 3, '09:30')];
+  assert.deepEqual(lengthsOf(had(0, 'itching', 1, '09:00'), ...together), []);
+  assert.deepEqual(lengthsOf(...together, had(3, 'hives', 4, '09:00')), [3]);
+  assert.deepEqual(lengthsOf(had(0, 'throatSwelling', 2, '09:00')), [1]);
+});
+
 test('a flare may fade into mild days, but mild days before it do not move its start', () => {
   const levels = [2, 2, 4, 3, 2, 5];
-  assert.deepEqual(lengthsOf(...levels.map((level, day) => had(day, 'headache', level, '10:00'))), [2, 3, 1]);
-  assert.deepEqual(lengthsOf(had(0, 'cough', 2, '09:00', { laterDays: 9 }), had(4, 'hives', 4, '20:00')), [10, 1]);
+  assert.deepEqual(lengthsOf(...levels.map((level, day) => had(day, 'headache', level, '10:00'))), [3, 1]);
+  assert.deepEqual(lengthsOf(had(0, 'cough', 2, '09:00', { laterDays: 9 }), had(4, 'hives', 4, '20:00')), [1]);
 });
 
 test('constant symptoms are apart from flares, marked or not, and a day well above the usual is a flare', () => {
@@ -82,12 +89,12 @@ test('an emergency sign never becomes a constant symptom by being frequent', () 
   assert.equal(flaresIn(days).length, 10);
 });
 
-test('every entry is in one flare or is constant, and two ranges share no flare', () => {
+test('every strong entry is in one flare or is constant, and two ranges share no flare', () => {
   const entry = fc
     .tuple(
       fc.nat(11),
       fc.constantFrom('headache', 'headache', 'headache', 'hives'),
-      fc.integer({ min: 1, max: 5 }),
+      fc.integer({ min: 4, max: 5 }),
       fc.nat(1439).map(timeFromMinutes),
       fc.constantFrom({}, { allDay: true }, { ongoing: true }, { durationMinutes: 45 }, { durationMinutes: 3000 }),
     )

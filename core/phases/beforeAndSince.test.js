@@ -38,7 +38,7 @@ test('bad days that fall from 18 of 42 to 3 of 42 are told as counts', () => {
     'The 42 days before (2 Mar – 12 Apr) are compared with 42 days since (13 Apr – 24 May). Only logged days count.',
     'Days with symptoms: 24 of 42 before, 3 of 42 since.',
     'Bad days: 18 of 42 before, 3 of 42 since.',
-    'Flares: 24 in 42 days before, 3 in 42 days since.',
+    'Flares: 18 in 42 days before, 3 in 42 days since.',
     'Rescue doses: 3 in 42 days before, 1 in 42 days since.',
     words.labels.caution,
   ]);

@@ -39,7 +39,7 @@ export default {
     details: 'Einzelheiten',
     dayByDay: 'Tag für Tag',
     footer:
-      'Eigene Angaben aus einem Tagebuch, erstellt am {{date}}. Diagramm: {{bars}} 1 ist sehr leicht, 3 mittel, 5 sehr stark; ein schlechter Tag erreicht 4 oder 5. „Meist“ ist der Median. Ein Schub zählt einmal, auch über mehrere Tage. Eine Reaktion ist ein neues Symptom ab Stärke {{level}}. Muster sind Zählungen, keine Ursachen. Dies ist keine Diagnose.',
+      'Eigene Angaben, erstellt am {{date}}. Diagramm: {{bars}} 1 ist sehr leicht, 5 sehr stark. Schlechter Tag: 4–5. Meist: Median. Reaktion: neues Symptom ab Stärke {{level}}. Muster sind keine Ursachen. Dies ist keine Diagnose.',
   },
   background: {
     title: 'Hintergrund',
@@ -113,17 +113,15 @@ export default {
   },
   flares: {
     title: 'Schübe',
-    count_one: '{{count}} Schub:',
-    count_other: '{{count}} Schübe:',
-    strong: '{{strong}} mit Stärke 4 oder 5.',
-    lengths: 'Dauer: {{lengths}}.',
+    count_one: '{{count}} Schub',
+    count_other: '{{count}} Schübe',
+    threshold: 'Stärke 4–5 oder ein Notfallzeichen',
     severalDays: '{{flares}} über mehrere Tage',
     withinADay: '{{flares}} unter einem Tag',
     unknown: '{{flares}} ohne notiertes Ende',
     spread: 'meist {{usual}}, bis {{longest}}',
-    rescue: 'Bedarfsdosen {{days}}.',
-    none: 'In diesem Zeitraum begann keiner.',
-    constant: 'Ständig, nicht als Schub gezählt:',
+    none: 'In diesem Zeitraum begann keiner',
+    constant: 'Ständig:',
     usual: 'meist {{usual}}',
   },
   medicines: {

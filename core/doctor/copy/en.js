@@ -39,7 +39,7 @@ export default {
     details: 'Details',
     dayByDay: 'Day by day',
     footer:
-      'Self-reported in a daily journal; prepared on {{date}}. Chart: {{bars}} 1 is very mild, 3 moderate and 5 severe; a bad day reaches 4 or 5. “Usual” is the median. A flare is one stretch of symptoms, however many days it lasts. A reaction is a new symptom of {{level}} or more. Patterns are counts, not causes. This is not a diagnosis.',
+      'Self-reported; prepared on {{date}}. Chart: {{bars}} 1 is very mild, 5 severe. Bad day: 4–5. Usual: median. Reaction: new symptom of {{level}} or more. Patterns are not causes. This is not a diagnosis.',
   },
   background: {
     title: 'Background',
@@ -101,17 +101,15 @@ export default {
   },
   flares: {
     title: 'Flares',
-    count_one: '{{count}} flare:',
-    count_other: '{{count}} flares:',
-    strong: '{{strong}} reached 4 or 5.',
-    lengths: 'Length: {{lengths}}.',
+    count_one: '{{count}} flare',
+    count_other: '{{count}} flares',
+    threshold: 'intensity 4–5, or an emergency sign',
     severalDays: '{{flares}} over several days',
     withinADay: '{{flares}} under a day',
     unknown: '{{flares}} with no end recorded',
     spread: 'usual {{usual}}, longest {{longest}}',
-    rescue: 'Rescue doses {{days}}.',
-    none: 'None began in these dates.',
-    constant: 'Constant, not counted as flares:',
+    none: 'None began in these dates',
+    constant: 'Constant:',
     usual: 'usual {{usual}}',
   },
   medicines: {

@@ -44,7 +44,7 @@ export default {
     details: 'Detalii',
     dayByDay: 'Zi de zi',
     footer:
-      'Date declarate de pacient într-un jurnal; întocmit pe {{date}}. Grafic: {{bars}} 1 este foarte ușor, 3 moderat, 5 sever; o zi proastă atinge 4 sau 5. „Uzual” este mediana. Un puseu se numără o dată, oricâte zile ar dura. O reacție este un simptom nou de cel puțin {{level}}. Tiparele arată frecvențe, nu cauze. Acesta nu este un diagnostic.',
+      'Date declarate de pacient; întocmit pe {{date}}. Grafic: {{bars}} 1 este foarte ușor, 5 sever. Zi proastă: 4–5. Uzual: mediana. Reacție: simptom nou de cel puțin {{level}}. Tiparele nu sunt cauze. Acesta nu este un diagnostic.',
   },
   background: {
     title: 'Context',
@@ -118,18 +118,16 @@ export default {
   },
   flares: {
     title: 'Pusee',
-    count_one: '{{count}} puseu:',
-    count_few: '{{count}} pusee:',
-    count_other: '{{count}} de pusee:',
-    strong: '{{strong}} de intensitate 4 sau 5.',
-    lengths: 'Durată: {{lengths}}.',
+    count_one: '{{count}} puseu',
+    count_few: '{{count}} pusee',
+    count_other: '{{count}} de pusee',
+    threshold: 'intensitate 4–5 sau un semn de urgență',
     severalDays: '{{flares}} pe mai multe zile',
     withinADay: '{{flares}} sub o zi',
     unknown: '{{flares}} fără sfârșit notat',
     spread: 'uzual {{usual}}, maxim {{longest}}',
-    rescue: 'Doze la nevoie {{days}}.',
-    none: 'Niciunul nu a început în acest interval.',
-    constant: 'Constante, nenumărate ca pusee:',
+    none: 'Niciunul nu a început în acest interval',
+    constant: 'Constante:',
     usual: 'uzual {{usual}}',
   },
   medicines: {

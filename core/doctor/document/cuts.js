@@ -28,6 +28,14 @@ export const linesAtMost = (most) => (section) => {
   return { ...section, paragraphs: limit(section.paragraphs), rows };
 };
 
+/** Gives each cell of a table its `brief` text, where it has one. */
+export function briefly(section) {
+  const hasBrief = ({ brief }) => brief !== undefined;
+  if (!section.rows?.some(({ cells }) => cells.flat().some(hasBrief))) return section;
+  const inBrief = (cell) => cell.map((one) => (hasBrief(one) ? { ...one, text: one.brief } : one));
+  return { ...section, rows: section.rows.map((row) => ({ ...row, cells: row.cells.map(inBrief) })), shortened: true };
+}
+
 /** Runs a section's paragraphs together into one. */
 export const joinedUp = (lines) => (section) => {
   const [first, ...rest] = section.paragraphs;

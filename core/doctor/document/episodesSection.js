@@ -1,18 +1,29 @@
 import { median } from '../../basics/arithmetic.js';
 import { MINUTES_PER_DAY } from '../../basics/dates.js';
 import { rateReading } from '../../foods/index.js';
-import { BAD_DAY_INTENSITY } from '../../journal/days.js';
 import { constantSymptomsIn } from '../../journal/flares.js';
 import { durationText, helpedText, lengthText } from '../entries.js';
 import { distinctSymptoms, worstEpisodes } from '../episodes.js';
-import { hasRescueDose } from '../figures.js';
 import { frequencies, grouped } from '../grouped.js';
-import { columnsOf, list, listing, medicineWithAmount, nothing, unbroken, withNote } from './paragraphs.js';
+import {
+  columnsOf,
+  list,
+  listing,
+  medicineWithAmount,
+  nothing,
+  ofAllDays,
+  sharesAll,
+  unbroken,
+  withNote,
+} from './paragraphs.js';
 
 const WORST_EPISODES = 3;
 const COLUMN_SHARES = { onset: 0.17, symptoms: 0.27, lastMeal: 0.35, medicine: 0.21 };
 // A long meal is cut short on page one, and the wine must not be what goes.
 const MEAL_ORDER = ['avoid', 'unrated', 'moderate', 'safe'];
+
+/** "None" would be untrue of something that the user left out. */
+const noneOf = (part, facts, text) => nothing(sharesAll(facts, ofAllDays(part)) ? text : '–');
 
 function onsetCell(episode, words) {
   const clock = words.time(episode.onset);
@@ -38,9 +49,10 @@ function delayText({ start, symptoms, lastMeal }, words) {
   return words.t('episodes.about', { value: durationText(60 * hours, words) });
 }
 
-function mealParagraph(episode, { verdicts, read }, words) {
+function mealParagraph(episode, facts, words) {
   const { t } = words;
-  if (!episode.lastMeal) return nothing(t('episodes.noMeal'));
+  const { verdicts, read } = facts;
+  if (!episode.lastMeal) return noneOf('meals', facts, t('episodes.noMeal'));
   const { items, type, freshness } = episode.lastMeal;
   const placeInMeal = (item) => MEAL_ORDER.indexOf(rateReading(read(item), { verdicts }).rating);
   const foods = [...items].sort((a, b) => placeInMeal(a) - placeInMeal(b)).map(words.item);
@@ -60,9 +72,9 @@ function factorParagraphs({ factors }, words) {
   return parts.length > 0 ? [{ text: list(parts, '. '), quiet: true, lines: 2 }] : [];
 }
 
-function medicineCell({ doses }, words) {
+function medicineCell({ doses }, facts, words) {
   const { t } = words;
-  if (doses.length === 0) return [nothing(t('episodes.noMedicine'))];
+  if (doses.length === 0) return [noneOf('doses', facts, t('episodes.noMedicine'))];
   function describe(dose) {
     const remarks = [!dose.time && t('episodes.noTime'), helpedText(dose, words)].map(unbroken);
     return list([medicineWithAmount(words.factor(dose.factorId), unbroken(dose.amount)), list(remarks)], ': ');
@@ -102,16 +114,12 @@ function lengthsText(episodes, words) {
   ]);
 }
 
-function countParagraph({ episodes, days }, words) {
+function countParagraph(facts, words) {
+  const { episodes } = facts;
   const { t } = words;
-  const rescueDays = days.filter(hasRescueDose).length;
-  const rescue = rescueDays > 0 && t('flares.rescue', { days: t('onDays', { count: rescueDays }) });
-  if (episodes.length === 0) return nothing(list([t('flares.none'), rescue], ' '));
-  const strong = episodes.filter(({ worst }) => worst >= BAD_DAY_INTENSITY).length;
-  const text = list(
-    [t('flares.strong', { strong }), t('flares.lengths', { lengths: lengthsText(episodes, words) }), rescue],
-    ' ',
-  );
+  const threshold = `(${t('flares.threshold')})`;
+  if (episodes.length === 0) return noneOf('symptoms', facts, `${t('flares.none')} ${threshold}.`);
+  const text = `${threshold}: ${lengthsText(episodes, words)}.`;
   return { lead: t('flares.count', { count: episodes.length }), text, lines: 3 };
 }
 
@@ -129,7 +137,7 @@ export function episodesSection(facts, words) {
       onsetCell(episode, words),
       symptomsCell(episode, words),
       [mealParagraph(episode, facts, words), ...factorParagraphs(episode, words)],
-      medicineCell(episode, words),
+      medicineCell(episode, facts, words),
     ],
   }));
   const constant = constantParagraph(facts, words);

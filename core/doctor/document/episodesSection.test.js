@@ -15,14 +15,14 @@ test('an episode runs across midnight, with the meal and factors before it and t
     j.symptom(1, 'nausea', 5, '01:30');
     j.dose(1, 'antihistamine', { time: '01:40', amount: '10 mg', rescue: true, helped: false });
     j.dose(1, 'daoSupplement', { time: '02:00', rescue: false });
-    j.symptom(1, 'headache', 2, '03:31');
+    j.symptom(1, 'headache', 4, '03:31');
   });
   includes(
     text,
     '2 Mar 23:30 Skin, gut: nausea 5, flushing 3 1 h 15 min before: Salami, Tomato Factors: Heat ' +
-      'Antihistamine 10 mg: did not help 3 Mar 03:31 Head/general: headache 2',
+      'Antihistamine 10 mg: did not help 3 Mar 03:31 Head/general: headache 4',
   );
-  includes(text, '2 flares: 1 reached 4 or 5. Length: 2 with no end recorded. Rescue doses on 1 day.');
+  includes(text, '2 flares (intensity 4–5, or an emergency sign): 2 with no end recorded.');
 });
 
 test('an episode on the first morning finds the dinner from before the range', () => {
@@ -32,7 +32,7 @@ test('an episode on the first morning finds the dinner from before the range', (
 
 test('a meal that was not logged is not told as a day of fasting, in any language', () => {
   const phrases = { en: 'No meal logged', de: 'Mahlzeit in den 24 Std. zuvor notiert', ro: 'Nicio masă notată' };
-  const write = (j) => j.symptom(0, 'hives');
+  const write = (j) => j.symptom(0, 'hives', 4);
   for (const [locale, phrase] of Object.entries(phrases)) includes(pageOne(write, { locale }), phrase);
 });
 
@@ -108,7 +108,7 @@ test('seven flares of three days are seven, whether logged each day or once with
   for (const log of [daily, once]) {
     const text = pageOne((j) => offsets(7, 10).forEach((first) => log(j, first)), { range: firstDays(70) });
     includes(text, '21 with symptoms');
-    includes(text, '7 flares: 7 reached 4 or 5. Length: 7 over several days (3 days).');
+    includes(text, '7 flares (intensity 4–5, or an emergency sign): 7 over several days (3 days).');
   }
 });
 
@@ -127,8 +127,8 @@ test('constant symptoms are stated apart, and are not in the chart of onsets', (
       j.symptom(5, 'hives', 4);
     }),
   );
-  includes(text, '1 flare:');
-  includes(text, 'Constant, not counted as flares: fatigue (14 days, usual 2), congestion (1 day, usual 3)');
+  includes(text, '1 flare (');
+  includes(text, 'Constant: fatigue (14 days, usual 2), congestion (1 day, usual 3)');
   includes(text, 'Time of onset Flares 1 00:00');
 });
 
@@ -139,4 +139,16 @@ test('a dose with no time is printed under one flare of its day', () => {
     j.dose(0, 'antihistamine', { rescue: true });
   });
   assert.match(text, /hives 5 [^:]* Antihistamine: time unknown 2 Mar 08:00 .* No rescue dose logged Medicines/);
+});
+
+test('a meal, dose or question that was left out is not told as none', () => {
+  const write = (j) => {
+    j.meal(0, '14:00', ['red-wine']);
+    j.symptom(0, 'hives', 4);
+    j.add('Factor', { id: 'pill', name: 'Hangover pill', kind: 'medicine' });
+    j.dose(0, 'pill', { time: '15:10', rescue: true });
+    j.add('Question', { text: 'May I drink wine?', position: 1 });
+  };
+  includes(pageOne(write), 'Red wine Hangover pill');
+  assert.doesNotMatch(pageOne(write, { include: { alcohol: false } }), /wine|pill|No meal|No rescue|None listed/);
 });

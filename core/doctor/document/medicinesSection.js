@@ -20,6 +20,13 @@ function regimenLine(medicine, range, { t, day, language }) {
   return withNote(list([regimenText(regimen, language), when], ' '), list(notes, '; '));
 }
 
+/** The same without its date, for a medicine that was begun before the range and never changed. */
+function briefLine(medicine, range, words) {
+  const { course, began } = medicine;
+  const isSettled = began && !began.before && !course.to && course.from < range.from;
+  return isSettled ? regimenLine({ ...medicine, began: null }, range, words) : undefined;
+}
+
 function recordedParts(medicine, { t, day }) {
   const { planned, unplanned, rescue, tickedDays, otherAmounts, rated, helped, lapsedOn } = medicine;
   const counted = (key, { doses, days }) =>
@@ -56,7 +63,7 @@ export function medicinesSection(facts, words) {
     return {
       stopped,
       cells: [
-        [{ ...(ended || { lead, text }), lines: 4 }],
+        [{ ...(ended || { lead, text, brief: briefLine(medicine, facts.range, words) }), lines: 4 }],
         [{ items: recordedParts(medicine, words), separator: '; ', lines: 4 }],
       ],
     };

@@ -45,18 +45,6 @@ export const PAGE_ONE_CUTS = [
   ...['response', 'flares', 'findings', 'background'].map((name) => [name, linesAtMost(1)]),
 ];
 
-/** However much room there is, more than this cannot be read in a minute and a half. */
-export function forQuickReading(whole) {
-  const { days, response, flares, tests, findings } = whole;
-  return {
-    ...whole,
-    days: keep(6, 'bands')(days),
-    flares: response && flares ? keep(2, 'rows')(flares) : flares,
-    tests: tests && keep(6, 'rows')(tests),
-    findings: findings && keep(4, 'paragraphs')(findings),
-  };
-}
-
 function background({ profile, privacy }, appointment, { t, date }) {
   const conditions = list((profile.conditions ?? []).map((key) => t([`condition.${key}`, `terms:condition.${key}`])));
   const since = profile.symptomsSince && t('background.since', { date: date(profile.symptomsSince, 'monthYear') });
@@ -103,12 +91,12 @@ function systems(facts, words) {
 }
 
 /** Page one's sections at their full length. @returns {Record<string, import('./fit.js').Section | false>} */
-export function pageOneSections(facts, { appointment, questions, turns, changes }, words) {
+export function pageOneSections(facts, { appointment, questions, withheld, turns, changes }, words) {
   const { t } = words;
   const asked = questionParagraphs(questions.slice(0, TOP_QUESTIONS), 1);
   return {
     background: background(facts, appointment, words),
-    questions: textSection(t('questions.title'), asked, t('questions.none')),
+    questions: textSection(t('questions.title'), asked, !withheld && t('questions.none')),
     emergency: emergencies(facts, words),
     days: {
       title: t('calendar.title'),

@@ -5,6 +5,7 @@ import { MM_PER_POINT, PAGE, SMALLEST_POINTS } from './paper.js';
  * @typedef {object} Paragraph
  * @property {string} [lead] Set in bold before the text.
  * @property {string} [text]
+ * @property {string} [brief] In place of `text`, where the page has too many words.
  * @property {string[]} [items] In place of `text`, joined by `separator` or a comma.
  * @property {string} [separator]
  * @property {number} [lines] The most that it may take on a fitted page; 1 if not given.

@@ -10,8 +10,9 @@ import { DIETITIAN_CUTS, dietitianSections } from './dietitianPage.js';
 import { fitPage } from './fit.js';
 import { markup, trusted } from './html.js';
 import { lineStarts } from './measure.js';
-import { PAGE_ONE_CUTS, forQuickReading, pageOneSections } from './pageOne.js';
+import { PAGE_ONE_CUTS, pageOneSections } from './pageOne.js';
 import { PAGE } from './paper.js';
+import { forQuickReading } from './quickReading.js';
 import { changesIn, responseDetails } from './responseSection.js';
 import { sectionHtml } from './section.js';
 import { styleSheet } from './styles.js';
@@ -66,7 +67,7 @@ export function summaryDocument(facts, agenda, { locale, dayByDay = false, dieti
 
   const turns = treatmentTurns(facts.journal, facts.range.to, facts.courses);
   const changes = changesIn(facts, turns);
-  const whole = pageOneSections(facts, { appointment, questions, turns, changes }, words);
+  const whole = pageOneSections(facts, { appointment, questions, withheld: plan.withheld, turns, changes }, words);
   const top = isLongName(facts.profile.name) ? PAGE.letterheadWithLongName : PAGE.letterhead;
   const fitted = fitPage(forQuickReading(whole), PAGE_ONE_CUTS, PAGE.height - top - PAGE.footer);
   const frame = { top: letterhead(facts, appointment, words), bottom: footer(facts, words), more: t('page.continued') };

@@ -187,7 +187,7 @@ test('a phase is a band over its own days, with the counts before and since', ()
   includes(html, 'style="left:50%;width:39.29%"><i>Avoidance</i>');
   includes(
     pageOneOf(html),
-    '16 Mar Avoidance began 11 → 11 3 → 1 1 → 0 3 → 1 0 → 0 27 Mar Avoidance ended 3 → 3 – – – –',
+    '16 Mar Avoidance began 11 → 11 3 → 1 1 → 0 1 → 0 0 → 0 27 Mar Avoidance ended 3 → 3 – – – –',
   );
 });
 

@@ -32,5 +32,5 @@ export default {
   uneven:
     'Die beiden Zeiträume sind nicht gleich vollständig erfasst. Schon das kann die Zahlen verschieben. Tage mit einer Angabe zu Symptomen: vorher {{before}}, seitdem {{since}}.',
   caution:
-    'Das sind Zählungen. Sie zeigen nicht, woher ein Unterschied kommt. Viele beginnen eine Behandlung, wenn es ihnen am schlechtesten geht, und erholen sich dann ohnehin.',
+    'Ein Schub erreicht Stärke 4 oder 5 oder hat ein Notfallzeichen. Das sind Zählungen. Sie zeigen nicht, woher ein Unterschied kommt. Viele beginnen eine Behandlung, wenn es ihnen am schlechtesten geht, und erholen sich dann ohnehin.',
 };

@@ -27,5 +27,5 @@ export default {
   uneven:
     'The two periods were not logged equally fully, which can itself shift the counts. Days with an answer about symptoms: {{before}} before, {{since}} since.',
   caution:
-    'These are counts, and they cannot show what caused a difference. People often begin a treatment at their worst and then improve anyway.',
+    'A flare reaches intensity 4 or 5, or has an emergency sign. These are counts, and they cannot show what caused a difference. People often begin a treatment at their worst and then improve anyway.',
 };

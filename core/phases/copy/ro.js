@@ -32,5 +32,5 @@ export default {
   uneven:
     'Cele două perioade nu sunt notate la fel de complet, ceea ce poate schimba cifrele. Zile cu un răspuns despre simptome: {{before}} înainte, {{since}} de atunci.',
   caution:
-    'Acestea sunt doar cifre și nu arată de unde vine o diferență. Mulți încep un tratament când le este cel mai rău și apoi se simt oricum mai bine.',
+    'Un puseu atinge intensitatea 4 sau 5 ori are un semn de urgență. Acestea sunt doar cifre și nu arată de unde vine o diferență. Mulți încep un tratament când le este cel mai rău și apoi se simt oricum mai bine.',
 };

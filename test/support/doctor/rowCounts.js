@@ -29,22 +29,23 @@ export const dailyWorsts = (symptoms, range) =>
     .filter((rows) => rows.length > 0)
     .map((rows) => Math.max(...rows.map((row) => row.intensity)));
 
-/** In such a journal, a flare is a run of days with symptoms that have an onset. */
-export function flaresOf({ Symptom }, range) {
+/** In such a journal, a flare is a run of days with symptoms that have an onset, one of them 4 or 5 or wheezing. */
+export function flaresOf({ Symptom }, range, knownOn = range.to) {
   const flares = [];
-  for (const row of Symptom.filter(({ allDay, dayLogId }) => !allDay && dayLogId <= range.to)) {
+  for (const row of Symptom.filter(({ allDay, dayLogId }) => !allDay && dayLogId <= knownOn)) {
     if (flares.length === 0 || row.dayLogId > plus(flares.at(-1).to, 1)) {
       flares.push({ from: row.dayLogId, to: row.dayLogId, onset: row.onset, minutes: row.durationMinutes, worst: 0 });
     }
     const flare = flares.at(-1);
+    flare.wheezed ||= row.type === 'wheezing';
     Object.assign(flare, { to: [flare.to, lastDayOf(row)].sort()[1], worst: Math.max(flare.worst, row.intensity) });
   }
   return flares
-    .filter(({ from }) => inside(range)(from))
+    .filter(({ from, worst, wheezed }) => inside(range)(from) && (worst >= 4 || wheezed))
     .map((flare) => (flare.to > range.to ? { ...flare, to: range.to, minutes: null } : flare));
 }
 
-export function dayCounts(records, range) {
+export function dayCounts(records, range, knownOn) {
   const { DayLog, Symptom, Dose, Reintroduction } = records;
   const isIll = (date) => dailyWorsts(Symptom, { from: date, to: date }).length > 0;
   const entered = new Set([
@@ -58,7 +59,7 @@ export function dayCounts(records, range) {
     ill: worsts.length,
     bad: worsts.filter((worst) => worst >= 4).length,
     free: DayLog.filter(({ date, noSymptoms }) => noSymptoms && inside(range)(date) && !isIll(date)).length,
-    flares: flaresOf(records, range).length,
+    flares: flaresOf(records, range, knownOn).length,
     rescue: Dose.filter(({ dayLogId, rescue }) => rescue && inside(range)(dayLogId)).length,
   };
 }
