@@ -65,12 +65,13 @@ function helpFor({ kind, guarded }, { t, language }) {
 /**
  * The built-in answer, from the user's effective ratings and last 14 days.
  * @param {import('./context.js').Context & {message: string, previousMessages?: string[], today: string}} request
+ * @param {object[]} [knownFindings] What stands out in the longer journal, which only the device knows.
  * @returns {Answer}
  */
-export function answerQuestion(request) {
+export function answerQuestion(request, knownFindings) {
   const { message, previousMessages = [], today, locale } = request;
   const days = recentDays(request.logs);
-  let findings;
+  let findings = knownFindings;
   const user = {
     ...userOf(request, days, locale),
     today,

@@ -5,7 +5,7 @@ import { contextSchema } from '#core/assistant/context.js';
 import { localDate, shiftDate } from '#core/basics/dates.js';
 import { describeFinding, describeFoodToTest, openingRange } from '#core/patterns/index.js';
 import { phaseWording, phasesOf } from '#core/phases/index.js';
-import { figuresKey, readContext } from '../../src/storage/queries/assistant.js';
+import { figuresKey, readContext, revisionKey } from '../../src/storage/queries/assistant.js';
 import { addFigures } from '../../src/storage/queries/assistantFigures.js';
 import { readFirstDate } from '../../src/storage/queries/journal.js';
 import { readPatterns } from '../../src/storage/queries/patterns.js';
@@ -21,8 +21,21 @@ async function exchange(store, message, locale = 'en') {
   const sent = { ...contextSchema.parse(await readContext(store, locale)), today };
   const reply = { ...answerQuestion({ ...sent, message }), id: crypto.randomUUID() };
   await addFigures(store, reply, message, locale);
-  return { sent: JSON.stringify(sent), text: reply.text, added: await store.local.get(figuresKey(reply.id)) };
+  const [added, revised] = await Promise.all([figuresKey, revisionKey].map((key) => store.local.get(key(reply.id))));
+  return { sent: JSON.stringify(sent), text: reply.text, added, revised };
 }
+
+it('a food that stands out only in the longer journal is not suggested on the device', async () => {
+  const store = await storeHolding(generateJournal({ days: 120, trigger: 'quinoa', endDate: shiftDate(today, -13) }));
+  const ideas = await exchange(store, 'What can I eat for lunch?');
+  assert.match(ideas.text, /quinoa/i);
+  assert.match(ideas.revised, /rice/i);
+  assert.doesNotMatch(`${ideas.revised} ${ideas.added}`, /quinoa/i);
+
+  const rating = await exchange(store, 'Can I eat quinoa?');
+  assert.equal(rating.revised, null);
+  assert.match(rating.added, /quinoa/i);
+});
 
 describe('with a trigger in 120 days', () => {
   let store, insights;

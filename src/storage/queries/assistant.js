@@ -3,6 +3,8 @@ import { localDate, shiftDate } from '#core/basics/dates.js';
 import { byField } from '#core/journal/days.js';
 
 export const figuresKey = (replyId) => `assistantFigures/${replyId}`;
+/** Of the text that this device shows in place of a reply's own. */
+export const revisionKey = (replyId) => `assistantRevision/${replyId}`;
 
 /** What a question or a menu scan carries. */
 export async function readContext(store, locale) {

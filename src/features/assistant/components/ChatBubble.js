@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Tag, UrgentCare } from '@/shared/components';
 import { corners, space, themedStyles, tintOf } from '@/shared/theme';
+import { useLocal } from '@/storage';
+import { revisionKey } from '@/storage/queries/assistant';
 import { JournalFigures, Paragraphs } from './JournalFigures';
 
 export function QuestionBubble({ text }) {
@@ -18,14 +20,15 @@ export function QuestionBubble({ text }) {
 export function AnswerBubble({ id, text, emergency, isAI }) {
   const { t } = useTranslation('assistant');
   const styles = useStyles();
+  const revised = useLocal(revisionKey(id));
   // The alarm at the top already says the first paragraph of an urgent reply.
-  const paragraphs = text.split('\n\n').slice(emergency ? 1 : 0);
+  const paragraphs = (revised ?? text).split('\n\n').slice(emergency ? 1 : 0);
   return (
     <View role="group" aria-label={t('answer')} style={styles.answer}>
       {emergency ? <UrgentCare /> : null}
       <Paragraphs texts={paragraphs} />
       <JournalFigures replyId={id} />
-      <Tag icon={Info} label={t(isAI ? 'guidanceAI' : 'guidance')} style={styles.label} />
+      <Tag icon={Info} label={t(isAI && !revised ? 'guidanceAI' : 'guidance')} style={styles.label} />
     </View>
   );
 }

@@ -39,6 +39,7 @@ export function useConversation() {
   const { messages, showEarlier, append } = useThread();
   const { draft, update } = useDraft('assistant', NOTHING_TYPED);
   const call = useCall();
+  const previousMessages = messages?.flatMap((message) => (message.role === 'user' ? message.text : [])).slice(-3);
 
   async function replyTo({ id, text }) {
     const body = {
@@ -46,7 +47,7 @@ export function useConversation() {
       today: localDate(),
       message: text,
       messageId: id,
-      previousMessages: messages.flatMap((message) => (message.role === 'user' ? message.text : [])).slice(-3),
+      previousMessages,
     };
     try {
       const { data } = await api.post('/assistant', body, { timeout: TIMEOUT_MS });
@@ -66,7 +67,9 @@ export function useConversation() {
       update({ open: null });
       syncNow();
       // A long journal takes a while, and neither the reply nor the next question waits for it.
-      addFigures(store, reply, question.text, locale).catch(() => showNotice({ message: t('noFigures') }));
+      addFigures(store, reply, question.text, locale, previousMessages).catch(() =>
+        showNotice({ message: t('noFigures') }),
+      );
     });
 
   const open = draft?.open && !messages?.some(({ id }) => id === draft.open.id) ? draft.open : null;
