@@ -1,3 +1,3 @@
-export { RatingBadge, RatingTag } from './components/RatingBadge';
-export { useVerdicts } from './hooks/useTolerances';
+export { RatingBadge } from './components/RatingBadge';
+export { TestCautions } from './components/TestCautions';
 export { useWarmReader } from './hooks/useWarmReader';

@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { foodName } from '#core/foods/index.js';
+import { memo } from 'react';
+import { nameOfFood } from '#core/meals/ownFoods.js';
 import { ListRow } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { RatingBadge } from './RatingBadge';
 
-/** @param {{name?: string}} props An own food brings its `name`. */
-export function FoodRow({ foodId, name, subtitle }) {
+/** A listed or own food. @param {{personal: object}} props `personal` is from `usePersonalFoods`. */
+export const FoodRow = memo(function FoodRow({ foodId, subtitle, personal }) {
   const { locale } = useFormats();
   const navigation = useNavigation();
   return (
     <ListRow
-      title={name ?? foodName(foodId, locale)}
+      title={nameOfFood(foodId, locale, personal.ownFoods)}
       subtitle={subtitle}
-      trailing={<RatingBadge foodId={foodId} />}
+      trailing={<RatingBadge item={{ foodId }} personal={personal} />}
       // Pushed, so that Back leads from an ingredient to its dish.
       onPress={() => navigation.push('FoodDetail', { foodId })}
     />
   );
-}
+});

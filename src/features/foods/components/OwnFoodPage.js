@@ -5,24 +5,29 @@ import { useTranslation } from 'react-i18next';
 import { putRow } from '#core/sync/changes.js';
 import { FoodHistory } from '@/features/insights';
 import { LogDishButton } from '@/features/meals';
-import { AppText, Cluster, ListRow, Page, RowGroup, Section, Spinner } from '@/shared/components';
+import { AppText, Cluster, ListRow, Page, RowGroup, Section } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
-import { usePersonalFoods, useSave } from '@/storage';
+import { useSave } from '@/storage';
 import { FoodActions } from './FoodActions';
 import { FoodRow } from './FoodRow';
 import { RatingBadge } from './RatingBadge';
 import { ToleranceCard } from './ToleranceCard';
 
-function Ingredients({ ingredients }) {
+function Ingredients({ ingredients, personal }) {
   const { t } = useTranslation('meals');
   return (
     <Section title={t('own.ingredients')}>
       <RowGroup>
         {ingredients.map(({ foodId, freeText, amount }) =>
           foodId ? (
-            <FoodRow key={foodId} foodId={foodId} subtitle={amount} />
+            <FoodRow key={foodId} foodId={foodId} personal={personal} subtitle={amount} />
           ) : (
-            <ListRow key={freeText} title={freeText} subtitle={amount} trailing={<RatingBadge freeText={freeText} />} />
+            <ListRow
+              key={freeText}
+              title={freeText}
+              subtitle={amount}
+              trailing={<RatingBadge item={{ freeText }} personal={personal} />}
+            />
           ),
         )}
       </RowGroup>
@@ -49,11 +54,8 @@ function Upkeep({ food: { ownId, archived } }) {
   );
 }
 
-export function OwnFoodPage({ food, opened }) {
+export function OwnFoodPage({ food, opened, personal }) {
   const { t } = useTranslation('meals');
-  const personal = usePersonalFoods();
-  if (!personal) return <Spinner />;
-
   const { ownId, name, ingredients } = food;
   const tolerance = personal.tolerances.find(({ foodId, verdict }) => foodId === ownId && verdict);
   const hasIngredients = ingredients?.length > 0;
@@ -61,12 +63,12 @@ export function OwnFoodPage({ food, opened }) {
   return (
     <Page back title={name} subtitle={t('own.kind')}>
       <Cluster>
-        <RatingBadge foodId={ownId} />
+        <RatingBadge item={{ foodId: ownId }} personal={personal} />
         <AppText variant="small">{t(tolerance ? 'foods:meaning.own' : basis)}</AppText>
       </Cluster>
       <LogDishButton food={food} />
       <ToleranceCard foodId={ownId} tolerance={tolerance} />
-      {hasIngredients && <Ingredients ingredients={ingredients} />}
+      {hasIngredients && <Ingredients ingredients={ingredients} personal={personal} />}
       <Upkeep food={food} />
       <FoodActions foodId={ownId} name={name} />
       <FoodHistory foodId={ownId} opened={opened} />

@@ -7,15 +7,13 @@ import { arrangeTrials } from '#core/reintroductions/index.js';
 import { ListRow, RowGroup } from '@/shared/components';
 import { useFormats, useGo } from '@/shared/hooks';
 import { useRecords } from '@/storage';
-import { useVerdicts } from '../hooks/useTolerances';
 
-export function PersonalLinks() {
+export function PersonalLinks({ personal: { tolerances = [], ownFoods = [] } = {} }) {
   const { t } = useTranslation('foods');
   const { locale } = useFormats();
   const go = useGo();
-  const count = useVerdicts().size;
-  const ownFoods = useRecords('OwnFood');
-  const kept = ownFoodsInUse(ownFoods ?? []).length;
+  const count = tolerances.filter(({ verdict }) => verdict).length;
+  const kept = ownFoodsInUse(ownFoods).length;
   const { current } = arrangeTrials(useRecords('Reintroduction', { status: 'active' }) ?? []);
   return (
     <RowGroup>

@@ -1,20 +1,46 @@
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { exactFood, matchedAlias } from '#core/foods/index.js';
-import { ownFoodNamed, ownFoodsMatching } from '#core/meals/ownFoods.js';
-import { ActionButton, EmptyNote, RowGroup } from '@/shared/components';
+import { foodName, matchedAlias } from '#core/foods/index.js';
+import { ActionButton, EmptyNote, ListRow, RowGroup, Tag } from '@/shared/components';
 import { useFormats, useGo, useToday } from '@/shared/hooks';
-import { useRecords } from '@/storage';
 import { FoodRow } from './FoodRow';
+import { RatingBadge } from './RatingBadge';
 
-export function SearchResults({ query, foods }) {
+/** The typed text with a rating of its own, above the foods that it holds or may mean. */
+function TypedText({ query, reading: { foods, foodIds, unread, complete }, personal }) {
+  const { t } = useTranslation('foods');
+  const { locale } = useFormats();
+  const title = t('search.typed', { query });
+  if (foods.every(({ guessed }) => guessed)) {
+    const unrated = <Tag tone="unrated" label={t('terms:rating.unrated')} />;
+    return <ListRow title={title} subtitle={t('search.notListed')} trailing={unrated} />;
+  }
+  const sureIds = foodIds.filter((id) => foods.some(({ foodId, guessed }) => foodId === id && !guessed));
+  const unsure = [...unread, ...foods.filter(({ guessed }) => guessed)].map(({ text }) => text);
+  const sentences = [
+    t('search.holds', { foods: sureIds.map((id) => foodName(id, locale)).join(', ') }),
+    unsure.length > 0 && t('meals:reading.unread', { words: [...new Set(unsure)].join(', ') }),
+    unsure.length === 0 && !complete && t('meals:reading.partly'),
+  ];
+  return (
+    <ListRow
+      title={title}
+      subtitle={sentences.filter(Boolean).join(' ')}
+      trailing={<RatingBadge item={{ freeText: query }} personal={personal} />}
+    />
+  );
+}
+
+/** @param {{found: object}} props `found` is from `lookUpFood`. */
+export const SearchResults = memo(function SearchResults({ query, found, personal }) {
   const { t } = useTranslation('foods');
   const { locale } = useFormats();
   const go = useGo();
   const date = useToday();
-  const ownFoods = ownFoodsMatching(query, useRecords('OwnFood') ?? []);
-  const isFound = ownFoods.length + foods.length > 0;
+  const { ownFoods, matches, reading, isName } = found;
+  const isFound = ownFoods.length + matches.length > 0;
 
   const addAsTyped = (
     <ActionButton
@@ -34,15 +60,25 @@ export function SearchResults({ query, foods }) {
   }
   return (
     <>
+      {reading && (
+        <RowGroup role="group" aria-label={t('search.asTyped')}>
+          <TypedText {...{ query, reading, personal }} />
+        </RowGroup>
+      )}
       <RowGroup role="group" aria-label={t('search.results')}>
-        {ownFoods.map(({ ownId, name }) => (
-          <FoodRow key={ownId} foodId={ownId} name={name} subtitle={t('meals:own.kind')} />
+        {ownFoods.map(({ ownId }) => (
+          <FoodRow key={ownId} foodId={ownId} personal={personal} subtitle={t('meals:own.kind')} />
         ))}
-        {foods.map((food) => (
-          <FoodRow key={food.id} foodId={food.id} subtitle={matchedAlias(food, query, locale)} />
+        {matches.map(({ food, guessed }) => (
+          <FoodRow
+            key={food.id}
+            foodId={food.id}
+            personal={personal}
+            subtitle={guessed ? t('meals:guessed') : matchedAlias(food, query, locale)}
+          />
         ))}
       </RowGroup>
-      {!exactFood(query, locale) && !ownFoodNamed(query, ownFoods) && addAsTyped}
+      {!isName && addAsTyped}
     </>
   );
-}
+});

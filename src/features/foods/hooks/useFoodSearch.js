@@ -1,6 +1,6 @@
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
-import { searchFoods } from '#core/foods/index.js';
+import { lookUpFood } from '#core/meals/lookUp.js';
 import { useFormats } from '@/shared/hooks';
 import { useLive } from '@/storage';
 import { readUseCounts } from '@/storage/queries/meals';
@@ -8,8 +8,8 @@ import { readUseCounts } from '@/storage/queries/meals';
 const PAUSE_MS = 120;
 const HABIT_MEALS = 300;
 
-/** `typed` follows each key. `query` and its `foods` follow once typing pauses, or at once when it is cleared. */
-export function useFoodSearch() {
+/** `typed` follows each key. `query` and what it has `found` follow once typing pauses, or at once when it is cleared. */
+export function useFoodSearch(personal) {
   const { locale } = useFormats();
   const useCounts = useLive(readUseCounts, ['Meal', 'MealItem'], [HABIT_MEALS]);
   const [typed, setTyped] = useState('');
@@ -23,6 +23,9 @@ export function useFoodSearch() {
     if (!text.trim()) askSoon.flush();
   }
 
-  const foods = useMemo(() => searchFoods(query, { locale, useCounts }), [query, locale, useCounts]);
-  return { typed, type, query, foods };
+  const found = useMemo(
+    () => (query && personal ? lookUpFood(query, personal, { locale, useCounts }) : null),
+    [query, personal, locale, useCounts],
+  );
+  return { typed, type, query, found };
 }

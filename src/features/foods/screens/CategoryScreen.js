@@ -1,39 +1,42 @@
 import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { FOODS, FOOD_CATEGORIES, effectiveRating, foodName, sortedByName } from '#core/foods/index.js';
+import { FOODS, FOOD_CATEGORIES, foodName, sortedByName } from '#core/foods/index.js';
 import { categoryName } from '#core/foods/wording.js';
 import { RATINGS } from '#core/schema/choices.js';
-import { Page } from '@/shared/components';
+import { Page, Spinner } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { themedStyles } from '@/shared/theme';
+import { usePersonalFoods } from '@/storage';
 import { FoodRow } from '../components/FoodRow';
 import { NotOnList } from '../components/NotOnList';
-import { useVerdicts } from '../hooks/useTolerances';
 
 const ROWS_IN_VIEW = 16;
 
-const renderFood = ({ item }) => <FoodRow foodId={item.id} />;
+/** People browse to find what they can eat, so that comes first, and what an allergy or a reaction reaches comes last. */
+function bestFirst(category, locale, rate) {
+  const inCategory = FOODS.filter((food) => food.category === category);
+  const groups = new Map([...RATINGS, 'unrated', 'warned'].map((name) => [name, []]));
+  for (const food of sortedByName(inCategory, ({ id }) => foodName(id, locale))) {
+    const { rating, allergens, reactions } = rate({ foodId: food.id });
+    groups.get(allergens.length + reactions.length > 0 ? 'warned' : rating).push(food);
+  }
+  return [...groups.values()].flat();
+}
 
 export function CategoryScreen({ route: { params: { category } = {} } }) {
   const { locale } = useFormats();
   const styles = useStyles();
-  const verdicts = useVerdicts();
-  const foods = useMemo(() => {
-    const inCategory = FOODS.filter((food) => food.category === category);
-    const byName = sortedByName(inCategory, ({ id }) => foodName(id, locale));
-    // People browse to find what they can eat, so that comes first.
-    return [...RATINGS, 'unrated'].flatMap((rating) =>
-      byName.filter(({ id }) => effectiveRating(id, verdicts).rating === rating),
-    );
-  }, [category, locale, verdicts]);
+  const personal = usePersonalFoods();
+  const foods = useMemo(() => personal && bestFirst(category, locale, personal.rate), [category, locale, personal]);
 
   if (!FOOD_CATEGORIES.includes(category)) return <NotOnList />;
   return (
     <Page back scroll={false} title={categoryName(category, locale)}>
       <FlatList
         data={foods}
-        renderItem={renderFood}
+        renderItem={({ item }) => <FoodRow foodId={item.id} personal={personal} />}
+        ListEmptyComponent={Spinner}
         initialNumToRender={ROWS_IN_VIEW}
         ItemSeparatorComponent={Separator}
         style={styles.list}

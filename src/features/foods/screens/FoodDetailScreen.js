@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { effectiveRating, foodById, foodName, partsOf } from '#core/foods/index.js';
+import { foodById, foodName, partsOf } from '#core/foods/index.js';
 import { categoryName } from '#core/foods/wording.js';
-import { idAfterMerges, isOwnId, ownFoodById } from '#core/meals/ownFoods.js';
+import { idAfterMerges, ownFoodById } from '#core/meals/ownFoods.js';
 import { FoodHistory } from '@/features/insights';
 import { AppText, Cluster, Page, RowGroup, Section, Spinner } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
-import { useRecords } from '@/storage';
+import { usePersonalFoods } from '@/storage';
 import { FoodActions } from '../components/FoodActions';
 import { FoodRow } from '../components/FoodRow';
 import { ListRatingCard } from '../components/ListRatingCard';
@@ -13,34 +13,41 @@ import { NotOnList } from '../components/NotOnList';
 import { OwnFoodPage } from '../components/OwnFoodPage';
 import { RatingBadge } from '../components/RatingBadge';
 import { ToleranceCard } from '../components/ToleranceCard';
-import { useTolerances } from '../hooks/useTolerances';
 
 export function FoodDetailScreen({ route: { params: { foodId, ...opened } = {} } }) {
-  const ownFoods = useRecords('OwnFood');
-  if (!ownFoods && isOwnId(foodId)) return <Spinner />;
-  const id = idAfterMerges(foodId, ownFoods);
-  const own = ownFoodById(id, ownFoods);
-  return own ? <OwnFoodPage food={own} opened={opened} /> : <ListedFoodPage foodId={id} opened={opened} />;
+  const personal = usePersonalFoods();
+  if (!personal) return <Spinner />;
+  const id = idAfterMerges(foodId, personal.ownFoods);
+  const own = ownFoodById(id, personal.ownFoods);
+  return own ? (
+    <OwnFoodPage food={own} personal={personal} opened={opened} />
+  ) : (
+    <ListedFoodPage foodId={id} personal={personal} opened={opened} />
+  );
 }
 
-function ListedFoodPage({ foodId, opened }) {
+/** "Usually well tolerated" must not stand beside a warning. */
+function meaningOf({ rating, personal, allergens, reactions }, tolerance) {
+  if (allergens.length > 0) return 'allergy';
+  if (tolerance) return 'own';
+  if (personal) return 'parts';
+  return reactions.length > 0 ? 'related' : rating;
+}
+
+function ListedFoodPage({ foodId, opened, personal }) {
   const { t } = useTranslation('foods');
   const { locale } = useFormats();
-  const own = useTolerances();
-  if (!own) return <Spinner />;
-
   const food = foodById(foodId);
-  const tolerance = own.tolerances.find((each) => each.foodId === foodId);
+  const tolerance = personal.tolerances.find((each) => each.foodId === foodId && each.verdict);
   // A tolerance that a newer app set on a food unknown here can still be seen and cleared.
   if (!food && !tolerance) return <NotOnList />;
 
   const name = foodName(foodId, locale);
-  const { rating, personal } = effectiveRating(foodId, own.verdicts);
-  const meaning = tolerance ? 'own' : personal ? 'parts' : rating;
+  const meaning = meaningOf(personal.rate({ foodId }), tolerance);
   return (
     <Page back title={name} subtitle={food && categoryName(food.category, locale)}>
       <Cluster>
-        <RatingBadge foodId={foodId} />
+        <RatingBadge item={{ foodId }} personal={personal} />
         <AppText variant="small">{t(`meaning.${meaning}`)}</AppText>
       </Cluster>
       {food && <ListRatingCard food={food} />}
@@ -49,7 +56,7 @@ function ListedFoodPage({ foodId, opened }) {
         <Section title={t(food.forms.length > 0 ? 'detail.forms' : 'detail.ingredients')}>
           <RowGroup>
             {partsOf(food).map((id) => (
-              <FoodRow key={id} foodId={id} />
+              <FoodRow key={id} foodId={id} personal={personal} />
             ))}
           </RowGroup>
         </Section>

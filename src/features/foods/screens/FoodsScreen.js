@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '#core/schema/limits.js';
 import { AppText, Field, Page, RoundButton } from '@/shared/components';
+import { usePersonalFoods } from '@/storage';
 import { CategoryList } from '../components/CategoryList';
 import { PersonalLinks } from '../components/PersonalLinks';
 import { SearchResults } from '../components/SearchResults';
@@ -9,7 +10,8 @@ import { useFoodSearch } from '../hooks/useFoodSearch';
 
 export function FoodsScreen() {
   const { t } = useTranslation('foods');
-  const { typed, type, query, foods } = useFoodSearch();
+  const personal = usePersonalFoods();
+  const { typed, type, query, found } = useFoodSearch(personal);
   return (
     <Page title={t('title')}>
       <Field
@@ -25,11 +27,11 @@ export function FoodsScreen() {
         onChangeText={type}
         after={typed ? <RoundButton icon={X} label={t('search.clear')} onPress={() => type('')} /> : null}
       />
-      {query ? (
-        <SearchResults query={query} foods={foods} />
+      {found ? (
+        <SearchResults {...{ query, found, personal }} />
       ) : (
         <>
-          <PersonalLinks />
+          <PersonalLinks personal={personal} />
           <CategoryList />
           <AppText variant="small" tone="muted">
             {t('credit')}

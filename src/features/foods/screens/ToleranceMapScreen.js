@@ -4,19 +4,21 @@ import Minus from 'lucide-react-native/icons/minus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { RATING_OF_VERDICT, sortedByName } from '#core/foods/index.js';
+import { nameOfFood } from '#core/meals/ownFoods.js';
 import { VERDICTS } from '#core/schema/choices.js';
-import { useFoodName } from '@/features/meals';
 import { ActionButton, EmptyNote, ListRow, Page, RowGroup, Section, Spinner } from '@/shared/components';
-import { useGo } from '@/shared/hooks';
+import { useFormats, useGo } from '@/shared/hooks';
+import { usePersonalFoods } from '@/storage';
+import { RatingBadge } from '../components/RatingBadge';
 import { useSourceText } from '../hooks/useSourceText';
-import { useTolerances } from '../hooks/useTolerances';
 
 const ICONS = { tolerated: Check, moderate: Minus, reaction: TriangleAlert };
 
 export function ToleranceMapScreen() {
   const { t } = useTranslation('foods');
   const go = useGo();
-  const tolerances = useTolerances()?.tolerances;
+  const personal = usePersonalFoods();
+  const tolerances = personal?.tolerances.filter(({ verdict }) => verdict);
   return (
     <Page back title={t('map.title')} subtitle={t('map.subtitle')}>
       {!tolerances && <Spinner />}
@@ -29,6 +31,7 @@ export function ToleranceMapScreen() {
         <VerdictGroup
           key={verdict}
           verdict={verdict}
+          personal={personal}
           tolerances={tolerances?.filter((each) => each.verdict === verdict)}
         />
       ))}
@@ -36,12 +39,16 @@ export function ToleranceMapScreen() {
   );
 }
 
-function VerdictGroup({ verdict, tolerances }) {
+function VerdictGroup({ verdict, tolerances, personal }) {
   const { t } = useTranslation('terms');
   const go = useGo();
-  const nameOf = useFoodName();
+  const { locale } = useFormats();
   const sourceText = useSourceText();
   if (!tolerances?.length) return null;
+  const nameOf = (foodId) => nameOfFood(foodId, locale, personal.ownFoods);
+  // The group already says the rating, and a verdict ends any reaction that would reach the food.
+  const allergyBadge = ({ foodId }) =>
+    personal.rate({ foodId }).allergens.length > 0 ? <RatingBadge item={{ foodId }} personal={personal} /> : null;
   const title = t(`verdict.${verdict}`);
   return (
     <Section title={`${title} · ${tolerances.length}`}>
@@ -54,7 +61,9 @@ function VerdictGroup({ verdict, tolerances }) {
             title={nameOf(tolerance.foodId)}
             subtitle={sourceText(tolerance)}
             onPress={() => go('FoodDetail', { foodId: tolerance.foodId })}
-          />
+          >
+            {allergyBadge(tolerance)}
+          </ListRow>
         ))}
       </RowGroup>
     </Section>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { itemName } from '#core/foods/index.js';
 import { MAX_NAME_LENGTH } from '#core/schema/limits.js';
+import { RatingBadge } from '@/features/foods';
 import { AppText, Cluster, Field, Labelled, RoundButton } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
 import { TOUCH_TARGET, space, textWidth, themedStyles } from '@/shared/theme';
 import { keyOnPlate } from '../hooks/usePlate';
-import { FoodWarning } from './FoodWarning';
 import { TypedReading } from './TypedReading';
 
 /** @param {{keepable?: boolean}} props With `keepable`, a typed food offers to become one of the user's own. */
@@ -26,7 +26,7 @@ export function ChosenFoods({ label, plate, personal, keepable }) {
               <Cluster>
                 <View style={styles.food}>
                   <AppText variant="label">{name}</AppText>
-                  <FoodWarning item={item} personal={personal} />
+                  <RatingBadge aboutToEat item={item} personal={personal} />
                 </View>
                 <Field
                   hideLabel

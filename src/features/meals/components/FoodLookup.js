@@ -6,6 +6,7 @@ import { nameOfFood, ownFoodsMatching } from '#core/meals/ownFoods.js';
 import { RatingBadge } from '@/features/foods';
 import { Field, ListRow } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
+import { usePersonalFoods } from '@/storage';
 
 const RESULTS = 6;
 
@@ -13,6 +14,7 @@ const RESULTS = 6;
 export function FoodLookup({ ownFoods = [], onPick, ...field }) {
   const { t } = useTranslation('meals');
   const { locale } = useFormats();
+  const personal = usePersonalFoods();
   const [typed, setTyped] = useState('');
   const foodIds = [
     ...ownFoodsMatching(typed, ownFoods).map(({ ownId }) => ownId),
@@ -27,7 +29,7 @@ export function FoodLookup({ ownFoods = [], onPick, ...field }) {
           flush
           key={id}
           title={nameOfFood(id, locale, ownFoods)}
-          trailing={<RatingBadge foodId={id} />}
+          trailing={personal ? <RatingBadge item={{ foodId: id }} personal={personal} /> : null}
           onPress={() => onPick(id)}
         />
       ))}

@@ -5,10 +5,9 @@ import { View } from 'react-native';
 import { foodName, itemKey, itemName } from '#core/foods/index.js';
 import { foodUseIn } from '#core/journal/foodUse.js';
 import { foodsMatching, itemsFromNames } from '#core/journal/typedFoods.js';
-import { useWarmReader } from '@/features/foods';
+import { RatingBadge, useWarmReader } from '@/features/foods';
 import { Field, Glyph, ListRow } from '@/shared/components';
 import { useFormats } from '@/shared/hooks';
-import { FoodWarning } from './FoodWarning';
 
 /** The row that takes the field's text as it stands, and says what was understood of it. */
 function AsTypedRow({ text, items, personal, onPress }) {
@@ -22,7 +21,11 @@ function AsTypedRow({ text, items, personal, onPress }) {
     <ListRow
       flush
       leading={<Glyph icon={Plus} tone="meals" />}
-      trailing={!several && personal.rate(items[0]).warns ? <FoodWarning item={items[0]} personal={personal} /> : null}
+      trailing={
+        !several && personal.rate(items[0]).warns ? (
+          <RatingBadge aboutToEat item={items[0]} personal={personal} />
+        ) : null
+      }
       onPress={onPress}
       title={several ? t('addSeveral', { count: items.length }) : t('addTyped', { name: text })}
       subtitle={understood.join(', ') || t('typedIsUnrated')}
@@ -86,7 +89,7 @@ export function FoodSearch({ plate, meals, personal }) {
           key={itemKey(match)}
           title={itemName(match, locale)}
           subtitle={match.guessed && t('guessed')}
-          trailing={<FoodWarning plainAvoid item={match} personal={personal} />}
+          trailing={<RatingBadge item={match} personal={personal} />}
           onPress={() => add([...itemsFromNames(names.slice(0, -1), locale, own), match])}
         />
       ))}

@@ -6,11 +6,12 @@ import { shiftDate } from '#core/basics/dates.js';
 import { foodById } from '#core/foods/index.js';
 import { isOwnId } from '#core/meals/ownFoods.js';
 import { TRIAL_LENGTHS, arrangeTrials, startChanges } from '#core/reintroductions/index.js';
+import { TestCautions } from '@/features/foods';
 import { useFoodName } from '@/features/meals';
 import { PaidGate } from '@/features/subscription';
 import { ActionButton, AppText, Callout, ChoiceGroup, Page, Spinner } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
-import { useSave } from '@/storage';
+import { usePersonalFoods, useSave } from '@/storage';
 import { ChooseFood } from '../components/ChooseFood';
 import { useTrials } from '../hooks/useTrials';
 
@@ -35,11 +36,12 @@ function StartForm({ foodId }) {
   const today = useToday();
   const save = useSave();
   const trials = useTrials();
+  const personal = usePersonalFoods();
   // Fixed here, so that a double tap writes one trial.
   const [id] = useState(newRowId);
   const [days, setDays] = useState(TRIAL_LENGTHS[0]);
   const [daysAgo, setDaysAgo] = useState(0);
-  if (!trials) return <Spinner />;
+  if (!trials || !personal) return <Spinner />;
 
   const others = trials.filter((trial) => trial.id !== id);
   const { current } = arrangeTrials(others);
@@ -63,6 +65,7 @@ function StartForm({ foodId }) {
 
   return (
     <>
+      <TestCautions foodId={foodId} personal={personal} />
       <AppText>{t('start.how')}</AppText>
       <Callout tone="warning" title={t('start.warningTitle')} text={t('start.warning')} />
       <ChoiceGroup

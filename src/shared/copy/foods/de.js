@@ -15,9 +15,18 @@ export default {
     results: 'Suchergebnisse',
     none: 'Nicht in der Liste',
     noneHint: 'Versuche ein anderes Wort oder trage es als freien Text ein. Es gilt dann als unbewertet.',
+    asTyped: 'Deine Eingabe',
+    typed: '„{{query}}“',
+    holds: 'Verstanden als: {{foods}}.',
+    notListed: 'Nicht in der Liste. Die Bewertungen unten gelten für andere Namen.',
     addAsTyped: '„{{query}}“ zu einer Mahlzeit hinzufügen',
   },
+  allergyBeforeTest:
+    'Dieses Lebensmittel kann unter eine deiner Allergien fallen. Frage vor dem Test deine Ärztin oder deinen Arzt: Eine allergische Reaktion kann gefährlich sein.',
   meaning: {
+    allergy: 'Es kann unter deine Allergie fallen, unabhängig von der Histamin-Bewertung.',
+    related:
+      'Du hast auf ein verwandtes Lebensmittel reagiert. Legst du für dieses eine Verträglichkeit fest, endet die Warnung.',
     safe: 'Meist gut verträglich.',
     moderate: 'Kleine Mengen gehen oft gut.',
     avoid: 'Oft schlecht verträglich.',

@@ -15,9 +15,17 @@ export default {
     results: 'Search results',
     none: 'Not on the list',
     noneHint: 'Try another word, or log it as free text. It will count as unrated.',
+    asTyped: 'What you typed',
+    typed: '“{{query}}”',
+    holds: 'Understood as: {{foods}}.',
+    notListed: 'Not on the list. The ratings below are those of other names.',
     addAsTyped: 'Add “{{query}}” to a meal',
   },
+  allergyBeforeTest:
+    'This food may fall under an allergy that you listed. Ask your doctor before you test it: an allergic reaction can be dangerous.',
   meaning: {
+    allergy: 'It may fall under your allergy, whatever its histamine rating.',
+    related: 'You reacted to a related food. A tolerance set for this one ends the warning.',
     safe: 'Usually well tolerated.',
     moderate: 'Small amounts are often tolerated.',
     avoid: 'Often poorly tolerated.',

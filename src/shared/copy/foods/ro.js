@@ -15,9 +15,17 @@ export default {
     results: 'Rezultatele căutării',
     none: 'Nu este în listă',
     noneHint: 'Încearcă alt cuvânt sau notează-l ca text liber. Va apărea ca neevaluat.',
+    asTyped: 'Ce ai scris',
+    typed: '„{{query}}”',
+    holds: 'Înțeles ca: {{foods}}.',
+    notListed: 'Nu este în listă. Evaluările de mai jos sunt pentru alte denumiri.',
     addAsTyped: 'Adaugă „{{query}}” la o masă',
   },
+  allergyBeforeTest:
+    'Acest aliment poate fi legat de o alergie notată de tine. Întreabă medicul înainte să îl testezi: o reacție alergică poate fi periculoasă.',
   meaning: {
+    allergy: 'Poate fi legat de alergia ta, indiferent de evaluarea pentru histamină.',
+    related: 'Ai avut o reacție la un aliment înrudit. Dacă setezi o toleranță pentru acesta, avertismentul dispare.',
     safe: 'De obicei este bine tolerat.',
     moderate: 'Cantitățile mici sunt adesea tolerate.',
     avoid: 'Adesea este greu tolerat.',
