@@ -14,6 +14,7 @@ import medicines from './medicines/de.js';
 import menus from './menus/de.js';
 import phases from './phases/de.js';
 import reintroductions from './reintroductions/de.js';
+import search from './search/de.js';
 import settings from './settings/de.js';
 import subscription from './subscription/de.js';
 import syncStatus from './syncStatus/de.js';
@@ -34,6 +35,7 @@ export default {
   menus,
   phases,
   reintroductions,
+  search,
   settings,
   subscription,
   syncStatus,

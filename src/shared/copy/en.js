@@ -14,6 +14,7 @@ import medicines from './medicines/en.js';
 import menus from './menus/en.js';
 import phases from './phases/en.js';
 import reintroductions from './reintroductions/en.js';
+import search from './search/en.js';
 import settings from './settings/en.js';
 import subscription from './subscription/en.js';
 import syncStatus from './syncStatus/en.js';
@@ -34,6 +35,7 @@ export default {
   menus,
   phases,
   reintroductions,
+  search,
   settings,
   subscription,
   syncStatus,

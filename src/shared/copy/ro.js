@@ -14,6 +14,7 @@ import medicines from './medicines/ro.js';
 import menus from './menus/ro.js';
 import phases from './phases/ro.js';
 import reintroductions from './reintroductions/ro.js';
+import search from './search/ro.js';
 import settings from './settings/ro.js';
 import subscription from './subscription/ro.js';
 import syncStatus from './syncStatus/ro.js';
@@ -34,6 +35,7 @@ export default {
   menus,
   phases,
   reintroductions,
+  search,
   settings,
   subscription,
   syncStatus,

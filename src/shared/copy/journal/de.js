@@ -109,12 +109,4 @@ export default {
       unreadable: 'Tippe eine ganze Zahl, zum Beispiel 14.',
     },
   },
-  search: {
-    title: 'Tagebuch durchsuchen',
-    label: 'Lebensmittel oder Symptom',
-    hint: 'Zeigt die passenden Tage, die neuesten zuerst.',
-    none: 'Kein Tag enthält „{{query}}“',
-    noneHint: 'Versuche eine andere Schreibweise oder ein kürzeres Wort.',
-    earlier: 'Frühere Tage zeigen',
-  },
 };

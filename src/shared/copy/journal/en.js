@@ -109,12 +109,4 @@ export default {
       unreadable: 'Type a whole number, such as 14.',
     },
   },
-  search: {
-    title: 'Search the journal',
-    label: 'Food or symptom',
-    hint: 'Shows the days that have it, newest first.',
-    none: 'No day has “{{query}}”',
-    noneHint: 'Try another spelling or a shorter word.',
-    earlier: 'Show earlier days',
-  },
 };

@@ -111,12 +111,4 @@ export default {
       unreadable: 'Scrie un număr întreg, de exemplu 14.',
     },
   },
-  search: {
-    title: 'Caută în jurnal',
-    label: 'Aliment sau simptom',
-    hint: 'Arată zilele în care apare, începând cu cele mai recente.',
-    none: 'Nicio zi nu conține „{{query}}”',
-    noneHint: 'Încearcă altă scriere sau un cuvânt mai scurt.',
-    earlier: 'Arată zile mai vechi',
-  },
 };
