@@ -136,6 +136,18 @@ test('the night’s symptoms stand beside a check-in, and the test can be read a
   await expect(firstDay).toHaveText(told);
 });
 
+test('a check-in shows on its day of the journal, which counts as logged, and in search', async ({
+  account,
+  openDevice,
+}) => {
+  await seed(account, begunYesterday(3));
+  const page = await openDevice(account, { now: noonIn(0), path: '/search' });
+  await page.getByRole('searchbox').fill('tomato');
+  await button(page, /17 March.*reaction 3 of 5/).click();
+  await expect(button(page, /^Test: Tomato.*Eaten, reaction 3 of 5/)).toBeVisible();
+  await expect(button(page, /17 March 2026: logged/i)).toBeVisible();
+});
+
 test('when another device started a test meanwhile, the user picks the one to keep', async ({
   account,
   openDevice,

@@ -68,7 +68,7 @@ test('Back from a result leads to the same results, with what was logged meanwhi
 
 test('the search speaks German, and says when it has respelt a word', async ({ account, openDevice }) => {
   await seed(account, { ...RECORDS, Profile: [{ id: 'me', locale: 'de' }] });
-  const page = await openDevice(account, { ...OPENED, synced: false });
+  const page = await openDevice(account, OPENED);
   await page.getByRole('searchbox').fill('Mozzarrella');
   await expect(page.getByText('Das sind die Tage mit „Mozzarella“.')).toBeVisible();
   await expectOnlyLanguageOf(german, page);

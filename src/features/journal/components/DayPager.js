@@ -24,7 +24,7 @@ export function DayPager({ date, today, lastDate, onChange }) {
         onPrevious={() => onChange(shiftDate(date, -1))}
         onNext={date < lastDate ? () => onChange(shiftDate(date, 1)) : undefined}
       />
-      <RoundButton icon={Search} label={t('search.title')} onPress={() => go('JournalSearch')} />
+      <RoundButton icon={Search} label={t('search:title')} onPress={() => go('JournalSearch')} />
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function FoundCalendar({ days, onOpen }) {
       <DayCell
         label={[formats.date(date, 'full'), meaning].filter(Boolean).join(': ')}
         caption={Number(date.slice(8))}
-        fill={finds ? colors.primary : 'transparent'}
+        fill={finds ? colors.primary : colors.hairline}
         disabled={date > lastDate}
         onPress={() => onOpen(date)}
       >

@@ -66,7 +66,7 @@ export function useFoundDays(query) {
     return () => {
       run.isOver = true;
     };
-  }, [journal, searcher, query, writes]);
+  }, [store, journal, searcher, query, writes]);
 
   // A failed read must not pass for a journal without such a day.
   if (found?.error) throw found.error;

@@ -1,9 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '#core/schema/limits.js';
 import { AppText, Callout, ChoiceGroup, EmptyNote, Field, Page, Spinner } from '@/shared/components';
-import { useGo } from '@/shared/hooks';
 import { FoundCalendar } from '../components/FoundCalendar';
 import { FoundList } from '../components/FoundList';
 import { useFoundDays } from '../hooks/useFoundDays';
@@ -11,10 +10,8 @@ import { useFoundDays } from '../hooks/useFoundDays';
 const SHORTEST_QUERY = 2;
 const VIEWS = { list: FoundList, calendar: FoundCalendar };
 
-function Results({ found: { query, days, respelt, isComplete }, view, onViewChange }) {
+function Results({ found: { query, days, respelt, isComplete }, view, onViewChange, onOpen }) {
   const { t } = useTranslation('search');
-  const go = useGo();
-  const open = useCallback((date) => go('JournalDay', { date }), [go]);
   if (days.length === 0) return <EmptyNote icon={Search} title={t('none', { query })} text={t('noneHint')} />;
 
   const Days = VIEWS[view];
@@ -31,12 +28,12 @@ function Results({ found: { query, days, respelt, isComplete }, view, onViewChan
       <AppText variant="label" aria-live="polite">
         {isComplete ? t('count', { count: days.length }) : t('searching')}
       </AppText>
-      <Days key={query} days={days} onOpen={open} />
+      <Days key={query} days={days} onOpen={onOpen} />
     </>
   );
 }
 
-export function SearchScreen() {
+export function JournalSearch({ onOpen }) {
   const { t } = useTranslation('search');
   const [typed, setTyped] = useState('');
   const [view, setView] = useState('list');
@@ -54,7 +51,7 @@ export function SearchScreen() {
         value={typed}
         onChangeText={setTyped}
       />
-      {query && (found ? <Results found={found} view={view} onViewChange={setView} /> : <Spinner />)}
+      {query && (found ? <Results found={found} view={view} onViewChange={setView} onOpen={onOpen} /> : <Spinner />)}
     </Page>
   );
 }

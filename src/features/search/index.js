@@ -1,0 +1,1 @@
+export { JournalSearch } from './screens/JournalSearch';
