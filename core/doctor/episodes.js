@@ -3,7 +3,8 @@ import { isPainkiller } from '../factors/index.js';
 import { flaresIn } from '../journal/flares.js';
 import { daysReached, knownUntil } from '../journal/lasting.js';
 import { ONE_REACTION_MINUTES } from '../journal/onsets.js';
-import { isEmergencySign, symptomKey } from '../journal/symptomChoices.js';
+import { isEmergencySign } from '../journal/symptomChoices.js';
+import { symptomKey } from '../journal/symptomUse.js';
 import { NIGHT_ENDS, earliestOnset } from '../patterns/index.js';
 import { BODY_SYSTEMS, systemOf } from './symptoms.js';
 

@@ -1,7 +1,8 @@
 import { median } from '../basics/arithmetic.js';
 import { isBadDay, worstIntensity } from '../journal/days.js';
 import { factorEntry, isMedicine } from '../factors/index.js';
-import { isEmergencySign, symptomKey } from '../journal/symptomChoices.js';
+import { isEmergencySign } from '../journal/symptomChoices.js';
+import { symptomKey } from '../journal/symptomUse.js';
 import { rangeLength } from './range.js';
 import { BODY_SYSTEMS, symptomsBy, systemOf } from './symptoms.js';
 

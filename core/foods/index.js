@@ -5,6 +5,6 @@ export { foodName, itemKey, itemName, sortedByName } from './names.js';
 export { RATING_OF_VERDICT, effectiveRating, verdictsByFood } from './ratings.js';
 export { allergensOf } from './reader/allergies.js';
 export { foodsIn, itemReader, personalWords, readFoods } from './reader/readFoods.js';
-export { contentsOf, groupsOf, isKindOf, kindsOf, partsWithin } from './relations.js';
+export { contentsOf, groupsOf, isKindOf, partsWithin } from './relations.js';
 export { exactFood, foodMatches, matchedAlias, readerWarmUps, searchFoods } from './search.js';
 export { toleranceChange } from './tolerances.js';

@@ -51,9 +51,6 @@ export const groupsOf = (foodId) => withGroups(foodId).slice(1);
 /** Whether a food is `group` or one of its kinds. */
 export const isKindOf = (foodId, group) => withGroups(foodId).includes(group);
 
-/** The kinds of a food, at any depth. */
-export const kindsOf = (group) => FOODS.map(({ id }) => id).filter((id) => id !== group && isKindOf(id, group));
-
 /** A food, its ingredients at any depth, and their base foods: tomato paste is tomato, and pasta is wheat. */
 export const partsWithin = following('ingredients', 'prepared');
 

@@ -4,7 +4,8 @@ import { dayNumber, shiftDate } from '../basics/dates.js';
 import { BAD_DAY_INTENSITY, isLoggedDay } from './days.js';
 import { isStillGoing, knownUntil, laterDaysOf, minutesLasted } from './lasting.js';
 import { ONE_REACTION_MINUTES, REACTION_LEVEL, onsetsIn } from './onsets.js';
-import { isEmergencySign, storedKindOf, symptomKey } from './symptomChoices.js';
+import { isEmergencySign, storedKindOf } from './symptomChoices.js';
+import { symptomKey } from './symptomUse.js';
 
 /**
  * One stretch of being unwell that reached 4 or 5 or had an emergency sign, however many symptoms and days it has.

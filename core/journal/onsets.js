@@ -1,6 +1,7 @@
 import { MINUTES_PER_DAY, dayNumber, wallMinutes } from '../basics/dates.js';
 import { isStillGoing, knownUntil } from './lasting.js';
-import { storedKindOf, symptomKey } from './symptomChoices.js';
+import { storedKindOf } from './symptomChoices.js';
+import { symptomKey } from './symptomUse.js';
 
 /**
  * A symptom's start, on the clock of `wallMinutes`.

@@ -3,8 +3,6 @@ import { readSymptoms } from '../language/health.js';
 import { foldText } from '../language/typedInput.js';
 import { EMERGENCY_SIGNS, SYMPTOM_TYPES } from '../schema/choices.js';
 
-export { symptomKey } from './symptomUse.js';
-
 const MOST_REMEMBERED = 500;
 const readings = new Map();
 

@@ -1,7 +1,8 @@
 import { MINUTES_PER_DAY, wallMinutes } from '../basics/dates.js';
 import { allergensOf, maySuggest } from '../foods/index.js';
 import { REACTION_LEVEL } from '../journal/onsets.js';
-import { needsUrgentCare, symptomKey } from '../journal/symptomChoices.js';
+import { needsUrgentCare } from '../journal/symptomChoices.js';
+import { symptomKey } from '../journal/symptomUse.js';
 import { languageOf } from '../schema/choices.js';
 
 /** The longest part of the day that a rough time can stand for. */

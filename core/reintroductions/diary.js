@@ -12,7 +12,7 @@ const MORNING = '06:00';
 
 const beganAtNight = ({ onset, allDay }) => onset < MORNING && !allDay;
 
-export const symptomsOf = ({ symptoms, thatNight }) => [...symptoms, ...thatNight];
+const symptomsOf = ({ symptoms, thatNight }) => [...symptoms, ...thatNight];
 
 /**
  * The test's days so far. When a test was abandoned is not stored, so it ends with the last day that has a check-in,

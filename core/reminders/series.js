@@ -16,7 +16,7 @@ const DAYS_AHEAD = 182;
 const MAIN_MEALS = ['breakfast', 'lunch', 'dinner'];
 
 /** Whether a reminder at `time` has nothing left to ask for. A breakfast does not silence the evening's. */
-export function isFilledIn(day, time) {
+function isFilledIn(day, time) {
   const { meals, log } = day;
   if (worstIntensity(day) === null || meals.length === 0) return false;
   const begun = MAIN_MEALS.filter((type) => mealHoursBegin(type) <= time);

@@ -1,4 +1,3 @@
 export { chartColumns, daysPerColumn } from './columns.js';
 export { REPORT_KINDS, periodAfter, periodBefore, periodOf, reportIdOf } from './periods.js';
-export { reportStats } from './stats.js';
 export { describeReport, reportFor } from './wording.js';

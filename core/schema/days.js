@@ -14,7 +14,7 @@ import {
 export const MAX_DURATION_MINUTES = 7 * 24 * 60;
 /** A symptom that lasts longer is a constant one. The limit also says how far back a read of days must look. */
 export const MAX_LATER_DAYS = 30;
-export const MAX_STOOL_COUNT = 30;
+const MAX_STOOL_COUNT = 30;
 
 const MEASURES = {
   sleepHours: decimal(0, 24),

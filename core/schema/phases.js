@@ -6,7 +6,7 @@ export const GUIDELINE_KINDS = ['avoidance', 'test', 'longTerm'];
 export const PHASE_KINDS = ['restricted', ...GUIDELINE_KINDS, 'own'];
 
 export const MAX_PHASE_NAME_LENGTH = 60;
-export const MOST_PLANNED_DAYS = 365;
+const MOST_PLANNED_DAYS = 365;
 
 /** @type {Record<string, import('./tables.js').Table>} */
 export const PHASE_TABLES = {

@@ -1,8 +1,6 @@
 import { declarationOf } from '../schema/tables.js';
 import { isYielding } from './stamps.js';
 
-export { STAMP_PATTERN, nextStamp } from './stamps.js';
-
 /**
  * A row as it travels and is merged.
  * @typedef {object} Row

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { STAMP_PATTERN, deletedRow, mergeRows, nextStamp } from './merge.js';
+import { deletedRow, mergeRows } from './merge.js';
+import { STAMP_PATTERN, nextStamp } from './stamps.js';
 
 const RUNS = { seed: 1, numRuns: 2000 };
 const ADDRESS = { table: 'Meal', rowId: 'm' };

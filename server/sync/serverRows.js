@@ -1,4 +1,5 @@
-import { deletedRow, mergeRows, nextStamp } from '#core/sync/merge.js';
+import { deletedRow, mergeRows } from '#core/sync/merge.js';
+import { nextStamp } from '#core/sync/stamps.js';
 import { payloadProblem } from '#core/schema/validate.js';
 import { lockUser } from '../account/users.js';
 import { rowKey, rowsByKey, storeRows } from './rows.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { nextStamp } from '#core/sync/merge.js';
+import { nextStamp } from '#core/sync/stamps.js';
 
 const OPS_PER_REQUEST = 1000;
 

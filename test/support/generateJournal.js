@@ -1,6 +1,6 @@
 import { datesBetween, localDate, shiftDate } from '#core/basics/dates.js';
 import { catalogueFactor } from '#core/factors/index.js';
-import { nextStamp } from '#core/sync/merge.js';
+import { nextStamp } from '#core/sync/stamps.js';
 import { DEVICE_TABLES, TABLES } from '#core/schema/tables.js';
 import { addDay } from './journal/day.js';
 import { createDice } from './journal/dice.js';

@@ -1,6 +1,6 @@
 import { mean, toTenths } from '../../basics/arithmetic.js';
 import { minutesOf, timeFromMinutes } from '../../basics/dates.js';
-import { symptomKey } from '../../journal/symptomChoices.js';
+import { symptomKey } from '../../journal/symptomUse.js';
 import { symptomsBy } from '../symptoms.js';
 import { intensityTone } from './calendar.js';
 import { markup } from './html.js';

@@ -4,7 +4,7 @@ import { MAX_LATER_DAYS } from '#core/schema/days.js';
 import { ChoiceGroup } from '@/shared/components';
 
 const WITHIN_A_DAY = [15, 30, 60, 180, 360, 720, 1440];
-const DAYS = [2, 3, 4, 5, 7];
+const DAYS_OFFERED = [2, 3, 4, 5, 7];
 
 /** Rounded, since few ends are known to the minute. */
 export function durationText(minutes, t) {
@@ -15,7 +15,7 @@ export function durationText(minutes, t) {
 }
 
 function lengthsFor(daysAgo, stored) {
-  const possible = DAYS.filter((days) => days <= daysAgo).map((days) => days * MINUTES_PER_DAY);
+  const possible = DAYS_OFFERED.filter((days) => days <= daysAgo).map((days) => days * MINUTES_PER_DAY);
   return [...new Set([...WITHIN_A_DAY, ...possible, stored])].filter(Boolean).sort((a, b) => a - b);
 }
 
