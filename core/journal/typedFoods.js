@@ -19,11 +19,21 @@ function withoutLeading(kind, text) {
   return (leads ? rest : [first, ...rest]).join(' ');
 }
 
-export const splitTypedFoods = (typed) =>
-  withoutBullets(typed)
-    .split(SEPARATOR)
-    .map((name) => withoutLeading('and', name))
-    .filter(Boolean);
+function namesOnlyAbsentFoods(text, locale) {
+  const { foods, absent, unread } = readFoods(text, locale);
+  return absent.length > 0 && foods.length + unread.length === 0;
+}
+
+/** The names in a typed list. In "pizza, no cheese" the second part is about the first, and stays with it. */
+export function splitTypedFoods(typed, locale = 'en') {
+  const names = [];
+  for (const part of withoutBullets(typed).split(SEPARATOR)) {
+    const name = withoutLeading('and', part);
+    if (!name) continue;
+    names.push(names.length > 0 && namesOnlyAbsentFoods(name, locale) ? `${names.pop()}, ${name}` : name);
+  }
+  return names;
+}
 
 function itemsFromName(name, locale, own) {
   const { foods, ownIds, amounts, onlyNames, leftover } = readFoods(name, locale, own);

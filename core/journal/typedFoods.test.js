@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { foodsMatching, itemsFromNames, mealWith, splitTypedFoods } from './typedFoods.js';
 
-const itemsOf = (text, locale = 'en') => itemsFromNames(splitTypedFoods(text), locale);
+const itemsOf = (text, locale = 'en') => itemsFromNames(splitTypedFoods(text, locale), locale);
 const shown = (items) =>
   items.map(({ foodId, freeText, amount }) => `${amount ?? ''} ${foodId ?? `“${freeText}”`}`.trim());
 const read = (text, locale) => shown(itemsOf(text, locale));
@@ -11,6 +11,14 @@ test('a phrase of exact names gives its foods, with their amounts', () => {
   assert.deepEqual(read('sarmale cu mamaliga și smântână', 'ro'), ['sarmale', 'polenta', 'sour-cream']);
   assert.deepEqual(read('2 Eggs with 200 g of rice', 'en'), ['2 egg', '200 g rice']);
   assert.deepEqual(read('0,5l Milch und Äpfel', 'de'), ['0,5l milk', 'apple']);
+});
+
+test('what is left out after a comma stays with its dish', () => {
+  assert.deepEqual(read('Pizza, ohne Tomaten, ohne Käse, Apfel', 'de'), ['“Pizza, ohne Tomaten, ohne Käse”', 'apple']);
+  assert.deepEqual(read('Pizza, aber keine Tomaten', 'de'), ['“Pizza, aber keine Tomaten”']);
+  assert.deepEqual(read('burger, no cheese, no sugar yoghurt'), ['“burger, no cheese”', '“no sugar yoghurt”']);
+  assert.deepEqual(read('pizza, fără roșii', 'ro'), ['“pizza, fără roșii”']);
+  assert.deepEqual(read('rice, satsivi without walnuts'), ['rice', '“satsivi without walnuts”']);
 });
 
 test('an amount may be in words, have a unit, or follow the name', () => {

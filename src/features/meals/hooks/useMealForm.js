@@ -22,7 +22,9 @@ function firstDraft({ day, habits, personal, mealId, food, repeated }, locale) {
   if (opened) return { ...opened, opened, typed: '', timeChosen: true };
   const timeNow = timeNowOn(day.date);
   const type = guessMealType(day.meals, timeNow);
-  const items = repeated ? foodsOf(repeated) : itemsFromNames(splitTypedFoods(food ?? ''), locale, personal.own);
+  const items = repeated
+    ? foodsOf(repeated)
+    : itemsFromNames(splitTypedFoods(food ?? '', locale), locale, personal.own);
   return mealWith(
     { type, ...guessMealTime(type, habits, timeNow, { logged: day.meals }), items: [], typed: '' },
     items,
