@@ -1,14 +1,14 @@
 export default {
   banner: {
-    trial_one: 'Testphase: noch {{count}} Tag',
-    trial_other: 'Testphase: noch {{count}} Tage',
-    expired: 'Testphase oder Abo abgelaufen. Dein Tagebuch bleibt kostenlos',
+    trial_one: 'Probezeit: noch {{count}} Tag',
+    trial_other: 'Probezeit: noch {{count}} Tage',
+    expired: 'Probezeit oder Abo abgelaufen. Dein Tagebuch bleibt kostenlos',
   },
   standing: {
     none: 'Kein Abo',
     trial: 'Kostenlos testen bis {{date}}',
     active: 'Dein Abo ist aktiv',
-    expired: 'Deine Testphase oder dein Abo ist abgelaufen',
+    expired: 'Deine Probezeit oder dein Abo ist abgelaufen',
     free: 'Auf diesem Server ist alles kostenlos',
   },
   paywall: {
@@ -58,7 +58,7 @@ export default {
       title: 'Hier lassen sich noch keine Abos kaufen',
       text: 'Mit diesem Server ist kein App-Store verbunden. Frag den Betreiber nach einem Zugang.',
     },
-    local: { title: 'Testabrechnung', expired: 'Jetzt ablaufen lassen', trial: 'Testphase neu starten' },
+    local: { title: 'Testabrechnung', expired: 'Jetzt ablaufen lassen', trial: 'Probezeit neu starten' },
   },
   stores: { apple: 'App Store', google: 'Google Play' },
   manage: 'Abo ändern oder kündigen',
