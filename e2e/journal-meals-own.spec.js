@@ -31,9 +31,7 @@ test('typed words stay, show what they hold, and one tap corrects every entry on
   await expect(item).toContainText('Unrated');
   await button(item, 'Holds more').click();
   await item.getByRole('textbox', { name: 'What else is in it?' }).fill('pumpkin');
-  await button(item, /^Pumpkin/)
-    .first()
-    .click();
+  await page.keyboard.press('Enter');
   await expect(item).toContainText('Safe');
   await expectAccessible(page);
 
@@ -109,4 +107,18 @@ test('an own food has a tolerance and a test under its name, and is merged with 
   await page.goto('/');
   await expect(button(card(page, 'Meals'), /To avoid: Bowl two/)).toBeVisible();
   await expect(page.getByText('Now testing: Bowl two')).toBeVisible();
+});
+
+test('a dish says which usual ingredient it warns of, and one tap leaves that out', async ({ account, openDevice }) => {
+  const page = await openDevice(account, NOON);
+  await logMeal(page, '300 ml pumpkin soup');
+  await rowsOf(page).click();
+  const item = sheet(page).getByRole('listitem');
+  await expect(item).toContainText('Because the usual recipe has stock cube.');
+  await button(item, 'Mine had no stock cube').click();
+  await expect(item).toContainText('Moderate');
+  await saveSheet(page);
+  await expect
+    .poll(() => onServer(account, 'MealItem'))
+    .toMatchObject([{ freeText: 'Pumpkin soup without stock cube', amount: '300 ml' }]);
 });

@@ -9,6 +9,7 @@ import { useFormats } from '@/shared/hooks';
 import { TOUCH_TARGET, space, textWidth, themedStyles } from '@/shared/theme';
 import { keyOnPlate } from '../hooks/usePlate';
 import { TypedReading } from './TypedReading';
+import { UsualRecipe } from './UsualRecipe';
 
 /** @param {{keepable?: boolean}} props With `keepable`, a typed food offers to become one of the user's own. */
 export function ChosenFoods({ label, plate, personal, keepable }) {
@@ -48,6 +49,7 @@ export function ChosenFoods({ label, plate, personal, keepable }) {
                   }
                 />
               </Cluster>
+              <UsualRecipe {...{ item, plate, personal }} />
               {!item.foodId && item.freeText ? <TypedReading {...{ item, personal, keepable }} /> : null}
             </View>
           );

@@ -23,7 +23,15 @@ export function FoodLookup({ ownFoods = [], onPick, ...field }) {
   const hint = typed.trim() && foodIds.length === 0 && t('merge.none');
   return (
     <View>
-      <Field autoCorrect={false} autoCapitalize="none" value={typed} hint={hint} onChangeText={setTyped} {...field} />
+      <Field
+        autoCorrect={false}
+        autoCapitalize="none"
+        value={typed}
+        hint={hint}
+        onChangeText={setTyped}
+        onSubmitEditing={() => typed.trim() && foodIds.length > 0 && onPick(foodIds[0])}
+        {...field}
+      />
       {foodIds.map((id) => (
         <ListRow
           flush

@@ -12,7 +12,7 @@ export function usePlate(draft, update, { own, ownFoods }) {
   const problemText = useProblemText();
   const { items = [], typed = '' } = draft ?? {};
   // A dish's name may hold a comma.
-  const names = ownFoodNamed(typed, ownFoods) ? [typed.trim()] : splitTypedFoods(typed);
+  const names = ownFoodNamed(typed, ownFoods) ? [typed.trim()] : splitTypedFoods(typed, locale);
   const replace = (item, by) =>
     update((current) => ({
       ...current,
@@ -23,6 +23,7 @@ export function usePlate(draft, update, { own, ownFoods }) {
     typed,
     names,
     isTyping: names.length > 0,
+    reword: (item, freeText) => replace(item, ({ amount }) => ({ foodId: null, freeText, amount })),
     isEmpty: items.length + names.length === 0,
     error: problemText(names.map((name) => fieldProblem('MealItem', 'freeText', name)).find(Boolean)),
     type: (text) => update({ typed: text }),

@@ -43,6 +43,11 @@ export default {
   warnAllergy: 'Deine Allergie: {{foods}}',
   again: 'Erneut eintragen',
   saveAsDish: 'Als Gericht merken',
+  usualRecipe: {
+    reason: 'Weil das übliche Rezept {{food}} enthält.',
+    leaveOut: 'War ohne {{food}}',
+    without: '{{dish}} ohne {{food}}',
+  },
   reading: {
     holds: 'Erkannt als',
     of: 'Erkannt als: {{text}}',

@@ -43,6 +43,11 @@ export default {
   warnAllergy: 'Your allergy: {{foods}}',
   again: 'Log again',
   saveAsDish: 'Keep as my dish',
+  usualRecipe: {
+    reason: 'Because the usual recipe has {{food}}.',
+    leaveOut: 'Mine had no {{food}}',
+    without: '{{dish}} without {{food}}',
+  },
   reading: {
     holds: 'Understood as',
     of: 'Understood as: {{text}}',

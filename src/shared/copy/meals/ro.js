@@ -46,6 +46,11 @@ export default {
   warnAllergy: 'Alergia ta: {{foods}}',
   again: 'Notează din nou',
   saveAsDish: 'Păstrează ca preparat',
+  usualRecipe: {
+    reason: 'Pentru că rețeta obișnuită conține {{food}}.',
+    leaveOut: 'A fost fără {{food}}',
+    without: '{{dish}} fără {{food}}',
+  },
   reading: {
     holds: 'Înțeles ca',
     of: 'Înțeles ca: {{text}}',
