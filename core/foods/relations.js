@@ -60,8 +60,9 @@ export const identitiesOf = following('kind', 'prepared');
 /** That, and what it is made from: mozzarella is cheese, and comes from milk. */
 export const originsOf = following('kind', 'prepared', 'product');
 
-/** Whether "without" one of these takes the food away: "no cheese" takes the mozzarella off a pizza. */
-export const isLeftOut = (foodId, without) => without.some((id) => originsOf(foodId).includes(id));
+/** Whether "without" one of these takes the food away: "no cheese" takes the mozzarella off a pizza, and "no stock" a stock cube. */
+export const isLeftOut = (foodId, without) =>
+  without.some((id) => originsOf(foodId).includes(id) || foodById(id)?.forms.includes(foodId));
 
 function partsWithout(foodId, without) {
   if (without.length === 0) return partsWithin(foodId);

@@ -53,7 +53,7 @@ potato-pancakes | of potato egg onion wheat | | Potato pancakes, latkes | Chifte
 potato-gratin | of potato cream garlic cheese | | Potato gratin, dauphinoise, gratin | Cartofi gratinați, cartofi franțuzești | Kartoffelgratin, Gratin, Kartoffelauflauf
 dumplings | of bread potato egg milk | | Dumplings, dumpling | Găluște | Knödel, Klöße, Kloß, Semmelknödel, Kartoffelklöße
 yorkshire-pudding | of wheat egg milk | | Yorkshire pudding | Budincă Yorkshire | Yorkshire Pudding
-grilled-vegetables | of zucchini bell-pepper aubergine onion olive-oil | | Grilled vegetables, roasted vegetables | Legume la grătar | Grillgemüse, Ofengemüse
+grilled-vegetables | of zucchini bell-pepper aubergine onion olive-oil | | Grilled vegetables, roasted vegetables | Legume la grătar | Grillgemüse
 carpaccio | of beef parmesan rocket lemon | perishable | Carpaccio | Carpaccio | Carpaccio
 steak-tartare | of minced-meat egg-yolk capers mustard onion | | Steak tartare, tartare | Biftec tartar, tartar | Tatar, Rindertatar, Mett
 vitello-tonnato | of veal tuna mayonnaise capers anchovies | | Vitello tonnato | Vitello tonnato | Vitello tonnato

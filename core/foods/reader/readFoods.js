@@ -31,15 +31,16 @@ import { typedByMistake, typedLanguage } from './terms.js';
  * @property {boolean} onlyNames The foods, their amounts and `leftover` say all that the text does.
  */
 
-const SHORTEST_UNFINISHED = 4;
+// Four letters are too often a word of their own: "done" is no doner.
+const SHORTEST_UNFINISHED = 5;
+const MOST_MISSING = 2;
 
 /** The food whose name a word is all but the end of: "tomat". */
 function unfinishedName(key, language) {
   if (key.length < SHORTEST_UNFINISHED) return undefined;
-  const longest = key.length + (key.length > SHORTEST_UNFINISHED ? 2 : 1);
   const { phrases, byInitial } = lexiconOf(language);
   const names = (byInitial.get(key[0]) ?? [])
-    .filter((letters) => letters.length <= longest && letters.startsWith(key))
+    .filter((letters) => letters.length <= key.length + MOST_MISSING && letters.startsWith(key))
     .map((letters) => phrases.get(letters))
     .filter(({ meaning }) => meaning.listed);
   return new Set(names.map(({ meaning }) => meaning.foodIds[0])).size === 1 ? names[0] : undefined;
@@ -158,7 +159,8 @@ function read(text, locale, own) {
   };
 }
 
-let latest = {};
+const MOST_RECENT = 40;
+const recent = new Map();
 
 /**
  * Reads a meal as a person typed it.
@@ -167,9 +169,13 @@ let latest = {};
  * @returns {Reading}
  */
 export function readFoods(text, locale, own) {
-  // One keystroke asks for the same text several times.
-  if (latest.text !== text || latest.locale !== locale || latest.own !== own)
-    latest = { text, locale, own, reading: read(text, locale, own) };
+  // Each keystroke asks again for every food of a typed list, and several times for the last.
+  const known = recent.get(text);
+  const latest =
+    known && known.locale === locale && known.own === own ? known : { locale, own, reading: read(text, locale, own) };
+  recent.delete(text);
+  recent.set(text, latest);
+  if (recent.size > MOST_RECENT) recent.delete(recent.keys().next().value);
   return latest.reading;
 }
 

@@ -51,6 +51,7 @@ const CASES = {
     en | Burger King | | unrated
     en | pez mantequilla | fish | avoid
     es | pez mantequilla | fish | avoid
+    de | Ofengemüse | vegetables | unrated
     de | Milka Alpenmilch | chocolate | avoid
     de | laktosefreier Quark | curd-cheese | safe
     ro | mere roșii | apple | safe
@@ -58,6 +59,9 @@ const CASES = {
     en | Acme Brewing Co., non-alcoholic IPA | alcohol-free-beer | avoid
     en | alcohol free gin, red wine | red-wine | avoid
     de | alkoholfreier Sekt | | unrated
+    en | 12:20 done | | unrated
+    ro | sosul special | | unrated
+    de | Reis mit Komponenten | rice | unrated
     en | vegan chicken sausage | meat-substitute | unrated`,
   'no food that only lends its name': `
     en | roast chicken flavour crisps | crisps | moderate
@@ -123,6 +127,7 @@ it('opens a reading into ingredients and base foods, less what the text leaves o
     ['GF crackers', 'wheat'],
     ['oat latte', 'milk'],
     ['porridge with water', 'milk'],
+    ['pumpkin soup without stock', 'stock-cube'],
     ['lentil lasagne', 'minced-meat'],
   ])
     assert.ok(!contents(text).includes(replaced), text);

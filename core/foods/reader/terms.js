@@ -97,10 +97,12 @@ export function termsAt(words, start, reading) {
   return { terms: [likely.meaning], length: 1, unsure: true, meant: { [start]: likely.form.replaceAll(' ', '') } };
 }
 
-/** The `guess` for what a person typed. A brand of one word is not guessed at, or "special" would be Special K. */
+/** The `guess` for what a person typed. It takes more than a brand's first word, or "special" would be Special K. */
 export function typedByMistake(key, language) {
   const phrase = misspeltPhrase(lexiconOf(language), key);
-  return phrase?.meaning.listed || phrase?.meaning.role || phrase?.form.includes(' ') ? phrase : undefined;
+  if (!phrase || phrase.meaning.role) return phrase;
+  const [first, second] = phrase.form.split(' ');
+  return (second ? first !== key : phrase.meaning.listed) ? phrase : undefined;
 }
 
 /** The words that a language knows. */
