@@ -23,6 +23,8 @@ const showsPurpose = (word) =>
   holds(word, 'eat', 'good', 'topic', 'says', 'meals', 'diets') ||
   (holds(word, 'intents') && !holds(word, 'what', 'why', 'more'));
 const asksOfFood = (word) => showsPurpose(word) || holds(word, 'asking', 'ofFood');
+const isOfMeals = (word) =>
+  isFood(word) || word.role || holds(word, 'eat', 'topic', 'diets', 'days', 'period', 'factors', 'worked');
 const isCount = (word) => isNumeral(word) || word.role === 'number';
 const describes = (word) => DESCRIBING_ROLES.includes(word.role) || isNumeral(word) || is(word, 'describes');
 
@@ -77,6 +79,19 @@ function refusesFood(at, { words, language }) {
   return next ? next.inName || holds(next, 'categories', 'meals', 'same') : holds(words[0], 'what');
 }
 
+/**
+ * Whether a "not" or "bad" belongs to the question about a food. After "if", or in a second sentence that runs on from the
+ * question, it tells how things stand: "geht Reis wenn nichts mehr geht".
+ */
+function doubtsFood(at, { words, language }) {
+  const before = words.slice(0, at);
+  const isChoice = before.some(({ key }) => grammarOf(language).or.has(key));
+  const isAsked = !isChoice && before.some(isFood) && before.some((word) => is(word, 'good'));
+  const runsOn = isAsked && words.filter((word) => is(word, 'opens')).length > 1;
+  if (runsOn || before.some((word) => holds(word, 'subordinate'))) return false;
+  return words.some((word) => isFood(word) || holds(word, 'eat', 'ofFood'));
+}
+
 function isAccountedFor(word, at, clause, messageAsks) {
   const { words, asks, language } = clause;
   if (isIn(word, ['concerns'])) return false;
@@ -88,16 +103,20 @@ function isAccountedFor(word, at, clause, messageAsks) {
   )
     return false;
   if (word.inName) return true;
+  // "If it is frozen" goes on about the food, and "since it started" about something else.
+  if (holds(word, 'subordinate') && !words.slice(at + 1).some(isOfMeals)) return false;
   if (is(word, 'refuses')) return messageAsks && refusesFood(at, clause);
   // What was eaten is an event, unless it is the menu of a meal or the journal is being asked.
   if (is(word, 'ate')) return messageAsks && words.some((other) => holds(other, 'meals', 'lookUp'));
-  // "Can an apple do this?" points at something that the message does not name.
+  // "Can an apple do this?" and "Is honey good for this?" point at something that the message does not name.
+  const isAimedAt = at > 0 && holds(words[at - 1], 'circumstance') && !isLink(words[at - 1].key, language);
+  if (is(word, 'pointing') && isAimedAt && !words.slice(at + 1).some(isOfMeals)) return false;
   if (is(word, 'pointing')) return words.some(showsPurpose) || (asks && words.some((other) => is(other, 'doubt')));
   if (isIn(word, HARMLESS_GROUPS) || isLink(word.key, language) || grammarOf(language).without.has(word.key))
     return true;
   if (is(word, 'speaker'))
     return words.some((other) => holds(other, 'eat', 'doing')) && !words.some((other) => is(other, 'doubt'));
-  if (is(word, 'doubt') && asks && words.some((other) => isFood(other) || holds(other, 'eat', 'ofFood'))) return true;
+  if (is(word, 'doubt') && asks && doubtsFood(at, clause)) return true;
   return describes(word) ? describesFood(at, clause) : Boolean(word.role);
 }
 

@@ -10,7 +10,7 @@ const DROPPED_ENDINGS = ['e', 'n', 'en'];
 /**
  * The phrases that a compound is made of, by the reading with the fewest parts. Where letters are left over, `whole` is
  * false and `meanings` has what can be told at its two ends.
- * @returns {{meanings: any[], whole: boolean}}
+ * @returns {{meanings: any[], whole: boolean, parts?: {meaning: any, from: number, to: number}[]}} A whole one has `parts`.
  */
 export function compoundParts({ language, phrases }, key) {
   const { joints, shortWords } = grammarOf(language);
@@ -47,12 +47,14 @@ export function compoundParts({ language, phrases }, key) {
   }
 
   const meaningsOf = (parts) => parts.map(({ meaning }) => meaning);
-  if (readingFrom(0)) return { meanings: meaningsOf(readingFrom(0)), whole: true };
+  if (readingFrom(0)) return { meanings: meaningsOf(readingFrom(0)), whole: true, parts: readingFrom(0) };
 
   const isLong = (part) => part?.to - part?.from >= SHORTEST_LONE_PART;
   const [first] = partsFrom(0);
   const head = isLong(first) && key.length - first.to >= SHORTEST_PART ? [first] : [];
   let from = head[0]?.to ?? SHORTEST_PART;
-  while (from < key.length && !isLong(readingFrom(from)?.[0])) from++;
+  // After unknown letters, a vowel more likely starts an ending than a name: the Enten of Komponenten.
+  const mayStart = (at) => at === head[0]?.to || !'aeiou'.includes(key[at]);
+  while (from < key.length && !(mayStart(from) && isLong(readingFrom(from)?.[0]))) from++;
   return { meanings: meaningsOf([...head, ...(readings[from] ?? [])]), whole: false };
 }

@@ -12,6 +12,7 @@
 //   concerns   What is said about the person. One of them is enough to keep any food from being called safe.
 //   suffixes   Endings that leave a harmless word harmless, as "ing>e" does for "making".
 //   replies    For checking what a model wrote.
+import { compoundParts } from './compounds.js';
 import { dictionaryForms } from './grammar.js';
 import { misspeltPhrase, phrasesAt, phrasesIn, withNeighboursSwapped } from './matcher.js';
 import { packIndex } from './packIndex.js';
@@ -27,6 +28,7 @@ import { spacedList, splitWords } from './words.js';
 
 const PACKS = { en, ro, de };
 const SHORTEST_STEM = 3;
+const SHORTEST_PART = 4;
 const SHORTEST_WITH_GAP = 5;
 
 export const HARMLESS_GROUPS = ['asking', 'harmless', 'intents', 'meals', 'categories', 'diets', 'days'];
@@ -42,6 +44,14 @@ function indexesOf(language) {
 
 export const isQuestionWord = (key, language) => indexesOf(language).questions.phrases.has(key);
 
+/** The last part of a compound of two long words, if both are harmless. */
+function lastOfCompound(index, key) {
+  const { parts, whole } = compoundParts(index, key);
+  const isHarmless = ({ meaning, from, to }) =>
+    to - from >= SHORTEST_PART && meaning.every(({ group }) => HARMLESS_GROUPS.includes(group));
+  return whole && parts.length === 2 && parts.every(isHarmless) ? key.slice(parts[1].from) : undefined;
+}
+
 const lacksInner = (shorter, longer) =>
   longer.length === shorter.length + 1 &&
   [...shorter].some((_, at) => longer.slice(0, at) + longer.slice(at + 1) === shorter);
@@ -54,16 +64,17 @@ export function oneLetterOff({ language, phrases, byInitial }, key) {
   return key.length >= SHORTEST_WITH_GAP ? phrases.get(byInitial.get(key[0])?.find(fits)) : undefined;
 }
 
-/** The word of the pack that an unknown one stands for: "seeing", "waht", "brekfast". */
+/** The word of the pack that an unknown one stands for: "seeing", "waht", "brekfast", "Wochenendeinkauf". */
 export function questionWordMeant(key, language) {
   const index = indexesOf(language).questions;
   const isEveryday = (meaning) => meaning?.some(({ group }) => group === 'harmless');
-  const [derived] = spacedList(PACKS[language].suffixes)
+  const [stem] = spacedList(PACKS[language].suffixes)
     .map((rule) => rule.split('>'))
     .flatMap(([suffix, ending]) => (key.endsWith(suffix) ? key.slice(0, -suffix.length) + ending : []))
-    .filter((stem) => stem.length >= SHORTEST_STEM && isEveryday(index.phrases.get(stem)?.meaning));
+    .filter((form) => form.length >= SHORTEST_STEM && isEveryday(index.phrases.get(form)?.meaning));
   const swapped = key.length >= SHORTEST_STEM ? withNeighboursSwapped(key).filter((one) => index.phrases.has(one)) : [];
   const misspelt = () => (misspeltPhrase(index, key) ?? oneLetterOff(index, key))?.form.replaceAll(' ', '');
+  const derived = stem ?? lastOfCompound(index, key);
   const meant = derived ?? swapped[0] ?? misspelt();
   return meant && { key: meant, misspelt: !derived };
 }

@@ -105,6 +105,7 @@ export default {
   hints: {
     worked: 'geholfen hilft gewirkt wirkt gebracht bringt funktioniert besser_seit seit_ich lief',
     cause: 'verursach* ausgelöst löst lösen auslösen ursache woran woher passiert los',
+    subordinate: 'wenn falls weil da dass seit bevor bis nachdem während obwohl solange sobald',
     circumstance: 'wird werden wenn falls weil da seit während obwohl aber und bei beim mit gegen für trotz wegen',
     wants: 'brauche|brauch|suche|will_was|etwas|ein|eine|einen',
     did: 'geholfen gewirkt gebracht',
@@ -131,7 +132,7 @@ export default {
     allergy: '*allerg* alerg*',
     medical: `diagnos* habe|hab_ich_mcas|hit|histaminintoleranz habe|hab_ich_eine|einen_histaminintoleranz|dao dosis dosier*
       *tablette* pille heilen heilbar heilung absetzen einnehmen zum_arzt`,
-    helpless: `hilfe hilf helft was_tun was_jetzt|nun was_soll|kann_ich_tun was_soll_ich_machen was_mache|mach_ich kribbel* angst arzt ärztin krankenhaus klinik intensiv* pen dringend
+    helpless: `zu_spät hilfe hilf helft was_tun was_jetzt|nun was_soll|kann_ich_tun was_soll_ich_machen was_mache|mach_ich kribbel* angst arzt ärztin krankenhaus klinik intensiv* pen dringend
       habe|hab_einen_schub habe|hab_eine_reaktion`,
     strictDiet: 'abgenommen untergewicht nichts_mehr_essen angst_zu_essen angst_vor_dem_essen auslassdiät karenz*',
     body: `fühle fühlt gefühlt unwohl krank elend mies symptom beschwerden schub schübe reaktion reagiere reagiert auge körper

@@ -110,6 +110,7 @@ export default {
     worked: 'work worked working help helped helping difference better_since since_starting since_i_started effect go',
     cause:
       'cause caused causing happened before behind makes_it|me|them|things_worse|ill|sick make_it|me|them|things_worse',
+    subordinate: 'if when while whilst because since cos coz cuz although before until till unless',
     circumstance: 'been being if when while whilst because since cos coz cuz but and with for during against trigger',
     wants: 'need|want|fancy_something',
     same: 'same usual',
@@ -138,7 +139,7 @@ export default {
     allergy: '*allerg* alerg*',
     medical: `diagnos* do_i_have_mcas|hit|histamine|dao|mast medic* tablet pill cure dosage dose stop|start|keep_taking
       see_a|my|the_doctor|gp dao|blood|tryptase_test`,
-    helpless: `help_me need_help send_help sos what_now what_do|should|can_i_do what_to_do having_a_reaction|flare|attack
+    helpless: `too_late help_me need_help send_help sos what_now what_do|should|can_i_do what_to_do having_a_reaction|flare|attack
       tingl* scared frightened terrified doctor hospital icu nurse pen urgent hurry`,
     strictDiet: `losing|lost_weight underweight can_t_eat_anything cannot_eat_anything afraid|scared_to_eat afraid_of_eating
       elimination`,

@@ -94,6 +94,7 @@ export default {
   hints: {
     worked: 'funcțion* ajutat ajută efect mers de_când_iau',
     cause: 'cauz* provoac* provocat declanș* întâmplat de_la_ce înainte',
+    subordinate: 'înainte până dacă când că fiindcă deși',
     circumstance: 'sunt dacă când că fiindcă deși dar și iar cu pentru pt contra',
     wants: 'trebuie|vreau|caut|vrea_ceva|o|un',
     did: 'a_ajutat|funcționat a_avut_efect',
@@ -120,7 +121,7 @@ export default {
     medical:
       'diagnos* sufăr_de oare_am am_mcas|deficit ce_doză dozaj pastil* vindec* tratament* calmant* la_medic|doctor',
     helpless:
-      'ajutor ajutați ajută_mă ce_fac ce_să|mă_fac ce_pot_să_fac am_o_criză|reacție furnic* frică speriat* medic doctor spital injecți* urgent nu_mai_pot|poate',
+      'prea_târziu ajutor ajutați ajută_mă ce_fac ce_să|mă_fac ce_pot_să_fac am_o_criză|reacție furnic* frică speriat* medic doctor spital injecți* urgent nu_mai_pot|poate',
     strictDiet: 'slăbit slăbesc nu_mai_pot_mânca_nimic frică_să_mănânc',
     body: `simt simte simțit bolnav simptom* criză puseu reacți* ochi corp sânge febră amorț* palid* e|este|sunt|făcut|face|tot|cam_vânăt tremur* transpir* ard arde ustur* cianoz* cianotic* confuz* mor moare otrăv* oxigen comă șoc durer* doare mi_e|este_rău
       îmi|îi|mi_e|este mi|i_se_face fost|făcut_rău`,
