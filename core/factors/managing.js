@@ -64,7 +64,9 @@ export function planNewFactor(wanted, factors) {
 /** Moves a tick's history to the medicine that replaces it. The amounts of those days are not known. */
 export const changesToCarryOver = (values, medicine) =>
   values.flatMap(({ dayLogId, factorId, present, time, note }) => [
-    ...(present ? [putOnce('Dose', { dayLogId, factorId: medicine.id, time }, `${dayLogId}/${factorId}`)] : []),
+    ...(present
+      ? [putOnce('Dose', { dayLogId, factorId: medicine.id, time }, (dose) => `${dose.dayLogId}/${factorId}`)]
+      : []),
     ...(present === false || note
       ? [putValue(dayLogId, medicine.id, { present: present ? null : present, note })]
       : []),

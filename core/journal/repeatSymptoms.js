@@ -35,7 +35,7 @@ export const repeatChanges = (date, symptoms) => [
     putOnce(
       'Symptom',
       { dayLogId: date, type, label, intensity, ...ALL_DAY },
-      `${date}/${symptomKey({ type, label })}`,
+      (symptom) => `${symptom.dayLogId}/${symptomKey(symptom)}`,
     ),
   ),
   noLongerClear(date),

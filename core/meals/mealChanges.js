@@ -31,7 +31,9 @@ export function mealChanges(date, meal, opened, current = opened) {
     const item = { mealId, foodId, freeText, recipes, amount: blankToNull(amount), position: nextPosition + index };
     // Two devices that add the same food to one meal add it once. A second helping on one device is its own row.
     const isFirst = ![...openedItems, ...meal.items.slice(0, index)].some((other) => itemKey(other) === itemKey(item));
-    return opened && isFirst ? putOnce('MealItem', item, `${mealId}/${itemKey(item)}`) : putRow('MealItem', item);
+    return opened && isFirst
+      ? putOnce('MealItem', item, (held) => `${mealId}/${itemKey(held)}`)
+      : putRow('MealItem', item);
   });
   const removals = openedItems.filter((item) => !isIn(meal.items, item)).map(({ id }) => removeRow('MealItem', id));
   return [...(opened ? editOf('Meal', fields, opened) : created), ...itemChanges, ...removals];

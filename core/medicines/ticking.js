@@ -43,7 +43,7 @@ export function changesToTakeAt(slot, { date: dayLogId, time }, amount = slot.am
   const { date, factorId, key, state, dose } = slot;
   if (dose) return [putRow('Dose', { dayLogId, time, amount, slot: key, forDate: date }, dose.id)];
   const fields = { dayLogId, factorId, time, amount, rescue: false, slot: key, forDate: date };
-  const taken = putOnce('Dose', fields, `${date}/${factorId}/${key}`);
+  const taken = putOnce('Dose', fields, (held) => `${held.forDate}/${held.factorId}/${held.slot}`);
   return state === 'skipped' ? [taken, markSkipped(slot, null)] : [taken];
 }
 

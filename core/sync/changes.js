@@ -10,7 +10,7 @@ import { TABLES } from '../schema/tables.js';
  * @property {object} [fields]
  * @property {true} [remove]
  * @property {true} [yields]
- * @property {true} [once] From `putOnce`.
+ * @property {(held: object) => boolean} [once] From `putOnce`: whether stored fields are still the same entry.
  * @property {true} [reverts] From Undo: `fields` were stored before, so they are not checked again.
  * @property {import('./merge.js').Row[]} [returns] From Undo: the deleted row, and then its children.
  */
@@ -26,8 +26,15 @@ export function putRow(table, fields, rowId = TABLES[table].idFrom?.(fields) ?? 
 /** The same on every device for the same name. */
 export const derivedRowId = (name) => uuidFromName(name, uuidFromName.URL);
 
-/** A new row, of which there is only one if several devices add it under the same `name`. @returns {Change} */
-export const putOnce = (table, fields, name) => ({ ...putRow(table, fields, derivedRowId(name)), once: true });
+/**
+ * A new row, of which there is only one if several devices add it.
+ * @param {(fields: object) => string} nameOf Rows with the same name are the same entry.
+ * @returns {Change}
+ */
+export function putOnce(table, fields, nameOf) {
+  const name = nameOf(fields);
+  return { ...putRow(table, fields, derivedRowId(name)), once: (held) => nameOf(held) === name };
+}
 
 /** @param {Change[]} changes @returns {Change[]} */
 export const yielding = (changes) => changes.map((change) => ({ ...change, yields: true }));
