@@ -1,4 +1,4 @@
-import { localDate, localTime, shiftDate, wallMinutes } from '../basics/dates.js';
+import { MINUTES_PER_DAY, localDate, localTime, minutesOf, shiftDate, wallMinutes } from '../basics/dates.js';
 import { putOnce, putRow, removeRow } from '../sync/changes.js';
 
 /** @typedef {import('./slots.js').Slot} Slot @typedef {{date: string, time: string}} Moment */
@@ -18,9 +18,9 @@ export const isEveningOf = (date, now) => now.time < END_OF_EVENING && shiftDate
 /** The moment of a dose that is tapped on a day's page. On an earlier day its time is not known. */
 export const momentOfTap = (date, now) => (date === now.date || isEveningOf(date, now) ? now : { date, time: null });
 
-/** A time in the small hours that is typed for an evening's dose lies on the next date. @returns {Moment} */
+/** A time typed for an evening's dose lies on the next date if that is nearer to the plan. @returns {Moment} */
 export function momentTyped({ date, time: planned }, time) {
-  const isAfterMidnight = planned >= '17:00' && time < END_OF_EVENING;
+  const isAfterMidnight = minutesOf(planned) - minutesOf(time) > MINUTES_PER_DAY / 2;
   return { date: isAfterMidnight ? shiftDate(date, 1) : date, time };
 }
 
