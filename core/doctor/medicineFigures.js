@@ -1,3 +1,4 @@
+import { daysBetween } from '../basics/dates.js';
 import { isMedicine, isPainkiller, isRemedy } from '../factors/index.js';
 import { amountKey, medicineEvents, slotTally, slotsBetween } from '../medicines/index.js';
 import { grouped } from './grouped.js';
@@ -9,6 +10,7 @@ import { isInRange } from './range.js';
  * @property {string} factorId
  * @property {import('../medicines/history.js').Course} [course] Its latest, if that reaches into the range.
  * @property {import('../medicines/history.js').MedicineEvent} [began] The start or change that began the course.
+ * @property {boolean} mayBeOlder Its start is only the day on which the app was set up.
  * @property {ReturnType<typeof slotTally>} planned
  * @property {{doses: number, days: number}} unplanned
  * @property {{doses: number, days: number}} rescue
@@ -21,6 +23,7 @@ import { isInRange } from './range.js';
  */
 
 const LOGGED_DAYS_WITHOUT_A_DOSE = 7;
+const SETTING_UP_DAYS = 3;
 
 /** A bedtime dose that was taken after midnight counts for the day on which it was planned. */
 const countedDate = ({ forDate, dayLogId }) => forDate ?? dayLogId;
@@ -50,13 +53,20 @@ function otherAmounts(doses, printedCourses) {
     .sort((a, b) => b.times - a.times);
 }
 
+/** A plan begins today unless its date is changed, and a newcomer enters what they may have taken for years. */
+const isFromSettingUp = (began, { onboardedAt }) =>
+  began?.type === 'start' &&
+  began.source === 'plan' &&
+  Boolean(onboardedAt) &&
+  Math.abs(daysBetween(onboardedAt.slice(0, 10), began.date)) <= SETTING_UP_DAYS;
+
 /** Current schedules come first, then what is taken now and then, then what was stopped. */
 const placeOf = ({ course, takenSince }) =>
   course?.to ? 2 - takenSince : course?.regimen.kind === 'scheduled' ? 0 : 1;
 
 /** @param {import('./facts.js').Facts} facts @returns {MedicineFigures[]} */
 export function medicineFigures(facts) {
-  const { days, daysByDate, courses, factors, range } = facts;
+  const { days, daysByDate, courses, factors, profile, range } = facts;
   const slotsOf = byMedicine(plannedDoses(facts));
   const dosesOf = byMedicine([...daysByDate.values()].flatMap(({ doses }) => doses));
   const ticksOf = byMedicine(days.flatMap(({ factorValues }) => factorValues.filter(({ present }) => present)));
@@ -77,10 +87,12 @@ export function medicineFigures(facts) {
     const others = doses.filter((dose) => !planned.has(dose));
     const lastDate = [...known, ...ticks].map(countedDate).sort().at(-1);
     const isExpected = course ? !course.to && course.regimen.kind === 'scheduled' : !doses.some(({ rescue }) => rescue);
+    const wasDueSince = slots.length === 0 || slots.at(-1).date > lastDate;
     return {
       factorId,
       course,
       began,
+      mayBeOlder: isFromSettingUp(began, profile),
       planned: slotTally(slots),
       unplanned: dosesAndDays(others.filter(({ rescue }) => !rescue)),
       rescue: dosesAndDays(others.filter(({ rescue }) => rescue)),
@@ -89,7 +101,7 @@ export function medicineFigures(facts) {
       rated: doses.filter(({ helped }) => helped != null).length,
       helped: doses.filter(({ helped }) => helped).length,
       takenSince: Boolean(course?.to) && lastDate > course.to,
-      lapsedOn: isExpected && lastDate < recentFrom ? lastDate : null,
+      lapsedOn: isExpected && wasDueSince && lastDate < recentFrom ? lastDate : null,
     };
   }
 

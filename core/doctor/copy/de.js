@@ -129,6 +129,7 @@ export default {
     regimen: 'Medikament und Dosis',
     recorded: 'In diesem Zeitraum notiert',
     since: 'seit {{from}}',
+    sinceOrEarlier: 'seit {{from}} oder früher',
     until: 'bis {{to}}',
     fromUntil: 'vom {{from}} bis {{to}}',
     before: 'zuvor: {{regimen}}',

@@ -117,6 +117,7 @@ export default {
     regimen: 'Medicine and dose',
     recorded: 'Recorded in these dates',
     since: 'since {{from}}',
+    sinceOrEarlier: 'since {{from}} or earlier',
     until: 'until {{to}}',
     fromUntil: 'from {{from}} to {{to}}',
     before: 'before: {{regimen}}',

@@ -135,6 +135,7 @@ export default {
     regimen: 'Medicament și doză',
     recorded: 'Notat în acest interval',
     since: 'din {{from}}',
+    sinceOrEarlier: 'cel puțin din {{from}}',
     until: 'până pe {{to}}',
     fromUntil: 'din {{from}} până pe {{to}}',
     before: 'înainte: {{regimen}}',

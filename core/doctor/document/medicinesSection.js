@@ -5,13 +5,19 @@ import { columnsOf, list, ofAllDays, sharesAll, textSection, unbroken, withNote 
 /** With no regimen to state it, an amount that every dose had stands beside the name. */
 const onlyAmount = ({ course, otherAmounts }) => !course && otherAmounts.length === 1 && otherAmounts[0].amount;
 
+/** Which of a course's dates are stated, as a key of the wording. */
+function datesStated({ course: { from, to }, began, mayBeOlder }, range) {
+  if (!to) return began && (mayBeOlder ? 'sinceOrEarlier' : 'since');
+  return began && !mayBeOlder && (began.before || from >= range.from) ? 'fromUntil' : 'until';
+}
+
 /** "200 mg 4× a day since 27 Dec (before: 100 mg)" */
 function regimenLine(medicine, range, { t, day, language }) {
   const { course, began, rescue, unplanned } = medicine;
   const isForSymptoms = rescue.doses > 0 && unplanned.doses === 0;
   if (!course) return list([onlyAmount(medicine), isForSymptoms && t('medicines.forSymptoms')], ' ');
   const { regimen, source, from, to } = course;
-  const dates = to ? (began?.before || (began && from >= range.from) ? 'fromUntil' : 'until') : began && 'since';
+  const dates = datesStated(medicine, range);
   const notes = [
     began?.before && t('medicines.before', { regimen: earlierRegimenText(began.before, regimen, language) }),
     source === 'doses' && t('medicines.asRecorded'),
@@ -22,8 +28,8 @@ function regimenLine(medicine, range, { t, day, language }) {
 
 /** The same without its date, for a medicine that was begun before the range and never changed. */
 function briefLine(medicine, range, words) {
-  const { course, began } = medicine;
-  const isSettled = began && !began.before && !course.to && course.from < range.from;
+  const { course, began, mayBeOlder } = medicine;
+  const isSettled = began && !began.before && !course.to && (mayBeOlder || course.from < range.from);
   return isSettled ? regimenLine({ ...medicine, began: null }, range, words) : undefined;
 }
 

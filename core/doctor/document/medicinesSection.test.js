@@ -125,3 +125,24 @@ test('a regular medicine that is missing from the last seven logged days has the
   includes(withDaysAfter(6), 'Antihistamine 1 dose on 1 day Diet');
   includes(withDaysAfter(7), 'Antihistamine 1 dose on 1 day; last logged 2 Mar Diet');
 });
+
+test('a monthly injection that is not due yet does not read as lapsed', () => {
+  const text = medicines((j) => {
+    const slots = [{ key: 'a', time: '10:00', amount: '300 mg' }];
+    j.add('MedicinePlan', { factorId: 'antihistamine', startsOn: dayAt(0), kind: 'scheduled', everyDays: 28, slots });
+    regular(j, 0, '300 mg', '10:00', { slot: 'a' });
+    offsets(14).forEach((day) => j.log(day, { noSymptoms: true }));
+  });
+  assert.match(text, /1 of 1 planned$/);
+});
+
+test('the day on which a newcomer entered a medicine is not printed as its start', () => {
+  const enteredOn = (day) =>
+    medicines((j) => {
+      j.records.Profile[0].onboardedAt = `${dayAt(0)}T08:00:00.000Z`;
+      plan(j, day, '10 mg');
+      regular(j, day, '10 mg', '08:00');
+    });
+  includes(enteredOn(1), 'since 3 Mar or earlier');
+  includes(enteredOn(7), 'since 9 Mar 1 of');
+});

@@ -28,6 +28,6 @@ test('a wordy page keeps each change of dose, and what it gives up follows overl
   includes(brief.text, 'Cromolyn 200 mg 4× a day since 11 Nov (before: 100 mg)');
   includes(brief.text, 'Ketotifen 1 mg once a day since 22 Oct');
   assert.equal(brief.rows[1][0], 'Cetirizine 10 mg 2× a day');
-  assert.equal(whole.rows[1][0], 'Cetirizine 10 mg 2× a day since 12 Sept 2026');
+  assert.equal(whole.rows[1][0], 'Cetirizine 10 mg 2× a day since 12 Sept 2026 or earlier');
   assert.equal(sectionsIn(html, 'Flares').at(-1).rows.length, 3);
 });
