@@ -3,7 +3,7 @@ export default {
   condition: { hit: 'Intoleranță la histamină', dao: 'Deficit de DAO', mcas: 'MCAS', unsure: 'Încă nu știu' },
   mealType: { breakfast: 'Mic dejun', lunch: 'Prânz', dinner: 'Cină', snack: 'Gustare' },
   freshness: { fresh: 'Proaspăt', leftover: 'Mâncare rămasă', frozen: 'Congelat', restaurant: 'Restaurant' },
-  transit: { normal: 'Normal', constipated: 'Constipație', loose: 'Scaun moale', none: 'Fără scaun' },
+  transit: { normal: 'Normal', constipated: 'Constipație', loose: 'Moale', none: 'Absent' },
   bristol: {
     1: 'Bucăți tari, separate',
     2: 'Tare, cu cocoloașe',

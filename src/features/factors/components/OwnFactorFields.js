@@ -28,7 +28,7 @@ export function OwnFactorFields({ wanted, error, autoFocus, kindIsSet, onChange,
   return (
     <>
       <Field
-        label={t('name.label')}
+        label={t(wanted.kind === 'medicine' ? 'name.medicineLabel' : 'name.label')}
         placeholder={t(wanted.kind === 'medicine' ? 'name.medicineExample' : 'name.example')}
         error={error}
         autoFocus={autoFocus}

@@ -35,7 +35,12 @@ export default {
     medicine: 'Jedes Tippen erfasst eine Einnahme. Die Art lässt sich später nicht ändern.',
   },
   scale: { low: 'Wenig', high: 'Sehr viel' },
-  name: { label: 'Eigener Faktor', example: 'Zum Beispiel Sauna', medicineExample: 'Wie auf der Packung' },
+  name: {
+    label: 'Eigener Faktor',
+    medicineLabel: 'Name des Medikaments',
+    example: 'Zum Beispiel Sauna',
+    medicineExample: 'Wie auf der Packung',
+  },
   nameProblem: {
     other_kind:
       'So heißt schon ein Faktor, dessen Einträge keine Einnahmen werden können. Benenne ihn um oder wähle einen anderen Namen.',

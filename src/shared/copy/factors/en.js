@@ -31,7 +31,12 @@ export default {
     medicine: 'Each tap logs a dose. The kind cannot be changed later.',
   },
   scale: { low: 'A little', high: 'A lot' },
-  name: { label: 'Name your own', example: 'For example, sauna', medicineExample: 'As on its package' },
+  name: {
+    label: 'Name your own',
+    medicineLabel: 'Name your own medicine',
+    example: 'For example, sauna',
+    medicineExample: 'As on its package',
+  },
   nameProblem: {
     other_kind:
       'A factor that is not a medicine has this name, and its entries cannot become doses. Rename it, or choose another name.',

@@ -20,7 +20,7 @@ export default {
   tapHint: { yesNo: 'Bifează sau debifează', count: 'Adaugă unu', medicine: 'Notează doza ta obișnuită' },
   card: {
     invitation: 'Urmărește cafeaua, vremea, medicamentele sau orice altceva bănuiești.',
-    progress: '{{done}} din {{total}} notați',
+    progress: 'Ai notat {{done}} din {{total}}',
     complete: 'Totul este notat',
     open: 'Factori, {{summary}}. Editează detaliile',
   },
@@ -33,7 +33,12 @@ export default {
     medicine: 'Fiecare atingere notează o doză. Tipul nu se mai poate schimba.',
   },
   scale: { low: 'Puțin', high: 'Foarte mult' },
-  name: { label: 'Factor propriu', example: 'De exemplu, saună', medicineExample: 'Ca pe ambalaj' },
+  name: {
+    label: 'Factor propriu',
+    medicineLabel: 'Numele medicamentului',
+    example: 'De exemplu, saună',
+    medicineExample: 'Ca pe ambalaj',
+  },
   nameProblem: {
     other_kind:
       'Un factor care nu este medicament are acest nume, iar însemnările lui nu pot deveni doze. Redenumește-l sau alege alt nume.',

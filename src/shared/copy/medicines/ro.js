@@ -31,7 +31,7 @@ export default {
     reopened: '{{names}}: neînregistrat',
   },
   day: {
-    count: '{{taken}} din {{planned}} în această zi',
+    count: '{{taken}} din {{planned}} pe zi',
     editHint: 'Modifică ora sau cantitatea',
     extra: 'Doze în plus și notițe',
     empty: 'Nicio doză planificată în această zi',

@@ -3,7 +3,7 @@ export default {
     trial_one: 'Probă gratuită: încă {{count}} zi',
     trial_few: 'Probă gratuită: încă {{count}} zile',
     trial_other: 'Probă gratuită: încă {{count}} de zile',
-    expired: 'Proba sau abonamentul a expirat. Jurnalul rămâne gratuit',
+    expired: 'Fără abonament. Jurnalul rămâne gratuit',
   },
   standing: {
     none: 'Fără abonament',
