@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import de from './copy/de.js';
 import en from './copy/en.js';
 import ro from './copy/ro.js';
+import { reportMissingWording } from './missingWording.js';
 import { LANGUAGES, languageOf } from '../schema/choices.js';
 
 const TERMS = { en, ro, de };
@@ -21,6 +22,7 @@ export function createTranslator(wording) {
     lng: 'en',
     fallbackLng: 'en',
     initAsync: false,
+    parseMissingKeyHandler: reportMissingWording,
     interpolation: { escapeValue: false },
   });
   return (locale) => translator.getFixedT(languageOf(locale));

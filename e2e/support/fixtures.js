@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import { MISSING_WORDING } from '#core/wording/missingWording.js';
 import { toSyncOps } from '../../test/support/generateJournal.js';
 import { startServer } from '../../test/support/server.js';
 import { phoneOptions, untilSynced } from './device.js';
@@ -26,7 +27,7 @@ export const test = base.extend({
    * `openDevice(account, options)` opens the app in a browser of its own, and waits until it has synced.
    * Without an account it opens Welcome. Options are Playwright's, and: `path`, opened after syncing; `url` of another
    * server; `now`, at which the device's clock starts; `synced: false`, not to wait.
-   * The test fails if a page throws, or asks any other origin for anything.
+   * The test fails if a page throws, lacks a wording key, or asks any other origin for anything.
    */
   openDevice: async ({ browser, server }, use) => {
     const contexts = [];
@@ -39,8 +40,9 @@ export const test = base.extend({
         if (/^(http|ws)/.test(request.url()) && new URL(request.url()).origin !== url)
           faults.push(`requested ${request.url()}`);
       });
-      // The server's policy stops such a request before it is made, so the attempt has to count too.
       context.on('console', (message) => {
+        if (message.text().startsWith(MISSING_WORDING)) faults.push(message.text());
+        // The server's policy stops a request to another origin before it is made, so the attempt has to count too.
         if (/Content Security Policy/.test(message.text())) faults.push(message.text());
       });
       if (now) await context.clock.setSystemTime(now);

@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { LANGUAGES, languageOf } from '#core/schema/choices.js';
+import { reportMissingWording } from '#core/wording/missingWording.js';
 import { declarePageLanguage } from '../platform/pageLanguage';
 
 // Each is fetched by itself, so that nobody waits for a language that they do not read.
@@ -15,6 +16,7 @@ wording.use(initReactI18next).init({
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,
+  parseMissingKeyHandler: reportMissingWording,
   // React escapes what it shows.
   interpolation: { escapeValue: false },
 });
