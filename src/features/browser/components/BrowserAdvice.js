@@ -43,16 +43,14 @@ function HomeScreenAdvice() {
   const { t } = useTranslation('syncStatus', { keyPrefix: 'homeScreen' });
   const store = useStore();
   const go = useGo();
-  const { provider } = useSession();
+  const { key } = useSession();
   if (useLocal(HOME_SCREEN_DISMISSED) !== null) return null;
   // If this cannot be written, the advice simply stays.
   const dismiss = () => store.local.set(HOME_SCREEN_DISMISSED, true).catch(() => {});
   return (
     <Callout tone="warning" title={t('title')} text={t('text')}>
       <Cluster>
-        {provider === 'key' && (
-          <ActionButton compact variant="secondary" label={t('showKey')} onPress={() => go('MyKey')} />
-        )}
+        {Boolean(key) && <ActionButton compact variant="secondary" label={t('showKey')} onPress={() => go('MyKey')} />}
         <ActionButton compact variant="secondary" label={t('dismiss')} onPress={dismiss} />
       </Cluster>
     </Callout>
