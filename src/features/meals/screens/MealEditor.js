@@ -53,14 +53,10 @@ function MealForm(props) {
     t(`terms:mealType.${draft.type}`),
     timeText(draft.time, draft.approximate),
   ];
-  const footer = (
-    <>
-      {hasChips && !form.footer.blocker && <PlateSummary items={draft.items} rate={personal.rate} />}
-      <EditorFooter {...form.footer} />
-    </>
-  );
+  const recap = hasChips && !form.footer.blocker && <PlateSummary items={draft.items} rate={personal.rate} />;
+  const footer = <EditorFooter {...form.footer} />;
   return (
-    <SheetPage tall title={t(mealId ? 'edit' : 'add')} subtitle={when.join(' · ')} footer={footer}>
+    <SheetPage tall title={t(mealId ? 'edit' : 'add')} subtitle={when.join(' · ')} recap={recap} footer={footer}>
       <TermChoice
         hideLabel
         label={t('type')}
