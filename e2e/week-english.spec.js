@@ -125,7 +125,7 @@ test('a week in English reaches a second device and a doctor who reads German', 
     const summary = tablet.frameLocator('iframe[title="The summary"]').locator('body');
     for (const words of [
       /1 mit Symptomen, davon 1 schlecht\s*1 bestätigt symptomfrei\s*3 erfasst, ohne Angabe/,
-      /5\. März 2026\s*02:00\s*Haut, Magen-Darm:/,
+      /5\.\sMärz\s*02:00\s*Haut, Magen-Darm: Quaddeln\s4, Durchfall\s4/,
       /6 Std\. zuvor: Tomate, Reis\s*Faktoren am Vortag: Alkohol\s*Antihistaminikum: half/,
       /Tag für Tag.*Long flight: Ja\s*08:00.*20:00\s*Abendessen\s*Hähnchen; Restaurant/s,
     ]) {

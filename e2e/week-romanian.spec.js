@@ -7,7 +7,7 @@ import { choosePhoto } from './support/foods.js';
 import { card, sheet } from './support/journal.js';
 import { expectOnlyLanguageOf } from './support/language.js';
 
-const { account, assistant, common, doctor, factors, foods, journal, menus, reintroductions, terms } = ro;
+const { account, assistant, common, doctor, foods, journal, meals, medicines, menus, reintroductions, terms } = ro;
 const ROMANIAN = { locale: 'ro-RO', timezoneId: 'Europe/Bucharest', colorScheme: 'light' };
 const inBucharest = (time) => new Date(`${time}+02:00`);
 const START = inBucharest('2026-02-02T19:00');
@@ -38,8 +38,8 @@ async function save(page) {
 }
 
 async function eat(page, typed, freshness) {
-  await press(page, journal.meal.add);
-  const search = control(sheet(page), 'textbox', journal.meal.search);
+  await press(page, meals.add);
+  const search = control(sheet(page), 'textbox', meals.search);
   await search.fill(typed);
   await search.press('Enter');
   if (freshness) await tap(sheet(page), 'radio', terms.freshness[freshness]);
@@ -73,7 +73,7 @@ test('a week in Romanian, from Welcome to the doctor', async ({ backend, openDev
     await expectScreen(page, account.onboarding.reminders.title);
     await press(page, account.onboarding.finish);
     await eat(page, 'sarmale cu mamaliga, vin rosu');
-    await expect(card(page, journal.meal.card)).toContainText('Sarmale, Mămăligă, Vin roșu');
+    await expect(card(page, meals.card)).toContainText('Sarmale, Mămăligă, Vin roșu');
     return shown;
   });
 
@@ -82,12 +82,12 @@ test('a week in Romanian, from Welcome to the doctor', async ({ backend, openDev
     await press(page, journal.symptom.add);
     await tap(sheet(page), 'checkbox', terms.symptom.hives);
     await tap(sheet(page), 'radio', '4 din 5');
-    await tap(card(sheet(page), factors.rescue.label), 'checkbox', terms.factor.antihistamine);
+    await tap(card(sheet(page), medicines.rescue.label), 'checkbox', terms.factor.antihistamine);
     await save(page);
     await expect(card(page, journal.symptom.card)).toContainText(/Urticarie.*02:0\d/);
     await openAt('2026-02-03T13:00');
     await eat(page, 'ciorbă de perișoare, paine', 'leftover');
-    await expect(card(page, journal.meal.card)).toContainText(terms.freshness.leftover);
+    await expect(card(page, meals.card)).toContainText(terms.freshness.leftover);
   });
 
   await test.step('Thursday: no symptoms, Wednesday filled in, and a test begun', async () => {
@@ -144,7 +144,7 @@ test('a week in Romanian, from Welcome to the doctor', async ({ backend, openDev
     await expect(card(page, journal.symptom.card)).toContainText(/Urticarie.*02:0\d/);
 
     await tap(page, 'tab', common.tabs.Insights);
-    await expectScreen(page, 'Ai notat 5 din 30 de zile.');
+    await expectScreen(page, 'Ai notat 5 din 7 zile.');
     await tap(page, 'tab', common.tabs.Today);
     await press(page, journal.backToToday);
     await tap(page, 'button', reintroductions.due.verdict);
