@@ -1,9 +1,11 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from './scripts/lib/browser.js';
+import { HEADLESS_SHELL, launchOptions } from './scripts/lib/browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
+  // All is plain JavaScript, and each worker loads the whole backend, so nothing is put through Babel.
+  build: { external: ['**/*.js'] },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // A test that passes only at the second try is still listed, as flaky.
@@ -12,5 +14,9 @@ export default defineConfig({
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  use: { launchOptions: launchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    launchOptions: launchOptions({ preferred: [HEADLESS_SHELL] }),
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });
