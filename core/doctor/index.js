@@ -26,7 +26,7 @@ export {
   lastWeeks,
   rangeLength,
   rangeProblem,
-  weeksToOffer,
+  rangesToOffer,
 } from './range.js';
 export { doctorCsv } from './spreadsheet.js';
 export { USUAL_TESTS, latestByName, parseMinutes } from './testResults.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { lastWeeks, rangeProblem, weeksToOffer } from './range.js';
+import { lastWeeks, rangeProblem, rangesToOffer } from './range.js';
 
 const TODAY = '2026-03-31';
 
@@ -8,11 +8,19 @@ test('the last weeks end today', () => {
   assert.deepEqual(lastWeeks(2, TODAY), { from: '2026-03-18', to: TODAY });
 });
 
-test('a young journal is offered the fewest weeks that hold it', () => {
-  const offered = [null, '2026-03-18', '2026-03-17', '2026-03-03', '2020-01-01'].map((first) =>
-    weeksToOffer(first, TODAY),
-  );
-  assert.deepEqual(offered, [2, 2, 4, 12, 12]);
+test('a young journal’s summary begins on its first day, but covers at least two weeks', () => {
+  const opened = [null, '2026-03-25', '2026-03-17', '2026-03-04', '2026-02-04', '2020-01-01'].map((first) => {
+    const { presets, opening } = rangesToOffer(first, TODAY);
+    return `${opening} ${presets.get(opening).from}`;
+  });
+  assert.deepEqual(opened, [
+    '2 2026-03-18',
+    '2 2026-03-18',
+    'wholeJournal 2026-03-17',
+    '4 2026-03-04',
+    'wholeJournal 2026-02-04',
+    '12 2026-01-07',
+  ]);
 });
 
 test('a range can be one day or ten years, but not reversed, ahead or longer', () => {

@@ -1,13 +1,5 @@
 import { useMemo } from 'react';
-import {
-  RANGE_WEEKS,
-  daysToRead,
-  gatherFacts,
-  lastWeeks,
-  pastVisits,
-  rangeProblem,
-  weeksToOffer,
-} from '#core/doctor/index.js';
+import { daysToRead, gatherFacts, pastVisits, rangeProblem, rangesToOffer } from '#core/doctor/index.js';
 import { useToday } from '@/shared/hooks';
 import { useDraft, useLive, useRecords } from '@/storage';
 import { readJournalForRange } from '@/storage/queries/patterns';
@@ -35,10 +27,10 @@ function useDates(agenda, today) {
   if (!choice || !agenda || firstDate === undefined) return undefined;
 
   const [lastVisit] = pastVisits(agenda, today);
-  const presets = new Map(RANGE_WEEKS.map((weeks) => [weeks, lastWeeks(weeks, today)]));
+  const { presets, opening } = rangesToOffer(firstDate, today);
   if (lastVisit) presets.set('lastVisit', { from: lastVisit.date, to: today });
   const isOffered = choice.preset === 'own' || presets.has(choice.preset);
-  const preset = isOffered ? choice.preset : weeksToOffer(firstDate, today);
+  const preset = isOffered ? choice.preset : opening;
   const range = presets.get(preset) ?? { from: choice.from, to: choice.to };
   return {
     presets: [...presets.keys(), 'own'],

@@ -7,6 +7,7 @@ export default {
     label: 'Zeitraum',
     weeks_one: '{{count}} Woche',
     weeks_other: '{{count}} Wochen',
+    wholeJournal: 'Ganzes Tagebuch',
     lastVisit: 'Seit letztem Termin',
     own: 'Daten wählen',
     from: 'Von',

@@ -7,6 +7,7 @@ export default {
     label: 'Dates to cover',
     weeks_one: '{{count}} week',
     weeks_other: '{{count}} weeks',
+    wholeJournal: 'Whole journal',
     lastVisit: 'Since last visit',
     own: 'Pick dates',
     from: 'From',

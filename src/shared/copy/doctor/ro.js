@@ -8,6 +8,7 @@ export default {
     weeks_one: '{{count}} săptămână',
     weeks_few: '{{count}} săptămâni',
     weeks_other: '{{count}} de săptămâni',
+    wholeJournal: 'Tot jurnalul',
     lastVisit: 'De la ultima consultație',
     own: 'Alege datele',
     from: 'De la',
