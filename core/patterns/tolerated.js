@@ -8,6 +8,8 @@ import { evidenceInCounts } from './evidence.js';
 /** @typedef {import('./comparisons.js').Comparison & {takenWith: ('dao' | 'antihistamine')[]}} Tolerated */
 
 const EATEN_OFTEN = { meals: 10, days: 7 };
+/** A usual recipe is only a guess at what was eaten, so pumpkin soup alone cannot clear stock cubes. */
+const FEWEST_TIMES_NAMED = 3;
 /** The journal must speak this clearly against a trigger, and this little for one in any other trial. */
 const AGAINST_TRIGGER = -2;
 const SLIGHT_HINT = { food: -4.5, load: -2 };
@@ -74,7 +76,7 @@ export function* toleratedFoods(journal, study, standouts, isExcluded) {
   const tolerated = [];
   for (const observation of study.observations) {
     const { subject, presence, timesNamed } = observation;
-    if (!subject.food || subject.anyKind || !isRestricted(subject.id)) continue;
+    if (!subject.food || subject.anyKind || !isRestricted(subject.id) || timesNamed < FEWEST_TIMES_NAMED) continue;
     const { indexes } = presence.meals;
     if (indexes.length < EATEN_OFTEN.meals || presence.days.indexes.length < EATEN_OFTEN.days) continue;
     // A daily symptom is no reaction, but a daily food that it mostly follows may be behind it.

@@ -20,6 +20,10 @@ test('an avoid- or moderate-rated food looks tolerated once it was eaten often w
   assert.deepEqual(toleratedIn(spread(7, plainDay('banana'))), []);
 });
 
+test('an ingredient that only a usual recipe speaks for does not', () => {
+  assert.deepEqual(toleratedIn(often('pumpkin-soup', 'croissant')), ['croissant', 'pumpkin-soup']);
+});
+
 test('a trigger does not, nor a dish that holds it, nor a food that a daily symptom follows', () => {
   assert.deepEqual(toleratedIn([...spread(30, reactionAfter('tomato')), ...spread(9, plainDay('tomato-juice'))]), []);
   const daily = (...foods) => ({ ...plainDay(...foods), symptoms: [{ type: 'hives', intensity: 3, onset: '14:00' }] });
