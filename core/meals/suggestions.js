@@ -8,6 +8,8 @@ import { starterFoods } from './starterFoods.js';
 
 const MOST_CHIPS = 24;
 const FEWEST_CHIPS = 12;
+/** The room of 24 chips with short names, in letters. A chip's edges take that of four. */
+const ROOM = { letters: 350, edges: 4 };
 const MOST_DISHES = 6;
 const MOST_COMPANIONS = 8;
 const COMPANIONS_PER_FOOD = 3;
@@ -43,6 +45,15 @@ function filled(chosen, size, candidates, mayOffer) {
   return [...all.values()];
 }
 
+/** Typed meals make long chips, and 24 of those would push the plate far out of sight. */
+function asManyAsFit(chips, locale) {
+  let letters = 0;
+  return chips.filter((item, place) => {
+    letters += itemName(item, locale).length + ROOM.edges;
+    return place < FEWEST_CHIPS || letters <= ROOM.letters;
+  });
+}
+
 /**
  * @typedef {object} Eater
  * @property {object[]} meals The newest first, each with its `items`.
@@ -67,7 +78,7 @@ export function foodsFor(type, { meals, ownFoods, locale, mayOffer }) {
     .sort((a, b) => (b.mealType === type) - (a.mealType === type) || placeOf(a) - placeOf(b));
 
   const first = filled([], MOST_DISHES, dishes.map(itemOf), mayOffer);
-  const own = filled(first, MOST_CHIPS, ranked, mayOffer);
+  const own = asManyAsFit(filled(first, MOST_CHIPS, ranked, mayOffer), locale);
   const rest = filled(own, FEWEST_CHIPS, starterFoods(type, languageOf(locale)), mayOffer).slice(first.length);
   return [...first, ...sortedByName(rest, (item) => itemName(item, locale))];
 }

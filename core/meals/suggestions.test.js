@@ -37,6 +37,17 @@ test('the chips follow the meal type, begin with own dishes, and leave out what 
   assert.ok(!chips.includes('apple'));
 });
 
+test('long names make fewer chips, and the foods eaten most keep theirs', () => {
+  const typed = (number) => ({
+    ...mealOf('lunch', []),
+    items: [{ freeText: `Kartoffeln mit Kräuterquark ${number}` }],
+  });
+  const meals = [...Array.from({ length: 24 }, (_, number) => typed(number)), typed(23)];
+  const chips = namesOf(foodsFor('lunch', eaterOf(meals, { locale: 'de' })));
+  assert.equal(chips.length, 12);
+  assert.ok(chips.includes('Kartoffeln mit Kräuterquark 23'));
+});
+
 test('what went with the plate is offered next, and only ever at the end', () => {
   const staples = mealOf('dinner', ofCategory('vegetables'));
   const eater = eaterOf([staples, staples, mealOf('dinner', ['pasta', 'basil']), mealOf('dinner', ['lamb', 'mint'])]);
