@@ -12,6 +12,7 @@ const WORDINGS = {
   diarrhoea: 'Diarrhea, diarhea, loose stools, starker Durchfall, scaune moi',
   abdominalPain: 'stomach pain, tummy ache, Stomach cramps, Magenschmerzen, Bauchweh, mă doare burta, dureri de stomac',
   dizziness: 'dizzy, light-headed, feeling a bit dizzy, mir ist schwindelig, amețeli',
+  bloating: 'Blähbauch, Bauchgrummeln',
   fatigue: 'tired, very tired, müde, obosită',
   palpitations: 'tachycardia, racing heart, Herzrasen, tahicardie',
   headache: 'headaches, my head hurts, Kopfweh, cefalee',

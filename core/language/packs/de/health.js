@@ -6,7 +6,8 @@ export default {
     itching: 'jucken juckt juckend',
     hives: 'nesselsucht nesselfieber nesselausschlag urtikaria',
     rash: 'ausschlag ekzem pusteln rote_flecken exanthem neurodermitis',
-    bloating: 'blähung blähbauch aufgebläht gebläht völlegefühl luft_im_bauch',
+    bloating:
+      'blähung blähbauch aufgebläht gebläht völlegefühl luft_im_bauch bauchgrummeln magengrummeln darmgeräusche',
     diarrhoea: 'diarrhö diarrhoe durchfälle weicher_stuhl flüssiger_stuhl dünnpfiff',
     reflux: 'reflux saures_aufstoßen',
     congestion: 'schnupfen fließschnupfen nase_zu',
