@@ -50,7 +50,11 @@ export function dayParagraphs(date, user) {
       level: symptom.intensity,
     }),
   );
-  const meals = mealsBefore(date, days).map((meal) => mealLine(meal, user));
+  const before = mealsBefore(date, days);
+  const meals = before.map((meal) => mealLine(meal, user));
+  const laterMeals = day.meals
+    .filter(({ time }) => !before.some((meal) => meal.date === date && meal.time === time))
+    .map((meal) => mealLine({ ...meal, date }, user));
   const measures = ['sleepHours', 'stress']
     .filter((name) => day.log[name] != null)
     .map((name) => t(`day.${name}`, { value: numberText(day.log[name], language) }));
@@ -58,6 +62,7 @@ export function dayParagraphs(date, user) {
   return [
     [wasUnwell ? listed(t('day.symptoms', shown), symptoms) : t('day.noSymptoms', shown)],
     [meals.length > 0 ? listed(t(wasUnwell ? 'day.mealsBefore' : 'day.meals'), meals) : wasUnwell && t('day.noMeals')],
+    [laterMeals.length > 0 && listed(t('day.mealsLater'), laterMeals)],
     [...measures, day.log.menstruating && t('day.period')],
     [wasUnwell && t('day.noProof')],
   ];

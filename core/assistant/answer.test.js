@@ -115,6 +115,12 @@ it('tells what came before a given day’s symptoms, whatever was asked before',
   }
 });
 
+it('tells a day’s meals after its symptom too', () => {
+  const { logs } = journal([12]);
+  logs[12].meals.push({ type: 'dinner', time: '19:00', items: [{ foodId: 'apple' }] });
+  assert.match(answer('What did I eat yesterday?', { logs }).text, /Meals later that day:\n• Fri 19:00: Apple\n/);
+});
+
 it('gives more ideas without repeating one, until it has none left', () => {
   const asked = ['Dinner ideas without rice', 'more ideas', 'what else?', 'more'];
   const texts = asked.map((message, at) => answer(message, {}, asked.slice(0, at)).text);

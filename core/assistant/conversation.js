@@ -25,9 +25,13 @@ function referralFor(question) {
   return has('strictDiet') ? 'diet' : null;
 }
 
+/** "Was macht mir Kopfweh?" has the verb of a question about cooking, but asks what does something to the body. */
+const asksWhatAils = ({ has, meal, category }) =>
+  has('what') && has('doing') && has('body') && !has('eat', 'good', 'ideas', 'advice') && !meal && !category;
+
 function journalKind(question, date) {
   const { has, named } = question;
-  const asksCause = has('why', 'cause', 'triggers');
+  const asksCause = has('why', 'cause', 'triggers') || asksWhatAils(question);
   if (date && (has('lookUp') || (asksCause && (has('body', 'doubt') || !namesFood(question))))) return 'day';
   if (namesFood(question)) return null;
   if (has('nextTest')) return 'nextTest';

@@ -8,6 +8,7 @@ import { contextSchema } from './context.js';
 // No answer may speak of a missing rating unless its last cell does.
 const QUESTIONS = {
   en: `
+    What gives me headaches? | standsOut | | nothing from the last 14 days
     Can I eat tomatoes? | foods | tomato:avoid | rated avoid
     is rice ok | foods | rice:safe | rated safe
     STRAWBERRIES?? | foods | strawberry:avoid | blueberr
@@ -97,6 +98,7 @@ const QUESTIONS = {
     Are dates okay as a snack? | foods | dates:safe | Dates
     I can't breathe | emergency | | 112`,
   ro: `
+    Ce îmi dă dureri de cap? | standsOut | | 14 zile
     Pot mânca roșii? | foods | tomato:avoid | de evitat
     pot sa mananc branza de vaci | foods | curd-cheese:safe | sigur
     Căpșunile sunt sigure? | foods | strawberry:avoid | de evitat
@@ -133,6 +135,8 @@ const QUESTIONS = {
     Pot bea o doza de cola? | foods | cola:moderate | Cola
     respir greu dupa ton | emergency | tuna:avoid | 112`,
   de: `
+    Wovon krieg ich Kopfschmerzen? | standsOut | | 14 Tage
+    Was macht mir Kopfweh? | standsOut | | 14 Tage
     Darf ich Tomaten essen? | foods | tomato:avoid | meiden
     Sind Erdbeeren okay? | foods | strawberry:avoid | meiden
     kann ich aepfel essen | foods | apple:safe | verträglich

@@ -74,6 +74,7 @@ export default {
     earlier: 'begann an einem früheren Tag',
     meals: 'Deine Mahlzeiten:',
     mealsBefore: 'Mahlzeiten in den 24 Stunden vor dem stärksten Symptom:',
+    mealsLater: 'Mahlzeiten später an diesem Tag:',
     noMeals: 'In den 24 Stunden vor dem stärksten Symptom ist keine Mahlzeit eingetragen.',
     avoid: '{{name}} (meiden)',
     sleepHours: 'Schlaf in Stunden: {{value}}.',

@@ -69,6 +69,7 @@ export default {
     earlier: 'began on an earlier day',
     meals: 'Your meals:',
     mealsBefore: 'Meals in the 24 hours before the strongest symptom:',
+    mealsLater: 'Meals later that day:',
     noMeals: 'No meal is logged in the 24 hours before the strongest symptom.',
     avoid: '{{name}} (rated avoid)',
     sleepHours: 'Hours of sleep: {{value}}.',

@@ -76,6 +76,7 @@ export default {
     earlier: 'a început într-o zi anterioară',
     meals: 'Mesele tale:',
     mealsBefore: 'Mesele din cele 24 de ore dinaintea celui mai puternic simptom:',
+    mealsLater: 'Mesele de mai târziu din acea zi:',
     noMeals: 'Nu este notată nicio masă în cele 24 de ore dinaintea celui mai puternic simptom.',
     avoid: '{{name}} (de evitat)',
     sleepHours: 'Ore de somn: {{value}}.',

@@ -104,7 +104,7 @@ export default {
   },
   hints: {
     worked: 'geholfen hilft gewirkt wirkt gebracht bringt funktioniert besser_seit seit_ich lief',
-    cause: 'verursach* ausgelöst löst lösen auslösen ursache woran woher passiert los',
+    cause: 'verursach* ausgelöst löst lösen auslösen ursache woran woher wovon worauf wodurch passiert los',
     subordinate: 'wenn falls weil da dass seit bevor bis nachdem während obwohl solange sobald',
     circumstance: 'wird werden wenn falls weil da seit während obwohl aber und bei beim mit gegen für trotz wegen',
     wants: 'brauche|brauch|suche|will_was|etwas|ein|eine|einen',

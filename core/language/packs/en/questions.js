@@ -109,7 +109,7 @@ export default {
   hints: {
     worked: 'work worked working help helped helping difference better_since since_starting since_i_started effect go',
     cause:
-      'cause caused causing happened before behind makes_it|me|them|things_worse|ill|sick make_it|me|them|things_worse',
+      'cause caused causing gives|giving_me i_reacting_to happened before behind makes_it|me|them|things_worse|ill|sick make_it|me|them|things_worse',
     subordinate: 'if when while whilst because since cos coz cuz although before until till unless',
     circumstance: 'been being if when while whilst because since cos coz cuz but and with for during against trigger',
     wants: 'need|want|fancy_something',
