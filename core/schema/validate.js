@@ -1,29 +1,18 @@
 import { TABLES } from './tables.js';
-import { identifier, schemaOf } from './values.js';
+import { valueProblem } from './valueProblem.js';
 
-/**
- * Why a value cannot be stored. The app translates `code`; `limit` is the bound that was passed.
- * @typedef {{code: string, field?: string, limit?: number}} Problem
- */
-
-function problemFrom(issue, field) {
-  if (issue.code === 'custom') return { code: issue.message, field, ...issue.params };
-  if (issue.code === 'too_big') return { code: 'too_big', field, limit: issue.maximum };
-  if (issue.code === 'too_small') return { code: 'too_small', field, limit: issue.minimum };
-  return { code: 'bad_value', field };
-}
+/** @typedef {import('./valueProblem.js').Problem} Problem */
 
 /** @returns {Problem | null} */
 export function fieldProblem(table, field, value) {
   const { fields, required } = TABLES[table];
   if (!Object.hasOwn(fields, field)) return { code: 'unknown_field', field };
   if (value === null) return required.includes(field) ? { code: 'required', field } : null;
-  const result = schemaOf(fields[field]).safeParse(value);
-  return result.success ? null : problemFrom(result.error.issues[0], field);
+  const problem = valueProblem(fields[field], value);
+  return problem && { ...problem, field };
 }
 
-export const rowIdProblem = (rowId) =>
-  identifier.safeParse(rowId).success ? null : { code: 'bad_value', field: 'rowId' };
+export const rowIdProblem = (rowId) => valueProblem({ type: 'id' }, rowId) && { code: 'bad_value', field: 'rowId' };
 
 /** Whether a device may write this table and row id at all. @returns {Problem | null} */
 export function addressProblem(table, rowId) {

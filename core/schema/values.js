@@ -1,22 +1,18 @@
+// Zod schemas for requests and replies. What a stored field may hold is ruled by valueProblem.js.
 import { z } from 'zod';
 import { MAX_NOTE_LENGTH } from './limits.js';
+import { ID, valueProblem } from './valueProblem.js';
 
 export * from './limits.js';
 
-// PostgreSQL stores neither NUL nor half a surrogate pair. With the u flag a whole pair is one character.
-const UNSTORABLE = /[\0\ud800-\udfff]/u;
+const checkedAs = (kind, schema) =>
+  schema.check(({ value, issues }) => {
+    const { code, ...params } = valueProblem(kind, value) ?? {};
+    if (code) issues.push({ code: 'custom', message: code, params, input: value });
+  });
 
-/** Text of at most `max` characters as a person counts them, so an emoji is one. */
-export const textUpTo = (max) =>
-  z
-    .string()
-    .refine((value) => value.length <= max || (value.length <= 2 * max && [...value].length <= max), {
-      error: 'too_long',
-      params: { limit: max },
-    })
-    .refine((value) => !UNSTORABLE.test(value), { error: 'bad_text' });
-
-export const nameUpTo = (max) => textUpTo(max).refine((value) => value.trim() !== '', { error: 'empty' });
+export const textUpTo = (max) => checkedAs({ type: 'text', max }, z.string());
+export const nameUpTo = (max) => checkedAs({ type: 'text', max, filled: true }, z.string());
 
 /**
  * A list of at most `max` items, checked only as far as its first fault. Zod would report every one, which for a
@@ -34,33 +30,13 @@ export const listUpTo = (max, item) =>
   }, z.array(item));
 
 export const noteText = textUpTo(MAX_NOTE_LENGTH);
-export const identifier = z.string().regex(/^[\w./:-]{1,128}$/);
+export const identifier = z.string().regex(ID);
 export const calendarDate = z.iso.date();
 
-const between = (number, { min = -Infinity, max = Infinity }) => number.min(min).max(max);
+const schemaOf = (kind) => checkedAs(kind, z.unknown()).meta({ kind });
 
 /** The schema of an object with the named `fields`, which may be null or absent unless `required`. */
 export function schemaOfFields({ fields, required }, names = Object.keys(fields)) {
   const schemaFor = (name) => (required.includes(name) ? schemaOf(fields[name]) : schemaOf(fields[name]).nullish());
   return z.object(Object.fromEntries(names.map((name) => [name, schemaFor(name)])));
 }
-
-const BUILDERS = {
-  text: ({ max, filled }) => (filled ? nameUpTo(max) : textUpTo(max)),
-  choice: ({ options }) => z.enum(options),
-  boolean: () => z.boolean(),
-  decimal: (kind) => between(z.number(), kind),
-  integer: (kind) => between(z.int(), kind),
-  date: () => calendarDate,
-  time: () => z.iso.time({ precision: -1 }),
-  instant: () => z.iso.datetime(),
-  id: () => identifier,
-  list: ({ max, item }) => listUpTo(max, schemaOf(item)),
-  group: (kind) => schemaOfFields(kind).strict(),
-  object: () => z.looseObject({}),
-};
-
-const built = new Map();
-
-/** @param {import('./kinds.js').Kind} kind @returns {z.ZodType} */
-export const schemaOf = (kind) => built.get(kind) ?? built.set(kind, BUILDERS[kind.type](kind)).get(kind);

@@ -1,6 +1,7 @@
 import { putRow, yielding } from '#core/sync/changes.js';
 import { isFinal, isLive } from '#core/sync/merge.js';
 import { TABLES } from '#core/schema/tables.js';
+import { addressProblem } from '#core/schema/validate.js';
 import { DELETED, applyPut, applyRemoval, applyReturn, atFreeId, markEdited } from './edits.js';
 import { enqueue, entryOf } from './outbox.js';
 import { refuseIf } from './problems.js';
@@ -9,9 +10,6 @@ import { setAsideLosers } from './setAside.js';
 import { mayDeleteForGood } from './syncState.js';
 import { changesToUndo, underNewIds } from './undo.js';
 import { createWorkingSet } from './workingSet.js';
-
-// Validation brings Zod, which reading the journal has no need of.
-let checks;
 
 async function prepared(sql, working, given) {
   await working.load(given);
@@ -34,14 +32,13 @@ function markParents(working, parents, now) {
 
 /** One user action: its rows are checked, stamped, stored and queued in the caller's transaction. */
 export async function commitChanges(sql, given, now) {
-  checks ??= await import('#core/schema/validate.js');
-  for (const change of given) refuseIf(checks.addressProblem(change.table, change.rowId), change);
+  for (const change of given) refuseIf(addressProblem(change.table, change.rowId), change);
   const working = createWorkingSet(sql);
   const changes = await prepared(sql, working, given);
   for (const change of changes) {
     if (change.remove) await applyRemoval(working, change, now);
     else if (change.returns) applyReturn(working, change, now);
-    else applyPut(working, change, now, checks);
+    else applyPut(working, change, now);
   }
 
   const effective = changes.filter((change) => working.current(change) !== working.before(change));
@@ -55,7 +52,7 @@ export async function commitChanges(sql, given, now) {
     .map((date) => putRow('DayLog', { date }));
   await working.load([...dayLogs, ...parentsOf(effective)]);
   for (const change of effective) refuseIf(working.isDeleted(parentOf(working.current(change))) && DELETED, change);
-  for (const dayLog of dayLogs) applyPut(working, dayLog, now, checks);
+  for (const dayLog of dayLogs) applyPut(working, dayLog, now);
   markParents(working, parentsOf(effective.filter(({ yields }) => !yields)), now);
 
   const rows = await working.finish();

@@ -4,6 +4,7 @@ import { MAX_SEEN_STAMPS, deletedRow, isLive } from '#core/sync/merge.js';
 import { nextStamp, stampsOf, yieldingStamp } from '#core/sync/stamps.js';
 import { shownValue } from '#core/schema/records.js';
 import { TABLES } from '#core/schema/tables.js';
+import { fixedFieldProblem, payloadProblem, wholeRowProblem } from '#core/schema/validate.js';
 import { refuseIf } from './problems.js';
 
 export const DELETED = { code: 'deleted' };
@@ -35,7 +36,7 @@ function stampedEdit({ table, rowId, yields }, changed, held, now) {
 }
 
 /** Only what changes is checked: the rest may follow a newer app's rules. */
-export function applyPut(working, change, now, { payloadProblem, wholeRowProblem, fixedFieldProblem }) {
+export function applyPut(working, change, now) {
   const { table, rowId, yields, reverts } = change;
   if (working.isDeleted(change) && yields) return;
   // Another device deleted it while the editor was open. Saying so lets the user keep what they typed.

@@ -1,4 +1,5 @@
 import { surplusReminders } from '#core/account/reminders.js';
+import { rowProblem } from '#core/backup/rowProblem.js';
 import { isLive } from '#core/sync/merge.js';
 import { TABLES } from '#core/schema/tables.js';
 import { commitChanges } from './commit.js';
@@ -49,7 +50,6 @@ const noRows = () => ({ added: 0, updated: 0, unchanged: 0, outdated: 0, deleted
 
 /** Checks the rows and counts what they would do, a page at a time. `planPage` gives each page's working set. */
 async function inPages(offered, onProgress, planPage) {
-  const { rowProblem } = await import('#core/backup/rowProblem.js');
   const summary = { ...noRows(), tables: {} };
   const counted = new Set();
   for (let start = 0; start < offered.length; start += PAGE_ROWS) {
