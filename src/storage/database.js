@@ -1,10 +1,13 @@
 import { createSerial } from './serial.js';
+import { statementsOn } from './statements.js';
 import { createWatchers } from './watchers.js';
 
 /**
  * @typedef {object} Sql The connection, for as long as one task holds the queue.
  * @property {(sql: string, params?: unknown[]) => Promise<object[]>} all
- * @property {(sql: string, params?: unknown[]) => Promise<unknown>} run
+ * @property {(sql: string, params?: unknown[]) => Promise<unknown>} value The one cell of a SELECT, or null. Values
+ *   that are asked for together are read in one statement.
+ * @property {(sql: string, params?: unknown[]) => Promise<{changes: number}>} run
  * @property {(sql: string) => Promise<void>} exec
  * @property {(topic: string, date?: string) => void} [touch] In a write: names a table whose readers must run again,
  *   and the day that changed in it, if that is known.
@@ -14,19 +17,39 @@ import { createWatchers } from './watchers.js';
 // Temporary files stay in memory, since a browser gives SQLite only a few.
 const SETTINGS = 'PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000';
 
-/** Puts an expo-sqlite connection behind one queue, so that no statement lands in another task's transaction. */
+/**
+ * Puts an expo-sqlite connection behind one queue, so that no statement lands in another task's transaction.
+ * Reads that wait side by side take their turn together, so a screen gets all that it asked for at once.
+ */
 export async function queueDatabase(connection) {
   const inTurn = createSerial();
   const watchers = createWatchers();
   let closing = null;
+  let waitingReads = null;
+  const { close, ...sql } = statementsOn(connection);
+  const refusal = () => Promise.reject(new Error('The journal is closed'));
 
-  const sql = {
-    all: (source, params = []) => connection.getAllAsync(source, params),
-    run: (source, params = []) => connection.runAsync(source, params),
-    exec: (source) => connection.execAsync(source),
-  };
+  function queueReads() {
+    const reads = [];
+    inTurn(() => {
+      if (waitingReads === reads) waitingReads = null;
+      return Promise.all(reads.map((start) => start()));
+    });
+    return reads;
+  }
 
-  const read = (task) => (closing ? Promise.reject(new Error('The journal is closed')) : inTurn(() => task(sql)));
+  function read(task) {
+    if (closing) return refusal();
+    waitingReads ??= queueReads();
+    return new Promise((resolve, reject) =>
+      waitingReads.push(() => Promise.resolve(sql).then(task).then(resolve, reject)),
+    );
+  }
+
+  function write(task) {
+    waitingReads = null;
+    return closing ? refusal() : inTurn(() => transaction(task));
+  }
 
   async function transaction(task) {
     const { touch, announce } = watchers.collect();
@@ -47,10 +70,10 @@ export async function queueDatabase(connection) {
   await sql.exec(SETTINGS);
   return {
     read,
-    write: (task) => read(() => transaction(task)),
+    write,
     watch: watchers.watch,
     isClosed: () => closing !== null,
     /** Work that is already queued finishes first. */
-    close: () => (closing ??= inTurn(() => connection.closeAsync())),
+    close: () => (closing ??= inTurn(close)),
   };
 }

@@ -2,10 +2,8 @@
 
 export const localTopic = (key) => `local:${key}`;
 
-export async function readLocal(sql, key) {
-  const [found] = await sql.all('SELECT value FROM local WHERE key = ?', [key]);
-  return found ? JSON.parse(found.value) : null;
-}
+export const readLocal = async (sql, key) =>
+  JSON.parse(await sql.value('SELECT value FROM local WHERE key = ?', [key]));
 
 /** Null removes the key. A value that is already there touches neither the disk nor its readers. */
 export async function writeLocal(sql, key, value) {

@@ -78,8 +78,8 @@ const TRIED_AGAIN = 'SELECT opId FROM outbox WHERE waits ORDER BY opId LIMIT 20'
 
 /** The oldest ops that are due, as they go on the wire. */
 export async function waitingOps(sql, limit, afterId = 0) {
-  const [{ list }] = await sql.all(
-    `SELECT json_group_array(json_array(opId, tableName, id, queuedAt)) AS list
+  const list = await sql.value(
+    `SELECT json_group_array(json_array(opId, tableName, id, queuedAt))
      FROM (SELECT * FROM outbox WHERE (problem IS NULL OR opId IN (${TRIED_AGAIN})) AND opId > ? ORDER BY opId LIMIT ?)`,
     [Number(afterId), limit],
   );

@@ -34,22 +34,22 @@ function selection(table, where = {}) {
   return { table, ...joined([{ clause: shownRows(table), params: [] }, ...conditions]) };
 }
 
-/** Several tables in one statement, each as one JSON text, since every call and cell crosses to another thread. */
+/** Each table comes as one JSON text, since every cell crosses to another thread. */
 async function readSelections(sql, selections) {
-  const lists = selections.map(
-    ({ table, clause }) =>
-      `(SELECT json_group_array(json_array(id, json(payload))) FROM ${table} WHERE ${clause}) AS ${table}`,
-  );
-  const [found] = await sql.all(
-    `SELECT ${lists}`,
-    selections.flatMap(({ params }) => params),
-  );
-  return Object.fromEntries(
-    selections.map(({ table }) => [
-      table,
-      JSON.parse(found[table]).map(([id, payload]) => recordOf(table, id, payload)),
-    ]),
-  );
+  async function readOne({ table, clause, params }) {
+    const list = await sql.value(
+      `SELECT json_group_array(json_array(id, json(payload))) FROM ${table} WHERE ${clause}`,
+      params,
+    );
+    return [table, JSON.parse(list).map(([id, payload]) => recordOf(table, id, payload))];
+  }
+  return Object.fromEntries(await Promise.all(selections.map(readOne)));
+}
+
+/** The rows of a SELECT that has these columns, read as one value. In no set order. */
+export async function readList(sql, columns, source, params) {
+  const pairs = columns.map((column) => `'${column}', "${column}"`);
+  return JSON.parse(await sql.value(`SELECT json_group_array(json_object(${pairs})) FROM (${source})`, params));
 }
 
 /** With the earlier ones that may last into the range. */
@@ -79,10 +79,9 @@ function checkInSelections({ from, to }) {
 /** @param {Where} [where] */
 export const readRecords = async (sql, table, where) => (await readSelections(sql, [selection(table, where)]))[table];
 
-export async function countRecords(sql, table, where) {
+export function countRecords(sql, table, where) {
   const { clause, params } = selection(table, where);
-  const [{ count }] = await sql.all(`SELECT count(*) AS count FROM ${table} WHERE ${clause}`, params);
-  return count;
+  return sql.value(`SELECT count(*) FROM ${table} WHERE ${clause}`, params);
 }
 
 export const readDays = async (sql, range) =>

@@ -52,7 +52,7 @@ const AS_LIST = `'[' || coalesce(group_concat('[' || json_quote(id) || ',' || pa
 
 /** `source` selects a row's four columns. They come as one text, since every cell crosses to another thread. */
 async function readRows(sql, table, source, params) {
-  const [{ list }] = await sql.all(`SELECT ${AS_LIST} AS list FROM (${source})`, params);
+  const list = await sql.value(`SELECT ${AS_LIST} FROM (${source})`, params);
   return JSON.parse(list).map(([rowId, payload, updatedAt, marks]) => {
     const row = payload ? { table, rowId, op: 'upsert', payload, updatedAt } : deletedRow({ table, rowId });
     return marks ? Object.assign(row, marks) : row;
@@ -65,14 +65,13 @@ export const selectRows = (sql, table, clause, params) =>
 
 /** What is stored at these addresses, deletions included. */
 export async function loadRows(sql, addresses) {
-  const found = [];
-  for (const [table, batch] of batchesByTable(addresses)) {
+  const lists = batchesByTable(addresses).map(([table, batch]) => {
     const ids = idList(batch);
     const source = `SELECT id, payload, stamps, marks FROM ${sourceOf(table)} WHERE id ${IN_LIST}
       UNION ALL SELECT id, 'null', 'null', marks FROM deletion WHERE tableName = ? AND id ${IN_LIST}`;
-    found.push(...(await readRows(sql, table, source, [ids, table, ids])));
-  }
-  return found;
+    return readRows(sql, table, source, [ids, table, ids]);
+  });
+  return (await Promise.all(lists)).flat();
 }
 
 /** The stamps of the row as a whole, where it has any. */

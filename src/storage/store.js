@@ -1,9 +1,9 @@
 import { commitChanges } from './commit.js';
 import { queueDatabase } from './database.js';
 import { readLocal, writeLocal } from './localValues.js';
-import { MIGRATIONS, migrate } from './migrations/index.js';
+import { MIGRATIONS, isMigrated, migrate } from './migrations/index.js';
 import { retryEntries } from './outbox.js';
-import { countRecords, readDays, readRecords, readWholeJournal } from './records.js';
+import { countRecords, readDays, readList, readRecords, readWholeJournal } from './records.js';
 import { countUnknown, exportRows, mergeIn, previewMerge } from './restore.js';
 import { nextOps, readSince, savePulled, savePushed, startOver } from './syncState.js';
 import { countWaiting, failedEntries, pendingEntries, rowsOfEntries } from './unsentEntries.js';
@@ -13,13 +13,22 @@ const CLOCK_OFFSET = 'sync.clockOffset';
 // Every reply moves the offset a little. Saving only real moves lets an idle poll leave the disk alone.
 const OFFSET_WORTH_SAVING_MS = 2000;
 
-/** Resolves to the saved clock offset. */
 async function prepareFile(sql, { userId, migrations, now }) {
   await migrate(sql, migrations);
   const owner = await readLocal(sql, OWNER);
   if (owner !== null && owner !== userId) await startOver(sql, now());
   await writeLocal(sql, OWNER, userId);
-  return (await readLocal(sql, CLOCK_OFFSET)) ?? 0;
+}
+
+/** Resolves to the saved clock offset. A file that is as the last start left it costs one statement. */
+async function openFile({ read, write }, options) {
+  const standing = (sql) =>
+    Promise.all([isMigrated(sql, options.migrations), readLocal(sql, OWNER), readLocal(sql, CLOCK_OFFSET)]);
+  // A new file has no table to read. Any other failure recurs in the write.
+  const [migrated, owner, offset] = await read(standing).catch(() => []);
+  if (migrated && owner === options.userId) return offset;
+  await write((sql) => prepareFile(sql, options));
+  return read((sql) => readLocal(sql, CLOCK_OFFSET));
 }
 
 /**
@@ -32,9 +41,9 @@ export async function openStore(connection, { userId, now = Date.now, migrations
   let savedOffset;
   try {
     database = await queueDatabase(connection);
-    savedOffset = await database.write((sql) => prepareFile(sql, { userId, migrations, now }));
+    savedOffset = (await openFile(database, { userId, migrations, now })) ?? 0;
   } catch (error) {
-    await connection.closeAsync();
+    await (database ? database.close() : connection.closeAsync());
     throw error;
   }
   const { read, write, watch, isClosed, close } = database;
@@ -81,6 +90,8 @@ export async function openStore(connection, { userId, now = Date.now, migrations
     journal: (range = {}) => read((sql) => readWholeJournal(sql, range)),
     /** For reads only. In a result, a boolean is 0 or 1 and a list is JSON text. */
     query: (source, params) => read((sql) => sql.all(source, params)),
+    /** The same for the named columns, in no set order. It shares one statement with the reads made beside it. */
+    list: (columns, source, params) => read((sql) => readList(sql, columns, source, params)),
 
     local: {
       get: (key) => read((sql) => readLocal(sql, key)),

@@ -21,8 +21,8 @@ export const mayDeleteForGood = async (sql) =>
 
 /** Nothing is offered until the user has agreed to their health data being stored. */
 export async function nextOps(sql, limit, afterId) {
-  const consent = await sql.all('SELECT 1 FROM Profile WHERE consentedAt IS NOT NULL');
-  return consent.length > 0 ? waitingOps(sql, limit, afterId) : [];
+  const consent = await sql.value('SELECT 1 FROM Profile WHERE consentedAt IS NOT NULL');
+  return consent ? waitingOps(sql, limit, afterId) : [];
 }
 
 export async function savePushed(sql, { answers, since }) {

@@ -10,11 +10,9 @@ const IS_FAILED = '(problem IS NOT NULL AND NOT waits)';
  * @returns {Promise<{pending: number, failed: number}>}
  */
 export async function countWaiting(sql) {
-  const [counts] = await sql.all(
-    `SELECT count(DISTINCT entry) FILTER (WHERE NOT ${IS_FAILED}) AS pending,
-            count(DISTINCT entry) FILTER (WHERE ${IS_FAILED}) AS failed FROM outbox`,
-  );
-  return counts;
+  const count = (condition) => sql.value(`SELECT count(DISTINCT entry) FROM outbox WHERE ${condition}`);
+  const [pending, failed] = await Promise.all([count(`NOT ${IS_FAILED}`), count(IS_FAILED)]);
+  return { pending, failed };
 }
 
 /** Each entry's main row: the meal, also where only one of its items changed. One that is not here has no `op`. */

@@ -26,21 +26,33 @@ export function mealOn(date, foods = ['rice'], fields = {}) {
   return [meal, ...foods.map((freeText, position) => putRow('MealItem', { mealId: meal.rowId, freeText, position }))];
 }
 
+/** A connection that awaits `before(sql, params)` each time that the store runs a statement. */
+export const watched = (connection, before) => ({
+  closeAsync: connection.closeAsync,
+  async execAsync(sql) {
+    await before(sql);
+    return connection.execAsync(sql);
+  },
+  async prepareAsync(sql) {
+    const prepared = await connection.prepareAsync(sql);
+    async function executeAsync(params) {
+      await before(sql, params);
+      return prepared.executeAsync(params);
+    }
+    return { ...prepared, executeAsync };
+  },
+});
+
 /** A connection whose statements all fail from a chosen one on, as when the app is killed. */
 export function mortal(connection) {
   let left = Infinity;
-  const statement =
-    (method) =>
-    (...args) => {
-      left -= 1;
-      return left < 0 ? Promise.reject(new Error('The device has died')) : connection[method](...args);
-    };
+  const live = () => {
+    left -= 1;
+    if (left < 0) throw new Error('The device has died');
+  };
 
   return {
-    execAsync: statement('execAsync'),
-    runAsync: statement('runAsync'),
-    getAllAsync: statement('getAllAsync'),
-    closeAsync: connection.closeAsync,
+    ...watched(connection, live),
     dieAfter: (statements) => void (left = statements),
     isDead: () => left < 0,
     /** Runs a test's own read without using up statements. */

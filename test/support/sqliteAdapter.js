@@ -29,6 +29,15 @@ export function createSqlite(directory) {
   const statement = (call) =>
     directory ? (...args) => nextTurn().then(() => plainErrors(call)(...args)) : plainErrors(call);
 
+  const preparedOf = (prepared) => ({
+    executeAsync: statement((params) => {
+      if (!prepared.reader) return prepared.run(bindable(params));
+      const rows = prepared.all(bindable(params));
+      return { getAllAsync: async () => rows };
+    }),
+    finalizeAsync: async () => void (prepared = null),
+  });
+
   function open(name) {
     const database = new Database(directory ? join(directory, name) : (closedFiles.get(name) ?? ':memory:'));
     openFiles.add(name);
@@ -36,6 +45,7 @@ export function createSqlite(directory) {
       execAsync: statement((sql) => void database.exec(sql)),
       runAsync: statement((sql, params = []) => database.prepare(sql).run(bindable(params))),
       getAllAsync: statement((sql, params = []) => database.prepare(sql).all(bindable(params))),
+      prepareAsync: statement((sql) => preparedOf(database.prepare(sql))),
       closeAsync: plainErrors(() => {
         if (database.inTransaction) database.exec('ROLLBACK');
         if (!directory) closedFiles.set(name, database.serialize());

@@ -9,6 +9,14 @@ const DECLARED = 'schema.version';
 /** SQL scripts, oldest first. A file's `user_version` is how many of them it has had. Only ever append. */
 export const MIGRATIONS = [FIRST_SCHEMA, SECOND_SCHEMA];
 
+export async function isMigrated(sql, migrations) {
+  const [version, declared] = await Promise.all([
+    sql.value('SELECT user_version FROM pragma_user_version'),
+    readLocal(sql, DECLARED),
+  ]);
+  return version === migrations.length && declared === schemaVersion();
+}
+
 /** Runs inside the caller's transaction. */
 export async function migrate(sql, migrations) {
   const [{ user_version: version }] = await sql.all('PRAGMA user_version');

@@ -5,14 +5,16 @@ import { IN_LIST } from '../rows.js';
 const startOfLast = (days) =>
   `coalesce((SELECT date FROM DayLog ORDER BY date DESC LIMIT 1 OFFSET ${days - 1}), '0000-01-01')`;
 
-const edgeDate = (edge) => async (store) => (await store.query(`SELECT ${edge}(date) AS date FROM DayLog`))[0].date;
+const edgeDate = (edge) => async (store) =>
+  (await store.list(['date'], `SELECT ${edge}(date) AS date FROM DayLog`))[0].date;
 
 /** Both are null while the journal is empty. */
 export const readFirstDate = edgeDate('min');
 export const readLatestDate = edgeDate('max');
 
 export const readLastNights = (store, days, lastDate) =>
-  store.query(
+  store.list(
+    ['date', 'sleepHours'],
     `SELECT date, sleepHours FROM DayLog WHERE date BETWEEN ${startOfLast(days)} AND ? AND sleepHours IS NOT NULL`,
     [lastDate],
   );
@@ -22,7 +24,8 @@ export const readLastNights = (store, days, lastDate) =>
  * Nor are all-day ones, which "Same as yesterday" offers.
  */
 export const readSymptomUse = (store, days, today) =>
-  store.query(
+  store.list(
+    ['type', 'label', 'uses'],
     `SELECT type, label, sum(dayLogId < ? AND allDay IS NOT 1) AS uses FROM Symptom
      WHERE dayLogId >= ${startOfLast(days)} AND type ${IN_LIST} GROUP BY type, label`,
     [today, JSON.stringify(SYMPTOM_TYPES)],

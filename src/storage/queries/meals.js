@@ -1,3 +1,4 @@
+import { wallMinutes } from '#core/basics/dates.js';
 import { byField } from '#core/journal/days.js';
 import { recordOf } from '#core/schema/records.js';
 
@@ -6,18 +7,21 @@ import { recordOf } from '#core/schema/records.js';
  * They are counted, and not taken by the calendar, so that habits survive a long break from the journal.
  */
 export async function readLatestMeals(store, count, lastDate) {
-  const rows = await store.query(
+  const rows = await store.list(
+    ['id', 'payload', 'items'],
     `SELECT id, payload,
-       (SELECT json_group_array(json_array(id, json(payload))) FROM MealItem WHERE mealId = Meal.id) AS items
+       '' || (SELECT json_group_array(json_array(id, json(payload))) FROM MealItem WHERE mealId = Meal.id) AS items
      FROM Meal WHERE dayLogId <= ? ORDER BY dayLogId DESC, time DESC LIMIT ?`,
     [lastDate, count],
   );
-  return rows.map(({ id, payload, items }) => ({
-    ...recordOf('Meal', id, JSON.parse(payload)),
-    items: JSON.parse(items)
-      .map((item) => recordOf('MealItem', ...item))
-      .sort(byField('position')),
-  }));
+  return rows
+    .map(({ id, payload, items }) => ({
+      ...recordOf('Meal', id, JSON.parse(payload)),
+      items: JSON.parse(items)
+        .map((item) => recordOf('MealItem', ...item))
+        .sort(byField('position')),
+    }))
+    .sort((a, b) => wallMinutes(b.dayLogId, b.time) - wallMinutes(a.dayLogId, a.time));
 }
 
 /** How often each listed food is in the latest `count` meals, by id. */
