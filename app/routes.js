@@ -15,20 +15,23 @@ import { routes as settings } from '@/features/settings/routes';
 import { routes as subscription } from '@/features/subscription/routes';
 import { routes as syncStatus } from '@/features/syncStatus/routes';
 import { loadOnDemand } from '@/shared/components';
+import { provideLaterCode } from '@/shared/laterCode';
+
+provideLaterCode(() => import('./laterCode'));
 
 /**
  * @typedef {object} Route
  * @property {string} name
  * @property {string} path Its URL on the web, and its deep link on a phone.
  * @property {'tab' | 'page' | 'sheet'} kind
- * @property {Function} [component] For a screen that must be there at once; otherwise give `load`.
- * @property {() => Promise<Function>} [load]
+ * @property {Function} [component] For a screen that must be there at once. Any other is exported under
+ *   the route's name from its feature's screens/index.js.
  * @property {Function} [icon] A tab's icon.
  */
 
 const withComponent = (route) => ({
   ...route,
-  component: route.component ?? loadOnDemand(route.load),
+  component: route.component ?? loadOnDemand(route.name),
 });
 
 // Tabs appear in this order.

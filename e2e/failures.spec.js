@@ -1,16 +1,20 @@
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { card, logMeal } from './support/journal.js';
+import { card, logMeal, scaleStep } from './support/journal.js';
 
 // With the service worker, the code would come from its cache.
 const uncached = { serviceWorkers: 'block' };
 
 test('a screen whose code cannot be fetched says so, and the journal goes on', async ({ account, openDevice }) => {
   const page = await openDevice(account, uncached);
-  await page.route('**/SettingsScreen-*.js', (route) => route.abort());
+  await page.route('**/laterCode-*.js', (route) => route.abort());
+  await page.reload();
   await page.getByRole('button', { name: 'Settings' }).click();
   await expect(page.getByText('Your journal is safe')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Back' }).click();
+  await scaleStep(page, 'Stress', 3).click();
+  await expect(scaleStep(page, 'Stress', 3)).toBeChecked();
+  await page.unroute('**/laterCode-*.js');
   await logMeal(page, 'rice');
   await expect(card(page, 'Meals')).toContainText('Rice');
 });

@@ -2,4 +2,4 @@ import { loadOnDemand } from '@/shared/components';
 
 export { FactorsCard } from './components/FactorsCard';
 
-export const FactorChoices = loadOnDemand(() => import('./components/FactorChoices').then((m) => m.FactorChoices));
+export const FactorChoices = loadOnDemand('FactorChoices');

@@ -1,11 +1,3 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 
-export const routes = [
-  {
-    name: 'Insights',
-    path: 'insights',
-    kind: 'tab',
-    icon: ChartColumn,
-    load: () => import('./screens/InsightsScreen').then((module) => module.InsightsScreen),
-  },
-];
+export const routes = [{ name: 'Insights', path: 'insights', kind: 'tab', icon: ChartColumn }];

@@ -5,4 +5,4 @@ export { MedicinesCard } from './components/MedicinesCard';
 export { PlanOffer } from './components/PlanOffer';
 export { RescueDoseChips, useRescueDoses } from './components/RescueDoseChips';
 
-export const PlanPanel = loadOnDemand(() => import('./screens').then((m) => m.PlanPanel));
+export const PlanPanel = loadOnDemand('PlanPanel');

@@ -1,8 +1,1 @@
-export const routes = [
-  {
-    name: 'MenuScan',
-    path: 'menu-scan',
-    kind: 'page',
-    load: () => import('./screens/MenuScanScreen').then((m) => m.MenuScanScreen),
-  },
-];
+export const routes = [{ name: 'MenuScan', path: 'menu-scan', kind: 'page' }];

@@ -2,4 +2,4 @@ import { loadOnDemand } from '@/shared/components';
 
 export { PhaseLine } from './components/PhaseLine';
 
-export const BeforeAndSince = loadOnDemand(() => import('./screens').then((m) => m.BeforeAndSince));
+export const BeforeAndSince = loadOnDemand('BeforeAndSince');

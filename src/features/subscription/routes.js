@@ -1,8 +1,1 @@
-export const routes = [
-  {
-    name: 'Paywall',
-    path: 'subscription',
-    kind: 'page',
-    load: () => import('./screens/PaywallScreen').then((m) => m.PaywallScreen),
-  },
-];
+export const routes = [{ name: 'Paywall', path: 'subscription', kind: 'page' }];

@@ -2,4 +2,4 @@ import { loadOnDemand } from '@/shared/components';
 
 export { SyncBadge } from './components/SyncBadge';
 
-export const UnsentEntries = loadOnDemand(() => import('./screens').then((m) => m.UnsentEntries));
+export const UnsentEntries = loadOnDemand('UnsentEntries');

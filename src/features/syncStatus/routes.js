@@ -1,8 +1,1 @@
-export const routes = [
-  {
-    name: 'FailedChanges',
-    path: 'sync-status',
-    kind: 'page',
-    load: () => import('./screens').then((m) => m.FailedChangesScreen),
-  },
-];
+export const routes = [{ name: 'FailedChanges', path: 'sync-status', kind: 'page' }];

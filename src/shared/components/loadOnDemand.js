@@ -1,23 +1,22 @@
-import { useEffect, useState } from 'react';
+import { createElement, useEffect, useState } from 'react';
+import { arrivedCode, laterCode } from '../laterCode';
 import { Spinner } from './states';
 
 /**
- * A component whose code is fetched when it is first shown.
+ * The component that app/laterCode.js exports under this name, fetched when it is first shown.
  * `React.lazy` would do, but Suspense keeps its spinner up for 300 ms however soon the code arrives.
- * @param {() => Promise<Function>} load
  */
-export function loadOnDemand(load) {
-  let arrived = {};
+export function loadOnDemand(name) {
   return function OnDemand(props) {
-    const [{ Loaded, error }, setOutcome] = useState(arrived);
+    const [{ code, error }, setOutcome] = useState({ code: arrivedCode() });
     useEffect(() => {
-      if (Loaded) return;
-      load().then(
-        (component) => setOutcome((arrived = { Loaded: component })),
+      if (code) return;
+      laterCode().then(
+        (fetched) => setOutcome({ code: fetched }),
         (failure) => setOutcome({ error: failure }),
       );
-    }, [Loaded]);
+    }, [code]);
     if (error) throw error;
-    return Loaded ? <Loaded {...props} /> : <Spinner />;
+    return code ? createElement(code[name], props) : <Spinner />;
   };
 }

@@ -1,14 +1,12 @@
 import { useFormats } from '@/shared/hooks';
+import { laterCode } from '@/shared/laterCode';
 import { readPersonalFoods } from '../queries/meals';
 import { useLive } from './useLive';
 
 async function readWithRater(store, locale, wanted) {
   if (!wanted) return undefined;
   // It brings the food list and the reader, which Today is drawn without.
-  const [{ personalRater }, records] = await Promise.all([
-    import('#core/meals/personalReader.js'),
-    readPersonalFoods(store),
-  ]);
+  const [{ personalRater }, records] = await Promise.all([laterCode(), readPersonalFoods(store)]);
   return { ...records, ...personalRater(records, locale) };
 }
 

@@ -9,6 +9,7 @@ import {
 } from '#core/factors/recording.js';
 import { planOn } from '#core/medicines/plans.js';
 import { momentNow, momentOfTap } from '#core/medicines/ticking.js';
+import { laterCode } from '@/shared/laterCode';
 import { useSave, useStore } from '@/storage';
 import { createSerial } from '@/storage/serial';
 import { useFactorText } from './useFactorText';
@@ -17,7 +18,7 @@ import { drinkReaderFor } from './useTypedDrinks';
 /** Without a plan its name decides, and the words for that are fetched only now. */
 async function regimenOf(store, factor, date) {
   const plan = planOn(await store.records('MedicinePlan'), factor.id, date);
-  return plan ?? (await import('#core/factors/painkillers.js')).regimenByName(factor);
+  return plan ?? (await laterCode()).regimenByName(factor);
 }
 
 // Each tap reads the day after the one before was saved, so two quick taps count two.

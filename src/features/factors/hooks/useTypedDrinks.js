@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { DRINKS_OF_FACTOR } from '#core/factors/drinks.js';
+import { laterCode } from '@/shared/laterCode';
 
 // Reading words builds the food list's indexes, which must not hold up the start.
 const WAIT_MS = 1500;
@@ -12,7 +13,7 @@ const mayHoldTypedDrink = (factors, { meals, factorValues }) =>
 
 /** The reader of drinks in the user's own words, fetched only if the day's answers can depend on it. */
 export const drinkReaderFor = async (factors, day) =>
-  mayHoldTypedDrink(factors, day) ? (await import('#core/factors/typedDrinks.js')).drinksIn : undefined;
+  mayHoldTypedDrink(factors, day) ? (await laterCode()).drinksIn : undefined;
 
 /** Undefined until it has arrived. */
 export function useTypedDrinks(factors, day) {

@@ -1,5 +1,5 @@
-export { CategoryScreen } from './CategoryScreen';
-export { FoodDetailScreen } from './FoodDetailScreen';
-export { FoodsScreen } from './FoodsScreen';
-export { OwnFoodsScreen } from './OwnFoodsScreen';
-export { ToleranceMapScreen } from './ToleranceMapScreen';
+export { CategoryScreen as FoodCategory } from './CategoryScreen';
+export { FoodDetailScreen as FoodDetail } from './FoodDetailScreen';
+export { FoodsScreen as Foods } from './FoodsScreen';
+export { OwnFoodsScreen as OwnFoods } from './OwnFoodsScreen';
+export { ToleranceMapScreen as ToleranceMap } from './ToleranceMapScreen';

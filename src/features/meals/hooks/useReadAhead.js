@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useToday } from '@/shared/hooks';
+import { laterCode } from '@/shared/laterCode';
 import { usePersonalFoods } from '@/storage';
 import { useEarlierMeals } from './useMealHabits';
 
 const AFTER_START_MS = 500;
-
-export const loadScreens = () => import('../screens');
 
 /**
  * Once Today is drawn, fetches the editor, the food list and what the editor reads, so that it opens at once.
@@ -16,8 +15,8 @@ export function useReadAhead() {
   useEffect(() => {
     // A failure is shown if it recurs when the editor is opened.
     const load = () =>
-      loadScreens().then(
-        () => setLoaded(true),
+      laterCode().then(
+        ({ MealEditor }) => setLoaded(Boolean(MealEditor)),
         () => {},
       );
     const timer = setTimeout(load, AFTER_START_MS);

@@ -1,3 +1,3 @@
 export { MealEditor } from './MealEditor';
-export { MergeSheet } from './MergeSheet';
+export { MergeSheet as MergeOwnFood } from './MergeSheet';
 export { OwnFoodEditor } from './OwnFoodEditor';

@@ -5,6 +5,7 @@ import { isMedicine } from '#core/factors/catalogue.js';
 import { plansOf } from '#core/medicines/plans.js';
 import { ActionButton, Callout, Cluster } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
+import { laterCode } from '@/shared/laterCode';
 import { useStore } from '@/storage';
 import { useMedicines } from '../hooks/useMedicines';
 
@@ -15,7 +16,7 @@ const WAIT_MS = 2500;
 async function unseenOffers(store, ids) {
   const seen = (await store.local.get(SEEN)) ?? [];
   if (ids.every((id) => seen.includes(id))) return null;
-  const { readSuggestions } = await import('../screens');
+  const { readSuggestions } = await laterCode();
   const suggested = Object.keys(await readSuggestions(store, localDate()));
   return { seen, ids: suggested.filter((id) => !seen.includes(id)) };
 }

@@ -1,7 +1,6 @@
-// One bundle, since Metro moves what several bundles share into the code that is loaded at start.
 export { PlanPanel } from '../components/PlanPanel';
-export { DayDosesScreen } from './DayDosesScreen';
-export { MedicinesScreen } from './MedicinesScreen';
-export { PlannedDoseSheet } from './PlannedDoseSheet';
-export { PlanSheet } from './PlanSheet';
 export { readSuggestions } from '../hooks/useSuggestions';
+export { DayDosesScreen as DayDoses } from './DayDosesScreen';
+export { MedicinesScreen as Medicines } from './MedicinesScreen';
+export { PlanSheet as MedicinePlan } from './PlanSheet';
+export { PlannedDoseSheet as PlannedDose } from './PlannedDoseSheet';

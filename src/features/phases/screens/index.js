@@ -1,4 +1,4 @@
 export { BeforeAndSince } from '../components/BeforeAndSince';
-export { PhaseScreen } from './PhaseScreen';
-export { PhaseSheet } from './PhaseSheet';
-export { PhasesScreen } from './PhasesScreen';
+export { PhaseScreen as Phase } from './PhaseScreen';
+export { PhaseSheet as PhaseEditor } from './PhaseSheet';
+export { PhasesScreen as Phases } from './PhasesScreen';

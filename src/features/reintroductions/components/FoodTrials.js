@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { loadOnDemand } from '@/shared/components';
 import { useTrials } from '../hooks/useTrials';
 
-const TrialList = loadOnDemand(async () => (await import('../screens')).TrialList);
+const TrialList = loadOnDemand('TrialList');
 
 /** One food's tests, the newest first, for its page. */
 export function FoodTrials({ foodId }) {

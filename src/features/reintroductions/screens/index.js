@@ -1,4 +1,4 @@
 export { TrialList } from '../components/TrialList';
-export { ReintroductionsScreen } from './ReintroductionsScreen';
-export { StartScreen } from './StartScreen';
-export { TrialScreen } from './TrialScreen';
+export { ReintroductionsScreen as Reintroductions } from './ReintroductionsScreen';
+export { StartScreen as StartReintroduction } from './StartScreen';
+export { TrialScreen as PastReintroduction } from './TrialScreen';

@@ -1,7 +1,7 @@
 import { loadOnDemand } from '@/shared/components';
 import { useEntitlement } from '../hooks/useEntitlement';
 
-const LockedFeature = loadOnDemand(async () => (await import('./LockedFeature')).LockedFeature);
+const LockedFeature = loadOnDemand('LockedFeature');
 
 /**
  * Its children, or the paywall in their place. It belongs inside a Page that scrolls.

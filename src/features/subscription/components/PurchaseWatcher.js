@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { useSession } from '@/features/account';
+import { laterCode } from '@/shared/laterCode';
 import { appStoreName } from '@/shared/platform/appStore';
 import { useStore } from '@/storage';
 
@@ -19,7 +20,7 @@ function StoreWatcher({ name, user, account }) {
 
   const catchUp = useEffectEvent(({ evenIfActive }) => {
     if (account.subscription === 'active' && !evenIfActive) return;
-    import('../services/storeBilling')
+    laterCode()
       .then(({ createStoreBilling }) => createStoreBilling(store, name, user.id).catchUp(account))
       // The store keeps the purchase for the next try, and Restore shows the reason.
       .catch(() => {});

@@ -1,3 +1,2 @@
-// One chunk for both, since Metro loads whatever two chunks share before Today.
 export { UnsentEntries } from '../components/UnsentEntries';
-export { FailedChangesScreen } from './FailedChangesScreen';
+export { FailedChangesScreen as FailedChanges } from './FailedChangesScreen';

@@ -1,0 +1,10 @@
+export { AddEmailScreen as AddEmail } from './AddEmailScreen';
+export { DeleteAccountScreen as DeleteAccount } from './DeleteAccountScreen';
+export { EmailSignInScreen as EmailSignIn } from './EmailSignInScreen';
+export { KeySignInScreen as KeySignIn } from './KeySignInScreen';
+export { MyKeyScreen as MyKey } from './MyKeyScreen';
+export { NewKeyScreen as NewKey } from './NewKeyScreen';
+export { OnboardingScreen as Onboarding } from './OnboardingScreen';
+export { PrivacyScreen as Privacy } from './PrivacyScreen';
+export { SignOutScreen as SignOut } from './SignOutScreen';
+export { WelcomeScreen as Welcome } from './WelcomeScreen';

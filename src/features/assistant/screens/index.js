@@ -1,0 +1,1 @@
+export { AssistantScreen as Assistant } from './AssistantScreen';

@@ -1,0 +1,1 @@
+export { BackupScreen as Backup } from './BackupScreen';

@@ -1,0 +1,1 @@
+export { InsightsScreen as Insights } from './InsightsScreen';

@@ -1,0 +1,2 @@
+export { ReminderEditorScreen as ReminderEditor } from './ReminderEditorScreen';
+export { SettingsScreen as Settings } from './SettingsScreen';
