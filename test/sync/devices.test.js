@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { putRow, removeRow } from '#core/sync/changes.js';
 import { mealChanges } from '#core/meals/mealChanges.js';
 import { mealOp } from '../support/apiClient.js';
-import { mealOn, mortal, openDevice, transportTo } from '../support/device.js';
+import { mealOn, mortal, openDevice, transportTo, watched } from '../support/device.js';
 import { generateJournal, toSyncOps } from '../support/generateJournal.js';
 import { createSqlite } from '../support/sqliteAdapter.js';
 import { DATE, NOTHING_WAITING, accountWithServer, consent, setDay, syncInTurn } from './support.js';
@@ -132,9 +132,14 @@ test('a download that dies partway goes on from its last whole page', async (t) 
   const { server, account } = await accountWithServer(t);
   const records = generateJournal({ days: 120, endDate: DATE });
   await account.push(toSyncOps(records));
-  for (const statements of [8, 20, 32, 40]) {
+  const start = (connection) => openDevice(transportTo(server.url, account.token), { connection });
+  let needed = 0;
+  const unharmed = await start(watched(await createSqlite().openDatabaseAsync('journal'), () => (needed += 1)));
+  needed = 0;
+  await unharmed.sync();
+
+  for (const statements of [0.2, 0.5, 0.8, 0.99].map((share) => Math.floor(share * needed))) {
     const sqlite = createSqlite();
-    const start = (connection) => openDevice(transportTo(server.url, account.token), { connection });
     const dying = mortal(await sqlite.openDatabaseAsync('journal'));
     const killed = await start(dying);
     dying.dieAfter(statements);
