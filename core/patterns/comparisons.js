@@ -17,6 +17,7 @@ import { COUNTS_AS_WITH, UNKNOWN, amountsIn, weigh } from './weighing.js';
  * @property {'standsOut' | 'bystander' | 'couldBeChance' | 'noLink' | 'needsMore'} verdict A bystander's counts are
  *   explained by something else that stands out.
  * @property {{with: number, without: number, reactions: number}} missing How many more of each it takes to compare.
+ * @property {true} [onlyInRecipes] It stands out, but no meal names it.
  * @property {Comparison} [otherDay] For what is recorded by the day, the same or the next day: whichever this is not.
  */
 
@@ -46,7 +47,12 @@ function standingOut(study, { observation, trial }, group) {
     trial === plain ||
     (evidenceBy(plain) >= PLAIN_ENOUGH * evidenceBy(trial) && isClearlyMore(countsOf(observation, plain)));
   const companions = group.map((member) => member.observation.subject).filter((other) => other !== observation.subject);
-  return { ...compared(study, observation, isPlain ? plain : trial, companions), verdict: 'standsOut' };
+  const onlyInRecipes = observation.timesNamed === 0 && !observation.subject.anyKind;
+  return {
+    ...compared(study, observation, isPlain ? plain : trial, companions),
+    ...(onlyInRecipes && { onlyInRecipes }),
+    verdict: 'standsOut',
+  };
 }
 
 /** Whether a food is, or is made with, the subject of a finding. */

@@ -82,6 +82,7 @@ function countsText(finding, unit, sides, locale) {
   return [
     details.length > 0 ? `${counts}; ${details.join(', ')}.` : `${counts}.`,
     subject.kind === 'load' && t('note.load'),
+    finding.onlyInRecipes && t('note.onlyInRecipes'),
     cameAfter > 0 && t('note.cameAfter', { count: cameAfter }),
     unseen > 0 && t('note.unseen', { count: unseen }),
     takenWith.length > 0 && t(`note.takenWith.${takenWith.length > 1 ? 'both' : takenWith[0]}`),

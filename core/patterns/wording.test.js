@@ -65,3 +65,15 @@ test('for every kind of person and language, all texts are whole and claim no ca
     }
   }
 });
+
+test('a finding says so when its food was only inferred from recipes', () => {
+  const sentenceAfter = (...foods) => {
+    const days = spread(
+      10,
+      foods.flatMap((food) => [reactionAfter(food), plainDay()]),
+    );
+    return describeFinding(patternsIn(days).findings[0], 'en').sentence;
+  };
+  assert.match(sentenceAfter('pumpkin-soup', 'potato-soup'), /^Stock cube.*only inferred from recipes\./);
+  assert.doesNotMatch(sentenceAfter('pumpkin-soup'), /inferred/);
+});

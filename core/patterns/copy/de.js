@@ -61,6 +61,7 @@ export default {
   },
   note: {
     load: 'Lebensmittel aus den Stunden davor zählen anteilig mit.',
+    onlyInRecipes: 'Die Zutat wurde nie selbst notiert, sondern aus Rezepten abgeleitet.',
     cameAfter_one: 'An {{count}} weiteren Tag lag das nicht vor den Symptomen, deshalb zählt er als Tag ohne.',
     cameAfter_other: 'An {{count}} weiteren Tagen lag das nicht vor den Symptomen, deshalb zählen sie als Tage ohne.',
     unseen_one: '{{count}} weiteres Mal zählt nicht, weil der Tag danach in diesem Zeitraum fehlt.',

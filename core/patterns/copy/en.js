@@ -61,6 +61,7 @@ export default {
   },
   note: {
     load: 'Foods from the hours before a meal count in part.',
+    onlyInRecipes: 'It was never logged by name, only inferred from recipes.',
     cameAfter_one: 'On {{count}} more day it did not come before the symptoms, so that day counts as without.',
     cameAfter_other: 'On {{count}} more days it did not come before the symptoms, so those count as without.',
     unseen_one: '{{count}} more time is left out, as this period does not hold the day after it.',

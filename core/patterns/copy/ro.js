@@ -67,6 +67,7 @@ export default {
   },
   note: {
     load: 'Alimentele din orele dinaintea mesei contează parțial.',
+    onlyInRecipes: 'Ingredientul nu a fost notat ca atare, ci dedus din rețete.',
     cameAfter_one: 'În încă o zi nu a fost înaintea simptomelor, așa că acea zi contează ca zi fără.',
     cameAfter_few: 'În încă {{count}} zile nu a fost înaintea simptomelor, așa că ele contează ca zile fără.',
     cameAfter_other: 'În încă {{count}} de zile nu a fost înaintea simptomelor, așa că ele contează ca zile fără.',
