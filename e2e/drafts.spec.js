@@ -45,7 +45,7 @@ test('a factor left half typed does not take over a new medicine', async ({ acco
   await button(page, 'Close').click();
   await page.getByText('Unsaved new factor').waitFor();
   await page.goto('/new-factor?kind=medicine');
-  await expect(sheet(page).getByRole('radio', { name: 'Medicine' })).toBeChecked();
+  await expect(sheet(page).getByRole('heading', { name: 'Add a medicine' })).toBeVisible();
   await expect(name).toBeEmpty();
   await button(page, 'Close').click();
   await button(page, 'Continue').click();
