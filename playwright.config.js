@@ -10,7 +10,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   // A test that passes only at the second try is still listed, as flaky.
   retries: process.env.CI ? 1 : 0,
-  workers: Math.max(1, Math.floor(availableParallelism() / 2)),
+  // A page, its backend and the test take turns, so a worker fills about one core. The cap spares memory.
+  workers: Math.min(availableParallelism(), 8),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
