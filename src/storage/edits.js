@@ -72,9 +72,13 @@ export function applyReturn(working, { returns: [row, ...children] }, now) {
   for (const child of children) working.merge(child);
 }
 
-/** A row that is added again after its delete takes the next id in line, and so starts empty on every device. */
+/**
+ * A row that is added again after it was deleted, or edited into another entry, takes the next id in line.
+ * So it starts empty on every device, and overwrites nothing.
+ */
 export async function atFreeId(working, change) {
-  if (!change.once || !working.isDeleted(change)) return change;
+  const held = working.current(change);
+  if (!change.once || !held || (isLive(held) && change.once(held.payload))) return change;
   const next = { ...change, rowId: derivedRowId(change.rowId) };
   await working.load([next]);
   return atFreeId(working, next);
