@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { FIRST_ANSWERS, onboardingChanges } from '#core/account/onboarding.js';
 import { EVERY_DAY } from '#core/account/reminders.js';
+import { readBackup } from '#core/backup/index.js';
 import { putRow, removeRow } from '#core/sync/changes.js';
 import { exported, restoreInto } from './backup/support.js';
 import { openDevice, openTestStore, transportTo } from './support/device.js';
@@ -106,6 +107,17 @@ for (const [name, { first, second, expected }] of Object.entries(EXPORTS)) {
     assert.deepEqual(await settingsIn(fresh), { ...DEFAULTS, ...expected });
   });
 }
+
+test('the preview of a restore counts the suggested reminder that gives way', async () => {
+  const [old, fresh] = [await openTestStore({ now: aMinuteAgo }), await openTestStore()];
+  await asRelease1('21:15')(old);
+  await onboard(fresh);
+  const { rows } = await readBackup(await exported(old));
+  assert.equal((await fresh.previewMerge(rows)).remindersRemoved, 1);
+  assert.deepEqual((await settingsIn(fresh)).ringing, ['20:00']);
+  assert.equal((await fresh.mergeIn(rows)).remindersRemoved, 1);
+  assert.equal((await fresh.previewMerge(rows)).remindersRemoved, 0);
+});
 
 test('onboarding leaves alone what arrived while it was open', async () => {
   const store = await openTestStore();

@@ -15,7 +15,7 @@ const PAGE_ROWS = 500;
  * @typedef {{added: number, updated: number, unchanged: number, outdated: number, deleted: number}} MergeCounts
  *   `outdated` counts rows with a value that loses to a newer one here. Such a row may also be `updated`.
  *   `deleted` counts rows that were deleted in this account since, or whose parent was. They stay deleted.
- * @typedef {MergeCounts & {tables: Record<string, MergeCounts>}} MergeSummary
+ * @typedef {MergeCounts & {tables: Record<string, MergeCounts>, remindersRemoved: number}} MergeSummary
  */
 
 /** Without `editedAt`, so that a restore never brings back a deleted entry. */
@@ -69,9 +69,14 @@ async function inPages(offered, onProgress, planPage) {
   return summary;
 }
 
+const reminderRemovals = async (sql, offered) => surplusReminders(await exportRows(sql, 'Reminder'), offered);
+
 /** Each page takes its own turn with `read`, so other work goes on meanwhile. @returns {Promise<MergeSummary>} */
-export const previewMerge = (read, offered, onProgress) =>
-  inPages(offered, onProgress, async (rows) => (await read((sql) => planMerge(sql, rows))).working);
+export async function previewMerge(read, offered, onProgress) {
+  const planPage = async (rows) => (await read((sql) => planMerge(sql, rows))).working;
+  const summary = await inPages(offered, onProgress, planPage);
+  return { ...summary, remindersRemoved: (await read((sql) => reminderRemovals(sql, offered))).length };
+}
 
 /** Rows keep their own stamps, so a newer value here is never overwritten. @returns {Promise<MergeSummary>} */
 export async function mergeIn(sql, offered, now, onProgress) {
@@ -81,6 +86,7 @@ export async function mergeIn(sql, offered, now, onProgress) {
     await enqueue(sql, changed, now);
     return working;
   });
-  await commitChanges(sql, surplusReminders(await exportRows(sql, 'Reminder'), offered), now);
-  return summary;
+  const removals = await reminderRemovals(sql, offered);
+  await commitChanges(sql, removals, now);
+  return { ...summary, remindersRemoved: removals.length };
 }

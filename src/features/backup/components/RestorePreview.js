@@ -29,6 +29,7 @@ export function RestorePreview({ restore: { step, name, exportedAt, preview, fra
       {outcome('unchanged')}
       {outcome('outdated')}
       {outcome('deleted')}
+      {hasNews && outcome('remindersRemoved')}
       <AppText variant="small" tone="muted">
         {t('preview.neverRestored')}
       </AppText>

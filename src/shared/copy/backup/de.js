@@ -40,6 +40,10 @@ export default {
     unchanged_other: '{{count}} Einträge sind schon da und bleiben, wie sie sind.',
     outdated_one: '{{count}} Eintrag hat hier einen neueren Wert. Der aus der Datei wird nicht übernommen.',
     outdated_other: '{{count}} Einträge haben hier neuere Werte. Die aus der Datei werden nicht übernommen.',
+    remindersRemoved_one:
+      '{{count}} Erinnerung aus der Einrichtung dieses Geräts entfällt. Stattdessen gelten die Erinnerungen aus der Datei.',
+    remindersRemoved_other:
+      '{{count}} Erinnerungen aus der Einrichtung dieses Geräts entfallen. Stattdessen gelten die aus der Datei.',
     neverRestored: 'Nachrichten des Assistenten, gescannte Speisekarten und Berichte werden nicht wiederhergestellt.',
     deleted_one: '{{count}} Eintrag, den du inzwischen gelöscht hast, bleibt gelöscht.',
     deleted_other: '{{count}} Einträge, die du inzwischen gelöscht hast, bleiben gelöscht.',

@@ -38,6 +38,10 @@ export default {
     unchanged_other: '{{count}} entries are already here and stay as they are.',
     outdated_one: '{{count}} entry has a newer value here, so the one in the file is left out.',
     outdated_other: '{{count}} entries have newer values here, so those in the file are left out.',
+    remindersRemoved_one:
+      '{{count}} reminder from setting up this device is removed. The reminders in the file apply instead.',
+    remindersRemoved_other:
+      '{{count}} reminders from setting up this device are removed. Those in the file apply instead.',
     neverRestored: 'Assistant messages, menu scans and reports are not restored.',
     deleted_one: '{{count}} entry that you have since deleted stays deleted.',
     deleted_other: '{{count}} entries that you have since deleted stay deleted.',

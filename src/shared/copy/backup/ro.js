@@ -44,6 +44,12 @@ export default {
     outdated_one: '{{count}} înregistrare are aici o valoare mai nouă, așa că cea din fișier nu se preia.',
     outdated_few: '{{count}} înregistrări au aici valori mai noi, așa că cele din fișier nu se preiau.',
     outdated_other: '{{count}} de înregistrări au aici valori mai noi, așa că cele din fișier nu se preiau.',
+    remindersRemoved_one:
+      '{{count}} memento de la configurarea acestui dispozitiv se șterge. Se aplică cele din fișier.',
+    remindersRemoved_few:
+      '{{count}} mementouri de la configurarea acestui dispozitiv se șterg. Se aplică cele din fișier.',
+    remindersRemoved_other:
+      '{{count}} de mementouri de la configurarea acestui dispozitiv se șterg. Se aplică cele din fișier.',
     neverRestored: 'Mesajele asistentului, meniurile scanate și rapoartele nu se restaurează.',
     deleted_one: '{{count}} înregistrare pe care ai șters-o între timp rămâne ștearsă.',
     deleted_few: '{{count}} înregistrări pe care le-ai șters între timp rămân șterse.',
