@@ -146,3 +146,8 @@ test('two offline devices that tick the same dose make one, and a dose outweighs
     assert.deepEqual(await statesIn(store), ['taken', 'taken']);
   }
 });
+
+test('a correction cannot move a plan onto the first day of another, which it would replace', () => {
+  const movedTo = (startsOn) => planProblem(planForm(PILL, TWICE, startsOn), undefined, [{ startsOn: SUNDAY }]);
+  assert.deepEqual([movedTo(SUNDAY), movedTo(SATURDAY)], ['startTaken', null]);
+});

@@ -71,8 +71,13 @@ export function slotsWithEdit(slots, index, edit) {
   return slots.map((slot, at) => (at === index || follows(slot, at) ? { ...slot, ...edit } : slot));
 }
 
-/** Why the form cannot be saved, as a key of the wording. `earliest` is the start of the plan that it changes. */
-export function planProblem({ kind, slots, rhythm, weekdays, everyDays, startsOn, endsOn }, earliest) {
+/**
+ * Why the form cannot be saved, as a key of the wording.
+ * @param {string} [earliest] The start of the plan that it changes.
+ * @param {object[]} [others] For a correction, the medicine's other plans. Only one can begin on a date.
+ */
+export function planProblem({ kind, slots, rhythm, weekdays, everyDays, startsOn, endsOn }, earliest, others = []) {
+  if (others.some((other) => other.startsOn === startsOn)) return 'startTaken';
   if (startsOn < earliest) return 'beforeEarlierPlan';
   if (kind !== 'stopped' && endsOn && endsOn < startsOn) return 'endsBeforeStart';
   if (kind !== 'scheduled') return null;

@@ -49,7 +49,7 @@ function PlanForm({ factor, plans, suggested, startsOn, today }) {
 
   const name = nameOf(factor.id);
   const earliest = corrected ? undefined : begun.at(-1)?.startsOn;
-  const problem = planProblem(form, earliest);
+  const problem = planProblem(form, earliest, corrected && plans.filter((plan) => plan !== corrected));
   const changes = () =>
     form.kind === 'stopped' && !corrected
       ? changesToStop(plans, factor.id, form.startsOn)

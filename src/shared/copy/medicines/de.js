@@ -102,6 +102,7 @@ export default {
     badInterval: 'Gib eine ganze Zahl von Tagen ein, höchstens {{limit}}.',
     endsBeforeStart: 'Der letzte Tag kann nicht vor dem ersten liegen.',
     beforeEarlierPlan: 'Der letzte Plan begann am {{date}}. Für frühere Tage korrigiere stattdessen jenen Plan.',
+    startTaken: 'An diesem Tag beginnt ein anderer Plan. Wähle einen anderen Tag oder lösche zuerst jenen Plan.',
     timeAhead: 'Diese Uhrzeit liegt in der Zukunft.',
   },
   rescue: {

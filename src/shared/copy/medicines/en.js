@@ -97,6 +97,7 @@ export default {
     badInterval: 'Type a whole number of days, up to {{limit}}.',
     endsBeforeStart: 'The last day cannot be before the first.',
     beforeEarlierPlan: 'The latest plan began on {{date}}. For earlier days, correct that plan instead.',
+    startTaken: 'Another plan begins on that day. Choose another day, or delete that plan first.',
     timeAhead: 'This time has not come yet.',
   },
   rescue: {

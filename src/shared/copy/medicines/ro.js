@@ -103,6 +103,7 @@ export default {
     badInterval: 'Scrie un număr întreg de zile, cel mult {{limit}}.',
     endsBeforeStart: 'Ultima zi nu poate fi înaintea primei.',
     beforeEarlierPlan: 'Ultimul plan a început pe {{date}}. Pentru zilele dinainte, corectează acel plan.',
+    startTaken: 'În acea zi începe alt plan. Alege altă zi sau șterge mai întâi acel plan.',
     timeAhead: 'Această oră nu a venit încă.',
   },
   rescue: {
