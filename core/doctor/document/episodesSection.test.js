@@ -152,3 +152,9 @@ test('a meal, dose or question that was left out is not told as none', () => {
   includes(pageOne(write), 'Red wine Hangover pill');
   assert.doesNotMatch(pageOne(write, { include: { alcohol: false } }), /wine|pill|No meal|No rescue|None listed/);
 });
+
+test('a symptom on two days running does not make the user say that flares last for days', () => {
+  const loggedOn = (days) => pageOne((j) => days.forEach((day) => j.symptom(day, 'headache', 4)));
+  assert.doesNotMatch(loggedOn([0, 1, 7, 8]), /last for days/);
+  assert.match(loggedOn([0, 1, 2, 7, 8, 9]), /last for days/);
+});

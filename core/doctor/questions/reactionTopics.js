@@ -1,4 +1,5 @@
 import { BAD_DAY_INTENSITY } from '../../journal/days.js';
+import { laterDaysOf } from '../../journal/lasting.js';
 import { emergencySigns } from '../figures.js';
 import { BODY_SYSTEMS } from '../symptoms.js';
 import { FOUR_WEEKS, datesWhere, hasSymptom, longestSpell } from './counting.js';
@@ -22,9 +23,12 @@ function severalSystems({ episodes }, words) {
   return count < 2 ? [] : [{ topic: 'severalSystems', evidence: words.t('evidence.severalSystems', { count }) }];
 }
 
+/** A headache on two days running, with no length given, may well be two short ones. */
+const surelyLasted = ({ days, symptoms }) => days > 2 || (days > 1 && symptoms.some((one) => laterDaysOf(one) > 0));
+
 function longFlares({ episodes }, words) {
+  if (episodes.filter(surelyLasted).length < 2) return [];
   const lengths = episodes.map(({ days }) => days).filter((days) => days > 1);
-  if (lengths.length < 2) return [];
   const values = {
     part: lengths.length,
     all: episodes.length,
