@@ -48,6 +48,18 @@ test('a change and a stop apply from today, and yesterday keeps its plan', async
   await expect(button(page, /^22:00: 0 of 3 taken. Cromolyn 200 mg, Ketotifen 1 mg/)).toBeVisible();
 });
 
+test('a raised amount is typed once, and reaches the other doses only when asked', async ({ account, openDevice }) => {
+  await seed(account, mcasPlans('2026-05-01'));
+  const page = await openDevice(account, { ...DEVICE, path: '/medicines' });
+  await button(card(page, 'Cromolyn'), 'Change or stop').click();
+  const amounts = sheet(page).getByLabel('Amount');
+  await amounts.first().fill('300 mg');
+  await expect(amounts.last()).toHaveValue('200 mg');
+  await button(page, '300 mg for every dose').click();
+  await saveSheet(page);
+  await expect(card(page, 'Cromolyn')).toContainText('300 mg 4× a day');
+});
+
 test('doses without a plan suggest one, in which this morning’s dose is already taken', async ({
   account,
   openDevice,

@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { slotsBeforeMeals, slotsWithEdit, slotsWithOneMore } from '#core/medicines/planning.js';
@@ -9,7 +10,7 @@ import { MAX_NAME_LENGTH } from '#core/schema/limits.js';
 import { askToRemind, useReminderPermission } from '@/features/reminders';
 import { Callout, ChoiceChip, Cluster, Field, Panel, RoundButton, SwitchRow, TimeField } from '@/shared/components';
 
-function SlotPanel({ title, slot, onChange, onRemove }) {
+function SlotPanel({ title, slot, onChange, onRemove, onUseForAll }) {
   const { t } = useTranslation('medicines');
   function toggleReminder() {
     if (!slot.remind) askToRemind();
@@ -44,6 +45,9 @@ function SlotPanel({ title, slot, onChange, onRemove }) {
         />
         <AmountField style={styles.half} value={slot.amount} onChangeText={(amount) => onChange({ amount })} />
       </Cluster>
+      {onUseForAll && (
+        <ChoiceChip dashed label={t('factors:dose.forAll', { amount: slot.amount })} onPress={onUseForAll} />
+      )}
     </Panel>
   );
 }
@@ -77,10 +81,21 @@ function ReminderChoices({ form, onChange }) {
 export function SlotFields({ form, onChange }) {
   const { t } = useTranslation('medicines');
   const { slots } = form;
+  const [retyped, setRetyped] = useState(null);
   const additions = [
     { label: t('editor.addTime'), slots: slotsWithOneMore(form) },
     { label: t('editor.addMeals'), slots: slotsBeforeMeals(form) },
   ].filter((addition) => addition.slots && addition.slots.length <= MOST_SLOTS);
+
+  function edit(index, fields) {
+    if ('amount' in fields) setRetyped(index);
+    onChange({ slots: slotsWithEdit(slots, index, fields) });
+  }
+
+  // Offered and never assumed, since a doctor may raise one dose of the day or all of them.
+  const amount = slots[retyped]?.amount;
+  const differs = Boolean(amount?.trim()) && slots.some((slot) => slot.amount !== amount);
+  const giveToAll = () => onChange({ slots: slots.map((slot) => ({ ...slot, amount })) });
 
   return (
     <>
@@ -89,7 +104,8 @@ export function SlotFields({ form, onChange }) {
           key={index}
           title={slot.meal ? t(`before.${slot.meal}`) : t('factors:dose.numbered', { number: index + 1 })}
           slot={slot}
-          onChange={(edit) => onChange({ slots: slotsWithEdit(slots, index, edit) })}
+          onChange={(fields) => edit(index, fields)}
+          onUseForAll={differs && index === retyped && giveToAll}
           onRemove={() => onChange({ slots: slots.filter((other) => other !== slot) })}
         />
       ))}

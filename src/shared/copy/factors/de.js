@@ -78,6 +78,7 @@ export default {
   },
   dose: {
     taken: 'An diesem Tag genommen',
+    forAll: '{{amount}} für jede Dosis',
     numbered: 'Einnahme {{number}}',
     add: 'Weitere Einnahme',
     time: 'Uhrzeit',

@@ -71,6 +71,7 @@ export default {
   },
   dose: {
     taken: 'Taken on this day',
+    forAll: '{{amount}} for every dose',
     numbered: 'Dose {{number}}',
     add: 'Add another dose',
     time: 'Time',

@@ -76,6 +76,7 @@ export default {
   },
   dose: {
     taken: 'Luat în această zi',
+    forAll: '{{amount}} la fiecare doză',
     numbered: 'Doza {{number}}',
     add: 'Adaugă încă o doză',
     time: 'Ora',
