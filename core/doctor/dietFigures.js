@@ -1,8 +1,8 @@
 import { shiftDate } from '../basics/dates.js';
+import { frequencies, grouped } from '../basics/grouped.js';
 import { contentsOf, foodById, groupsOf, itemKey, rateReading } from '../foods/index.js';
 import { isRunning, phasesOf } from '../phases/index.js';
 import { FOOD_GROUPS } from './foodGroups.js';
-import { frequencies, grouped } from './grouped.js';
 import { isInRange, rangeLength } from './range.js';
 
 /**

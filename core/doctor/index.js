@@ -19,15 +19,7 @@ export {
   printoutFor,
   questionsAt,
 } from './questions/visits.js';
-export {
-  MAX_RANGE_YEARS,
-  RANGE_WEEKS,
-  daysToRead,
-  lastWeeks,
-  rangeLength,
-  rangeProblem,
-  rangesToOffer,
-} from './range.js';
+export { MAX_RANGE_YEARS, daysToRead, lastWeeks, rangeLength, rangeProblem, rangesToOffer } from './range.js';
 export { doctorCsv } from './spreadsheet.js';
 export { USUAL_TESTS, latestByName, parseMinutes } from './testResults.js';
 export { changeToChoose, changesToConfirm, switchesOff, wordJudge } from './wordChoices.js';

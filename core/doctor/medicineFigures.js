@@ -1,7 +1,7 @@
 import { daysBetween } from '../basics/dates.js';
+import { grouped } from '../basics/grouped.js';
 import { isMedicine, isPainkiller, isRemedy } from '../factors/index.js';
 import { amountKey, medicineEvents, slotTally, slotsBetween } from '../medicines/index.js';
-import { grouped } from './grouped.js';
 import { isInRange } from './range.js';
 
 /**

@@ -1,6 +1,6 @@
 import { daysBetween, shiftDate } from '../basics/dates.js';
 
-export const RANGE_WEEKS = [2, 4, 12];
+const RANGE_WEEKS = [2, 4, 12];
 export const MAX_RANGE_YEARS = 10;
 const LEAD_IN_DAYS = 150;
 

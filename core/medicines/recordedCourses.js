@@ -1,6 +1,7 @@
 // Works out how a medicine was taken from its doses alone. People forget to log doses, so one odd day changes nothing.
 import { median } from '../basics/arithmetic.js';
 import { daysBetween, minutesOf, timeFromMinutes, weekdayOf } from '../basics/dates.js';
+import { frequencies } from '../basics/grouped.js';
 import { amountKey } from './plans.js';
 
 /** @typedef {{date: string, doses: object[]}} DoseDay A logged day, with one medicine's regular doses. */
@@ -16,11 +17,7 @@ const COST = { forgotten: 3, different: 15, change: 31 };
 const amountsOf = ({ doses }) => doses.map(({ amount }) => amountKey(amount)).sort();
 const gapsOf = (days) => days.slice(1).map(({ date }, index) => daysBetween(days[index].date, date));
 
-function commonestFirst(values) {
-  const counts = new Map();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a));
-}
+const commonestFirst = (values) => frequencies(values).map(([value]) => value);
 
 function costOf(amounts, pattern) {
   const left = [...pattern];

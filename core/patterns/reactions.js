@@ -1,3 +1,4 @@
+import { grouped } from '../basics/grouped.js';
 import { REACTION_LEVEL, groupedIntoReactions } from '../journal/onsets.js';
 import { storedKindOf } from '../journal/symptomChoices.js';
 
@@ -17,11 +18,8 @@ const MOST_SINGLE_SYMPTOMS = 8;
 export const FEWEST_REACTIONS = 3;
 
 /** Lists of the onsets of each symptom, the most frequent first. */
-export function bySymptom(onsets) {
-  const lists = new Map();
-  for (const onset of onsets) (lists.get(onset.key) ?? lists.set(onset.key, []).get(onset.key)).push(onset);
-  return [...lists.values()].sort((a, b) => b.length - a.length);
-}
+export const bySymptom = (onsets) =>
+  [...grouped(onsets, ({ key }) => key).values()].sort((a, b) => b.length - a.length);
 
 /**
  * The first is the plain meaning of "a reaction": level 3, or the highest there is for someone who stays below it.

@@ -1,6 +1,6 @@
+import { grouped } from '../../basics/grouped.js';
 import { regimenText } from '../../medicines/index.js';
 import { phaseName, phasesOf } from '../../phases/index.js';
-import { grouped } from '../grouped.js';
 import { isInRange } from '../range.js';
 import { markup } from './html.js';
 import { list } from './paragraphs.js';

@@ -1,7 +1,7 @@
+import { grouped } from '../../basics/grouped.js';
 import { slotTally } from '../../medicines/index.js';
 import { isAvoidRated } from '../dietFigures.js';
 import { journalEntries } from '../entries.js';
-import { grouped } from '../grouped.js';
 import { plannedDoses } from '../medicineFigures.js';
 import { markup } from './html.js';
 import { list } from './paragraphs.js';

@@ -1,7 +1,7 @@
 import { median } from '../../basics/arithmetic.js';
+import { frequencies, grouped } from '../../basics/grouped.js';
 import { phaseName } from '../../phases/index.js';
 import { FULL_DAY_MEALS, FULL_WEEK_DAYS, dietFigures } from '../dietFigures.js';
-import { frequencies, grouped } from '../grouped.js';
 import { keep, linesAtMost } from './cuts.js';
 import { reactionList, trialsSection } from './dietSections.js';
 import { markup } from './html.js';

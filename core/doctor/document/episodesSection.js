@@ -1,10 +1,10 @@
 import { median } from '../../basics/arithmetic.js';
 import { MINUTES_PER_DAY } from '../../basics/dates.js';
+import { frequencies, grouped } from '../../basics/grouped.js';
 import { rateReading } from '../../foods/index.js';
 import { constantSymptomsIn } from '../../journal/flares.js';
 import { durationText, helpedText, lengthText } from '../entries.js';
 import { distinctSymptoms, worstEpisodes } from '../episodes.js';
-import { frequencies, grouped } from '../grouped.js';
 import {
   columnsOf,
   list,

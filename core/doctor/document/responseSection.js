@@ -1,5 +1,5 @@
+import { grouped } from '../../basics/grouped.js';
 import { FEWEST_LOGGED_DAYS, MEASURES_COMPARED, beforeAndSince, phaseName, phaseWording } from '../../phases/index.js';
-import { grouped } from '../grouped.js';
 import { isInRange } from '../range.js';
 import { keep } from './cuts.js';
 import { cellOf, columnsOf, list } from './paragraphs.js';
