@@ -19,7 +19,7 @@ const matches = (pattern, value) => typeof value === 'string' && pattern.test(va
 const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** Characters are counted as a person counts them, so an emoji is one. */
-function text(value, { max, filled }) {
+function textProblem(value, { max, filled }) {
   if (typeof value !== 'string') return BAD_VALUE;
   if (value.length > max && (value.length > 2 * max || [...value].length > max))
     return { code: 'too_long', limit: max };
@@ -27,19 +27,19 @@ function text(value, { max, filled }) {
   return filled && value.trim() === '' ? { code: 'empty' } : null;
 }
 
-function decimal(value, { min, max }) {
+function decimalProblem(value, { min, max }) {
   if (!Number.isFinite(value)) return BAD_VALUE;
   if (value < min) return { code: 'too_small', limit: min };
   return value > max ? { code: 'too_big', limit: max } : null;
 }
 
-function list(value, { max, item }) {
+function listProblem(value, { max, item }) {
   if (!Array.isArray(value)) return BAD_VALUE;
   if (value.length > max) return { code: 'too_big', limit: max };
   return value.map((each) => valueProblem(item, each)).find(Boolean) ?? null;
 }
 
-function group(value, { fields, required }) {
+function groupProblem(value, { fields, required }) {
   if (!isObject(value)) return BAD_VALUE;
   const given = Object.keys(fields).filter((name) => value[name] != null || required.includes(name));
   return (
@@ -49,11 +49,11 @@ function group(value, { fields, required }) {
 }
 
 const RULES = {
-  text,
-  decimal,
-  list,
-  group,
-  integer: (value, kind) => unless(Number.isSafeInteger(value)) ?? decimal(value, kind),
+  text: textProblem,
+  decimal: decimalProblem,
+  list: listProblem,
+  group: groupProblem,
+  integer: (value, kind) => unless(Number.isSafeInteger(value)) ?? decimalProblem(value, kind),
   choice: (value, { options }) => unless(options.includes(value)),
   boolean: (value) => unless(typeof value === 'boolean'),
   date: (value) => unless(typeof value === 'string' && isCalendarDate(value)),

@@ -3,8 +3,6 @@ import { z } from 'zod';
 import { MAX_NOTE_LENGTH } from './limits.js';
 import { ID, valueProblem } from './valueProblem.js';
 
-export * from './limits.js';
-
 const checkedAs = (kind, schema) =>
   schema.check(({ value, issues }) => {
     const { code, ...params } = valueProblem(kind, value) ?? {};

@@ -1,6 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
-import { MAX_NOTE_LENGTH, noteText } from '#core/schema/values.js';
+import { MAX_NOTE_LENGTH } from '#core/schema/limits.js';
+import { noteText } from '#core/schema/values.js';
 import { Field, RoundButton } from '@/shared/components';
 import { themedStyles } from '@/shared/theme';
 
