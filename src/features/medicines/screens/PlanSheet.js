@@ -1,3 +1,4 @@
+import { changesToCorrectDoses } from '#core/medicines/correcting.js';
 import { plansOf } from '#core/medicines/index.js';
 import {
   changesToDeletePlan,
@@ -7,9 +8,9 @@ import {
   planProblem,
 } from '#core/medicines/planning.js';
 import { LONGEST_INTERVAL_DAYS } from '#core/schema/factors.js';
-import { AppText, ChoiceGroup, ClosedEditor, DateField, EditorFooter, SheetPage } from '@/shared/components';
+import { AppText, ChoiceGroup, ClosedEditor, DateField, EditorFooter, SheetPage, SwitchRow } from '@/shared/components';
 import { useFormats, useToday } from '@/shared/hooks';
-import { useEditor } from '@/storage';
+import { useEditor, useRecords } from '@/storage';
 import { RhythmFields } from '../components/RhythmFields';
 import { AmountField, SlotFields } from '../components/SlotFields';
 import { useMedicines } from '../hooks/useMedicines';
@@ -45,24 +46,38 @@ function PlanForm({ factor, plans, suggested, startsOn, today }) {
     finish,
     onDiscard,
   } = useEditor({ factorId: factor.id, startsOn }, () => planForm(factor, model, corrected?.startsOn ?? today));
+  const doses = useRecords('Dose', { factorId: factor.id, dayLogId: { from: corrected?.startsOn ?? today } });
   if (!form) return null;
 
   const name = nameOf(factor.id);
   const earliest = corrected ? undefined : begun.at(-1)?.startsOn;
   const problem = planProblem(form, earliest, corrected && plans.filter((plan) => plan !== corrected));
+  const doseChanges = corrected && doses ? changesToCorrectDoses(form, corrected, plans, doses) : [];
   const changes = () =>
     form.kind === 'stopped' && !corrected
       ? changesToStop(plans, factor.id, form.startsOn)
-      : changesToSavePlan(factor.id, form, corrected);
+      : [...changesToSavePlan(factor.id, form, corrected), ...(form.keepsDoses ? [] : doseChanges)];
   const footer = (
-    <EditorFooter
-      blocker={
-        problem && t(`problem.${problem}`, { date: earliest && formats.date(earliest), limit: LONGEST_INTERVAL_DAYS })
-      }
-      onDiscard={onDiscard}
-      onSave={() => finish(changes(), { undoable: t('plan.saved', { name }) })}
-      onDelete={corrected && (() => finish(changesToDeletePlan(corrected), { undoable: t('plan.deleted', { name }) }))}
-    />
+    <>
+      {doseChanges.length > 0 && (
+        <SwitchRow
+          flush
+          title={t('editor.correctDoses', { count: doseChanges.length })}
+          value={!form.keepsDoses}
+          onChange={(corrects) => update({ keepsDoses: !corrects })}
+        />
+      )}
+      <EditorFooter
+        blocker={
+          problem && t(`problem.${problem}`, { date: earliest && formats.date(earliest), limit: LONGEST_INTERVAL_DAYS })
+        }
+        onDiscard={onDiscard}
+        onSave={() => finish(changes(), { undoable: t('plan.saved', { name }) })}
+        onDelete={
+          corrected && (() => finish(changesToDeletePlan(corrected), { undoable: t('plan.deleted', { name }) }))
+        }
+      />
+    </>
   );
 
   return (

@@ -76,6 +76,8 @@ export default {
   rhythm: { daily: 'Jeden Tag', weekdays: 'An Wochentagen', interval: 'Alle paar Tage' },
   editor: {
     correct: 'Diesen Plan korrigieren',
+    correctDoses_one: 'Auch die schon erfasste Dosis korrigieren',
+    correctDoses_other: 'Auch die {{count}} schon erfassten Dosen korrigieren',
     correctHint:
       'Das korrigiert den Plan für alle seine Tage. Hat sich deine Dosis geändert, schließe dies und wähle Ändern oder absetzen.',
     kind: 'Wie du es nimmst',

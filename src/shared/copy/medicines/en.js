@@ -71,6 +71,8 @@ export default {
   rhythm: { daily: 'Every day', weekdays: 'Some weekdays', interval: 'Every few days' },
   editor: {
     correct: 'Correct this plan',
+    correctDoses_one: 'Also correct the dose already logged',
+    correctDoses_other: 'Also correct the {{count}} doses already logged',
     correctHint:
       'This corrects the plan for all of its days. If your dose has changed, close this and choose Change or stop.',
     kind: 'How you take it',

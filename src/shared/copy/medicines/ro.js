@@ -77,6 +77,9 @@ export default {
   rhythm: { daily: 'În fiecare zi', weekdays: 'În anumite zile', interval: 'La câteva zile' },
   editor: {
     correct: 'Corectează acest plan',
+    correctDoses_one: 'Corectează și doza deja notată',
+    correctDoses_few: 'Corectează și cele {{count}} doze deja notate',
+    correctDoses_other: 'Corectează și cele {{count}} de doze deja notate',
     correctHint:
       'Aici corectezi planul pentru toate zilele lui. Dacă ți s-a schimbat doza, închide și alege Modifică sau oprește.',
     kind: 'Cum îl iei',
