@@ -89,7 +89,12 @@ export function ScaleSlider(props) {
             {step}
           </AppText>
           {compact && ends[step] && (
-            <AppText variant="caption" tone={step === shown ? 'onAccent' : 'muted'} style={styles.word}>
+            <AppText
+              variant="caption"
+              tone={step === shown ? 'onAccent' : 'muted'}
+              maxFontSizeMultiplier={1.25}
+              style={styles.word}
+            >
               {ends[step]}
             </AppText>
           )}
