@@ -1,3 +1,4 @@
+import { grouped } from '../../basics/grouped.js';
 import { describeMethod } from '../../patterns/index.js';
 import { factorFigures } from '../figures.js';
 import { TOP_QUESTIONS } from '../questions/suggestions.js';
@@ -8,7 +9,7 @@ import { heightOf } from './fit.js';
 import { markup } from './html.js';
 import { questionParagraphs } from './pageOne.js';
 import { PAGE } from './paper.js';
-import { cellOf, nothing } from './paragraphs.js';
+import { cellOf, list, nothing } from './paragraphs.js';
 import { sectionHtml } from './section.js';
 
 const MOST_NOTES = 12;
@@ -30,10 +31,13 @@ function factorTable({ days, factors, range }, { t, factor }) {
 }
 
 export function symptomNotes({ days }, { t, day, symptomInSentence }) {
-  const noted = days.flatMap(({ symptoms }) => symptoms.filter(({ note }) => note?.trim()));
-  const paragraphs = noted.slice(-MOST_NOTES).map((symptom) => ({
-    lead: `${day(symptom.dayLogId)}, ${symptomInSentence(symptom)} ${symptom.intensity}:`,
-    text: t('quoted', { text: symptom.note }),
+  const withNotes = days.flatMap(({ symptoms }) => symptoms.filter(({ note }) => note?.trim()));
+  // Symptoms that were saved together each hold the one note.
+  const noted = [...grouped(withNotes, ({ dayLogId, note }) => `${dayLogId}/${note}`).values()];
+  const named = (symptom) => `${symptomInSentence(symptom)} ${symptom.intensity}`;
+  const paragraphs = noted.slice(-MOST_NOTES).map((together) => ({
+    lead: `${list([day(together[0].dayLogId), ...together.map(named)])}:`,
+    text: t('quoted', { text: together[0].note }),
   }));
   const cut = noted.length > MOST_NOTES && nothing(t('notes.latest', { shown: MOST_NOTES, total: noted.length }));
   return listed(t('notes.title'), paragraphs, cut ? [cut] : []);

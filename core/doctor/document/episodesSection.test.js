@@ -158,3 +158,8 @@ test('a symptom on two days running does not make the user say that flares last 
   assert.doesNotMatch(loggedOn([0, 1, 7, 8]), /last for days/);
   assert.match(loggedOn([0, 1, 2, 7, 8, 9]), /last for days/);
 });
+
+test('a note on several symptoms is printed once', () => {
+  const write = (j) => ['hives', 'nausea'].forEach((type) => j.symptom(0, type, 4, '15:00', { note: 'Perfume' }));
+  includes(wordsIn(htmlOf(write)), 'Notes on symptoms 2 Mar, hives 4, nausea 4: “Perfume” Most');
+});

@@ -13,7 +13,8 @@ const LIMITS = [
 ];
 
 /**
- * What moves overleaf from a wordy page, in this order. Current medicines, allergies and emergency signs never do.
+ * What moves overleaf from a wordy page, in this order. Current medicines, allergies, emergency signs and the worst
+ * flare never do.
  * @type {import('./fit.js').Cut[]}
  */
 const DETAILS = [
@@ -27,7 +28,6 @@ const DETAILS = [
   ['medicines', without('stopped')],
   ['response', keep(3, 'rows')],
   ['findings', keep(3, 'paragraphs')],
-  ['flares', keep(0, 'rows')],
 ];
 
 function wordCount({ paragraphs = [], rows = [], notes = [] }) {

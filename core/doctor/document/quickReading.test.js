@@ -9,12 +9,12 @@ const TODAY = '2027-01-09';
 const htmlFor = ({ recordsOn, days }) =>
   summaryHtml(recordsOn(TODAY), { range: { from: shiftDate(TODAY, 1 - days), to: TODAY } });
 
-test('page one keeps to its words, and has more only for a long list of medicines', () => {
+test('page one keeps to its words, and has more only for many treatments', () => {
   const demo = { recordsOn: demoJournal, days: 84 };
   for (const [patient, most] of [
     [PATIENTS.new, 480],
     [demo, 480],
-    [PATIENTS.diet, 520],
+    [PATIENTS.diet, 550],
     [PATIENTS.mcas, 660],
   ]) {
     const { length } = pageOneOf(htmlFor(patient)).match(/[\p{L}\d]\S*/gu);
