@@ -49,7 +49,10 @@ test('after its 14 days, avoidance shows its counts and leads on to the test pha
   const records = threePhaseJournal({ days: 42, endDate: shiftDate(TODAY, -1) });
   await seed(account, records);
   const page = await openDevice(account, { now });
-  await row(page, /^Avoidance · day 15.*doctor or dietitian/).click();
+  const suggestion = row(page, /^Avoidance · day 15.*doctor or dietitian/);
+  await card(page, 'Stress').waitFor();
+  await expect(suggestion).toBeInViewport({ ratio: 1 });
+  await suggestion.click();
   await press(page, 'Go on to the test phase');
   await press(page, 'Save');
 

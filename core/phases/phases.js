@@ -57,13 +57,19 @@ export const phasesOn = (phases, date) =>
 /** Its first day is day 1. */
 export const dayOfPhase = ({ from }, date) => daysBetween(from, date) + 1;
 
-export const kindAfter = (kind) => ({ avoidance: 'test', test: 'longTerm' })[kind] ?? null;
+export const kindAfter = (kind) => ({ restricted: 'test', avoidance: 'test', test: 'longTerm' })[kind] ?? null;
 
 /** The guideline's next phase, once this one has run its time and the user has set no end or successor. */
 export function nextKindDue(phase, today) {
   const isOverdue = !phase.to && phase.plannedDays && dayOfPhase(phase, today) > phase.plannedDays;
   return isOverdue ? kindAfter(phase.kind) : null;
 }
+
+const NEWLY_DUE_DAYS = 7;
+
+/** The first week in which the next phase is due. Someone who stays on for longer has seen the suggestion. */
+export const isNewlyDue = (phase, today) =>
+  Boolean(nextKindDue(phase, today)) && dayOfPhase(phase, today) <= phase.plannedDays + NEWLY_DUE_DAYS;
 
 export const USUAL_DAYS = { avoidance: 14, test: 42 };
 

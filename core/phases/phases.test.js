@@ -4,6 +4,8 @@ import { phaseChanges, phaseProblems } from './editing.js';
 import {
   dayOfPhase,
   isAvoidingOn,
+  isNewlyDue,
+  kindAfter,
   nextKindDue,
   phaseBoundaries,
   phasesOf,
@@ -49,6 +51,19 @@ test('the next phase is suggested after the planned days, unless an end or a suc
     [null, 'test'],
   );
   assert.equal(nextKindDue(phasesFrom([avoidance, row('test', 18)])[0], march(15)), null);
+});
+
+test('the next phase is newly due for a week', () => {
+  const [phase] = phasesFrom([row('avoidance', 1, { plannedDays: 14 })]);
+  assert.deepEqual(
+    [14, 15, 21, 22].map((day) => isNewlyDue(phase, march(day))),
+    [false, true, true, false],
+  );
+});
+
+test('a diet that has only a date leads on to the test phase, which is never due', () => {
+  const [phase] = phasesFrom([], march(1));
+  assert.deepEqual([kindAfter(phase.kind), nextKindDue(phase, march(20))], ['test', null]);
 });
 
 test('avoidance lasts until the user goes on, and for 14 days of a diet that has only a date', () => {

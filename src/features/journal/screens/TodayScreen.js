@@ -69,6 +69,7 @@ export function TodayScreen({ navigation }) {
       <DayPager {...{ date, today, lastDate }} onChange={show} />
       <UnsavedEdits />
       {date === today && <ReintroductionPrompt />}
+      <PhaseLine atTop date={date} />
       {date <= today ? <AddMealCard date={newEntryDate} /> : <Callout text={t('common:dayAhead')} />}
       <DayCards {...{ date, newEntryDate, today, days }}>
         <PhaseLine date={date} />

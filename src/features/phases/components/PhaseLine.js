@@ -1,19 +1,19 @@
 import Milestone from 'lucide-react-native/icons/milestone';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { nextKindDue, phasesOn } from '#core/phases/phases.js';
+import { isNewlyDue, nextKindDue, phasesOn } from '#core/phases/phases.js';
 import { Glyph, ListRow, RowGroup } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
 import { TOUCH_TARGET } from '@/shared/theme';
 import { usePhases } from '../hooks/usePhases';
 import { usePhaseText } from '../hooks/usePhaseText';
 
-/** Today's one row for the phases that run on a date. */
-export const PhaseLine = memo(function PhaseLine({ date }) {
+/** Today's one row for the phases that run on a date. It stands `atTop` while the next phase is newly due. */
+export const PhaseLine = memo(function PhaseLine({ date, atTop = false }) {
   const { t, name, progress } = usePhaseText();
   const go = useGo();
   const [phase, ...others] = phasesOn(usePhases() ?? [], date);
-  if (!phase) return null;
+  if (!phase || isNewlyDue(phase, date) !== atTop) return null;
   const more = others.length > 0 && t('more', { number: others.length });
   const next = nextKindDue(phase, date);
   return (
