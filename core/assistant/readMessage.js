@@ -2,7 +2,8 @@ import { lexiconOf } from '../foods/reader/lexicon.js';
 import { findMentions } from '../foods/reader/mentions.js';
 import { typedByMistake } from '../foods/reader/terms.js';
 import { bodyWordsIn } from '../language/danger.js';
-import { cuesIn, isQuestionWord, oneLetterOff, questionWordMeant } from '../language/questions.js';
+import { cuesIn, isQuestionWord, questionWordMeant } from '../language/questions.js';
+import { misspeltPhrase } from '../language/typos.js';
 import { splitWords } from '../language/words.js';
 import { LANGUAGES } from '../schema/choices.js';
 import { strayWords } from './accounting.js';
@@ -47,7 +48,7 @@ function readIn(message, language, own) {
     own,
     isOrdinary: (key) => isQuestionWord(key, language),
     guess: (key, tried) =>
-      known.has(key) ? undefined : (typedByMistake(key, tried) ?? oneLetterOff(lexiconOf(tried), key)),
+      known.has(key) ? undefined : (typedByMistake(key, tried) ?? misspeltPhrase(lexiconOf(tried), key, { gap: 5 })),
   });
   const unsure = new Set(read.unknown);
   const words = read.words.map((word, at) => {

@@ -1,6 +1,7 @@
 // "Did the diet work?" and "Did cetirizine help?" are answered on the device, which alone holds phases and medicines.
 import { factorName, isMedicine, medicineClass } from '../factors/index.js';
-import { misspeltPhrase, phraseIndex, phrasesIn } from '../language/matcher.js';
+import { phraseIndex, phrasesIn } from '../language/matcher.js';
+import { misspeltPhrase } from '../language/typos.js';
 import { medicineClassesIn } from '../language/medicines.js';
 import { isQuestionWord } from '../language/questions.js';
 import { splitWords } from '../language/words.js';

@@ -1,5 +1,5 @@
-import { distance } from 'fastest-levenshtein';
-import { phraseForm, phraseNamed, withNeighboursSwapped } from '../language/matcher.js';
+import { phraseForm, phraseNamed } from '../language/matcher.js';
+import { isOneSlipFrom, swappedAt } from '../language/typos.js';
 import { LANGUAGES, languageOf } from '../schema/choices.js';
 import { MAX_NAME_LENGTH } from '../schema/limits.js';
 import { FOOD_LANGUAGES } from './allNames.js';
@@ -62,15 +62,13 @@ function literalTest(typed) {
 /** For names with a word that starts as `typed` does, but for one wrong, missing, extra or swapped letter. */
 function typoTest(typed) {
   const middle = Math.floor(typed.length / 2);
-  const swaps = withNeighboursSwapped(typed);
   const [head, tail] = [typed.slice(0, middle), typed.slice(middle)];
-  // One error leaves one half intact, which rules out most words without measuring them.
-  const halfFits = (rest) => rest.startsWith(head) || rest.slice(middle - 1, typed.length + 1).includes(tail);
   const startsAlike = (rest) =>
-    swaps.includes(rest.slice(0, typed.length)) ||
-    (halfFits(rest) && [-1, 0, 1].some((extra) => distance(typed, rest.slice(0, typed.length + extra)) <= 1));
+    // One error leaves one of the first two letters near the start, which rules out most words without measuring them.
+    (rest[0] === typed[0] || rest[0] === typed[1] || rest[1] === typed[0] || rest[1] === typed[1]) &&
+    [0, -1, 1].some((extra) => isOneSlipFrom(typed, rest.slice(0, typed.length + extra)));
   return {
-    pieces: [` ${head}`, tail, ` ${swaps[middle - 1]}`],
+    pieces: [` ${head}`, tail, ` ${swappedAt(typed, middle - 1)}`],
     // A short half is in hundreds of names. A head must be followed by some of the tail, and a tail stand a head into its word.
     mayStandAt(names, at) {
       if (names[at] !== ' ') return names.slice(Math.max(at - middle - 2, 0), at - middle + 1).includes(' ');

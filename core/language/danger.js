@@ -2,7 +2,7 @@
 import { LANGUAGES } from '../schema/choices.js';
 import { compoundParts } from './compounds.js';
 import { healthIndex } from './health.js';
-import { misspeltPhrase, phrasesAt } from './matcher.js';
+import { phrasesAt } from './matcher.js';
 import { packIndex } from './packIndex.js';
 import de from './packs/de/danger.js';
 import en from './packs/en/danger.js';
@@ -10,6 +10,7 @@ import es from './packs/es/danger.js';
 import fr from './packs/fr/danger.js';
 import it from './packs/it/danger.js';
 import ro from './packs/ro/danger.js';
+import { misspeltPhrase } from './typos.js';
 
 const PACKS = { en, ro, de, it, fr, es };
 const OF_THE_BODY = ['signs', 'symptoms', 'parts', 'complaints'];

@@ -1,11 +1,12 @@
 import { LANGUAGES } from '../schema/choices.js';
 import { compoundParts } from './compounds.js';
 import { grammarOf } from './grammar.js';
-import { misspeltPhrase, phraseIndex, phrasesIn } from './matcher.js';
+import { phraseIndex, phrasesIn } from './matcher.js';
 import de from './packs/de/health.js';
 import en from './packs/en/health.js';
 import ro from './packs/ro/health.js';
 import { termsOf } from './termNames.js';
+import { misspeltPhrase } from './typos.js';
 import { spacedList, splitWords } from './words.js';
 
 const PACKS = { en, ro, de };

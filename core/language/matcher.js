@@ -1,5 +1,4 @@
 // The one text matcher. Foods, symptoms, medicines and the user's own words are each an index of phrases for it.
-import { distance } from 'fastest-levenshtein';
 import { dictionaryForms, grammarOf } from './grammar.js';
 import { foldWords } from './words.js';
 
@@ -14,10 +13,6 @@ import { foldWords } from './words.js';
  * @property {boolean} inflected
  * @property {boolean} joined The text has spaces where the phrase has none: "blue berries".
  */
-
-const SHORTEST_MISSPELT = 5;
-// In a shorter word, one wrong letter is another word: batter, butter, bitter.
-const SHORTEST_WITH_ERROR = 7;
 
 /** Folded, with punctuation as spaces: "Goat’s-milk" and "goats milk" are one phrase. */
 export const phraseForm = (text) =>
@@ -110,35 +105,4 @@ export function phrasesIn(index, words) {
     at += match?.length ?? 1;
   }
   return found;
-}
-
-export const withNeighboursSwapped = (key) =>
-  Array.from({ length: key.length - 1 }, (_, at) => key.slice(0, at) + key[at + 1] + key[at] + key.slice(at + 2));
-
-const undoubled = (letters) => letters.replace(/(.)\1+/g, '$1');
-
-/**
- * The phrase that a word misspells, with letters doubled, not doubled or swapped, or with one other error if it is long.
- * People rarely get the first letter wrong, and trusting it keeps "pocket" from being rocket.
- * @returns {Phrase | undefined}
- */
-export function misspeltPhrase({ phrases, byInitial }, key) {
-  if (key.length < SHORTEST_MISSPELT) return undefined;
-  const [shortest, longest, third, end] = [key.length - 2, key.length + 2, key[2], key.slice(-2)];
-  const near = (byInitial.get(key[0]) ?? []).filter(
-    (letters) =>
-      letters.length >= shortest &&
-      letters.length <= longest &&
-      // So few errors leave the start or the end intact, which rules out most phrases without measuring them.
-      (letters[2] === third || letters.endsWith(end)) &&
-      distance(key, letters) <= 2,
-  );
-  if (near.length === 0) return undefined;
-  const typed = undoubled(key);
-  const having = (isAlike) => near.find((letters) => isAlike(undoubled(letters)));
-  return phrases.get(
-    having((letters) => letters === typed) ??
-      having((letters) => withNeighboursSwapped(typed).includes(letters)) ??
-      having((letters) => typed.length >= SHORTEST_WITH_ERROR && distance(typed, letters) === 1),
-  );
 }

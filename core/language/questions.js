@@ -13,12 +13,12 @@
 //   suffixes   Endings that leave a harmless word harmless, as "ing>e" does for "making".
 //   replies    For checking what a model wrote.
 import { compoundParts } from './compounds.js';
-import { dictionaryForms } from './grammar.js';
-import { misspeltPhrase, phrasesAt, phrasesIn, withNeighboursSwapped } from './matcher.js';
+import { phrasesAt, phrasesIn } from './matcher.js';
 import { packIndex } from './packIndex.js';
 import de from './packs/de/questions.js';
 import en from './packs/en/questions.js';
 import ro from './packs/ro/questions.js';
+import { misspeltPhrase } from './typos.js';
 import { spacedList, splitWords } from './words.js';
 
 /**
@@ -29,7 +29,7 @@ import { spacedList, splitWords } from './words.js';
 const PACKS = { en, ro, de };
 const SHORTEST_STEM = 3;
 const SHORTEST_PART = 4;
-const SHORTEST_WITH_GAP = 5;
+const QUESTION_SLIPS = { swapped: 3, doubled: 5, one: 7, gap: 5 };
 
 export const HARMLESS_GROUPS = ['asking', 'harmless', 'intents', 'meals', 'categories', 'diets', 'days'];
 
@@ -52,18 +52,6 @@ function lastOfCompound(index, key) {
   return whole && parts.length === 2 && parts.every(isHarmless) ? key.slice(parts[1].from) : undefined;
 }
 
-const lacksInner = (shorter, longer) =>
-  longer.length === shorter.length + 1 &&
-  [...shorter].some((_, at) => longer.slice(0, at) + longer.slice(at + 1) === shorter);
-
-/** The phrase of an index that a word is, but for one inner letter too few or too many: "turky", "gurcke". */
-export function oneLetterOff({ language, phrases, byInitial }, key) {
-  const forms = dictionaryForms(key, language).filter((form) => form.length >= SHORTEST_WITH_GAP);
-  const fits = (letters) =>
-    letters.length >= SHORTEST_WITH_GAP && forms.some((form) => lacksInner(form, letters) || lacksInner(letters, form));
-  return key.length >= SHORTEST_WITH_GAP ? phrases.get(byInitial.get(key[0])?.find(fits)) : undefined;
-}
-
 /** The word of the pack that an unknown one stands for: "seeing", "waht", "brekfast", "Wochenendeinkauf". */
 export function questionWordMeant(key, language) {
   const index = indexesOf(language).questions;
@@ -72,10 +60,8 @@ export function questionWordMeant(key, language) {
     .map((rule) => rule.split('>'))
     .flatMap(([suffix, ending]) => (key.endsWith(suffix) ? key.slice(0, -suffix.length) + ending : []))
     .filter((form) => form.length >= SHORTEST_STEM && isEveryday(index.phrases.get(form)?.meaning));
-  const swapped = key.length >= SHORTEST_STEM ? withNeighboursSwapped(key).filter((one) => index.phrases.has(one)) : [];
-  const misspelt = () => (misspeltPhrase(index, key) ?? oneLetterOff(index, key))?.form.replaceAll(' ', '');
   const derived = stem ?? lastOfCompound(index, key);
-  const meant = derived ?? swapped[0] ?? misspelt();
+  const meant = derived ?? misspeltPhrase(index, key, QUESTION_SLIPS)?.form.replaceAll(' ', '');
   return meant && { key: meant, misspelt: !derived };
 }
 

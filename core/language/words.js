@@ -27,7 +27,7 @@ const keyOf = (text) => (/^\w+$/.test(text) ? text.toLowerCase() : foldWords(tex
 function pauseOf(gap) {
   if (gap === ' ') return '';
   if (/[.;:!?()[\]\n]/.test(gap)) return '.';
-  return /[,/|•·]| [-–] /.test(gap) ? ',' : '';
+  return /[,/|•·—]| [-–] /.test(gap) ? ',' : '';
 }
 
 /** A number is a word of its own, also in "200g" and "Ibu400". @returns {Word[]} */

@@ -1,12 +1,12 @@
-import { distance } from 'fastest-levenshtein';
 import { namesOf } from '../foods/allNames.js';
 import { FOODS } from '../foods/index.js';
 import { lexiconOf } from '../foods/reader/lexicon.js';
 import { dictionaryForms } from '../language/grammar.js';
+import { spellingsMeant } from '../language/typos.js';
 import { foldWords, splitWords } from '../language/words.js';
 
 const SHORTEST_MISREAD = 6;
-const LONG_WORD = 10;
+const MISREADINGS = { one: 5, two: 10 };
 
 const spellings = {};
 
@@ -23,14 +23,10 @@ const spellingsIn = (language) =>
 function intendedWord(key, language) {
   const isKnown = (form) => spellingsIn(language).has(form) || lexiconOf(language).phrases.has(form);
   if (key.length < SHORTEST_MISREAD || dictionaryForms(key, language).some(isKnown)) return undefined;
-  let allowed = key.length >= LONG_WORD ? 2 : 1;
-  let found;
-  for (const [known, word] of spellingsIn(language)) {
-    if (known.length < SHORTEST_MISREAD || Math.abs(known.length - key.length) > 1) continue;
-    const errors = distance(key, known);
-    if (errors <= allowed) [found, allowed] = [word, errors - 1];
-  }
-  return found;
+  const long = [...spellingsIn(language).keys()].filter(
+    (known) => known.length >= SHORTEST_MISREAD && Math.abs(known.length - key.length) <= 1,
+  );
+  return spellingsIn(language).get(spellingsMeant(key, long, MISREADINGS)[0]);
 }
 
 export const misreadName = (key, language) => lexiconOf(language).phrases.get(intendedWord(key, language)?.key);

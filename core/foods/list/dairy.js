@@ -63,5 +63,5 @@ mould-cheese | avoid | histamine aged | Mould-ripened cheese, mold cheese | Brâ
 camembert | like mould-cheese | histamine aged | Camembert | Camembert | Camembert
 brie | like mould-cheese | histamine aged | Brie, Brie cheese | Brie | Brie
 raw-milk-cheese | avoid | histamine amines | Raw-milk cheese | Brânză din lapte crud | Rohmilchkäse
-processed-cheese | avoid | histamine label | Processed cheese, cheese slices, cheese spread, American cheese | Brânză topită | Schmelzkäse
+processed-cheese | avoid | histamine label | Processed cheese, cheese spread, American cheese | Brânză topită | Schmelzkäse
 `;

@@ -14,11 +14,11 @@ almond-cake | of almond egg sugar lemon | | Almond cake, Bakewell tart | Prăjit
 muffin | of cake | | Muffin, muffins | Brioșă, brioșe | Muffin, Muffins
 scone | of wheat butter milk egg | | Scone, scones | Scone | Scone, Scones
 apple-pie | of apple pastry sugar cinnamon egg | | Apple pie, apple tart, tarte Tatin | Plăcintă cu mere | Apfelkuchen
-apple-strudel | of apple pastry raisins cinnamon lemon | | Apple strudel, strudel | Ștrudel cu mere, ștrudel | Apfelstrudel
-crumble | of apple wheat butter sugar | | Apple crumble, crumble | Crumble | Crumble, Streuselkuchen
+apple-strudel | of apple pastry raisins cinnamon lemon | | Apple strudel | Ștrudel cu mere | Apfelstrudel
+crumble | of apple wheat butter sugar | | Apple crumble, crumble | Crumble | Crumble
 lemon-tart | of pastry lemon egg sugar | | Lemon tart, lemon meringue pie | Tartă cu lămâie | Zitronentarte
 fruit-tart | of pastry custard berries | | Fruit tart | Tartă cu fructe | Obstkuchen, Obsttorte
-croissant | of pastry yeast egg | | Croissant, croissants | Croasant, croissant, corn | Croissant, Hörnchen, Kipferl
+croissant | of pastry yeast egg | | Croissant, croissants | Croasant, croissant, corn | Croissant, Kipferl
 brioche | of bread egg butter sugar | | Brioche | Pâine brioche | Brioche, Hefezopf
 cozonac | of brioche walnut cocoa raisins | | Cozonac | Cozonac | Cozonac, Nusszopf
 panettone | of brioche raisins orange | | Panettone | Panettone | Panettone

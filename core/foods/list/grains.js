@@ -46,7 +46,7 @@ starch | safe | | Starch, cornstarch, potato starch | Amidon | Speisestärke, St
 sago | safe | | Sago | Sago | Sago
 tapioca | like starch | | Tapioca | Tapioca | Tapioka
 pasta | of wheat | | Pasta, spaghetti, penne, macaroni, fusilli, linguine, rigatoni | Paste, spaghete, macaroane, penne | Nudeln, Pasta, Spaghetti, Penne, Makkaroni, Vollkornnudeln
-egg-pasta | of wheat egg | | Egg pasta, egg noodles, noodles, tagliatelle, fettuccine, pappardelle | Paste cu ou, tăiței, tagliatelle | Eiernudeln, Bandnudeln, Tagliatelle
+egg-pasta | of wheat egg | | Egg pasta, egg noodles, tagliatelle, fettuccine, pappardelle | Paste cu ou, tăiței, tagliatelle | Eiernudeln, Bandnudeln, Tagliatelle
 spelt-pasta | of spelt | label | Spelt pasta | Paste de spelta | Dinkelnudeln
 gluten-free-pasta | of cornmeal rice | label | Gluten-free pasta, corn pasta | Paste fără gluten | Glutenfreie Nudeln, Maisnudeln
 bread | moderate of wheat yeast | label | Bread, white bread, toast, wholemeal bread, brown bread, whole wheat bread, wholegrain bread | Pâine, pâine albă, pâine prăjită, pâine integrală, toast, pâine neagră, franzelă | Brot, Weißbrot, Toast, Toastbrot, Vollkornbrot, Mischbrot, Graubrot

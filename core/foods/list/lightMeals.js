@@ -31,9 +31,9 @@ enchiladas | of cornmeal chicken tomato chilli cheese | | Enchiladas | Enchilada
 fajitas | of tortilla-wrap chicken bell-pepper onion cumin chilli | | Fajitas | Fajitas | Fajitas
 quesadilla | of tortilla-wrap cheese salsa | | Quesadilla, quesadillas | Quesadilla | Quesadilla
 nachos | of tortilla-chips cheddar jalapeno salsa | | Nachos | Nachos | Nachos
-quiche | of pastry egg cream bacon cheese | | Quiche, quiche Lorraine | Quiche, tartă sărată | Quiche, Zwiebelkuchen
+quiche | of pastry egg cream bacon cheese | | Quiche, quiche Lorraine | Quiche, tartă sărată | Quiche
 tarte-flambee | of wheat creme-fraiche onion bacon | | Tarte flambée | Tartă flambată | Flammkuchen
-savoury-crepe | of buckwheat egg ham emmental | | Buckwheat galette, galette | Clătită de hrișcă | Galette
+savoury-crepe | of buckwheat egg ham emmental | | Buckwheat galette | Clătită de hrișcă | Galette
 cheese-pie | of pastry telemea egg | | Cheese pie, börek, burek | Plăcintă cu brânză, merdenea | Börek, Käsestrudel
 empanada | of pastry tuna tomato onion egg | | Empanada, empanadas | Empanada | Empanada
 sausage-roll | of pastry sausage | | Sausage roll | Crenvurșt în foietaj | Würstchen im Schlafrock
@@ -55,14 +55,14 @@ dumplings | of bread potato egg milk | | Dumplings, dumpling | Găluște | Knöd
 yorkshire-pudding | of wheat egg milk | | Yorkshire pudding | Budincă Yorkshire | Yorkshire Pudding
 grilled-vegetables | of zucchini bell-pepper aubergine onion olive-oil | | Grilled vegetables, roasted vegetables | Legume la grătar | Grillgemüse
 carpaccio | of beef parmesan rocket lemon | perishable | Carpaccio | Carpaccio | Carpaccio
-steak-tartare | of minced-meat egg-yolk capers mustard onion | | Steak tartare, tartare | Biftec tartar, tartar | Tatar, Rindertatar, Mett
+steak-tartare | of minced-meat egg-yolk capers mustard onion | | Steak tartare, tartare | Biftec tartar, tartar | Tatar, Rindertatar
 vitello-tonnato | of veal tuna mayonnaise capers anchovies | | Vitello tonnato | Vitello tonnato | Vitello tonnato
 antipasti | of cold-cuts cheese olives pickles | | Antipasti, antipasto, charcuterie board | Platou rece, platou țărănesc | Brotzeit, Vesperplatte, Antipasti
 obatzda | of camembert butter onion paprika | | Obatzda | Obatzda | Obatzda, Obazda
 prawn-cocktail | of prawns cocktail-sauce lettuce | | Prawn cocktail, shrimp cocktail | Cocktail de creveți | Krabbencocktail
 garlic-prawns | of prawns garlic chilli olive-oil | | Garlic prawns | Creveți cu usturoi | Knoblauchgarnelen
 ceviche | of fish lime onion chilli | | Ceviche | Ceviche | Ceviche
-sushi | of rice fish seaweed vinegar soy-sauce | | Sushi, maki, nigiri, sashimi | Sushi | Sushi, Maki, Sashimi
+sushi | of rice fish seaweed vinegar soy-sauce | | Sushi, maki, nigiri | Sushi | Sushi, Maki
 poke | of rice fish soy-sauce avocado edamame | | Poke bowl, poke | Poke bowl | Poke Bowl
 aspic | of pork gelatine garlic | | Aspic, brawn | Piftie, răcitură | Sülze
 grilled-cheese | of bread cheese butter | | Grilled cheese, toastie, cheese toastie, cheese on toast, grilled cheese sandwich | Sandviș cu brânză la cald | Käsetoast

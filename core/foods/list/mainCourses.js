@@ -6,7 +6,7 @@ chicken-schnitzel | of chicken breading sunflower-oil | | Chicken schnitzel | Ș
 turkey-schnitzel | of turkey breading sunflower-oil | | Turkey schnitzel | Șnițel de curcan | Putenschnitzel
 fried-chicken | of chicken breading sunflower-oil black-pepper | | Fried chicken | Pui pane | Backhendl, Backhuhn
 chicken-nuggets | of chicken breading sunflower-oil | label | Chicken nuggets, nuggets | Nuggets de pui, crispy de pui | Chicken Nuggets
-hunter-schnitzel | of pork mushrooms cream-sauce | | Jägerschnitzel | Șnițel cu sos de ciuperci | Jägerschnitzel, Rahmschnitzel
+hunter-schnitzel | of pork mushrooms cream-sauce | | Jägerschnitzel | Șnițel cu sos de ciuperci | Jägerschnitzel
 cordon-bleu | of schnitzel cooked-ham emmental | | Cordon bleu | Cordon bleu | Cordon bleu
 chicken-wings | of chicken hot-sauce garlic | | Chicken wings, wings, buffalo wings | Aripioare de pui, aripioare | Chicken Wings, Hähnchenflügel
 spare-ribs | of pork barbecue-sauce | | Spare ribs, ribs | Coaste de porc, scăricică | Spareribs, Rippchen
@@ -46,25 +46,25 @@ haggis | of offal oats onion black-pepper | | Haggis | Haggis | Haggis
 braised-cabbage | of sauerkraut tomato onion | | Braised cabbage | Varză călită, varză à la Cluj | Schmorkohl, Szegediner Gulasch
 choucroute-garnie | of sauerkraut sausage smoked-meat white-wine | | Choucroute garnie | Varză cu ciolan | Schlachtplatte
 bean-stew | of white-beans sausage smoked-meat tomato | | Bean stew, cassoulet | Fasole cu ciolan, fasole cu cârnați | Bohneneintopf, Cassoulet
-cocido | of chickpeas beef chorizo black-pudding cabbage | | Cocido | Tocană de năut | Kichererbseneintopf
+cocido | of chickpeas beef chorizo black-pudding cabbage | | Cocido | Tocană de năut | Cocido
 chilli-con-carne | of minced-meat kidney-beans tomato chilli cumin | | Chilli con carne, chili con carne | Chili con carne | Chili con Carne
-shepherds-pie | of minced-meat mashed-potato peas gravy tomato-paste | | Shepherd’s pie, cottage pie | Plăcinta ciobanului | Hackauflauf, Shepherd’s Pie
+shepherds-pie | of minced-meat mashed-potato peas gravy tomato-paste | | Shepherd’s pie, cottage pie | Plăcinta ciobanului | Shepherd’s Pie
 meat-pie | of pastry meat gravy onion | | Meat pie, steak pie, steak and ale pie, chicken pie, pasty | Plăcintă cu carne | Fleischpastete
 bangers-and-mash | of sausage mashed-potato gravy | | Bangers and mash, sausage and mash | Cârnați cu piure | Bratwurst mit Kartoffelbrei
 moussaka | of aubergine potato minced-meat tomato bechamel | | Moussaka | Musaca | Moussaka
-parmigiana | of aubergine tomato mozzarella parmesan | | Aubergine parmigiana, eggplant parmesan, parmigiana | Vinete parmigiana | Parmigiana, Auberginenauflauf
+parmigiana | of aubergine tomato mozzarella parmesan | | Aubergine parmigiana, eggplant parmesan, parmigiana | Vinete parmigiana | Parmigiana
 ratatouille | of aubergine zucchini bell-pepper tomato onion | | Ratatouille | Ratatouille | Ratatouille
 vegetable-stew | of bell-pepper tomato onion carrot potato | | Vegetable stew | Ghiveci, ghiveci de legume | Gemüseeintopf, Letscho
 caponata | of aubergine tomato celery olives capers vinegar | | Caponata | Caponata | Caponata
 tartiflette | of potato raw-milk-cheese bacon onion white-wine | | Tartiflette | Tartiflette | Tartiflette
 fondue | of gruyere emmental white-wine bread | | Cheese fondue, fondue | Fondue | Käsefondue, Fondue
 curry | of curry-powder onion garlic tomato ginger | | Curry, curries, korma, masala, vindaloo | Curry | Curry
-chicken-curry | of curry chicken cream | | Chicken curry, tikka masala, butter chicken | Curry de pui, pui cu curry | Hähnchencurry, Butter Chicken
+chicken-curry | of curry chicken cream | | Chicken curry, butter chicken | Curry de pui, pui cu curry | Hähnchencurry, Butter Chicken
 thai-curry | of coconut-milk chilli fish-sauce lime | | Thai curry, green curry, red curry | Curry thailandez | Thai-Curry
 dal | of lentils onion tomato cumin turmeric | | Dal, dhal, daal | Dal | Dal
 stir-fry | of bell-pepper broccoli carrot soy-sauce ginger | | Stir-fry, stir fried vegetables | Legume la wok | Wokgemüse, Wokpfanne
 tagine | of lamb onion cumin dried-apricots chickpeas | | Tagine | Tajine | Tajine
-fish-and-chips | of counter-fish breading chips vinegar | | Fish and chips | Pește cu cartofi prăjiți | Backfisch, Fish and Chips
+fish-and-chips | of counter-fish breading chips vinegar | | Fish and chips | Pește cu cartofi prăjiți | Fish and Chips, Backfisch mit Pommes
 fish-fingers | of fresh-fish breading | label | Fish fingers, fish sticks | Batoane de pește | Fischstäbchen
 fishcakes | of fish potato breading | | Fishcakes, fish cakes | Chiftele de pește | Fischfrikadellen
 fish-in-brine | of fish tomato bell-pepper garlic chilli | | Grilled fish in brine | Saramură, saramură de crap | Gegrillter Fisch im Sud

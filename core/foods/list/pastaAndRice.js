@@ -23,7 +23,7 @@ cannelloni | of egg-pasta ricotta spinach tomato bechamel | | Cannelloni | Canne
 ravioli | of egg-pasta ricotta spinach parmesan | | Ravioli | Ravioli | Ravioli
 tortellini | of egg-pasta cured-ham pork parmesan | | Tortellini, tortelloni | Tortellini | Tortellini, Tortelloni
 gnocchi | of potato wheat egg | | Gnocchi | Gnocchi | Gnocchi, Schupfnudeln
-macaroni-cheese | of pasta cheddar bechamel | | Macaroni cheese, mac and cheese | Macaroane cu brânză | Nudelauflauf, Käsemakkaroni
+macaroni-cheese | of pasta cheddar bechamel | | Macaroni cheese, mac and cheese | Macaroane cu brânză | Käsemakkaroni
 spaetzle | of wheat egg | | Spätzle, spaetzle | Spätzle | Spätzle, Knöpfle
 cheese-spaetzle | of spaetzle aged-cheese onion | | Cheese spätzle | Spätzle cu brânză | Käsespätzle, Kässpatzen
 maultaschen | of egg-pasta minced-meat spinach onion | | Maultaschen | Colțunași cu carne | Maultaschen
@@ -31,7 +31,7 @@ risotto | of rice onion white-wine stock-cube butter parmesan | | Risotto | Riso
 mushroom-risotto | of risotto mushrooms | | Mushroom risotto | Risotto cu ciuperci | Pilzrisotto, Steinpilzrisotto
 paella | of rice seafood chicken tomato bell-pepper paprika | | Paella | Paella | Paella
 black-rice | of rice squid tomato garlic | | Squid ink rice | Orez cu cerneală de sepie | Reis mit Tintenfischtinte
-pilaf | of rice onion carrot bell-pepper sunflower-oil | leftovers | Pilaf, pilau, pilau rice | Pilaf, orez cu legume | Pilaw, Gemüsereis
+pilaf | of rice onion carrot bell-pepper sunflower-oil | leftovers | Pilaf, pilau, pilau rice | Pilaf, orez cu legume | Pilaw
 fried-rice | of rice egg peas soy-sauce | | Fried rice, egg fried rice | Orez prăjit | Gebratener Reis, Nasi Goreng
 fried-noodles | of egg-pasta soy-sauce cabbage carrot | | Fried noodles, chow mein, yakisoba | Tăiței prăjiți | Gebratene Nudeln, Bami Goreng
 pad-thai | of rice-noodles egg peanut fish-sauce lime | | Pad thai | Pad thai | Pad Thai

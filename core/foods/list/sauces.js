@@ -6,7 +6,7 @@ cider-vinegar | moderate | histamine | Cider vinegar, apple cider vinegar | Oțe
 wine-vinegar | avoid | histamine fermented | Wine vinegar, red wine vinegar, white wine vinegar, sherry vinegar | Oțet de vin | Weinessig, Rotweinessig, Weißweinessig
 balsamic-vinegar | avoid | histamine fermented | Balsamic vinegar, balsamic | Oțet balsamic, balsamic | Balsamico, Balsamessig
 soy-sauce | avoid | fermented | Soy sauce, soya sauce, tamari | Sos de soia | Sojasoße, Sojasauce
-teriyaki | of soy-sauce sugar ginger | fermented | Teriyaki sauce, teriyaki, hoisin | Sos teriyaki, teriyaki | Teriyakisoße, Teriyaki
+teriyaki | of soy-sauce sugar ginger | fermented | Teriyaki sauce, teriyaki | Sos teriyaki, teriyaki | Teriyakisoße, Teriyaki
 miso | like soya | fermented | Miso | Miso | Miso
 fish-sauce | of anchovies | histamine fermented | Fish sauce | Sos de pește | Fischsoße, Fischsauce
 oyster-sauce | of oysters soy-sauce sugar | | Oyster sauce | Sos de stridii | Austernsoße, Austernsauce
@@ -28,12 +28,12 @@ sweet-and-sour | of vinegar sugar tomato pineapple | | Sweet and sour sauce, swe
 salsa | of tomato onion chilli lime | | Salsa, pico de gallo | Sos salsa | Salsa
 guacamole | of avocado lime onion tomato | | Guacamole | Guacamole | Guacamole
 hummus | of chickpeas tahini lemon garlic | | Hummus, houmous | Humus, hummus | Hummus
-tzatziki | of yoghurt cucumber garlic | | Tzatziki, raita | Tzatziki | Tzatziki, Zaziki
+tzatziki | of yoghurt cucumber garlic | | Tzatziki | Tzatziki | Tzatziki, Zaziki
 pesto | of basil pine-nuts parmesan garlic olive-oil | | Pesto | Pesto | Pesto
 tapenade | of olives capers anchovies | | Tapenade | Pastă de măsline | Tapenade
 chimichurri | of parsley garlic chilli wine-vinegar | | Chimichurri | Chimichurri | Chimichurri
 romesco | of tomato bell-pepper almond garlic vinegar | | Romesco | Sos romesco | Romesco
-chutney | of mango vinegar sugar ginger | | Chutney, relish | Chutney | Chutney
+chutney | of mango vinegar sugar ginger | | Chutney | Chutney | Chutney
 zacusca | of aubergine bell-pepper tomato onion | | Zacuscă | Zacuscă | Zacuscă
 ajvar | of bell-pepper aubergine garlic vinegar | | Ajvar | Ajvar | Ajvar
 bechamel | of milk butter wheat nutmeg | | Béchamel, white sauce | Sos bechamel, bechamel, sos alb | Béchamelsoße, Béchamel
@@ -45,7 +45,7 @@ gravy | of stock-cube wheat red-wine | glutamate | Gravy, jus, demi-glace | Sos 
 herb-butter | of butter herbs garlic | | Herb butter, garlic butter | Unt cu verdețuri | Kräuterbutter, Knoblauchbutter
 bors | like sauerkraut | fermented | Fermented bran juice, borș | Borș | Fermentierter Kleiesaft, Borș
 tahini | of sesame | | Tahini | Tahini, pastă de susan | Tahin, Tahini, Sesammus
-peanut-butter | of peanut | | Peanut butter, satay | Unt de arahide | Erdnussbutter, Erdnussmus, Erdnusssoße
+peanut-butter | of peanut | | Peanut butter | Unt de arahide | Erdnussbutter, Erdnussmus, Erdnusssoße
 almond-butter | of almond | | Almond butter | Unt de migdale | Mandelmus
 chocolate-spread | of cocoa hazelnut sugar palm-oil | | Chocolate spread, Nutella | Cremă de ciocolată, Nutella | Nuss-Nougat-Creme, Nutella
 jam | any apricot-jam blueberry-jam plum-jam strawberry-jam | form | Jam, preserves | Gem, dulceață | Marmelade, Konfitüre

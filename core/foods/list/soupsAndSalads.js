@@ -2,7 +2,7 @@
 export default `
 soup | unrated | | Soup, soups | Supă, supă cremă | Suppe, Cremesuppe
 broth | of beef chicken carrot celery onion black-pepper | leftovers | Broth, bone broth, consommé | Supă de oase, supă clară | Kraftbrühe, Knochenbrühe, Rinderbrühe, Rindsuppe, Hühnerbrühe
-chicken-soup | of chicken carrot celery onion egg-pasta | leftovers | Chicken soup, chicken noodle soup | Supă de pui, supă cu tăiței, supă de găină, supă de tăiței | Hühnersuppe, Nudelsuppe
+chicken-soup | of chicken carrot celery onion egg-pasta | leftovers | Chicken soup, chicken noodle soup | Supă de pui, supă cu tăiței, supă de găină, supă de tăiței | Hühnersuppe
 dumpling-soup | of broth semolina egg | | Dumpling soup | Supă cu găluște, supă de găluște | Grießnockerlsuppe, Grießklößchensuppe
 vegetable-soup | of carrot potato celery leek onion stock-cube | | Vegetable soup | Supă de legume, supă cremă de legume | Gemüsesuppe
 tomato-soup | of tomato onion cream stock-cube | | Tomato soup | Supă de roșii, supă cremă de roșii | Tomatensuppe, Tomatencremesuppe
@@ -15,7 +15,7 @@ lentil-soup | of lentils carrot onion tomato | | Lentil soup, lentil stew | Sup�
 pea-soup | of split-peas bacon onion | | Pea soup | Supă de mazăre | Erbsensuppe, Erbseneintopf
 bean-soup | of beans smoked-meat onion tomato | | Bean soup | Ciorbă de fasole | Bohnensuppe
 minestrone | of beans tomato carrot celery zucchini pasta parmesan | | Minestrone | Minestrone | Minestrone
-fish-soup | of fish seafood tomato onion white-wine | | Fish soup, bouillabaisse, chowder, bisque | Ciorbă de pește, borș de pește | Fischsuppe
+fish-soup | of fish seafood tomato onion white-wine | | Fish soup, bouillabaisse | Ciorbă de pește, borș de pește | Fischsuppe
 ciorba | of bors tomato carrot onion bell-pepper celeriac | fermented | Ciorbă, sour soup | Ciorbă, ciorbă de legume, ciorbă țărănească | Ciorbă, saure Suppe
 beef-ciorba | of ciorba beef | | Beef sour soup | Ciorbă de văcuță, ciorbă de vită | Saure Rindfleischsuppe
 chicken-ciorba | of ciorba chicken | | Chicken sour soup | Ciorbă de pui, borș de pui | Saure Hühnersuppe
@@ -26,7 +26,7 @@ borscht | of beetroot cabbage beef tomato vinegar sour-cream | | Borscht | Ciorb
 gazpacho | of tomato cucumber bell-pepper garlic wine-vinegar | | Gazpacho | Gazpacho | Gazpacho
 salmorejo | of tomato bread garlic egg cured-ham | | Salmorejo | Salmorejo | Salmorejo
 miso-soup | of miso tofu seaweed | | Miso soup | Supă miso | Misosuppe
-ramen | of egg-pasta broth soy-sauce pork egg | | Ramen, instant noodles | Ramen, supă instant | Ramen, Instantnudeln
+ramen | of egg-pasta broth soy-sauce pork egg | | Ramen | Ramen, supă instant | Ramen
 pho | of rice-noodles broth fish-sauce lime | | Pho | Supă pho | Pho
 mixed-salad | of lettuce tomato cucumber vinaigrette | | Salad, mixed salad, side salad, garden salad | Salată, salată mixtă, salată asortată, salată de vară | Salat, gemischter Salat, Beilagensalat
 tomato-salad | of tomato onion olive-oil | | Tomato salad | Salată de roșii | Tomatensalat

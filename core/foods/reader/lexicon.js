@@ -1,4 +1,4 @@
-import { phraseIndex } from '../../language/matcher.js';
+import { phraseIndex, phraseNamed } from '../../language/matcher.js';
 import brands from '../../language/packs/brands.js';
 import de from '../../language/packs/de/meals.js';
 import en from '../../language/packs/en/meals.js';
@@ -16,7 +16,8 @@ import { FOODS } from '../catalogue.js';
  * @property {string[]} [foodIds]
  * @property {'shown' | 'alias'} [listed] It is a name from the list, and no brand or looser name from a pack.
  * @property {Role} [role]
- * @property {boolean} [isFlavour] It says that the food beside it is only a taste.
+ * @property {'flavour' | 'purpose'} [borrows] It says that the food beside it is only a taste, or what it is meant for.
+ * @property {'general' | 'describing'} [company] The name means something else after a kind, or before another food.
  * @property {boolean} [personal] The user gave it its meaning.
  * @property {string} [ownId] It is the name of one of the user's own foods.
  *
@@ -27,12 +28,13 @@ import { FOODS } from '../catalogue.js';
 
 export const MEAL_PACKS = { en, ro, de, it, fr, es };
 
-function entriesOf({ names, roles, flavour }) {
+function entriesOf({ names, roles, flavour, purpose }) {
   const entries = [];
   const add = (phrases, term) => phrases.forEach((phrase) => entries.push([phrase, term]));
   for (const [ids, list] of Object.entries(names)) add(commaList(list), { foodIds: ids.split(' ') });
+  add(spacedList(flavour), { role: 'vague', borrows: 'flavour' });
+  add(spacedList(purpose), { role: 'vague', borrows: 'purpose' });
   for (const [role, list] of Object.entries(roles)) add(spacedList(list), { role });
-  add(spacedList(flavour), { role: 'vague', isFlavour: true });
   return entries;
 }
 
@@ -41,8 +43,13 @@ function buildLexicon(language) {
   const listed = FOODS.flatMap(({ id }) =>
     namesOf(id, language).map((name, at) => [name, { foodIds: [id], listed: at === 0 ? 'shown' : 'alias' }]),
   );
+  const index = phraseIndex([...listed, ...entriesOf(pack), ...entriesOf(brands)], language);
+  for (const company of ['general', 'describing']) {
+    for (const phrase of spacedList(pack[company]).map((name) => phraseNamed(index, name)))
+      phrase.meaning = { ...phrase.meaning, company };
+  }
   return {
-    ...phraseIndex([...listed, ...entriesOf(pack), ...entriesOf(brands)], language),
+    ...index,
     rarelyFood: wordSet(pack.rarelyFood ?? ''),
     beforeFood: wordSet(pack.beforeFood ?? ''),
     unaccentedFood: wordSet(pack.unaccentedFood ?? ''),

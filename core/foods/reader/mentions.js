@@ -13,11 +13,12 @@ import { termsAt } from './terms.js';
  * @property {boolean} exact Its words are a name of this very food on the list.
  * @property {boolean} excluded The text says "without" it.
  * @property {string[]} lacks Usual ingredients that it does not have here, as the ham of a "jam sandwich".
+ * @property {string} [company] That of its Term.
  * @property {boolean} [personal] The user said what its words mean, so no rule changes it.
  * @property {string} [ownId] The user's own food that it is an ingredient of.
  *
  * A word also has its `role`, if it has one, and `inName` if it is part of a food's name.
- * @typedef {import('../../language/words.js').Word & {role?: string, inName?: boolean, isFlavour?: boolean,
+ * @typedef {import('../../language/words.js').Word & {role?: string, inName?: boolean, borrows?: string,
  *   isCompound?: boolean, ownId?: string}} ReadWord
  */
 
@@ -40,14 +41,14 @@ function scan(words, reading) {
     const guessed = unsure || words.slice(start, end).some((word) => word.misspelt);
     const role = roleOf(terms);
     const inName = terms.some((term) => term.foodIds);
-    const isFlavour = terms.at(-1)?.isFlavour;
-    for (const { foodIds = [], listed, ownId, personal } of terms) {
+    const borrows = terms.at(-1)?.borrows;
+    for (const { foodIds = [], listed, company, ownId, personal } of terms) {
       const exact = Boolean(listed) && terms.length === 1 && !guessed;
       for (const foodId of foodIds)
-        found.push({ foodId, start, end, guessed, exact, excluded: false, lacks: [], ownId, personal });
+        found.push({ foodId, start, end, guessed, exact, excluded: false, lacks: [], company, ownId, personal });
     }
     for (let at = start; at < end; at++) {
-      Object.assign(words[at], { role, inName, isFlavour, isCompound: terms.length > 1, ownId: terms[0]?.ownId });
+      Object.assign(words[at], { role, inName, borrows, isCompound: terms.length > 1, ownId: terms[0]?.ownId });
       if (guessed || (role === 'vague' && !reading.isOrdinary?.(words[at].key))) unknown.add(at);
     }
     start = end;

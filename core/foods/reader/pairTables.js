@@ -1,16 +1,15 @@
 // What one food's name does to that of its neighbour.
 
-const ANIMALS = 'poultry pork veal lamb game fish seafood';
+const NOT_BEEF = 'poultry pork veal lamb goat rabbit game fish seafood';
+export const ANIMALS = `beef ${NOT_BEEF}`;
+const ROOTS = 'sweet-potato beetroot parsnip carrot swede celeriac cassava';
 const PLANTS = 'fruit vegetables nuts seeds';
 
 // These only name a shape after one of the foods beside them: a tuna steak is no beef, and oat flour no wheat.
 export const SHAPES = {
-  steak: `${ANIMALS} ham minced-meat cauliflower soya`,
-  'steak-tartare': ANIMALS,
+  steak: `${NOT_BEEF} ham cooked-ham minced-meat cauliflower cabbage celery soya tofu`,
+  'steak-tartare': NOT_BEEF,
   'minced-meat': 'soya',
-  'chicken-wings': 'turkey duck cauliflower',
-  'spare-ribs': 'lamb veal',
-  'beef-roulade': `${ANIMALS} vegetables cake`,
   juice: PLANTS,
   jam: PLANTS,
   tea: 'herbs berries caraway anise turmeric cinnamon lemongrass liquorice rose-hip sea-buckthorn apple',
@@ -18,10 +17,22 @@ export const SHAPES = {
   wheat: `${PLANTS} rice oats millet quinoa buckwheat rye barley chestnut potato tapioca cassava teff sorghum`,
   milk: 'nuts seeds coconut peas spelt tiger-nuts',
   butter: 'nuts seeds coconut apple',
-  chips: 'flatbread bagel fruit sweet-potato kale beetroot parsnip lentils',
-  crisps: 'fruit sweet-potato kale beetroot parsnip lentils',
-  'mashed-potato': 'sweet-potato cauliflower swede celeriac pumpkin carrot parsnip broccoli spinach chestnut fruit',
+  cream: 'cashew oats',
+  'creme-fraiche': 'cashew oats',
+  cheese: 'cashew',
+  chips: `${ROOTS} fruit zucchini halloumi polenta`,
+  crisps: `${ROOTS} fruit kale lentils`,
+  'mashed-potato': `${ROOTS} fruit cauliflower pumpkin broccoli spinach peas chestnut`,
+  pasta: 'sweet-potato seaweed',
+  burger: 'fish seafood beans halloumi falafel',
+  cake: 'meat fish seafood leek onion bell-pepper potato',
+  biscuits: 'meat leek spinach',
+  crumble: 'meat cheese tofu',
+  stew: 'fruit french-toast',
+  sandwich: 'ice-cream biscuits',
 };
+
+const BAKES = 'cake cheesecake brownie biscuits pastry apple-pie banana-bread cinnamon-roll ice-cream';
 
 // Beside these, such a food is only a flavour: cherry cola, Milka Alpenmilch.
 export const FLAVOURED = {
@@ -33,6 +44,12 @@ export const FLAVOURED = {
   'gummy-sweets': 'fruit cola',
   'chewing-gum': 'fruit mint',
   chocolate: 'milk',
+  'protein-powder': BAKES,
+  whey: BAKES,
+  'protein-bar': BAKES,
+  'cereal-bar': BAKES,
+  yoghurt: 'cheesecake apple-pie tiramisu',
+  crisps: 'prawn-cocktail',
 };
 
 // Dishes that can be made of anything, with what is left of the usual recipe once the text says what that is.
@@ -45,24 +62,18 @@ export const OPEN_DISHES = {
   carpaccio: '',
   sorbet: 'sugar',
   crumble: 'wheat butter sugar',
-  tacos: 'cornmeal salsa',
-  burrito: 'tortilla-wrap rice beans salsa',
-  kebab: 'flatbread tomato onion yoghurt cumin',
-  gyros: 'flatbread tzatziki tomato onion',
-  fajitas: 'tortilla-wrap bell-pepper onion cumin chilli',
-  goulash: 'onion paprika tomato',
   'four-cheese-pizza': 'mozzarella gorgonzola parmesan fontina',
-  paella: 'rice tomato bell-pepper paprika',
-  'chicken-fricassee': 'cream-sauce',
-  geschnetzeltes: 'cream-sauce',
-  'potato-gratin': 'cream cheese',
   croquettes: 'breading',
   empanada: 'pastry',
   quiche: 'pastry egg cream cheese',
   ravioli: 'egg-pasta',
   tortellini: 'egg-pasta',
-  sushi: 'rice seaweed vinegar soy-sauce',
 };
+// Any dish loses its usual meat or fish to one of these: lentil lasagne, Wiener Schnitzel vom Schwein.
+export const MAIN_FOODS = `${ANIMALS} soya tofu seitan beans lentils chickpeas spinach celery kohlrabi halloumi paneer`;
+// These lose it to whatever they are named for.
+export const NAMED_FOR_FILLING =
+  'tacos burrito enchiladas fajitas kebab gyros shawarma goulash paella geschnetzeltes sushi';
 // A salad with chicken is still a salad, but a sandwich with jam is a jam sandwich.
 export const FILLED_BY_LIST = ['sandwich', 'smoothie'];
 
@@ -74,8 +85,7 @@ export const STAND_INS = {
   wheat: `${GRAINS} rye oats sweetcorn cornmeal lentils chickpeas`,
   oats: `${GRAINS} semolina`,
   milk: PLANT_MILKS,
-  pork: 'poultry chicken turkey veal soya vegetables celery kohlrabi',
-  'minced-meat': 'vegetables spinach beans black-beans lentils chickpeas soya tofu halloumi fish salmon tuna',
+  egg: 'quail-egg egg-yolk egg-white tofu',
 };
 // In these, the milk is also replaced after "with": porridge with water.
 export const COOKED_IN_MILK = ['porridge', 'rice-pudding', 'semolina-pudding', 'latte', 'cappuccino'];

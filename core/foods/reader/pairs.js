@@ -4,9 +4,12 @@ import { isNumeral } from '../../language/words.js';
 import { foodById } from '../catalogue.js';
 import { identitiesOf, isKindOf, partsWithin } from '../relations.js';
 import {
+  ANIMALS,
   COOKED_IN_MILK,
   FILLED_BY_LIST,
   FLAVOURED,
+  MAIN_FOODS,
+  NAMED_FOR_FILLING,
   OPEN_DISHES,
   SHAPES,
   STAND_INS,
@@ -14,7 +17,7 @@ import {
   STAND_INS_FOR_DRINKS,
 } from './pairTables.js';
 
-const isAmong = (foodId, kinds) => Boolean(kinds) && kinds.split(' ').some((kind) => isKindOf(foodId, kind));
+export const isAmong = (foodId, kinds) => Boolean(kinds) && kinds.split(' ').some((kind) => isKindOf(foodId, kind));
 
 const touch = (first, second, words) =>
   Boolean(first && second) &&
@@ -49,6 +52,15 @@ function replaceIn(dish, { foodId }, standIns) {
   dish.lacks.push(...partsWithin(dish.foodId).slice(1).filter(isReplaced));
 }
 
+function replaceMeatIn(dish, { foodId }) {
+  if (!(foodId === 'vegetables' || isAmong(foodId, MAIN_FOODS) || isAmong(dish.foodId, NAMED_FOR_FILLING))) return;
+  const parts = partsWithin(dish.foodId).slice(1);
+  // Beans are in a chilli con carne anyway, and mince can be of any meat.
+  if (parts.some((id) => isKindOf(id, foodId)) && foodId !== 'vegetables') return;
+  const isUsual = (id) => isAmong(id, ANIMALS) || (['meat', 'minced-meat'].includes(id) && !isKindOf(foodId, 'meat'));
+  dish.lacks.push(...parts.filter((id) => isUsual(id) && !isKindOf(foodId, id)));
+}
+
 /** The mentions without those that only name the kind, shape or flavour of their neighbour. */
 export function settlePairs(mentions, context) {
   const { words, language, unknown, printed } = context;
@@ -71,6 +83,7 @@ export function settlePairs(mentions, context) {
 
     const { head, kind, listed } = pair;
     if (!listed) replaceIn(head, kind, foodById(head.foodId).category === 'drinks' ? STAND_INS_FOR_DRINKS : STAND_INS);
+    if (!listed && foodById(head.foodId).category === 'dishes') replaceMeatIn(head, kind);
     // Vegetables beside tofu are more than the tofu.
     if (head.foodId === 'vegetables') continue;
     if (isBareWordFor(head, kind)) dropped.add(head);

@@ -4,6 +4,8 @@ import { phrasesAt } from '../../language/matcher.js';
 import { foodById } from '../catalogue.js';
 import { isKindOf, partsWithin } from '../relations.js';
 import { lexiconOf } from './lexicon.js';
+import { ANIMALS } from './pairTables.js';
+import { isAmong } from './pairs.js';
 
 // The list rates whole classes by these treatments.
 const CLASSES = {
@@ -32,7 +34,9 @@ function describing({ start, end }, words) {
   const indexes = words[start].role ? [start] : [];
   for (let at = start; !words[at].pause && describes(words[at - 1]); at--) indexes.push(at - 1);
   // Between two foods, as where a line break stood for a comma, the word is taken for the second.
-  const leadsOn = words[end + 1] && !words[end + 1].pause && (words[end + 1].inName || words[end].pause);
+  let beyond = end + 1;
+  while (words[beyond]?.role in LEFT_OUT && !words[beyond].pause) beyond++;
+  const leadsOn = words[beyond] && !words[beyond].pause && (words[beyond].inName || words[end].pause);
   if (describes(words[end]) && !leadsOn) indexes.push(end);
   return indexes;
 }
@@ -42,6 +46,7 @@ function withAdjectiveAfter(mention, { words, language, unknown }) {
   const { start, end } = mention;
   const [next, beyond] = [words[end], words[end + 1]];
   if (!mention.exact || !next?.role || next.inName || (beyond?.inName && !beyond.pause)) return mention;
+  if (next.pause && grammarOf(language).headFirst) return mention;
   const turned = [next, { ...words[start], pause: '' }, ...words.slice(start + 1, end)];
   const [match] = phrasesAt(lexiconOf(language), turned, 0);
   if (match?.length !== turned.length || match.joined || !match.meaning.listed) return mention;
@@ -63,9 +68,11 @@ function imitation(mention, categories, { unknown }) {
 }
 
 /** "Soya yoghurt" and "șnițel de soia" say vegan in other words. */
-function isOfSoya({ start, end }, [before, after], { words, language }) {
+function isOfSoya({ foodId, start, end }, [before, after], { words, language }) {
   const { headFirst, of } = grammarOf(language);
   if (after?.foodId === 'soya' && after.start === end + 1 && of.has(words[end].key)) return true;
+  // Soy chicken is chicken in soy sauce.
+  if (isAmong(foodId, ANIMALS)) return false;
   return !headFirst && before?.foodId === 'soya' && before.end >= start && !words[before.end]?.pause;
 }
 

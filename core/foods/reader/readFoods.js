@@ -4,10 +4,10 @@ import { foldWords } from '../../language/words.js';
 import { FOOD_LANGUAGES } from '../allNames.js';
 import { foodById } from '../catalogue.js';
 import { amountsIn } from './amounts.js';
-import { isTreatment, lexiconOf } from './lexicon.js';
+import { isTreatment } from './lexicon.js';
 import { findMentions, foodsOf } from './mentions.js';
 import { withoutNamesakes } from './namesakes.js';
-import { typedByMistake, typedLanguage } from './terms.js';
+import { typedByMistake, typedLanguage, unfinishedName } from './terms.js';
 
 /**
  * @typedef {{text: string, from: number, to: number}} Span A piece of the text, and where it stands.
@@ -30,21 +30,6 @@ import { typedByMistake, typedLanguage } from './terms.js';
  * @property {boolean} complete Nothing in the text may stand for a food that is not in `foods`.
  * @property {boolean} onlyNames The foods, their amounts and `leftover` say all that the text does.
  */
-
-// Four letters are too often a word of their own: "done" is no doner.
-const SHORTEST_UNFINISHED = 5;
-const MOST_MISSING = 2;
-
-/** The food whose name a word is all but the end of: "tomat". */
-function unfinishedName(key, language) {
-  if (key.length < SHORTEST_UNFINISHED) return undefined;
-  const { phrases, byInitial } = lexiconOf(language);
-  const names = (byInitial.get(key[0]) ?? [])
-    .filter((letters) => letters.length <= key.length + MOST_MISSING && letters.startsWith(key))
-    .map((letters) => phrases.get(letters))
-    .filter(({ meaning }) => meaning.listed);
-  return new Set(names.map(({ meaning }) => meaning.foodIds[0])).size === 1 ? names[0] : undefined;
-}
 
 const foodLanguageOf = (locale) => FOOD_LANGUAGES.find((code) => String(locale).toLowerCase().startsWith(code)) ?? 'en';
 

@@ -58,6 +58,7 @@ const CASES = {
     ro | cartofi mici | potato | safe
     en | Acme Brewing Co., non-alcoholic IPA | alcohol-free-beer | avoid
     en | alcohol free gin, red wine | red-wine | avoid
+    en | Beer, Non Alcoholic | alcohol-free-beer | avoid
     de | alkoholfreier Sekt | | unrated
     en | 12:20 done | | unrated
     ro | sosul special | | unrated
@@ -74,6 +75,20 @@ const CASES = {
     en | taco seasoning | spices | unrated
     en | Turkey Hill butter | butter | unrated
     en | Turkey Satsivi rice | turkey rice | unrated`,
+  'no food for a general word of another kind': `
+    en | chips | chips | moderate
+    en | veggie chips | vegetables | unrated
+    en | dragon roll | | unrated
+    en | pancake syrup | syrup | unrated
+    en | enchilada sauce | | unrated
+    en | Taco John’s rice | rice | unrated
+    en | crowder peas | peas | moderate
+    en | malai rice | rice | unrated
+    en | soy chicken | soya chicken | avoid
+    de | Chia Pudding | chia | unrated
+    de | Gaisburger Marsch | | unrated
+    de | Putenschnitzel natur | turkey | safe
+    ro | budincă de chia | chia | unrated`,
   'safe only when all was understood': `
     en | rice with Gran’s sauce | rice | unrated
     en | chicken satsivi | chicken | unrated
@@ -129,6 +144,8 @@ it('opens a reading into ingredients and base foods, less what the text leaves o
     ['porridge with water', 'milk'],
     ['pumpkin soup without stock', 'stock-cube'],
     ['lentil lasagne', 'minced-meat'],
+    ['mushroom shawarma', 'chicken'],
+    ['lamb biryani', 'chicken'],
   ])
     assert.ok(!contents(text).includes(replaced), text);
   assert.deepEqual(contentsOf(itemReader('en')({ foodId: 'newer-food' })), ['newer-food']);

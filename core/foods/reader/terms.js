@@ -1,7 +1,8 @@
 // The first step of reading: what each word, or run of words, stands for.
 import { compoundParts } from '../../language/compounds.js';
 import { grammarOf, isSmallWord } from '../../language/grammar.js';
-import { misspeltPhrase, phrasesAt } from '../../language/matcher.js';
+import { phrasesAt } from '../../language/matcher.js';
+import { phrasesMeant } from '../../language/typos.js';
 import { hasAccent, isNumeral, splitWords } from '../../language/words.js';
 import { LANGUAGES } from '../../schema/choices.js';
 import { FOOD_LANGUAGES } from '../allNames.js';
@@ -40,15 +41,20 @@ function onlyLooksLikeFood(words, at, { language, accented, printed }) {
 }
 
 /** A name from another language, where those that know it agree on what it is. */
-function loanwordAt(words, start, { language, printed }) {
+function loanwordAt(words, start, { language, printed, listsFoods }) {
   const { key } = words[start];
   const isLongEnough = ({ length }, other) =>
     length > 1 || key.length >= SHORTEST_LOANWORD + (printed || LANGUAGES.includes(other) ? 0 : 1);
+  // Meals borrow from English freely. Any other lone word may be a false friend, as "malai" and "pastel" are.
+  const isTrusted = ({ listed, foodIds }, other) =>
+    printed || !listsFoods || other === 'en'
+      ? listed
+      : listed === 'shown' && other !== 'ro' && foodById(foodIds[0]).ingredients.length === 0;
   const matches = FOOD_LANGUAGES.flatMap((other) => {
     const match = other !== language && termAt(words, start, other);
     const fits =
       match &&
-      (match.length > 1 ? match.meaning.foodIds : match.meaning.listed) &&
+      (match.length > 1 ? match.meaning.foodIds : isTrusted(match.meaning, other)) &&
       !match.joined &&
       (!match.inflected || (key.endsWith('s') && (printed || other === 'en')));
     return fits && isLongEnough(match, other) ? match : [];
@@ -62,7 +68,7 @@ function pairMeant(words, first, { language, guess }) {
   const pair = [words[first], words[first + 1]];
   if (!pair.every((word) => word?.key.length > 2) || pair[1].pause) return undefined;
   const keys = guess(pair[0].key + pair[1].key, language)?.form.split(' ');
-  return keys?.length === 2 ? { [first]: keys[0], [first + 1]: keys[1] } : undefined;
+  return keys?.length === 2 && keys[1][0] === pair[1].key[0] ? { [first]: keys[0], [first + 1]: keys[1] } : undefined;
 }
 
 const found = ({ meaning, length }) => ({ terms: [meaning], length });
@@ -93,17 +99,23 @@ export function termsAt(words, start, reading) {
   const meant = guess && (pairMeant(words, start, reading) ?? pairMeant(words, start - 1, reading));
   if (meant) return { terms: [], length: 1, unsure: true, meant };
   const likely = guess?.(key, language);
-  if (!likely) return { terms: compound.meanings, length: 1, unsure: true };
+  if (!likely)
+    return { terms: compound.meanings.filter(({ listed, role }) => listed || role), length: 1, unsure: true };
   return { terms: [likely.meaning], length: 1, unsure: true, meant: { [start]: likely.form.replaceAll(' ', '') } };
 }
 
-/** The `guess` for what a person typed. It takes more than a brand's first word, or "special" would be Special K. */
-export function typedByMistake(key, language) {
-  const phrase = misspeltPhrase(lexiconOf(language), key);
-  if (!phrase || phrase.meaning.role) return phrase;
-  const [first, second] = phrase.form.split(' ');
-  return (second ? first !== key : phrase.meaning.listed) ? phrase : undefined;
-}
+/** A `guess` that gives a food only if no other is as near. A brand's first word is too little: "special" is no Special K. */
+const guessing = (forgiven) => (key, language) => {
+  const near = phrasesMeant(lexiconOf(language), key, forgiven).filter(({ form, meaning }) =>
+    meaning.role ? !forgiven.unfinished : !form.startsWith(`${key} `) && (meaning.listed || form.includes(' ')),
+  );
+  return new Set(near.flatMap(({ meaning }) => meaning.foodIds?.[0] ?? [])).size > 1 ? undefined : near[0];
+};
+
+export const typedByMistake = guessing({ doubled: 5, swapped: 5, likely: 7 });
+
+/** For "tomat". Four letters are too often a word of their own: "done" is no doner. */
+export const unfinishedName = guessing({ unfinished: 5 });
 
 /** The words that a language knows. */
 export function wordsKnownIn(words, language) {

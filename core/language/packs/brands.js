@@ -8,9 +8,11 @@ export default {
       covalact galbani iglo frosta bonduelle birds_eye tilda chiquita dole hellmann’s thomy lavazza tchibo jacobs
       twinings teekanne`,
     // These say too little of what was eaten, or only look like a food.
-    vague: `mcdonald’s burger_king taco_bell pizza_hut olive_garden red_lobster dairy_queen panda_express papa_john’s kfc
-      subway starbucks dunkin domino’s nando’s greggs chick_fil_a cheesecake_factory kellogg’s nestlé kraft knorr maggi
-      müller danone dr_oetker ben_&_jerry’s`,
+    vague: `mcdonald’s burger_king taco_bell pizza_hut olive_garden red_lobster dairy_queen
+      panda_express papa_john’s kfc subway starbucks dunkin domino’s nando’s greggs chick_fil_a
+      cheesecake_factory kellogg’s nestlé kraft knorr maggi müller danone dr_oetker ben_&_jerry’s
+      dunkin_donuts pita_pit pizza_express panera_bread krispy_kreme hamburger_helper noodles_&_company
+      buffalo_wild_wings`,
     vegan: 'alpro violife daiya beyond impossible simply_v',
   },
   names: {
@@ -69,5 +71,11 @@ export default {
     spirits: 'grappa, ouzo, raki, mezcal, soju',
     liqueur: 'Baileys, Jägermeister, Campari, Cointreau, Kahlúa, sambuca, Ramazzotti, Disaronno, Fernet',
     'fortified-wine': 'Cinzano',
+    'wheat yeast mozzarella': 'pizza bianca',
+    'cooked-ham': 'prosciutto cotto',
+    'cured-ham': 'prosciutto crudo',
+    bacon: 'guanciale',
+    mozzarella: 'fior di latte, bocconcini',
+    parmesan: 'grana',
   },
 };

@@ -4,29 +4,38 @@ export default {
     unit: `x g gr gramm kg kilo ml cl dl l liter el tl löffel esslöffel teelöffel glas gläser tasse becher flasche kanne
       teller schale schälchen schüssel scheibe stück stk st portion handvoll prise schuss schluck klecks kugel packung
       päckchen tüte tafel rippe bund zehe stange`,
-    plain: `gegrillt gebraten angebraten gekocht gedämpft gedünstet gegart geschmort geröstet getoastet pochiert blanchiert
-      püriert gestampft gehackt geschnitten gewürfelt gerieben geraspelt gehobelt gemahlen geschrotet geschält gepresst
-      geschmolzen geschlagen gepufft eingeweicht aufgetaut gefroren tiefgekühlt tiefgefroren tiefkühl tk roh frisch
-      hausgemacht selbstgemacht selbst gemacht bio regional natur pur klassisch einfach normal original warm lauwarm kalt
-      heiß knusprig knackig zart saftig weich hart fein grob mild jung neu reif hell dunkel dunkle grün weiß rot gelb
-      schwarz braun bunt klein mittel mittelgroß groß ganz dünn dick doppel doppelt extra mini baby riesen leicht light
-      zero mager fettarm fett ungesüßt gesüßt gesalzen ungesalzen still nativ kaltgepresst koffeinfrei gemischt
-      verschieden wilde wilder wildes wilden wenig viel bisschen ca circa je nur dann danach täglich heute
-      filet brust keule schenkel rücken nacken hüfte lende schulter medaillon streifen würfel stücke stückchen spalten
-      ringe stifte sticks raspel hälfte spieß püree stampf brei mus flocken blatt blätter röschen schote knolle kerne korn
-      körner vollkorn mehrkorn schrot spitzen herzen brat braten grill ofen dampf pell koch haus land alpen weide freiland
-      garten wald berg feld strauch rispen voll früh sommer winter herbst frühlings saison tages preis beilage serviert
-      frühstück mittag mittagessen abend abendessen abendbrot snack morgens mittags abends gegessen getrunken allergene
-      alaska`,
-    vague: `soße dip creme crème schaum sud fond paste pulver aufstrich belag füllung gefüllt kruste mantel teig tasche
-      schnitte pfanne topf auflauf platte bowl mix mischung variation spezialität sorte art gericht menü dessert nachtisch
-      kompott grütze riegel drink getränk shake topping bratling puffer taler bällchen klößchen nocken rolle röllchen
-      ecken nest flips knusper back wok schicht überbacken gratiniert glasiert karamellisiert gewürzt würzig pikant scharf
-      feurig süß sauer saure herzhaft cremig fruchtig protein asia asiatisch italienisch griechisch indisch
-      mediterran orientalisch thailändisch mexikanisch französisch türkisch ungarisch bayrisch bayerisch schwäbisch
-      thüringer nürnberger wiener schweizer bauern jäger gärtner hirten schlemmer kinder oma mama mensa kantine restaurant
-      bäcker bäckerei molkerei käserei metzger metzgerei fleischerei fischerei rinde reise kreis rosen mente weinen
-      eichen eigenen_saft hamburger_art berliner_art frankfurter_art kloß_im_hals zitronenmelisse`,
+    plain: `gegrillt gebraten angebraten gekocht gedämpft gedünstet gegart geschmort geröstet
+      getoastet pochiert blanchiert püriert gestampft gehackt geschnitten gewürfelt gerieben geraspelt
+      gehobelt gemahlen geschrotet geschält gepresst geschmolzen geschlagen gepufft eingeweicht aufgetaut
+      gefroren tiefgekühlt tiefgefroren tiefkühl tk roh frisch hausgemacht selbstgemacht selbst gemacht
+      bio regional natur pur klassisch einfach normal original warm lauwarm kalt heiß knusprig knackig
+      zart saftig weich hart fein grob mild jung neu reif hell dunkel dunkle grün weiß rot gelb
+      schwarz braun bunt klein mittel mittelgroß groß ganz dünn dick doppel doppelt extra mini baby
+      riesen leicht light zero mager fettarm fett ungesüßt gesüßt gesalzen ungesalzen still nativ
+      kaltgepresst koffeinfrei gemischt verschieden wilde wilder wildes wilden wenig viel bisschen ca
+      circa je nur dann danach täglich heute filet brust keule schenkel rücken nacken hüfte lende
+      schulter medaillon streifen würfel stücke stückchen spalten ringe stifte sticks raspel hälfte
+      spieß püree stampf brei mus flocken blatt blätter röschen schote knolle kerne korn körner
+      vollkorn mehrkorn schrot spitzen herzen brat braten grill ofen dampf pell koch haus land alpen
+      weide freiland garten wald berg feld strauch rispen voll früh sommer winter herbst frühlings
+      saison tages preis beilage serviert frühstück mittag mittagessen abend abendessen abendbrot snack
+      morgens mittags abends gegessen getrunken allergene alaska stark röst schmor wurzel duft langkorn
+      spiral bach edel hof mast misch hals karree backerl bäckchen bratl vorder hinter kessel
+      servietten blech`,
+    vague: `dip creme crème schaum sud fond paste pulver aufstrich belag füllung gefüllt
+      kruste mantel tasche schnitte pfanne topf auflauf platte bowl mix mischung variation spezialität
+      sorte gericht menü dessert nachtisch kompott grütze riegel drink getränk shake topping bratling
+      puffer taler bällchen klößchen nocken rolle röllchen ecken nest flips knusper back wok schicht
+      überbacken gratiniert glasiert karamellisiert gewürzt würzig pikant scharf feurig süß sauer saure
+      herzhaft cremig fruchtig protein asia asiatisch italienisch griechisch indisch mediterran
+      orientalisch thailändisch mexikanisch französisch türkisch ungarisch bayrisch bayerisch schwäbisch
+      thüringer nürnberger wiener schweizer bauern jäger gärtner hirten schlemmer kinder oma mama mensa
+      kantine restaurant bäcker bäckerei molkerei käserei metzger metzgerei fleischerei fischerei rinde
+      reise kreis rosen mente weinen eichen eigenen_saft hamburger_art berliner_art frankfurter_art
+      kloß_im_hals zitronenmelisse küche rand mohr spezial salzburger backerbsen sugo tunke marinade
+      garnitur bouquet parfait mousse soufflé gelee röster schmarrn schmarren nockerl pflanzerl laibchen
+      laberl küchlein kücherl schmelze haube fladen safterl pizzaiola vanillerostbraten bourbon tiroler
+      steirisch elsässer serbisch kaiser thai china tartufo nussbutter`,
     smoked: 'geräuchert räucher rauch',
     dried: 'getrocknet gepökelt luftgetrocknet trocken dörr',
     pickled: 'eingelegt',
@@ -39,32 +48,40 @@ export default {
     instead: 'statt anstatt anstelle',
   },
   flavour: 'aroma geschmack',
+  purpose: 'soße art teig',
+  general: `Chips Pudding Gratin Kroketten Rösti Gröstl Rouladen Frikassee Haxe Stelze Kotelett Rippchen Tatar Pastete
+    Dressing Cocktail Krapfen Plätzchen Waffeln Waffel Ziger Rübe Schmalz Tortilla`,
+  describing: 'Cocktail Saft Sandwich Hamburger Berliner Augsburger Regensburger Eiweiß',
   names: {
-    chicken: 'Maishähnchen, Maispoularde, Poularde, Hühner, Hahn',
+    chicken: `Maishähnchen, Maispoularde, Poularde, Hühner, Hahn, Hähnchenschnitzel natur,
+      Hähnchenschnitzel unpaniert, Henderl`,
     'chicken bread-roll': 'Hähnchenburger, Chickenburger',
     'fish bread-roll': 'Fischburger',
-    veal: 'Kalbskotelett',
+    veal: 'Kalbskotelett, Kalbsnuss',
     'young-gouda': 'Gouda jung',
     'aged-gouda': 'Gouda alt',
     crispbread: 'Knäcke',
-    carrot: 'Möhrchen',
+    carrot: 'Möhrchen, gelbe Rüben',
     zucchini: 'Zucchininudeln, Zoodles',
     'sunflower-seeds': 'Sonnenblumen',
     'alcohol-free-beer': 'alkoholfreies Weizen, Weizen alkoholfrei, Bier alkoholfrei',
-    'fruit-salad': 'Fruchtcocktail',
+    'fruit-salad': 'Fruchtcocktail, Früchtecocktail',
     wheat: 'Ebly',
-    sarmale: 'Krautroulade, Weißkrautroulade, Wirsingroulade',
+    sarmale: 'Krautroulade, Weißkrautroulade, Wirsingroulade, Krautwickerl',
     'tomato mozzarella': 'Tomaten-Mozzarella, Tomaten-Mozzarella-Salat',
-    goose: 'Gänse',
-    pork: 'Schweinelachs, Spanferkel, Schweins',
-    'minced-meat': 'Hacksteak, gemischtes Hack',
-    meatballs: 'Fleischklößchen, Köttbullar, Hackbällchen, Klopse, Bifteki, Köfte, Fleischküchle, Bouletten',
-    sausage: 'Cabanossi, Krakauer, Landjäger, Knacker, Bierwurst, Jagdwurst, Rostbratwurst, Würstel, Würstl',
+    goose: 'Gänse, Gansl',
+    pork: `Schweinelachs, Spanferkel, Schweins, Grammeln, Nackensteak, Halsgrat, Schopf, Surbraten,
+      Holzfällersteak`,
+    'minced-meat': 'Hacksteak, gemischtes Hack, Mett, Haschee, faschiert',
+    meatballs: `Fleischklößchen, Köttbullar, Hackbällchen, Klopse, Bifteki, Köfte, Fleischküchle, Bouletten,
+      Fleischlaibchen, Fleischlaberl, Hackfleischbällchen`,
+    sausage: `Cabanossi, Krakauer, Landjäger, Knacker, Bierwurst, Jagdwurst, Rostbratwurst, Würstel,
+      Würstl, Krainer, Debreziner, Mettenden, Regensburger, Augsburger, Sucuk, Salsiccia`,
     ham: 'Lachsschinken, Nussschinken, Bierschinken',
     'smoked-salmon': 'Rauchlachs, Stremellachs',
     salmon: 'Wildlachs, Lachskotelett',
     trout: 'Lachsforelle',
-    fish: 'Hoki, Butterfisch, Schlemmerfilet',
+    fish: 'Hoki, Butterfisch, Schlemmerfilet, Sashimi, Viktoriabarsch, Red Snapper',
     cheese: 'Harzer, Limburger, Handkäse, Schnittkäse, Reibekäse',
     buttermilk: 'Dickmilch, Sauermilch',
     'plant-yoghurt': 'Kokosjoghurt, Haferjoghurt, Mandeljoghurt',
@@ -73,27 +90,28 @@ export default {
     'bread butter': 'Butterbrot',
     'bread-roll': 'Weck, Wecken, Weckle',
     pretzel: 'Brezn, Laugenbrezel, Laugengebäck, Laugenbrötchen',
-    pasta: 'Fusilli, Farfalle, Rigatoni, Spirelli, Maccheroni, Hörnchennudeln, Muschelnudeln',
+    pasta: `Fusilli, Farfalle, Rigatoni, Spirelli, Maccheroni, Hörnchennudeln, Muschelnudeln, Fleckerl,
+      Teigwaren, Mienudeln, Instantnudeln, Maccaroni, Tagliolini`,
     starch: 'Glasnudeln',
     lentils: 'Linsennudeln',
     'rice-cakes': 'Reiscracker',
     spelt: 'Grünkern, Dinkelwaffeln',
     potato: 'Drillinge, Erdapfel',
     chips: 'Wedges, Kartoffelecken',
-    brioche: 'Germknödel, Dampfnudel, Hefekloß, Milchbrötchen',
-    cake: 'Gugelhupf, Biskuit, Frankfurter Kranz, Bienenstich',
+    brioche: 'Germknödel, Dampfnudel, Hefekloß, Milchbrötchen, Rohrnudel, Buchteln',
+    cake: 'Gugelhupf, Biskuit, Frankfurter Kranz, Bienenstich, Streuselkuchen, Donauwelle',
     biscuits: 'Spekulatius',
-    tomato: 'Fleischtomate, Datteltomate, Cocktailtomate, Eiertomate, Romatomate',
-    cabbage: 'Kraut',
-    'green-beans': 'Brechbohnen, Schnittbohnen, Buschbohnen, Stangenbohnen',
+    tomato: 'Fleischtomate, Datteltomate, Cocktailtomate, Eiertomate, Romatomate, Ochsenherztomate',
+    cabbage: 'Kraut, Spitzkraut',
+    'green-beans': 'Brechbohnen, Schnittbohnen, Buschbohnen, Stangenbohnen, Butterbohnen',
     lettuce: 'Eichblattsalat, Lollo rosso, Romanasalat, Pflücksalat, Salatblätter, Salatherzen',
-    'iceberg-lettuce': 'Eissalat',
+    'iceberg-lettuce': 'Eissalat, Eisberg',
     vegetables: 'Rohkost, Weinblätter',
     fruit: 'Fruchtfleisch',
-    herbs: 'Wildkräuter',
+    herbs: 'Wildkräuter, Kerbel',
     grapes: 'Weinbeeren',
     peach: 'Weinbergpfirsich',
-    sugar: 'Kokosblütenzucker, Kandis',
+    sugar: 'Kokosblütenzucker, Kandis, Staubzucker',
     'gummy-sweets': 'Weingummi',
     chocolate: 'Zartbitter, Bitterschokolade, Stracciatella, Kuvertüre, Überraschungsei',
     'baking-powder': 'Weinsteinbackpulver, Weinstein',
@@ -108,6 +126,77 @@ export default {
     'white-wine': 'Weißweinschorle, Grauburgunder, Weißburgunder, Silvaner, Veltliner',
     'chilli kidney-beans tomato': 'Chili sin Carne',
     pizza: 'Pizza Margarita, Pizzen',
+    pastry: 'Strudel, Strudelteig, Plunder',
+    'onion pastry': 'Zwiebelkuchen',
+    'fish breading': 'Backfisch',
+    'meat cream-sauce': 'Rahmschnitzel',
+    meat: 'Naturschnitzel, Schnitzel natur, Schnitzel unpaniert',
+    turkey: 'Putenschnitzel natur, Putenschnitzel unpaniert',
+    'wheat yeast mozzarella': 'weiße Pizza',
+    gnocchi: 'Fingernudeln',
+    ravioli: 'Schlutzkrapfen',
+    pancakes: 'Frittaten, Flädle',
+    breadcrumbs: 'Brösel',
+    breading: 'Panier',
+    'dumplings cheese': 'Kaspressknödel',
+    'cheese-spaetzle': 'Kasnocken, Käsknöpfle, Kasspatzen',
+    'sausage cheese': 'Käsekrainer',
+    frankfurter: 'Wienerle, Wienerli',
+    'black-pudding': 'Blunzen',
+    beef: 'Rostbraten, Beiried, Hochrippe, Schulterscherzel',
+    venison: 'Hirschkalb',
+    game: 'Gams',
+    offal: 'Beuschel',
+    'smoked-meat': 'Selchfleisch, Selchkarree',
+    plaice: 'Maischolle',
+    'sea-bass': 'Seebarsch',
+    tuna: 'Tunfisch',
+    goulash: 'Saftgulasch',
+    kebab: 'Kebap',
+    'salmon sushi': 'Sake Maki, Sake Nigiri',
+    rocket: 'Ruccola',
+    radish: 'Radieserl',
+    sprouts: 'Sojasprossen, Mungobohnensprossen',
+    squash: 'Butterkürbis',
+    capers: 'Kapernbeeren, Kapernäpfel',
+    cauliflower: 'Blumenkohlreis',
+    porcini: 'Herrenpilze',
+    coconut: 'Cocos',
+    juniper: 'Wachholder',
+    lychee: 'Lychee',
+    tzatziki: 'Tsatsiki, Tzaziki, Cacik',
+    obatzda: 'Obatzter',
+    feta: 'Schafkäse',
+    cream: 'Kaffeesahne',
+    spices: 'Pommesgewürz',
+    'apple-spritzer': 'Apfelsaftschorle',
+    gravy: 'Bratensaft, Natursaft',
+    'soya sugar': 'Hoisin',
+    'chocolate-mousse': 'Schokomousse',
+    'semolina-pudding': 'Grießpudding',
+    'chocolate custard': 'Schokopudding, Schokoladenpudding',
+    crisps: 'Paprikachips',
+    'steak-tartare': 'Beef Tatar, Beef Tartar',
+    'tartare-sauce': 'Soße Tatar, Soße Tartar, Soße Tartare',
+    'rice-noodles': 'Reisbandnudeln',
+    lingonberry: 'Wildpreiselbeeren',
+    blueberry: 'Wildheidelbeeren',
+    prawns: 'Wildgarnelen',
+    mangetout: 'Zuckererbsen',
+    'oyster-mushrooms': 'Austernseitlinge, Kräutersaitlinge',
+    beetroot: 'rote Rüben',
+    thyme: 'Zitronenthymian',
+    pumpkin: 'Muskatkürbis',
+    pepperoni: 'Peperoniwurst',
+    lime: 'Limone',
+    lamb: 'Lammnuss',
+    meatloaf: 'falscher Hase, faschierter Braten',
+    'espresso ice-cream': 'Affogato',
+    gherkins: 'Gurkerl',
+    'spare-ribs': 'Ripperl',
+    egg: 'Eihülle',
+    'blue-cheese': 'Bavaria Blu',
+    'flatbread minced-meat': 'Lahmacun',
   },
   allergies: {
     milk: 'kasein milcheiweiß* milchprodukt* kuhmilch*',

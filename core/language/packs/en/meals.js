@@ -4,37 +4,46 @@ export default {
     unit: `x g gr gram gramme kg kilo ml cl dl l litre liter oz fl_oz ounce lb pound tbsp tbs tsp tablespoon teaspoon spoon
       spoonful cup mug glass bottle pint shot bowl plate slice piece pc portion serving helping handful handfull scoop pinch
       dash splash drizzle dollop knob sip bite bag pack packet pot tub carton square rasher sprig bunch stalk`,
-    plain: `grilled chargrilled roast roasted baked boiled hardboiled steamed poached fried airfried sauteed seared broiled
-      braised stewed blanched microwaved toasted cooked uncooked raw scrambled mashed pureed puree whipped melted blended
-      sliced chopped diced cubed grated shredded minced ground crushed peeled pitted halved cut rolled puffed flaked milled
-      soaked squeezed pressed brewed filtered drained rinsed shelled steel_cut slow air pan oven grill sunny_side_up
-      over_easy rib_meat fresh freshly frozen thawed defrosted chilled iced ice warm warmed cold homemade home made organic local
-      seasonal plain natural pure simple classic original regular normal ordinary standard traditional real ripe unripe
-      young baby new mini tiny small medium large big jumbo extra double single whole thin thick long short size sized inch
-      light lite lean skinless boneless seedless skin bone unsalted salted unsweetened sweetened lightly soft hard firm
-      smooth crunchy tender juicy mild dark green white red yellow black brown purple pink golden wild farmed free_range
-      grass_fed virgin refined low reduced full high semi skim skimmed fat lowfat nonfat fat_free low_sugar reduced_sugar
-      zero_sugar low_salt sodium zero diet decaffeinated caffeine_free still sparkling mineral wholegrain wholemeal
-      multigrain grain quick old_fashioned fillet filet breast leg thigh drumstick loin tenderloin shoulder shank chop
-      cutlet joint strip chunk cube ring stick spear floret leaf leaves head heart kernel flake wedge zest root clove
-      side served topped added only just approx about around total each more then also again mixed assorted
-      breakfast brunch lunch dinner supper snack meal morning afternoon evening today ate eaten drank allergens
-      atlantic pacific alaskan scottish irish english british`,
-    vague: `sauce dip spread paste powder mix blend topping filling stuffing stuffed filled glazed coated seasoned spiced
-      spicy hot sweet sour salty savoury creamy cheesy buttery fruity nutty meaty milky lemony minty peppery sugary
-      chocolatey style instant ready takeaway takeout restaurant canteen bar ball patty puff crisp chip
-      crunch crust bake dish food drink shake dessert pudding treat platter special supreme deluxe protein fibre fiber energy
-      bbq barbecue italian french greek mexican indian chinese thai asian american spanish turkish swiss mediterranean
-      pulse spirit digestive kidney rind germ crap mere hack pain better bitter butcher butterfly mother father grandma gran friend kitchen market
-      cooking shallow picked packed muscle current starter
-      loaf own_juice in_juice out_of_date to_date date_night digestive_enzyme lemon_balm`,
+    plain: `grilled chargrilled roast roasted baked boiled hardboiled steamed poached fried
+      airfried sauteed seared broiled braised stewed blanched microwaved toasted cooked uncooked raw
+      scrambled mashed pureed puree whipped melted blended sliced chopped diced cubed grated shredded
+      minced ground crushed peeled pitted halved cut rolled puffed flaked milled soaked squeezed
+      pressed brewed filtered drained rinsed shelled steel_cut slow air pan oven grill sunny_side_up
+      over_easy rib_meat fresh freshly frozen thawed defrosted chilled iced ice warm warmed cold
+      homemade home made organic local seasonal plain natural pure simple classic original regular
+      normal ordinary standard traditional real ripe unripe young baby new mini tiny small medium
+      large big jumbo extra double single whole thin thick long short size sized inch light lite
+      lean skinless boneless seedless skin bone unsalted salted unsweetened sweetened lightly soft hard
+      firm smooth crunchy tender juicy mild dark green white red yellow black brown purple pink
+      golden wild farmed free_range grass_fed virgin refined low reduced full high semi skim skimmed
+      fat lowfat non_fat fat_free low_sugar reduced_sugar zero_sugar low_salt sodium zero diet
+      decaffeinated caffeine_free still sparkling mineral wholegrain wholemeal multigrain grain quick
+      old_fashioned fillet filet breast leg thigh drumstick loin tenderloin shoulder shank chop cutlet
+      joint strip chunk cube ring stick spear floret leaf leaves head heart kernel flake wedge zest
+      root clove side served topped added only just approx about around total each more then also
+      again mixed assorted breakfast brunch lunch dinner supper snack meal morning afternoon evening
+      today ate eaten drank allergens atlantic pacific alaskan scottish irish english british flank
+      skirt less_sugar no_sugar_added pan_fried oven_fried full_cream`,
+    vague: `dip spread paste powder mix blend topping filling stuffing stuffed filled glazed
+      coated seasoned spiced spicy hot sweet sour salty savoury creamy cheesy buttery fruity nutty
+      meaty milky lemony minty peppery sugary chocolatey instant ready takeaway takeout restaurant
+      canteen bar ball patty puff crisp chip crunch bake dish food drink shake dessert pudding treat
+      platter special supreme deluxe protein fibre fiber energy bbq barbecue italian french greek
+      mexican indian chinese thai asian american spanish turkish swiss mediterranean pulse spirit
+      digestive kidney rind germ crap mere hack pain better bitter butcher butterfly mother father
+      grandma gran friend kitchen market cooking shallow picked packed muscle current starter loaf
+      own_juice in_juice out_of_date to_date date_night digestive_enzyme lemon_balm mar rib farro legume
+      tostada blood_sugar blood_glucose cookie_dough rose_water custard_apple sugar_apple star_apple
+      rose_apple bitter_melon winter_melon curry_leaves lime_leaves banana_leaf root_chips stir_fried
+      boston_cream cookies_and_cream protein_chips spicy_roll cod_liver_oil milk_thistle pineapple_bun
+      bao_bun malai lime_curd orange_curd fruit_curd mature_seeds`,
     smoked: 'smoked',
     dried: 'dried cured dehydrated',
     pickled: 'pickled',
     canned: 'canned tinned tin can_of',
     treated: 'fermented aged matured mature marinated preserved crispy deep_fried candied',
     leftover: 'leftover reheated warmed_up yesterday’s from_yesterday last_night’s from_last_night day_old',
-    vegan: 'vegan plant_based dairy_free non_dairy',
+    vegan: 'vegan plant_based dairy_free non_dairy substitute alternative replacer imitation',
     meatless: 'vegetarian meatless meat_free mock',
     alcoholFree: 'non_alcoholic',
     glutenFree: 'gf',
@@ -42,54 +51,68 @@ export default {
     instead: 'instead_of in_place_of not hold_the',
   },
   flavour: 'flavour flavoured flavouring',
+  // A dish before one of these is only what it is meant for: enchilada sauce.
+  purpose: 'sauce style dough crust shell wrapper',
+  // The list's food by themselves, but something else after a kind: veggie chips, dragon roll.
+  general: `chips wedges mash roll rolls bun buns nuggets wings ribs gratin tartare dressing cocktail dumplings dumpling
+    gum marrow greens batter truffles parmigiana soda jelly`,
+  // Before another food these only describe it: cocktail sausages, sushi rice.
+  describing: `cocktail sandwich taco fajitas burrito sushi risotto soup hamburger cheeseburger pancake tart bourbon scotch
+    rosé Danish Madeira Brussels`,
   names: {
-    'soft-drink': 'ginger beer, root beer, cream soda, orange squash, cordial',
-    chicken: 'corn-fed chicken, rotisserie chicken, hen',
+    'soft-drink': 'ginger beer, root beer, cream soda, orange squash, cordial, orange soda, diet soda',
+    chicken: 'corn-fed chicken, rotisserie chicken, hen, chicken tikka',
     'chicken bread-roll': 'chicken burger',
     'turkey bread-roll': 'turkey burger',
     'fish bread-roll': 'fish burger',
     'chicken-nuggets': 'chicken tenders, chicken fingers, chicken goujons, popcorn chicken',
-    beef: 'brisket, pot roast, short ribs, beef ribs',
-    steak: 'filet mignon, T-bone, prime rib',
-    sausage: 'kielbasa, chipolata, bangers, brats',
-    fish: 'butterfish, mahi mahi, flounder, grouper, whiting, hoki',
+    beef: `brisket, pot roast, short ribs, beef ribs, carne asada, barbacoa, bulgogi, chuck, stew meat,
+      beef stew meat`,
+    steak: 'filet mignon, T-bone, prime rib, scotch fillet',
+    sausage: 'kielbasa, chipolata, bangers, brats, andouille, longganisa',
+    fish: `butterfish, mahi mahi, flounder, grouper, whiting, hoki, sashimi, barramundi, milkfish,
+      bangus, swai, rockfish, sablefish`,
     tuna: 'albacore, ahi',
     'fish-and-chips': 'fish n chips',
-    egg: 'deviled eggs, devilled eggs, chicken egg, hen’s egg, duck egg',
-    cheese: 'pepper jack, Monterey Jack, Colby, Muenster, Asiago, string cheese, cheese curds, Red Leicester, queso',
+    egg: 'deviled eggs, devilled eggs, chicken egg, hen’s egg, duck egg, huevos',
+    cheese: `pepper jack, Monterey Jack, Colby, Muenster, Asiago, string cheese, cheese curds,
+      Red Leicester, queso, cotija, jack cheese, Colby Jack, queso fresco`,
     parmesan: 'parm, parmigiano reggiano',
     cream: 'half and half, clotted cream, whipping cream',
     tomato: 'beef tomato, plum tomato, grape tomato, Roma tomato, vine tomato',
     'tomato-sauce': 'pasta sauce, spaghetti sauce, pizza sauce',
     'bell-pepper': 'orange pepper, romano pepper, pointed pepper',
-    chilli: 'habanero, chipotle pepper, poblano, banana pepper, chile',
+    chilli: `habanero, chipotle pepper, poblano, banana pepper, chile, scotch bonnet, serrano pepper,
+      gochujang, chipotles in adobo, chile pepper`,
     'salt black-pepper': 'salt and pepper, salt pepper',
     garlic: 'garlic cloves, cloves garlic, cloves of garlic',
     celery: 'celery ribs',
-    cauliflower: 'cauliflower rice, riced cauliflower, cauli',
+    cauliflower: 'cauliflower rice, riced cauliflower, cauli, gobi',
     zucchini: 'zucchini noodles, zoodles, courgetti',
     squash: 'spaghetti squash, kabocha',
-    lettuce: 'greens, salad greens, spring mix, butter lettuce, cos, mesclun, lettuce wrap',
+    lettuce: `greens, salad greens, spring mix, butter lettuce, cos, mesclun, lettuce wrap, mixed greens,
+      baby greens, leafy greens, salad mix`,
     'brussels-sprouts': 'Brussels',
-    mushrooms: 'portobello, cremini, chestnut mushrooms, enoki',
-    beans: 'lima beans, mung beans, black-eyed peas, adzuki beans, navy beans, haricot beans',
-    chickpeas: 'garbanzo, gram flour, chana, chickpea pasta',
-    lentils: 'lentil pasta',
+    mushrooms: 'portobello, cremini, chestnut mushrooms, enoki, portabella, baby bella',
+    beans: `lima beans, mung beans, black-eyed peas, adzuki beans, navy beans, haricot beans, moong,
+      cowpeas, mung, chilli beans`,
+    chickpeas: 'garbanzo, gram flour, chana, chickpea pasta, chole, besan, chana flour',
+    lentils: 'lentil pasta, sambar',
     mangetout: 'snap peas, sugar snaps',
-    vegetables: 'water chestnuts, crudités',
-    potato: 'spuds, russet',
+    vegetables: 'water chestnuts, crudités, stir fry vegetables, stir fry veg',
+    potato: 'spuds, russet, aloo, tatties, fingerling, salad potatoes',
     chips: 'tater tots, home fries',
-    apple: 'Granny Smith, Pink Lady, Braeburn, Honeycrisp',
+    apple: 'Granny Smith, Pink Lady, Braeburn, Honeycrisp, crab apple',
     'orange-juice': 'OJ',
     coffee: 'coffee beans',
-    vanilla: 'vanilla bean',
+    vanilla: 'vanilla bean, bourbon vanilla',
     espresso: 'macchiato, ristretto',
-    'black-tea milk': 'chai latte, milk tea',
+    'black-tea milk': 'chai latte, milk tea, bubble tea',
     'matcha milk': 'matcha latte',
     'turmeric milk': 'turmeric latte, golden milk',
-    'black-tea': 'oolong, Darjeeling, Assam',
+    'black-tea': 'oolong, Darjeeling, Assam, masala chai, masala tea, chai tea',
     'herbal-tea': 'hibiscus tea, lemon balm tea, tulsi tea',
-    water: 'hot water',
+    water: 'hot water, spring water',
     'hot-chocolate': 'hot cocoa',
     cocktail: 'mixed drink, margarita, mimosa, hard seltzer',
     pizza: 'margarita pizza, pizza margarita',
@@ -97,22 +120,24 @@ export default {
     whisky: 'scotch',
     'egg sausage breading': 'Scotch egg',
     beer: 'pale ale, porter, shandy',
-    bread: 'English muffin, crumpet, whole wheat toast, wheat bread',
-    'bread-roll': 'hamburger bun, burger bun, hot dog bun, bap',
+    bread: `English muffin, crumpet, whole wheat toast, wheat bread, sandwich bread, sandwich thins,
+      soda bread, pandesal, Texas toast`,
+    'bread-roll': 'hamburger bun, burger bun, hot dog bun, bap, dinner roll, kaiser roll, crusty roll, sub roll',
     'gluten-free-bread': 'GF bread, GF toast, gluten-free toast',
     'gluten-free-pasta': 'GF pasta, gluten-free spaghetti',
     flatbread: 'roti, chapati, paratha, lavash',
-    cornmeal: 'grits, corn tortilla, arepa',
+    cornmeal: 'grits, corn tortilla, arepa, taco shell, masa',
     sandwich: 'sub, hoagie, sarnie, butty',
     'peanut-butter': 'PB',
     'bread peanut-butter jam': 'PB&J, PBJ',
-    jam: 'jelly',
+    jam: 'jelly, grape jelly',
     sweets: 'jelly beans, lollipop, candy corn, breath mint',
-    'gummy-sweets': 'gummies, gummy, wine gums',
+    'gummy-sweets': 'gummies, gummy, wine gums, Swedish fish',
     chocolate: 'choc, choco, chocolate chips, chocolate truffles, chocolate egg, Easter egg',
-    biscuits: 'graham crackers, ginger nuts, ginger snaps',
-    cake: 'gateau, Swiss roll, coffee cake',
-    pastry: 'pie, tart, Danish, turnover',
+    biscuits: `graham crackers, ginger nuts, ginger snaps, amaretti, water biscuit, tea biscuit, rich tea,
+      digestive biscuit, custard cream`,
+    cake: 'gateau, Swiss roll, coffee cake, pound cake, red velvet',
+    pastry: 'pie, tart, Danish, turnover, strudel, galette, pie crust, pot pie, filo, phyllo, pop tart',
     'croissant chocolate': 'pain au chocolat',
     'chocolate custard': 'chocolate pudding',
     'rice-flour': 'rice paper, rice paper rolls',
@@ -124,13 +149,15 @@ export default {
     crumble: 'apple crisp, cobbler',
     semolina: 'cream of wheat',
     oats: 'porridge oats',
-    pasta: 'ziti, orzo, farfalle, rotini, orecchiette, vermicelli, angel hair, mac',
+    pasta: `ziti, orzo, farfalle, rotini, orecchiette, vermicelli, angel hair, mac, noodles,
+      instant noodles, ramen noodles, cup noodles, bucatini, cavatappi, gemelli, conchiglie, pasta shells, pancit,
+      pancit canton`,
     'egg-pasta': 'udon',
     'fried-noodles': 'lo mein',
     'macaroni-cheese': 'macaroni and cheese, mac cheese',
-    'spring-rolls': 'egg roll',
+    'spring-rolls': 'egg roll, lumpia',
     sushi: 'California roll, sushi roll',
-    kebab: 'kabob, donner',
+    kebab: 'kabob, donner, kebap',
     'vegetable-soup': 'veggie soup, veg soup',
     'meat-substitute': 'veggie sausage, veggie mince, vegan nuggets, vegan chicken nuggets, veggie nuggets',
     'plant-yoghurt': 'coconut yoghurt, oat yoghurt, almond yoghurt',
@@ -139,6 +166,88 @@ export default {
     avocado: 'avo',
     'fish-sauce': 'nam pla',
     'baking-powder': 'cream of tartar',
+    soup: 'chowder, bisque, tom yum, laksa, sinigang',
+    'soya sugar': 'hoisin, hoisin sauce',
+    peanut: 'satay, peanut sauce',
+    pickles: 'relish',
+    yoghurt: 'raita, curd, dahi, labneh',
+    tofu: 'bean curd',
+    'lemon egg sugar': 'lemon curd',
+    curry: 'tikka masala, butter masala, jalfrezi, madras, rogan josh, rendang, balti, bhuna',
+    spinach: 'palak, saag',
+    okra: 'bhindi',
+    fenugreek: 'methi',
+    'kidney-beans': 'rajma',
+    rice: 'poha, congee, sushi rice, risotto rice, arborio, rice porridge, onigiri',
+    'rice lentils': 'idli, dosa, khichdi',
+    sugar: 'jaggery',
+    gyoza: 'potstickers, pot stickers, siomai, shumai, pork dumplings, momos',
+    'oats biscuits': 'oatmeal cookie',
+    coconut: 'macaroon, coconut aminos, coconut meat',
+    'chicken-wings': 'hot wings, spicy wings, BBQ wings',
+    'spare-ribs': 'BBQ ribs, baby back ribs, barbecue ribs',
+    vinaigrette: 'Italian dressing, French dressing, balsamic dressing',
+    brioche: 'brioche bun',
+    'bacon bread-roll': 'bacon roll',
+    jalapeno: 'jalapeño pepper',
+    cayenne: 'red pepper flakes, crushed red pepper',
+    spices: `pumpkin spice, pumpkin pie spice, bagel seasoning, steak seasoning, chicken seasoning,
+      five spice, allspice, sumac, za’atar`,
+    salt: 'chicken salt',
+    'lemon black-pepper': 'lemon pepper',
+    cereal: 'grape nuts',
+    melon: 'honey melon, rockmelon',
+    mandarin: 'mandarin orange',
+    buckwheat: 'soba noodles, buckwheat noodles',
+    starch: 'glass noodles',
+    'rice-noodles': 'rice vermicelli',
+    'tortilla-chips': 'tortillas chips, taco chips, nacho chips',
+    'tortilla-wrap': 'flour tortilla',
+    'tortilla-chips salsa': 'chips and salsa',
+    'tortilla-chips guacamole': 'chips and guacamole, chips and guac',
+    'chicken parmesan': 'chicken parmigiana',
+    'chicken-schnitzel': 'chicken katsu',
+    pork: 'carnitas, al pastor, char siu, lechon, pork rinds',
+    'minced-meat': 'hamburger meat, burger patty, hamburger patty',
+    'steak cheese bread-roll': 'cheesesteak, Philly cheesesteak',
+    salami: 'soppressata, nduja',
+    meatballs: 'kofte, kafta',
+    'cream parmesan': 'Alfredo sauce',
+    'hot-sauce': 'buffalo sauce, peri peri, piri piri, sambal',
+    'soy-sauce': 'shoyu',
+    'sweet-potato': 'kumara, kamote',
+    yam: 'ube',
+    citrus: 'calamansi',
+    sweetcorn: 'elote, hominy',
+    broccoli: 'broccoli rabe',
+    'protein-bar': 'RX bar, Quest bar',
+    'protein-powder': 'whey isolate, whey protein isolate',
+    'chocolate peanut-butter': 'peanut butter cups, Reese’s peanut butter cups',
+    cocoa: 'cacao nibs',
+    dumplings: 'pierogi',
+    sweetener: 'monk fruit',
+    'sausage yorkshire-pudding': 'toad in the hole',
+    'strawberry-jam': 'strawberry jelly',
+    'ice-cream': 'soft serve',
+    'smoked-salmon': 'cold smoked salmon, smoked king salmon',
+    'frankfurter cornmeal': 'corn dog',
+    mayonnaise: 'salad cream',
+    crackers: 'cream crackers, oyster crackers, water crackers, goldfish',
+    'steak breading': 'chicken fried steak',
+    'brioche raisins': 'hot cross bun',
+    'chicken garlic breading': 'chicken Kiev',
+    'scone gravy': 'biscuits and gravy',
+    'mashed-potato': 'mash potato',
+    'chewing-gum': 'bubble gum',
+    offal: 'gizzard',
+    'maple-syrup': 'maple',
+    grapes: 'cotton candy grapes',
+    'spring-onion': 'salad onion',
+    'pastry egg': 'egg tart',
+    edamame: 'edamame beans',
+    'egg soup': 'egg drop soup',
+    'pumpkin-seeds sunflower-seeds': 'pumpkin and sunflower seeds',
+    gherkins: 'pickle cucumbers',
   },
   allergies: {
     milk: 'dairy casein',
