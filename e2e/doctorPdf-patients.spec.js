@@ -52,7 +52,7 @@ for (const [engine, print] of Object.entries(ENGINES)) {
 test('wherever the details break, the last page has a heading and more than a few lines', async ({ page }) => {
   const html = htmlFor({ recordsOn: demoJournal, days: 84 });
   const lengths = new Set();
-  for (const millimetres of [0, 4, 8, 12, 20, 40, 80, 160]) {
+  for (const millimetres of [0, 8, 20, 40, 80, 120, 160, 200, 240]) {
     const pushedDown = html.replace('</style>', `.later header { padding-top: ${millimetres}mm; }</style>`);
     const pages = await pagesOf(await printToPdf(page, pushedDown));
     lengths.add(pages.length);
