@@ -28,6 +28,15 @@ test('an end gives the length in minutes up to a week, and in days beyond it or 
   assert.deepEqual(lengthTo({ date: '2027-03-03' }), [undefined, null, 2]);
 });
 
+test('an end in a part of the day gives whole hours, and an end now gives minutes', () => {
+  const symptom = { ...MIGRAINE, onset: '09:07' };
+  const lengths = endChoices(symptom, new Date('2027-03-01T17:00')).map((end) => [
+    end.name,
+    endedChange(symptom, end).fields.durationMinutes,
+  ]);
+  assert.deepEqual(Object.fromEntries(lengths), { 'today.afternoon': 360, now: 473, unknown: undefined });
+});
+
 test('"still going" from another device does not undo an end', () => {
   const ended = endedChange(MIGRAINE, { date: '2027-03-01', time: '20:00' });
   const symptom = after(ended, stillGoingChange(MIGRAINE, '2027-03-02'));

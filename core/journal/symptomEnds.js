@@ -5,10 +5,14 @@ import { putRow } from '../sync/changes.js';
 import { daysReached, laterDaysOf } from './lasting.js';
 import { laterDaysUpTo } from './symptomChanges.js';
 
-/** @typedef {{name: string, date: string, time?: string}} End Without `time`, only its last day is known. */
+/**
+ * Without `time`, only its last day is known.
+ * @typedef {{name: string, date: string, time?: string, approximate?: boolean}} End
+ */
 
 const PARTS = { night: '03:00', morning: '08:00', afternoon: '15:30', evening: '20:00' };
 const MOST_EARLIER_DAYS = 6;
+const UNDER_AN_HOUR_MINUTES = 30;
 
 export const lastSeenOn = (symptom) => shiftDate(symptom.dayLogId, laterDaysOf(symptom));
 
@@ -22,6 +26,7 @@ export function endChoices(symptom, now = new Date()) {
       name: `${date < today ? 'yesterday' : 'today'}.${part}`,
       date,
       time,
+      approximate: true,
     }));
   const earlierDays = datesBetween(lastSeen, today).filter((date) => daysBetween(date, today) > 1);
   return [
@@ -33,9 +38,11 @@ export function endChoices(symptom, now = new Date()) {
 }
 
 /** @param {End} end */
-export function endedChange({ id, dayLogId, onset }, { date, time }) {
+export function endedChange({ id, dayLogId, onset }, { date, time, approximate }) {
   if (!time) return putRow('Symptom', { ongoing: null, laterDays: laterDaysUpTo(dayLogId, date) }, id);
-  const minutes = Math.max(1, wallMinutes(date, time) - wallMinutes(dayLogId, onset));
+  const exact = Math.max(1, wallMinutes(date, time) - wallMinutes(dayLogId, onset));
+  // A part of the day must not pass for a length known to the minute.
+  const minutes = approximate ? exact - (exact % 60) || UNDER_AN_HOUR_MINUTES : exact;
   const lastDate = shiftDate(dayLogId, daysReached(onset, minutes));
   const laterDays = minutes > MAX_DURATION_MINUTES ? laterDaysUpTo(dayLogId, lastDate) : null;
   return putRow('Symptom', { ongoing: null, durationMinutes: Math.min(minutes, MAX_DURATION_MINUTES), laterDays }, id);

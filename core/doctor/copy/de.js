@@ -89,6 +89,7 @@ export default {
     lastMeal: 'Letzte Mahlzeit und Faktoren',
     medicine: 'Medikament',
     about: 'ca. {{value}}',
+    under: 'unter {{value}}',
     before: '{{duration}} zuvor',
     dayBefore: 'Faktoren am Vortag: {{factors}}',
     sameDay: 'Faktoren: {{factors}}',

@@ -77,6 +77,7 @@ export default {
     lastMeal: 'Last meal and factors',
     medicine: 'Medicine',
     about: 'about {{value}}',
+    under: 'under {{value}}',
     before: '{{duration}} before',
     dayBefore: 'Factors the day before: {{factors}}',
     sameDay: 'Factors: {{factors}}',

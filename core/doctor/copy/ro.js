@@ -94,6 +94,7 @@ export default {
     lastMeal: 'Ultima masă și factori',
     medicine: 'Medicament',
     about: 'cca {{value}}',
+    under: 'sub {{value}}',
     before: 'Cu {{duration}} înainte',
     dayBefore: 'Factori în ajun: {{factors}}',
     sameDay: 'Factori: {{factors}}',

@@ -45,8 +45,8 @@ function symptomsCell(episode, words) {
 function delayText({ start, symptoms, lastMeal }, words) {
   const minutes = start - lastMeal.at;
   if (!lastMeal.approximate && !symptoms[0].approximate) return durationText(minutes, words);
-  const hours = Math.max(1, Math.round(minutes / 60));
-  return words.t('episodes.about', { value: durationText(60 * hours, words) });
+  const hours = Math.round(minutes / 60);
+  return words.t(hours > 0 ? 'episodes.about' : 'episodes.under', { value: durationText(60 * (hours || 1), words) });
 }
 
 function mealParagraph(episode, facts, words) {

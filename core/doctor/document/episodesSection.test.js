@@ -54,6 +54,14 @@ test('an episode says that its meal was leftovers, and gives no guessed time as 
   includes(text, 'about 15:30 Head/general: headache 4 about 7 h before, leftover: Red wine, Rice');
 });
 
+test('a guessed delay of a few minutes is not rounded up to an hour', () => {
+  const text = pageOne((j) => {
+    j.meal(0, '15:20', ['rice']);
+    j.symptom(0, 'headache', 4, '15:30', { approximate: true });
+  });
+  includes(text, 'under 1 h before: Rice');
+});
+
 test("an episode's meal is ordered by the user's own tolerances, since its end may be cut", () => {
   const text = pageOne((j) => {
     j.add('Tolerance', { foodId: 'tomato', verdict: 'tolerated' });
