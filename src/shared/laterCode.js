@@ -1,4 +1,5 @@
 // Whatever Today is drawn without is one bundle, app/laterCode.js. The layers below app/ reach it through here.
+import { afterStart } from './afterStart';
 
 let fetchCode;
 let arrived;
@@ -13,3 +14,15 @@ export const laterCode = async () => (arrived ??= await fetchCode());
 
 /** The same without waiting, or undefined. */
 export const arrivedCode = () => arrived;
+
+/**
+ * After the start, fetches and runs the code of these exports, so that they open at once. Returns the way to call it off.
+ * A failure is shown if it recurs when one of them is needed.
+ */
+export function prepareLaterCode(names, onEach = () => {}) {
+  const prepare = (name) => () =>
+    laterCode()
+      .then((code) => onEach(code[name]))
+      .catch(() => {});
+  return afterStart(...names.map(prepare));
+}

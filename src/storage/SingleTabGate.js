@@ -1,2 +1,3 @@
 /** A phone runs one copy of the app, so there is nothing to wait for. */
 export const SingleTabGate = ({ children }) => children;
+export const untilOnlyTab = async () => {};

@@ -41,6 +41,10 @@ function subscribe(listener) {
   return () => listeners.delete(listener);
 }
 
+/** Resolves once this tab may open the database. */
+export const untilOnlyTab = () =>
+  new Promise((resolve) => (state === 'held' ? resolve() : subscribe(() => state === 'held' && resolve())));
+
 export function SingleTabGate({ children }) {
   const { t } = useTranslation('syncStatus');
   const styles = useStyles();

@@ -13,8 +13,8 @@ export const {
 
 export { useDraft } from './hooks/useDraft';
 export { EDITOR_DRAFTS, routeOfDraft, useEditor } from './hooks/useEditor';
-export { useDay, useDays, useJournal, useLive, useLocal, useProfile, useRecords } from './hooks/useLive';
+export { useDay, useDays, useLive, useLocal, useProfile, useRecords } from './hooks/useLive';
 export { usePersonalFoods } from './hooks/usePersonalFoods';
 export { useSave } from './hooks/useSave';
-export { SingleTabGate } from './SingleTabGate';
+export { SingleTabGate, untilOnlyTab } from './SingleTabGate';
 export { JournalProvider, useStore } from './JournalProvider';

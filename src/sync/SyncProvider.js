@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { afterStart } from '@/shared/afterStart';
 import { api, apiAddress } from '@/shared/api';
 import { watchConnection } from '@/shared/platform/connection';
 import { useLocal, useStore } from '@/storage';
@@ -11,18 +12,26 @@ import { createWaitingCounter } from './waitingCounter';
 const StatusContext = createContext(null);
 const SyncNowContext = createContext(null);
 
+// The client is not touched, and so axios is not run, until the first request.
+const http = { get: (...request) => api.get(...request), post: (...request) => api.post(...request) };
+
+function run(engine) {
+  const stop = engine.start();
+  const unwatch = watchConnection(apiAddress, engine.setConnected);
+  const appState = AppState.addEventListener('change', (next) => engine.setInFront(next === 'active'));
+  return () => {
+    appState.remove();
+    unwatch();
+    stop();
+  };
+}
+
 function useRunningEngine(store) {
-  const engine = useMemo(() => createSyncEngine({ store, transport: createTransport(api) }), [store]);
+  const engine = useMemo(() => createSyncEngine({ store, transport: createTransport(http) }), [store]);
 
   useEffect(() => {
-    const stop = engine.start();
-    const unwatch = watchConnection(apiAddress, engine.setConnected);
-    const appState = AppState.addEventListener('change', (next) => engine.setInFront(next === 'active'));
-    return () => {
-      appState.remove();
-      unwatch();
-      stop();
-    };
+    let stop = afterStart(() => (stop = run(engine)));
+    return () => stop();
   }, [engine]);
   return engine;
 }

@@ -1,24 +1,16 @@
 import { AxiosError, create } from 'axios';
 import { apiAddress } from './address';
+import { currentCaller } from './caller';
 import { NO_ADDRESS, errorCodeOf } from './errors';
 
 const TIMEOUT_MS = 20_000;
-
-let signedIn = null;
-
-/**
- * Says whose calls these are, or with null that nobody is signed in.
- * @param {{token: string, onRefused: () => void, onDeleted: () => void} | null} session
- */
-export function configureApi(session) {
-  signedIn = session;
-}
 
 export const api = create({ baseURL: apiAddress, timeout: TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
 
 api.interceptors.request.use(
   (request) => {
     if (!apiAddress) throw new AxiosError('EXPO_PUBLIC_API_URL was not set when the app was built', NO_ADDRESS);
+    const signedIn = currentCaller();
     if (signedIn) request.headers.Authorization = `Bearer ${signedIn.token}`;
     return request;
   },
@@ -28,6 +20,7 @@ api.interceptors.request.use(
 );
 
 api.interceptors.response.use(null, (error) => {
+  const signedIn = currentCaller();
   // A late refusal of an earlier session's token says nothing about this one.
   if (signedIn && error.config?.headers.Authorization === `Bearer ${signedIn.token}`) {
     // Only the backend's own code may erase a journal, never a bare 410 from a proxy.

@@ -1,4 +1,5 @@
 export { apiAddress } from './address';
-export { api, configureApi } from './client';
+export { configureApi } from './caller';
+export { api } from './client';
 export { errorCodeOf } from './errors';
 export { useApiErrorText } from './useApiErrorText';

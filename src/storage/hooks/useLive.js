@@ -4,7 +4,6 @@ import { earliestReaching } from '#core/journal/lasting.js';
 import { TABLES } from '#core/schema/tables.js';
 import { sharedLiveQuery } from '../liveQuery';
 import { localTopic } from '../localValues';
-import { JOURNAL_TABLES } from '../records';
 import { useStore } from '../JournalProvider';
 
 /**
@@ -24,7 +23,6 @@ const READS = {
   records: (store, table, where) => store.records(table, where),
   days: (store, from, to) => store.days(from, to),
   day: async (store, date) => (await store.days(date, date))[0] ?? emptyDay(date),
-  journal: (store, from, to) => store.journal({ from, to }),
   profile: async (store) => (await store.records('Profile'))[0] ?? {},
   local: (store, key) => store.local.get(key),
 };
@@ -41,8 +39,6 @@ const withLeadIn = (from, to) => ({ from: from && earliestReaching(from), to });
 export const useDays = (from, to) => useLive(READS.days, DAY_SOURCES, [from, to], withLeadIn(from, to));
 
 export const useDay = (date) => useLive(READS.day, DAY_SOURCES, [date], withLeadIn(date, date));
-
-export const useJournal = (from, to) => useLive(READS.journal, JOURNAL_TABLES, [from, to], withLeadIn(from, to));
 
 export const useProfile = () => useLive(READS.profile, ['Profile']);
 

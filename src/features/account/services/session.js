@@ -2,7 +2,7 @@ import { holdOnly } from '@/features/reminders';
 import { api, configureApi } from '@/shared/api';
 import { setLanguage } from '@/shared/copy';
 import { removeLeftoverFiles } from '@/shared/platform/localFiles';
-import { eraseUserStore, listUserStores, openUserStore, releaseUserStore } from '@/storage';
+import { eraseUserStore, listUserStores, openUserStore, releaseUserStore, untilOnlyTab } from '@/storage';
 import { chosenLanguage, forgetLapsed, lapsedSessions, storedSession } from './keychain';
 
 /**
@@ -54,6 +54,15 @@ export async function resumeSession() {
 
   const farewell = session && (await (session.ending ? clearDevice(session) : setAside(session)));
   return { farewell, kept: await keptJournals() };
+}
+
+/** Begins to open the signed-in user's journal, which `resumeSession` then finds open. A failure recurs there. */
+export async function openJournalAhead() {
+  try {
+    await untilOnlyTab();
+    const session = await storedSession.read();
+    if (session?.token) await openUserStore(session.user.id);
+  } catch {}
 }
 
 /** A late change to a session that has ended since is dropped. */

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shiftDate } from '#core/basics/dates.js';
 import { bleedingOf } from '#core/journal/cycle.js';
@@ -7,9 +8,10 @@ import { FactorsCard } from '@/features/factors';
 import { MealsCard, useMealHabits } from '@/features/meals';
 import { MedicinesCard, PlanOffer } from '@/features/medicines';
 import { DayCheckIns } from '@/features/reintroductions';
+import { noteTodayDrawn } from '@/shared/afterStart';
 import { AppText, Spinner } from '@/shared/components';
-import { useProfile } from '@/storage';
-import { useEditorsReady } from '../hooks/useEditorsReady';
+import { prepareLaterCode } from '@/shared/laterCode';
+import { useProfile, useRecords } from '@/storage';
 import { useRecentNights, useStillGoing, useSymptomChoices } from '../hooks/useHabits';
 import { CycleCard } from './CycleCard';
 import { MeasureCards } from './MeasureCards';
@@ -24,8 +26,15 @@ export function DayCards({ date, newEntryDate, today, days, children }) {
   const stillGoing = useStillGoing(today);
   const choices = useSymptomChoices(today);
   const profile = useProfile();
-  useEditorsReady();
-  if (!days || !habits || !nights || !stillGoing || !choices || !profile) return <Spinner />;
+  // The cards read these two themselves. Asked for here, they arrive with the rest, and the day is drawn once.
+  const factors = useRecords('Factor');
+  const plans = useRecords('MedicinePlan');
+  const isRead = [days, habits, nights, stillGoing, choices, profile, factors, plans].every(Boolean);
+  useEffect(() => prepareLaterCode(['SymptomEditor', 'DayEditor']), []);
+  useEffect(() => {
+    if (isRead) noteTodayDrawn();
+  }, [isRead]);
+  if (!isRead) return <Spinner />;
 
   const dayOn = (wanted) => days.find((day) => day.date === wanted) ?? emptyDay(wanted);
   const day = dayOn(date);

@@ -1,10 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useToday } from '@/shared/hooks';
-import { laterCode } from '@/shared/laterCode';
+import { prepareLaterCode } from '@/shared/laterCode';
 import { usePersonalFoods } from '@/storage';
 import { useEarlierMeals } from './useMealHabits';
-
-const AFTER_START_MS = 500;
 
 /**
  * Once Today is drawn, fetches the editor, the food list and what the editor reads, so that it opens at once.
@@ -12,16 +10,7 @@ const AFTER_START_MS = 500;
  */
 export function useReadAhead() {
   const [isLoaded, setLoaded] = useState(false);
-  useEffect(() => {
-    // A failure is shown if it recurs when the editor is opened.
-    const load = () =>
-      laterCode().then(
-        ({ MealEditor }) => setLoaded(Boolean(MealEditor)),
-        () => {},
-      );
-    const timer = setTimeout(load, AFTER_START_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(() => prepareLaterCode(['MealEditor'], () => setLoaded(true)), []);
   useEarlierMeals(useToday(), isLoaded);
   return usePersonalFoods(isLoaded)?.rate;
 }
