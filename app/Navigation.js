@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountEffects, useSession } from '@/features/account';
+import { TodayReadAhead } from '@/features/journal';
 import { ReminderScheduler } from '@/features/reminders';
 import { SHEET_OPTIONS } from '@/shared/platform/SheetFrame';
 import { useLook } from '@/shared/theme';
@@ -18,7 +19,12 @@ const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function Navigation() {
   const { status } = useSession();
-  return status === 'loading' ? null : <RootStack key={status} status={status} />;
+  return (
+    <>
+      {(status === 'loading' || status === 'ready') && <TodayReadAhead />}
+      {status !== 'loading' && <RootStack key={status} status={status} />}
+    </>
+  );
 }
 
 function RootStack({ status }) {

@@ -20,5 +20,6 @@ export * from '@/features/syncStatus/screens';
 // What Today reads the user's own words with.
 export { regimenByName } from '#core/factors/painkillers.js';
 export { drinksIn } from '#core/factors/typedDrinks.js';
+export { FOODS } from '#core/foods/index.js';
 export { needsUrgentCare } from '#core/journal/symptomChoices.js';
 export { personalRater } from '#core/meals/personalReader.js';

@@ -1,6 +1,7 @@
 // Work that Today can do without waits here until Today is drawn. It then runs a piece at a time, so taps get through.
 
-const PAUSE_MS = 150;
+const FIRST_PAUSE_MS = 400;
+const PAUSE_MS = 80;
 // A link or a first visit leads to another screen, and Today is not drawn.
 const LONGEST_START_MS = 2000;
 
@@ -25,10 +26,10 @@ function schedule() {
 }
 
 export function noteTodayDrawn() {
+  if (hasStarted) return;
   hasStarted = true;
   clearTimeout(timer);
-  timer = null;
-  schedule();
+  timer = setTimeout(runNext, FIRST_PAUSE_MS);
 }
 
 /** Runs each task in its turn. Returns the way to call off those that have not run. */

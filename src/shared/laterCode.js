@@ -19,10 +19,10 @@ export const arrivedCode = () => arrived;
  * After the start, fetches and runs the code of these exports, so that they open at once. Returns the way to call it off.
  * A failure is shown if it recurs when one of them is needed.
  */
-export function prepareLaterCode(names, onEach = () => {}) {
+export function prepareLaterCode(names, onReady) {
   const prepare = (name) => () =>
     laterCode()
-      .then((code) => onEach(code[name]))
+      .then((code) => code[name] && name === names.at(-1) && onReady?.())
       .catch(() => {});
   return afterStart(...names.map(prepare));
 }

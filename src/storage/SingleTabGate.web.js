@@ -19,11 +19,12 @@ function moveTo(next) {
   listeners.forEach((listener) => listener());
 }
 
-function askForLock() {
-  const timer = setTimeout(() => moveTo('elsewhere'), PATIENCE_MS);
-  navigator.locks.request(LOCK, () => {
+function askForLock(hasFiles) {
+  const answer = async (next) => moveTo((await hasFiles) ? next : 'noStorage');
+  const timer = setTimeout(() => answer('elsewhere'), PATIENCE_MS);
+  return navigator.locks.request(LOCK, () => {
     clearTimeout(timer);
-    moveTo('held');
+    answer('held');
     // The browser lets go when the tab closes.
     return new Promise(() => {});
   });
@@ -34,7 +35,13 @@ async function findFiles() {
   await navigator.storage.getDirectory();
 }
 
-if (state === 'asking') findFiles().then(askForLock, () => moveTo('noStorage'));
+if (state === 'asking') {
+  const hasFiles = findFiles().then(
+    () => true,
+    () => false,
+  );
+  askForLock(hasFiles).catch(() => moveTo('noStorage'));
+}
 
 function subscribe(listener) {
   listeners.add(listener);

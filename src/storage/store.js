@@ -83,6 +83,9 @@ export async function openStore(connection, { userId, now = Date.now, migrations
         return commitChanges(sql, changes, serverNow());
       }),
 
+    /** Resolves once the reads that wait now have run, and so the screens have what was last saved. */
+    afterReads: () => read((sql) => sql.value('SELECT 1')).catch(() => {}),
+
     /** In no set order. @param {import('./records.js').Where} [where] */
     records: (table, where) => read((sql) => readRecords(sql, table, where)),
     count: (table, where) => read((sql) => countRecords(sql, table, where)),

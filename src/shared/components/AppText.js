@@ -1,5 +1,5 @@
-import { Text } from 'react-native-paper';
-import { growthCap, themedStyles, typeScale, useColors } from '../theme';
+import { Text } from 'react-native';
+import { growthCap, themedStyles, typeScale } from '../theme';
 
 // Large type is legible already, and doubled it would break long words.
 const MOST_GROWTH = { display: 1.3, title: 1.4, heading: 1.8, bigFigure: 1.5 };
@@ -12,7 +12,7 @@ const MOST_GROWTH = { display: 1.3, title: 1.4, heading: 1.8, bigFigure: 1.5 };
  */
 export function AppText({ variant = 'body', tone = 'text', level, centered, style, ...rest }) {
   const styles = useStyles();
-  const color = useColors()[tone];
+  const tones = useTones();
   const growth = rest.maxFontSizeMultiplier ?? MOST_GROWTH[variant];
   const cap = growth && growthCap(typeScale[variant], growth);
   const heading = level && { role: 'heading', 'aria-level': level };
@@ -21,13 +21,18 @@ export function AppText({ variant = 'body', tone = 'text', level, centered, styl
       {...heading}
       {...rest}
       maxFontSizeMultiplier={growth}
-      style={[styles.base, styles[variant], cap, { color }, centered && styles.centered, style]}
+      style={[styles.base, styles[variant], cap, tones[tone], centered && styles.centered, style]}
     />
   );
 }
 
+// In a sheet, a style is worked out once. Inline, as Paper's Text has its own, it is for every text at every drawing.
+const useTones = themedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);
+
 const useStyles = themedStyles(() => ({
   ...typeScale,
-  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%', textAlign: 'left' },
   centered: { textAlign: 'center' },
 }));

@@ -24,6 +24,8 @@ export function useSave() {
 
       const saved = await attempt(changes, { ends });
       if (undoable && saved?.undo.length > 0) {
+        // Drawing the notice first would keep a one-tap answer waiting.
+        if (!ends) await store.afterReads();
         showNotice({ message: undoable, action: { label: t('common:undo'), onPress: () => attempt(saved.undo) } });
       }
       return saved !== undefined;

@@ -1,10 +1,12 @@
-import { schemaVersion } from '#core/schema/version.js';
+import { TABLES } from '#core/schema/tables.js';
 import { readLocal, writeLocal } from '../localValues.js';
 import { addDeclaredTables } from './declaredTables.js';
 import { FIRST_SCHEMA } from './firstSchema.js';
 import { SECOND_SCHEMA } from './secondSchema.js';
 
 const DECLARED = 'schema.version';
+// Kept whole, since hashing them would take longer than the rest of opening the file.
+const DECLARATIONS = JSON.stringify(TABLES);
 
 /** SQL scripts, oldest first. A file's `user_version` is how many of them it has had. Only ever append. */
 export const MIGRATIONS = [FIRST_SCHEMA, SECOND_SCHEMA];
@@ -14,7 +16,7 @@ export async function isMigrated(sql, migrations) {
     sql.value('SELECT user_version FROM pragma_user_version'),
     readLocal(sql, DECLARED),
   ]);
-  return version === migrations.length && declared === schemaVersion();
+  return version === migrations.length && declared === DECLARATIONS;
 }
 
 /** Runs inside the caller's transaction. */
@@ -23,8 +25,8 @@ export async function migrate(sql, migrations) {
   if (version > migrations.length) throw new Error('This journal was saved by a newer version of the app');
   for (const script of migrations.slice(version)) await sql.exec(script);
   if (version < migrations.length) await sql.exec(`PRAGMA user_version = ${migrations.length}`);
-  if ((await readLocal(sql, DECLARED)) !== schemaVersion()) {
+  if ((await readLocal(sql, DECLARED)) !== DECLARATIONS) {
     await addDeclaredTables(sql);
-    await writeLocal(sql, DECLARED, schemaVersion());
+    await writeLocal(sql, DECLARED, DECLARATIONS);
   }
 }

@@ -4,9 +4,6 @@ export const TRIAL_TABLES = ['Reintroduction', 'ReintroCheck'];
 
 /** Every reintroduction with its checks, oldest first. */
 export async function readTrials(store) {
-  const records = {
-    Reintroduction: await store.records('Reintroduction'),
-    ReintroCheck: await store.records('ReintroCheck'),
-  };
-  return assembleJournal(records).reintroductions;
+  const [Reintroduction, ReintroCheck] = await Promise.all(TRIAL_TABLES.map((table) => store.records(table)));
+  return assembleJournal({ Reintroduction, ReintroCheck }).reintroductions;
 }

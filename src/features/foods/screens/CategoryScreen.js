@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { FOODS, FOOD_CATEGORIES, foodName, sortedByName } from '#core/foods/index.js';
@@ -11,7 +11,9 @@ import { usePersonalFoods } from '@/storage';
 import { FoodRow } from '../components/FoodRow';
 import { NotOnList } from '../components/NotOnList';
 
-const ROWS_IN_VIEW = 16;
+const ROWS_IN_VIEW = 14;
+// In screens of rows. Those out of sight are drawn once the list moves.
+const WINDOW = { atRest: 1.2, scrolled: 11 };
 
 /** People browse to find what they can eat, so that comes first, and what an allergy or a reaction reaches comes last. */
 function bestFirst(category, locale, rate) {
@@ -27,6 +29,7 @@ function bestFirst(category, locale, rate) {
 export function CategoryScreen({ route: { params: { category } = {} } }) {
   const { locale } = useFormats();
   const styles = useStyles();
+  const [drawn, setDrawn] = useState(WINDOW.atRest);
   const personal = usePersonalFoods();
   const foods = useMemo(() => personal && bestFirst(category, locale, personal.rate), [category, locale, personal]);
 
@@ -38,6 +41,8 @@ export function CategoryScreen({ route: { params: { category } = {} } }) {
         renderItem={({ item }) => <FoodRow foodId={item.id} personal={personal} />}
         ListEmptyComponent={Spinner}
         initialNumToRender={ROWS_IN_VIEW}
+        windowSize={drawn}
+        onScroll={() => setDrawn(WINDOW.scrolled)}
         ItemSeparatorComponent={Separator}
         style={styles.list}
       />

@@ -10,7 +10,7 @@ import { useEarlierMeals } from './useMealHabits';
  */
 export function useReadAhead() {
   const [isLoaded, setLoaded] = useState(false);
-  useEffect(() => prepareLaterCode(['MealEditor'], () => setLoaded(true)), []);
+  useEffect(() => prepareLaterCode(['FOODS', 'MealEditor'], () => setLoaded(true)), []);
   useEarlierMeals(useToday(), isLoaded);
   return usePersonalFoods(isLoaded)?.rate;
 }

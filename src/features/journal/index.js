@@ -1,0 +1,1 @@
+export { TodayReadAhead } from './components/TodayReadAhead';
