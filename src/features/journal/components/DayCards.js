@@ -1,41 +1,38 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shiftDate } from '#core/basics/dates.js';
 import { bleedingOf } from '#core/journal/cycle.js';
 import { emptyDay, isLoggedDay } from '#core/journal/days.js';
 import { lastAnsweredDays } from '#core/journal/repeatSymptoms.js';
 import { FactorsCard } from '@/features/factors';
-import { MealsCard, useMealHabits } from '@/features/meals';
+import { MealsCard } from '@/features/meals';
 import { MedicinesCard, PlanOffer } from '@/features/medicines';
+import { PhaseLine } from '@/features/phases';
 import { DayCheckIns } from '@/features/reintroductions';
 import { noteTodayDrawn } from '@/shared/afterStart';
 import { AppText, Spinner } from '@/shared/components';
 import { prepareLaterCode } from '@/shared/laterCode';
-import { useProfile, useRecords } from '@/storage';
-import { useRecentNights, useStillGoing, useSymptomChoices } from '../hooks/useHabits';
+import { useDayReads } from '../hooks/useDayReads';
 import { CycleCard } from './CycleCard';
 import { MeasureCards } from './MeasureCards';
+import { SevenDays } from './SevenDays';
 import { SymptomsCard } from './SymptomsCard';
 import { TodayLinks } from './TodayLinks';
 
-/** The cards of one day, then `children`. Each takes only its own part of the day, so a tap redraws one card. */
-export function DayCards({ date, newEntryDate, today, days, children }) {
+/** The cards of one day. Each takes only its own part of the day, so a tap redraws one card. */
+export function DayCards({ date, newEntryDate, today, lastDate, onChange }) {
   const { t } = useTranslation('terms');
-  const habits = useMealHabits(today);
-  const nights = useRecentNights(today);
-  const stillGoing = useStillGoing(today);
-  const choices = useSymptomChoices(today);
-  const profile = useProfile();
-  // The cards read these two themselves. Asked for here, they arrive with the rest, and the day is drawn once.
-  const factors = useRecords('Factor');
-  const plans = useRecords('MedicinePlan');
-  const isRead = [days, habits, nights, stillGoing, choices, profile, factors, plans].every(Boolean);
+  const reads = useDayReads(date, today);
+  const isRead = Boolean(reads);
+  // What follows the factors is out of sight at first, so it is drawn after them.
+  const drawsRest = useDeferredValue(true, false);
   useEffect(() => prepareLaterCode(['SymptomEditor', 'DayEditor']), []);
   useEffect(() => {
     if (isRead) noteTodayDrawn();
   }, [isRead]);
   if (!isRead) return <Spinner />;
 
+  const { weekEnd, days, habits, nights, stillGoing, choices, profile } = reads;
   const dayOn = (wanted) => days.find((day) => day.date === wanted) ?? emptyDay(wanted);
   const day = dayOn(date);
   const [last, before] = lastAnsweredDays(days, date);
@@ -64,13 +61,18 @@ export function DayCards({ date, newEntryDate, today, days, children }) {
       <DayCheckIns day={day} />
       <MeasureCards day={day} nights={nights} />
       <FactorsCard day={day} />
-      {(profile.tracksCycle || bleeding) && <CycleCard date={date} bleeding={bleeding} />}
-      <PlanOffer />
-      {children}
-      <TodayLinks />
-      <AppText variant="small" tone="muted" centered>
-        {t('disclaimer')}
-      </AppText>
+      {drawsRest && (
+        <>
+          {(profile.tracksCycle || bleeding) && <CycleCard date={date} bleeding={bleeding} />}
+          <PlanOffer />
+          <PhaseLine date={date} />
+          <SevenDays {...{ date, lastDate, weekEnd, days, onChange }} />
+          <TodayLinks />
+          <AppText variant="small" tone="muted" centered>
+            {t('disclaimer')}
+          </AppText>
+        </>
+      )}
     </>
   );
 }

@@ -1,4 +1,6 @@
+import { useTrials } from '@/features/reintroductions';
 import { useToday } from '@/shared/hooks';
+import { useRecords } from '@/storage';
 import { useDayReads } from '../hooks/useDayReads';
 import { useLastReachableDate } from '../hooks/useLastReachableDate';
 
@@ -7,5 +9,8 @@ export function TodayReadAhead() {
   const today = useToday();
   useDayReads(today, today);
   useLastReachableDate(today);
+  // The rows that these can put above the cards must not arrive later and move them.
+  useTrials();
+  useRecords('Phase');
   return null;
 }

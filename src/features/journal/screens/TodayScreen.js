@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { daysBetween, shiftDate } from '#core/basics/dates.js';
 import { TrialBanner } from '@/features/subscription';
 import { UnsavedEdits } from '@/features/drafts';
 import { BrowserAdvice } from '@/features/browser';
@@ -12,10 +11,8 @@ import { ReintroductionPrompt } from '@/features/reintroductions';
 import { SyncBadge } from '@/features/syncStatus';
 import { ActionButton, Callout, Cluster, Page } from '@/shared/components';
 import { useDayName, useGo, useRouteDate } from '@/shared/hooks';
-import { useDays } from '@/storage';
 import { DayCards } from '../components/DayCards';
 import { DayPager } from '../components/DayPager';
-import { SevenDays } from '../components/SevenDays';
 import { useDayInUse } from '../hooks/useDayInUse';
 import { useLastReachableDate } from '../hooks/useLastReachableDate';
 
@@ -42,9 +39,6 @@ export function TodayScreen({ navigation }) {
   const newEntryDate = date === dayInUse ? today : date;
   useReturnToNewDay(dayInUse);
 
-  // One read serves the strip, the day and the day before it, so paging within a week shows at once.
-  const weekEnd = shiftDate(today, 7 * Math.ceil(daysBetween(today, date) / 7));
-  const days = useDays(shiftDate(weekEnd, -7), weekEnd);
   const show = useCallback(
     (next) => {
       navigation.setParams({ date: next === dayInUse ? undefined : next });
@@ -71,10 +65,7 @@ export function TodayScreen({ navigation }) {
       {date === today && <ReintroductionPrompt />}
       <PhaseLine atTop date={date} />
       {date <= today ? <AddMealCard date={newEntryDate} /> : <Callout text={t('common:dayAhead')} />}
-      <DayCards {...{ date, newEntryDate, today, days }}>
-        <PhaseLine date={date} />
-        <SevenDays {...{ date, lastDate, weekEnd, days }} onChange={show} />
-      </DayCards>
+      <DayCards {...{ date, newEntryDate, today, lastDate }} onChange={show} />
     </Page>
   );
 }
