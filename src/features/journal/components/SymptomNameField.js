@@ -20,7 +20,7 @@ export function SymptomNameField({ symptom, choices, onRename, onPick }) {
         onChangeText={onRename}
       />
       {matches.length > 0 && (
-        <Revealed>
+        <Revealed whileTyping>
           <Cluster role="group" aria-label={t('symptom.matches')}>
             {matches.map((choice) => (
               <ChoiceChip key={choice.key} label={symptomName(choice, t)} onPress={() => onPick(choice)} />

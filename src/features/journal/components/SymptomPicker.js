@@ -64,7 +64,7 @@ export function SymptomPicker({ choices, picked, single, onChange }) {
         <SymptomNameField symptom={named} choices={[...choices, ...SIGNS]} onRename={rename} onPick={pickInstead} />
       )}
       {picked.some(needsUrgentCare) && (
-        <Revealed>
+        <Revealed whileTyping>
           <UrgentCare />
         </Revealed>
       )}
