@@ -4,8 +4,8 @@ import { HEADLESS_SHELL, launchOptions } from './scripts/lib/browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
-  // All is plain JavaScript, and each worker loads the whole backend, so nothing is put through Babel.
-  build: { external: ['**/*.js'] },
+  // Each worker loads the whole backend, which needs no Babel. Specs keep it, or their failures name the wrong line.
+  build: { external: ['**/!(*.spec).js'] },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // A test that passes only at the second try is still listed, as flaky.
