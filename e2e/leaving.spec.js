@@ -131,8 +131,8 @@ test('Welcome shows a journal that is kept here, and can erase it', async ({ ope
   await press(page, 'Erase it from this device');
   await expectAccessible(page);
   await press(page, 'Erase');
-  await expect.poll(() => deviceHolds(page, SECRET)).toBe(false);
   await expect(page.getByText('A journal is kept on this device')).toHaveCount(0);
+  expect(await deviceHolds(page, SECRET)).toBe(false);
 });
 
 test('a refused session keeps its change and its key, unseen, while someone else signs in and out', async ({
