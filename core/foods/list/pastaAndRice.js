@@ -31,7 +31,7 @@ risotto | of rice onion white-wine stock-cube butter parmesan | | Risotto | Riso
 mushroom-risotto | of risotto mushrooms | | Mushroom risotto | Risotto cu ciuperci | Pilzrisotto, Steinpilzrisotto
 paella | of rice seafood chicken tomato bell-pepper paprika | | Paella | Paella | Paella
 black-rice | of rice squid tomato garlic | | Squid ink rice | Orez cu cerneală de sepie | Reis mit Tintenfischtinte
-pilaf | of rice onion carrot bell-pepper sunflower-oil | leftovers | Pilaf, pilau, pilau rice | Pilaf, orez cu legume | Pilaw
+pilaf | of rice onion carrot bell-pepper sunflower-oil | leftovers | Pilaf, pilau, pilau rice | Pilaf | Pilaw
 fried-rice | of rice egg peas soy-sauce | | Fried rice, egg fried rice | Orez prăjit | Gebratener Reis, Nasi Goreng
 fried-noodles | of egg-pasta soy-sauce cabbage carrot | | Fried noodles, chow mein, yakisoba | Tăiței prăjiți | Gebratene Nudeln, Bami Goreng
 pad-thai | of rice-noodles egg peanut fish-sauce lime | | Pad thai | Pad thai | Pad Thai

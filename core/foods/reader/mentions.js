@@ -37,7 +37,7 @@ function scan(words, reading) {
   for (let start = 0; start < words.length;) {
     const { terms, length, unsure = false, meant } = termsAt(words, start, reading);
     const end = start + length;
-    for (const at in meant) Object.assign(words[at], { key: meant[at], misspelt: true });
+    if (meant) Object.assign(words[start], { key: meant, misspelt: true });
     const guessed = unsure || words.slice(start, end).some((word) => word.misspelt);
     const role = roleOf(terms);
     const inName = terms.some((term) => term.foodIds);

@@ -28,7 +28,7 @@ export const SHAPES = {
   cake: 'meat fish seafood leek onion bell-pepper potato',
   biscuits: 'meat leek spinach',
   crumble: 'meat cheese tofu',
-  stew: 'fruit french-toast',
+  stew: 'fruit',
   sandwich: 'ice-cream biscuits',
 };
 

@@ -83,6 +83,7 @@ const CASES = {
     en | enchilada sauce | | unrated
     en | Taco John’s rice | rice | unrated
     en | crowder peas | peas | moderate
+    en | peanut buster | peanut | avoid
     en | malai rice | rice | unrated
     en | soy chicken | soya chicken | avoid
     de | Chia Pudding | chia | unrated

@@ -63,20 +63,12 @@ function loanwordAt(words, start, { language, printed, listsFoods }) {
   return new Set(rivals.map(({ meaning }) => meaning.foodIds[0])).size === 1 ? matches[0] : null;
 }
 
-/** The spellings of two words that together nearly are a name: "Gray Goose", "pizza Hawai". */
-function pairMeant(words, first, { language, guess }) {
-  const pair = [words[first], words[first + 1]];
-  if (!pair.every((word) => word?.key.length > 2) || pair[1].pause) return undefined;
-  const keys = guess(pair[0].key + pair[1].key, language)?.form.split(' ');
-  return keys?.length === 2 && keys[1][0] === pair[1].key[0] ? { [first]: keys[0], [first + 1]: keys[1] } : undefined;
-}
-
 const found = ({ meaning, length }) => ({ terms: [meaning], length });
 
 /**
  * What the words from `start` on stand for. Several terms are the parts of a compound, and none an ordinary word.
- * @returns {{terms: import('./lexicon.js').Term[], length: number, unsure?: boolean, meant?: Record<number, string>}}
- *   An unknown word is `unsure`, and `meant` has the spellings that it was taken for, by index.
+ * @returns {{terms: import('./lexicon.js').Term[], length: number, unsure?: boolean, meant?: string}}
+ *   An unknown word is `unsure`, and `meant` is the spelling that it was taken for.
  */
 export function termsAt(words, start, reading) {
   const { language, isOrdinary, own, guess } = reading;
@@ -96,12 +88,10 @@ export function termsAt(words, start, reading) {
   if (compound.whole) return { terms: compound.meanings, length: 1 };
   const loanword = loanwordAt(words, start, reading);
   if (loanword) return found(loanword);
-  const meant = guess && (pairMeant(words, start, reading) ?? pairMeant(words, start - 1, reading));
-  if (meant) return { terms: [], length: 1, unsure: true, meant };
   const likely = guess?.(key, language);
   if (!likely)
     return { terms: compound.meanings.filter(({ listed, role }) => listed || role), length: 1, unsure: true };
-  return { terms: [likely.meaning], length: 1, unsure: true, meant: { [start]: likely.form.replaceAll(' ', '') } };
+  return { terms: [likely.meaning], length: 1, unsure: true, meant: likely.form.replaceAll(' ', '') };
 }
 
 /** A `guess` that gives a food only if no other is as near. A brand's first word is too little: "special" is no Special K. */

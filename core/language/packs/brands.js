@@ -63,9 +63,9 @@ export default {
     cocktail: `Hugo, Aperol, Aperol Spritz, Negroni, martini, caipirinha, daiquiri, piña colada, Cuba Libre, Bloody Mary,
       Moscow Mule, Lillet`,
     gin: 'G&T, gin tonic',
-    vodka: 'Grey Goose, Smirnoff, Absolut Vodka, Finlandia',
-    whisky:
-      'Jack Daniel’s, Jameson, Wild Turkey, Famous Grouse, Red Label, Black Label, Johnnie Walker, Ballantine’s, Chivas, Jim Beam, Glenfiddich, J&B',
+    vodka: 'Grey Goose, Smirnoff, Absolut Vodka, Finlandia, Gray Goose',
+    whisky: `Jack Daniel’s, Jameson, Wild Turkey, Famous Grouse, Red Label, Black Label, Johnnie Walker,
+      Ballantine’s, Chivas, Jim Beam, Glenfiddich, J&B, Jim Bean`,
     rum: 'Bacardi, Captain Morgan, Havana Club',
     brandy: 'Metaxa, Hennessy, Courvoisier, Martell, calvados, armagnac',
     spirits: 'grappa, ouzo, raki, mezcal, soju',
@@ -76,6 +76,6 @@ export default {
     'cured-ham': 'prosciutto crudo',
     bacon: 'guanciale',
     mozzarella: 'fior di latte, bocconcini',
-    parmesan: 'grana',
+    parmesan: 'grana, grano padano',
   },
 };

@@ -55,13 +55,13 @@ export default {
   purpose: 'sauce style dough crust shell wrapper',
   // The list's food by themselves, but something else after a kind: veggie chips, dragon roll.
   general: `chips wedges mash roll rolls bun buns nuggets wings ribs gratin tartare dressing cocktail dumplings dumpling
-    gum marrow greens batter truffles parmigiana soda jelly`,
+    gum marrow greens batter truffles parmigiana soda jelly casserole`,
   // Before another food these only describe it: cocktail sausages, sushi rice.
   describing: `cocktail sandwich taco fajitas burrito sushi risotto soup hamburger cheeseburger pancake tart bourbon scotch
     rosé Danish Madeira Brussels`,
   names: {
     'soft-drink': 'ginger beer, root beer, cream soda, orange squash, cordial, orange soda, diet soda',
-    chicken: 'corn-fed chicken, rotisserie chicken, hen, chicken tikka',
+    chicken: 'corn-fed chicken, rotisserie chicken, hen, chicken tikka, rooster',
     'chicken bread-roll': 'chicken burger',
     'turkey bread-roll': 'turkey burger',
     'fish bread-roll': 'fish burger',
@@ -151,7 +151,7 @@ export default {
     oats: 'porridge oats',
     pasta: `ziti, orzo, farfalle, rotini, orecchiette, vermicelli, angel hair, mac, noodles,
       instant noodles, ramen noodles, cup noodles, bucatini, cavatappi, gemelli, conchiglie, pasta shells, pancit,
-      pancit canton`,
+      pancit canton, campanelle, rotelle`,
     'egg-pasta': 'udon',
     'fried-noodles': 'lo mein',
     'macaroni-cheese': 'macaroni and cheese, mac cheese',
@@ -248,6 +248,8 @@ export default {
     'egg soup': 'egg drop soup',
     'pumpkin-seeds sunflower-seeds': 'pumpkin and sunflower seeds',
     gherkins: 'pickle cucumbers',
+    omelette: 'omlette, omlet',
+    'barbecue-sauce': 'barbeque sauce',
   },
   allergies: {
     milk: 'dairy casein',

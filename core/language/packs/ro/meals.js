@@ -107,6 +107,8 @@ export default {
     'biscuits cocoa': 'salam de biscuiți',
     'blue-cheese': 'Dor Blue',
     herbs: 'ierburi aromate',
+    'steak-tartare': 'tartar de vită',
+    nuts: 'fructe cu coajă',
   },
   allergies: {
     milk: 'lactate cazein*',
