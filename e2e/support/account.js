@@ -25,8 +25,15 @@ export const finishOnboarding = (page) => answerOnboarding(page).then(() => unti
 /** Whether any of the origin's files, or its localStorage, holds this text. */
 export const deviceHolds = (page, text) =>
   page.evaluate(async (wanted) => {
+    async function textOf(entry) {
+      const snapshot = await entry.getFile();
+      // A snapshot cannot be read once the app has written to its file.
+      return snapshot
+        .text()
+        .catch((error) => (error.name === 'NotReadableError' ? textOf(entry) : Promise.reject(error)));
+    }
     async function holds(entry) {
-      if (entry.kind === 'file') return (await (await entry.getFile()).text()).includes(wanted);
+      if (entry.kind === 'file') return (await textOf(entry)).includes(wanted);
       for await (const child of entry.values()) if (await holds(child)) return true;
       return false;
     }
