@@ -34,10 +34,13 @@ export async function savePushed(sql, { answers, since }) {
 const STANDING = `SELECT
   EXISTS (SELECT 1 FROM setAside) AS hasSetAside,
   EXISTS (SELECT 1 FROM local WHERE key = '${PULL_AGAIN}') AS pullAgain,
-  (SELECT value ->> '$' FROM local WHERE key = '${SERVER_SCHEMA}') AS knownSchema`;
+  (SELECT value ->> '$' FROM local WHERE key = '${SERVER_SCHEMA}') AS knownSchema,
+  (SELECT value FROM local WHERE key = 'account') AS heldAccount`;
 
-export async function savePulled(sql, { rows, since, more, account, serverTime: now, schema = FIRST_RELEASE }) {
-  const [{ hasSetAside, pullAgain, knownSchema }] = await sql.all(STANDING);
+/** `accountBefore` is the account's standing as the device held it when it asked for the page. */
+export async function savePulled(sql, page) {
+  const { rows, since, more, account, accountBefore, serverTime: now, schema = FIRST_RELEASE } = page;
+  const [{ hasSetAside, pullAgain, knownSchema, heldAccount }] = await sql.all(STANDING);
   const storable = rows.filter(({ table }) => isTableName(table));
   await mergePulled(sql, storable, {
     now,
@@ -46,7 +49,9 @@ export async function savePulled(sql, { rows, since, more, account, serverTime: 
   });
   await writeLocal(sql, SINCE, since);
   await writeLocal(sql, CAUGHT_UP, !more);
-  if (account) await writeLocal(sql, 'account', account);
+  // A purchase made while the page was on its way is newer than the page.
+  const isOvertaken = heldAccount !== null && heldAccount !== JSON.stringify(accountBefore);
+  if (account && !isOvertaken) await writeLocal(sql, 'account', account);
   if (more) return;
 
   // Only now has the device heard of every delete that an older server made final, and of every entry that returned.

@@ -93,12 +93,13 @@ export function createExchange(store, transport, signal) {
 
   /** Pulls to the end, or until `shouldPause()`. Resolves true if there is more. */
   async function pullAll(onSaved = () => {}, shouldPause = () => false) {
-    let pulling = pull(await heldSince());
+    const [since, accountBefore] = await Promise.all([heldSince(), store.local.get('account')]);
+    let pulling = pull(since);
     let page;
     while (pulling) {
       page = await pulling;
       pulling = page.more && !shouldPause() ? pull(page.since) : null;
-      await during(pulling, () => store.sync.savePulled(page).then(() => onSaved(page)));
+      await during(pulling, () => store.sync.savePulled({ ...page, accountBefore }).then(() => onSaved(page)));
     }
     return page.more;
   }

@@ -207,3 +207,26 @@ test('a device does not pull back its own new rows, and misses none that others 
   await sync();
   assert.deepEqual(pulled, ['before', 'after']);
 });
+
+test('a pull that was answered before a purchase does not bring the paywall back', async (t) => {
+  const { server } = await accountWithServer(t);
+  const account = await server.signUp();
+  const transport = transportTo(server.url, account.token);
+  const submit = (receipt) => account.request('POST', '/billing/receipt', { store: 'local', receipt });
+  let whileOnItsWay;
+  const { store, sync } = await openDevice({
+    ...transport,
+    pull: (...request) => transport.pull(...request).finally(whileOnItsWay),
+  });
+  const subscription = async () => (await store.local.get('account')).subscription;
+  await sync();
+
+  whileOnItsWay = async () => store.local.set('account', (await submit('monthly')).body);
+  await sync();
+  assert.equal(await subscription(), 'active');
+
+  whileOnItsWay = undefined;
+  await submit('expired');
+  await sync();
+  assert.equal(await subscription(), 'expired');
+});
