@@ -110,7 +110,7 @@ test('Settings and its screens fit the smallest phone in German with doubled tex
 
   for (const [row, title] of [
     [/^Abo/, 'Abo'],
-    ['Meinen Schlüssel zeigen', 'Privater Schlüssel'],
+    [/^Meinen Schlüssel zeigen/, 'Privater Schlüssel'],
     ['Abmelden', 'Auf diesem Gerät abmelden?'],
     ['Datenschutz', 'Datenschutz'],
     ['Konto löschen', 'Konto löschen'],

@@ -76,7 +76,10 @@ test('an emailed code signs in, and the same address on a new device goes straig
   openDevice,
 }) => {
   const mailbox = await startMailbox();
-  const server = await startServer({ local: false, env: { SMTP_URL: mailbox.url, MAIL_FROM: 'journal@example.org' } });
+  const server = await startServer({
+    local: false,
+    env: { SMTP_URL: mailbox.url, MAIL_FROM: 'journal@example.org', PAYWALL: 'on' },
+  });
 
   async function askForCode(address) {
     const page = await openDevice(null, { url: server.url });

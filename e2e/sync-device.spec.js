@@ -34,7 +34,7 @@ test('a meal waits out an expired session and another user’s visit, and reache
   await expect(sessionEnded).toBeVisible();
 
   // More journals than the browser's SQLite has files for at first.
-  for (let visitors = 0; visitors < 5; visitors += 1) {
+  for (let visitors = 1; visitors <= 5; visitors += 1) {
     const visitor = await server.signUp();
     await enterKey(page, visitor.key);
     await untilSynced(page);
@@ -42,7 +42,8 @@ test('a meal waits out an expired session and another user’s visit, and reache
     expect(await onServer(visitor, 'Meal')).toEqual([]);
     await endSessions(visitor);
     await page.reload();
-    await expect(sessionEnded).toBeVisible();
+    // Welcome offers each kept journal: the owner's, and one for every visitor so far.
+    await expect(sessionEnded).toHaveCount(1 + visitors);
   }
 
   await enterKey(page, account.key);
