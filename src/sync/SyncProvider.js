@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { createContext, useContext, useDeferredValue, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { afterStart } from '@/shared/afterStart';
 import { api, apiAddress } from '@/shared/api';
@@ -51,9 +51,12 @@ export function SyncProvider({ children }) {
     [online, pending, failed, caughtUp, synced, stalled, progress],
   );
 
+  // What was tapped is drawn first, and the badge a frame later.
+  const shown = useDeferredValue(status);
+
   return (
     <SyncNowContext value={engine.syncNow}>
-      <StatusContext value={status}>{children}</StatusContext>
+      <StatusContext value={shown}>{children}</StatusContext>
     </SyncNowContext>
   );
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { tick } from '../platform/haptics';
 import { createTapGuard } from './tapGuard';
+import { Touchable } from './Touchable';
 
 /**
  * The base of everything tappable: a role, pressed feedback and a haptic tick. A double tap counts once.
@@ -25,8 +25,7 @@ export function Tap({ role = 'button', label, onPress, disabled, repeats, style,
   }
 
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
       role={role}
       aria-label={label}
       disabled={disabled}
@@ -35,8 +34,8 @@ export function Tap({ role = 'button', label, onPress, disabled, repeats, style,
       onKeyDown={pressOnSpace}
       {...rest}
     >
-      <>{children}</>
-    </TouchableRipple>
+      {children}
+    </Touchable>
   );
 }
 

@@ -17,6 +17,14 @@ function replaceNotice(notice) {
 
 export const dismissNotice = () => replaceNotice(null);
 
+/** Runs the action of the latest notice, which may be a frame ahead of the one that is drawn. */
+export function takeOffer() {
+  const action = current?.action;
+  if (!action) return;
+  dismissNotice();
+  action.onPress();
+}
+
 /** For when the user moves on: Undo would then change something that is out of sight. */
 export function withdrawOffer() {
   if (current?.action && current.tone !== 'error') dismissNotice();

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shiftDate } from '#core/basics/dates.js';
 import { bleedingOf } from '#core/journal/cycle.js';
@@ -9,7 +9,7 @@ import { MealsCard } from '@/features/meals';
 import { MedicinesCard, PlanOffer } from '@/features/medicines';
 import { PhaseLine } from '@/features/phases';
 import { DayCheckIns } from '@/features/reintroductions';
-import { noteTodayDrawn } from '@/shared/afterStart';
+import { afterStart, noteTodayDrawn } from '@/shared/afterStart';
 import { AppText, Spinner } from '@/shared/components';
 import { prepareLaterCode } from '@/shared/laterCode';
 import { useDayReads } from '../hooks/useDayReads';
@@ -25,7 +25,9 @@ export function DayCards({ date, newEntryDate, today, lastDate, onChange }) {
   const reads = useDayReads(date, today);
   const isRead = Boolean(reads);
   // What follows the factors is out of sight at first, so it is drawn after them.
-  const drawsRest = useDeferredValue(true, false);
+  const [drawsRest, setDrawsRest] = useState(false);
+  useEffect(() => afterStart(() => setDrawsRest(true)), []);
+  const week = useDeferredValue(reads?.days);
   useEffect(() => prepareLaterCode(['SymptomEditor', 'DayEditor']), []);
   useEffect(() => {
     if (isRead) noteTodayDrawn();
@@ -66,7 +68,7 @@ export function DayCards({ date, newEntryDate, today, lastDate, onChange }) {
           {(profile.tracksCycle || bleeding) && <CycleCard date={date} bleeding={bleeding} />}
           <PlanOffer />
           <PhaseLine date={date} />
-          <SevenDays {...{ date, lastDate, weekEnd, days, onChange }} />
+          <SevenDays {...{ date, lastDate, weekEnd, onChange }} days={week ?? days} />
           <TodayLinks />
           <AppText variant="small" tone="muted" centered>
             {t('disclaimer')}

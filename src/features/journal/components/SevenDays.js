@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { datesBetween, shiftDate } from '#core/basics/dates.js';
@@ -7,7 +8,7 @@ import { TOUCH_TARGET, space } from '@/shared/theme';
 import { IntensityCell } from './IntensityCell';
 
 /** The seven days up to `weekEnd`, with their worst intensity. */
-export function SevenDays({ date, lastDate, weekEnd, days, onChange }) {
+export const SevenDays = memo(function SevenDays({ date, lastDate, weekEnd, days, onChange }) {
   const { t } = useTranslation('journal');
   const formats = useFormats();
   return (
@@ -28,7 +29,7 @@ export function SevenDays({ date, lastDate, weekEnd, days, onChange }) {
       </View>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { marginTop: space.md, marginBottom: space.md },

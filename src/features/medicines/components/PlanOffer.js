@@ -1,5 +1,5 @@
 import Pill from 'lucide-react-native/icons/pill';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { localDate } from '#core/basics/dates.js';
 import { isMedicine } from '#core/factors/catalogue.js';
 import { plansOf } from '#core/medicines/plans.js';
@@ -22,7 +22,7 @@ async function unseenOffers(store, ids) {
 }
 
 /** Says once for each medicine that its doses suggest a plan. */
-export function PlanOffer() {
+export const PlanOffer = memo(function PlanOffer() {
   const { t, journal, nameOf } = useMedicines();
   const store = useStore();
   const go = useGo();
@@ -64,4 +64,4 @@ export function PlanOffer() {
       </Cluster>
     </Callout>
   );
-}
+});
