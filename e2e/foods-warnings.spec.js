@@ -28,7 +28,10 @@ test('after a reaction to cheese, mozzarella keeps its rating but warns', async 
   await page.goto('/foods/dairy');
   const safeFoods = page.getByRole('button', { name: /Safe$/ });
   await expect(safeFoods.first()).not.toContainText('You reacted');
-  await expect(safeFoods.last()).toContainText('You reacted to Cheese');
+  // Rows are drawn only as the list moves towards them.
+  await safeFoods.first().hover();
+  const lastAfterScrolling = () => page.mouse.wheel(0, 2000).then(() => safeFoods.last().textContent());
+  await expect.poll(lastAfterScrolling).toContain('You reacted to Cheese');
   await shrinkScreenAndDoubleText(page);
   await expectNothingSpills(page);
 });
