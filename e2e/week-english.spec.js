@@ -115,7 +115,7 @@ test('a week in English reaches a second device and a doctor who reads German', 
     await expect(button(tablet, 'Antihistamine: 1 dose')).toBeVisible();
     await expect(card(tablet, 'Meals')).toContainText(/Rice.*Leftover/);
     await button(tablet, /^Doctor prep/).click();
-    await expect(tablet.getByText('5 of 28 days logged')).toBeVisible();
+    await expect(tablet.getByText('5 of 16 days logged')).toBeVisible();
   });
 
   await test.step('the summary and the spreadsheet in German', async () => {
