@@ -10,6 +10,8 @@ import { guardScreen } from './ScreenGuard';
 const Tabs = createBottomTabNavigator();
 // Labels clip in a lower bar.
 const BAR_HEIGHT = 64;
+// Otherwise the bar animates in place for a quarter of a second at each start, and holds up the first tap.
+const SHOWN_AT_ONCE = { show: { animation: 'timing', config: { duration: 0 } } };
 
 export function TabNavigator() {
   const { t } = useTranslation();
@@ -19,6 +21,7 @@ export function TabNavigator() {
     headerShown: false,
     tabBarActiveTintColor: colors.primary,
     tabBarInactiveTintColor: colors.muted,
+    tabBarVisibilityAnimationConfig: SHOWN_AT_ONCE,
     tabBarLabelPosition: 'below-icon',
     tabBarAllowFontScaling: false,
     tabBarLabelStyle: { fontFamily: typeScale.caption.fontFamily, fontSize: 11, lineHeight: 16, fontWeight: '700' },

@@ -19,11 +19,12 @@ function moveTo(next) {
   listeners.forEach((listener) => listener());
 }
 
-function askForLock(hasFiles) {
+function askForLock(hasFiles, onHeld) {
   const answer = async (next) => moveTo((await hasFiles) ? next : 'noStorage');
   const timer = setTimeout(() => answer('elsewhere'), PATIENCE_MS);
   return navigator.locks.request(LOCK, () => {
     clearTimeout(timer);
+    onHeld();
     answer('held');
     // The browser lets go when the tab closes.
     return new Promise(() => {});
@@ -35,13 +36,14 @@ async function findFiles() {
   await navigator.storage.getDirectory();
 }
 
-if (state === 'asking') {
+const lockHeld = new Promise((resolve) => {
+  if (state !== 'asking') return;
   const hasFiles = findFiles().then(
     () => true,
     () => false,
   );
-  askForLock(hasFiles).catch(() => moveTo('noStorage'));
-}
+  askForLock(hasFiles, resolve).catch(() => moveTo('noStorage'));
+});
 
 function subscribe(listener) {
   listeners.add(listener);
@@ -49,8 +51,7 @@ function subscribe(listener) {
 }
 
 /** Resolves once this tab may open the database. */
-export const untilOnlyTab = () =>
-  new Promise((resolve) => (state === 'held' ? resolve() : subscribe(() => state === 'held' && resolve())));
+export const untilOnlyTab = () => lockHeld;
 
 export function SingleTabGate({ children }) {
   const { t } = useTranslation('syncStatus');

@@ -14,8 +14,10 @@ import { createWatchers } from './watchers.js';
  */
 
 // The rollback journal stays on: a write-ahead log would keep deleted entries, and the web has none.
+// It is emptied after each write, which is quicker than deleting it.
 // Temporary files stay in memory, since a browser gives SQLite only a few.
-const SETTINGS = 'PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000';
+const SETTINGS =
+  'PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000; PRAGMA journal_mode = TRUNCATE';
 
 /**
  * Puts an expo-sqlite connection behind one queue, so that no statement lands in another task's transaction.
@@ -67,6 +69,9 @@ export async function queueDatabase(connection) {
     return result;
   }
 
+  // The empty rollback journal goes too, since it takes one of a browser's few files.
+  const closeFile = () => sql.exec('PRAGMA journal_mode = DELETE').then(close, close);
+
   await sql.exec(SETTINGS);
   return {
     read,
@@ -74,6 +79,6 @@ export async function queueDatabase(connection) {
     watch: watchers.watch,
     isClosed: () => closing !== null,
     /** Work that is already queued finishes first. */
-    close: () => (closing ??= inTurn(close)),
+    close: () => (closing ??= inTurn(closeFile)),
   };
 }

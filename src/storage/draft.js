@@ -2,7 +2,7 @@ const PREFIX = 'draft:';
 
 /** The keys, as `createDraft` takes them, of the saved drafts that begin with `start`. */
 export async function readDraftKeys(store, start) {
-  const rows = await store.query('SELECT key FROM local WHERE instr(key, ?) = 1', [PREFIX + start]);
+  const rows = await store.list(['key'], 'SELECT key FROM local WHERE instr(key, ?) = 1', [PREFIX + start]);
   return rows.map(({ key }) => key.slice(PREFIX.length));
 }
 

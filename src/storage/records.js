@@ -24,14 +24,14 @@ function condition(field, wanted) {
   return joined(bounds.filter(({ params }) => params[0] != null));
 }
 
-function selection(table, where = {}) {
+function selection(table, where = {}, shown = shownRows(table)) {
   const conditions = Object.entries(where).map(([field, wanted]) => {
     // SQLite would read an unknown quoted name as a string, and silently match nothing.
     if (field !== 'id' && !Object.hasOwn(TABLES[table].fields, field))
       throw new Error(`${table} has no field ${field}`);
     return condition(field, wanted);
   });
-  return { table, ...joined([{ clause: shownRows(table), params: [] }, ...conditions]) };
+  return { table, ...joined([{ clause: shown, params: [] }, ...conditions]) };
 }
 
 /** Each table comes as one JSON text, since every cell crosses to another thread. */
@@ -80,7 +80,9 @@ function checkInSelections({ from, to }) {
 export const readRecords = async (sql, table, where) => (await readSelections(sql, [selection(table, where)]))[table];
 
 export function countRecords(sql, table, where) {
-  const { clause, params } = selection(table, where);
+  const { parent } = TABLES[table];
+  // Going by the parents, SQLite counts in its indexes and reads no row.
+  const { clause, params } = selection(table, where, parent && `${parent.field} IN (SELECT id FROM ${parent.table})`);
   return sql.value(`SELECT count(*) FROM ${table} WHERE ${clause}`, params);
 }
 

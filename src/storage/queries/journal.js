@@ -1,3 +1,4 @@
+import { byField } from '#core/journal/days.js';
 import { SYMPTOM_TYPES } from '#core/schema/choices.js';
 import { IN_LIST } from '../rows.js';
 
@@ -31,8 +32,11 @@ export const readSymptomUse = (store, days, today) =>
     [today, JSON.stringify(SYMPTOM_TYPES)],
   );
 
-export const readCycleMarks = (store, from, to) =>
-  store.query(
-    'SELECT date, menstruating, cycleDay FROM DayLog WHERE date BETWEEN ? AND ? AND (menstruating OR cycleDay) ORDER BY date',
+export async function readCycleMarks(store, from, to) {
+  const marks = await store.list(
+    ['date', 'menstruating', 'cycleDay'],
+    'SELECT date, menstruating, cycleDay FROM DayLog WHERE date BETWEEN ? AND ? AND (menstruating OR cycleDay)',
     [from, to],
   );
+  return marks.sort(byField('date'));
+}

@@ -4,6 +4,7 @@ import { byField } from '#core/journal/days.js';
 import { needsUrgentCare } from '#core/journal/symptomChoices.js';
 import { PATTERN_LOOKBACK_DAYS, findPatternsAtPace, foodHistory } from '#core/patterns/index.js';
 import { reportStats } from '#core/reports/stats.js';
+import { JOURNAL_TABLES } from '../records.js';
 import { IN_LIST } from '../rows.js';
 
 /** Years of rows in one answer would hold up the screen while they are unpacked. */
@@ -39,14 +40,34 @@ export async function readJournalForRange(store, { from, to }) {
   return { ...journal, days: [...days.values()].sort(byField('date')) };
 }
 
+const lastReads = new WeakMap();
+
+/** Insights and the pages that it leads to ask for the same year, so the last one read is kept until a write. */
+export async function readKeptJournal(store, range) {
+  const forget = () => lastReads.set(store, {});
+  if (!lastReads.has(store)) {
+    forget();
+    store.watch(JOURNAL_TABLES, forget);
+  }
+  // A write may have called this reader before the watcher above.
+  await store.afterReads();
+  const key = `${range.from}/${range.to}`;
+  if (lastReads.get(store).key !== key) {
+    const journal = readJournalForRange(store, range);
+    journal.catch(forget);
+    lastReads.set(store, { key, journal });
+  }
+  return lastReads.get(store).journal;
+}
+
 export const readPatterns = async (store, range) =>
-  findPatternsAtPace(await readJournalForRange(store, range), range, createPacer());
+  findPatternsAtPace(await readKeptJournal(store, range), range, createPacer());
 
 export async function readReport(store, range, locale) {
-  const journal = await readJournalForRange(store, range);
+  const journal = await readKeptJournal(store, range);
   const patterns = await findPatternsAtPace(journal, range, createPacer());
   return { patterns, stats: reportStats(journal, range, patterns, locale) };
 }
 
 export const readFoodHistory = async (store, range, foodId) =>
-  foodHistory(await readJournalForRange(store, range), range, foodId, createPacer());
+  foodHistory(await readKeptJournal(store, range), range, foodId, createPacer());

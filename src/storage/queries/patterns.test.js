@@ -3,10 +3,10 @@ import { test } from 'node:test';
 import { shiftDate } from '#core/basics/dates.js';
 import { findPatterns } from '#core/patterns/index.js';
 import { demoJournal } from '../../../scripts/lib/demoJournal.js';
-import { openTestStore } from '../../../test/support/device.js';
+import { mealOn, openTestStore } from '../../../test/support/device.js';
 import { toSyncOps } from '../../../test/support/generateJournal.js';
 import { writtenRecords } from '../../../test/support/writtenJournal.js';
-import { readPatterns } from './patterns.js';
+import { readKeptJournal, readPatterns } from './patterns.js';
 
 const range = { from: shiftDate('2026-03-18', -119), to: '2026-03-18' };
 
@@ -21,4 +21,15 @@ test('a device reads in pieces what the whole journal gives, with an emergency s
   const patterns = await readPatterns(store, range);
   assert.ok(!patterns.tolerated.some(({ subjects }) => subjects.includes(subject.id)));
   assert.deepEqual(patterns, findPatterns(await store.journal({ from: '2022-01-01', to: range.to }), range));
+});
+
+test('the journal of a range is read once, and again for a screen that a write calls first', async () => {
+  const store = await openTestStore();
+  const first = await readKeptJournal(store, range);
+  assert.equal(await readKeptJournal(store, { ...range }), first);
+
+  let afterWrite;
+  store.watch(['Meal'], () => (afterWrite = readKeptJournal(store, range)));
+  await store.commit(mealOn(range.to));
+  assert.deepEqual([first.days.length, (await afterWrite).days.length], [0, 1]);
 });

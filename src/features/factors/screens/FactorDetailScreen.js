@@ -9,12 +9,13 @@ import {
   mayBeMedicine,
 } from '#core/factors/index.js';
 import { changesToEndPlans, changesToResume } from '#core/medicines/planning.js';
-import { SpanChoice, useSpan } from '@/features/insights';
+import { SpanChoice, useRangeQuery, useSpan } from '@/features/insights';
 import { PlanPanel } from '@/features/medicines';
 import { BeforeAndSince } from '@/features/phases';
 import { ActionButton, Callout, Page, Panel, Spinner } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
-import { useDays, useRecords, useSave } from '@/storage';
+import { useRecords, useSave } from '@/storage';
+import { readKeptJournal } from '@/storage/queries/patterns';
 import { FactorCalendar } from '../components/FactorCalendar';
 import { HowOften } from '../components/HowOften';
 import { MedicineQuestion } from '../components/MedicineQuestion';
@@ -24,7 +25,7 @@ import { useFactor } from '../hooks/useFactor';
 import { useFactorText } from '../hooks/useFactorText';
 
 function Findings({ factor, range }) {
-  const days = useDays(range.from, range.to);
+  const days = useRangeQuery(readKeptJournal, range)?.days.filter(({ date }) => date >= range.from && date <= range.to);
   if (!days) return <Spinner />;
   return (
     <>

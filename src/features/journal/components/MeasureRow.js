@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Glyph, RowGroup, Tap } from '@/shared/components';
 import { useGo } from '@/shared/hooks';
@@ -17,13 +18,9 @@ export function AnswerLine({ name, children }) {
   );
 }
 
-/**
- * A card of one line. Its title opens the editor of that `part` of the day.
- * @param {{name?: string, below?: import('react').ReactNode}} props `name` is the title in full.
- */
-export function MeasureRow({ date, part, icon, title, name = title, caption, below, children }) {
+const TitleButton = memo(function TitleButton({ date, part, icon, title, name, caption }) {
   const go = useGo();
-  const button = (
+  return (
     <Tap
       label={caption ? `${name}, ${caption}` : name}
       style={styles.title}
@@ -42,6 +39,14 @@ export function MeasureRow({ date, part, icon, title, name = title, caption, bel
       </View>
     </Tap>
   );
+});
+
+/**
+ * A card of one line. Its title opens the editor of that `part` of the day.
+ * @param {{name?: string, below?: import('react').ReactNode}} props `name` is the title in full.
+ */
+export function MeasureRow({ date, part, icon, title, name = title, caption, below, children }) {
+  const button = <TitleButton {...{ date, part, icon, title, name, caption }} />;
   return (
     <View role="group" aria-label={name} style={styles.card}>
       <AnswerLine name={button}>{children}</AnswerLine>
