@@ -53,7 +53,14 @@ test('the preview changes nothing and counts what the restore then does; a secon
   assert.equal((await target.mergeIn(rows)).added, preview.added);
 
   const { tables, ...again } = await target.previewMerge(rows);
-  assert.deepEqual(again, { added: 0, updated: 0, unchanged: preview.added, outdated: 0, deleted: 0 });
+  assert.deepEqual(again, {
+    added: 0,
+    updated: 0,
+    unchanged: preview.added,
+    outdated: 0,
+    deleted: 0,
+    remindersRemoved: 0,
+  });
 });
 
 test('a newer value is kept, and an entry deleted since stays deleted and is counted', async () => {
