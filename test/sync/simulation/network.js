@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { upgradedSync } from './releases.js';
 
-const SYNC_TABLES = ['syncRows', 'syncLog'];
+// PostgreSQL may return the same rows in another order each time.
+const NUMBERED_BY = { syncRows: 'seq', syncLog: 'head' };
+const SYNC_TABLES = Object.keys(NUMBERED_BY);
 
 const isOfNewerApp = ({ table, payload = {} }) =>
   table === 'MealPhoto' || 'place' in payload || payload.freshness === 'reheated';
@@ -9,7 +11,8 @@ const isOfNewerApp = ({ table, payload = {} }) =>
 /** The real server's sync routes for one account, without a socket in between. */
 export function accountOn(server, { token, user }) {
   const userRow = () => server.db.selectFrom('users').selectAll().where('id', '=', user.id).executeTakeFirstOrThrow();
-  const stored = (table) => server.db.selectFrom(table).selectAll().where('userId', '=', user.id).execute();
+  const stored = (table) =>
+    server.db.selectFrom(table).selectAll().where('userId', '=', user.id).orderBy(NUMBERED_BY[table]).execute();
   const backUp = async () => ({ user: await userRow(), tables: await Promise.all(SYNC_TABLES.map(stored)) });
 
   async function call(request) {
