@@ -2,7 +2,8 @@ import { instantAt } from '../instants.js';
 import { giveWay } from '../jobs/giveWay.js';
 import { lockUsers } from './users.js';
 
-const ROWS_PER_SLICE = 500;
+// Erasing faster fills SQLite's log with tens of megabytes a second, and emptying that holds up every request.
+const ROWS_PER_SLICE = 50;
 /** The tables that grow with a journal, each with the column that numbers a user's rows. */
 const LONG_TABLES = { syncRows: 'seq', syncLog: 'head' };
 
