@@ -1,10 +1,9 @@
 import { useState } from 'react';
+import { isCalendarDate } from '#core/basics/dates.js';
 import { openingSpan, rangeOfSpan, spansFor } from '#core/patterns/index.js';
 import { useToday } from '@/shared/hooks';
 import { useLive } from '@/storage';
 import { readFirstDate } from '@/storage/queries/journal';
-
-const isDate = (text) => /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text));
 
 /**
  * How far back a screen looks. `range` is undefined until the journal's first date has been read.
@@ -22,7 +21,9 @@ export function useSpan({ from, to } = {}) {
   const rangeOf = (span) => (span === 'opened' ? { from, to } : rangeOfSpan(span, firstDate, today));
   const isOpened = (span) => rangeOf(span).from === from && rangeOf(span).to === to;
   const first =
-    isDate(from) && isDate(to) && from <= to && to <= today ? [opening, ...usual, 'opened'].find(isOpened) : opening;
+    [from, to].every(isCalendarDate) && from <= to && to <= today
+      ? [opening, ...usual, 'opened'].find(isOpened)
+      : opening;
   const span = chosen ?? first;
   const spans = first === 'opened' ? [first, ...usual] : usual;
   return { span, spans, onSpan, today, firstDate, range: rangeOf(span), opened: { from, to } };
